@@ -1,0 +1,37 @@
+const UNTRANSPILED_PACKAGES = [
+  "(jest-)?react-native.*",
+  "@react-native.*",
+  "@react-navigation/.*",
+  "@?expo.*",
+  "@exodus/bytes",
+  "d3-.*",
+  "internmap",
+];
+
+const shared = {
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")})/)`,
+  ],
+  modulePathIgnorePatterns: ["<rootDir>/bench"],
+};
+
+module.exports = {
+  // A failed BigInt assertion cannot be reported from a child process.
+  workerThreads: true,
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: "logic",
+      testMatch: ["<rootDir>/{src,test}/**/*.test.js"],
+      testPathIgnorePatterns: [".phone.test.js"],
+    },
+    {
+      ...shared,
+      displayName: "phone",
+      preset: "jest-expo",
+      testMatch: ["<rootDir>/{src,test}/**/*.phone.test.js"],
+      setupFiles: ["<rootDir>/test/setUpPhone.js"],
+    },
+  ],
+};
