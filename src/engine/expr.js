@@ -1,0 +1,70 @@
+// The syntax tree is stored, so its shape is part of the storage format.
+// docs/engine.md lists every type of node.
+
+export const node = (type, ...args) => ({ type, args });
+
+/** `text` is an unsigned decimal with a point: "12", "0.50", "6.022E23". */
+export const number = (text) => ({ type: "number", text });
+
+export const variable = (name) => ({ type: "variable", name });
+
+export const PI = { type: "pi" };
+export const E = { type: "e" };
+export const ZERO = number("0");
+export const ONE = number("1");
+export const TWO = number("2");
+
+export const negate = (operand) => node("negate", operand);
+
+export const integer = (value) =>
+  value < 0 ? negate(number(`${-value}`)) : number(`${value}`);
+
+export const sum = (terms) =>
+  terms.length > 1 ? { type: "sum", args: terms } : (terms[0] ?? ZERO);
+
+export const difference = (left, right) => sum([left, negate(right)]);
+
+export const product = (factors) =>
+  factors.length > 1 ? { type: "product", args: factors } : (factors[0] ?? ONE);
+
+export const quotient = (numerator, denominator) =>
+  node("quotient", numerator, denominator);
+
+export const power = (base, exponent) => node("power", base, exponent);
+
+export const root = (radicand, index = TWO) => node("root", radicand, index);
+
+export const mapArgs = (expr, change) =>
+  expr.args ? { ...expr, args: expr.args.map((arg) => change(arg)) } : expr;
+
+export const contains = (expr, test) =>
+  test(expr) || (expr.args?.some((arg) => contains(arg, test)) ?? false);
+
+export const dependsOn = (expr, name) =>
+  contains(expr, (part) => part.type === "variable" && part.name === name);
+
+/** The names of the variables in `expr`, in order of first appearance. */
+export const variablesOf = (expr) => {
+  const names = new Set();
+  const collect = (part) =>
+    part.type === "variable"
+      ? names.add(part.name)
+      : part.args?.forEach(collect);
+  collect(expr);
+  return [...names];
+};
+
+/** Replaces each variable that `values` names by that tree. */
+export const substitute = (expr, values) =>
+  expr.type === "variable"
+    ? (values[expr.name] ?? expr)
+    : mapArgs(expr, (arg) => substitute(arg, values));
+
+export const isSameTree = (left, right) =>
+  left === right ||
+  (left.type === right.type &&
+    left.text === right.text &&
+    left.name === right.name &&
+    left.order === right.order &&
+    left.args?.length === right.args?.length &&
+    (left.args?.every((arg, i) => isSameTree(arg, right.args[i])) ?? true));

@@ -1,0 +1,5 @@
+export * as Expr from "./expr.js";
+export * from "./notation/index.js";
+export * from "./numbers/index.js";
+export * from "./algebra/index.js";
+export * from "./calculus/index.js";

@@ -1,0 +1,46 @@
+const STEPS_PER_CALL = 1_000_000;
+
+// Not an Error: capturing a stack trace costs more than most calculations.
+class Stop {
+  constructor(outcome) {
+    this.outcome = outcome;
+  }
+}
+
+let stepsLeft = Infinity;
+
+/** Ends the current call with `{ error, ...details }`. */
+export const fail = (error, details) => {
+  throw new Stop({ error, ...details });
+};
+
+/** Ends the current call with "No exact answer". */
+export const giveUp = () => {
+  throw new Stop({ noExactAnswer: true });
+};
+
+/** Work is counted, not timed, so that every device gives the same answer. */
+export const spend = (steps = 1) => {
+  stepsLeft -= steps;
+  if (stepsLeft < 0) giveUp();
+};
+
+/**
+ * Returns what `work` returns, or the outcome that stopped it. It may spend at
+ * most `steps`, which also count against any attempt around it.
+ */
+export const attempt = (work, steps = STEPS_PER_CALL) => {
+  const outerSteps = stepsLeft;
+  const allowed = Math.min(steps, outerSteps);
+  stepsLeft = allowed;
+  try {
+    return work();
+  } catch (thrown) {
+    if (thrown instanceof Stop) return thrown.outcome;
+    // An oversized BigInt or a full call stack.
+    if (thrown instanceof RangeError) return { error: "tooLarge" };
+    throw thrown;
+  } finally {
+    stepsLeft = outerSteps - (allowed - stepsLeft);
+  }
+};
