@@ -1,1 +1,1 @@
-export {};
+export * as Rational from "./rational.js";

@@ -1,0 +1,51 @@
+import { fail } from "../outcome.js";
+
+// Hermes throws near 65,536 bits, and shifts past that size are silently wrong.
+const MAX_BITS = 60_000;
+const WORD = 32;
+
+export const checkBits = (bits) => {
+  if (bits > MAX_BITS) fail("tooLarge");
+};
+
+const wordLimits = [];
+const wordLimit = (words) => (wordLimits[words] ??= 1n << BigInt(words * WORD));
+
+const smallBitLength = (size) =>
+  size < 2 ** WORD
+    ? WORD - Math.clz32(size)
+    : 2 * WORD - Math.clz32(size / 2 ** WORD);
+
+/** The number of binary digits of a safe integer or bigint, without its sign. */
+export const bitLength = (value) => {
+  if (typeof value === "number") return smallBitLength(Math.abs(value));
+  // Comparing costs next to nothing on Hermes; toString divides over and over.
+  const size = value < 0n ? -value : value;
+  let low = 0;
+  let high = 1;
+  while (size >= wordLimit(high)) {
+    checkBits(high * WORD);
+    low = high;
+    high = Math.min(2 * high, MAX_BITS / WORD + 1);
+  }
+  while (high - low > 1) {
+    const middle = (low + high) >> 1;
+    if (size >= wordLimit(middle)) low = middle;
+    else high = middle;
+  }
+  return low * WORD + smallBitLength(Number(size >> BigInt(low * WORD)));
+};
+
+/** A bigint times 2^bits, rounded down. */
+export const shift = (value, bits) => {
+  if (bits <= 0) return value >> BigInt(Math.min(-bits, MAX_BITS));
+  checkBits(bitLength(value) + bits);
+  return value << BigInt(bits);
+};
+
+/** A float times 2^exponent, also where that power alone is out of range. */
+export const scaleFloat = (value, exponent) => {
+  if (value === 0) return 0;
+  const half = Math.trunc(exponent / 2);
+  return value * 2 ** half * 2 ** (exponent - half);
+};

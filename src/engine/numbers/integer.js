@@ -1,0 +1,174 @@
+// An Integer is a number while it is safe and a bigint beyond that, because
+// BigInt is slow on Hermes. Equal Integers are ===, and < and > work on any two.
+import { spend } from "../outcome.js";
+import { bitLength, checkBits } from "./bits.js";
+
+const LIMIT = Number.MAX_SAFE_INTEGER;
+const BIG_LIMIT = BigInt(LIMIT);
+const NEGATIVE_BIG_LIMIT = -BIG_LIMIT;
+const LEADING_BITS = 48;
+
+export { bitLength };
+
+/** The Integer for a bigint or a whole float. */
+export const of = (value) => {
+  if (typeof value === "number")
+    return value <= LIMIT && value >= -LIMIT ? value + 0 : BigInt(value);
+  return value <= BIG_LIMIT && value >= NEGATIVE_BIG_LIMIT
+    ? Number(value)
+    : value;
+};
+
+export const sign = (a) => (a > 0 ? 1 : a < 0 ? -1 : 0);
+export const negate = (a) => (typeof a === "number" ? 0 - a : -a);
+export const abs = (a) => (a < 0 ? -a : a);
+export const isOdd = (a) =>
+  typeof a === "number" ? a % 2 !== 0 : (a & 1n) === 1n;
+
+export const add = (a, b) => {
+  if (typeof a === "number" && typeof b === "number") {
+    const sum = a + b;
+    if (sum <= LIMIT && sum >= -LIMIT) return sum;
+  }
+  return of(BigInt(a) + BigInt(b));
+};
+
+export const subtract = (a, b) => add(a, negate(b));
+
+export const multiply = (a, b) => {
+  if (typeof a === "number" && typeof b === "number") {
+    const product = a * b;
+    if (product <= LIMIT && product >= -LIMIT) return product + 0;
+  }
+  if (a === 1) return b;
+  if (b === 1) return a;
+  const aBits = bitLength(a);
+  const bBits = bitLength(b);
+  checkBits(aBits + bBits);
+  spend(2 + (aBits * bBits) / 1e6);
+  return of(BigInt(a) * BigInt(b));
+};
+
+/** Rounded towards zero. */
+export const quotient = (a, b) => {
+  if (typeof a === "number" && typeof b === "number")
+    return (a - (a % b)) / b + 0;
+  return b === 1 ? a : of(BigInt(a) / BigInt(b));
+};
+
+/** With the sign of `a`. */
+export const remainder = (a, b) =>
+  typeof a === "number" && typeof b === "number"
+    ? (a % b) + 0
+    : of(BigInt(a) % BigInt(b));
+
+/** `a / b` rounded down, for a positive `b`. */
+export const floorQuotient = (a, b) =>
+  a < 0 ? add(quotient(add(a, 1), b), -1) : quotient(a, b);
+
+/** `exponent` is a number of at least 0. */
+export const power = (base, exponent) => {
+  if (exponent === 0) return 1;
+  if (exponent === 1) return base;
+  checkBits((bitLength(base) - 1) * exponent);
+  const half = power(base, Math.floor(exponent / 2));
+  const square = multiply(half, half);
+  return exponent % 2 ? multiply(square, base) : square;
+};
+
+/** Lehmer's step: a run of Euclid's steps, worked out on the leading bits alone. */
+const shrinkPair = (large, small) => {
+  const bits = bitLength(large);
+  spend(6 + bits / 400);
+  const dropped = BigInt(bits - LEADING_BITS);
+  let x = Number(large >> dropped);
+  let y = Number(small >> dropped);
+  let [a, b, c, d] = [1, 0, 0, 1];
+  while (y + c !== 0 && y + d !== 0) {
+    const times = Math.floor((x + a) / (y + c));
+    if (times !== Math.floor((x + b) / (y + d))) break;
+    const nextC = a - times * c;
+    const nextD = b - times * d;
+    const nextY = x - times * y;
+    a = c;
+    b = d;
+    x = y;
+    c = nextC;
+    d = nextD;
+    y = nextY;
+  }
+  return b === 0
+    ? [small, large % small]
+    : [
+        BigInt(a) * large + BigInt(b) * small,
+        BigInt(c) * large + BigInt(d) * small,
+      ];
+};
+
+const bigGcd = (a, b) => {
+  let pair = a > b ? [a, b] : [b, a];
+  while (pair[1] > BIG_LIMIT) pair = shrinkPair(pair[0], pair[1]);
+  const [large, small] = pair;
+  return small === 0n ? of(large) : gcd(Number(small), Number(large % small));
+};
+
+/** Never negative. */
+export const gcd = (a, b) => {
+  if (a === 1 || b === 1) return 1;
+  if (typeof a !== "number" || typeof b !== "number")
+    return bigGcd(BigInt(abs(a)), BigInt(abs(b)));
+  let x = a;
+  let y = b;
+  while (y !== 0) {
+    const rest = x % y;
+    x = y;
+    y = rest;
+  }
+  return Math.abs(x);
+};
+
+export const lcm = (a, b) =>
+  a === 0 || b === 0 ? 0 : abs(multiply(quotient(a, gcd(a, b)), b));
+
+/** The base 2 logarithm of a positive Integer, as a float. */
+export const log2 = (a) => {
+  if (typeof a === "number") return Math.log2(a);
+  const dropped = Math.max(bitLength(a) - 53, 0);
+  return dropped + Math.log2(Number(a >> BigInt(dropped)));
+};
+
+/** A start for Newton's method that is never below the root. */
+const rootFromAbove = (a, index) => {
+  const rootBits = Math.floor(bitLength(a) / index);
+  if (rootBits < 40)
+    return BigInt(Math.floor(2 ** (log2(a) / index) * (1 + 1e-13)) + 1);
+  const half = rootBits >> 1;
+  const top = floorRoot(of(a >> BigInt(half * index)), index);
+  return (BigInt(top) + 1n) << BigInt(half);
+};
+
+/** The largest Integer whose `index`th power is at most `a` ≥ 0. */
+export const floorRoot = (a, index) => {
+  if (a < 2 || index === 1) return a;
+  const bits = bitLength(a);
+  if (index >= bits) return 1;
+  if (bits <= 50) {
+    const near = Math.round(a ** (1 / index));
+    return power(near, index) > a ? near - 1 : near;
+  }
+  const big = BigInt(a);
+  const lower = BigInt(index - 1);
+  let guess = rootFromAbove(big, index);
+  for (;;) {
+    spend(5 + (bits * bits) / index / 20_000);
+    const part = guess ** lower;
+    if (part * guess <= big) return of(guess);
+    guess = (lower * guess + big / part) / BigInt(index);
+  }
+};
+
+/** The `index`th root of `a` ≥ 0 if that is whole, else undefined. */
+export const exactRoot = (a, index) => {
+  const root = floorRoot(a, index);
+  return power(root, index) === a ? root : undefined;
+};

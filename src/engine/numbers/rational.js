@@ -1,0 +1,171 @@
+// A Rational is { numerator, denominator }: two Integers in lowest terms, the
+// denominator positive. Results past 4,000 digits stop with `tooLarge`.
+import * as Expr from "../expr.js";
+import { fail } from "../outcome.js";
+import { bitLength, scaleFloat, shift } from "./bits.js";
+import * as Integer from "./integer.js";
+
+const MAX_DIGITS = 4000;
+const MAX_BITS = MAX_DIGITS * Math.log2(10);
+const TOO_LARGE = 10n ** BigInt(MAX_DIGITS);
+const TOO_NEGATIVE = -TOO_LARGE;
+const SAFE_DIGITS = 15;
+const DECIMAL = /^([+-]?)(\d*)\.?(\d*)(?:e([+-]?\d+))?$/i;
+
+const isOversized = (part) =>
+  typeof part !== "number" && (part >= TOO_LARGE || part <= TOO_NEGATIVE);
+
+const make = (numerator, denominator) =>
+  isOversized(numerator) || isOversized(denominator)
+    ? fail("tooLarge")
+    : { numerator, denominator };
+
+const reduce = (numerator, denominator) => {
+  const common = Integer.gcd(numerator, denominator);
+  if (common === 1) return make(numerator, denominator);
+  return make(
+    Integer.quotient(numerator, common),
+    Integer.quotient(denominator, common),
+  );
+};
+
+/** From whole numbers or bigints. */
+export const of = (numerator, denominator = 1) => {
+  const top = Integer.of(numerator);
+  if (denominator === 1) return make(top, 1);
+  const bottom = Integer.of(denominator);
+  if (bottom === 0) fail("divisionByZero");
+  return bottom < 0
+    ? reduce(Integer.negate(top), -bottom)
+    : reduce(top, bottom);
+};
+
+export const ZERO = of(0);
+export const ONE = of(1);
+export const HALF = of(1, 2);
+
+/** Reads "-12.5" or "6.022E23" exactly, and a float as the decimal it prints as. */
+export const fromDecimal = (decimal) => {
+  const text = `${decimal}`;
+  if (text.length <= SAFE_DIGITS && /^\d+$/.test(text))
+    return { numerator: Number(text), denominator: 1 };
+  const [, sign, whole, fraction, exponent = 0] = DECIMAL.exec(text) ?? [];
+  if (!whole && !fraction) fail("syntax");
+  const padded = whole + fraction;
+  let end = padded.length;
+  while (padded[end - 1] === "0") end--;
+  if (end === 0) return ZERO;
+  const digits = padded.slice(0, end);
+  const tens = Number(exponent) + whole.length - end;
+  if (Math.abs(tens) > 4 * MAX_DIGITS || end > 4 * MAX_DIGITS) fail("tooLarge");
+  const size = end <= SAFE_DIGITS ? Number(digits) : Integer.of(BigInt(digits));
+  const top = sign === "-" ? -size : size;
+  const scale = Integer.power(10, Math.abs(tens));
+  return tens < 0 ? reduce(top, scale) : make(Integer.multiply(top, scale), 1);
+};
+
+export const sign = (a) => Integer.sign(a.numerator);
+export const isZero = (a) => a.numerator === 0;
+export const isOne = (a) => a.numerator === 1 && a.denominator === 1;
+export const isInteger = (a) => a.denominator === 1;
+export const equals = (a, b) =>
+  a.numerator === b.numerator && a.denominator === b.denominator;
+
+export const negate = (a) => ({
+  numerator: Integer.negate(a.numerator),
+  denominator: a.denominator,
+});
+
+export const abs = (a) => (a.numerator < 0 ? negate(a) : a);
+
+export const add = (a, b) => {
+  if (a.denominator === b.denominator)
+    return reduce(Integer.add(a.numerator, b.numerator), a.denominator);
+  // Only the denominators' common factor can cancel, which keeps the gcds small.
+  const common = Integer.gcd(a.denominator, b.denominator);
+  const aRest = Integer.quotient(a.denominator, common);
+  const bRest = Integer.quotient(b.denominator, common);
+  const top = Integer.add(
+    Integer.multiply(a.numerator, bRest),
+    Integer.multiply(b.numerator, aRest),
+  );
+  const cancelled = Integer.gcd(top, common);
+  return make(
+    Integer.quotient(top, cancelled),
+    Integer.multiply(aRest, Integer.quotient(b.denominator, cancelled)),
+  );
+};
+
+export const subtract = (a, b) => add(a, negate(b));
+
+export const multiply = (a, b) => {
+  if (a.denominator === 1 && b.denominator === 1)
+    return make(Integer.multiply(a.numerator, b.numerator), 1);
+  const first = Integer.gcd(a.numerator, b.denominator);
+  const second = Integer.gcd(b.numerator, a.denominator);
+  return make(
+    Integer.multiply(
+      Integer.quotient(a.numerator, first),
+      Integer.quotient(b.numerator, second),
+    ),
+    Integer.multiply(
+      Integer.quotient(a.denominator, second),
+      Integer.quotient(b.denominator, first),
+    ),
+  );
+};
+
+export const invert = ({ numerator, denominator }) => {
+  if (numerator === 0) fail("divisionByZero");
+  return numerator < 0
+    ? { numerator: -denominator, denominator: -numerator }
+    : { numerator: denominator, denominator: numerator };
+};
+
+export const divide = (a, b) => multiply(a, invert(b));
+
+const wholePower = (base, exponent) => {
+  if (base === 0 || base === 1) return base;
+  if (base === -1) return Integer.isOdd(exponent) ? -1 : 1;
+  if (exponent > MAX_BITS / Integer.log2(Integer.abs(base)) + 1)
+    fail("tooLarge");
+  return Integer.power(base, exponent);
+};
+
+/** `exponent` is a whole number or a bigint. As in polynomials, 0⁰ is 1 here. */
+export const power = (a, exponent) => {
+  const times = Integer.of(exponent);
+  if (times === 0) return ONE;
+  if (times < 0) return power(invert(a), -times);
+  return make(wholePower(a.numerator, times), wholePower(a.denominator, times));
+};
+
+/** −1, 0 or 1, so that it also sorts. */
+export const compare = (a, b) => {
+  const left = Integer.multiply(a.numerator, b.denominator);
+  const right = Integer.multiply(b.numerator, a.denominator);
+  return left < right ? -1 : left > right ? 1 : 0;
+};
+
+export const floor = (a) =>
+  make(Integer.floorQuotient(a.numerator, a.denominator), 1);
+
+export const ceil = (a) => negate(floor(negate(a)));
+
+/** A float within one unit in the last place. */
+export const toNumber = ({ numerator, denominator }) => {
+  if (typeof numerator === "number" && typeof denominator === "number")
+    return numerator / denominator;
+  // Some Hermes builds convert bigints of 2^63 and up wrongly.
+  const bits = 60 + bitLength(denominator) - bitLength(numerator);
+  const scaled = shift(BigInt(numerator), bits) / BigInt(denominator);
+  return scaleFloat(Number(scaled), -bits);
+};
+
+/** 3, negate(3), quotient(3, 4) or negate(quotient(3, 4)). */
+export const toExpr = ({ numerator, denominator }) => {
+  const top = Expr.number(`${Integer.abs(numerator)}`);
+  const size =
+    denominator === 1 ? top : Expr.quotient(top, Expr.number(`${denominator}`));
+  return numerator < 0 ? Expr.negate(size) : size;
+};
