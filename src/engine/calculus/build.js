@@ -1,0 +1,31 @@
+// Constructors that drop zeros and ones, so that derivatives stay small.
+import { ONE, ZERO, negate, power, product, quotient, sum } from "../expr.js";
+
+export const isZero = (expr) => expr.text === "0";
+export const isOne = (expr) => expr.text === "1";
+
+const flatten = (type, parts) =>
+  parts.flatMap((part) => (part.type === type ? part.args : [part]));
+
+export const plus = (...terms) =>
+  sum(flatten("sum", terms).filter((term) => !isZero(term)));
+
+export const opposite = (expr) => {
+  if (isZero(expr)) return expr;
+  return expr.type === "negate" ? expr.args[0] : negate(expr);
+};
+
+export const minus = (left, right) => plus(left, opposite(right));
+
+export const times = (...factors) =>
+  factors.some(isZero)
+    ? ZERO
+    : product(flatten("product", factors).filter((factor) => !isOne(factor)));
+
+export const over = (top, bottom) =>
+  isZero(top) || isOne(bottom) ? top : quotient(top, bottom);
+
+export const raised = (base, exponent) => {
+  if (isZero(exponent)) return ONE;
+  return isOne(exponent) ? base : power(base, exponent);
+};

@@ -1,0 +1,131 @@
+import {
+  ONE,
+  TWO,
+  ZERO,
+  integer,
+  mapArgs,
+  node,
+  product,
+  root,
+  sum,
+} from "../expr.js";
+import { giveUp, spend } from "../outcome.js";
+import { isZero, minus, opposite, over, plus, raised, times } from "./build.js";
+
+const squared = (expr) => raised(expr, TWO);
+const ln = (expr) => (expr.type === "e" ? ONE : node("ln", expr));
+const oneLess = (expr) =>
+  /^\d{1,9}$/.test(expr.text) ? integer(expr.text - 1) : minus(expr, ONE);
+
+const ofPower = (expr, [base, exponent], [baseSlope, exponentSlope]) =>
+  plus(
+    isZero(exponent)
+      ? ZERO
+      : times(exponent, raised(base, oneLess(exponent)), baseSlope),
+    times(expr, ln(base), exponentSlope),
+  );
+
+const ofQuotient = (expr, [top, bottom], [topSlope, bottomSlope]) =>
+  isZero(bottomSlope)
+    ? over(topSlope, bottom)
+    : over(
+        minus(times(topSlope, bottom), times(top, bottomSlope)),
+        squared(bottom),
+      );
+
+const ofRoot = (expr, [radicand, index], [slope, indexSlope]) =>
+  minus(
+    over(slope, times(index, raised(expr, oneLess(index)))),
+    over(times(expr, ln(radicand), indexSlope), squared(index)),
+  );
+
+const ofLog = (expr, [argument, base], [slope, baseSlope]) =>
+  minus(
+    over(slope, times(argument, ln(base))),
+    over(times(expr, baseSlope), times(base, ln(base))),
+  );
+
+const linear = (expr, args, slopes) => node(expr.type, ...slopes);
+const flat = () => ZERO;
+
+/** Each rule takes the node, its arguments and their derivatives. */
+const RULES = {
+  sum: (expr, args, slopes) => plus(...slopes),
+  negate: (expr, args, [slope]) => opposite(slope),
+  product: (expr, args, slopes) =>
+    plus(
+      ...slopes.map((slope, i) =>
+        times(...args.map((factor, j) => (i === j ? slope : factor))),
+      ),
+    ),
+  quotient: ofQuotient,
+  power: ofPower,
+  root: ofRoot,
+  log: ofLog,
+  ln: (expr, [u], [slope]) => over(slope, u),
+  abs: (expr, [u], [slope]) => over(times(u, slope), expr),
+  sin: (expr, [u], [slope]) => times(slope, node("cos", u)),
+  cos: (expr, [u], [slope]) => opposite(times(slope, node("sin", u))),
+  tan: (expr, [u], [slope]) => over(slope, squared(node("cos", u))),
+  asin: (expr, [u], [slope]) => over(slope, root(minus(ONE, squared(u)))),
+  acos: (expr, [u], [slope]) =>
+    opposite(over(slope, root(minus(ONE, squared(u))))),
+  atan: (expr, [u], [slope]) => over(slope, plus(ONE, squared(u))),
+  degrees: linear,
+  inDegrees: linear,
+  percent: linear,
+  floor: flat,
+  ceil: flat,
+  round: flat,
+};
+
+/**
+ * The derivative by the rules of calculus. It is right wherever every part of
+ * `expr` is smooth, and says nothing of where the derivative exists.
+ */
+export const differentiate = (expr, name) => {
+  spend(4);
+  if (!expr.args) return expr.name === name ? ONE : ZERO;
+  if (expr.type === "derivative")
+    return differentiate(expandDerivatives(expr), name);
+  const slopes = expr.args.map((arg) => differentiate(arg, name));
+  if (slopes.every(isZero)) return ZERO;
+  return (RULES[expr.type] ?? giveUp)(expr, expr.args, slopes);
+};
+
+// A `derivative` node is [body, at]: the slope of `body` where its PARAMETER
+// equals `at`. It stays in the tree because a formula forgets its domain.
+const PARAMETER = { type: "parameter", name: "#" };
+
+/** Replaces the leaves called `name`, except in the bodies of inner derivatives. */
+const replace = (expr, name, value) => {
+  spend();
+  if (!expr.args) return expr.name === name ? value : expr;
+  if (expr.type !== "derivative")
+    return mapArgs(expr, (arg) => replace(arg, name, value));
+  const [body, at] = expr.args;
+  return node("derivative", body, replace(at, name, value));
+};
+
+/** The derivative of `body` to the variable `name`, `order` times, taken at `at`. */
+export const derivativeNode = (body, name, order, at) => {
+  const inner = replace(body, name, PARAMETER);
+  const slope = (count, where) =>
+    node("derivative", count > 1 ? slope(count - 1, PARAMETER) : inner, where);
+  return slope(order, at);
+};
+
+/** The body of a `derivative` node, with `value` for its parameter. */
+export const bodyAt = (derivative, value) =>
+  replace(derivative.args[0], PARAMETER.name, value);
+
+/**
+ * Writes each `derivative` node as formula + 0 × body, which is undefined
+ * wherever the body is. Only at single points can it differ from the node.
+ */
+export const expandDerivatives = (expr) => {
+  if (expr.type !== "derivative") return mapArgs(expr, expandDerivatives);
+  const [body, at] = expr.args.map(expandDerivatives);
+  const formula = differentiate(body, PARAMETER.name);
+  return replace(sum([formula, product([ZERO, body])]), PARAMETER.name, at);
+};
