@@ -1,1 +1,1 @@
-export const plot = {};
+export const plot = { decimalSign: "." };

@@ -1,0 +1,37 @@
+const round = (pixels) => Math.round(pixels * 10) / 10;
+
+const place = (px, py) => `${round(px)} ${round(py)}`;
+
+export const segmentPath = (x1, y1, x2, y2) =>
+  `M${place(x1, y1)}L${place(x2, y2)}`;
+
+export const boxPath = ({ left, top, right, bottom }) =>
+  `M${place(left, top)}H${round(right)}V${round(bottom)}H${round(left)}Z`;
+
+/** The path of traced lines, cut off at the top and bottom of the frame. */
+export const linesPath = (lines, { top, bottom }) => {
+  const clamp = (py) => Math.min(bottom, Math.max(top, py));
+  const cut = (point, other) => {
+    const py = clamp(point.py);
+    if (py === point.py) return place(point.px, py);
+    const share = (py - other.py) / (point.py - other.py);
+    return place(other.px + (point.px - other.px) * share, py);
+  };
+  let path = "";
+  for (const line of lines) {
+    let isPenDown = false;
+    for (let i = 1; i < line.length; i++) {
+      const a = line[i - 1];
+      const b = line[i];
+      const isEndInside = clamp(b.py) === b.py;
+      if (!isEndInside && clamp(a.py) === clamp(b.py)) {
+        isPenDown = false;
+        continue;
+      }
+      if (!isPenDown) path += `M${cut(a, b)}`;
+      path += `L${cut(b, a)}`;
+      isPenDown = isEndInside;
+    }
+  }
+  return path;
+};

@@ -1,0 +1,37 @@
+import { useEffect, useState } from "react";
+import { searchFeatures } from "../../engine/index.js";
+
+const SETTLE_MS = 120;
+const SLICE_MS = 8;
+
+/**
+ * Proves the features of `inputs` once they stop changing, in slices between
+ * frames. `outcome` is undefined until then. `known` keeps the last features of
+ * the same curves, which stay true while the window moves.
+ */
+export const useFeatures = (inputs, { from, to, ...options }) => {
+  const subject = JSON.stringify({ inputs, options });
+  const [found, setFound] = useState();
+
+  useEffect(() => {
+    const asked = JSON.parse(subject);
+    if (asked.inputs.length === 0) return undefined;
+    const search = searchFeatures(asked.inputs, { ...asked.options, from, to });
+    const advance = () => {
+      const deadline = Date.now() + SLICE_MS;
+      let step = search.next();
+      while (!step.done && Date.now() < deadline) step = search.next();
+      if (step.done) setFound({ subject, from, to, outcome: step.value });
+      else timer = setTimeout(advance);
+    };
+    let timer = setTimeout(advance, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [subject, from, to]);
+
+  if (found?.subject !== subject) return { known: [] };
+  const isCurrent = found.from === from && found.to === to;
+  return {
+    outcome: isCurrent ? found.outcome : undefined,
+    known: found.outcome.features ?? [],
+  };
+};
