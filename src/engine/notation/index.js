@@ -1,1 +1,7 @@
-export {};
+export { asWritten } from "./asWritten.js";
+export { compile } from "./compile.js";
+export { isExpr } from "./isExpr.js";
+export { fromNeutral, marksOf, toNeutral } from "./marks.js";
+export { parse } from "./parse.js";
+export { resolve } from "./readInput.js";
+export { toText } from "./toText.js";

@@ -1,0 +1,163 @@
+// Input that calculators disagree on. Each check stops with both readings.
+import { contains } from "../expr.js";
+import { failSyntax } from "./errors.js";
+import { isDigit } from "./numerals.js";
+
+const unsigned = (expr) =>
+  expr.type === "negate" ? unsigned(expr.args[0]) : expr;
+
+const isLiteral = (expr, value) =>
+  expr.type === "number" && Number(expr.text) === value;
+
+/** Reads on through the factors that follow, and returns their text. */
+const readRest = (reader) => {
+  const { end } = reader.last;
+  checkNeighbours(reader);
+  reader.grammar.readImplicitProduct(reader);
+  return reader.textFrom(end);
+};
+
+/** 12 500, 2 3 and x2: a number straight after another operand. */
+export const checkNeighbours = (reader) => {
+  const { last, next, text } = reader;
+  if (next.kind !== "number") return;
+  if (!isDigit(text[next.start]))
+    failSyntax("decimalMark", { start: next.start, end: next.start + 1 });
+  const isLetter = ["name", "pi", "e"].includes(last.kind);
+  if (!isLetter && last.kind !== "number" && last.kind !== "fraction") return;
+
+  const [left, right] = [last, next].map(({ start, end }) =>
+    text.slice(start, end),
+  );
+  const isGrouped = /^[1-9]\d{0,2} \d{3}(?!\d)/.test(`${left} ${right}`);
+  if (!isLetter && !isGrouped)
+    failSyntax("missingOperator", { start: last.start, end: next.end });
+  reader.advance();
+  if (isLetter)
+    reader.failAmbiguous("numberAfterLetter", last.start, [
+      `${left}*${right}`,
+      `${left}^${right}`,
+    ]);
+  while (reader.next.kind === "number") reader.advance();
+  const groups = reader.textFrom(last.start).split(/[^\d.,E+-]+/);
+  reader.failAmbiguous("thousands", last.start, [
+    groups.join(""),
+    groups.join("*"),
+  ]);
+};
+
+/** 6/2(1+2) and 1/2x. */
+export const checkDivisor = (reader, start, divisorStart) => {
+  if (!reader.startsOperand()) return;
+  const division = reader.textFrom(start);
+  const rest = readRest(reader);
+  const dividend = reader.text.slice(start, divisorStart);
+  reader.failAmbiguous("divisor", start, [
+    `(${division})${rest}`,
+    `${dividend}(${reader.textFrom(divisorStart)})`,
+  ]);
+};
+
+/** e^2x. A space or a bracket ends an exponent, and x^2y is a common term. */
+export const checkAfterExponent = (reader, parts) => {
+  if (!reader.startsOperand() || reader.isAfterSpace()) return;
+  if (reader.last.kind === ")" || reader.last.kind === "|") return;
+  const { base, exponent, start, exponentStart } = parts;
+  const isPolynomialTerm =
+    exponent.type === "number" &&
+    reader.next.value !== "x" &&
+    contains(base, (part) => part.type === "variable");
+  if (isPolynomialTerm) return;
+  const raised = reader.textFrom(start);
+  const rest = readRest(reader);
+  const before = reader.text.slice(start, exponentStart);
+  reader.failAmbiguous("exponent", start, [
+    `${before}(${reader.textFrom(exponentStart)})`,
+    `${raised}*${rest}`,
+  ]);
+};
+
+/** 80+20%. Both readings agree on 1+5% and 80+0%, and 10%+20% has only one. */
+export const checkPercentTerm = (reader, { terms, term, start, sign }) => {
+  const percent = unsigned(term);
+  if (percent.type !== "percent" || isLiteral(percent.args[0], 0)) return;
+  if (terms.length === 1 && isLiteral(terms[0], 1)) return;
+  if (terms.every((other) => unsigned(other).type === "percent")) return;
+  const left = reader.text.slice(start, sign.start).trim();
+  const right = reader.textFrom(sign.end).trim();
+  reader.failAmbiguous("percent", start, [
+    `${terms.length > 1 ? `(${left})` : left}*(1${sign.value}${right})`,
+    `${left}${sign.value}(${right})`,
+  ]);
+};
+
+/** 3²log(8) and 2³√8: the small number may belong to either side. */
+export const checkRaisedPrefix = (reader, start) => {
+  const { last, next } = reader;
+  const following = reader.peek(1);
+  if (last.kind !== "number" || following.start > next.end) return;
+  if (!/^\d+$/.test(next.value)) return;
+  if (following.value === "√" && next.value === "2") return;
+  const operand = reader.textFrom(start);
+  reader.advance();
+  const raised = reader.textFrom(next.start);
+  reader.failAmbiguous("raisedNumber", start, [
+    `${operand}*${raised}`,
+    `${operand}${raised}*`,
+  ]);
+};
+
+const isSuffix = ({ kind }) =>
+  kind === "^" || kind === "superscript" || kind === "!" || kind === "%";
+
+/** sin 2x, sin x² and sin π/6. Another function does end the argument. */
+export const checkBareArgument = (reader, argument, start, argumentStart) => {
+  const { next, grammar } = reader;
+  const goesOn =
+    next.kind === "/"
+      ? reader.peek(1).kind !== "function"
+      : isSuffix(next) || (reader.startsOperand() && next.kind !== "function");
+  if (!goesOn) return;
+  const name = reader.text.slice(start, argumentStart).trim();
+  const short = reader.textFrom(argumentStart);
+  const { end } = reader.last;
+  const times = !isSuffix(next) && next.kind !== "/" ? "*" : "";
+  const suffixed = grammar.readSuffixes(reader, argument, argumentStart);
+  const whole = grammar.readNeighbours(reader, suffixed, argumentStart);
+  grammar.readSlashes(reader, whole, argumentStart);
+  reader.failAmbiguous("argument", start, [
+    `${name}(${reader.textFrom(argumentStart)})`,
+    `${name}(${short})${times}${reader.textFrom(end).trim()}`,
+  ]);
+};
+
+/** √x² is |x| or x, depending on where the bar ends. */
+export const checkRadicand = (reader, radicand, start, radicandStart) => {
+  const exponent = reader.next.kind === "^" ? reader.peek(1) : reader.next;
+  const isPower = reader.next.kind === "^" || exponent.kind === "superscript";
+  if (!isPower || reader.last.kind === ")") return;
+  if (radicand.type !== "variable" && radicand.type !== "negate") return;
+  if (Number(exponent.value) % 2 === 1) return;
+  const rooted = reader.textFrom(start);
+  const { end } = reader.last;
+  reader.grammar.readSuffixes(reader, radicand, radicandStart);
+  const sign = reader.text.slice(start, radicandStart);
+  reader.failAmbiguous("radicand", start, [
+    `${sign}(${reader.textFrom(radicandStart)})`,
+    `(${rooted})${reader.textFrom(end)}`,
+  ]);
+};
+
+/** 2 1/3^2. */
+export const checkAfterMixed = (reader, mixed, start) => {
+  if (!isSuffix(reader.next) || reader.next.kind === "%") return;
+  const typed = reader.textFrom(start);
+  const { end } = reader.last;
+  reader.grammar.readSuffixes(reader, mixed, start);
+  const suffix = reader.textFrom(end);
+  const [whole, top, bottom] = mixed.args.map(({ text }) => text);
+  reader.failAmbiguous("mixedNumber", start, [
+    `(${typed})${suffix}`,
+    `(${whole}+${top}/${bottom}${suffix})`,
+  ]);
+};

@@ -1,0 +1,50 @@
+import { ARGUMENT_COUNTS } from "./functions.js";
+
+const MAX_DEPTH = 1000;
+const NUMBER = /^\d+(\.\d+)?(E[+-]?\d+)?$/;
+
+const { sqrt, cbrt, exp, ...FUNCTION_NODES } = ARGUMENT_COUNTS;
+
+const COUNTS = new Map(
+  Object.entries({
+    ...FUNCTION_NODES,
+    log: [2, 2],
+    sum: [2, Infinity],
+    product: [2, Infinity],
+    negate: [1, 1],
+    quotient: [2, 2],
+    power: [2, 2],
+    degrees: [1, 1],
+    inDegrees: [1, 1],
+    factorial: [1, 1],
+    percent: [1, 1],
+    mixed: [3, 3],
+    equation: [2, 2],
+    apply: [1, 1],
+  }),
+);
+
+const isName = (name) => typeof name === "string" && name !== "";
+
+const isLeaf = ({ type, text, name }) => {
+  if (type === "number") return typeof text === "string" && NUMBER.test(text);
+  return type === "variable" ? isName(name) : type === "pi" || type === "e";
+};
+
+const isNode = (json, depth) => {
+  if (!json || depth > MAX_DEPTH) return false;
+  const { type, args, name, order } = json;
+  if (args === undefined) return isLeaf(json);
+  if (!COUNTS.has(type) || !Array.isArray(args)) return false;
+  if (type === "apply" && !(isName(name) && [0, 1, 2].includes(order)))
+    return false;
+  const [fewest, most] = COUNTS.get(type);
+  return (
+    args.length >= fewest &&
+    args.length <= most &&
+    args.every((arg) => isNode(arg, depth + 1))
+  );
+};
+
+/** Whether stored JSON is a tree that the engine can take. */
+export const isExpr = (json) => isNode(json, 0);

@@ -1,0 +1,139 @@
+import { fail } from "../outcome.js";
+import { failAmbiguous, failSyntax } from "./errors.js";
+import { marksOf } from "./marks.js";
+import { tokenize } from "./tokens.js";
+
+const MAX_NESTING = 100;
+
+const OPERAND_STARTS = new Set([
+  "number",
+  "fraction",
+  "name",
+  "pi",
+  "e",
+  "function",
+  "radical",
+  "(",
+]);
+
+const THOUSANDS = /[1-9]\d{0,2}([,;]\d{3})+(?!\d)/y;
+
+/** The parser's place in the tokens. */
+export class Reader {
+  /**
+   * `grammar` holds the operator rules that operands call back into. `places`,
+   * if given, is a map that receives each node's position.
+   */
+  constructor(text, options, grammar, places) {
+    this.text = text;
+    this.options = options;
+    this.grammar = grammar;
+    this.places = places;
+    this.tokens = tokenize(text, options);
+    this.index = 0;
+    this.next = this.tokens[0];
+    this.last = null;
+    this.nesting = 0;
+    this.isInsideBars = false;
+  }
+
+  peek(ahead) {
+    return this.tokens[Math.min(this.index + ahead, this.tokens.length - 1)];
+  }
+
+  advance() {
+    this.last = this.next;
+    this.next = this.tokens[++this.index];
+    return this.last;
+  }
+
+  take(kind) {
+    return this.next.kind === kind && this.advance();
+  }
+
+  isAfterSpace() {
+    return this.next.start > this.last.end;
+  }
+
+  /** Whether the next superscript is the 2 of ²log or the 4 of ⁴√. */
+  startsRaisedPrefix() {
+    if (this.next.kind !== "superscript") return false;
+    const { kind, value } = this.peek(1);
+    return value === "√" || (kind === "function" && value === "log");
+  }
+
+  startsOperand() {
+    const { kind } = this.next;
+    if (kind === "|") return !this.isInsideBars;
+    return OPERAND_STARTS.has(kind) || this.startsRaisedPrefix();
+  }
+
+  checkNesting(extra) {
+    if (this.nesting + extra <= MAX_NESTING) return;
+    const { start, end } = this.last;
+    fail("tooLarge", { reason: "tooDeep", position: { start, end } });
+  }
+
+  /** Applies `rule` one level deeper. A bracket counts its own level. */
+  nested(rule, isBracket = false) {
+    const levels = isBracket || this.next.kind !== "(" ? 1 : 0;
+    this.checkNesting(levels);
+    this.nesting += levels;
+    const result = rule(this);
+    this.nesting -= levels;
+    return result;
+  }
+
+  /** Notes that `expr` was read from `start` up to here. */
+  placed(expr, start) {
+    if (this.places && !this.places.has(expr))
+      this.places.set(expr, { start, end: this.last.end });
+    return expr;
+  }
+
+  textFrom(start) {
+    return this.text.slice(start, this.last.end);
+  }
+
+  /** Offers `replacements` for the text from `start` up to here. */
+  failAmbiguous(reason, start, replacements) {
+    const place = { start, end: this.last.end };
+    failAmbiguous(reason, this.text, place, replacements);
+  }
+
+  /** Stops if the last number and the next separator look like 1,000. */
+  checkThousands() {
+    const { start } = this.last;
+    THOUSANDS.lastIndex = start;
+    const typed = THOUSANDS.exec(this.text)?.[0];
+    if (!typed) return;
+    const place = { start, end: start + typed.length };
+    const groups = typed.split(/[,;]/);
+    if (groups.length > 2 || this.text[place.end] === ".")
+      failSyntax("thousandsSeparator", place);
+    failAmbiguous("thousands", this.text, place, [
+      groups.join(""),
+      groups.join(marksOf(this.options.language).decimal),
+    ]);
+  }
+
+  /** Stops at a token that cannot follow a complete operand. */
+  failOnLeftover() {
+    const { next } = this;
+    if (next.kind === "separator") {
+      this.checkThousands();
+      failSyntax("straySeparator", next);
+    }
+    if (next.kind === ")") failSyntax("unopenedBracket", next);
+    if (next.kind === "=") failSyntax("unexpectedEquals", next);
+    failSyntax("unexpected", next, { name: this.text[next.start] });
+  }
+
+  failOnMissingOperand() {
+    const { next, last } = this;
+    if (next.kind !== "end") failSyntax("missingOperand", next);
+    failSyntax(last ? "unfinished" : "empty", last ?? next, {
+      isUnfinished: true,
+    });
+  }
+}

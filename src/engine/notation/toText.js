@@ -1,0 +1,112 @@
+import { contains } from "../expr.js";
+import { asWritten } from "./asWritten.js";
+import { marksOf } from "./marks.js";
+
+const RADICALS = { 2: "√", 3: "∛" };
+const SUFFIXES = { factorial: "!", percent: "%", degrees: "°" };
+
+const isLetter = (expr) =>
+  expr.type === "e" || (expr.type === "variable" && expr.name.length === 1);
+
+/** Whether two factors read back as a product with no sign between them. */
+const canTouch = (left, right, rightText) => {
+  if (/^[\dE]/.test(rightText)) return false;
+  if (right.type === "quotient" || right.type === "mixed") return false;
+  if (right.type === "variable" && !isLetter(right)) return false;
+  if (left.type === "negate") return canTouch(left.args[0], right, rightText);
+  if (left.type === "number") return !left.text.includes("E");
+  if (left.type === "brackets") return true;
+  if (left.type === "pi") return !/^[a-z]{2}/i.test(rightText);
+  // Two letters could spell a function's name.
+  return isLetter(left) && /^[(√∛]/.test(rightText);
+};
+
+const printer = ({ decimal, separator }) => {
+  const call = (name, args) => `${name}(${args.map(print).join(separator)})`;
+
+  const printProduct = (factors) => {
+    let text = print(factors[0]);
+    for (let i = 1; i < factors.length; i++) {
+      const next = print(factors[i]);
+      text += canTouch(factors[i - 1], factors[i], next) ? next : `*${next}`;
+    }
+    return text;
+  };
+
+  const printSum = (terms) => {
+    let text = print(terms[0]);
+    for (let i = 1; i < terms.length; i++)
+      text += (terms[i].type === "negate" ? "" : "+") + print(terms[i]);
+    return text;
+  };
+
+  const printRoot = ([radicand, index]) => {
+    const sign = RADICALS[index.text];
+    if (!sign) return call("root", [radicand, index]);
+    return radicand.args || radicand.name?.length > 1
+      ? call(sign, [radicand])
+      : sign + print(radicand);
+  };
+
+  const print = (expr) => {
+    const { type, args } = expr;
+    switch (type) {
+      case "number":
+        return decimal === "." ? expr.text : expr.text.replace(".", decimal);
+      case "variable":
+        return expr.name;
+      case "pi":
+        return "π";
+      case "e":
+        return "e";
+      case "brackets":
+        return `(${print(args[0])})`;
+      case "sum":
+        return printSum(args);
+      case "negate":
+        return `-${print(args[0])}`;
+      case "product":
+        return printProduct(args);
+      case "quotient":
+        return `${print(args[0])}/${print(args[1])}`;
+      case "power":
+        return `${print(args[0])}^${print(args[1])}`;
+      case "root":
+        return printRoot(args);
+      case "factorial":
+      case "percent":
+      case "degrees":
+        return print(args[0]) + SUFFIXES[type];
+      case "mixed":
+        return `${print(args[0])} ${print(args[1])}/${print(args[2])}`;
+      case "equation":
+        return `${print(args[0])}=${print(args[1])}`;
+      case "abs":
+        return contains(args[0], (part) => part.type === "abs")
+          ? call("abs", args)
+          : `|${print(args[0])}|`;
+      case "log":
+        return call("log", args[1].text === "10" ? [args[0]] : args);
+      case "apply":
+        return call(expr.name + "'".repeat(expr.order), args);
+      default:
+        return call(type, args);
+    }
+  };
+  return print;
+};
+
+const PRINTERS = {
+  en: printer(marksOf("en")),
+  nl: printer(marksOf("nl")),
+  neutral: printer(marksOf("neutral")),
+};
+
+/** One line that reads back as the same value in the same language and angle mode. */
+export const toText = (expr, { language, angle } = {}) => {
+  const print = PRINTERS[language] ?? PRINTERS.en;
+  if (!expr.args) return print(expr);
+  const text = print(asWritten(expr, { angle, isLinear: true }));
+  // 2e-3 would be ambiguous.
+  return text.includes("e") ? text.replace(/(\d)e(?=[+-]\d)/g, "$1*e") : text;
+};

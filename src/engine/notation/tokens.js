@@ -1,0 +1,145 @@
+import { failSyntax } from "./errors.js";
+import { SPELLINGS, UNSUPPORTED } from "./functions.js";
+import { isDecimalMark, isDigit, readNumeral } from "./numerals.js";
+
+const SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹⁻⁺ˣⁿ";
+const RAISED = "0123456789-+xn";
+export const SUBSCRIPTS = "₀₁₂₃₄₅₆₇₈₉";
+const FRACTIONS = "½⅓⅔¼¾⅕⅖⅗⅘⅙⅚⅐⅛⅜⅝⅞⅑⅒";
+const FRACTION_VALUES =
+  "1/2 1/3 2/3 1/4 3/4 1/5 2/5 3/5 4/5 1/6 5/6 1/7 1/8 3/8 5/8 7/8 1/9 1/10".split(
+    " ",
+  );
+
+/** Each kind of token, with the characters that keyboards and books use for it. */
+const CHARACTERS = {
+  space: " \t\n\r\u00a0\u2009\u200b\u200e\u200f\u202f\ufeff",
+  "+": "+",
+  "-": "-−–—‐‑",
+  "*": "*×·⋅∙•∗",
+  "/": "/⁄∕",
+  "÷": "÷:",
+  "^": "^ˆ",
+  "!": "!",
+  "%": "%",
+  "°": "°º˚",
+  "(": "([",
+  ")": ")]",
+  "|": "|",
+  "=": "=",
+  _: "_",
+  pi: "π",
+  radical: "√∛∜",
+  separator: ",;",
+  prime: "'′’‘´`",
+  doublePrime: '″"”“¨',
+  fraction: FRACTIONS,
+  superscript: SUPERSCRIPTS,
+  subscript: SUBSCRIPTS,
+};
+
+const KINDS = new Map(
+  Object.entries(CHARACTERS).flatMap(([kind, characters]) =>
+    [...characters].map((character) => [character, kind]),
+  ),
+);
+
+const WORDS = [...SPELLINGS.keys(), ...UNSUPPORTED, "pi"].sort(
+  (a, b) => b.length - a.length,
+);
+const WORD = new RegExp(WORDS.join("|"), "iy");
+const LETTER = /[a-zA-Zα-ωΑ-Ω][₀-₉]*/y;
+
+/** Whether more letters could turn `text` into the name of a function. */
+export const beginsWord = (text) =>
+  WORDS.some((word) => word.startsWith(text.toLowerCase()));
+
+const matchAt = (pattern, text, start) => {
+  pattern.lastIndex = start;
+  return pattern.exec(text)?.[0];
+};
+
+const token = (kind, start, end, value) => ({ kind, start, end, value });
+
+/** A run of raised or lowered characters, as ordinary text. */
+const readScript = (kind, text, start) => {
+  let end = start;
+  let value = "";
+  while (KINDS.get(text[end]) === kind)
+    value += RAISED[CHARACTERS[kind].indexOf(text[end++])];
+  return token(kind, start, end, value);
+};
+
+const readSymbol = (kind, text, start) => {
+  const character = text[start];
+  if (kind === "superscript" || kind === "subscript")
+    return readScript(kind, text, start);
+  if (kind === "fraction") {
+    const value = FRACTION_VALUES[FRACTIONS.indexOf(character)];
+    return token(kind, start, start + 1, value);
+  }
+  if (character === "*" && text[start + 1] === "*")
+    return token("^", start, start + 2, "**");
+  return token(kind, start, start + 1, character);
+};
+
+const readWord = (text, start) => {
+  const word = matchAt(WORD, text, start)?.toLowerCase();
+  if (word) {
+    const end = start + word.length;
+    if (word === "pi") return token("pi", start, end, word);
+    if (SPELLINGS.has(word))
+      return token("function", start, end, SPELLINGS.get(word));
+    failSyntax("unknownFunction", { start, end }, { name: word });
+  }
+  const letter = matchAt(LETTER, text, start);
+  if (letter) {
+    const kind = letter === "e" ? "e" : "name";
+    return token(kind, start, start + letter.length, letter);
+  }
+  const name = String.fromCodePoint(text.codePointAt(start));
+  const place = { start, end: start + name.length };
+  return failSyntax("unknownCharacter", place, { name });
+};
+
+/** The names in `scope` that are more than one letter, longest first. */
+const longNamesOf = (scope) =>
+  Object.keys(scope)
+    .filter((name) => name.length > 1)
+    .sort((a, b) => b.length - a.length);
+
+const readLongName = (names, text, start) => {
+  const name = names.find(
+    (candidate) =>
+      text.startsWith(candidate, start) &&
+      !/^(\d\d|[₀-₉]{2})/.test(
+        text.slice(start + candidate.length - 1, start + candidate.length + 1),
+      ),
+  );
+  return name && token("name", start, start + name.length, name);
+};
+
+const readToken = (text, start, language, longNames) => {
+  const character = text[start];
+  if (isDigit(character) || isDecimalMark(character, language)) {
+    const { end, value } = readNumeral(text, start, language);
+    return token("number", start, end, value);
+  }
+  const longName = longNames && readLongName(longNames, text, start);
+  if (longName) return longName;
+  const kind = KINDS.get(character);
+  return kind ? readSymbol(kind, text, start) : readWord(text, start);
+};
+
+/** Splits text into `{ kind, start, end, value }`; the last kind is "end". */
+export const tokenize = (text, { language, scope }) => {
+  const longNames = scope && longNamesOf(scope);
+  const tokens = [];
+  for (let at = 0; at < text.length;) {
+    const next = readToken(text, at, language, longNames);
+    if (next.kind !== "space") tokens.push(next);
+    at = next.end;
+  }
+  tokens.push(token("end", text.length, text.length, ""));
+  return tokens;
+};
