@@ -1,0 +1,96 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { fromNeutral } from "../../engine/index.js";
+import { useColours } from "../../theme.js";
+import { Icon, Row, Text, Touchable } from "../controls/index.js";
+import { useMaths } from "../maths/useMaths.js";
+import { speakKeys } from "./keys.js";
+import { styles } from "./MathField.style.js";
+import { useSpokenAfterPause } from "./useSpokenAfterPause.js";
+
+const CONTEXT = 12;
+const LONGEST_MARK = 24;
+const LONGEST_READING = 60;
+
+const head = (text, length) =>
+  text.length > length ? `${text.slice(0, length)}…` : text;
+
+const tail = (text, length) =>
+  text.length > length ? `…${text.slice(-length)}` : text;
+
+const withPlace = (message, value, position, t) => {
+  if (!position) return message;
+  const { start, end } = position;
+  if (start >= value.length) return t("field.placeAtEnd", { message });
+  const name = speakKeys(value.slice(start, end).slice(0, LONGEST_MARK), t);
+  return t("field.place", { message, number: start + 1, name });
+};
+
+/** Why the neutral text `value` failed, where, and how else it could be read. */
+export const FieldMessage = ({ label, value, failure, onChange }) => {
+  const { t } = useTranslation();
+  const { explain } = useMaths();
+  const { position, readings } = failure;
+  const cause = failure.message ?? explain(failure);
+  const message = label ? `${label}: ${cause}` : cause;
+  const spoken = withPlace(message, value, position, t);
+  useSpokenAfterPause(spoken);
+
+  return (
+    <View style={styles.field}>
+      <View accessible role="note" aria-label={spoken} style={styles.message}>
+        <Icon name="alert-circle-outline" size={18} colour="error" />
+        <View style={styles.explanation}>
+          <Text variant="small" colour="error">
+            {message}
+          </Text>
+          {position && !readings && <Place value={value} {...position} />}
+        </View>
+      </View>
+      {readings && (
+        <Row>
+          {readings.map((reading) => (
+            <Reading
+              key={reading}
+              reading={reading}
+              from={Math.max(0, (position?.start ?? 0) - 2 * CONTEXT)}
+              onPress={() => onChange(reading)}
+            />
+          ))}
+        </Row>
+      )}
+    </View>
+  );
+};
+
+const Place = ({ value, start, end }) => {
+  const { i18n } = useTranslation();
+  const { error } = useColours();
+  const text = fromNeutral(value, i18n.language);
+
+  return (
+    <Text aria-hidden>
+      {tail(text.slice(0, start), CONTEXT)}
+      <Text colour="page" style={[styles.mark, { backgroundColor: error }]}>
+        {head(text.slice(start, end), LONGEST_MARK) || "\u00a0?\u00a0"}
+      </Text>
+      {head(text.slice(end), CONTEXT)}
+    </Text>
+  );
+};
+
+const Reading = ({ reading, from, onPress }) => {
+  const { t, i18n } = useTranslation();
+  const { brand, tint } = useColours();
+  const part = head((from ? "…" : "") + reading.slice(from), LONGEST_READING);
+
+  return (
+    <Touchable
+      label={t("field.readAs", { reading: speakKeys(part, t) })}
+      style={[styles.reading, { borderColor: brand, backgroundColor: tint }]}
+      onPress={onPress}
+    >
+      <Text>{fromNeutral(part, i18n.language)}</Text>
+    </Touchable>
+  );
+};

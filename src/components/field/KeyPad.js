@@ -1,0 +1,46 @@
+import { memo, useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Key } from "./Key.js";
+import { styles } from "./KeyPad.style.js";
+import { layerAfter } from "./pads.js";
+import { usePadLayout } from "./usePadLayout.js";
+
+/** Draws a pad from pads.js. It switches layers itself; `onPress` gets the other keys. */
+export const KeyPad = memo(function KeyPad({ pad, onPress }) {
+  const { t } = useTranslation();
+  const { keyHeight, padWidth } = usePadLayout();
+  const [chosen, setChosen] = useState("main");
+  const layer = chosen in pad ? chosen : "main";
+
+  const press = useCallback(
+    (key) => {
+      setChosen((now) => layerAfter(now, key));
+      if (!key.layer) onPress(key);
+    },
+    [onPress],
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label={t("field.pad")}
+      style={[styles.pad, { width: padWidth }]}
+    >
+      {pad[layer].map((row, top) => (
+        <View key={top} style={[styles.row, { height: keyHeight }]}>
+          {row.map(({ key, span }, left) => (
+            // Keyed by place, so that the focus stays when the layer changes.
+            <Key
+              key={left}
+              definition={key}
+              span={span}
+              isOn={key.layer === layer}
+              onPress={press}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});

@@ -1,0 +1,23 @@
+import { StyleSheet } from "react-native";
+import { RADIUS } from "../../theme.js";
+
+export const styles = StyleSheet.create({
+  pad: { alignSelf: "center", padding: 2 },
+  row: { flexDirection: "row" },
+  key: { borderRadius: RADIUS },
+  cap: {
+    flex: 1,
+    margin: 2,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    userSelect: "none",
+  },
+  face: { flexDirection: "row", alignItems: "flex-start" },
+  large: { fontSize: 22 },
+  medium: { fontSize: 20 },
+  small: { fontSize: 16 },
+  tiny: { fontSize: 14 },
+  raised: { fontSize: 11, marginTop: -2 },
+});

@@ -1,0 +1,108 @@
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
+import { View } from "react-native";
+import { FieldMessage } from "./FieldMessage.js";
+import { endsTyping } from "./caret";
+import { useDock } from "./dock.js";
+import { isUnfinished } from "./editing.js";
+import { styles } from "./MathField.style.js";
+import { MathInput } from "./MathInput.js";
+import { formulaPad, NUMBER_PAD } from "./pads.js";
+
+// Long enough for the tap that took the focus to end before anything moves.
+const TAP_MS = 250;
+
+/**
+ * A field for maths, with the dock's key pad and its own error line.
+ *
+ * - `value` and `onChange` carry neutral text.
+ * - `keys` is "number" or "formula"; `letters` are the formula's variables.
+ * - `failure` is the engine's outcome for the text, or `{ message }`.
+ * - `hideMessage` only marks the field; a grid shows one FieldMessage below it.
+ * - Without `onSubmit`, Enter closes the key pad.
+ */
+export const MathField = ({
+  ref,
+  value,
+  onChange,
+  failure,
+  hideMessage,
+  keys = "number",
+  letters = "xy",
+  onSubmit,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}) => {
+  const dock = useDock();
+  const view = useRef(null);
+  const input = useRef(null);
+  const field = useRef(null);
+  const leaving = useRef(null);
+  const [isTyping, setTyping] = useState(false);
+
+  useImperativeHandle(ref, () => ({ focus: () => input.current.focus() }), []);
+  useImperativeHandle(field, () => ({
+    press: (key) => input.current.press(key),
+    focus: () => input.current.focus(),
+    reveal: () => dock.reveal(view.current),
+  }));
+  useEffect(
+    () => () => {
+      clearTimeout(leaving.current);
+      dock.hide(field);
+    },
+    [dock],
+  );
+
+  const showPad = () => {
+    clearTimeout(leaving.current);
+    dock.show(field, keys === "formula" ? formulaPad(letters) : NUMBER_PAD);
+  };
+
+  const leave = (event) => {
+    const closesPad = endsTyping(event);
+    leaving.current = setTimeout(() => {
+      setTyping(false);
+      if (closesPad) dock.hide(field);
+    }, TAP_MS);
+    onBlur?.();
+  };
+
+  const isWaiting = isUnfinished(value, failure) && (isTyping || !value.trim());
+  const isInvalid = Boolean(failure && !failure.exact) && !isWaiting;
+
+  return (
+    <View
+      ref={view}
+      style={[styles.field, style]}
+      onLayout={isTyping ? () => field.current?.reveal() : undefined}
+    >
+      <MathInput
+        {...props}
+        ref={input}
+        value={value}
+        isInvalid={isInvalid}
+        selectsAll={keys === "number"}
+        onChange={(text) => {
+          setTyping(true);
+          onChange(text);
+        }}
+        onSubmit={() => {
+          setTyping(false);
+          if (onSubmit) onSubmit();
+          else dock.hide(field);
+        }}
+        onFocus={() => {
+          showPad();
+          onFocus?.();
+        }}
+        onTap={showPad}
+        onBlur={leave}
+      />
+      {isInvalid && !hideMessage && (
+        <FieldMessage value={value} failure={failure} onChange={onChange} />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,58 @@
+import { useImperativeHandle, useRef } from "react";
+import { useColours } from "../../theme.js";
+import { TextField } from "../controls/index.js";
+import { padInputProps } from "./caret";
+import { styles } from "./MathField.style.js";
+import { useLine } from "./useLine.js";
+
+const doNothing = () => {};
+
+/**
+ * The bare input under MathField, for a tool that draws its own key pad. Its
+ * ref has `focus()`, `press(key)`, and `edit(line => line)`.
+ */
+export const MathInput = ({
+  ref,
+  value,
+  onChange,
+  onSubmit,
+  onTap = doNothing,
+  selectsAll = false,
+  isInvalid,
+  compact,
+  inputStyle,
+  ...props
+}) => {
+  const { error } = useColours();
+  const inputRef = useRef(null);
+  const { inputProps, read, write, press } = useLine({
+    inputRef,
+    value,
+    onChange,
+  });
+
+  useImperativeHandle(ref, () => ({
+    focus: () => inputRef.current.focus(),
+    press: (key) => (key.action === "submit" ? onSubmit() : press(key)),
+    edit: (change) => write(change(read())),
+  }));
+
+  return (
+    <TextField
+      {...props}
+      {...inputProps}
+      {...padInputProps({ selectsAll, onTap })}
+      ref={inputRef}
+      aria-invalid={isInvalid}
+      // Phones know only the first of these, browsers only the second.
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      onSubmitEditing={() => onSubmit()}
+      inputStyle={[
+        compact && styles.compact,
+        isInvalid && [styles.invalid, { borderColor: error }],
+        inputStyle,
+      ]}
+    />
+  );
+};

@@ -1,0 +1,37 @@
+import { GAP } from "../../theme.js";
+
+// The phones' side of the caret; caret.web.js is the browser's.
+
+/** `reported` is the input's last selection event. */
+export const readSelection = (_input, reported) => reported;
+
+export const placeCaret = (input, caret) => input.setSelection(caret, caret);
+
+/** Props for an input that is typed into with a key pad. */
+export const padInputProps = ({ selectsAll, onTap }) => ({
+  showSoftInputOnFocus: false,
+  selectTextOnFocus: selectsAll,
+  onPressIn: onTap,
+});
+
+/** Props for a view whose buttons leave the caret alone, as all do here. */
+export const keepCaretProps = () => ({});
+
+/** Here only another input, or a tap on the bare page, takes the focus. */
+export const endsTyping = () => true;
+
+/** Scrolls `view` up if the key pad covers it. `area` is what the pad leaves. */
+export const reveal = (view, { area, scroller }) => {
+  if (!scroller) return;
+  area.measureInWindow((_x, areaTop, _width, areaHeight) =>
+    view.measureInWindow((_left, top, _wide, height) => {
+      if (top + height <= areaTop + areaHeight) return;
+      view.measureLayout(scroller.getInnerViewRef(), (_across, y) =>
+        scroller.scrollTo({
+          y: y + height + GAP - areaHeight,
+          animated: false,
+        }),
+      );
+    }),
+  );
+};

@@ -1,0 +1,9 @@
+import { createContext, useContext } from "react";
+
+export const DockContext = createContext(null);
+
+/**
+ * The nearest KeyPadDock. A tool may call its `hide()`, and one with a
+ * ScrollView of its own gives that the dock's `scrollRef`.
+ */
+export const useDock = () => useContext(DockContext);
