@@ -3,6 +3,8 @@ import { contains } from "../expr.js";
 import { failSyntax } from "./errors.js";
 import { isDigit } from "./numerals.js";
 
+const MIXED_SO_FAR = /^\d+\s+[1-9]\d*(\/\d*)?$/;
+
 const unsigned = (expr) =>
   expr.type === "negate" ? unsigned(expr.args[0]) : expr;
 
@@ -31,7 +33,11 @@ export const checkNeighbours = (reader) => {
   );
   const isGrouped = /^[1-9]\d{0,2} \d{3}(?!\d)/.test(`${left} ${right}`);
   if (!isLetter && !isGrouped)
-    failSyntax("missingOperator", { start: last.start, end: next.end });
+    failSyntax(
+      "missingOperator",
+      { start: last.start, end: next.end },
+      { isUnfinished: MIXED_SO_FAR.test(text.slice(last.start)) },
+    );
   reader.advance();
   if (isLetter)
     reader.failAmbiguous("numberAfterLetter", last.start, [

@@ -28,10 +28,14 @@ const isWhole = ({ kind, value }) => kind === "number" && /^\d+$/.test(value);
 export const isFunction = (entry) => entry?.parameter !== undefined;
 
 /** The value of a superscript such as ², ⁻³ or ²ˣ. */
-export const raisedValue = (token) => {
+export const readRaised = (reader) => {
+  const token = reader.advance();
   const [, sign, digits, letter] =
     /^([-+]?)(\d*)([xn]?)$/.exec(token.value) ?? [];
-  if (!digits && !letter) failSyntax("missingOperand", token);
+  if (!digits && !letter)
+    failSyntax("missingOperand", token, {
+      isUnfinished: reader.next.kind === "end",
+    });
   const factors = [];
   if (digits) factors.push(number(digits));
   if (letter) factors.push(variable(letter));
@@ -163,7 +167,7 @@ const readBase = (reader, start) => {
   if (reader.isAfterSpace() || !isWhole(reader.next)) return undefined;
   if (reader.peek(1).kind !== "(") return undefined;
   const digits = reader.advance().value;
-  return reader.failAmbiguous("logBase", start, [
+  return reader.failAmbiguous("numberAfterLog", start, [
     `log${digits.replace(/\d/g, (digit) => SUBSCRIPTS[digit])}`,
     `log(${digits})*`,
   ]);
@@ -171,7 +175,7 @@ const readBase = (reader, start) => {
 
 /** The exponent of sin²(x), sin^2(x) and sin^-1(x). */
 const readCallExponent = (reader) => {
-  if (reader.next.kind === "superscript") return raisedValue(reader.advance());
+  if (reader.next.kind === "superscript") return readRaised(reader);
   return reader.take("^") ? reader.nested(readSignedOperand) : undefined;
 };
 
@@ -241,7 +245,7 @@ const readByKind = (reader, start) => {
       return quotient(...fractionParts(reader.advance()));
   }
   if (!reader.startsRaisedPrefix()) return reader.failOnMissingOperand();
-  const raised = raisedValue(reader.advance());
+  const raised = readRaised(reader);
   const read = reader.next.kind === "radical" ? readRoot : readCall;
   return read(reader, start, raised);
 };

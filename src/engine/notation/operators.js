@@ -2,7 +2,7 @@
 // nodes, so that a tree is only as deep as its text is nested.
 import { negate, node, power, product, quotient, sum } from "../expr.js";
 import { failSyntax } from "./errors.js";
-import { raisedValue, readOperand } from "./operands.js";
+import { readOperand, readRaised } from "./operands.js";
 import {
   checkAfterExponent,
   checkDivisor,
@@ -28,7 +28,7 @@ const readSuffix = (reader, operand, start) => {
       if (reader.isAfterSpace()) return null;
       checkRaisedPrefix(reader, start);
     }
-    return power(operand, raisedValue(reader.advance()));
+    return power(operand, readRaised(reader));
   }
   if (kind !== "!" && kind !== "%" && kind !== "°") return null;
   reader.advance();

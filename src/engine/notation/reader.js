@@ -17,6 +17,7 @@ const OPERAND_STARTS = new Set([
 ]);
 
 const THOUSANDS = /[1-9]\d{0,2}([,;]\d{3})+(?!\d)/y;
+const RAISED_LOG_SO_FAR = /^[⁰¹²³⁴-⁹]+(lo?)?$/;
 
 /** The parser's place in the tokens. */
 export class Reader {
@@ -131,7 +132,10 @@ export class Reader {
 
   failOnMissingOperand() {
     const { next, last } = this;
-    if (next.kind !== "end") failSyntax("missingOperand", next);
+    if (next.kind !== "end")
+      failSyntax("missingOperand", next, {
+        isUnfinished: RAISED_LOG_SO_FAR.test(this.text.slice(next.start)),
+      });
     failSyntax(last ? "unfinished" : "empty", last ?? next, {
       isUnfinished: true,
     });

@@ -1,0 +1,54 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Notice, Text, Touchable, useCopy } from "../controls/index.js";
+import { formsOf } from "./formsOf.js";
+import { Maths } from "./Maths.js";
+import { styles } from "./Result.style.js";
+import { useMaths } from "./useMaths.js";
+
+/**
+ * Any engine outcome, or `{ approximately: float }`: the value, which copies on
+ * a tap, or the message. An unfinished input shows nothing yet.
+ */
+export const Result = ({ label, outcome, angle, size = 24 }) => {
+  const { t } = useTranslation();
+  const maths = useMaths(angle);
+  const copy = useCopy();
+  const { exact, prefersDecimal, approximately } = outcome ?? {};
+  const forms = useMemo(
+    () => formsOf({ exact, prefersDecimal, approximately }),
+    [exact, prefersDecimal, approximately],
+  );
+
+  if (!outcome || outcome.isUnfinished) return null;
+  if (forms.length === 0)
+    return (
+      <Notice kind={outcome.error ? "error" : "info"}>
+        {[label, maths.explain(outcome)].filter(Boolean).join(": ")}
+      </Notice>
+    );
+
+  const spoken = forms.map(({ expr, prefix }) => maths.speak(expr, prefix));
+  return (
+    <Touchable
+      label={[label, spoken.join(", ")].filter(Boolean).join(" ")}
+      accessibilityHint={t("maths.copy")}
+      onPress={() => copy(maths.print(forms[0].expr))}
+    >
+      <View style={styles.result}>
+        {Boolean(label) && <Text style={styles.label}>{label}</Text>}
+        {forms.map((form, i) => (
+          <Maths
+            key={i}
+            {...form}
+            angle={angle}
+            size={i ? Math.max(16, size * 0.75) : size}
+            bold={i === 0}
+            isSilent
+          />
+        ))}
+      </View>
+    </Touchable>
+  );
+};

@@ -1,0 +1,12 @@
+import { StyleSheet } from "react-native";
+import { GAP } from "../../theme.js";
+
+export const styles = StyleSheet.create({
+  result: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: GAP / 2,
+  },
+  label: { flexShrink: 1 },
+});

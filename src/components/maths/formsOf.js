@@ -1,0 +1,31 @@
+import { Expr } from "../../engine/index.js";
+import { decimalOf, roundedFloat } from "../../language/decimals.js";
+
+export const USUAL_DIGITS = 10;
+const FLOAT_DIGITS = 6;
+
+const isPlainNumber = (expr) =>
+  expr.type === "negate"
+    ? isPlainNumber(expr.args[0])
+    : expr.type === "number" && expr.text.length <= 15;
+
+/** What a result shows, the main form first: `[{ expr, prefix: "=" | "≈" }]`. */
+export const formsOf = ({ exact, prefersDecimal, approximately }) => {
+  if (approximately !== undefined)
+    return [{ expr: roundedFloat(approximately, FLOAT_DIGITS), prefix: "≈" }];
+  if (!exact) return [];
+  if (exact.type === "equation") return [{ expr: exact }];
+  const exactForm = { expr: exact, prefix: "=" };
+  const needsNoDecimal =
+    isPlainNumber(exact) || Expr.variablesOf(exact).length > 0;
+  const decimal = !needsNoDecimal && decimalOf(exact, USUAL_DIGITS);
+  if (!decimal) return [exactForm];
+  const decimalForm = {
+    expr: decimal.expr,
+    prefix: decimal.isExact ? "=" : "≈",
+  };
+  // Nothing exact may follow a rounded value with an equals sign.
+  return prefersDecimal && decimal.isExact
+    ? [decimalForm, exactForm]
+    : [exactForm, decimalForm];
+};
