@@ -1,1 +1,7 @@
-export {};
+export {
+  addRowMultiple,
+  determinantOf,
+  inverseOf,
+  scaleRow,
+  swapRows,
+} from "./elimination.js";
