@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { attempt } from "../../outcome.js";
 import { factorPolynomial } from "./factor.js";
 import { multiply, power, primitive } from "./polynomial.js";
