@@ -172,3 +172,5 @@ export const exactRoot = (a, index) => {
   const root = floorRoot(a, index);
   return power(root, index) === a ? root : undefined;
 };
+
+export const toText = (a) => `${a}`;

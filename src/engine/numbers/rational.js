@@ -6,7 +6,7 @@ import { bitLength, scaleFloat, shift } from "./bits.js";
 import * as Integer from "./integer.js";
 
 const MAX_DIGITS = 4000;
-const MAX_BITS = MAX_DIGITS * Math.log2(10);
+export const MAX_BITS = MAX_DIGITS * Math.log2(10);
 const TOO_LARGE = 10n ** BigInt(MAX_DIGITS);
 const TOO_NEGATIVE = -TOO_LARGE;
 const SAFE_DIGITS = 15;

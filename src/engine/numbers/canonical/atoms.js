@@ -1,0 +1,84 @@
+// An atom is a real number with no simpler form. Atoms with equal keys are equal.
+// Only a positive atom gets a fractional exponent, only a non-zero one a negative.
+//
+//   radical  a whole `base`; its exponent lies between 0 and 1
+//   pi
+//   group    a positive sum kept whole: under a root, in a divisor, or too long to expand
+//   exp ln sin cos tan asin acos atan   that function of `argument`
+//
+// `mayHide` marks atoms that can combine into something simpler unnoticed, as
+// in sin²1 + cos²1.
+import * as Rational from "../rational.js";
+import {
+  ONE,
+  fromAtom,
+  fromInteger,
+  hasOnly,
+  keyOf,
+  rationalKey,
+  scale,
+} from "./terms.js";
+
+const atomOf = (type, key, argument, traits) => ({
+  type,
+  key,
+  argument,
+  base: traits.base,
+  multiple: traits.multiple,
+  invert: traits.invert,
+  isPositive: traits.isPositive ?? false,
+  isAlgebraic: traits.isAlgebraic ?? false,
+  mayHide: traits.mayHide ?? false,
+  // Filled in when first needed.
+  estimate: undefined,
+  enclosure: undefined,
+});
+
+export const isRadical = ({ atom }) => atom.type === "radical";
+export const isAlgebraic = ({ atom }) => atom.isAlgebraic;
+export const mayHide = ({ atom }) => atom.mayHide;
+export const isInverseTrig = (atom) =>
+  atom?.type === "asin" || atom?.type === "acos" || atom?.type === "atan";
+
+export const radicalAtom = (base) =>
+  atomOf("radical", `#${base}`, undefined, {
+    base,
+    isPositive: true,
+    isAlgebraic: true,
+  });
+
+export const integerLogAtom = (base) =>
+  atomOf("ln", `ln${base}`, fromInteger(base), { base, isPositive: true });
+
+export const functionAtom = (type, argument, isPositive) =>
+  atomOf(type, `${type}(${keyOf(argument)})`, argument, {
+    isPositive,
+    mayHide: type !== "exp" || !hasOnly(argument, isRadical),
+  });
+
+/** `invert`, if given, returns the reciprocal with a rational denominator. */
+export const groupAtom = (argument, invert) =>
+  atomOf("group", `(${keyOf(argument)})`, argument, {
+    invert,
+    isPositive: true,
+    isAlgebraic: hasOnly(argument, isAlgebraic),
+    mayHide: true,
+  });
+
+export const PI = fromAtom(atomOf("pi", "Pi", undefined, { isPositive: true }));
+export const E_ATOM = functionAtom("exp", ONE, true);
+export const E = fromAtom(E_ATOM);
+
+/** A function of the acute angle `multiple`·π. cos 20° and sin 70° share a key. */
+export const acuteAtom = (type, multiple) => {
+  const key =
+    type === "cos"
+      ? `sin${rationalKey(Rational.subtract(Rational.HALF, multiple))}`
+      : `${type}${rationalKey(multiple)}`;
+  return atomOf(type, key, scale(PI, multiple), {
+    multiple,
+    isPositive: true,
+    isAlgebraic: true,
+    mayHide: true,
+  });
+};

@@ -1,0 +1,114 @@
+import { attempt, giveUp } from "../../outcome.js";
+import { bitLength } from "../bits.js";
+import * as Functions from "../intervals/functions.js";
+import * as Interval from "../intervals/interval.js";
+import { pi } from "../intervals/pi.js";
+import * as Rational from "../rational.js";
+import { hasOnly, keyOf } from "./terms.js";
+
+export const FIRST_BITS = 64;
+const MAX_BITS = 17_000;
+const SIGN_BITS = 2048;
+const SIGN_STEPS = 500_000;
+
+const { exp, ln, sin, cos, tan, asin, acos, atan } = Functions;
+const FUNCTIONS = { exp, ln, sin, cos, tan, asin, acos, atan };
+const PERIODIC = ["sin", "cos", "tan"];
+
+const computeAtom = ({ type, base, argument }, bits) => {
+  if (type === "pi") return pi(bits);
+  if (type === "radical") return Interval.fromRational(Rational.of(base), bits);
+  let inner = encloseSum(argument, bits);
+  if (type === "group") return inner;
+  // Whole turns cancel the leading bits of a large angle.
+  const size = Interval.magnitude(inner);
+  if (size > 8 && PERIODIC.includes(type)) {
+    if (bits + size > MAX_BITS) throw Interval.TOO_WIDE;
+    inner = encloseSum(argument, bits + size);
+  }
+  return FUNCTIONS[type](inner, bits);
+};
+
+const encloseAtom = (atom, bits) => {
+  // π and e outlive a call, and what one call costs must not depend on another.
+  if (!atom.mayHide) return computeAtom(atom, bits);
+  if (atom.enclosure?.bits !== bits)
+    atom.enclosure = { bits, interval: computeAtom(atom, bits) };
+  return atom.enclosure.interval;
+};
+
+const encloseFactor = ({ atom, exponent }, bits) => {
+  if (atom.type === "exp" && atom.argument[0].key === "")
+    return exp(Interval.fromRational(exponent, bits + 40), bits);
+  const base = encloseAtom(atom, bits);
+  if (Rational.isOne(exponent)) return base;
+  if (bitLength(exponent.numerator) > 50) {
+    const times = Interval.fromRational(exponent, bits);
+    return exp(Interval.multiply(ln(base, bits), times, bits), bits);
+  }
+  return Functions.power(base, exponent, bits);
+};
+
+const encloseSum = (value, bits) => {
+  let total = Interval.ZERO;
+  for (const { coefficient, factors } of value) {
+    let term = Interval.fromRational(coefficient, bits);
+    for (const factor of factors)
+      term = Interval.multiply(term, encloseFactor(factor, bits), bits);
+    total = Interval.add(total, term, bits);
+  }
+  return total;
+};
+
+/** An interval around the value, worked out with `bits` bits; undefined if those are too few. */
+export const encloseAt = (value, bits) => {
+  try {
+    return encloseSum(value, bits);
+  } catch (thrown) {
+    if (thrown === Interval.TOO_WIDE) return undefined;
+    throw thrown;
+  }
+};
+
+/** Raises the precision until `settle(interval, bits)` returns something. */
+export const refineUntil = (value, settle, firstBits, maxBits = MAX_BITS) => {
+  for (let bits = firstBits; ; bits = Math.min(3 * bits, maxBits)) {
+    const interval = encloseAt(value, bits);
+    const answer = interval && settle(interval, bits);
+    if (answer !== undefined || bits >= maxBits) return answer;
+  }
+};
+
+/** An interval whose ends agree in `bits` bits, for a value that is not zero. */
+export const encloseTightly = (value, bits) =>
+  refineUntil(
+    value,
+    (interval) => (Interval.isNarrow(interval, bits) ? interval : undefined),
+    bits + 16,
+  ) ?? giveUp();
+
+const evidentSign = (value) => {
+  if (value.length === 0) return 0;
+  const sign = Rational.sign(value[0].coefficient);
+  return value.every((term) => Rational.sign(term.coefficient) === sign) &&
+    hasOnly(value, ({ atom }) => atom.isPositive)
+    ? sign
+    : undefined;
+};
+
+/** The sign, if the form or one cheap interval shows it. */
+export const quickSign = (value, bits = FIRST_BITS) =>
+  evidentSign(value) ?? refineUntil(value, Interval.sign, bits, bits);
+
+/** The sign, if a finer interval shows it. Longer numbers can cancel further. */
+export const searchSign = (value) => {
+  const maxBits = Math.min(SIGN_BITS + 8 * keyOf(value).length, MAX_BITS);
+  const search = () => ({
+    sign: refineUntil(value, Interval.sign, 3 * FIRST_BITS, maxBits),
+  });
+  return attempt(search, SIGN_STEPS).sign;
+};
+
+/** The sign of a value that is known not to be zero. */
+export const nonZeroSign = (value) =>
+  quickSign(value) ?? searchSign(value) ?? giveUp();

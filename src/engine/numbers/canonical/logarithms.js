@@ -1,0 +1,41 @@
+import * as Rational from "../rational.js";
+import { E_ATOM, functionAtom, integerLogAtom } from "./atoms.js";
+import { assemble, multiply } from "./product.js";
+import { factorOutPositive } from "./quotient.js";
+import { rationalPower, splitRational } from "./roots.js";
+import * as Terms from "./terms.js";
+
+const { fromAtom, scale } = Terms;
+
+const logOfAtom = (atom) => {
+  if (atom.type === "exp") return atom.argument;
+  if (atom.type === "radical") return fromAtom(integerLogAtom(atom.base));
+  const argument = atom.type === "group" ? atom.argument : fromAtom(atom);
+  return fromAtom(functionAtom("ln", argument, atom.type === "pi"));
+};
+
+/** The natural logarithm of a positive value, split over its factors. */
+export const logarithm = (value) => {
+  const { coefficient, factors } = factorOutPositive(value);
+  return Terms.addAll([
+    ...splitRational(coefficient).map(({ base, count }) =>
+      scale(fromAtom(integerLogAtom(base)), Rational.of(count)),
+    ),
+    ...factors.map(({ atom, exponent }) => scale(logOfAtom(atom), exponent)),
+  ]);
+};
+
+const exponentialOfTerm = (term) => {
+  const exponent = term.coefficient;
+  const lone = Terms.loneAtom(term);
+  if (lone?.type === "ln") return rationalPower(lone.argument, exponent);
+  const atom =
+    term.key === ""
+      ? E_ATOM
+      : functionAtom("exp", [Terms.withCoefficient(term, Rational.ONE)], true);
+  return assemble(Rational.ONE, [{ atom, exponent }]);
+};
+
+/** e to a power, split over its terms. */
+export const exponential = (value) =>
+  value.map(exponentialOfTerm).reduce(multiply, Terms.ONE);

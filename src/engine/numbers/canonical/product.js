@@ -1,0 +1,132 @@
+import { fail } from "../../outcome.js";
+import * as Integer from "../integer.js";
+import * as Rational from "../rational.js";
+import { isRadical } from "./atoms.js";
+import {
+  ONE,
+  addAll,
+  asRational,
+  hasOnly,
+  mergeFactors,
+  scale,
+  termOf,
+  withCoefficient,
+} from "./terms.js";
+
+/** The most terms that a power of a sum is expanded into. */
+export const MAX_TERMS = 32;
+const MAX_EXPONENT = 1e10;
+
+/** At least the degree over the rationals of a sum of radicals; else Infinity. */
+export const surdDegree = (value) => {
+  if (!hasOnly(value, isRadical)) return Infinity;
+  const indexes = new Map();
+  let byTerm = 1;
+  for (const { factors } of value) {
+    let termIndex = 1;
+    for (const { atom, exponent } of factors) {
+      const index = exponent.denominator;
+      if (index > MAX_TERMS) return Infinity;
+      termIndex = Integer.lcm(termIndex, index);
+      indexes.set(atom.key, Integer.lcm(indexes.get(atom.key) ?? 1, index));
+    }
+    byTerm *= termIndex;
+  }
+  let byBase = 1;
+  for (const index of indexes.values()) byBase *= index;
+  return Math.min(byTerm, byBase);
+};
+
+/** Whether all powers of the value, and its reciprocal, have few terms. */
+export const isSmallSurd = (value) => surdDegree(value) <= MAX_TERMS;
+
+export const isExpandable = (value, times) => {
+  if (isSmallSurd(value)) return true;
+  if (times > MAX_TERMS) return false;
+  let count = 1;
+  for (let i = 1; i <= times; i++) count = (count * (value.length - 1 + i)) / i;
+  return count <= MAX_TERMS;
+};
+
+/** A power of at least 0, multiplied out. */
+export const expandPower = (value, times) => {
+  if (times <= 1) return times === 1 ? value : ONE;
+  if (times > MAX_EXPONENT) fail("tooLarge");
+  const half = expandPower(value, Math.floor(times / 2));
+  const square = multiply(half, half);
+  return times % 2 ? multiply(square, value) : square;
+};
+
+/** A group's whole power multiplied out, where that is the simpler form. */
+const openGroup = ({ argument, invert }, times) => {
+  if (times < 0) return invert && expandPower(invert(), -times);
+  return isExpandable(argument, times)
+    ? expandPower(argument, times)
+    : undefined;
+};
+
+/** The value of a product of factors with any exponents. */
+export const assemble = (coefficient, factors) => {
+  const kept = [];
+  let ratio = coefficient;
+  let opened = ONE;
+  for (const factor of factors) {
+    const { atom, exponent } = factor;
+    const times = Integer.floorQuotient(
+      exponent.numerator,
+      exponent.denominator,
+    );
+    if (Integer.abs(times) > MAX_EXPONENT) fail("tooLarge");
+    const sum = times !== 0 && atom.type === "group" && openGroup(atom, times);
+    if (sum) opened = multiply(opened, sum);
+    else if (times !== 0 && atom.type === "radical")
+      ratio = Rational.multiply(
+        ratio,
+        Rational.power(Rational.of(atom.base), times),
+      );
+    else {
+      kept.push(factor);
+      continue;
+    }
+    if (!Rational.isInteger(exponent))
+      kept.push({
+        atom,
+        exponent: Rational.subtract(exponent, Rational.of(times)),
+      });
+  }
+  return multiply(opened, [termOf(ratio, kept)]);
+};
+
+const multiplyTerms = (a, b) => {
+  const coefficient = Rational.multiply(a.coefficient, b.coefficient);
+  if (a.key === "") return [withCoefficient(b, coefficient)];
+  if (b.key === "") return [withCoefficient(a, coefficient)];
+  return assemble(coefficient, mergeFactors(a.factors, b.factors));
+};
+
+export const multiply = (a, b) => {
+  if (a === ONE) return b;
+  const aRatio = asRational(a);
+  if (aRatio) return scale(b, aRatio);
+  const bRatio = asRational(b);
+  if (bRatio) return scale(a, bRatio);
+  const parts = [];
+  for (const left of a)
+    for (const right of b) parts.push(multiplyTerms(left, right));
+  return addAll(parts);
+};
+
+/** Puts `replace(factor)` in the place of each factor for which it returns a value. */
+export const rewrite = (value, replace) =>
+  addAll(
+    value.map(({ coefficient, factors }) => {
+      const kept = [];
+      let replaced = ONE;
+      for (const factor of factors) {
+        const replacement = replace(factor);
+        if (replacement) replaced = multiply(replaced, replacement);
+        else kept.push(factor);
+      }
+      return multiply(replaced, [termOf(coefficient, kept)]);
+    }),
+  );

@@ -1,0 +1,115 @@
+import * as Integer from "../integer.js";
+import { splitInteger } from "../primes.js";
+import * as Rational from "../rational.js";
+import { isRadical, radicalAtom } from "./atoms.js";
+import { nonZeroSign } from "./enclose.js";
+import { estimateTerm } from "./estimate.js";
+import { assemble, expandPower, isSmallSurd, multiply } from "./product.js";
+import { factorOutPositive, rationalContent, wholePower } from "./quotient.js";
+import * as Terms from "./terms.js";
+
+const { add, asRational, exponentIn, hasOnly, scale, subtract } = Terms;
+
+const MAX_DENESTED_INDEX = 15;
+
+/** A positive Rational as [{ base, count }], with negative counts for its denominator. */
+export const splitRational = ({ numerator, denominator }) => {
+  const above = numerator === 1 ? [] : splitInteger(numerator);
+  if (denominator === 1) return above;
+  const below = splitInteger(denominator);
+  return [
+    ...above,
+    ...below.map(({ base, count }) => ({ base, count: -count })),
+  ];
+};
+
+const radicalFactors = (ratio) =>
+  splitRational(ratio)
+    .map(({ base, count }) => ({
+      atom: radicalAtom(base),
+      exponent: Rational.of(count),
+    }))
+    .sort((a, b) => (a.atom.key < b.atom.key ? -1 : 1));
+
+const powerOfProduct = ({ coefficient, factors }, exponent) =>
+  assemble(
+    Rational.ONE,
+    Terms.raiseFactors(
+      Terms.mergeFactors(radicalFactors(coefficient), factors),
+      exponent,
+    ),
+  );
+
+const isSquareRoot = (factor) =>
+  isRadical(factor) && factor.exponent.denominator === 2;
+
+/** √(a + b) = √((a + s)/2) ± √((a − s)/2) with s = √(a² − b²), if s needs no new root. */
+const denestSquareRoot = (value) => {
+  const ratio = asRational(value);
+  if (ratio)
+    return ratio.numerator > 0
+      ? rationalPower(value, Rational.HALF)
+      : undefined;
+  const { atom } = value[value.length - 1].factors[0];
+  const a = value.filter((term) => Rational.isZero(exponentIn(term, atom)));
+  const b = subtract(value, a);
+  const s = denestSquareRoot(subtract(multiply(a, a), multiply(b, b)));
+  const isKnown = (factor) =>
+    factor.atom.key !== atom.key &&
+    Terms.findFactor(value, (it) => it.atom.key === factor.atom.key);
+  if (!s || !hasOnly(s, isKnown)) return undefined;
+  const larger = denestSquareRoot(scale(add(a, s), Rational.HALF));
+  const smaller =
+    larger && denestSquareRoot(scale(subtract(a, s), Rational.HALF));
+  if (!smaller) return undefined;
+  return nonZeroSign(b) > 0 ? add(larger, smaller) : subtract(larger, smaller);
+};
+
+/** An odd root of a + b√c as u + v√c: floats suggest u and v, the power proves them. */
+const denestOddRoot = (value, index) => {
+  if (value.length !== 2 || value[0].key !== "") return undefined;
+  const [a, b] = value.map(estimateTerm);
+  const realRoot = (x) => Math.sign(x) * Math.abs(x) ** (1 / index);
+  const [root, conjugate] = [realRoot(a + b), realRoot(a - b)];
+  const unit = Terms.withCoefficient(value[1], Rational.ONE);
+  const parts = Integer.multiply(2, rationalContent(value).denominator);
+  const [u, v] = [
+    root + conjugate,
+    (root - conjugate) / estimateTerm(unit),
+  ].map((twice) => Math.round((twice * Number(parts)) / 2));
+  if (!Number.isSafeInteger(u) || !Number.isSafeInteger(v)) return undefined;
+  const guess = add(
+    Terms.fromRational(Rational.of(u, parts)),
+    scale([unit], Rational.of(v, parts)),
+  );
+  return subtract(expandPower(guess, index), value).length === 0
+    ? guess
+    : undefined;
+};
+
+const denest = (value, exponent) => {
+  if (exponent.denominator > MAX_DENESTED_INDEX) return undefined;
+  if (!hasOnly(value, isSquareRoot) || !isSmallSurd(value)) return undefined;
+  for (const { base: index } of splitInteger(exponent.denominator)) {
+    const root =
+      index === 2 ? denestSquareRoot(value) : denestOddRoot(value, index);
+    if (root)
+      return rationalPower(
+        root,
+        Rational.multiply(exponent, Rational.of(index)),
+      );
+  }
+  return undefined;
+};
+
+/** A positive value to a Rational power other than 0. */
+export const rationalPower = (value, exponent) => {
+  if (Rational.isInteger(exponent))
+    return wholePower(value, exponent.numerator);
+  return (
+    (value.length > 1 && denest(value, exponent)) ||
+    powerOfProduct(factorOutPositive(value), exponent)
+  );
+};
+
+export const squareRoot = (value) => rationalPower(value, Rational.HALF);

@@ -1,0 +1,156 @@
+// A value is a list of terms in order of key. A term is { coefficient, factors,
+// key }: a Rational times factors { atom, exponent } in order of the atoms' keys.
+import { spend } from "../../outcome.js";
+import * as Rational from "../rational.js";
+
+const NO_FACTORS = [];
+
+export const ZERO = [];
+
+export const fromRational = (coefficient) =>
+  Rational.isZero(coefficient)
+    ? ZERO
+    : [{ coefficient, factors: NO_FACTORS, key: "" }];
+
+export const fromInteger = (whole) => fromRational(Rational.of(whole));
+
+export const ONE = fromRational(Rational.ONE);
+export const HALF = fromRational(Rational.HALF);
+
+export const asRational = (value) => {
+  if (value.length === 0) return Rational.ZERO;
+  return value.length === 1 && value[0].key === ""
+    ? value[0].coefficient
+    : undefined;
+};
+
+export const rationalKey = ({ numerator, denominator }) =>
+  denominator === 1 ? `${numerator}` : `${numerator}/${denominator}`;
+
+export const termOf = (coefficient, factors) => {
+  let key = "";
+  for (const { atom, exponent } of factors)
+    key += `${atom.key}^${rationalKey(exponent)} `;
+  spend(2 + 2 * factors.length + key.length / 200);
+  return { coefficient, factors, key };
+};
+
+export const fromAtom = (atom) => [
+  termOf(Rational.ONE, [{ atom, exponent: Rational.ONE }]),
+];
+
+/** The atom of a term that is a rational multiple of just that atom. */
+export const loneAtom = ({ factors }) =>
+  factors.length === 1 && Rational.isOne(factors[0].exponent)
+    ? factors[0].atom
+    : undefined;
+
+/** Equal keys mean equal values. */
+export const keyOf = (value) =>
+  value.map((term) => `${rationalKey(term.coefficient)} ${term.key}`).join("+");
+
+export const withCoefficient = ({ factors, key }, coefficient) => ({
+  coefficient,
+  factors,
+  key,
+});
+
+export const scale = (value, ratio) => {
+  if (Rational.isZero(ratio)) return ZERO;
+  spend(value.length);
+  return value.map((term) =>
+    withCoefficient(term, Rational.multiply(term.coefficient, ratio)),
+  );
+};
+
+export const negate = (value) =>
+  value.map((term) => withCoefficient(term, Rational.negate(term.coefficient)));
+
+export const add = (a, b) => {
+  spend(1 + (a.length + b.length) / 2);
+  const terms = [];
+  let i = 0;
+  let j = 0;
+  while (i < a.length && j < b.length) {
+    if (a[i].key !== b[j].key) {
+      terms.push(a[i].key < b[j].key ? a[i++] : b[j++]);
+      continue;
+    }
+    const total = Rational.add(a[i].coefficient, b[j++].coefficient);
+    if (!Rational.isZero(total)) terms.push(withCoefficient(a[i], total));
+    i++;
+  }
+  while (i < a.length) terms.push(a[i++]);
+  while (j < b.length) terms.push(b[j++]);
+  return terms;
+};
+
+export const subtract = (a, b) => add(a, negate(b));
+
+export const addAll = (values, from = 0, to = values.length) => {
+  if (to - from <= 1) return to > from ? values[from] : ZERO;
+  const middle = (from + to) >> 1;
+  return add(addAll(values, from, middle), addAll(values, middle, to));
+};
+
+/** The factors of a product. */
+export const mergeFactors = (a, b) => {
+  const factors = [];
+  let i = 0;
+  let j = 0;
+  while (i < a.length && j < b.length) {
+    const { atom } = a[i];
+    if (atom.key !== b[j].atom.key) {
+      factors.push(atom.key < b[j].atom.key ? a[i++] : b[j++]);
+      continue;
+    }
+    const exponent = Rational.add(a[i++].exponent, b[j++].exponent);
+    if (!Rational.isZero(exponent)) factors.push({ atom, exponent });
+  }
+  while (i < a.length) factors.push(a[i++]);
+  while (j < b.length) factors.push(b[j++]);
+  return factors;
+};
+
+export const raiseFactors = (factors, times) =>
+  factors.map(({ atom, exponent }) => ({
+    atom,
+    exponent: Rational.multiply(exponent, times),
+  }));
+
+export const invertFactors = (factors) =>
+  raiseFactors(factors, Rational.of(-1));
+
+export const exponentIn = ({ factors }, { key }) =>
+  factors.find(({ atom }) => atom.key === key)?.exponent ?? Rational.ZERO;
+
+/** The first factor of any term that passes `test`. */
+export const findFactor = (value, test) => {
+  for (const { factors } of value)
+    for (const factor of factors) if (test(factor)) return factor;
+  return undefined;
+};
+
+export const hasOnly = (value, test) =>
+  !findFactor(value, (factor) => !test(factor));
+
+/**
+ * Writes a value as a sum of `shared` × `rest`, where `shared` holds the factors
+ * that `pick(term)` returns and `rest` is a value.
+ */
+export const groupBy = (value, pick) => {
+  const groups = new Map();
+  for (const term of value) {
+    const shared = termOf(Rational.ONE, pick(term));
+    const others = term.factors.filter((it) => !shared.factors.includes(it));
+    if (!groups.has(shared.key)) groups.set(shared.key, { shared, parts: [] });
+    groups.get(shared.key).parts.push([termOf(term.coefficient, others)]);
+  }
+  return [...groups.values()].map(({ shared, parts }) => ({
+    shared,
+    rest: addAll(parts),
+  }));
+};
+
+/** For `groupBy`: picks the factors that pass `test`. */
+export const factorsWhere = (test) => (term) => term.factors.filter(test);

@@ -1,0 +1,121 @@
+// Operations on any values: they check the domain and tidy the result.
+import { fail, giveUp } from "../../outcome.js";
+import { mayHide } from "../canonical/atoms.js";
+import { divideExactly } from "../canonical/cancel.js";
+import { encloseAt, FIRST_BITS } from "../canonical/enclose.js";
+import { exponential, logarithm } from "../canonical/logarithms.js";
+import * as Product from "../canonical/product.js";
+import * as Quotient from "../canonical/quotient.js";
+import { rationalPower } from "../canonical/roots.js";
+import * as Terms from "../canonical/terms.js";
+import * as Integer from "../integer.js";
+import { tidy } from "../proofs/tidy.js";
+import { decideSign } from "../proofs/zero.js";
+import * as Rational from "../rational.js";
+
+const { ONE, ZERO, asRational, fromRational, negate } = Terms;
+
+export const outsideDomain = (reason) => fail("domain", { reason });
+
+export const signOrGiveUp = (value) => decideSign(value) ?? giveUp();
+
+export const add = (a, b) => tidy(Terms.add(a, b));
+
+export const subtract = (a, b) => add(a, negate(b));
+
+export const abs = (value) =>
+  Terms.scale(value, Rational.of(signOrGiveUp(value)));
+
+/** A long sum as one factor, so that products of sums cannot grow without end. */
+const shorten = (value) => {
+  if (value.length <= Product.MAX_TERMS) return value;
+  return signOrGiveUp(value) === 0 ? ZERO : Quotient.wholePower(value, 1);
+};
+
+export const multiply = (a, b) =>
+  tidy(
+    a.length > 2 || b.length > 2
+      ? Product.multiply(
+          b.length > 1 ? shorten(a) : a,
+          a.length > 1 ? shorten(b) : b,
+        )
+      : Product.multiply(a, b),
+  );
+
+export const divide = (a, b) => {
+  const ratio = asRational(b);
+  if (ratio) return Terms.scale(a, Rational.invert(ratio));
+  if (signOrGiveUp(b) === 0) fail("divisionByZero");
+  const isSum = a.length > 1 && b.length > 1 && !Product.isSmallSurd(b);
+  const inverse = isSum && divideExactly(b, a);
+  if (inverse) return tidy(Quotient.invert(inverse));
+  return multiply(a, Quotient.invert(b));
+};
+
+/** Refuses a power so far out of range that it has no decimal. */
+const withinRange = (value) => {
+  if (
+    Terms.findFactor(value, ({ atom }) => atom.type === "exp" && atom.mayHide)
+  )
+    encloseAt(value, FIRST_BITS);
+  return value;
+};
+
+const powerOfPositive = (base, exponent) => {
+  const ratio = asRational(exponent);
+  if (ratio) return tidy(rationalPower(base, ratio));
+  return tidy(withinRange(exponential(multiply(exponent, logarithm(base)))));
+};
+
+const powerOfZero = (exponent) => {
+  const sign = signOrGiveUp(exponent);
+  if (sign === 0) outsideDomain("zeroToZero");
+  return sign > 0 ? ZERO : fail("divisionByZero");
+};
+
+/** Whether the form of a value that is no plain fraction shows it to be irrational. */
+const isIrrational = (value) =>
+  !Terms.findFactor(value, mayHide) ||
+  (value.length === 1 && Terms.loneAtom(value[0])?.multiple !== undefined);
+
+const powerOfNegative = (base, exponent) => {
+  const ratio = asRational(exponent);
+  if (!ratio)
+    return isIrrational(exponent) ? outsideDomain("negativeBase") : giveUp();
+  if (!Integer.isOdd(ratio.denominator)) outsideDomain("negativeRoot");
+  const size = powerOfPositive(negate(base), exponent);
+  return Integer.isOdd(ratio.numerator) ? negate(size) : size;
+};
+
+export const power = (base, exponent) => {
+  if (base.length === 0) return powerOfZero(exponent);
+  const times = asRational(exponent);
+  if (times && Rational.isInteger(times)) {
+    const ratio = asRational(base);
+    if (ratio) return fromRational(Rational.power(ratio, times.numerator));
+    if (times.numerator <= 0 && signOrGiveUp(base) === 0)
+      return powerOfZero(exponent);
+    if (times.numerator === 0) return ONE;
+    return tidy(Quotient.wholePower(base, times.numerator));
+  }
+  const sign = signOrGiveUp(base);
+  if (sign === 0) return powerOfZero(exponent);
+  return (sign > 0 ? powerOfPositive : powerOfNegative)(base, exponent);
+};
+
+export const root = (radicand, index) => {
+  if (signOrGiveUp(index) === 0) outsideDomain("zeroIndex");
+  return power(radicand, divide(ONE, index));
+};
+
+export const ln = (value) =>
+  signOrGiveUp(value) > 0
+    ? tidy(logarithm(value))
+    : outsideDomain("logArgument");
+
+export const log = (value, base) => {
+  const above = ln(value);
+  if (signOrGiveUp(base) <= 0 || signOrGiveUp(Terms.subtract(base, ONE)) === 0)
+    outsideDomain("logBase");
+  return multiply(above, Quotient.invert(logarithm(base)));
+};

@@ -1,0 +1,74 @@
+import { PI } from "../canonical/atoms.js";
+import { multiply, rewrite } from "../canonical/product.js";
+import { divide, wholePower } from "../canonical/quotient.js";
+import * as Terms from "../canonical/terms.js";
+import {
+  RIGHT_ANGLE,
+  cosine,
+  sine,
+  splitAngle,
+} from "../canonical/trigonometry.js";
+import * as Rational from "../rational.js";
+
+const { add, addAll, scale, subtract } = Terms;
+
+const isFree = ({ atom, exponent }) =>
+  !atom.isAlgebraic && Rational.isInteger(exponent);
+
+const isWave = (factor) =>
+  (factor.atom.type === "sin" || factor.atom.type === "cos") &&
+  isFree(factor) &&
+  factor.exponent.numerator > 0;
+
+export const withoutTangents = (value) =>
+  rewrite(value, (factor) => {
+    const { type, argument } = factor.atom;
+    if (type !== "tan" || !isFree(factor)) return undefined;
+    const ratio = divide(sine(argument), cosine(argument));
+    return wholePower(ratio, factor.exponent.numerator);
+  });
+
+/** The angle of which the atom is the cosine. */
+const phaseOf = ({ type, argument }) =>
+  type === "cos" ? argument : subtract(argument, RIGHT_ANGLE);
+
+/** A cosine with the multiple of π taken out of its angle. */
+const splitCosine = (angle) => {
+  const { multiple, rest } = splitAngle(angle);
+  const shift = scale(PI, multiple);
+  return subtract(
+    multiply(cosine(rest), cosine(shift)),
+    multiply(sine(rest), sine(shift)),
+  );
+};
+
+/** Multiplies a list of weighted cosines by one more: 2 cos a cos b = cos(a + b) + cos(a − b). */
+const timesCosine = (waves, phase) => {
+  const next = new Map();
+  for (const { angle, weight } of waves)
+    for (const moved of [add(angle, phase), subtract(angle, phase)]) {
+      const key = Terms.keyOf(moved);
+      const half = Rational.multiply(weight, Rational.HALF);
+      const before = next.get(key)?.weight ?? Rational.ZERO;
+      next.set(key, { angle: moved, weight: Rational.add(before, half) });
+    }
+  return [...next.values()];
+};
+
+const lineariseProduct = (factors) => {
+  let waves = [{ angle: Terms.ZERO, weight: Rational.ONE }];
+  for (const { atom, exponent } of factors)
+    for (let i = 0; i < exponent.numerator; i++)
+      waves = timesCosine(waves, phaseOf(atom));
+  return addAll(
+    waves.map(({ angle, weight }) => scale(splitCosine(angle), weight)),
+  );
+};
+
+/** Turns products of sines and cosines into sums, in which identities cancel. */
+export const linearise = (value) =>
+  addAll(
+    Terms.groupBy(value, Terms.factorsWhere(isWave)).map(({ shared, rest }) =>
+      multiply(rest, lineariseProduct(shared.factors)),
+    ),
+  );

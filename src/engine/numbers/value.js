@@ -1,0 +1,47 @@
+// The canonical value, for the rest of the engine. Values are opaque, immutable
+// and always defined; an operation outside its domain stops the call.
+import { encloseTightly } from "./canonical/enclose.js";
+import { asRational } from "./canonical/terms.js";
+import * as Interval from "./intervals/interval.js";
+import { decideSign } from "./proofs/zero.js";
+import * as Rational from "./rational.js";
+
+export { ONE, ZERO, fromRational, negate } from "./canonical/terms.js";
+export { applyFunction, fromExpr } from "./fromExpr.js";
+export {
+  add,
+  divide,
+  multiply,
+  power,
+  subtract,
+} from "./operations/arithmetic.js";
+export { toExpr } from "./writing/toExpr.js";
+export { asRational, decideSign };
+
+const FLOAT_BITS = 56;
+
+/** Whether the value is written as 0; only `decideSign` can show that it is not zero. */
+export const isZero = (value) => value.length === 0;
+
+const intervalOf = (value, bits) =>
+  decideSign(value) === 0 ? Interval.ZERO : encloseTightly(value, bits);
+
+/** Rationals { low, high } around the value that agree in `bits` leading bits. */
+export const enclose = (value, bits) => {
+  const ratio = asRational(value);
+  if (ratio) return { low: ratio, high: ratio };
+  const { low, high, exponent } = intervalOf(value, bits);
+  const unit = Rational.power(Rational.of(2), exponent);
+  return {
+    low: Rational.multiply(Rational.of(low), unit),
+    high: Rational.multiply(Rational.of(high), unit),
+  };
+};
+
+/** A float within one unit in the last place. */
+export const toNumber = (value) => {
+  const ratio = asRational(value);
+  return ratio
+    ? Rational.toNumber(ratio)
+    : Interval.toNumber(intervalOf(value, FLOAT_BITS));
+};

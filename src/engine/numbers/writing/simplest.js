@@ -1,0 +1,97 @@
+// The canonical form can be far longer than what was typed, as for 1.05^(1/12)
+// or log 2 · log 3. Then the typed shape is kept, with its parts simplified.
+import * as Expr from "../../expr.js";
+import { attempt } from "../../outcome.js";
+import { E_ATOM, isRadical } from "../canonical/atoms.js";
+import { multiply } from "../canonical/product.js";
+import * as Terms from "../canonical/terms.js";
+import * as Rational from "../rational.js";
+import { toExpr } from "./toExpr.js";
+
+const MAX_PLAIN_TERMS = 8;
+// How much longer the canonical form may be: 3·ln 2 wins from ln 8.
+const ALLOWANCE = 2.5;
+const WRITING_STEPS = 30_000;
+
+const isSchoolRoot = (factor) =>
+  isRadical(factor) &&
+  (factor.exponent.denominator <= 3 ||
+    (factor.exponent.denominator <= 6 && factor.atom.base <= 3));
+
+const isSchoolFactor = (factor) =>
+  isSchoolRoot(factor) ||
+  ((factor.atom.type === "pi" || factor.atom.key === E_ATOM.key) &&
+    Rational.isInteger(factor.exponent));
+
+/** Values whose canonical form is the simplest form taught at school. */
+const isPlain = (value) =>
+  Terms.hasOnly(
+    value,
+    value.length <= MAX_PLAIN_TERMS ? isSchoolFactor : isSchoolRoot,
+  );
+
+const lengthOf = ({ type, text, args }) => {
+  if (!args) return 1 + (text?.length ?? 0) / 4;
+  const own = type === "degrees" || type === "inDegrees" ? 0 : 1;
+  return args.reduce((total, arg) => total + lengthOf(arg), own);
+};
+
+const flatten = (type, trees) =>
+  trees.flatMap((tree) => (tree.type === type ? tree.args : [tree]));
+
+/** `values` maps every node of `expr` to its value. */
+export const simplest = (expr, values, options) => {
+  const isPlainNode = (node) => isPlain(values.get(node));
+
+  const joinPlain = ({ type, args }) => {
+    const others = args.filter((arg) => !isPlainNode(arg)).map(shortest);
+    const plain = args.filter(isPlainNode).map((arg) => values.get(arg));
+    if (type === "sum") {
+      const total = Terms.addAll(plain);
+      const trees = total.length === 0 ? [] : [toExpr(total, options)];
+      const isFirst = isPlainNode(args[0]);
+      return Expr.sum(
+        flatten(type, isFirst ? [...trees, ...others] : [...others, ...trees]),
+      );
+    }
+    const trees = [
+      toExpr(plain.reduce(multiply, Terms.ONE), options),
+      ...others,
+    ];
+    const isNegated = (tree) => tree.type === "negate";
+    const sizes = flatten(
+      type,
+      trees.map((tree) => (isNegated(tree) ? tree.args[0] : tree)),
+    );
+    const size = Expr.product(sizes.filter((tree) => tree.text !== "1"));
+    return trees.filter(isNegated).length % 2 ? Expr.negate(size) : size;
+  };
+
+  const shortenArgument = (arg) => {
+    if (arg.type === "number" && /[.E]/.test(arg.text)) return arg;
+    return arg.type === "degrees" ? asTyped(arg) : shortest(arg);
+  };
+
+  const asTyped = (node) => {
+    if (node.type === "sum" || node.type === "product") return joinPlain(node);
+    const tree = Expr.mapArgs(node, shortenArgument);
+    const [first, second] = tree.args ?? [];
+    if (tree.type === "percent")
+      return Expr.quotient(first, Expr.number("100"));
+    if (tree.type === "negate" && first.type === "negate") return first.args[0];
+    const isIdle = tree.type === "quotient" || tree.type === "power";
+    return isIdle && second.text === "1" ? first : tree;
+  };
+
+  const shortest = (node) => {
+    const value = values.get(node);
+    if (isPlain(value)) return toExpr(value, options);
+    const typed = asTyped(node);
+    const canonical = attempt(() => toExpr(value, options), WRITING_STEPS);
+    return canonical.type && lengthOf(canonical) <= lengthOf(typed) + ALLOWANCE
+      ? canonical
+      : typed;
+  };
+
+  return shortest(expr);
+};

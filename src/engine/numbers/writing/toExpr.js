@@ -1,0 +1,177 @@
+import * as Expr from "../../expr.js";
+import { spend } from "../../outcome.js";
+import { E_ATOM, isInverseTrig, isRadical } from "../canonical/atoms.js";
+import { isDivisor } from "../canonical/cancel.js";
+import { estimateTerm } from "../canonical/estimate.js";
+import { multiply } from "../canonical/product.js";
+import { rationalContent } from "../canonical/quotient.js";
+import { rationalPower } from "../canonical/roots.js";
+import * as Terms from "../canonical/terms.js";
+import { roundRational, writeDecimal } from "../decimal.js";
+import * as Integer from "../integer.js";
+import { DEGREE, inDegrees } from "../operations/angles.js";
+import * as Rational from "../rational.js";
+import { gatherLogs, logBaseOf } from "./logGroups.js";
+import { MAX_ROOT_INDEX, powersOf } from "./powers.js";
+
+const ANGLE_DIGITS = 12;
+
+const wholeExpr = (whole) => Expr.number(Integer.toText(whole));
+
+/** 22.5° reads better than (45/2)°. */
+const writeDegrees = (value, angle) => {
+  const ratio = Terms.asRational(value);
+  const rounded = ratio?.denominator > 1 && roundRational(ratio, ANGLE_DIGITS);
+  return rounded?.isExact && !rounded.isNegative
+    ? Expr.number(writeDecimal(rounded))
+    : write(value, angle);
+};
+
+const writeAtom = (atom, angle) => {
+  const { type, argument } = atom;
+  if (type === "pi") return Expr.PI;
+  if (type === "group") return write(argument, angle);
+  if (type === "exp") return Expr.E;
+  if (type === "ln" || angle !== "deg")
+    return Expr.node(type, write(argument, angle));
+  if (isInverseTrig(atom))
+    return Expr.node("inDegrees", Expr.node(type, write(argument, angle)));
+  const turned = writeDegrees(inDegrees(argument), angle);
+  return Expr.node(type, Expr.node("degrees", turned));
+};
+
+const writePower = ({ atom, base, exponent }, angle) => {
+  const below = base ? write(base, angle) : writeAtom(atom, angle);
+  const size = Rational.abs(exponent);
+  if (Rational.isOne(size)) return below;
+  return size.numerator === 1 && size.denominator <= MAX_ROOT_INDEX
+    ? Expr.root(below, wholeExpr(size.denominator))
+    : Expr.power(below, Rational.toExpr(size));
+};
+
+/** e^(π·ln 2 + 3) as the factors e³ and 2^π. */
+const writeExponentials = (factors, angle) => {
+  const parts = gatherLogs(
+    Terms.addAll(
+      factors.map((it) => Terms.scale(it.atom.argument, it.exponent)),
+    ),
+  );
+  const natural = parts.filter((it) => !it.argument).map((it) => it.term);
+  const powers = parts
+    .filter((it) => it.argument)
+    .map((it) =>
+      Expr.power(write(it.argument, angle), write([it.term], angle)),
+    );
+  if (natural.length === 0) return powers;
+  const isE = Terms.keyOf(natural) === Terms.keyOf(Terms.ONE);
+  return [isE ? Expr.E : Expr.power(Expr.E, write(natural, angle)), ...powers];
+};
+
+const isExponential = ({ atom }) => atom.type === "exp";
+
+/** The term's size times the trees in `extras`, as one fraction. */
+const writeFraction = ({ coefficient, factors }, extras, angle) => {
+  spend(5 + 5 * factors.length);
+  const exponentials = factors.filter(isExponential);
+  const areJoined = exponentials.some(({ atom }) => atom.key !== E_ATOM.key);
+  const size = Integer.abs(coefficient.numerator);
+  const above = size === 1 ? [] : [wholeExpr(size)];
+  const below =
+    coefficient.denominator === 1 ? [] : [wholeExpr(coefficient.denominator)];
+  const powers = areJoined
+    ? factors.filter((it) => !isExponential(it))
+    : factors;
+  for (const power of powersOf(powers))
+    (power.exponent.numerator > 0 ? above : below).push(
+      writePower(power, angle),
+    );
+  if (areJoined) above.push(...writeExponentials(exponentials, angle));
+  const top = Expr.product([...above, ...extras]);
+  return below.length === 0 ? top : Expr.quotient(top, Expr.product(below));
+};
+
+/** An inverse function that is written in degrees leaves a factor π/180 behind. */
+const inAngleUnit = (term, angle) => {
+  if (angle !== "deg") return term;
+  const inverses = term.factors.filter(({ atom }) => isInverseTrig(atom));
+  return inverses.reduce(
+    (scaled, { exponent }) =>
+      multiply([scaled], rationalPower(DEGREE, exponent))[0],
+    term,
+  );
+};
+
+const writePart = ({ term, argument }, angle) => {
+  const divisor = argument && term.factors.find(logBaseOf);
+  const extras = [];
+  if (divisor) {
+    const base = logBaseOf(divisor);
+    if (Terms.keyOf(base) !== Terms.keyOf(argument))
+      extras.push(Expr.node("log", write(argument, angle), write(base, angle)));
+  } else if (argument) extras.push(Expr.node("ln", write(argument, angle)));
+  const rest = divisor
+    ? Terms.termOf(
+        term.coefficient,
+        term.factors.filter((it) => it !== divisor),
+      )
+    : term;
+  const size = writeFraction(inAngleUnit(rest, angle), extras, angle);
+  return term.coefficient.numerator < 0 ? Expr.negate(size) : size;
+};
+
+/** Fractions first, then roots from small to large, then the rest. */
+const rankOf = ({ term, argument }) =>
+  !argument && term.factors.every(isRadical)
+    ? Math.min(estimateTerm({ ...term, coefficient: Rational.ONE }), 1e300)
+    : Number.MAX_VALUE;
+
+/** A sum starts with a positive term if it has one: √2 − 1. */
+const sumOf = (trees) => {
+  const first = trees.findIndex(({ type }) => type !== "negate");
+  if (first > 0) trees.unshift(...trees.splice(first, 1));
+  return Expr.sum(trees);
+};
+
+const writeParts = (parts, angle) =>
+  parts
+    .map((part, at) => ({ part, at, rank: rankOf(part) }))
+    .sort((a, b) => a.rank - b.rank || a.at - b.at)
+    .map(({ part }) => writePart(part, angle));
+
+/** (1 + √5)/2 has one bar; 1 + √10/2 has no need of it. */
+const writeSurd = (value, angle) => {
+  const { denominator } = rationalContent(value);
+  const hasOneBar = value.every((it) => it.coefficient.denominator !== 1);
+  const above = hasOneBar
+    ? Terms.scale(value, Rational.of(denominator))
+    : value;
+  const sum = sumOf(writeParts(gatherLogs(above), angle));
+  return hasOneBar ? Expr.quotient(sum, wholeExpr(denominator)) : sum;
+};
+
+/** Terms over the same sum share one bar, unless they are logarithms to that base. */
+const writeOverDivisor = ({ shared, rest }, angle) => {
+  const parts = gatherLogs(multiply(rest, [shared]));
+  if (
+    shared.key === "" ||
+    parts.length === 1 ||
+    parts.every((it) => it.argument)
+  )
+    return writeParts(parts, angle);
+  const { denominator } = rationalContent(rest);
+  const above = write(Terms.scale(rest, Rational.of(denominator)), angle);
+  const bar = Terms.withCoefficient(shared, Rational.of(1, denominator));
+  return [writeFraction(bar, [above], angle)];
+};
+
+const write = (value, angle) => {
+  const ratio = Terms.asRational(value);
+  if (ratio) return Rational.toExpr(ratio);
+  if (value.length === 1) return writePart(gatherLogs(value)[0], angle);
+  if (Terms.hasOnly(value, isRadical)) return writeSurd(value, angle);
+  const fractions = Terms.groupBy(value, Terms.factorsWhere(isDivisor));
+  return sumOf(fractions.flatMap((it) => writeOverDivisor(it, angle)));
+};
+
+/** The tree that a teacher would write for a value; `angle` is "deg" or "rad". */
+export const toExpr = (value, { angle } = {}) => write(value, angle);
