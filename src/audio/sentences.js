@@ -1,0 +1,111 @@
+import { Expr } from "../engine/index.js";
+import { breakOf, findType } from "./points.js";
+
+const NEEDS_NO_HEIGHT = ["asymptote", "jump", "verticalTangent"];
+
+const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+
+/** Ends each of `parts` with a full stop, leaving out those that are absent. */
+export const sentences = (parts) =>
+  parts
+    .filter(Boolean)
+    .map((part) => (part.endsWith(".") ? part : `${part}.`))
+    .join(" ");
+
+export const directionOf = ({ trend, y }, voice) =>
+  voice.t(`trends.${trend}`, { y: y && voice.number("y", y) });
+
+const listed = (items, voice) =>
+  items.length > 1
+    ? `${items.slice(0, -1).join(", ")} ${voice.t("and")} ${items.at(-1)}`
+    : items[0];
+
+const kindOf = ({ type, other, isTouching }, isAlone, voice) => {
+  const contact = isAlone ? "touches" : "contact";
+  const key = type === "intersection" && isTouching ? contact : type;
+  return voice.t(`kinds.${key}`, { name: other && voice.name(other) });
+};
+
+const sideNote = (limit, side, voice) => {
+  if (Number.isFinite(limit.value))
+    return voice.t(`${side}.towards`, { y: voice.number("y", limit) });
+  return voice.t(`${side}.${limit.value > 0 ? "up" : "down"}`);
+};
+
+/** What is said in the same sentence, after the coordinates. */
+const clausesOf = (point, voice) => {
+  const gap = breakOf(point);
+  if (gap?.type === "asymptote")
+    return ["left", "right"]
+      .filter((side) => gap[side])
+      .map((side) => sideNote(gap[side], side, voice));
+  if (gap?.type === "jump") {
+    const [from, to] = [gap.left, gap.right].map((y) => voice.number("y", y));
+    return [voice.t("fromTo", { from, to })];
+  }
+  if (gap?.type === "endpoint" && !gap.isDefined) return [voice.t("excluded")];
+  const isSmoothTouch =
+    findType(point, "zero")?.isTouching && !findType(point, "corner", "cusp");
+  return isSmoothTouch && !gap ? [voice.t("touchesAxis")] : [];
+};
+
+const remarksOf = (point, curve, voice) => {
+  const gap = breakOf(point);
+  if (!gap) return [];
+  return [
+    curve.order > 0 && !gap.isDefined && voice.t("noDerivative"),
+    !gap.left && voice.t("left.undefined"),
+    !gap.right && voice.t("right.undefined"),
+  ].filter(Boolean);
+};
+
+const isConstant = ({ expr }) => Expr.variablesOf(expr).length === 0;
+
+const stretchTitle = ({ type, other, x, to, isWholeWindow }, curve, voice) => {
+  const name = other && voice.name(other);
+  if (!isWholeWindow) {
+    const [from, end] = [x, to].map((edge) => voice.coordinate("x", edge));
+    return voice.t(`${type}.part`, { name, from, to: end });
+  }
+  // The search proves nothing outside the window.
+  return voice.t(
+    `${type}.${isConstant(curve) && !other ? "always" : "whole"}`,
+    {
+      name,
+    },
+  );
+};
+
+/** The parts that a point is both spoken and shown from. */
+export const partsOf = (point, curve, voice) => {
+  const { features, stretch } = point;
+  if (stretch)
+    return {
+      title: stretchTitle(stretch, curve, voice),
+      clauses: [],
+      remarks: [],
+    };
+  const kinds = features.map((each) =>
+    kindOf(each, features.length === 1, voice),
+  );
+  const hasHeight =
+    !findType(point, "zero") &&
+    features.some(({ type }) => !NEEDS_NO_HEIGHT.includes(type));
+  return {
+    title: capitalised(listed(kinds, voice)),
+    x: point.x,
+    y: hasHeight ? point.y : undefined,
+    clauses: clausesOf(point, voice),
+    remarks: remarksOf(point, curve, voice),
+  };
+};
+
+/** "Minimum at x equals 0, y equals negative 4." */
+export const sentenceOf = (point, curve, voice) => {
+  const { title, x, y, clauses, remarks } = partsOf(point, curve, voice);
+  const opening = x
+    ? voice.t("at", { title, place: voice.coordinate("x", x) })
+    : title;
+  const height = y ? [voice.coordinate("y", y)] : [];
+  return sentences([[opening, ...height, ...clauses].join(", "), ...remarks]);
+};

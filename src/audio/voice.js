@@ -1,0 +1,123 @@
+// One report can be spoken in words or written in signs. A voice holds all that
+// differs between the two. A number is `{ value, exact }`, as the engine gives it.
+import { Expr, toText } from "../engine/index.js";
+import { decimalOf, roundedFloat } from "../language/decimals.js";
+import { speak, speakName } from "../language/speech/speak.js";
+
+const LONGEST_EXACT_TEXT = 40;
+const LARGEST_NAMED_DENOMINATOR = 10;
+// A proven feature's float is good to 1e-9, so later digits could be wrong.
+const MOST_DIGITS = 8;
+const PRIMES = ["", "′", "″"];
+
+const unsigned = (expr) => (expr.type === "negate" ? expr.args[0] : expr);
+
+const isRational = (expr) => {
+  const { type, args } = unsigned(expr);
+  return type === "quotient"
+    ? args.every((part) => part.type === "number")
+    : type === "number";
+};
+
+/** 1.37 rather than 137/100. */
+const simplestOf = (exact) => {
+  const denominator = isRational(exact) && unsigned(exact).args?.[1].text;
+  if (!(denominator > LARGEST_NAMED_DENOMINATOR)) return exact;
+  const decimal = decimalOf(exact, 15);
+  return decimal?.isExact ? decimal.expr : exact;
+};
+
+/** Enough digits to tell `value` from another that is `resolution` away. */
+const digitsFor = (value, resolution) => {
+  const magnitude = (size) => Math.floor(Math.log10(Math.abs(size)));
+  const digits = magnitude(value) - magnitude(resolution) + 1;
+  return Math.min(MOST_DIGITS, Math.max(2, digits || 0));
+};
+
+/** The `exact` tree to give for a number and its `rounded` one; either may be absent. */
+export const formsOfNumber = ({ value, exact }, resolution) => {
+  const simplest = exact && simplestOf(exact);
+  const digits = digitsFor(value, resolution);
+  const rounded = () =>
+    (exact && decimalOf(exact, digits)?.expr) ?? roundedFloat(value, digits);
+  if (!simplest || toText(simplest).length > LONGEST_EXACT_TEXT)
+    return { rounded: rounded() };
+  const isPlain =
+    isRational(simplest) &&
+    !(unsigned(simplest).args?.[1].text > LARGEST_NAMED_DENOMINATOR);
+  return isPlain
+    ? { exact: simplest }
+    : { exact: simplest, rounded: rounded() };
+};
+
+/** A float that is exactly its shortest decimal, such as an edge of the window. */
+export const roundNumber = (value) => {
+  const exact = roundedFloat(value, 15);
+  return { value: Number(value.toPrecision(15)), exact };
+};
+
+const DEFAULT_AXES = { x: "x", y: "y" };
+
+/**
+ * `resolution` holds the smallest difference that matters on each axis. With
+ * `isDetailed`, a value such as √2 is followed by its decimal.
+ */
+export const createVoice = (settings) => {
+  const { t, language, angle, isWritten, isDetailed, resolution } = settings;
+  const axes = settings.axisNames ?? DEFAULT_AXES;
+  const [equals, about] = isWritten
+    ? ["=", "≈"]
+    : [t("speech.equals"), t("speech.approximately")];
+  const isAbout = isWritten ? about : t("audio.isApproximately");
+
+  const tree = (expr) =>
+    isWritten
+      ? toText(expr, { language, angle }).replace(/-/g, "−")
+      : speak(expr, { language, angle });
+
+  const phrase = (axis, number, [beforeExact, beforeRounded]) => {
+    const { exact, rounded } = formsOfNumber(number, resolution[axis]);
+    if (!exact) return `${beforeRounded} ${tree(rounded)}`;
+    const pause = isWritten ? "" : ",";
+    const decimal =
+      isDetailed && rounded ? `${pause} ${about} ${tree(rounded)}` : "";
+    return `${beforeExact} ${tree(exact)}${decimal}`.trim();
+  };
+
+  return {
+    resolution,
+    axes,
+    t: (key, values) =>
+      t(`audio.${key}`, { xAxis: axes.x, yAxis: axes.y, ...values }),
+    /** "negative 2", or "approximately 0 point 7 4". */
+    number: (axis, number) => phrase(axis, number, ["", about]),
+    /** "x equals negative 2". */
+    coordinate: (axis, number) =>
+      `${axes[axis]} ${phrase(axis, number, [equals, isAbout])}`,
+    name: ({ name, order }) =>
+      isWritten ? name + PRIMES[order] : speakName(name, order, language),
+    formula: ({ name, order, formula }) => {
+      const left = {
+        type: "apply",
+        name,
+        order,
+        args: [Expr.variable(axes.x)],
+      };
+      return tree(
+        name.length > 1 ? formula : Expr.node("equation", left, formula),
+      );
+    },
+  };
+};
+
+/** A two-thousandth of the window, or less where features lie closer together. */
+export const resolutionOf = ({ xMin, xMax, yMin, yMax }, points = []) => ({
+  x: points.reduce(
+    (finest, { x }, i) => {
+      const gap = x.value - points[i - 1]?.x.value;
+      return gap > 0 ? Math.min(finest, gap / 10) : finest;
+    },
+    (xMax - xMin) / 2000,
+  ),
+  y: (yMax - yMin) / 2000,
+});

@@ -1,0 +1,92 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+  Button,
+  Choice,
+  IconButton,
+  Notice,
+  Row,
+  Stack,
+} from "../controls/index.js";
+import { useCommand } from "../shortcuts/useCommand.js";
+import { styles } from "./AudioGraph.style.js";
+import { Explore, Readout } from "./Explore.js";
+import { FeatureList } from "./FeatureList.js";
+import { GoToDialog } from "./GoToDialog.js";
+import { COMMANDS } from "./useAudioGraph.js";
+
+/** Play keeps its name and the focus, so Stop is a button of its own. */
+export const PlayAudioGraph = ({ audio: { run }, style }) => {
+  const { t } = useTranslation();
+  return (
+    <Row style={[styles.playRow, style]} onMagicTap={() => run("stop")}>
+      <Button
+        primary
+        icon="play"
+        label={t("audio.play")}
+        style={styles.play}
+        onPress={() => run("play")}
+      />
+      <IconButton
+        icon="stop"
+        label={t("audio.stop")}
+        onPress={() => run("stop")}
+      />
+    </Row>
+  );
+};
+
+/** The features of the selected curve, and the ways to explore it by ear. */
+export const AudioGraph = ({ audio }) => {
+  const { t } = useTranslation();
+  const [isExploring, setExploring] = useState(false);
+  const { situation, player, run } = audio;
+
+  return (
+    <Stack onMagicTap={() => run("stop")}>
+      {COMMANDS.map((command) => (
+        <Key key={command} command={command} run={run} />
+      ))}
+      {player.hasFailed && <Notice>{t("audio.noSound")}</Notice>}
+      {situation.curves.length > 1 && <CurveChoice audio={audio} />}
+      {situation.curve && <FeatureList audio={audio} />}
+      <View style={styles.start}>
+        <Button
+          icon={isExploring ? "chevron-up" : "chevron-down"}
+          label={t("audio.explore")}
+          aria-expanded={isExploring}
+          onPress={() => setExploring(!isExploring)}
+        />
+      </View>
+      <Readout audio={audio} isAlwaysShown={isExploring} />
+      {isExploring && <Explore audio={audio} />}
+      {audio.isAskingX && <GoToDialog audio={audio} />}
+    </Stack>
+  );
+};
+
+/** Keys work with the buttons folded away too. */
+const Key = ({ command, run }) => {
+  const { t } = useTranslation();
+  useCommand(`audio.${command}`, () => run(command), t(`audio.${command}`));
+  return null;
+};
+
+const CurveChoice = ({ audio: { situation, voiceOf, onSelect } }) => {
+  const { t } = useTranslation();
+  const [written, spoken] = [voiceOf({ isWritten: true }), voiceOf()];
+  return (
+    <Choice
+      hideLabel
+      label={t("audio.curve")}
+      value={situation.curve.key}
+      options={situation.curves.map((curve) => ({
+        value: curve.key,
+        label: written.name(curve),
+        name: spoken.name(curve),
+      }))}
+      onChange={onSelect}
+    />
+  );
+};

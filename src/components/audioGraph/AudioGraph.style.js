@@ -1,0 +1,36 @@
+import { StyleSheet } from "react-native";
+import { GAP, RADIUS } from "../../theme.js";
+
+export const styles = StyleSheet.create({
+  playRow: { flexWrap: "nowrap" },
+  play: { flexGrow: 1, flexShrink: 1 },
+  start: { alignItems: "flex-start" },
+  half: { flexGrow: 1, flexBasis: 140 },
+  commands: { alignItems: "stretch" },
+  explore: { gap: GAP },
+  readout: { padding: 12, borderRadius: RADIUS },
+  feature: {
+    paddingVertical: 6,
+    paddingHorizontal: GAP / 2,
+    borderRadius: 0,
+    borderBottomWidth: 1,
+    borderLeftWidth: 4,
+  },
+  featureLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: GAP,
+  },
+  featureTitle: { flexGrow: 1, flexShrink: 1 },
+  coordinate: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 5,
+    flexShrink: 1,
+  },
+  lesson: { justifyContent: "flex-start" },
+  notes: { paddingVertical: GAP / 2 },
+  showAll: { alignSelf: "flex-start", marginTop: GAP / 2 },
+});

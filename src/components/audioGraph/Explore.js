@@ -1,0 +1,101 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, View } from "react-native";
+import { useVolume } from "../../audio/usePlayer.js";
+import { VOLUMES } from "../../audio/wav.js";
+import { useColours } from "../../theme.js";
+import {
+  Button,
+  Row,
+  Stack,
+  Stepper,
+  Text,
+  Toggle,
+} from "../controls/index.js";
+import { styles } from "./AudioGraph.style.js";
+import { useLinearNames } from "./FeatureList.js";
+import { LessonsDialog } from "./LessonsDialog.js";
+
+const ICONS = {
+  previousFeature: "skip-previous",
+  nextFeature: "skip-next",
+  stepLeft: "chevron-left",
+  stepRight: "chevron-right",
+  goTo: "crosshairs",
+  nextCurve: "chart-bell-curve-cumulative",
+  describe: "text",
+  repeat: "repeat",
+  slower: "tortoise",
+  faster: "rabbit",
+  fitY: "arrow-expand-vertical",
+};
+
+const SWIPES = { increment: "nextFeature", decrement: "previousFeature" };
+
+export const Explore = ({ audio: { run } }) => {
+  const { t } = useTranslation();
+  const [volume, setVolume] = useVolume();
+  const [isLinear, setLinear] = useLinearNames();
+  const [isLearning, setLearning] = useState(false);
+
+  return (
+    <Stack style={styles.explore}>
+      <Row style={styles.commands}>
+        {Object.entries(ICONS).map(([command, icon]) => (
+          <Button
+            key={command}
+            icon={icon}
+            label={t(`audio.${command}`)}
+            style={styles.half}
+            onPress={() => run(command)}
+          />
+        ))}
+        <Button
+          icon="ear-hearing"
+          label={t("audio.learn")}
+          style={styles.half}
+          onPress={() => setLearning(true)}
+        />
+      </Row>
+      <Stepper
+        label={t("audio.volume")}
+        value={volume}
+        min={1}
+        max={Object.keys(VOLUMES).length}
+        onChange={setVolume}
+      />
+      <Toggle label={t("audio.linear")} value={isLinear} onChange={setLinear} />
+      {isLearning && <LessonsDialog onClose={() => setLearning(false)} />}
+    </Stack>
+  );
+};
+
+/** What was last said, as text. On a phone, swiping it moves between features. */
+export const Readout = ({ audio, isAlwaysShown }) => {
+  const { t } = useTranslation();
+  const { fill } = useColours();
+  const { lastResponse } = audio.situation;
+  // The list already holds all that follows a sweep.
+  const report = !lastResponse?.isSweep && lastResponse?.report;
+  if (!report && !isAlwaysShown) return null;
+
+  const textIn = (manner) =>
+    report
+      ? report(audio.voiceOf({ isDetailed: true, ...manner }))
+      : t("audio.cursorHint");
+  const adjustable = Platform.OS !== "web" && {
+    accessible: true,
+    accessibilityRole: "adjustable",
+    accessibilityLabel: t("audio.cursor"),
+    accessibilityValue: { text: textIn() },
+    accessibilityActions: Object.keys(SWIPES).map((name) => ({ name })),
+    onAccessibilityAction: ({ nativeEvent }) =>
+      audio.moveQuietly(SWIPES[nativeEvent.actionName]),
+  };
+
+  return (
+    <View {...adjustable} style={[styles.readout, { backgroundColor: fill }]}>
+      <Text>{textIn({ isWritten: true })}</Text>
+    </View>
+  );
+};

@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { evaluate, toFloat } from "../../engine/index.js";
+import { Button, Dialog } from "../controls/index.js";
+import { KeyPadDock } from "../field/KeyPadDock.js";
+import { MathField } from "../field/MathField.js";
+
+const readX = (text, angle) => {
+  const outcome = evaluate(text, { language: "neutral", angle });
+  const isOffScale = outcome.exact && !Number.isFinite(toFloat(outcome.exact));
+  return isOffScale ? { error: "tooLarge" } : outcome;
+};
+
+export const GoToDialog = ({ audio: { angle, voiceOf, run, stopAsking } }) => {
+  const { t } = useTranslation();
+  const [text, setText] = useState("");
+  const outcome = readX(text, angle);
+
+  const go = () => {
+    if (!outcome.exact) return;
+    stopAsking();
+    run("goTo", outcome.exact);
+  };
+
+  return (
+    <Dialog title={t("audio.goTo")} onClose={stopAsking}>
+      <KeyPadDock isInline>
+        <MathField
+          autoFocus
+          label={voiceOf().axes.x}
+          value={text}
+          failure={outcome}
+          onChange={setText}
+          onSubmit={go}
+        />
+      </KeyPadDock>
+      <Button
+        primary
+        label={t("audio.go")}
+        disabled={!outcome.exact}
+        onPress={go}
+      />
+    </Dialog>
+  );
+};

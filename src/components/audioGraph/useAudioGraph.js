@@ -1,0 +1,196 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { respond } from "../../audio/commands.js";
+import { labelOf } from "../../audio/describe.js";
+import { surveyOf } from "../../audio/points.js";
+import { countsOf } from "../../audio/summary.js";
+import { usePlayer, useSeconds } from "../../audio/usePlayer.js";
+import { createVoice, resolutionOf } from "../../audio/voice.js";
+import { playheadOf } from "./playhead.js";
+
+/** In the order in which a screen reader offers them. */
+export const COMMANDS = [
+  "play",
+  "stop",
+  "nextFeature",
+  "previousFeature",
+  "stepRight",
+  "stepLeft",
+  "goTo",
+  "nextCurve",
+  "describe",
+  "repeat",
+  "fitY",
+  "slower",
+  "faster",
+];
+
+const windowKey = ({ xMin, xMax, yMin, yMax }) => `${[xMin, xMax, yMin, yMax]}`;
+
+/** Where the cursor is and what was last said, if that still holds. */
+const currentOf = (session, subject, curve) => {
+  if (session.subject !== subject) return {};
+  if (session.key === curve?.key) return session;
+  return { cursor: session.cursor && { x: session.cursor.x } };
+};
+
+/**
+ * The state and commands that the audio graph's parts share.
+ *
+ * - `curves`: `{ key, name, order, formula, expr, valueAt }`, in the order in
+ *   which `analysis` (the engine's features, undefined while it searches) has them.
+ * - `selected` is the key of the curve that plays.
+ */
+export const useAudioGraph = ({
+  curves,
+  analysis,
+  window,
+  angle,
+  axisNames,
+  hasInvalidFormula,
+  selected,
+  onSelect,
+  onWindowChange,
+}) => {
+  const { t, i18n } = useTranslation();
+  const [seconds, setSeconds] = useSeconds();
+  const index = Math.max(
+    0,
+    curves.findIndex(({ key }) => key === selected),
+  );
+  const curve = curves[index];
+  const curvesKey = useMemo(
+    () => JSON.stringify(curves.map(({ key, expr }) => [key, expr])),
+    [curves],
+  );
+  const subject = curvesKey + windowKey(window);
+  const player = usePlayer(subject + curve?.key);
+  const [session, setSession] = useState({});
+  const [isAskingX, setAskingX] = useState(false);
+  const heard = useRef({});
+  const waiting = useRef(null);
+
+  const survey = useMemo(
+    () => analysis && curves[index] && surveyOf(analysis, curves, index),
+    [analysis, curves, index],
+  );
+  const { cursor, lastResponse } = currentOf(session, subject, curve);
+  const situation = {
+    curves,
+    curve,
+    analysis,
+    survey,
+    window,
+    seconds,
+    cursor,
+    lastResponse,
+    hasInvalidFormula,
+  };
+
+  const voiceOf = (manner) =>
+    createVoice({
+      t,
+      language: i18n.language,
+      angle,
+      axisNames,
+      resolution: resolutionOf(window, survey?.points),
+      ...manner,
+    });
+
+  const sweepingAt = () =>
+    player.playing?.isSweep ? playheadOf(player.playing, window) : undefined;
+
+  // The same formula in the same window, so only a slider can have changed it.
+  const heardKey = () =>
+    JSON.stringify([
+      curves.map(({ key, formula }) => [key, formula]),
+      curve?.key,
+    ]) + windowKey(window);
+
+  const remember = (response) =>
+    setSession({
+      subject: curvesKey + windowKey(response.window ?? window),
+      key: response.selected ?? curve?.key,
+      cursor: response.cursor === undefined ? cursor : response.cursor,
+      lastResponse: response.report
+        ? { report: response.report, isSweep: response.isSweep }
+        : lastResponse,
+    });
+
+  const stop = () => {
+    const value = sweepingAt();
+    waiting.current = null;
+    player.stop();
+    if (value !== undefined) remember({ cursor: { x: { value } } });
+  };
+
+  const answer = (command, argument, waited = 0) => {
+    const key = heardKey();
+    const heardCounts = heard.current.key === key ? heard.current.counts : null;
+    const response = respond(
+      command,
+      { ...situation, heardCounts, sweepingAt: sweepingAt() },
+      argument,
+    );
+    if (command === "play" && survey)
+      heard.current = survey.isComplete
+        ? { key, counts: countsOf(survey.points) }
+        : {};
+    remember(response);
+    if (response.seconds) setSeconds(response.seconds);
+    if (response.window) onWindowChange(response.window);
+    if (response.selected !== undefined) onSelect(response.selected);
+    player.play({
+      ...response,
+      leadIn: Math.max(0, (response.leadIn ?? 0) - waited),
+      speech: response.report(voiceOf({ isDetailed: !response.isSweep })),
+    });
+  };
+
+  const run = (command, argument) => {
+    if (command === "stop") return stop();
+    if (command === "goTo" && !argument && curve) return setAskingX(true);
+    if (survey || !curve) return answer(command, argument);
+    player.stop();
+    waiting.current = { subject, command, argument, since: Date.now() };
+    return undefined;
+  };
+
+  /** For the adjustable cursor, whose own value the screen reader speaks. */
+  const moveQuietly = (command) => {
+    if (!survey) return;
+    player.stop();
+    remember(respond(command, situation));
+  };
+
+  useEffect(() => {
+    const asked = waiting.current;
+    if (asked?.subject !== subject) waiting.current = null;
+    else if (survey) {
+      waiting.current = null;
+      answer(asked.command, asked.argument, Date.now() - asked.since);
+    }
+  });
+
+  return {
+    situation,
+    angle,
+    player,
+    voiceOf,
+    run,
+    moveQuietly,
+    onSelect,
+    isAskingX,
+    stopAsking: () => setAskingX(false),
+    plotProps: {
+      label: labelOf(situation, voiceOf()),
+      accessibilityActions: COMMANDS.map((name) => ({
+        name,
+        label: t(`audio.${name}`),
+      })),
+      onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
+        COMMANDS.includes(actionName) && run(actionName),
+      onMagicTap: stop,
+    },
+  };
+};
