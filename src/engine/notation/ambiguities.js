@@ -36,7 +36,11 @@ export const checkNeighbours = (reader) => {
     failSyntax(
       "missingOperator",
       { start: last.start, end: next.end },
-      { isUnfinished: MIXED_SO_FAR.test(text.slice(last.start)) },
+      {
+        isUnfinished:
+          reader.allowsMixedNumber() &&
+          MIXED_SO_FAR.test(text.slice(last.start)),
+      },
     );
   reader.advance();
   if (isLetter)

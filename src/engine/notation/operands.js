@@ -57,11 +57,7 @@ const startsProperFraction = (reader) => {
   );
 };
 
-/** After these, the 2 of 2 1/3 is taken before the fraction is seen. */
-const TIGHT = new Set(["/", "^", "radical", "function"]);
-
 const readNumber = (reader) => {
-  const before = reader.last;
   const token = reader.advance();
   const whole = number(token.value);
   let parts;
@@ -70,7 +66,7 @@ const readNumber = (reader) => {
   else if (
     startsProperFraction(reader) &&
     isWhole(token) &&
-    !TIGHT.has(before?.kind)
+    reader.allowsMixedNumber()
   ) {
     const [top, , bottom] = [1, 2, 3].map(() => reader.advance());
     parts = [number(top.value), number(bottom.value)];

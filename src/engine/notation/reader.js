@@ -16,6 +16,9 @@ const OPERAND_STARTS = new Set([
   "(",
 ]);
 
+/** After these, the 2 of 2 1/3 is taken before the fraction is seen. */
+const TIGHT = new Set(["/", "^", "radical", "function"]);
+
 const THOUSANDS = /[1-9]\d{0,2}([,;]\d{3})+(?!\d)/y;
 const RAISED_LOG_SO_FAR = /^[⁰¹²³⁴-⁹]+(lo?)?$/;
 
@@ -61,6 +64,11 @@ export class Reader {
     if (this.next.kind !== "superscript") return false;
     const { kind, value } = this.peek(1);
     return value === "√" || (kind === "function" && value === "log");
+  }
+
+  /** Whether the number just read may begin a mixed number. */
+  allowsMixedNumber() {
+    return !TIGHT.has(this.peek(-2)?.kind);
   }
 
   startsOperand() {

@@ -62,6 +62,7 @@ export const maths = {
     countArgument: "nCr and nPr need whole numbers, 0 or more",
     wholeArgument: "gcd and lcm need whole numbers",
     roundPlaces: "The number of decimal places must be whole",
+    singular: "This matrix has no inverse",
     notRational: "Use a whole number, a decimal or a fraction",
   },
 };

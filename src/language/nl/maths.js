@@ -65,6 +65,7 @@ export const maths = {
     countArgument: "nCr en nPr werken met gehele getallen vanaf 0",
     wholeArgument: "De ggd en het kgv werken met gehele getallen",
     roundPlaces: "Het aantal decimalen moet een geheel getal zijn",
+    singular: "Deze matrix heeft geen inverse",
     notRational: "Gebruik een geheel getal, een decimaal getal of een breuk",
   },
 };
