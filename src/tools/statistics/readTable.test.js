@@ -1,0 +1,281 @@
+import fc from "fast-check";
+import { MAX_BYTES } from "./limits.js";
+import { readTable, readTableText } from "./readTable.js";
+import { isStorable } from "./storedNumber.js";
+import { writeTable } from "./writeTable.js";
+
+const read = (text, language, answer) =>
+  readTableText(text, { language, ...answer });
+const valuesOf = (table) => table.columns?.map(({ values }) => values) ?? table;
+const namesOf = (table) => table.columns.map(({ name }) => name);
+const lines = (count, line) => `${line}\n`.repeat(count);
+
+// prettier-ignore
+const SAME_TABLE = [
+  ["semicolons", "nl", "t;x\r\n1;2,5\r\n2;-4\r\n"],
+  ["a Dutch file in English", "en", "t;x\n1;2,5\n2;-4"],
+  ["an English file in Dutch", "nl", "t,x\n1,2.5\n2,-4"],
+  ["quoted decimal commas", "nl", 't,x\n1,"2,5"\n2,-4'],
+  ["tabs and old Mac line ends", "en", "t\tx\r1\t2.5\r2\t−4\r"],
+  ["aligned spaces", "nl", "t    x\n1  2,5\n2   -4"],
+  ["a comma and a space", "nl", "t, x\n1, 2,5\n2, -4"],
+  ["a Markdown table", "en", "| t | x |\n|---|---|\n| 1 | 2.5 |\n| 2 | -4 |"],
+  ["a separator line", "nl", "sep=;\nt;x\n1;2,5\n2;-4"],
+  ["empty margins", "nl", ";;;\n;t;x;\n;1;2,5;\n;2;-4;\n;;;\n"],
+  ["double line ends", "en", "t,x\r\r\n1,2.5\r\r\n2,-4\r\r\n"],
+  ["a Numbers title", "nl", "Tabel 1\nt;x\n1;2,5\n2;-4"],
+  ["a title with separators", "en", "Spring; part 2, class 4\n\nt,x\n1,2.5\n2,-4"],
+  ["a year as title", "nl", "2024;\n;\nt;x\n1;2,5\n2;-4"],
+  ["a logger's settings", "en", "Device,LQ3\nRate,10\n\nt,x\n1,2.5\n2,-4"],
+  ["comments", "en", "# rate: 10 Hz\n# run,2\nt,x\n1,2.5\n2,-4"],
+  ["a total and a source", "nl", "t;x\n1;2,5\n2;-4\nTotaal;-1,5\n\nBron: CBS"],
+  ["standard form", "nl", "t;x\n1,00E+00;25·10⁻¹\n+2;-0,4×10^1"],
+  ["accounts", "en", "t,x\n1,£2.50\n2,(£4.00)"],
+  ["whole euros", "nl", "t;x\n1;€ 2,50\n2;€ -4,-"],
+  ["units", "nl", "t;x\n1s;2,5 °C\n2s;-4 °C"],
+];
+
+test.each(SAME_TABLE)("reads %s", (_, language, text) => {
+  expect(read(text, language)).toMatchObject({
+    columns: [
+      { name: "t", values: [1, 2] },
+      { name: "x", values: [2.5, -4] },
+    ],
+    skipped: [],
+  });
+});
+
+// prettier-ignore
+test.each([
+  ["nl", "Cijfer\n6,5\n\n8", [[6.5, null, 8]]],
+  ["en", "Mark\n6,5\n7,2", [[6.5, 7.2]]],
+  ["nl", "6,5\n7,2", [[6.5, 7.2]]],
+  ["nl", "Lengte, in m\n1,62\n1,75", [[1.62, 1.75]]],
+  ["nl", "Cijfer\n6,5\n7,,2\n8,1\n5,5\n9,5\n4,5", [[6.5, null, 8.1, 5.5, 9.5, 4.5]]],
+  ["nl", "Cijfer\nziek\n6,5", [[null, 6.5]]],
+  ["nl", "Cijfer\nca. 7\n6,5\n8", [[null, 6.5, 8]]],
+  ["nl", "x,y\n1,2\n3,4", [[1, 3], [2, 4]]],
+  ["en", "x,y\n1,2\n3\n5,6", [[1, 3, 5], [2, null, 6]]],
+  ["en", "2, 4, 4, 5", [[2, 4, 4, 5]]],
+  ["en", "2,4,4,5", [[2, 4, 4, 5]]],
+  ["nl", "1,5; 2; 3,25", [[1.5, 2, 3.25]]],
+  ["nl", "1,5 2 3,25", [[1.5, 2, 3.25]]],
+  ["nl", "Omzet\n1 250,5\n12\u00a0400", [[1250.5, 12400]]],
+  ["nl", "a;b\n1.250;0,5\n2.375;3", [[1250, 2375], [0.5, 3]]],
+  ["nl", "a;b\n1.250;1\n0.375;3", [[1.25, 0.375], [1, 3]]],
+  ["nl", "a;b\n1,250;1\n2,375;3", [[1.25, 2.375], [1, 3]]],
+  ["en", "a;b\n1.250;1\n2.375;3", [[1.25, 2.375], [1, 3]]],
+  ["nl", 'a,b\n"7,5",1\n6.5,2', [[7.5, 6.5], [1, 2]]],
+  ["nl", "a;b\n1;2\n;\n3;4", [[1, null, 3], [2, null, 4]]],
+  ["en", "Name,Mark\nAnn,forgot it\nBo,7\nCy,8", [[null, null, null], [null, 7, 8]]],
+  ["en", "When,n\n10 March 2025 8:00,7\n11 March 2025 9:00,8", [[null, null], [7, 8]]],
+  ["nl", "Klas;Dag;n\n4H;3 mei;1\n4H;4 mei;2", [[null, null], [null, null], [1, 2]]],
+  ["nl", "m;n\n250 g;1\n1 kg;2", [[null, null], [1, 2]]],
+  ["nl", "a;b\n7-;1\n6½;2\n1/2;3\n10.03.2025;4\n5;5", [[null, null, null, null, 5], [1, 2, 3, 4, 5]]],
+])("in %s reads %j", (language, text, values) => {
+  expect(valuesOf(read(text, language))).toEqual(values);
+});
+
+test.each([
+  ["Land;2023;2024\nNL;1,5;2\nBE;3;4", ["Land", "2023", "2024"]],
+  ["100 m;200 m\n12,5;25\n13;27", ["100 m", "200 m"]],
+  ["t;x;n\ns;(m);-\n1;2;3\n2;3;4", ["t (s)", "x (m)", "n"]],
+  [";x\n0;1,5\n1;2", ["", "x"]],
+  ['"Hoe lang;\nin uren?";x\n1;2', ["Hoe lang; in uren?", "x"]],
+])("finds the names in %j", (text, names) => {
+  expect(namesOf(read(text, "nl"))).toEqual(names);
+});
+
+test.each([
+  [
+    "nl",
+    "a;b\n1;1.250\n2;2.375",
+    "decimalSign",
+    [
+      [
+        [1, 2],
+        [1.25, 2.375],
+      ],
+      [
+        [1, 2],
+        [1250, 2375],
+      ],
+    ],
+  ],
+  [
+    "en",
+    "Sales\n1,250\n14,600",
+    "decimalSign",
+    [[[1250, 14600]], [[1.25, 14.6]]],
+  ],
+  [
+    "en",
+    "1,2\n3,4",
+    "separator",
+    [
+      [[1.2, 3.4]],
+      [
+        [1, 3],
+        [2, 4],
+      ],
+    ],
+  ],
+  [
+    "nl",
+    "t,x\n1,5,2\n2,3",
+    "extraComma",
+    [
+      [
+        [1, 2],
+        [5, 3],
+        [2, null],
+      ],
+    ],
+  ],
+  [
+    "en",
+    "a b\n1 2.5\n3\n4 5.5",
+    "unevenSpaces",
+    [
+      [
+        [1, 3, 4],
+        [2.5, null, 5.5],
+      ],
+    ],
+  ],
+])("in %s asks about %j", (language, text, reason, tables) => {
+  const question = read(text, language);
+  expect(question).toMatchObject({ error: "ambiguous", reason });
+  const answered = question.readings.map(({ answer }) =>
+    read(text, language, answer),
+  );
+  expect(answered.map(valuesOf)).toEqual(tables);
+});
+
+test("reports what it left out", () => {
+  const table = read(
+    "Proef 2\nm;k\n5 g;10\n7 g;ziek\n9 g;12\nGemiddelde;11",
+    "nl",
+  );
+  expect(table).toMatchObject({
+    skipped: [{ row: 1, column: 1, text: "ziek", problem: "notNumber" }],
+    droppedUnits: [{ column: 0, unit: "g" }],
+    droppedRows: ["Proef 2", "Gemiddelde 11"],
+  });
+});
+
+test("skips a number that it cannot keep, rather than round it", () => {
+  const cells = [
+    "9007199254740993",
+    "0.12345678901234567891",
+    "1E400",
+    "1E-400",
+  ];
+  const kept = ["0.30000000000000004", "1.50000000000000000000", "-0"];
+  const table = read(["x", ...cells, ...kept].join("\n"), "en");
+  expect(valuesOf(table)).toEqual([
+    [null, null, null, null, 0.1 + 0.2, 1.5, 0],
+  ]);
+  expect(table.skipped.map(({ problem }) => problem)).toEqual([
+    "tooManyDigits",
+    "tooManyDigits",
+    "outOfRange",
+    "outOfRange",
+  ]);
+});
+
+test.each([
+  ["noNumbers", ""],
+  ["noNumbers", "a,b\nc,d"],
+  ["notText", "PK\x03\x04\0\0"],
+  ["openQuote", 'a;b\n1;2\n3;"4\n5;6\n'],
+  ["tooManyRows", `x\n${lines(10_001, "1")}`],
+  ["tooManyRows", `x\n${lines(500_000, "1")}`],
+  ["tooManyCells", lines(7_000, "1;".repeat(30))],
+  ["tooManyColumns", lines(2, "1;".repeat(1_001))],
+])("refuses with %s", (error, text) => {
+  expect(read(text, "en").error).toBe(error);
+});
+
+test("takes the largest table, whatever empty rows follow it", () => {
+  const text = `Title\n${"x;".repeat(20)}\n${lines(10_000, "1;".repeat(20))}`;
+  const { columns } = read(text + lines(50_000, ";;;"), "nl");
+  expect(columns.map(({ values }) => values.length)).toEqual(
+    Array(20).fill(10_000),
+  );
+});
+
+test.each([
+  ["utf8", ""],
+  ["utf8", "\ufeff"],
+  ["utf16le", "\ufeff"],
+  ["latin1", ""],
+])("reads a file in %s", (encoding, mark) => {
+  const bytes = Buffer.from(`${mark}Café;T (°C)\r\n1;2,5\r\n`, encoding);
+  const table = readTable(new Uint8Array(bytes), { language: "nl" });
+  expect(namesOf(table)).toEqual(["Café", "T (°C)"]);
+});
+
+test("refuses a file past the size limit", () => {
+  const bytes = new Uint8Array(MAX_BYTES + 1);
+  expect(readTable(bytes, { language: "en" })).toEqual({ error: "tooLarge" });
+});
+
+describe("export", () => {
+  const FORMULAS = ["=1+1", "+A1", "-2", "@SUM(A1)", '=HYPERLINK("x")'];
+
+  test.each(FORMULAS)("writes the name %s as text", (name) => {
+    const csv = writeTable([{ name, values: [1] }], { language: "en" });
+    expect(csv.slice(1, 4)).toBe(`"'${name[0]}`);
+  });
+
+  test("reads back the same", () => {
+    const name = fc.oneof(
+      fc.constantFrom(
+        ...FORMULAS,
+        "2024",
+        "5 kg",
+        "absent",
+        "Total",
+        "s",
+        "a;b",
+        "a, b",
+        "'x",
+        "---",
+        "é:",
+        "sep=;",
+      ),
+      fc.stringMatching(/^[!-~]{1,6}( [!-~]{1,4})?$/),
+    );
+    const value = fc.oneof(
+      fc.integer({ min: -9999, max: 9999 }),
+      fc.integer({ min: 0, max: 99_999 }).map((units) => units / 1000),
+      fc
+        .double({ noNaN: true })
+        .filter(isStorable)
+        .map((one) => one + 0),
+    );
+    const table = fc.integer({ min: 0, max: 5 }).chain((rows) => {
+      const cells = fc.array(fc.option(value), {
+        minLength: rows,
+        maxLength: rows,
+      });
+      const values = fc
+        .tuple(cells, value)
+        .map(([above, last]) => [...above, last]);
+      return fc.array(fc.record({ name, values }), {
+        minLength: 1,
+        maxLength: 4,
+      });
+    });
+    fc.assert(
+      fc.property(table, fc.constantFrom("en", "nl"), (columns, language) => {
+        const bytes = new TextEncoder().encode(
+          writeTable(columns, { language }),
+        );
+        expect(readTable(bytes, { language }).columns).toEqual(columns);
+      }),
+      { seed: 1, numRuns: 2000 },
+    );
+  });
+});

@@ -1,0 +1,14 @@
+import { readNumeral } from "./readNumeral.js";
+import { MISSING_VALUE } from "./vocabulary.js";
+
+// Spreadsheets take a cell that starts with an apostrophe as text.
+const needsEscape = (name) =>
+  /^([\s=+\-@＝＋－＠'#/_:,;`]|sep=)/i.test(name) ||
+  MISSING_VALUE.test(name) ||
+  readNumeral(name) !== undefined;
+
+/** Keeps a column's name from being taken for a formula or for a value. */
+export const escapeName = (name) => (needsEscape(name) ? `'${name}` : name);
+
+export const unescapeName = (cell) =>
+  cell.startsWith("'") && needsEscape(cell.slice(1)) ? cell.slice(1) : cell;

@@ -1,0 +1,168 @@
+import { greatest, rollup } from "d3-array";
+import { readNumeral } from "./readNumeral.js";
+import { KNOWN_UNIT, MISSING_VALUE, SUMMARY_LABEL } from "./vocabulary.js";
+
+const ROWS_LOOKED_AT = 100;
+const YEAR = /^(19|20)\d\d$/;
+const NEARLY_A_VALUE = /^([<>~±≈]|about|ca\.?|ongeveer) ?\d|^\d[\d.,]*[?*+-]$/i;
+const REMARK = /^(#|\/\/)\s|[:=]$/;
+
+const filledCells = (row) => row.cells.filter(Boolean);
+const hasNumber = (row) => row.cells.some(readNumeral);
+const followsGap = (rows, index) =>
+  index > 0 && rows[index].line > rows[index - 1].line + 1;
+const withoutBrackets = (cell) => cell.replace(/^[([](.*)[)\]]$/, "$1");
+
+/** What the lower half of the rows, which is below any title, holds. */
+const profileColumns = (rows) => {
+  const lower = rows.slice(Math.floor(rows.length / 2));
+  const width = greatest(lower.map((row) => row.width));
+  return Array.from({ length: width }, (_, index) => {
+    const cells = lower.map((row) => row.cells[index]).filter(Boolean);
+    const numerals = cells.map(readNumeral).filter(Boolean);
+    const units = rollup(
+      numerals,
+      (same) => same.length,
+      ({ unit }) => unit,
+    );
+    return {
+      index,
+      isText: numerals.length === 0 && cells.length > 0,
+      isNumeric: numerals.length > 0,
+      unit: greatest(units, ([, count]) => count)?.[0],
+      looksLikeYears: numerals.some((numeral) => {
+        const value = Number(numeral["."] ?? numeral[","]);
+        return value > 1000 && value < 3000;
+      }),
+    };
+  });
+};
+
+/** Counts a row's values and its possible names, in the columns of numbers. */
+const classify = (row, numeric) => {
+  const counts = { values: 0, names: 0, years: 0 };
+  for (const { index, unit, looksLikeYears } of numeric) {
+    const cell = row.cells[index];
+    if (!cell || MISSING_VALUE.test(cell)) continue;
+    const numeral = readNumeral(cell);
+    const isValue = numeral && (numeral.unit === "" || numeral.unit === unit);
+    counts[isValue ? "values" : "names"] += 1;
+    if (YEAR.test(cell) && !looksLikeYears) counts.years += 1;
+  }
+  return counts;
+};
+
+const isUnitRow = (row) =>
+  filledCells(row).every(
+    (cell) =>
+      cell === "-" || withoutBrackets(cell) !== cell || KNOWN_UNIT.test(cell),
+  );
+
+/** A data logger lists its settings as "label, value" above an empty row. */
+const endOfSettings = (rows, kinds) => {
+  const end = rows.findIndex((_, index) => followsGap(rows, index));
+  const areSettings =
+    end > 0 &&
+    kinds[end].values === 0 &&
+    kinds[end].names > 0 &&
+    rows[end].width > 1 &&
+    kinds.slice(end).some(({ values }) => values > 0) &&
+    rows
+      .slice(0, end)
+      .every((row) => row.width <= 2 && !readNumeral(row.cells[0]));
+  return areSettings ? end : 0;
+};
+
+/** Gives the index of the row of `names` and of `units`, and the data's `start`. */
+const findHead = (rows) => {
+  const columns = profileColumns(rows);
+  const numeric = columns.filter(({ isNumeric }) => isNumeric);
+  const kinds = rows.map((row) => classify(row, numeric));
+  const from = endOfSettings(rows, kinds);
+  const hasYearNames = ({ years, values }) => years > 1 && years === values;
+  const isData = (kind, index) =>
+    index >= from &&
+    kind.values > kind.names &&
+    kind.values * 2 >= numeric.length &&
+    (numeric.length === 1 || filledCells(rows[index]).length > 1) &&
+    !hasYearNames(kind) &&
+    !REMARK.test(rows[index].cells[0]);
+  const firstValues = kinds.findIndex(({ values }) => values > 0);
+  const firstData = kinds.some(isData) ? kinds.findIndex(isData) : firstValues;
+
+  const above = kinds.slice(0, Math.max(firstData, 0)).map((_, i) => i);
+  const isWideEnough = (i) => filledCells(rows[i]).length * 2 > numeric.length;
+  const pureNames = above.filter((i) => kinds[i].names > 0 && !kinds[i].values);
+  const anyNames = above.filter(
+    (i) => kinds[i].names || hasYearNames(kinds[i]),
+  );
+  let names =
+    pureNames.findLast(isWideEnough) ?? anyNames.findLast(isWideEnough);
+  names ??= pureNames.findLast(
+    (i) => rows[i].cells.length > 1 && !rows[i].cells[0],
+  );
+  if (names === undefined) {
+    const isTitle = (row, i) =>
+      i < firstData && (kinds[i].values === 0 || REMARK.test(row.cells[0]));
+    return { start: rows.findIndex((row, i) => !isTitle(row, i)) };
+  }
+
+  const continuesRowAbove = (i) =>
+    pureNames.includes(i - 1) &&
+    !followsGap(rows, i) &&
+    !REMARK.test(rows[i - 1].cells[0]) &&
+    filledCells(rows[i - 1]).length >= Math.max(filledCells(rows[i]).length, 2);
+  if (continuesRowAbove(names) && isUnitRow(rows[names])) {
+    return { names: names - 1, units: names, start: names + 1 };
+  }
+  // Beside a column of text, a row without numbers is an ordinary record.
+  const hasText = columns.some(({ isText }) => isText);
+  while (hasText && continuesRowAbove(names)) names -= 1;
+  const isSpoiltValue = rows[names].cells.some((cell) =>
+    NEARLY_A_VALUE.test(cell),
+  );
+  if (
+    isSpoiltValue &&
+    pureNames.includes(names - 1) &&
+    !followsGap(rows, names)
+  ) {
+    names -= 1;
+  }
+  return { names, start: names + 1 };
+};
+
+/** Totals, and remarks below an empty row, are no observations. */
+const findEnd = (rows, start) => {
+  let end = rows.length;
+  for (let i = rows.length - 1; i > start; i -= 1) {
+    const [label] = filledCells(rows[i]);
+    const isSummary = SUMMARY_LABEL.test(label);
+    if (!isSummary && hasNumber(rows[i])) break;
+    const isRemark = followsGap(rows, i) && !MISSING_VALUE.test(label);
+    if (isSummary || isRemark) end = i;
+  }
+  return end;
+};
+
+const namesOf = (header, units) =>
+  header.cells.slice(0, header.width).map((name, index) => {
+    const unit = `(${withoutBrackets(units?.cells[index] || "-")})`;
+    return unit === "(-)" || name.endsWith(unit) ? name : `${name} ${unit}`;
+  });
+
+/**
+ * Sorts the rows into `titles`, column `names`, `data` and `footers`.
+ * `headLine` is the line after which the data starts.
+ */
+export const findLayout = (rows) => {
+  const { names, units, start } = findHead(rows.slice(0, ROWS_LOOKED_AT));
+  const end = findEnd(rows, start);
+  const hasNames = names !== undefined;
+  return {
+    titles: rows.slice(0, names ?? start),
+    names: hasNames ? namesOf(rows[names], rows[units]) : [],
+    headLine: hasNames ? rows[start - 1].line : rows[start].line - 1,
+    data: rows.slice(start, end),
+    footers: rows.slice(end),
+  };
+};

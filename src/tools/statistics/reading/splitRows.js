@@ -1,0 +1,62 @@
+import Papa from "papaparse";
+import { brokenLimit, MAX_CELLS, MAX_COLUMNS, MAX_ROWS } from "../limits.js";
+
+export const NO_SEPARATOR = "";
+
+/** Titles, names and footers come on top of the rows of data. */
+const SPARE_ROWS = 200;
+const DECORATION = /^(:?[-=_]{3,}:?|[,;]+|```\w*)$/;
+
+const filledWidth = (cells) => {
+  let width = cells.length;
+  while (width > 0 && cells[width - 1] === "") width -= 1;
+  return width;
+};
+
+/**
+ * Gives `{ rows }`, with an `error` if it had to stop early. Empty rows are
+ * left out: each row has its `line` as a spreadsheet numbers it, and counts
+ * the `blanksAbove` it that consist of separators only.
+ */
+export const splitRows = (text, separator) => {
+  const rows = [];
+  let line = 0;
+  let blanksAbove = 0;
+  let cellCount = 0;
+  let failure;
+
+  const addRow = ({ data, errors }) => {
+    line += 1;
+    if (errors.length > 0 && data.some((cell) => cell.includes("\n"))) {
+      failure = { error: "openQuote", line };
+    }
+    const fields = separator === " " ? data.filter(Boolean) : data;
+    const cells = fields.map((cell) => cell.trim());
+    const width = filledWidth(cells);
+    if (width === 0) {
+      if (cells.length > 1) blanksAbove += 1;
+      return;
+    }
+    if (cells.every((cell) => cell === "" || DECORATION.test(cell))) return;
+    rows.push({ line, cells, width, blanksAbove });
+    blanksAbove = 0;
+    cellCount += width;
+    const isFarTooLarge =
+      rows.length > MAX_ROWS + SPARE_ROWS ||
+      cellCount > MAX_CELLS + SPARE_ROWS * MAX_COLUMNS;
+    if (isFarTooLarge) {
+      const columns = cellCount / rows.length;
+      failure = { error: brokenLimit({ rows: rows.length, columns }) };
+    }
+  };
+
+  Papa.parse(text, {
+    delimiter: separator === NO_SEPARATOR ? Papa.UNIT_SEP : separator,
+    newline: "\n",
+    step: (result, parser) => {
+      addRow(result);
+      if (failure) parser.abort();
+    },
+  });
+  return { rows, ...failure };
+};

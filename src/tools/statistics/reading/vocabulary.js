@@ -1,0 +1,31 @@
+// Words that tables in English and Dutch use in a fixed way.
+
+const oneOf = (words, flags = "i") =>
+  new RegExp(`^(?:${words.trim().split(/\s+/).join("|")})$`, flags);
+
+export const MISSING_VALUE = oneOf(String.raw`
+  [-–—?.*/]+ #[a-z/0]+[!?]? n[./]?a\.? nan -?inf null none n\.?v\.?t\.? n\.?b\.?
+  absent ill sick missing unknown error dnf dns
+  afwezig afw\.? ziek geen onbekend fout
+`);
+
+export const SUMMARY_LABEL = oneOf(String.raw`
+  (?:grand\s|sub|eind)?totaa?ls?:? sum:? som:? mean:? average:? avg\.?:?
+  gemiddelde?:? gem\.?:? mediaa?n:?
+`);
+
+export const KNOWN_UNIT = oneOf(
+  String.raw`
+  [%‰€$£¥] °\s?[CF]? º[CF]? EUR USD GBP K h u min sec rad ppm dB rpm bpm lux
+  [kcdmµμn]?(?:m[²³23]?|g|s|[lL]|mol)(?:/(?:s[²2]?|h|u|[lL]|mol|c?m[³3]))?
+  [kMGhmµμ]?(?:N|J|W|Wh|V|A|Pa|Hz|Ω|bar|cal) ft lbs? oz mph
+`,
+  "",
+);
+
+/** After a number these make it a date or a time, not a measurement. */
+export const DATE_WORD = oneOf(String.raw`
+  [ap]\.?m\.? (?:jan|feb|mar|mrt|apr|jun|jul|aug|sept?|o[ck]t|nov|dec)\.?
+  (?:janu|febru)ar[iy] march maart april may mei jun[ei] jul[iy] august(?:us)?
+  (?:septem|o[ck]to|novem|decem)ber
+`);
