@@ -9,6 +9,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const shared = {
+  transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")})/)`,
   ],
@@ -23,6 +24,7 @@ module.exports = {
     {
       ...shared,
       displayName: "logic",
+      transform: { "\\.m?js$": "babel-jest" },
       testMatch: ["<rootDir>/{src,test}/**/*.test.js"],
       testPathIgnorePatterns: [".phone.test.js"],
     },

@@ -8,6 +8,7 @@ class Stop {
 }
 
 let stepsLeft = Infinity;
+let stepsSpent = 0;
 
 /** Ends the current call with `{ error, ...details }`. */
 export const fail = (error, details) => {
@@ -22,8 +23,12 @@ export const giveUp = () => {
 /** Work is counted, not timed, so that every device gives the same answer. */
 export const spend = (steps = 1) => {
   stepsLeft -= steps;
+  stepsSpent += steps;
   if (stepsLeft < 0) giveUp();
 };
+
+/** Lets many short attempts share one budget. */
+export const spentSoFar = () => stepsSpent;
 
 /**
  * Returns what `work` returns, or the outcome that stopped it. It may spend at
