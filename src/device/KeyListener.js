@@ -1,0 +1,50 @@
+import Constants, { ExecutionEnvironment } from "expo-constants";
+import { Platform, StyleSheet, TextInput, View } from "react-native";
+import { KeyboardExtendedBaseView } from "react-native-external-keyboard";
+
+// Only keys that type nothing are known by their code.
+const KEY_NAMES = Platform.select({
+  android: {
+    19: "ArrowUp",
+    20: "ArrowDown",
+    21: "ArrowLeft",
+    22: "ArrowRight",
+    111: "Escape",
+    131: "F1",
+  },
+  default: {
+    41: "Escape",
+    58: "F1",
+    79: "ArrowRight",
+    80: "ArrowLeft",
+    81: "ArrowDown",
+    82: "ArrowUp",
+  },
+});
+
+const toPress = ({ keyCode, unicode, unicodeChar, isCtrlPressed }) => ({
+  key: KEY_NAMES[keyCode] ?? (unicode >= 32 ? unicodeChar : ""),
+  hasControl: isCtrlPressed,
+  // A phone does not tell Alt from AltGr, which types characters.
+  hasAlt: false,
+  field: TextInput.State.currentlyFocusedInput(),
+});
+
+/** Passes hardware key presses to `onPress`, which returns whether it used one. */
+export const KeyListener = ({ onPress, children }) => {
+  // Expo Go lacks the native view.
+  if (Constants.executionEnvironment === ExecutionEnvironment.StoreClient)
+    return <View style={styles.fill}>{children}</View>;
+
+  return (
+    <KeyboardExtendedBaseView
+      style={styles.fill}
+      canBeFocused={false}
+      onKeyDownPress={({ nativeEvent }) => onPress(toPress(nativeEvent))}
+    >
+      {children}
+    </KeyboardExtendedBaseView>
+  );
+};
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,14 @@
+// Screen readers notice repeated text only after the region has been empty.
+const CLEARED_MS = 50;
+
+let timer;
+
+export const cancelAnnouncement = () => clearTimeout(timer);
+
+/** Writes to the live region in public/index.html. */
+export const announce = (text) => {
+  const region = document.getElementById("announcements");
+  cancelAnnouncement();
+  region.textContent = "";
+  timer = setTimeout(() => (region.textContent = text), CLEARED_MS);
+};

@@ -1,0 +1,22 @@
+/**
+ * Hides the field's own Paste. A soft keyboard can paste too, which shows only
+ * as more text than one key types, so that is refused as well.
+ */
+export const withoutPasting = ({ value, onChangeText }) => ({
+  contextMenuHidden: true,
+  onChangeText: (text) => {
+    if (!isPasted(value, text)) onChangeText(text);
+  },
+});
+
+// A dead key and the key after it arrive together, and the field may be a key behind.
+const MOST_TYPED_AT_ONCE = 3;
+
+const isPasted = (before, after) => {
+  let kept = 0;
+  while (kept < after.length && before[kept] === after[kept]) kept++;
+  const rest = after.slice(kept + MOST_TYPED_AT_ONCE);
+  return !before.slice(kept).endsWith(rest);
+};
+
+export const useRefusedPaste = () => {};

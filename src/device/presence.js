@@ -1,0 +1,9 @@
+import { AppState } from "react-native";
+
+/** Reports whether the user is in the app. Returns a function that stops it. */
+export const watchPresence = (onChange) => {
+  const subscription = AppState.addEventListener("change", (state) =>
+    onChange(state === "active"),
+  );
+  return () => subscription.remove();
+};

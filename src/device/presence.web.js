@@ -1,0 +1,13 @@
+/** Another window beside this one counts as away too, which AppState misses. */
+export const watchPresence = (onChange) => {
+  const listening = new AbortController();
+  const on = (type, isPresent) =>
+    window.addEventListener(type, () => onChange(isPresent()), {
+      signal: listening.signal,
+    });
+  on("blur", () => false);
+  on("pagehide", () => false);
+  on("focus", () => true);
+  on("visibilitychange", () => !document.hidden && document.hasFocus());
+  return () => listening.abort();
+};

@@ -1,0 +1,5 @@
+export {
+  getItemAsync as readSecret,
+  setItemAsync as writeSecret,
+  deleteItemAsync as removeSecret,
+} from "expo-secure-store";
