@@ -1,1 +1,67 @@
-export const assessment = {};
+export const assessment = {
+  defaultName: "Proefwerk",
+  numberedName: "Proefwerk {{number}}",
+  profile: "Profiel",
+  profileName: "Naam van het profiel",
+  newProfile: "Nieuw profiel",
+  deleteProfile: "Profiel verwijderen",
+  profileDeleted: "‘{{name}}’ verwijderd",
+  allowed: "Toegestaan",
+  derivatives: "Afgeleiden",
+  startHeading: "Starten",
+  code: "Docentcode",
+  repeatCode: "Herhaal de docentcode",
+  codeHint: "Kies 4 cijfers. Met dezelfde code beëindig je de toets.",
+  codeRule: "De code heeft 4 cijfers.",
+  codesDiffer: "De twee codes zijn niet gelijk.",
+  noTools: "Sta minstens één hulpmiddel toe.",
+  start: "Toets starten",
+  practise: "Oefenen zonder code",
+  notStarted:
+    "Starten is niet gelukt door een opslagfout. Er is niets gewijzigd.",
+  end: "Toets beëindigen",
+  endPractice: "Oefenen beëindigen",
+  endWithoutCode: "Beëindigen zonder code",
+  ended: "Beëindigd. Het werk staat bij Opgeslagen werk.",
+  notEnded:
+    "Beëindigen is niet gelukt door een opslagfout. Probeer het opnieuw.",
+  wrongCode: "Dat is niet de code. De poging staat in het logboek.",
+  locked: "Drie verkeerde codes. Beëindigen kan weer om {{time}}.",
+  interrupted:
+    "De opslag van deze app is tijdens een toets gewist, dus de code is weg. Alleen de eenvoudige rekenmachine werkt. Vanaf {{moment}} kun je de toets zonder code beëindigen; dat komt in het logboek.",
+  lockedPage: "Vergrendeld tot de toets of het oefenen is beëindigd.",
+  kinds: {
+    assessment: "Toets: {{name}}",
+    practice: "Oefenen: {{name}}",
+    interrupted: "Toets onderbroken",
+  },
+  rules: "Toegestaan: {{tools}}.",
+  derivativesOn: "Afgeleiden aan.",
+  derivativesOff: "Afgeleiden uit.",
+  log: {
+    latest: "Laatste logboek",
+    earlier: "Eerdere logboeken",
+    period: "Van {{start}} tot {{end}}",
+    endedWithoutCode:
+      "Deze toets is onderbroken doordat de opslag is gewist, en is zonder code beëindigd.",
+    missing: "Dit logboek ontbreekt of is beschadigd.",
+    empty: "Er is geen hulpmiddel geopend.",
+    times: "{{opened}} tot {{closed}}",
+    absence: "Buiten de app",
+    closed: "App was afgesloten",
+    wrongCode: "Verkeerde code",
+    logLost: "Het logboek tot hier is verloren gegaan",
+  },
+  guide: {
+    title: "Voor docenten",
+    prevents: "Wat de toetsmodus voorkomt",
+    preventsText:
+      "Hulpmiddelen die uit staan, kunnen niet worden geopend. Opgeslagen werk en instellingen zijn vergrendeld en synchroniseren is gepauzeerd. Elk hulpmiddel begint leeg; eerder werk is verborgen en komt daarna terug. Importeren en plakken staan uit. Staan afgeleiden uit, dan wordt er geen getekend, getoond of uitgesproken. Na drie verkeerde codes kan de toets een minuut lang niet worden beëindigd.",
+    records: "Wat alleen wordt vastgelegd",
+    recordsText:
+      "De app kan niet verhinderen dat een leerling de app verlaat. Het logboek toont elk hulpmiddel met de tijden, elke afwezigheid, geforceerd afsluiten en elke verkeerde code. Een andere app in een gesplitst scherm of een ander apparaat ziet het niet, en de tijden volgen de klok van de telefoon.",
+    wiping: "Als de app wordt gewist",
+    wipingText:
+      "Wie de hele app wist (‘Opslag wissen’ op Android, de sitegegevens in een browser), beëindigt de toets wel, maar houdt geen logboek en geen balk over. Dat is het bewijs: controleer de starttijd in de balk en beëindig elke toets zelf. Wordt maar een deel van de opslag gewist, dan werkt 8 uur lang alleen de eenvoudige rekenmachine.",
+  },
+};

@@ -1,4 +1,4 @@
-export * from "./shell.js";
+export * from "./common.js";
 export { algebra } from "./algebra.js";
 export { assessment } from "./assessment.js";
 export { audio } from "./audio.js";

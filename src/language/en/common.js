@@ -1,0 +1,98 @@
+export const app = {
+  name: "Maths Toolkit",
+  pageTitle: "{{title}} – Maths Toolkit",
+  locale: "en-GB",
+  beta: "beta",
+};
+
+export const tools = {
+  calculator: "Calculator",
+  graph: "Graph",
+  equations: "Equations",
+  statistics: "Statistics",
+  matrices: "Matrices",
+  solids: "Solid geometry",
+  economics: "Economics",
+  counting: "Counting",
+  algebra: "Algebra",
+  formulas: "Formula sheet",
+};
+
+export const packages = {
+  mathematics: "Mathematics",
+  science: "Physics & Chemistry",
+  economics: "Economics",
+  all: "All tools",
+};
+
+export const tabs = {
+  label: "Sections",
+  home: "Home",
+  saved: "Saved work",
+  assessment: "Assessment",
+  settings: "Settings",
+};
+
+export const welcome = {
+  title: "Welcome",
+  intro:
+    "Pick the tools that your class uses. You can change this in Settings.",
+  continue: "Continue",
+};
+
+export const settings = {
+  language: "Language",
+  languages: { en: "English", nl: "Nederlands" },
+  package: "Package",
+  theme: "Theme",
+  themes: {
+    system: "System",
+    light: "Light",
+    dark: "Dark",
+    highContrast: "High contrast",
+  },
+  sync: "Sync saved work",
+  cloudNotAvailable: "Cloud not available",
+  about: "About",
+  promise:
+    "A result is shown only when it is correct. “=” means exactly equal; after “≈” every digit is correctly rounded.",
+  privacy:
+    "No accounts, ads or tracking. All your work stays on this device, and everything works offline.",
+  version: "Version {{version}}",
+};
+
+export const controls = {
+  close: "Close",
+  cancel: "Cancel",
+  decrease: "Decrease {{label}}",
+  increase: "Increase {{label}}",
+  copied: "Copied",
+  notCopied: "Could not copy",
+  canUndo: "{{text}}. Undo is available.",
+};
+
+export const frame = {
+  back: "Back",
+  save: "Save",
+  more: "More",
+  undo: "Undo",
+  retry: "Try again",
+  startAfresh: "Start afresh",
+  startedAfresh: "Started afresh",
+  shortcuts: "Keyboard shortcuts",
+  shortcutsHint:
+    "Inside a field, hold Alt with the key or press Escape first. Tab moves between controls.",
+  findButton: "Find a button by name, then press Enter",
+  noSuchButton: "No button on this screen has that name.",
+  or: "or",
+  keys: {
+    ArrowLeft: "Left arrow",
+    ArrowRight: "Right arrow",
+    ArrowUp: "Up arrow",
+    ArrowDown: "Down arrow",
+  },
+  notStored:
+    "Your latest changes could not be stored. Storage may be full: delete some saved work.",
+  notRead: "Stored work could not be read. Nothing was changed.",
+  toolFailed: "This tool ran into a problem. Your work is kept.",
+};

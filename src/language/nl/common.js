@@ -1,0 +1,98 @@
+export const app = {
+  name: "Wiskundekit",
+  pageTitle: "{{title}} – Wiskundekit",
+  locale: "nl-NL",
+  beta: "bèta",
+};
+
+export const tools = {
+  calculator: "Rekenmachine",
+  graph: "Grafiek",
+  equations: "Vergelijkingen",
+  statistics: "Statistiek",
+  matrices: "Matrices",
+  solids: "Ruimtemeetkunde",
+  economics: "Economie",
+  counting: "Telproblemen",
+  algebra: "Algebra",
+  formulas: "Formuleblad",
+};
+
+export const packages = {
+  mathematics: "Wiskunde",
+  science: "Natuur- en scheikunde",
+  economics: "Economie",
+  all: "Alle hulpmiddelen",
+};
+
+export const tabs = {
+  label: "Onderdelen",
+  home: "Start",
+  saved: "Opgeslagen werk",
+  assessment: "Toets",
+  settings: "Instellingen",
+};
+
+export const welcome = {
+  title: "Welkom",
+  intro:
+    "Kies de hulpmiddelen die je klas gebruikt. Je kunt dit wijzigen bij Instellingen.",
+  continue: "Doorgaan",
+};
+
+export const settings = {
+  language: "Taal",
+  languages: { en: "English", nl: "Nederlands" },
+  package: "Pakket",
+  theme: "Thema",
+  themes: {
+    system: "Systeem",
+    light: "Licht",
+    dark: "Donker",
+    highContrast: "Hoog contrast",
+  },
+  sync: "Opgeslagen werk synchroniseren",
+  cloudNotAvailable: "Cloud niet beschikbaar",
+  about: "Over deze app",
+  promise:
+    "Je ziet alleen een uitkomst als die klopt. ‘=’ betekent exact gelijk; na ‘≈’ is elk cijfer juist afgerond.",
+  privacy:
+    "Geen accounts, reclame of tracking. Al je werk blijft op dit apparaat en alles werkt offline.",
+  version: "Versie {{version}}",
+};
+
+export const controls = {
+  close: "Sluiten",
+  cancel: "Annuleren",
+  decrease: "{{label}} verlagen",
+  increase: "{{label}} verhogen",
+  copied: "Gekopieerd",
+  notCopied: "Kopiëren is niet gelukt",
+  canUndo: "{{text}}. Je kunt dit ongedaan maken.",
+};
+
+export const frame = {
+  back: "Terug",
+  save: "Opslaan",
+  more: "Meer",
+  undo: "Ongedaan maken",
+  retry: "Opnieuw proberen",
+  startAfresh: "Opnieuw beginnen",
+  startedAfresh: "Opnieuw begonnen",
+  shortcuts: "Sneltoetsen",
+  shortcutsHint:
+    "Houd in een invoerveld Alt ingedrukt, of druk eerst op Escape. Met Tab ga je naar het volgende onderdeel.",
+  findButton: "Zoek een knop op naam en druk op Enter",
+  noSuchButton: "Geen knop op dit scherm heeft die naam.",
+  or: "of",
+  keys: {
+    ArrowLeft: "Pijl links",
+    ArrowRight: "Pijl rechts",
+    ArrowUp: "Pijl omhoog",
+    ArrowDown: "Pijl omlaag",
+  },
+  notStored:
+    "Je laatste wijzigingen zijn niet bewaard. Misschien is de opslag vol: verwijder opgeslagen werk.",
+  notRead: "Je bewaarde werk kon niet worden gelezen. Er is niets gewijzigd.",
+  toolFailed: "Er ging iets mis in dit hulpmiddel. Je werk is bewaard.",
+};
