@@ -1,1 +1,26 @@
-export {};
+// The stand-ins live on `global`, so they outlast a simulated restart.
+const { createPhone } = require("./phone.js");
+
+global.phone = createPhone();
+
+jest.mock(
+  "@react-native-async-storage/async-storage",
+  () => global.phone.storage,
+);
+jest.mock("expo-secure-store", () => global.phone.secureStore);
+jest.mock("expo-crypto", () => {
+  const { createHash, randomUUID } = require("node:crypto");
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: "sha256" },
+    digestStringAsync: async (algorithm, text) =>
+      createHash(algorithm).update(text).digest("hex"),
+  };
+});
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageCode: "en" }],
+}));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);

@@ -1,0 +1,65 @@
+import * as v from "valibot";
+import { create } from "zustand";
+import { i18n } from "../../language/i18n.js";
+import { keep, read, timestamp, write } from "../records.js";
+import { profileName, profileSchema } from "./profiles.js";
+
+export const SESSIONS_KEY = "sessions";
+
+const sessionSchema = v.object({
+  id: v.string(),
+  profileId: v.string(),
+  // A copy: the log shows the rules that applied, however the profile changes.
+  profile: profileSchema,
+  // Null in practice, which has no code.
+  codeHash: v.nullable(v.string()),
+  startedAt: timestamp,
+  endedAt: v.nullable(timestamp),
+  state: v.picklist(["starting", "active", "ending", "ended"]),
+  wrongCodes: v.number(),
+  interruptedAt: v.nullable(timestamp),
+});
+
+/** Oldest first. Only the last one can be unfinished. */
+export const useSessions = create(() => ({ sessions: [], lockedUntil: 0 }));
+
+export const selectActive = ({ sessions }) =>
+  sessions.at(-1)?.state === "active" ? sessions.at(-1) : undefined;
+
+export const activeSession = () => selectActive(useSessions.getState());
+
+export const kindOf = ({ codeHash, interruptedAt }) => {
+  if (interruptedAt) return "interrupted";
+  return codeHash ? "assessment" : "practice";
+};
+
+export const sessionTitle = (session) =>
+  i18n.t(`assessment.kinds.${kindOf(session)}`, {
+    name: profileName(session.profile),
+  });
+
+export const readSessions = async () =>
+  (await read(SESSIONS_KEY, v.array(sessionSchema))) ?? [];
+
+const including = (session) => [
+  ...useSessions.getState().sessions.filter(({ id }) => id !== session.id),
+  session,
+];
+
+/** Takes effect only once it is stored. */
+export const commitSession = async (session) => {
+  const sessions = including(session);
+  await write(SESSIONS_KEY, sessions);
+  useSessions.setState({ sessions });
+};
+
+/** Takes effect at once, even if it cannot be stored. */
+export const keepSession = (session) => {
+  const sessions = including(session);
+  useSessions.setState({ sessions });
+  return keep(SESSIONS_KEY, sessions);
+};
+
+/** What an assessment's roll and drafts are stored under. */
+export const workPrefix = (session) =>
+  session ? `session:${session.id}:` : "";
