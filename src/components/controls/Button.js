@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import { useColours } from "../../theme.js";
+import { styles } from "./controls.style.js";
+import { Icon } from "./Icon.js";
+import { Text } from "./Text.js";
+import { Touchable } from "./Touchable.js";
+
+const useLabel = ({ label, command }) => {
+  const { t } = useTranslation();
+  return label ?? t(command);
+};
+
+// Paper's own button cuts a long label short; this one wraps it.
+export const Button = ({ icon, primary, style, ...props }) => {
+  const label = useLabel(props);
+  const { brand, border, page } = useColours();
+  const colour = primary ? "onBrand" : "text";
+  const ground = primary
+    ? { backgroundColor: brand, borderColor: brand }
+    : { backgroundColor: page, borderColor: border };
+
+  return (
+    <Touchable {...props} label={label} style={[styles.button, ground, style]}>
+      {icon && <Icon name={icon} size={20} colour={colour} />}
+      <Text
+        variant={primary ? "strong" : "body"}
+        colour={colour}
+        style={styles.centred}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
+export const IconButton = ({ icon, primary, style, ...props }) => {
+  const label = useLabel(props);
+  const { brand } = useColours();
+
+  return (
+    <Touchable
+      {...props}
+      label={label}
+      style={[styles.iconButton, primary && { backgroundColor: brand }, style]}
+    >
+      <Icon name={icon} colour={primary ? "onBrand" : "text"} />
+    </Touchable>
+  );
+};

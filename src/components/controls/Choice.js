@@ -1,0 +1,83 @@
+import { View } from "react-native";
+import { useColours } from "../../theme.js";
+import { styles } from "./controls.style.js";
+import { Icon } from "./Icon.js";
+import { Text } from "./Text.js";
+import { Touchable } from "./Touchable.js";
+
+/**
+ * One of a few short `options`, side by side. An option is `{ value, label }`,
+ * with `name` if its label does not read well aloud.
+ */
+export const Choice = (props) => (
+  <Options {...props} option={Segment} listStyle={styles.segments} />
+);
+
+/** One of several `options` below each other, each with an optional `detail`. */
+export const RadioList = (props) => <Options {...props} option={RadioRow} />;
+
+const Options = ({
+  label,
+  hideLabel,
+  value,
+  options,
+  onChange,
+  option: Option,
+  listStyle,
+  style,
+}) => (
+  <View role="radiogroup" aria-label={label} style={[styles.labelled, style]}>
+    {!hideLabel && <Text variant="label">{label}</Text>}
+    <View style={listStyle}>
+      {options.map((option) => (
+        <Option
+          key={option.value}
+          option={option}
+          role="radio"
+          label={option.name ?? option.label}
+          command={option.command}
+          disabled={option.disabled}
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  </View>
+);
+
+const Segment = ({ option, ...props }) => {
+  const { brand, border, tint } = useColours();
+  const isChosen = props["aria-checked"];
+  const look = isChosen
+    ? { borderColor: brand, borderBottomWidth: 4, backgroundColor: tint }
+    : { borderColor: border };
+
+  return (
+    <Touchable {...props} style={[styles.button, styles.segment, look]}>
+      <Text colour={isChosen ? "brand" : "text"} style={styles.centred}>
+        {option.label}
+      </Text>
+    </Touchable>
+  );
+};
+
+const RadioRow = ({ option, ...props }) => {
+  const isChosen = props["aria-checked"];
+
+  return (
+    <Touchable
+      {...props}
+      accessibilityHint={option.detail}
+      style={styles.listItem}
+    >
+      <Icon
+        name={isChosen ? "radiobox-marked" : "radiobox-blank"}
+        colour={isChosen ? "brand" : "muted"}
+      />
+      <View style={styles.grow}>
+        <Text variant={option.detail ? "strong" : "body"}>{option.label}</Text>
+        {option.detail && <Text variant="small">{option.detail}</Text>}
+      </View>
+    </Touchable>
+  );
+};

@@ -1,0 +1,12 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { useColours } from "../../theme.js";
+
+/** Always beside a name, so screen readers skip it. */
+export const Icon = ({ name, size = 24, colour = "text" }) => (
+  <MaterialCommunityIcons
+    aria-hidden
+    name={name}
+    size={size}
+    color={useColours()[colour]}
+  />
+);

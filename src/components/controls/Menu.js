@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { IconButton } from "./Button.js";
+import { styles } from "./controls.style.js";
+import { Dialog } from "./Dialog.js";
+import { Icon } from "./Icon.js";
+import { Text } from "./Text.js";
+import { Touchable } from "./Touchable.js";
+
+/** A button that opens `items`, each `{ label, icon, onPress }`. */
+export const Menu = ({ label, title = label, items, ...props }) => {
+  const [isOpen, setOpen] = useState(false);
+  const choose = (item) => {
+    setOpen(false);
+    item.onPress();
+  };
+
+  return (
+    <>
+      <IconButton
+        icon="dots-vertical"
+        label={label}
+        aria-haspopup="dialog"
+        onPress={() => setOpen(true)}
+        {...props}
+      />
+      {isOpen && (
+        <Dialog title={title} onClose={() => setOpen(false)}>
+          <View>
+            {items.map((item) => (
+              <Touchable
+                key={item.label}
+                label={item.label}
+                command={item.command}
+                disabled={item.disabled}
+                style={styles.listItem}
+                onPress={() => choose(item)}
+              >
+                {item.icon && <Icon name={item.icon} />}
+                <Text style={styles.grow}>{item.label}</Text>
+              </Touchable>
+            ))}
+          </View>
+        </Dialog>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,19 @@
+import { Text as PaperText } from "react-native-paper";
+import { useColours } from "../../theme.js";
+import { styles } from "./controls.style.js";
+
+/** `variant` is body, small, label or strong; `colour` names a theme colour. */
+export const Text = ({ variant = "body", colour, style, ...props }) => {
+  const colours = useColours();
+  const color = colours[colour ?? (variant === "small" ? "muted" : "text")];
+  return <PaperText style={[styles[variant], { color }, style]} {...props} />;
+};
+
+export const Heading = ({ level = 2, ...props }) => (
+  <Text
+    role="heading"
+    aria-level={level}
+    variant={`heading${level}`}
+    {...props}
+  />
+);

@@ -1,0 +1,90 @@
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ToastProvider, useToast } from "react-native-toast-notifications";
+import { announce } from "../../device/announce";
+import { copyText } from "../../device/clipboard.js";
+import { useColours } from "../../theme.js";
+import { Button } from "./Button.js";
+import { styles } from "./controls.style.js";
+import { Text } from "./Text.js";
+
+const SHOWN_MS = 2500;
+// Long enough to hear the message and find the button without sight.
+const SHOWN_WITH_UNDO_MS = 15_000;
+const ABOVE_TAB_BAR = 68;
+
+export const Toasts = ({ children }) => (
+  <ToastProvider
+    placement="bottom"
+    offset={ABOVE_TAB_BAR}
+    animationDuration={0}
+    swipeEnabled={false}
+    renderToast={({ message, data, onHide }) => (
+      <Toast text={message} undo={data.undo} onHide={onHide} />
+    )}
+  >
+    {children}
+  </ToastProvider>
+);
+
+/** Returns `notify(text, { undo })`, which shows and speaks a passing message. */
+export const useNotify = () => {
+  const toast = useToast();
+  const { t } = useTranslation();
+
+  return useCallback(
+    (text, { undo } = {}) => {
+      toast.hideAll();
+      toast.show(text, {
+        data: { undo },
+        duration: undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS,
+      });
+      announce(undo ? t("controls.canUndo", { text }) : text);
+    },
+    [toast, t],
+  );
+};
+
+export const useCopy = () => {
+  const notify = useNotify();
+  const { t } = useTranslation();
+
+  return useCallback(
+    async (text) => {
+      const isCopied = await copyText(text);
+      notify(t(isCopied ? "controls.copied" : "controls.notCopied"));
+    },
+    [notify, t],
+  );
+};
+
+const Toast = ({ text, undo, onHide }) => {
+  const { text: ground, page } = useColours();
+  const look = {
+    backgroundColor: ground,
+    borderColor: page,
+    // The keys under a toast stay usable.
+    pointerEvents: undo ? "auto" : "none",
+  };
+
+  return (
+    <View style={[styles.toast, look]}>
+      <Text colour="page" style={styles.shrink}>
+        {text}
+      </Text>
+      {undo && (
+        <>
+          <Button
+            command="frame.undo"
+            onPress={() => {
+              onHide();
+              undo();
+            }}
+          />
+          <Button command="controls.close" onPress={onHide} />
+        </>
+      )}
+    </View>
+  );
+};

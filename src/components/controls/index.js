@@ -1,0 +1,13 @@
+export { Button, IconButton } from "./Button.js";
+export { Choice, RadioList } from "./Choice.js";
+export { Dialog } from "./Dialog.js";
+export { Icon } from "./Icon.js";
+export { Row, Stack } from "./Layout.js";
+export { Menu } from "./Menu.js";
+export { Notice } from "./Notice.js";
+export { Stepper } from "./Stepper.js";
+export { Heading, Text } from "./Text.js";
+export { TextField } from "./TextField.js";
+export { useCopy, useNotify } from "./Toast.js";
+export { Toggle } from "./Toggle.js";
+export { Touchable } from "./Touchable.js";

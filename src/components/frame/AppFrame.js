@@ -1,0 +1,88 @@
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useMemo } from "react";
+import { I18nextProvider } from "react-i18next";
+import { KeyboardAvoidingView, useColorScheme, View } from "react-native";
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyListener } from "../../device/KeyListener";
+import { dressPage } from "../../device/page";
+import { useRefusedPaste } from "../../device/pasting";
+import { i18n } from "../../language/i18n.js";
+import { useRestrictions } from "../../state/assessment/restrictions.js";
+import { useSettings } from "../../state/settings.js";
+import { ColoursContext, PALETTES, RADIUS } from "../../theme.js";
+import { Toasts } from "../controls/Toast.js";
+import { handleKey } from "../shortcuts/scopes.js";
+import { Banners } from "./Banners.js";
+import { styles } from "./frame.style.js";
+
+const toPaperTheme = (colours) => {
+  const base = colours.isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    roundness: RADIUS,
+    animation: { scale: 0 },
+    fonts: { ...base.fonts, default: { fontFamily: "System" } },
+    colors: {
+      ...base.colors,
+      primary: colours.brand,
+      background: colours.page,
+      onSurface: colours.text,
+      outlineVariant: colours.grid,
+      error: colours.error,
+    },
+  };
+};
+
+const usePalette = () => {
+  const theme = useSettings((settings) => settings.theme);
+  const systemTheme = useColorScheme();
+  return PALETTES[theme] ?? PALETTES[systemTheme] ?? PALETTES.light;
+};
+
+/** What is around every screen: language, theme, toasts, keys, safe area, banners. */
+export const AppFrame = ({ children }) => {
+  const colours = usePalette();
+  const language = useSettings((settings) => settings.language);
+  const paperTheme = useMemo(() => toPaperTheme(colours), [colours]);
+
+  useEffect(() => dressPage({ language, colours }), [language, colours]);
+  useRefusedPaste(useRestrictions().isRestricted);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ColoursContext value={colours}>
+        <ThemeProvider theme={paperTheme}>
+          <KeyListener onPress={handleKey}>
+            <Toasts>
+              <SafeArea backgroundColor={colours.page}>
+                <Banners />
+                {children}
+              </SafeArea>
+            </Toasts>
+          </KeyListener>
+        </ThemeProvider>
+      </ColoursContext>
+    </I18nextProvider>
+  );
+};
+
+const SafeArea = ({ backgroundColor, children }) => {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const insets = {
+    paddingRight: right,
+    paddingBottom: bottom,
+    paddingLeft: left,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor }]}
+    >
+      <StatusBar style="light" />
+      <View style={[styles.bar, { height: top }]} />
+      <View style={[styles.fill, insets]}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+};

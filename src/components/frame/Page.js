@@ -1,0 +1,47 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { enterPage } from "../../device/page";
+import { useColours } from "../../theme.js";
+import { Heading } from "../controls/index.js";
+import { useCommand } from "../shortcuts/useCommand.js";
+import { styles } from "./frame.style.js";
+import { ShortcutSheet } from "./ShortcutSheet.js";
+
+/** A titled screen with one scrolling column. */
+export const Page = ({ title, children }) => (
+  <Screen title={title}>
+    <Column>
+      <Heading level={1}>{title}</Heading>
+      {children}
+    </Column>
+  </Screen>
+);
+
+export const Screen = ({ title, children }) => {
+  const { t } = useTranslation();
+  const { page } = useColours();
+  const [showsShortcuts, setShowsShortcuts] = useState(false);
+
+  useCommand("frame.shortcuts", () => setShowsShortcuts(true));
+  useEffect(() => enterPage(t("app.pageTitle", { title })), [t, title]);
+
+  return (
+    <View role="main" style={[styles.fill, { backgroundColor: page }]}>
+      {children}
+      {showsShortcuts && (
+        <ShortcutSheet onClose={() => setShowsShortcuts(false)} />
+      )}
+    </View>
+  );
+};
+
+export const Column = ({ ref, children }) => (
+  <ScrollView
+    ref={ref}
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={styles.page}
+  >
+    <View style={styles.column}>{children}</View>
+  </ScrollView>
+);

@@ -1,0 +1,89 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Dialog, Text, TextField, Touchable } from "../controls/index.js";
+import { availableActions } from "../shortcuts/scopes.js";
+import { SHORTCUTS } from "../shortcuts/table.js";
+import { styles } from "./frame.style.js";
+
+const MOST_MATCHES = 30;
+
+const nameKey = (key, t) => {
+  if (/^[A-Z]$/.test(key)) return `Shift+${key}`;
+  if (/^(Ctrl\+)?[a-z]$/.test(key))
+    return key.slice(0, -1) + key.at(-1).toUpperCase();
+  return key.startsWith("Arrow") ? t(`frame.keys.${key}`) : key;
+};
+
+const listActions = (t) => {
+  const byName = new Map();
+  for (const { command, label, run } of availableActions()) {
+    const name = label ?? (command && t(command));
+    const keys = SHORTCUTS[command]?.map((key) => nameKey(key, t));
+    if (name && (keys || !byName.has(name)))
+      byName.set(name, { name, keys, run });
+  }
+  return [...byName.values()];
+};
+
+const matching = (actions, search) => {
+  const wanted = search.trim().toLowerCase();
+  if (!wanted) return actions.filter(({ keys }) => keys);
+  return actions
+    .filter(({ name }) => name.toLowerCase().includes(wanted))
+    .sort((a, b) => a.name.length - b.name.length)
+    .slice(0, MOST_MATCHES);
+};
+
+/** Lists the screen's shortcuts, and presses any of its buttons by name. */
+export const ShortcutSheet = ({ onClose }) => {
+  const { t } = useTranslation();
+  const [actions] = useState(() => listActions(t));
+  const [search, setSearch] = useState("");
+  const shown = matching(actions, search);
+
+  const choose = ({ run }) => {
+    onClose();
+    run();
+  };
+
+  return (
+    <Dialog title={t("frame.shortcuts")} onClose={onClose}>
+      <TextField
+        autoFocus
+        label={t("frame.findButton")}
+        value={search}
+        onChangeText={setSearch}
+        onSubmitEditing={() => search && shown[0] && choose(shown[0])}
+      />
+      <Text variant="small">
+        {t(shown.length ? "frame.shortcutsHint" : "frame.noSuchButton")}
+      </Text>
+      <View>
+        {shown.map((action) => (
+          <Shortcut
+            key={action.name}
+            {...action}
+            onPress={() => choose(action)}
+          />
+        ))}
+      </View>
+    </Dialog>
+  );
+};
+
+const Shortcut = ({ name, keys = [], onPress }) => {
+  const { t } = useTranslation();
+  const keyNames = keys.join(` ${t("frame.or")} `);
+
+  return (
+    <Touchable
+      label={`${name} ${keyNames}`.trim()}
+      style={styles.shortcut}
+      onPress={onPress}
+    >
+      <Text style={styles.shortcutName}>{name}</Text>
+      <Text variant="strong">{keyNames}</Text>
+    </Touchable>
+  );
+};

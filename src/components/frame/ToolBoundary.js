@@ -1,0 +1,36 @@
+import { Component } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Notice } from "../controls/index.js";
+import { Column } from "./Page.js";
+
+/** Keeps a failure inside its tool. Other work gets a fresh try. */
+export class ToolBoundary extends Component {
+  state = { hasFailed: false, work: this.props.work };
+
+  static getDerivedStateFromError = () => ({ hasFailed: true });
+
+  static getDerivedStateFromProps = ({ work }, state) =>
+    work === state.work ? null : { hasFailed: false, work };
+
+  render() {
+    if (!this.state.hasFailed) return this.props.children;
+    return (
+      <Failure
+        onRetry={() => this.setState({ hasFailed: false })}
+        onStartAfresh={this.props.onStartAfresh}
+      />
+    );
+  }
+}
+
+const Failure = ({ onRetry, onStartAfresh }) => {
+  const { t } = useTranslation();
+
+  return (
+    <Column>
+      <Notice kind="error">{t("frame.toolFailed")}</Notice>
+      <Button primary command="frame.retry" onPress={onRetry} />
+      <Button command="frame.startAfresh" onPress={onStartAfresh} />
+    </Column>
+  );
+};

@@ -1,0 +1,79 @@
+import { Redirect } from "expo-router";
+import { useCallback, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { toolTitle } from "../../language/toolTitle.js";
+import { useRestrictions } from "../../state/assessment/restrictions.js";
+import { useNotify } from "../controls/index.js";
+import { styles } from "./frame.style.js";
+import { Column, Screen } from "./Page.js";
+import { ReadFailure } from "./ReadFailure.js";
+import { ToolBoundary } from "./ToolBoundary.js";
+import { ToolHeader } from "./ToolHeader.js";
+import { useToolDraft } from "./useToolDraft.js";
+
+/**
+ * The frame around every tool. `body` gets `{ work, setWork }`, in a scrolling
+ * column or, with `layout="fill"`, in all the room that is left. `schema` and
+ * `initialWork` must be constants.
+ */
+export const ToolFrame = (props) => {
+  const { t } = useTranslation();
+  const { allowedToolIds, prefix } = useRestrictions();
+  if (!allowedToolIds.includes(props.toolId)) return <Redirect href="/" />;
+  const title = toolTitle(props.toolId, t);
+
+  return (
+    <Screen title={title}>
+      <OpenTool {...props} key={prefix} prefix={prefix} title={title} />
+    </Screen>
+  );
+};
+
+const OpenTool = ({ body, layout, title, ...tool }) => {
+  const { t } = useTranslation();
+  const notify = useNotify();
+  const { draft, retry, setWork, startAfresh } = useToolDraft(tool);
+  const clear = useCallback(
+    () => notify(t("frame.startedAfresh"), { undo: startAfresh() }),
+    [notify, t, startAfresh],
+  );
+
+  return (
+    <>
+      <ToolHeader
+        toolId={tool.toolId}
+        title={title}
+        isOpen={Boolean(draft)}
+        documentId={draft?.documentId}
+        onStartAfresh={clear}
+      />
+      {retry && (
+        <Column>
+          <ReadFailure retry={retry} />
+        </Column>
+      )}
+      {draft && (
+        <ToolBoundary work={draft.content} onStartAfresh={clear}>
+          <ToolBody
+            body={body}
+            layout={layout}
+            work={draft.content}
+            setWork={setWork}
+          />
+        </ToolBoundary>
+      )}
+    </>
+  );
+};
+
+const ToolBody = ({ body: Body, layout, work, setWork }) => {
+  const scrollRef = useRef(null);
+  const body = <Body work={work} setWork={setWork} />;
+
+  return (
+    <View style={styles.fill}>
+      {layout === "fill" ? body : <Column ref={scrollRef}>{body}</Column>}
+    </View>
+  );
+};

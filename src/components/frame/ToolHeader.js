@@ -1,0 +1,51 @@
+import { router } from "expo-router";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useRestrictions } from "../../state/assessment/restrictions.js";
+import { Heading, IconButton, Menu } from "../controls/index.js";
+import { runCommand } from "../shortcuts/scopes.js";
+import { useCommand } from "../shortcuts/useCommand.js";
+import { styles } from "./frame.style.js";
+import { SaveButton } from "./SaveButton.js";
+
+const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
+
+export const ToolHeader = memo(function ToolHeader({
+  toolId,
+  title,
+  isOpen,
+  documentId,
+  onStartAfresh,
+}) {
+  const { t } = useTranslation();
+  const { isRestricted } = useRestrictions();
+  useCommand("frame.startAfresh", isOpen ? onStartAfresh : undefined);
+
+  const items = [
+    {
+      label: t("frame.startAfresh"),
+      icon: "file-outline",
+      disabled: !isOpen,
+      onPress: onStartAfresh,
+    },
+    {
+      label: t("frame.shortcuts"),
+      icon: "keyboard-outline",
+      onPress: () => runCommand("frame.shortcuts"),
+    },
+  ];
+
+  return (
+    <View style={styles.header}>
+      <IconButton icon="arrow-left" command="frame.back" onPress={goBack} />
+      <Heading level={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+        {title}
+      </Heading>
+      {isOpen && !isRestricted && (
+        <SaveButton toolId={toolId} documentId={documentId} />
+      )}
+      <Menu label={t("frame.more")} title={title} items={items} />
+    </View>
+  );
+});

@@ -1,0 +1,38 @@
+import { Platform, StyleSheet } from "react-native";
+import { BAR_COLOUR, COLUMN_WIDTH, GAP } from "../../theme.js";
+
+const column = { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" };
+
+export const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: {
+    backgroundColor: BAR_COLOUR,
+    minHeight: Platform.OS === "web" ? 4 : 0,
+  },
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+  },
+  bannerText: { flexShrink: 1 },
+  page: { paddingHorizontal: "5%", paddingVertical: GAP },
+  column: { ...column, gap: GAP },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    minHeight: 48,
+    paddingHorizontal: 4,
+  },
+  title: { flex: 1, fontSize: 22 },
+  shortcut: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: GAP,
+  },
+  shortcutName: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import { useContext, useEffect, useRef } from "react";
+import { ScopeContext } from "./scopes.js";
+
+/**
+ * Lets the keyboard run `run` while the caller is mounted: by the command's key
+ * in the table, and by name from the help sheet. Without `run` it is off.
+ */
+export const useCommand = (command, run, label) => {
+  const scope = useContext(ScopeContext);
+  const action = useRef({});
+
+  useEffect(() => {
+    action.current = { command, run, label };
+  });
+
+  useEffect(() => {
+    scope.actions.add(action);
+    return () => scope.actions.delete(action);
+  }, [scope]);
+};
+
+/**
+ * Sends characters typed outside any field to `onType`, not to the shortcuts.
+ * Unless it returns true, the browser types them into whatever it focused.
+ */
+export const useTyping = (onType) => {
+  const scope = useContext(ScopeContext);
+
+  useEffect(() => {
+    scope.onType = onType;
+    return () => (scope.onType = null);
+  });
+};
