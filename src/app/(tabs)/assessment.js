@@ -1,0 +1,1 @@
+export { Assessment as default } from "../../screens/assessment/Assessment.js";

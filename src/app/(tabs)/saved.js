@@ -1,0 +1,1 @@
+export { SavedWork as default } from "../../screens/saved/SavedWork.js";

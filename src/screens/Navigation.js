@@ -1,0 +1,38 @@
+import { Stack } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Page } from "../components/frame/Page.js";
+import { ReadFailure } from "../components/frame/ReadFailure.js";
+import { useLoading } from "../components/frame/useLoading.js";
+import { useRestrictions } from "../state/assessment/restrictions.js";
+import { useSettings } from "../state/settings.js";
+import { startUp } from "../state/startUp.js";
+import { useColours } from "../theme.js";
+import { Welcome } from "./welcome/Welcome.js";
+
+/** No screen opens before it is known whether an assessment is on. */
+export const Navigation = () => {
+  const { t } = useTranslation();
+  const { page } = useColours();
+  const { isLoaded, retry } = useLoading(startUp);
+  const { isRestricted } = useRestrictions();
+  const firstRunDone = useSettings((settings) => settings.firstRunDone);
+
+  if (retry)
+    return (
+      <Page title={t("app.name")}>
+        <ReadFailure retry={retry} />
+      </Page>
+    );
+  if (!isLoaded) return null;
+  if (!firstRunDone && !isRestricted) return <Welcome />;
+
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: "none",
+        contentStyle: { backgroundColor: page },
+      }}
+    />
+  );
+};

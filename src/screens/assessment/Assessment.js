@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  Dialog,
+  Heading,
+  Stack,
+  Text,
+} from "../../components/controls/index.js";
+import { Page } from "../../components/frame/Page.js";
+import { ReadFailure } from "../../components/frame/ReadFailure.js";
+import { useLoading } from "../../components/frame/useLoading.js";
+import { loadProfiles, useProfiles } from "../../state/assessment/profiles.js";
+import { useRestrictions } from "../../state/assessment/restrictions.js";
+import { EndForm } from "./EndForm.js";
+import { Logs } from "./Logs.js";
+import { ProfileEditor } from "./ProfileEditor.js";
+import { StartForm } from "./StartForm.js";
+
+const GUIDE_PARTS = ["prevents", "records", "wiping"];
+
+export const Assessment = () => {
+  const { t } = useTranslation();
+  const { session } = useRestrictions();
+
+  // The key scrolls back to the top, where the log of an ended assessment is.
+  return (
+    <Page key={session?.id} title={t("tabs.assessment")}>
+      {session ? <EndForm session={session} /> : <Preparation />}
+      <TeacherGuide />
+    </Page>
+  );
+};
+
+const Preparation = () => {
+  const { retry } = useLoading(loadProfiles);
+  const { profiles } = useProfiles();
+
+  if (retry) return <ReadFailure retry={retry} />;
+  if (!profiles) return null;
+
+  return (
+    <>
+      <Logs />
+      <ProfileEditor profiles={profiles} />
+      <StartForm profile={profiles[0]} />
+    </>
+  );
+};
+
+const TeacherGuide = () => {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+
+  return (
+    <>
+      <Button
+        icon="information-outline"
+        command="assessment.guide.title"
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Dialog
+          title={t("assessment.guide.title")}
+          onClose={() => setOpen(false)}
+        >
+          {GUIDE_PARTS.map((part) => (
+            <Stack key={part}>
+              <Heading level={3}>{t(`assessment.guide.${part}`)}</Heading>
+              <Text>{t(`assessment.guide.${part}Text`)}</Text>
+            </Stack>
+          ))}
+        </Dialog>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,85 @@
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+  Icon,
+  Notice,
+  Row,
+  Stack,
+  Text,
+} from "../../components/controls/index.js";
+import { ReadFailure } from "../../components/frame/ReadFailure.js";
+import { useLoading } from "../../components/frame/useLoading.js";
+import { formatMoment, formatTime } from "../../language/dates.js";
+import { readLog } from "../../state/assessment/log.js";
+import { sessionTitle } from "../../state/assessment/sessions.js";
+import { useColours } from "../../theme.js";
+import { styles } from "./Log.style.js";
+import { Rules } from "./Rules.js";
+
+export const Log = ({ session }) => {
+  const { t } = useTranslation();
+  const {
+    isLoaded,
+    value: log,
+    retry,
+  } = useLoading(useCallback(() => readLog(session), [session]));
+  const endedAt = session.endedAt ?? log?.lastSeenAt ?? session.startedAt;
+
+  return (
+    <Stack>
+      <Text variant="strong">{sessionTitle(session)}</Text>
+      <Text>
+        {t("assessment.log.period", {
+          start: formatMoment(session.startedAt),
+          end: formatMoment(endedAt),
+        })}
+      </Text>
+      <Rules profile={session.profile} />
+      {session.interruptedAt && (
+        <Notice kind="error">{t("assessment.log.endedWithoutCode")}</Notice>
+      )}
+      {retry && <ReadFailure retry={retry} />}
+      {isLoaded && !log && (
+        <Notice kind="error">{t("assessment.log.missing")}</Notice>
+      )}
+      {log?.entries.length === 0 && <Text>{t("assessment.log.empty")}</Text>}
+      {log?.entries.length > 0 && (
+        <View role="list">
+          {log.entries.map((entry, index) => (
+            <Entry
+              key={index}
+              {...entry}
+              closedAt={entry.closedAt ?? endedAt}
+            />
+          ))}
+        </View>
+      )}
+    </Stack>
+  );
+};
+
+const Entry = ({ type, toolId, openedAt, closedAt }) => {
+  const { t } = useTranslation();
+  const { grid } = useColours();
+  const isTool = type === "tool";
+  const [opened, closed] = [openedAt, closedAt].map(formatTime);
+
+  return (
+    <Row
+      accessible
+      role="listitem"
+      style={[styles.entry, { borderColor: grid }]}
+    >
+      {!isTool && <Icon name="alert-outline" size={20} colour="error" />}
+      <Text colour={isTool ? "text" : "error"} style={styles.what}>
+        {t(isTool ? `tools.${toolId}` : `assessment.log.${type}`)}
+      </Text>
+      <Text variant="small">
+        {openedAt === closedAt
+          ? opened
+          : t("assessment.log.times", { opened, closed })}
+      </Text>
+    </Row>
+  );
+};

@@ -1,0 +1,54 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { PACKAGES, TOOLS } from "../../catalogue.js";
+import { Icon, Text, Touchable } from "../../components/controls/index.js";
+import { Page } from "../../components/frame/Page.js";
+import { useRestrictions } from "../../state/assessment/restrictions.js";
+import { useSettings } from "../../state/settings.js";
+import { useColours } from "../../theme.js";
+import { styles } from "./Home.style.js";
+
+export const Home = () => {
+  const { t } = useTranslation();
+  const { isRestricted, allowedToolIds } = useRestrictions();
+  const packageId = useSettings((settings) => settings.packageId);
+  // The teacher's profile decides, as the pupil cannot change package now.
+  const toolIds = isRestricted
+    ? allowedToolIds
+    : PACKAGES.find(({ id }) => id === packageId).toolIds;
+
+  return (
+    <Page title={t("app.name")}>
+      <View style={styles.tiles}>
+        {TOOLS.filter(({ id }) => toolIds.includes(id)).map((tool) => (
+          <Tile key={tool.id} {...tool} />
+        ))}
+      </View>
+    </Page>
+  );
+};
+
+const Tile = ({ id, icon, isBeta }) => {
+  const { t } = useTranslation();
+  const { border } = useColours();
+
+  return (
+    <Touchable
+      command={`tools.${id}`}
+      label={t(`tools.${id}`)}
+      style={[styles.tile, { borderColor: border }]}
+      onPress={() => router.navigate(`/${id}`)}
+    >
+      <Icon name={icon} size={36} colour="brand" />
+      <Text variant="strong" style={styles.name}>
+        {t(`tools.${id}`)}
+      </Text>
+      {isBeta && (
+        <Text variant="small" style={styles.beta}>
+          {t("app.beta")}
+        </Text>
+      )}
+    </Touchable>
+  );
+};

@@ -1,0 +1,91 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  Dialog,
+  Menu,
+  Text,
+  useNotify,
+} from "../../components/controls/index.js";
+import { TitleDialog } from "../../components/frame/TitleDialog.js";
+import { formatMoment } from "../../language/dates.js";
+import {
+  deleteDocument,
+  duplicateDocument,
+  fitTitle,
+  renameDocument,
+} from "../../state/documents.js";
+import { hasUnsavedWork, openDocument, saveWork } from "../../state/work.js";
+import { ListRow } from "../ListRow.js";
+
+export const DocumentRow = ({ document }) => {
+  const { t } = useTranslation();
+  const notify = useNotify();
+  const [dialog, setDialog] = useState(null);
+  const { title, toolId } = document;
+
+  const close = () => setDialog(null);
+  const orTell = (action) => () => {
+    close();
+    action().catch(() => notify(t("saved.notSaved")));
+  };
+
+  const open = async () => {
+    await openDocument(document);
+    router.navigate(`/${toolId}`);
+  };
+  const askOrOpen = async () =>
+    (await hasUnsavedWork(toolId)) ? setDialog("unsaved") : open();
+  const saveAndOpen = async () => {
+    await saveWork(toolId, { title: t("saved.earlierWork"), asCopy: true });
+    await open();
+  };
+  const duplicate = async () => {
+    const copy = fitTitle(t("saved.copyTitle", { title }));
+    await duplicateDocument(document, copy);
+    notify(t("saved.savedAs", { title: copy }));
+  };
+  const remove = async () => {
+    const restore = await deleteDocument(document);
+    notify(t("saved.deleted", { title }), { undo: orTell(restore) });
+  };
+
+  const items = [
+    ["saved.rename", "pencil-outline", () => setDialog("rename")],
+    ["saved.duplicate", "content-copy", orTell(duplicate)],
+    ["saved.delete", "delete-outline", orTell(remove)],
+  ].map(([key, icon, onPress]) => ({ label: t(key), icon, onPress }));
+
+  return (
+    <ListRow
+      title={title}
+      detail={formatMoment(document.updatedAt)}
+      onPress={orTell(askOrOpen)}
+    >
+      <Menu label={t("saved.options", { title })} title={title} items={items} />
+      {dialog === "rename" && (
+        <TitleDialog
+          heading={t("saved.rename")}
+          initialTitle={title}
+          onSave={(changed) => renameDocument(document, changed)}
+          onClose={close}
+        />
+      )}
+      {dialog === "unsaved" && (
+        <Dialog title={t("saved.unsaved")} onClose={close}>
+          <Text>
+            {t("saved.unsavedQuestion", { tool: t(`tools.${toolId}`), title })}
+          </Text>
+          <Button
+            primary
+            command="saved.saveAndOpen"
+            onPress={orTell(saveAndOpen)}
+          />
+          <Button command="saved.discardAndOpen" onPress={orTell(open)} />
+          <Button command="controls.cancel" onPress={close} />
+        </Dialog>
+      )}
+    </ListRow>
+  );
+};

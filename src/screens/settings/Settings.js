@@ -1,0 +1,64 @@
+import Constants from "expo-constants";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  Heading,
+  Stack,
+  Text,
+  Toggle,
+  useNotify,
+} from "../../components/controls/index.js";
+import { useLoading } from "../../components/frame/useLoading.js";
+import { runCommand } from "../../components/shortcuts/scopes.js";
+import { useSettings } from "../../state/settings.js";
+import { switchSync } from "../../state/sync/synchronise.js";
+import { syncStore } from "../../state/sync/syncStore.js";
+import { LockablePage } from "../LockablePage.js";
+import { LanguagePicker, PackagePicker, ThemePicker } from "./Pickers.js";
+
+export const Settings = () => {
+  const { t } = useTranslation();
+
+  return (
+    <LockablePage title={t("tabs.settings")}>
+      <LanguagePicker />
+      <PackagePicker />
+      <ThemePicker />
+      <SyncSwitch />
+      <Button
+        icon="keyboard-outline"
+        label={t("frame.shortcuts")}
+        onPress={() => runCommand("frame.shortcuts")}
+      />
+      <Stack>
+        <Heading>{t("settings.about")}</Heading>
+        <Text>{t("settings.promise")}</Text>
+        <Text>{t("settings.privacy")}</Text>
+        <Text variant="small">
+          {t("settings.version", { version: Constants.expoConfig.version })}
+        </Text>
+      </Stack>
+    </LockablePage>
+  );
+};
+
+const SyncSwitch = () => {
+  const { t } = useTranslation();
+  const notify = useNotify();
+  const syncEnabled = useSettings((settings) => settings.syncEnabled);
+  const { value: isAvailable } = useLoading(syncStore.available);
+
+  const change = async (isOn) => {
+    if (!(await switchSync(syncStore, isOn)))
+      notify(t("settings.cloudNotAvailable"));
+  };
+
+  return (
+    <Toggle
+      label={t("settings.sync")}
+      detail={isAvailable ? undefined : t("settings.cloudNotAvailable")}
+      value={syncEnabled}
+      onChange={change}
+    />
+  );
+};
