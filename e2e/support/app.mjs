@@ -1,0 +1,109 @@
+import { execFileSync } from "node:child_process";
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { fileURLToPath } from "node:url";
+import { chromium } from "playwright-core";
+import serveFiles from "serve-handler";
+import { translator } from "../../src/language/i18n.js";
+
+export const PHONE = { width: 360, height: 640 };
+export const PHONE_SIDEWAYS = { width: 640, height: 360 };
+export const TABLET = { width: 820, height: 1180 };
+
+const BUILD = fileURLToPath(new URL("../../dist", import.meta.url));
+
+const findChromium = () =>
+  process.env.CHROMIUM ??
+  execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
+
+const startServer = async () => {
+  const server = createServer((request, response) =>
+    serveFiles(request, response, {
+      public: BUILD,
+      cleanUrls: false,
+      rewrites: [{ source: "**", destination: "/index.html" }],
+    }),
+  );
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  return server;
+};
+
+let running;
+
+const start = async () => {
+  const [server, browser] = await Promise.all([
+    startServer(),
+    chromium.launch({
+      executablePath: findChromium(),
+      args: ["--disable-quic", "--mute-audio"],
+    }),
+  ]);
+  return { server, browser };
+};
+
+/** Stops the browser and the server, so that the process can end. */
+export const stopApps = async () => {
+  if (!running) return;
+  const { server, browser } = await running;
+  running = undefined;
+  await browser.close();
+  server.closeAllConnections();
+  server.close();
+};
+
+const draftRecords = (drafts) =>
+  Object.entries(drafts).flatMap(([toolId, { roll, ...content }]) => [
+    [`draft:${toolId}`, { content, documentId: null, isChanged: true }],
+    ...(roll ? [["roll", roll]] : []),
+  ]);
+
+/**
+ * Opens the built app on a fresh device. `drafts` is work by tool id, `stored`
+ * any other records by key, and `prepare` gets the page before it loads. With
+ * `isFirstRun` nothing is stored. Other options go to the browser context.
+ */
+export const openApp = async ({
+  path = "/",
+  language = "en",
+  theme = "light",
+  viewport = PHONE,
+  drafts = {},
+  stored = {},
+  isFirstRun = false,
+  prepare,
+  ...options
+} = {}) => {
+  const { server, browser } = await (running ??= start());
+  const origin = `http://127.0.0.1:${server.address().port}`;
+  const settings = { language, theme, packageId: "all", firstRunDone: true };
+  const records = [
+    ...Object.entries(isFirstRun ? {} : { settings, ...stored }),
+    ...draftRecords(drafts),
+  ].map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+
+  const context = await browser.newContext({
+    baseURL: origin,
+    viewport,
+    locale: language,
+    permissions: ["clipboard-read", "clipboard-write"],
+    serviceWorkers: "block",
+    storageState: { cookies: [], origins: [{ origin, localStorage: records }] },
+    ...options,
+  });
+  const page = await context.newPage();
+  const errors = [];
+  page.on("pageerror", (error) => errors.push(error.message));
+  page.on("console", (message) => {
+    if (message.type() === "error") errors.push(message.text());
+  });
+  await prepare?.(page);
+  await page.goto(path);
+  await page.getByRole("heading", { level: 1 }).waitFor();
+
+  return {
+    page,
+    errors,
+    t: translator(language),
+    close: () => context.close(),
+  };
+};
