@@ -1,11 +1,10 @@
 import { Redirect } from "expo-router";
 import { useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { toolTitle } from "../../language/toolTitle.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { useNotify } from "../controls/index.js";
-import { styles } from "./frame.style.js";
+import { KeyPadDock } from "../field/KeyPadDock.js";
 import { Column, Screen } from "./Page.js";
 import { ReadFailure } from "./ReadFailure.js";
 import { ToolBoundary } from "./ToolBoundary.js";
@@ -72,8 +71,8 @@ const ToolBody = ({ body: Body, layout, work, setWork }) => {
   const body = <Body work={work} setWork={setWork} />;
 
   return (
-    <View style={styles.fill}>
+    <KeyPadDock scrollRef={scrollRef}>
       {layout === "fill" ? body : <Column ref={scrollRef}>{body}</Column>}
-    </View>
+    </KeyPadDock>
   );
 };

@@ -1,16 +1,20 @@
 import { StyleSheet } from "react-native";
 
 export const styles = StyleSheet.create({
-  tiles: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
+  tiles: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    rowGap: 12,
+  },
   tile: {
-    flexGrow: 1,
-    minWidth: "47%",
+    minWidth: "48.2%",
     maxWidth: "100%",
     minHeight: 92,
     justifyContent: "space-between",
     gap: 8,
     paddingVertical: 12,
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
     alignItems: "center",
     borderWidth: 1,
   },
