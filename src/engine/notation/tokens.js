@@ -84,7 +84,8 @@ const readSymbol = (kind, text, start) => {
 };
 
 const readWord = (text, start) => {
-  const word = matchAt(WORD, text, start)?.toLowerCase();
+  const mayBeWord = text[start + 1] >= "A" && text[start + 1] <= "z";
+  const word = mayBeWord && matchAt(WORD, text, start)?.toLowerCase();
   if (word) {
     const end = start + word.length;
     if (word === "pi") return token("pi", start, end, word);

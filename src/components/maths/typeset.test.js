@@ -1,0 +1,65 @@
+import { evaluate, parse, toText } from "../../engine/index.js";
+import { formsOf } from "./formsOf.js";
+import { typeset } from "./typeset.js";
+
+/** The boxes as text, with braces around what is stacked, raised or roofed. */
+const outline = (box) => {
+  if (box.kind === "text") return box.spans.map(({ value }) => value).join("");
+  if (box.kind === "row") return box.items.map(outline).join("");
+  if (box.kind === "fraction")
+    return `{${outline(box.top)}}/{${outline(box.bottom)}}`;
+  if (box.kind === "fence") return `tall${box.sign}`;
+  if (box.kind === "shifted") return `^{${outline(box.inner)}}`;
+  return `${box.index ? outline(box.index) : ""}√{${outline(box.inner)}}`;
+};
+
+const boxOf = (input, language = "en") =>
+  typeset(parse(input).exact, { language, size: 20 });
+const set = (input, language) =>
+  outline(boxOf(input, language)).replace(/\s/g, " ");
+
+test.each([
+  ["-3/4", "−{3}/{4}"],
+  ["(1+√5)/2", "{1 + √{5}}/{2}"],
+  ["2*x^2-(x-1)", "2x² − (x − 1)"],
+  ["2*(1/3)", "2 × {1}/{3}"],
+  ["2 1/3", "2{1}/{3}"],
+  ["2*-3", "2 × (−3)"],
+  ["2∛3", "2 × 3√{3}"],
+  ["(2/3)^2", "tall({2}/{3}tall)^{2}"],
+  ["e^(2x)", "e^{2x}"],
+  ["6.02E-23", "6.02 × 10⁻²³"],
+  ["(2E3)^2", "(2 × 10³)²"],
+  ["log(8,2)+asin(x)", "log₂(8) + sin⁻¹(x)"],
+  ["3sin(x)^2", "3 sin²(x)"],
+  ["ln(x)^2", "(ln(x))²"],
+  ["1234567890123456", "1 234 567 890 123 456"],
+])("%s is set as %s", (input, wanted) => expect(set(input)).toBe(wanted));
+
+test("Dutch has its own comma, dot and logarithm", () =>
+  expect(set("1.5*log(8,2)+gcd(4,6)", "nl")).toBe("1,5 · ²log(8) + gcd(4; 6)"));
+
+test("an expression without stacked parts is one text", () =>
+  expect(boxOf("3x^2-2(x+1)^3+sin(x)").kind).toBe("text"));
+
+test("a fraction bar lies on the axis, however tall the numerator", () => {
+  const { above, below, top, bottom } = boxOf("(1/2+x)/3");
+  expect(above - below).toBeCloseTo(
+    top.above + top.below - bottom.above - bottom.below,
+  );
+  expect(above).toBeGreaterThan(1.5 * below);
+});
+
+test.each([
+  ["6*7", "= 42"],
+  ["1/8", "= 1/8 = 0.125"],
+  ["0.25/2", "= 0.125 = 1/8"],
+  ["0.2/3", "= 1/15 ≈ 0.06666666667"],
+  ["√8", "= 2√2 ≈ 2.828427125"],
+  ["2^70", "= 1180591620717411303424 ≈ 1.180591621E21"],
+])("the result of %s reads %s", (input, wanted) => {
+  const forms = formsOf(evaluate(input));
+  expect(
+    forms.map(({ prefix, expr }) => `${prefix} ${toText(expr)}`).join(" "),
+  ).toBe(wanted);
+});
