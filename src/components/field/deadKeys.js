@@ -7,7 +7,7 @@ const RAISED = "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁽";
 const LOWERED = "0123456789+-(";
 
 // A raised digit is a power by itself (x²), until more digits follow it.
-const BROKEN_EXPONENT = /[⁺⁻]?[⁰¹²³⁴-⁹]+[\d.]$|[⁺⁻⁽][^⁰¹²³⁴-⁹⁺⁻⁽]$/;
+const BROKEN_EXPONENT = /[⁺⁻]?[⁰¹²³⁴-⁹]+[\d.,]$|[⁺⁻⁽][^⁰¹²³⁴-⁹⁺⁻⁽]$/;
 
 const lower = (raised) =>
   [...raised].map((character) => LOWERED[RAISED.indexOf(character)]).join("");

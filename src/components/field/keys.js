@@ -72,7 +72,7 @@ const DEFINITIONS = {
   backspace: { action: "backspace", icon: "backspace-outline" },
   clear: { action: "clear", face: "AC" },
   enter: { action: "submit", icon: "keyboard-return", look: "primary" },
-  answer: { action: "answer", face: "Ans" },
+  answer: { text: "Ans" },
   hide: { action: "hide", icon: "keyboard-close-outline" },
   second: { layer: "second", face: "2nd" },
   functions: { layer: "functions", face: "sin…" },

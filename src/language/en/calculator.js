@@ -1,1 +1,35 @@
-export const calculator = {};
+export const calculator = {
+  expression: "Expression",
+  readAs: "Read as {{reading}}",
+  result: "Result: {{result}}",
+  noAnswerYet: "There is no earlier result yet.",
+  tooLongToSpeak: "long value of {{count}} characters",
+
+  angle: "Degrees or radians",
+  angles: { deg: "Angles in degrees", rad: "Angles in radians" },
+  scientific: "Scientific",
+  decimal: "Decimal",
+  answer: "Insert last result",
+
+  roll: "History, newest first",
+  emptyRoll: "Enter keeps a calculation here. Tap it to use it again.",
+  insertHint: "Inserts it at the cursor",
+  inserted: "Inserted {{maths}}",
+  clearRoll: "Clear history",
+  rollCleared: "History cleared",
+  deleteLine: "Delete line",
+  lineDeleted: "Line deleted",
+
+  details: "Digits and copying",
+  moreAbout: "Options for {{line}}",
+  forms: {
+    expression: "Calculation",
+    exact: "Exact",
+    mixed: "Mixed number",
+    decimal: "Decimal",
+  },
+  copyForm: "{{label}}: {{maths}}. Copy",
+  digits: "Significant digits",
+  uncertainDigits: "So many digits cannot be given with certainty.",
+  alwaysMixed: "Always show mixed numbers",
+};

@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { IconButton, Text } from "../../components/controls/index.js";
+import { Maths } from "../../components/maths/Maths.js";
+import { useMaths } from "../../components/maths/useMaths.js";
+import { useColours } from "../../theme.js";
+import { styles } from "./Calculator.style.js";
+import { abridge } from "./forms.js";
+
+/** A row of the roll or the preview: what was read, its outcome, and a button for more. */
+export const Line = ({ name, onOpen, style, children }) => {
+  const { t } = useTranslation();
+
+  return (
+    <View style={[styles.line, style]}>
+      <View style={styles.parts}>{children}</View>
+      <IconButton
+        icon="dots-vertical"
+        label={t("calculator.moreAbout", { line: name })}
+        aria-haspopup="dialog"
+        onPress={onOpen}
+      />
+    </View>
+  );
+};
+
+/** Typeset maths, or only its two ends if it is very long. Its parent names it. */
+export const Glance = ({ expr, prefix, angle, size, isResult }) => {
+  const { muted } = useColours();
+  const short = abridge(useMaths(angle).print(expr));
+
+  if (short)
+    return (
+      <Text variant={isResult ? "strong" : "small"}>
+        {prefix ? `${prefix} ${short}` : short}
+      </Text>
+    );
+  return (
+    <Maths
+      isSilent
+      expr={expr}
+      prefix={prefix}
+      angle={angle}
+      size={size}
+      bold={isResult}
+      colour={isResult ? undefined : muted}
+    />
+  );
+};

@@ -1,0 +1,17 @@
+import * as v from "valibot";
+import { isExpr } from "../../engine/index.js";
+import { rollSchema } from "./roll.js";
+
+export const schema = v.object({
+  text: v.string(),
+  angle: v.picklist(["deg", "rad"]),
+  /** The long values that `text` names. */
+  values: v.record(v.string(), v.custom(isExpr)),
+  /** Null until the user chooses a form for this line. */
+  isDecimal: v.nullable(v.boolean()),
+  roll: rollSchema,
+});
+
+export const EMPTY_LINE = { text: "", values: {}, isDecimal: null };
+
+export const initialWork = { ...EMPTY_LINE, angle: "deg", roll: [] };

@@ -1,0 +1,47 @@
+import { evaluate, resolve } from "../../engine/index.js";
+import { reusableValue, startsAsDecimal } from "./forms.js";
+
+const ANSWER = "Ans";
+
+// A typed minus starts a negative number, and ²log is a Dutch logarithm.
+const CONTINUES = /^\s*([+*×·/÷:^ˆ!%]|[⁻⁰¹²³⁴-⁹]+(?![⁰¹²³⁴-⁹]|\s*l))/i;
+const USES_ANSWER = /ans/i;
+
+/** Whether a key on an empty line goes on from the last result. The pad has (−) for a sign. */
+export const continuesAnswer = ({ id, text = "" }) =>
+  id === "minus" || CONTINUES.test(text);
+
+const shift = ({ start, end }, by) => ({
+  start: Math.max(0, start - by),
+  end: Math.max(1, end - by),
+});
+
+/**
+ * Reads and evaluates the input line. `values` are the long values that it
+ * names, and `last` is the last line with a result, if any.
+ * `expression` is how the line was read, and is missing if it could not be.
+ */
+export const workOut = ({ text, angle, values, last }) => {
+  const lead = last && CONTINUES.test(text) ? ANSWER : "";
+  const input = lead + text.replace(/=\s*$/, "");
+  const usesAnswer = USES_ANSWER.test(input);
+  const answer = last && usesAnswer && reusableValue(last);
+  const answers = answer && { Ans: answer, ans: answer };
+  const options = {
+    language: "neutral",
+    angle,
+    scope: { ...values, ...answers },
+  };
+
+  const expression = resolve(input, { ...options, variables: [] }).exact;
+  const outcome = evaluate(input, options);
+  if (outcome.exact) {
+    const isDecimal =
+      (usesAnswer && last.isDecimal) || startsAsDecimal(expression, outcome);
+    return { expression, exact: outcome.exact, isDecimal };
+  }
+  if (!last && usesAnswer)
+    return { failure: { error: "domain", reason: "noAnswerYet" } };
+  const position = outcome.position && shift(outcome.position, lead.length);
+  return { expression, failure: { ...outcome, position } };
+};
