@@ -1,1 +1,52 @@
-export const matrices = {};
+export const matrices = {
+  operation: "Operation",
+  operations: {
+    rows: "Row operations",
+    determinant: "Determinant of A",
+    inverse: "Inverse of A",
+    add: "A plus B",
+    multiply: "A times B",
+    multiplyReversed: "B times A",
+  },
+  matrix: "Matrix {{name}}",
+  rows: "Rows of {{name}}",
+  cols: "Columns of {{name}}",
+  cell: "{{name}}, row {{row}}, column {{col}}",
+  row: "Row {{row}}",
+  spokenRow: "Row {{row}}: {{cells}}",
+
+  rowOperation: "Next step",
+  kinds: { swap: "Swap", scale: "Scale", add: "Add multiple" },
+  fields: {
+    swap: { row: "Swap row", other: "With row" },
+    scale: { row: "Multiply row", factor: "By" },
+    add: { row: "To row", other: "Add row", factor: "Multiplied by" },
+  },
+  apply: "Apply step",
+  undo: "Undo",
+  undone: "Undone: {{step}}",
+  steps: "Steps",
+  beforeSteps: "A before any step",
+  afterSteps_one: "A after {{count}} step",
+  afterSteps_other: "A after {{count}} steps",
+  spokenSteps: {
+    swap: "Swap row {{row}} and row {{other}}",
+    scale: "Multiply row {{row}} by {{factor}}",
+    add: "Add {{factor}} times row {{other}} to row {{row}}",
+  },
+  failedStep: "Step {{step}}: {{reason}}",
+  refusals: {
+    notSquare: "This needs as many rows as columns, and A is {{size}}.",
+    singular: "A is singular: its determinant is 0, so it has no inverse.",
+    unequalSizes:
+      "Only matrices of the same size can be added. A is {{first}} and B is {{second}}.",
+    unfitSizes:
+      "{{first}} needs as many columns as {{second}} has rows. It has {{cols}}, against {{rows}}.",
+    noSuchRow: "A has no row {{row}}.",
+    sameRow: "Choose two different rows.",
+    noFactor: "Type a whole number, decimal or fraction to multiply by.",
+    scaleByZero: "A row cannot be multiplied by 0: that would erase it.",
+    addNothing: "Adding 0 times a row changes nothing.",
+    tooManySteps: "There is room for {{count}} steps.",
+  },
+};

@@ -1,0 +1,1 @@
+export { Matrices as default } from "../tools/matrices/Matrices.js";

@@ -1,0 +1,18 @@
+import { StyleSheet } from "react-native";
+
+const STROKE = 2;
+
+export const styles = StyleSheet.create({
+  header: { alignItems: "flex-end" },
+  name: { flexGrow: 1, paddingBottom: 10 },
+  cells: { gap: 4 },
+  cellRow: { flexDirection: "row", gap: 4 },
+  cell: { flex: 1 },
+  cellInput: { paddingHorizontal: 2, textAlign: "center" },
+
+  bracket: { width: 8, borderTopWidth: STROKE, borderBottomWidth: STROKE },
+  opening: { borderLeftWidth: STROKE },
+  closing: { borderRightWidth: STROKE },
+  resultRow: { flexDirection: "row", alignItems: "center", paddingVertical: 4 },
+  resultCell: { alignItems: "center" },
+});

@@ -1,0 +1,138 @@
+import { memo, useCallback, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+  Heading,
+  Row,
+  Stack,
+  Stepper,
+} from "../../components/controls/index.js";
+import { isUnfinished } from "../../components/field/editing.js";
+import { FieldMessage } from "../../components/field/FieldMessage.js";
+import { MathField } from "../../components/field/MathField.js";
+import { withCell } from "./cells.js";
+import { styles } from "./Matrices.style.js";
+import { LARGEST } from "./work.js";
+
+const nameOfCell = (t, name, row, col) =>
+  t("matrices.cell", { name, row: row + 1, col: col + 1 });
+
+export const MatrixEditor = memo(function MatrixEditor({
+  name,
+  matrix,
+  outcomes,
+  onChange,
+}) {
+  const { t } = useTranslation();
+  const { rows, cols, cells } = matrix;
+  const fields = useRef([]);
+  const [focused, setFocused] = useState(null);
+
+  const setCell = useCallback(
+    (row, col, text) => onChange(name, (now) => withCell(now, row, col, text)),
+    [name, onChange],
+  );
+  const register = useCallback((index, field) => {
+    fields.current[index] = field;
+  }, []);
+  const focusCell = useCallback((index) => fields.current[index].focus(), []);
+
+  const fault = outcomes
+    .flat()
+    .map((failure, index) => {
+      const [row, col] = [Math.floor(index / cols), index % cols];
+      return { failure, index, row, col, text: cells[row][col] };
+    })
+    .find(
+      ({ failure, index, text }) =>
+        !failure.exact && !(index === focused && isUnfinished(text, failure)),
+    );
+
+  return (
+    <Stack role="group" aria-label={t("matrices.matrix", { name })}>
+      <Row style={styles.header}>
+        <Heading style={styles.name}>{name}</Heading>
+        {["rows", "cols"].map((side) => (
+          <Stepper
+            key={side}
+            label={t(`matrices.${side}`, { name })}
+            value={matrix[side]}
+            min={1}
+            max={LARGEST}
+            onChange={(count) =>
+              onChange(name, (now) => ({ ...now, [side]: count }))
+            }
+          />
+        ))}
+      </Row>
+      <View style={styles.cells}>
+        {outcomes.map((rowOutcomes, row) => (
+          <View key={row} style={styles.cellRow}>
+            {rowOutcomes.map((outcome, col) => (
+              <Cell
+                key={col}
+                {...{
+                  name,
+                  row,
+                  col,
+                  rows,
+                  cols,
+                  setCell,
+                  register,
+                  focusCell,
+                }}
+                text={cells[row][col]}
+                failure={outcome.exact ? undefined : outcome}
+                onFocus={setFocused}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+      {fault && (
+        <FieldMessage
+          label={nameOfCell(t, name, fault.row, fault.col)}
+          value={fault.text}
+          failure={fault.failure}
+          onChange={(text) => setCell(fault.row, fault.col, text)}
+        />
+      )}
+    </Stack>
+  );
+});
+
+const Cell = memo(function Cell({
+  name,
+  row,
+  col,
+  rows,
+  cols,
+  text,
+  failure,
+  setCell,
+  register,
+  focusCell,
+  onFocus,
+}) {
+  const { t } = useTranslation();
+  const index = row * cols + col;
+  const isLast = index === rows * cols - 1;
+
+  return (
+    <MathField
+      ref={(field) => register(index, field)}
+      label={nameOfCell(t, name, row, col)}
+      hideLabel
+      hideMessage
+      compact={cols > 3}
+      placeholder="0"
+      value={text}
+      failure={failure}
+      style={styles.cell}
+      inputStyle={styles.cellInput}
+      onChange={(typed) => setCell(row, col, typed)}
+      onFocus={() => onFocus(index)}
+      onSubmit={isLast ? undefined : () => focusCell(index + 1)}
+    />
+  );
+});

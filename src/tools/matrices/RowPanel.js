@@ -1,0 +1,162 @@
+import { memo, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+  Button,
+  Choice,
+  Heading,
+  Notice,
+  Row,
+  Stack,
+  Text,
+} from "../../components/controls/index.js";
+import { MathField } from "../../components/field/MathField.js";
+import { useMaths } from "../../components/maths/useMaths.js";
+import { announce } from "../../device/announce";
+import { readNumber } from "./cells.js";
+import { describeStep } from "./describeStep.js";
+import { MatrixResult, useRefusal } from "./MatrixResult.js";
+import {
+  applyStep,
+  applySteps,
+  MOST_STEPS,
+  STEP_KINDS,
+} from "./rowOperations.js";
+
+/** Row operations on A, whose `values` are missing while a cell is faulty. */
+export const RowPanel = ({ values, work, setWork }) => {
+  const { t } = useTranslation();
+  const maths = useMaths();
+  const explain = useRefusal();
+  const { steps, nextStep } = work;
+  const [refused, setRefused] = useState(null);
+  const outcome = useMemo(
+    () => values && applySteps(values, steps),
+    [values, steps],
+  );
+
+  const apply = () => {
+    const next =
+      steps.length < MOST_STEPS
+        ? applyStep(outcome.exact, nextStep)
+        : { refusal: "tooManySteps", count: MOST_STEPS };
+    if (!next.exact) return setRefused({ work, outcome: next });
+    setWork({ steps: [...steps, nextStep] });
+    return announce(describeStep(nextStep, t, maths).spoken);
+  };
+
+  const undo = () => {
+    setWork({ steps: steps.slice(0, -1) });
+    const { spoken } = describeStep(steps.at(-1), t, maths);
+    announce(t("matrices.undone", { step: spoken }));
+  };
+
+  return (
+    <>
+      <StepForm
+        step={nextStep}
+        rowCount={work.A.rows}
+        onChange={(change) =>
+          setWork((now) => ({ nextStep: { ...now.nextStep, ...change } }))
+        }
+        onSubmit={outcome?.exact && apply}
+      />
+      <Row>
+        <Button
+          command="matrices.apply"
+          primary
+          disabled={!outcome?.exact}
+          onPress={apply}
+        />
+        <Button
+          command="matrices.undo"
+          icon="undo"
+          disabled={steps.length === 0}
+          onPress={undo}
+        />
+      </Row>
+      {refused?.work === work && (
+        <Notice kind="error">{explain(refused.outcome)}</Notice>
+      )}
+      {outcome && (
+        <MatrixResult
+          title={t(
+            steps.length ? "matrices.afterSteps" : "matrices.beforeSteps",
+            { count: steps.length },
+          )}
+          outcome={outcome}
+        />
+      )}
+      {steps.length > 0 && <Steps steps={steps} />}
+    </>
+  );
+};
+
+const StepForm = ({ step, rowCount, onChange, onSubmit }) => {
+  const { t } = useTranslation();
+  const { kind, factor } = step;
+  const rows = Array.from({ length: rowCount }, (_, row) => ({
+    value: row,
+    label: `${row + 1}`,
+    name: t("matrices.row", { row: row + 1 }),
+  }));
+  const chooseRow = (field) => (
+    <Choice
+      label={t(`matrices.fields.${kind}.${field}`)}
+      value={step[field]}
+      options={rows}
+      onChange={(row) => onChange({ [field]: row })}
+    />
+  );
+
+  return (
+    <Stack>
+      <Choice
+        label={t("matrices.rowOperation")}
+        value={kind}
+        options={STEP_KINDS.map((value) => ({
+          value,
+          label: t(`matrices.kinds.${value}`),
+        }))}
+        onChange={(chosen) => onChange({ kind: chosen })}
+      />
+      {chooseRow("row")}
+      {kind !== "scale" && chooseRow("other")}
+      {kind !== "swap" && (
+        <MathField
+          label={t(`matrices.fields.${kind}.factor`)}
+          value={factor}
+          failure={readNumber(factor)}
+          onChange={(text) => onChange({ factor: text })}
+          onSubmit={onSubmit}
+        />
+      )}
+    </Stack>
+  );
+};
+
+const Steps = memo(function Steps({ steps }) {
+  const { t } = useTranslation();
+  const maths = useMaths();
+
+  return (
+    <Stack>
+      <Heading level={3}>{t("matrices.steps")}</Heading>
+      <Stack role="list">
+        {steps.map((step, i) => {
+          const { written, spoken } = describeStep(step, t, maths);
+          return (
+            <View
+              key={i}
+              accessible
+              role="listitem"
+              aria-label={`${i + 1}. ${spoken}`}
+            >
+              <Text>{`${i + 1}.  ${written}`}</Text>
+            </View>
+          );
+        })}
+      </Stack>
+    </Stack>
+  );
+});

@@ -1,0 +1,26 @@
+import { evaluateRational, Rational } from "../../engine/index.js";
+
+export const readNumber = (text) =>
+  evaluateRational(text, { language: "neutral", angle: "deg" });
+
+const readCell = (text) =>
+  text.trim() ? readNumber(text) : { exact: Rational.ZERO };
+
+/** Each cell's outcome, and `values` if all are rational. An empty cell is 0. */
+export const readMatrix = ({ rows, cols, cells }) => {
+  const outcomes = cells
+    .slice(0, rows)
+    .map((row) => row.slice(0, cols).map(readCell));
+  const values = outcomes.map((row) => row.map(({ exact }) => exact));
+  return {
+    outcomes,
+    values: values.flat().every(Boolean) ? values : undefined,
+  };
+};
+
+export const withCell = (matrix, row, col, text) => ({
+  ...matrix,
+  cells: matrix.cells.map((texts, i) =>
+    i === row ? texts.map((old, j) => (j === col ? text : old)) : texts,
+  ),
+});
