@@ -10,9 +10,12 @@ import { typeset } from "./typeset.js";
 // A browser reads a label only on an element with a role; a phone would add "image".
 const ROLE = Platform.select({ web: "img" });
 
+const isLoneSign = ({ spans }) =>
+  spans?.length === 1 && spans[0].value.length <= 3;
+
 /**
- * An expression set as in a textbook, with one spoken name. `prefix` is "=" or
- * "≈". `isSilent` hides it from screen readers, inside something with a name.
+ * An expression set as in a textbook, with one spoken name. `prefix` is "=",
+ * "≈" or a word. `isSilent` hides it from screen readers, inside something with a name.
  */
 export const Maths = memo(function Maths({
   expr,
@@ -43,10 +46,17 @@ export const Maths = memo(function Maths({
         "aria-label": speak(expr, { language, angle, prefix }),
       };
 
+  const items = box.items ?? [box];
+  // A lone sign stays beside its fraction, whose numbers wrap by themselves.
+  const isSigned = items.length === 2 && isLoneSign(items[0]);
+
   return (
-    <View style={styles.line} {...name}>
-      {(box.items ?? [box]).map((item, i) =>
-        drawBox(item, pen, i, centredOnAxis(item)),
+    <View style={[styles.line, isSigned && styles.unwrapped]} {...name}>
+      {items.map((item, i) =>
+        drawBox(item, pen, i, [
+          centredOnAxis(item),
+          isSigned && i === 0 && styles.rigid,
+        ]),
       )}
     </View>
   );

@@ -17,8 +17,8 @@ export const Result = ({ label, outcome, angle, size = 24 }) => {
   const copy = useCopy();
   const { exact, prefersDecimal, approximately } = outcome ?? {};
   const forms = useMemo(
-    () => formsOf({ exact, prefersDecimal, approximately }),
-    [exact, prefersDecimal, approximately],
+    () => formsOf({ exact, prefersDecimal, approximately }, t("maths.exactly")),
+    [exact, prefersDecimal, approximately, t],
   );
 
   if (!outcome || outcome.isUnfinished) return null;

@@ -53,7 +53,7 @@ const drawFraction = ({ top, bottom, size }, pen, key, place) => {
       <View
         style={[
           styles.bar,
-          { height: ruleWidth(size), backgroundColor: pen.colour },
+          { borderTopWidth: ruleWidth(size), borderColor: pen.colour },
         ]}
       />
       {drawBox(bottom, pen, "bottom", part)}
@@ -62,7 +62,7 @@ const drawFraction = ({ top, bottom, size }, pen, key, place) => {
 };
 
 const drawStroke = ({ path, width, height, size }, pen, key, place) => (
-  <Svg key={key} width={width} height={height} style={[styles.stroke, place]}>
+  <Svg key={key} width={width} height={height} style={[styles.rigid, place]}>
     <Path
       d={path}
       fill="none"

@@ -9,8 +9,8 @@ const isPlainNumber = (expr) =>
     ? isPlainNumber(expr.args[0])
     : expr.type === "number" && expr.text.length <= 15;
 
-/** What a result shows, the main form first: `[{ expr, prefix: "=" | "≈" }]`. */
-export const formsOf = ({ exact, prefersDecimal, approximately }) => {
+/** What a result shows, the main form first: `[{ expr, prefix }]`. `exactly` is that word. */
+export const formsOf = ({ exact, prefersDecimal, approximately }, exactly) => {
   if (approximately !== undefined)
     return [{ expr: roundedFloat(approximately, FLOAT_DIGITS), prefix: "≈" }];
   if (!exact) return [];
@@ -24,8 +24,10 @@ export const formsOf = ({ exact, prefersDecimal, approximately }) => {
     expr: decimal.expr,
     prefix: decimal.isExact ? "=" : "≈",
   };
-  // Nothing exact may follow a rounded value with an equals sign.
-  return prefersDecimal && decimal.isExact
-    ? [decimalForm, exactForm]
-    : [exactForm, decimalForm];
+  if (!prefersDecimal) return [exactForm, decimalForm];
+  // An equals sign after a rounded value would be false.
+  return [
+    decimalForm,
+    decimal.isExact ? exactForm : { expr: exact, prefix: exactly },
+  ];
 };

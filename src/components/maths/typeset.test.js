@@ -54,11 +54,11 @@ test.each([
   ["6*7", "= 42"],
   ["1/8", "= 1/8 = 0.125"],
   ["0.25/2", "= 0.125 = 1/8"],
-  ["0.2/3", "= 1/15 ≈ 0.06666666667"],
+  ["0.2/3", "≈ 0.06666666667 exactly 1/15"],
   ["√8", "= 2√2 ≈ 2.828427125"],
   ["2^70", "= 1180591620717411303424 ≈ 1.180591621E21"],
 ])("the result of %s reads %s", (input, wanted) => {
-  const forms = formsOf(evaluate(input));
+  const forms = formsOf(evaluate(input), "exactly");
   expect(
     forms.map(({ prefix, expr }) => `${prefix} ${toText(expr)}`).join(" "),
   ).toBe(wanted);

@@ -1,5 +1,6 @@
 export const maths = {
   noExactAnswer: "No exact answer",
+  exactly: "exactly",
   copy: "Copies the result",
   errors: {
     syntax: "This cannot be read",

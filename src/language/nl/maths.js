@@ -1,5 +1,6 @@
 export const maths = {
   noExactAnswer: "Geen exact antwoord",
+  exactly: "exact",
   copy: "Kopieert de uitkomst",
   errors: {
     syntax: "Dit is niet te lezen",

@@ -176,7 +176,7 @@ const speaker = (words) => {
   const prefixes = { "=": words.equals, "≈": words.approximately };
 
   const sayAll = (expr, prefix) =>
-    [prefixes[prefix], say(expr, true)]
+    [prefixes[prefix] ?? prefix, say(expr, true)]
       .filter(Boolean)
       .join(" ")
       .replace(/,+/g, ",")
@@ -187,7 +187,7 @@ const speaker = (words) => {
 
 const SPEAKERS = { en: speaker(en), nl: speaker(nl) };
 
-/** An expression in words, digits and letters, after any `prefix`: "=" or "≈". */
+/** An expression in words, digits and letters, after any `prefix`: "=", "≈" or a word. */
 export const speak = (expr, { language, angle, prefix }) =>
   SPEAKERS[language].sayAll(asWritten(expr, { angle }), prefix);
 
