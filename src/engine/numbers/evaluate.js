@@ -5,12 +5,10 @@ import { attempt, fail } from "../outcome.js";
 import { roundValue, writeDecimal } from "./decimal.js";
 import { signOrGiveUp } from "./operations/arithmetic.js";
 import { asRational, fromExpr, toNumber } from "./value.js";
-import { simplest } from "./writing/simplest.js";
+import { isDecimal, simplest } from "./writing/simplest.js";
 
 const DEFAULT_DIGITS = 10;
 const MAX_DIGITS = 1000;
-
-const isDecimal = ({ text }) => text !== undefined && /[.E]/.test(text);
 
 /** Reading with positions costs time, so that is done only after a failure. */
 const locate = (failure, input, options) => {

@@ -49,18 +49,27 @@ export const multiply = (a, b) => {
   return of(BigInt(a) * BigInt(b));
 };
 
+/** Hermes divides one bit of the quotient at a time. */
+const spendOnDivision = (a, b) => {
+  const bits = bitLength(a);
+  spend(2 + (Math.max(bits - bitLength(b), 0) * bits) / 40_000);
+};
+
 /** Rounded towards zero. */
 export const quotient = (a, b) => {
   if (typeof a === "number" && typeof b === "number")
     return (a - (a % b)) / b + 0;
-  return b === 1 ? a : of(BigInt(a) / BigInt(b));
+  if (b === 1) return a;
+  spendOnDivision(a, b);
+  return of(BigInt(a) / BigInt(b));
 };
 
 /** With the sign of `a`. */
-export const remainder = (a, b) =>
-  typeof a === "number" && typeof b === "number"
-    ? (a % b) + 0
-    : of(BigInt(a) % BigInt(b));
+export const remainder = (a, b) => {
+  if (typeof a === "number" && typeof b === "number") return (a % b) + 0;
+  spendOnDivision(a, b);
+  return of(BigInt(a) % BigInt(b));
+};
 
 /** `a / b` rounded down, for a positive `b`. */
 export const floorQuotient = (a, b) =>
@@ -79,7 +88,7 @@ export const power = (base, exponent) => {
 /** Lehmer's step: a run of Euclid's steps, worked out on the leading bits alone. */
 const shrinkPair = (large, small) => {
   const bits = bitLength(large);
-  spend(6 + bits / 400);
+  spend(20 + bits / 2000);
   const dropped = BigInt(bits - LEADING_BITS);
   let x = Number(large >> dropped);
   let y = Number(small >> dropped);
@@ -97,19 +106,18 @@ const shrinkPair = (large, small) => {
     d = nextD;
     y = nextY;
   }
-  return b === 0
-    ? [small, large % small]
-    : [
-        BigInt(a) * large + BigInt(b) * small,
-        BigInt(c) * large + BigInt(d) * small,
-      ];
+  if (b === 0) return [small, BigInt(remainder(large, small))];
+  return [
+    BigInt(a) * large + BigInt(b) * small,
+    BigInt(c) * large + BigInt(d) * small,
+  ];
 };
 
 const bigGcd = (a, b) => {
   let pair = a > b ? [a, b] : [b, a];
   while (pair[1] > BIG_LIMIT) pair = shrinkPair(pair[0], pair[1]);
   const [large, small] = pair;
-  return small === 0n ? of(large) : gcd(Number(small), Number(large % small));
+  return small === 0n ? of(large) : gcd(Number(small), remainder(large, small));
 };
 
 /** Never negative. */
@@ -160,7 +168,7 @@ export const floorRoot = (a, index) => {
   const lower = BigInt(index - 1);
   let guess = rootFromAbove(big, index);
   for (;;) {
-    spend(5 + (bits * bits) / index / 20_000);
+    spend(5 + (bits * bits) / index / 40_000);
     const part = guess ** lower;
     if (part * guess <= big) return of(guess);
     guess = (lower * guess + big / part) / BigInt(index);
@@ -173,4 +181,7 @@ export const exactRoot = (a, index) => {
   return power(root, index) === a ? root : undefined;
 };
 
-export const toText = (a) => `${a}`;
+export const toText = (a) => {
+  if (typeof a !== "number") spendOnDivision(a, 10);
+  return `${a}`;
+};

@@ -164,8 +164,10 @@ export const toNumber = ({ numerator, denominator }) => {
 
 /** 3, negate(3), quotient(3, 4) or negate(quotient(3, 4)). */
 export const toExpr = ({ numerator, denominator }) => {
-  const top = Expr.number(`${Integer.abs(numerator)}`);
+  const top = Expr.number(Integer.toText(Integer.abs(numerator)));
   const size =
-    denominator === 1 ? top : Expr.quotient(top, Expr.number(`${denominator}`));
+    denominator === 1
+      ? top
+      : Expr.quotient(top, Expr.number(Integer.toText(denominator)));
   return numerator < 0 ? Expr.negate(size) : size;
 };

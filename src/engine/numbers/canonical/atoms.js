@@ -8,6 +8,7 @@
 //
 // `mayHide` marks atoms that can combine into something simpler unnoticed, as
 // in sin²1 + cos²1.
+import { toText } from "../integer.js";
 import * as Rational from "../rational.js";
 import {
   ONE,
@@ -41,14 +42,17 @@ export const isInverseTrig = (atom) =>
   atom?.type === "asin" || atom?.type === "acos" || atom?.type === "atan";
 
 export const radicalAtom = (base) =>
-  atomOf("radical", `#${base}`, undefined, {
+  atomOf("radical", `#${toText(base)}`, undefined, {
     base,
     isPositive: true,
     isAlgebraic: true,
   });
 
 export const integerLogAtom = (base) =>
-  atomOf("ln", `ln${base}`, fromInteger(base), { base, isPositive: true });
+  atomOf("ln", `ln${toText(base)}`, fromInteger(base), {
+    base,
+    isPositive: true,
+  });
 
 export const functionAtom = (type, argument, isPositive) =>
   atomOf(type, `${type}(${keyOf(argument)})`, argument, {

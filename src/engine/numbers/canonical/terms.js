@@ -1,6 +1,7 @@
 // A value is a list of terms in order of key. A term is { coefficient, factors,
 // key }: a Rational times factors { atom, exponent } in order of the atoms' keys.
 import { spend } from "../../outcome.js";
+import { toText } from "../integer.js";
 import * as Rational from "../rational.js";
 
 const NO_FACTORS = [];
@@ -25,7 +26,9 @@ export const asRational = (value) => {
 };
 
 export const rationalKey = ({ numerator, denominator }) =>
-  denominator === 1 ? `${numerator}` : `${numerator}/${denominator}`;
+  denominator === 1
+    ? toText(numerator)
+    : `${toText(numerator)}/${toText(denominator)}`;
 
 export const termOf = (coefficient, factors) => {
   let key = "";

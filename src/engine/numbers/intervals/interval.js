@@ -79,7 +79,7 @@ export const subtract = (a, b, bits) => add(a, negate(b), bits);
 export const multiply = (a, b, bits) => {
   if (a === ONE) return b;
   if (b === ONE) return a;
-  spend(8 + (bits * bits) / 4e5);
+  spend(8 + (bits * bits) / 8e5);
   const exponent = a.exponent + b.exponent;
   if (a.low >= 0n && b.low >= 0n)
     return trim({ low: a.low * b.low, high: a.high * b.high, exponent }, bits);
@@ -96,7 +96,7 @@ export const multiply = (a, b, bits) => {
 export const invert = (a, bits) => {
   if (a.high < 0n) return negate(invert(negate(a), bits));
   if (a.low <= 0n) throw TOO_WIDE;
-  spend(10 + (bits * bits) / 5000);
+  spend(10 + (bits * bits) / 11_000);
   const places = bits + width(a);
   const unit = shift(1n, places);
   return {
@@ -111,7 +111,7 @@ export const divide = (a, b, bits) => multiply(a, invert(b, bits), bits);
 export const fromRational = ({ numerator, denominator }, bits) => {
   if (denominator === 1)
     return numerator === 1 ? ONE : trim(exactly(numerator), bits);
-  spend(6 + (bits * (bits + bitLength(denominator))) / 10_000);
+  spend(6 + (bits * (bits + bitLength(denominator))) / 40_000);
   const places = bits + bitLength(denominator) - bitLength(numerator);
   const near = shift(BigInt(numerator), places) / BigInt(denominator);
   return { low: near - 2n, high: near + 2n, exponent: -places };

@@ -35,7 +35,7 @@ export const sumSeries = (series, y, bits) => {
   const { low, high } = Interval.rescale(y, -bits);
   const log2Y = Integer.log2((low < 0n ? -low : low) + 1n) - bits;
   const count = countTerms(series, log2Y, bits);
-  spend(10 + count * (3 + (bits * bits) / 4e5) + (bits * bits) / 5000);
+  spend(10 + count * (3 + (bits * bits) / 8e5) + (bits * bits) / 20_000);
 
   // Dividing is very slow on Hermes, so all terms share one division at the end.
   const places = BigInt(bits);

@@ -27,15 +27,28 @@ const guessSum = (terms) => {
   return total < 0 ? Terms.negate(root) : root;
 };
 
-/** Replaces the terms that hide a simple number by it, once that is proven. */
+/** The value with a simple number in the place of `terms`, if they are proven to equal it. */
+const replaceByGuess = (value, terms) => {
+  const guess = guessSum(terms);
+  const excess = guess && Terms.subtract(terms, guess);
+  return excess && isProvenZero(excess)
+    ? Terms.subtract(value, excess)
+    : undefined;
+};
+
 const recognise = (value) => {
   const hiding = value.filter(({ factors }) => factors.some(mayHide));
   if (hiding.length === 0) return value;
-  if (hiding.length === 1 && hiding[0].factors.filter(mayHide).length === 1)
-    return value;
-  const guess = guessSum(hiding);
-  const excess = guess && Terms.subtract(hiding, guess);
-  return excess && isProvenZero(excess) ? Terms.subtract(value, excess) : value;
+  const isLone =
+    hiding.length === 1 && hiding[0].factors.filter(mayHide).length === 1;
+  if (hiding.length === value.length && isLone) return value;
+  return (
+    replaceByGuess(value, value) ??
+    (hiding.length < value.length && !isLone
+      ? replaceByGuess(value, hiding)
+      : undefined) ??
+    value
+  );
 };
 
 /** The simplest form of a value that arithmetic term by term has produced. */

@@ -30,6 +30,8 @@ const isPlain = (value) =>
     value.length <= MAX_PLAIN_TERMS ? isSchoolFactor : isSchoolRoot,
   );
 
+export const isDecimal = ({ text }) => text !== undefined && /[.E]/.test(text);
+
 const lengthOf = ({ type, text, args }) => {
   if (!args) return 1 + (text?.length ?? 0) / 4;
   const own = type === "degrees" || type === "inDegrees" ? 0 : 1;
@@ -68,8 +70,11 @@ export const simplest = (expr, values, options) => {
   };
 
   const shortenArgument = (arg) => {
-    if (arg.type === "number" && /[.E]/.test(arg.text)) return arg;
-    return arg.type === "degrees" ? asTyped(arg) : shortest(arg);
+    if (arg.type === "degrees") return asTyped(arg);
+    const short = shortest(arg);
+    // log(100!) and 10^(−7.4) read best as they are.
+    const slack = isDecimal(arg.type === "negate" ? arg.args[0] : arg) ? 0 : 6;
+    return lengthOf(arg) + slack < lengthOf(short) ? arg : short;
   };
 
   const asTyped = (node) => {
