@@ -1,5 +1,18 @@
 // Constructors that drop zeros and ones, so that derivatives stay small.
-import { ONE, ZERO, negate, power, product, quotient, sum } from "../expr.js";
+import {
+  ONE,
+  TWO,
+  ZERO,
+  negate,
+  power,
+  product,
+  quotient,
+  sum,
+  variable,
+} from "../expr.js";
+
+/** The variable of every prepared tree. */
+export const X = variable("x");
 
 export const isZero = (expr) => expr.text === "0";
 export const isOne = (expr) => expr.text === "1";
@@ -29,3 +42,5 @@ export const raised = (base, exponent) => {
   if (isZero(exponent)) return ONE;
   return isOne(exponent) ? base : power(base, exponent);
 };
+
+export const squareRoot = (radicand) => power(radicand, quotient(ONE, TWO));

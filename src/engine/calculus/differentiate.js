@@ -6,24 +6,38 @@ import {
   mapArgs,
   node,
   product,
-  root,
   sum,
 } from "../expr.js";
 import { giveUp, spend } from "../outcome.js";
-import { isZero, minus, opposite, over, plus, raised, times } from "./build.js";
+import {
+  isZero,
+  minus,
+  opposite,
+  over,
+  plus,
+  raised,
+  squareRoot,
+  times,
+} from "./build.js";
 
 const squared = (expr) => raised(expr, TWO);
 const ln = (expr) => (expr.type === "e" ? ONE : node("ln", expr));
 const oneLess = (expr) =>
   /^\d{1,9}$/.test(expr.text) ? integer(expr.text - 1) : minus(expr, ONE);
 
-const ofPower = (expr, [base, exponent], [baseSlope, exponentSlope]) =>
-  plus(
-    isZero(exponent)
-      ? ZERO
-      : times(exponent, raised(base, oneLess(exponent)), baseSlope),
-    times(expr, ln(base), exponentSlope),
-  );
+const ofPower = (expr, [base, exponent], [baseSlope, exponentSlope]) => {
+  if (!isZero(exponentSlope))
+    return times(
+      expr,
+      plus(
+        times(exponentSlope, ln(base)),
+        over(times(exponent, baseSlope), base),
+      ),
+    );
+  return isZero(exponent)
+    ? ZERO
+    : times(exponent, raised(base, oneLess(exponent)), baseSlope);
+};
 
 const ofQuotient = (expr, [top, bottom], [topSlope, bottomSlope]) =>
   isZero(bottomSlope)
@@ -67,9 +81,9 @@ const RULES = {
   sin: (expr, [u], [slope]) => times(slope, node("cos", u)),
   cos: (expr, [u], [slope]) => opposite(times(slope, node("sin", u))),
   tan: (expr, [u], [slope]) => over(slope, squared(node("cos", u))),
-  asin: (expr, [u], [slope]) => over(slope, root(minus(ONE, squared(u)))),
+  asin: (expr, [u], [slope]) => over(slope, squareRoot(minus(ONE, squared(u)))),
   acos: (expr, [u], [slope]) =>
-    opposite(over(slope, root(minus(ONE, squared(u))))),
+    opposite(over(slope, squareRoot(minus(ONE, squared(u))))),
   atan: (expr, [u], [slope]) => over(slope, plus(ONE, squared(u))),
   degrees: linear,
   inDegrees: linear,
@@ -115,9 +129,11 @@ export const derivativeNode = (body, name, order, at) => {
   return slope(order, at);
 };
 
-/** The body of a `derivative` node, with `value` for its parameter. */
-export const bodyAt = (derivative, value) =>
-  replace(derivative.args[0], PARAMETER.name, value);
+/** A part of the body of a `derivative` node, with `value` for its parameter. */
+export const atParameter = (part, value) =>
+  replace(part, PARAMETER.name, value);
+
+export const slopeFormula = (body) => differentiate(body, PARAMETER.name);
 
 /**
  * Writes each `derivative` node as formula + 0 × body, which is undefined
@@ -126,6 +142,5 @@ export const bodyAt = (derivative, value) =>
 export const expandDerivatives = (expr) => {
   if (expr.type !== "derivative") return mapArgs(expr, expandDerivatives);
   const [body, at] = expr.args.map(expandDerivatives);
-  const formula = differentiate(body, PARAMETER.name);
-  return replace(sum([formula, product([ZERO, body])]), PARAMETER.name, at);
+  return atParameter(sum([slopeFormula(body), product([ZERO, body])]), at);
 };

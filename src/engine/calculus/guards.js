@@ -4,7 +4,9 @@ import * as Value from "../numbers/value.js";
 import { giveUp, spend } from "../outcome.js";
 import * as Integer from "../numbers/integer.js";
 
-const isUnknown = ({ type }) => type === "variable" || type === "parameter";
+const UNKNOWNS = ["variable", "parameter", "derivative"];
+
+const isUnknown = ({ type }) => UNKNOWNS.includes(type);
 
 export const isConstant = (expr) => {
   spend();

@@ -1,1 +1,1 @@
-export {};
+export { derivativeAt, derivativeOf } from "./derivatives.js";

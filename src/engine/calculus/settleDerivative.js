@@ -1,6 +1,15 @@
-import { giveUp } from "../outcome.js";
 import { variablesOf } from "../expr.js";
+import { attempt, fail, giveUp } from "../outcome.js";
+import { isUndefined } from "./local/atPoint.js";
+import { prepare } from "./prepare.js";
+import * as Real from "./reals/real.js";
 
 /** A `derivative` node without variables becomes its exact value. */
-export const settleDerivative = (derivative) =>
-  variablesOf(derivative).length > 0 ? derivative : giveUp();
+export const settleDerivative = (derivative) => {
+  if (variablesOf(derivative).length > 0) return derivative;
+  // An undefined argument keeps its own error.
+  Real.fromConstant(prepare(derivative.args[1]));
+  const outcome = attempt(() => ({ exact: prepare(derivative) }));
+  if (isUndefined(outcome)) fail("doesNotExist");
+  return outcome.exact ?? (outcome.error ? fail(outcome.error) : giveUp());
+};

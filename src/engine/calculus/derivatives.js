@@ -1,0 +1,72 @@
+import { mapArgs, node, root } from "../expr.js";
+import { readInput } from "../notation/readInput.js";
+import { evaluate } from "../numbers/evaluate.js";
+import * as Rational from "../numbers/rational.js";
+import { attempt, fail } from "../outcome.js";
+import { X, raised } from "./build.js";
+import { derivativeNode, differentiate } from "./differentiate.js";
+import { isConstant } from "./guards.js";
+import { DEGREE, prepare } from "./prepare.js";
+import { collect, multiplyOut } from "./products/addProducts.js";
+import { factorise } from "./products/factorise.js";
+import { writeProduct, writeTerms } from "./products/write.js";
+import * as Real from "./reals/real.js";
+import { settleDerivative } from "./settleDerivative.js";
+
+const readFunction = (input, options) => {
+  if (options.allowDerivatives === false) fail("notAllowed");
+  return readInput(input, { ...options, variables: [X.name] });
+};
+
+export const derivativeAt = (input, atInput, { order = 1, ...options } = {}) =>
+  attempt(() => {
+    const body = readFunction(input, options);
+    const at = readInput(atInput, { ...options, variables: [] });
+    const slope = settleDerivative(derivativeNode(body, X.name, order, at));
+    return evaluate(slope, options);
+  });
+
+const sizeOf = ({ args = [] }) =>
+  args.reduce((size, arg) => size + sizeOf(arg), 1);
+
+/** The shortest of one product, a sum of products, and that sum multiplied out. */
+const tidy = (expr) => {
+  const terms = collect(
+    (expr.type === "sum" ? expr.args : [expr]).map(factorise),
+  );
+  const { expanded } = attempt(
+    () => ({ expanded: writeTerms(collect(terms.flatMap(multiplyOut))) }),
+    20_000,
+  );
+  return [expanded, writeTerms(terms), writeProduct(factorise(expr))]
+    .filter(Boolean)
+    .reduce((best, form) => (sizeOf(form) < sizeOf(best) ? form : best));
+};
+
+/** Brings back the root signs and degrees that `prepare` took out. */
+const asPupilsWrite = (expr) => {
+  const written = mapArgs(expr, asPupilsWrite);
+  if (
+    expr.type === "product" &&
+    expr.args[0] === DEGREE &&
+    expr.args.length === 2
+  )
+    return node("degrees", written.args[1]);
+  if (expr.type !== "power" || !isConstant(expr.args[1])) return written;
+  const { rational } = Real.fromConstant(expr.args[1]);
+  if (!rational || Rational.isInteger(rational) || rational.numerator < 0)
+    return written;
+  const [top, bottom] = [rational.numerator, rational.denominator].map(
+    (whole) => Rational.toExpr(Rational.of(whole)),
+  );
+  return root(raised(written.args[0], top), bottom);
+};
+
+/** A formula for the derivative. It holds where the derivative exists, and may be defined elsewhere too. */
+export const derivativeOf = (input, { order = 1, ...options } = {}) =>
+  attempt(() => {
+    let formula = prepare(readFunction(input, options));
+    for (let taken = 0; taken < order; taken++)
+      formula = differentiate(formula, X.name);
+    return { exact: asPupilsWrite(tidy(formula)) };
+  });

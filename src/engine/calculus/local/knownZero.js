@@ -1,0 +1,26 @@
+import { signAtRoot } from "../../algebra/integer/root.js";
+import { toRationalFunction } from "../../algebra/rationalFunction.js";
+import * as Rational from "../../numbers/rational.js";
+import { attempt } from "../../outcome.js";
+import { X } from "../build.js";
+import { factorise } from "../products/factorise.js";
+
+const STEPS = 30_000;
+
+const vanishes = (base, point) => {
+  if (point.sources.some(({ key }) => key === base.key)) return true;
+  if (base.inner) return hasVanishingFactor(base.inner, point);
+  const fraction = point.root && toRationalFunction(base.expr, X.name);
+  return Boolean(fraction) && signAtRoot(fraction.numerator, point.root) === 0;
+};
+
+const hasVanishingFactor = ({ powers }, point) =>
+  powers.some(
+    ({ base, exponent }) =>
+      Rational.sign(exponent) > 0 && vanishes(base, point),
+  );
+
+/** Whether `expr`, which is defined at `point`, has a factor that the point was found as a zero of. */
+export const isKnownZero = (expr, point) =>
+  point.sources !== undefined &&
+  attempt(() => hasVanishingFactor(factorise(expr), point), STEPS) === true;
