@@ -1,0 +1,35 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { View } from "react-native";
+import { KeyListener } from "./KeyListener.js";
+
+const pressed = (nativeEvent) => {
+  const onPress = jest.fn();
+  render(
+    <KeyListener onPress={onPress}>
+      <View testID="inside" />
+    </KeyListener>,
+  );
+  fireEvent(screen.getByTestId("inside"), "keyDownPress", { nativeEvent });
+  return onPress.mock.calls[0][0];
+};
+
+test("a key is the character it types, not its place on the keyboard", () => {
+  // The key that is Q on a US keyboard types A on an AZERTY one.
+  expect(pressed({ keyCode: 20, unicode: 97, unicodeChar: "a" }).key).toBe("a");
+});
+
+test("an arrow is known by its code", () => {
+  expect(pressed({ keyCode: 80, unicode: 85, unicodeChar: "U" }).key).toBe(
+    "ArrowLeft",
+  );
+});
+
+test("AltGr is no shortcut", () => {
+  const altGr = {
+    keyCode: 8,
+    unicode: 8364,
+    unicodeChar: "€",
+    isAltPressed: true,
+  };
+  expect(pressed(altGr).hasAlt).toBe(false);
+});

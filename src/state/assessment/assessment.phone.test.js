@@ -1,0 +1,213 @@
+import { EMPTY_WORK, launch, withEveryFault } from "../testing/device.js";
+
+jest.useFakeTimers();
+
+const CODE = "4821";
+const HOUR = 3_600_000;
+
+const start = (app, options = { code: CODE }) =>
+  app.startAssessment({ profile: app.newProfile("Test"), ...options });
+
+const started = async (options) => {
+  const app = await launch();
+  await start(app, options);
+  return app;
+};
+
+const wait = (ms) => jest.setSystemTime(Date.now() + ms);
+const lastSession = (app) => app.useSessions.getState().sessions.at(-1);
+const kindNow = (app) => app.activeSession() && app.kindOf(app.activeSession());
+const entriesOf = async (app) => (await app.readLog(lastSession(app))).entries;
+
+const EARLIER = { text: "notes", roll: ["earlier"] };
+
+test("only the right code ends it, and no store holds the code", async () => {
+  const app = await started();
+  expect([...app.phone.secrets.keys()]).toEqual(["salt"]);
+  expect(app.phone.values.get("sessions")).not.toContain(`"${CODE}"`);
+  expect(lastSession(app).codeHash).not.toBe(
+    lastSession(await started()).codeHash,
+  );
+  expect(await app.endAssessment("0000")).toBe("wrongCode");
+  expect(await app.endAssessment(CODE)).toBe("ended");
+  expect(app.phone.secrets.size).toBe(0);
+});
+
+test("three wrong codes lock ending for 60 s, across restarts", async () => {
+  const { phone } = await started();
+  const tryCode = async (code) => (await launch(phone)).endAssessment(code);
+  expect(await tryCode("0000")).toBe("wrongCode");
+  expect(await tryCode("0001")).toBe("wrongCode");
+  expect(await tryCode("0002")).toBe("locked");
+  expect([...phone.secrets.keys()]).toEqual(["salt", "lockedUntil"]);
+  wait(59_000);
+  expect(await tryCode(CODE)).toBe("locked");
+  wait(1000);
+  expect(await tryCode(CODE)).toBe("ended");
+});
+
+test("codes sent all at once get no extra tries", async () => {
+  const app = await started();
+  const outcomes = await Promise.all(
+    ["0000", "0001", "0002", CODE].map(app.endAssessment),
+  );
+  expect(outcomes).toEqual(["wrongCode", "wrongCode", "locked", "locked"]);
+});
+
+test("practice restricts, survives a restart and ends without a code", async () => {
+  const app = await launch((await started({})).phone);
+  expect(kindNow(app)).toBe("practice");
+  expect(await app.endAssessment()).toBe("ended");
+  expect(kindNow(app)).toBeUndefined();
+});
+
+test("earlier work is hidden and comes back; the assessment's work is kept", async () => {
+  const app = await launch();
+  await app.type("calculator", EARLIER);
+  await start(app);
+  expect(await app.workIn("calculator")).toEqual(EMPTY_WORK);
+  await app.type("calculator", { roll: ["answer"] });
+  await app.workIn("graph");
+  await app.endAssessment(CODE);
+
+  const later = await launch(app.phone);
+  await later.keepAssessmentWork();
+  await later.keepAssessmentWork();
+  expect(await later.workIn("calculator")).toEqual(EARLIER);
+  expect(await later.documents()).toMatchObject([
+    { toolId: "calculator", title: "Test", content: { roll: ["answer"] } },
+  ]);
+  expect(await later.keysStartingWith("session:")).toEqual([]);
+});
+
+test("the log has tools, absences, a forced close and wrong codes, with times", async () => {
+  jest.setSystemTime(0);
+  const first = await started();
+  const at = (seconds) => jest.setSystemTime(seconds * 1000);
+  at(1);
+  await first.logToolOpened("graph");
+  at(2);
+  await first.logPresence(false);
+  at(3);
+  await first.logPresence(true);
+  at(4);
+  await first.logStillRunning();
+  at(9);
+  const app = await launch(first.phone);
+  at(10);
+  await app.endAssessment("0000");
+
+  const seconds = (time) => Date.parse(time) / 1000;
+  expect(
+    (await entriesOf(app)).map(({ type, openedAt, closedAt }) => [
+      type,
+      seconds(openedAt),
+      seconds(closedAt),
+    ]),
+  ).toEqual([
+    ["tool", 1, 4],
+    ["absence", 2, 3],
+    ["closed", 4, 9],
+    ["wrongCode", 10, 10],
+  ]);
+});
+
+test("a log that was removed says so", async () => {
+  const { phone, activeSession } = await started();
+  phone.values.delete(`log:${activeSession().id}`);
+  expect(await entriesOf(await launch(phone))).toMatchObject([
+    { type: "logLost" },
+  ]);
+});
+
+describe.each([
+  ["ordinary storage is cleared", (phone) => phone.values.clear()],
+  ["the sessions are damaged", (phone) => phone.values.set("sessions", "[1]")],
+  ["the secure store is cleared", (phone) => phone.secrets.clear()],
+])("when %s", (_, tamper) => {
+  test("it is interrupted, and ends after 8 hours with a mark", async () => {
+    const { phone } = await started();
+    tamper(phone);
+    expect(kindNow(await launch(phone))).toBe("interrupted");
+    wait(8 * HOUR - 1);
+    const app = await launch(phone);
+    expect(await app.endAssessment(CODE)).toBe("locked");
+    wait(1);
+    expect(await app.endAssessment()).toBe("ended");
+    const later = await launch(phone);
+    expect(kindNow(later)).toBeUndefined();
+    expect(later.kindOf(lastSession(later))).toBe("interrupted");
+  });
+});
+
+test("an assessment that is not interrupted never ends without its code", async () => {
+  const app = await started();
+  wait(100 * HOUR);
+  expect(await (await launch(app.phone)).endAssessment()).toBe("wrongCode");
+});
+
+test.each(["sessions", "salt"])(
+  "nothing starts while %s cannot be read",
+  async (unreadable) => {
+    const { phone } = await started();
+    phone.beforeRead = (key) => {
+      if (key === unreadable) throw new Error("Busy");
+    };
+    await expect(launch(phone)).rejects.toThrow("Busy");
+    phone.beforeRead = () => {};
+    expect(kindNow(await launch(phone))).toBe("assessment");
+  },
+);
+
+test("a full store does not keep the teacher from ending, or lose the work", async () => {
+  const app = await started();
+  await app.type("graph", { text: "answer" });
+  await app.writePendingDrafts();
+  app.phone.totalBytes = app.phone.usedBytes();
+  expect(await app.endAssessment(CODE)).toBe("ended");
+  const later = await launch(app.phone);
+  expect(kindNow(later)).toBeUndefined();
+  await expect(later.keepAssessmentWork()).rejects.toThrow("full");
+  app.phone.totalBytes = Infinity;
+  await later.keepAssessmentWork();
+  expect(await later.documents()).toMatchObject([
+    { content: { text: "answer" } },
+  ]);
+});
+
+test("no fault in starting interrupts, unlocks or loses work", () =>
+  withEveryFault({
+    prepare: (app) => app.type("calculator", EARLIER),
+    act: (app) => start(app),
+    check: async (app, hasStarted) => {
+      expect(kindNow(app)).toBe(hasStarted ? "assessment" : undefined);
+      expect(await app.endAssessment(CODE)).toBe("ended");
+      expect(await app.workIn("calculator")).toEqual(EARLIER);
+    },
+  }));
+
+test("no fault in ending interrupts, ends it unasked or loses work", async () => {
+  let hasEnded;
+  await withEveryFault({
+    prepare: async (app) => {
+      await app.type("calculator", EARLIER);
+      await start(app);
+      await app.type("calculator", { text: "answer", roll: ["line"] });
+    },
+    act: async (app) => {
+      hasEnded = false;
+      hasEnded = (await app.endAssessment(CODE)) === "ended";
+      await app.keepAssessmentWork();
+    },
+    check: async (app) => {
+      expect(kindNow(app)).toBe(hasEnded ? undefined : "assessment");
+      await app.endAssessment(CODE);
+      await app.keepAssessmentWork();
+      expect(await app.workIn("calculator")).toEqual(EARLIER);
+      expect(await app.documents()).toMatchObject([
+        { content: { text: "answer", roll: ["line"] } },
+      ]);
+      expect(app.phone.secrets.size).toBe(0);
+    },
+  });
+});

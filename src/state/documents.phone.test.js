@@ -1,0 +1,98 @@
+import { EMPTY_WORK, launch, withEveryFault } from "./testing/device.js";
+
+jest.useFakeTimers();
+
+const save = async (app, title, text) => {
+  await app.type("graph", { text });
+  await app.saveWork("graph", { title });
+};
+
+const texts = async (app) =>
+  Object.fromEntries(
+    (await app.documents()).map(({ title, content }) => [title, content.text]),
+  );
+
+test("the same title updates a document; another title makes a new one", async () => {
+  const app = await launch();
+  await save(app, "A", "1");
+  await save(app, "A", "2");
+  await save(app, "B", "3");
+  expect(await texts(await launch(app.phone))).toEqual({ A: "2", B: "3" });
+  expect(await app.keysStartingWith("content:")).toHaveLength(2);
+});
+
+test.each(["", "  ", "a".repeat(61)])(
+  "the title '%s' is refused",
+  async (title) => {
+    const app = await launch();
+    await expect(save(app, title, "1")).rejects.toThrow();
+    expect(await app.documents()).toEqual([]);
+  },
+);
+
+test("rename, duplicate, delete and its undo keep the content", async () => {
+  const app = await launch();
+  await save(app, "A", "1");
+  const renamed = await app.renameDocument((await app.documents())[0], "B");
+  await app.duplicateDocument(renamed, "C");
+  const restore = await app.deleteDocument(renamed);
+  expect(await texts(app)).toEqual({ C: "1" });
+  await restore();
+  expect(await texts(await launch(app.phone))).toEqual({ B: "1", C: "1" });
+});
+
+test("work is unsaved after a change, and after its document is deleted", async () => {
+  const app = await launch();
+  expect(await app.hasUnsavedWork("graph")).toBe(false);
+  await app.type("graph", { text: "1" });
+  expect(await app.hasUnsavedWork("graph")).toBe(true);
+  await app.saveWork("graph", { title: "A" });
+  expect(await app.hasUnsavedWork("graph")).toBe(false);
+  await app.deleteDocument((await app.documents())[0]);
+  expect(await app.hasUnsavedWork("graph")).toBe(true);
+});
+
+test("opening a document puts it in its tool; a damaged one opens empty", async () => {
+  const app = await launch();
+  await save(app, "A", "1");
+  await save(app, "B", "2");
+  const [a, b] = await app.documents();
+  await app.openDocument(a);
+  expect((await app.workIn("graph")).text).toBe("1");
+  app.phone.values.set(b.contentKey, "[");
+  await app.openDocument(b);
+  expect(await app.workIn("graph")).toEqual(EMPTY_WORK);
+});
+
+test("start-up reads no document, and the list reads no content", async () => {
+  const { phone } = await launch();
+  await save(await launch(phone), "A", "1");
+  const read = [];
+  phone.beforeRead = (key) => read.push(key.split(":")[0]);
+  const app = await launch(phone);
+  expect(read).not.toContain("doc");
+  await app.loadDocuments();
+  expect(read).toContain("doc");
+  expect(read).not.toContain("content");
+});
+
+test.each([1, 600_000])(
+  "no fault in saving %d characters loses or damages earlier work",
+  async (length) => {
+    const [earlier, later] = ["a", "b"].map((letter) => letter.repeat(length));
+    await withEveryFault({
+      prepare: async (app) => {
+        await save(app, "Other", "kept");
+        await save(app, "A", earlier);
+      },
+      act: (app) => save(app, "A", later),
+      check: async (app, hasSucceeded) => {
+        const { A, Other } = await texts(app);
+        expect(Other).toBe("kept");
+        expect(A === (hasSucceeded ? later : earlier)).toBe(true);
+        const { text } = await app.workIn("graph");
+        expect([earlier, later].includes(text)).toBe(true);
+      },
+    });
+  },
+);
