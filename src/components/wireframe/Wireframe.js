@@ -1,0 +1,109 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { announce } from "../../device/announce";
+import { IconButton } from "../controls/index.js";
+import { Drawing } from "./Drawing.js";
+import { layOut } from "./layOut.js";
+import { MAX_TILT, START_VIEW, TILT_STEP, TURN_STEP } from "./view.js";
+import { styles } from "./Wireframe.style.js";
+
+const FONT_SIZE = 17;
+const MAX_FONT_SCALE = 1.4;
+const HEIGHT = 280;
+
+/** A solid with buttons to rotate it, or a flat figure. `label` describes it. */
+export const Wireframe = ({ model, label, ...options }) => {
+  const { t } = useTranslation();
+  const start = { ...START_VIEW, ...model.view };
+  const [view, setView] = useState(start);
+  if (!model.body) return <Figure model={model} label={label} {...options} />;
+
+  const lowestTilt = model.lowestTilt ?? -MAX_TILT;
+  const show = (next) => {
+    setView(next);
+    announce(
+      t("wireframe.view", {
+        turn: next.turn,
+        tilt: Math.abs(next.tilt),
+        context: next.tilt < 0 ? "below" : undefined,
+      }),
+    );
+  };
+  const turn = (step) => () =>
+    show({ ...view, turn: (view.turn + step + 360) % 360 });
+  const tilt = (step) => () =>
+    show({
+      ...view,
+      tilt: Math.max(lowestTilt, Math.min(MAX_TILT, view.tilt + step)),
+    });
+  return (
+    <View>
+      <Figure model={model} view={view} label={label} {...options} />
+      <View style={styles.buttons}>
+        <IconButton
+          command="wireframe.turnLeft"
+          icon="arrow-left"
+          onPress={turn(TURN_STEP)}
+        />
+        <IconButton
+          command="wireframe.turnRight"
+          icon="arrow-right"
+          onPress={turn(-TURN_STEP)}
+        />
+        <IconButton
+          command="wireframe.tiltUp"
+          icon="arrow-up"
+          onPress={tilt(-TILT_STEP)}
+        />
+        <IconButton
+          command="wireframe.tiltDown"
+          icon="arrow-down"
+          onPress={tilt(TILT_STEP)}
+        />
+        <IconButton
+          command="wireframe.reset"
+          icon="restore"
+          onPress={() => show(start)}
+        />
+      </View>
+    </View>
+  );
+};
+
+/** The drawing alone. Without a `label`, screen readers skip it. */
+export const Figure = ({
+  model,
+  view = START_VIEW,
+  label,
+  highlight,
+  height = HEIGHT,
+  margin,
+}) => {
+  const [width, setWidth] = useState(0);
+  const { fontScale } = useWindowDimensions();
+  const fontSize = FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
+  const picture =
+    width > 0 &&
+    layOut({
+      model,
+      view,
+      highlight,
+      frame: { width, height },
+      fontSize,
+      margin,
+    });
+  return (
+    <View
+      {...(label && { accessible: true, role: "img", "aria-label": label })}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.figure, { height: picture ? picture.height : height }]}
+    >
+      {picture && (
+        <View aria-hidden style={styles.drawing}>
+          <Drawing picture={picture} width={width} fontSize={fontSize} />
+        </View>
+      )}
+    </View>
+  );
+};
