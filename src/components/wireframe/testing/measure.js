@@ -25,7 +25,7 @@ export const VIEWS = pairsOf(
 ).filter((_, i) => i % 7 === 0);
 
 /** What is wrong with a model's labels on the narrowest phone, at the largest text. */
-export const labelFaults = (model, { view, highlight, height = 240 }) => {
+export const labelFaults = (model, { view, highlight, height = 224 }) => {
   const width = 288;
   const picture = layOut({
     model,

@@ -1,0 +1,40 @@
+import assert from "node:assert/strict";
+import { button, radio, see } from "./support/find.mjs";
+import { inBothLanguages } from "./support/tests.mjs";
+
+const CYLINDER_IN_WORDS = {
+  en: "volume = base area × height",
+  nl: "inhoud = oppervlakte grondvlak × hoogte",
+};
+
+inBothLanguages(
+  "a letter is shown on the drawing, and formulas turn into words",
+  async ({ open, t, language }) => {
+    const page = await open({ path: "/formulas" });
+    await button(page, t("formulas.shapes.cone")).click();
+    assert.equal(await page.getByRole("math").count(), 3);
+
+    const highlightOf = async (letter, key) => {
+      const wording = { letter, meaning: t(`formulas.meanings.${key}`) };
+      await page
+        .getByRole("checkbox", { name: t("formulas.letter", wording) })
+        .click();
+      await page.getByText(t("formulas.letter", wording)).waitFor();
+      await see(page, t("formulas.highlighted", wording));
+      const path = await page.getByTestId("highlight").getAttribute("d");
+      const [fromX, , toX] = path.match(/[\d.]+/g);
+      return fromX === toX ? "upright" : "sloping";
+    };
+    assert.equal(await highlightOf("h", "perpendicularHeight"), "upright");
+    assert.equal(await highlightOf("l", "slantHeight"), "sloping");
+
+    await button(page, t("formulas.allShapes")).click();
+    await button(page, t("formulas.shapes.parallelogram")).click();
+    assert.equal(await highlightOf("h", "perpendicularHeight"), "upright");
+
+    await button(page, t("formulas.allShapes")).click();
+    await button(page, t("formulas.shapes.cylinder")).click();
+    await radio(page, t("formulas.inWords")).click();
+    await see(page, CYLINDER_IN_WORDS[language]);
+  },
+);

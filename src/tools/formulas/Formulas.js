@@ -1,0 +1,96 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import * as v from "valibot";
+import {
+  Heading,
+  Icon,
+  Text,
+  Touchable,
+} from "../../components/controls/index.js";
+import { useDock } from "../../components/field/dock.js";
+import { ToolFrame } from "../../components/frame/ToolFrame.js";
+import { Figure } from "../../components/wireframe/Wireframe.js";
+import { announce } from "../../device/announce";
+import { useColours } from "../../theme.js";
+import { styles, THUMBNAIL_HEIGHT } from "./Formulas.style.js";
+import { FLAT_SHAPES, MODELS, SHAPES, SOLIDS } from "./shapes.js";
+import { Sheet } from "./Sheet.js";
+
+const schema = v.object({
+  shape: v.nullable(v.picklist(Object.keys(SHAPES))),
+  notation: v.picklist(["inLetters", "inWords"]),
+});
+
+const initialWork = { shape: null, notation: "inLetters" };
+
+export const Formulas = () => (
+  <ToolFrame
+    toolId="formulas"
+    schema={schema}
+    initialWork={initialWork}
+    body={Body}
+  />
+);
+
+const Body = ({ work, setWork }) => {
+  const { t } = useTranslation();
+  const { scrollRef } = useDock();
+  const show = (shape) => {
+    setWork({ shape });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    announce(t(shape ? `formulas.shapes.${shape}` : "formulas.allShapes"));
+  };
+
+  if (work.shape)
+    return (
+      <Sheet
+        key={work.shape}
+        {...work}
+        onNotation={(notation) => setWork({ notation })}
+        onClose={() => show(null)}
+      />
+    );
+  return (
+    <>
+      <ShapeList
+        title={t("formulas.flatShapes")}
+        shapes={FLAT_SHAPES}
+        onPick={show}
+      />
+      <ShapeList title={t("formulas.solids")} shapes={SOLIDS} onPick={show} />
+    </>
+  );
+};
+
+const outlineOf = ({ body, parts }) => ({
+  body,
+  parts: parts.filter(({ kind }) => kind === "edge"),
+});
+
+const ShapeList = ({ title, shapes, onPick }) => {
+  const { t } = useTranslation();
+  const { grid } = useColours();
+  return (
+    <View>
+      <Heading>{title}</Heading>
+      {Object.keys(shapes).map((shape) => (
+        <Touchable
+          key={shape}
+          label={t(`formulas.shapes.${shape}`)}
+          onPress={() => onPick(shape)}
+          style={[styles.shape, { borderColor: grid }]}
+        >
+          <View style={styles.thumbnail}>
+            <Figure
+              model={outlineOf(MODELS[shape])}
+              height={THUMBNAIL_HEIGHT}
+              margin={5}
+            />
+          </View>
+          <Text style={styles.name}>{t(`formulas.shapes.${shape}`)}</Text>
+          <Icon name="chevron-right" colour="muted" />
+        </Touchable>
+      ))}
+    </View>
+  );
+};
