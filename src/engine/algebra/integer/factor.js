@@ -45,10 +45,6 @@ const findLinearFactor = (p) => {
   return undefined;
 };
 
-/** The largest k for which `p` is a polynomial in x^k. */
-const strideOf = (p) =>
-  p.reduce((stride, c, i) => (c === 0 ? stride : Integer.gcd(stride, i)), 0);
-
 const inflate = (p, stride) =>
   Array.from({ length: degree(p) * stride + 1 }, (_, i) =>
     i % stride ? 0 : p[i / stride],
@@ -56,7 +52,7 @@ const inflate = (p, stride) =>
 
 const splitSquareFree = (p) => {
   if (degree(p) <= 2) return degree(p) === 2 ? splitQuadratic(p) : [p];
-  const stride = strideOf(p);
+  const stride = Polynomial.strideOf(p);
   if (stride > 1) {
     const step = divisorsOf(stride).find((divisor, i) => i > 1) ?? stride;
     const parts = splitSquareFree(p.filter((_, i) => i % step === 0));

@@ -58,6 +58,10 @@ export const power = (p, exponent) => {
 export const derivative = (p) =>
   p.slice(1).map((c, i) => Integer.multiply(c, i + 1));
 
+/** The largest k for which `p` is a polynomial in x^k. */
+export const strideOf = (p) =>
+  p.reduce((stride, c, i) => (c === 0 ? stride : Integer.gcd(stride, i)), 0);
+
 export const content = (p) => p.reduce((a, b) => Integer.gcd(a, b), 0);
 
 /** Without a common factor, and with a positive leading coefficient. */

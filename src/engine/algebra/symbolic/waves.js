@@ -1,0 +1,90 @@
+// Polynomials in sines and cosines.
+import * as Expr from "../../expr.js";
+import { cos, sin } from "../../numbers/operations/angles.js";
+import { signOrGiveUp } from "../../numbers/operations/arithmetic.js";
+import * as Value from "../../numbers/value.js";
+import { ratioValue } from "../values.js";
+import * as Fraction from "./fraction.js";
+import { functionKernel } from "./functions.js";
+import { indexesOfType, termWithout } from "./relations.js";
+import { fromKernel } from "./ring.js";
+import * as Sparse from "./sparse.js";
+
+const HALF = ratioValue(1, 2);
+
+export const wavesIn = (ring, p) => indexesOfType(ring, p, "sin", "cos");
+
+export const waveKernel = (ring, type, argument) =>
+  functionKernel(ring, { type, argument }, (u) => Expr.node(type, u));
+
+/** The sine or cosine of a fraction, by its `type`. */
+export const waveOf = (ring, type, angle) => {
+  const fixed = Fraction.asConstant(angle);
+  if (fixed) return Fraction.constant((type === "sin" ? sin : cos)(fixed));
+  const isForward =
+    signOrGiveUp(angle.top[0].coefficient) ===
+    signOrGiveUp(angle.bottom[0].coefficient);
+  const forward = isForward ? angle : Fraction.negate(angle);
+  const wave = fromKernel(waveKernel(ring, type, forward));
+  return isForward || type === "cos" ? wave : Fraction.negate(wave);
+};
+
+/** The product-to-sum formulas. */
+const productOfWaves = (ring, a, b) => {
+  if (a.type === "cos" && b.type === "sin") return productOfWaves(ring, b, a);
+  const type = a.type === b.type ? "cos" : "sin";
+  const [apart, together] = [Fraction.subtract, Fraction.add].map((combine) =>
+    waveOf(ring, type, combine(a.argument, b.argument)),
+  );
+  const combine = b.type === "sin" ? Fraction.subtract : Fraction.add;
+  return Fraction.scale(combine(apart, together), HALF);
+};
+
+const timesWave = (ring, linear, index) =>
+  Fraction.sum(
+    linear.top.map((term) => {
+      const [other] = wavesIn(ring, [term]);
+      if (other === undefined)
+        return Fraction.multiply(termWithout(term, []), fromKernel(index));
+      return Fraction.multiply(
+        termWithout(term, [other]),
+        productOfWaves(ring, ring.kernels[other], ring.kernels[index]),
+      );
+    }),
+  );
+
+/** Leaves each term at most one sine or cosine. */
+export const linearise = (ring, p) =>
+  Fraction.sum(
+    p.map((term) => {
+      const waves = wavesIn(ring, [term]);
+      let linear = termWithout(term, waves);
+      for (const index of waves)
+        for (let left = term.powers[index]; left > 0; left--)
+          linear = timesWave(ring, linear, index);
+      return linear;
+    }),
+  );
+
+/** Takes the constants out of the angles, by the addition formulas. */
+export const splitPhases = (ring, p) =>
+  wavesIn(ring, p).reduce((f, index) => {
+    const { type, argument } = ring.kernels[index];
+    const [phase, moving] = Sparse.splitConstant(argument.top);
+    if (!Fraction.isPolynomial(argument) || moving === argument.top) return f;
+    const weights =
+      type === "sin"
+        ? { sin: cos(phase), cos: sin(phase) }
+        : { sin: Value.negate(sin(phase)), cos: cos(phase) };
+    const split = Fraction.sum(
+      ["sin", "cos"].map((part) =>
+        Fraction.scale(
+          waveOf(ring, part, Fraction.fromPolynomial(moving)),
+          weights[part],
+        ),
+      ),
+    );
+    return Fraction.substitute(f.top, index, (power) =>
+      Fraction.power(split, power),
+    );
+  }, Fraction.fromPolynomial(p));

@@ -1,0 +1,72 @@
+import * as Expr from "../../expr.js";
+import * as Value from "../../numbers/value.js";
+import * as Fraction from "../symbolic/fraction.js";
+import { exponentialKernel } from "../symbolic/functions.js";
+import { exponentOf } from "../symbolic/relations.js";
+import * as Sparse from "../symbolic/sparse.js";
+import { writeFraction } from "../symbolic/write.js";
+import { ratioValue, rationalRatio, wholeProportion } from "../values.js";
+import { zerosInOneKernel } from "./oneKernel.js";
+import { UNKNOWN } from "./pieces.js";
+
+const MAX_MULTIPLE = 1000;
+
+/**
+ * The fractions as small whole `multiples` of one `unit`, if they are. The last
+ * is not zero.
+ */
+export const commonUnit = (fractions) => {
+  const last = fractions[fractions.length - 1];
+  const multiples = wholeProportion(
+    fractions.map((f) => Fraction.ratio(f, last)),
+  );
+  if (!multiples?.every((it) => it < MAX_MULTIPLE && it > -MAX_MULTIPLE))
+    return undefined;
+  const times = multiples[multiples.length - 1];
+  return { multiples, unit: Fraction.scale(last, ratioValue(1, times)) };
+};
+
+/** Divided by its first term, 4ˣ − 5·6ˣ + 6·9ˣ is a polynomial in (3/2)ˣ. */
+export const zerosWithExponentials = (search, ring, p) => {
+  const kernels = Sparse.kernelsIn(p);
+  const exponents = p.map((term) => exponentOf(ring, term, kernels));
+  const common = commonUnit(
+    exponents.map((exponent) => Fraction.subtract(exponent, exponents[0])),
+  );
+  if (!common) return [UNKNOWN];
+  const kernel = exponentialKernel(ring, common.unit);
+  const lowest = Math.min(...common.multiples);
+  const terms = p.map(({ coefficient }, i) => ({
+    powers: Sparse.withPower([], kernel, common.multiples[i] - lowest),
+    coefficient,
+  }));
+  return zerosInOneKernel(search, ring, Sparse.collect(terms));
+};
+
+/** A sum of whole multiples of logarithms is the logarithm of a product. */
+export const zerosWithLogarithms = (search, ring, p) => {
+  const [constant, terms] = Sparse.splitConstant(p);
+  const [{ coefficient }] = terms;
+  const multiples = wholeProportion(
+    terms.map((term) => rationalRatio(term.coefficient, coefficient)),
+  );
+  if (!multiples || terms.some((term) => Sparse.totalDegree(term) > 1))
+    return [UNKNOWN];
+  const product = Fraction.product(
+    terms.map(({ powers }, i) =>
+      Fraction.power(
+        ring.kernels[powers.length - 1].argument,
+        Number(multiples[i]),
+      ),
+    ),
+  );
+  const unit = Value.divide(coefficient, ratioValue(multiples[0]));
+  return search.preimage(
+    Expr.node(
+      "log",
+      Expr.node("abs", writeFraction(ring, product)),
+      ring.logBase,
+    ),
+    Value.negate(Value.divide(constant, unit)),
+  );
+};

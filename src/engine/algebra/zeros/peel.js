@@ -1,0 +1,162 @@
+// Undoes the outermost operation: sin u = 1/2 becomes u = π/6 + 2kπ, and so on.
+// A rule gives pieces, or nothing if the unknown occurs in several operands.
+import * as Expr from "../../expr.js";
+import * as Integer from "../../numbers/integer.js";
+import * as Angles from "../../numbers/operations/angles.js";
+import { abs, log, signOrGiveUp } from "../../numbers/operations/arithmetic.js";
+import * as Value from "../../numbers/value.js";
+import { asLinear, scaleOf } from "../symbolic/ring.js";
+import {
+  compareValues,
+  FULL_TURN,
+  isZero,
+  PI,
+  QUARTER_TURN,
+} from "../values.js";
+import { membersWithin } from "./periods.js";
+import { at, EVERYWHERE, UNKNOWN } from "./pieces.js";
+
+const { ONE, ZERO, divide, fromExpr, negate, subtract } = Value;
+
+const varies = ({ name }, expr) => Expr.dependsOn(expr, name);
+
+const eachOf = (search, expr, targets) =>
+  targets.flatMap((target) => search.preimage(expr, target));
+
+const whenEqual = (a, b) => (compareValues(a, b) === 0 ? [EVERYWHERE] : []);
+
+/** [the one operand that varies, the others], if there is just one. */
+const loneOperand = (search, operands) => {
+  const varying = operands.filter((operand) => varies(search, operand));
+  return varying.length === 1
+    ? [varying[0], operands.filter((operand) => operand !== varying[0])]
+    : undefined;
+};
+
+const ofSum = (search, terms, target) => {
+  const [term, others] = loneOperand(search, terms) ?? [];
+  return (
+    term && search.preimage(term, subtract(target, fromExpr(Expr.sum(others))))
+  );
+};
+
+const ofProduct = (search, factors, target) => {
+  if (isZero(target)) return factors.flatMap((it) => search.preimage(it, ZERO));
+  const [factor, others] = loneOperand(search, factors) ?? [];
+  if (!factor) return undefined;
+  const scale = fromExpr(Expr.product(others));
+  return isZero(scale) ? [] : search.preimage(factor, divide(target, scale));
+};
+
+const ofQuotient = (search, [top, bottom], target) => {
+  if (isZero(target)) return search.preimage(top, ZERO);
+  if (!varies(search, bottom))
+    return search.preimage(top, Value.multiply(target, fromExpr(bottom)));
+  if (varies(search, top)) return undefined;
+  const above = fromExpr(top);
+  return isZero(above) ? [] : search.preimage(bottom, divide(above, target));
+};
+
+const ofFixedPower = (search, base, exponent, target) => {
+  const [sign, direction] = [target, exponent].map(signOrGiveUp);
+  if (direction === 0) return whenEqual(target, ONE);
+  if (sign === 0) return direction > 0 ? search.preimage(base, ZERO) : [];
+  // Only a fraction with an odd denominator takes a negative base.
+  const ratio = Value.asRational(exponent);
+  const takesNegative = ratio && Integer.isOdd(ratio.denominator);
+  const negativeGives =
+    takesNegative && Integer.isOdd(ratio.numerator) ? -1 : 1;
+  const size = Value.power(abs(target), divide(ONE, exponent));
+  return eachOf(search, base, [
+    ...(takesNegative && sign === negativeGives ? [negate(size)] : []),
+    ...(sign > 0 ? [size] : []),
+  ]);
+};
+
+const ofPower = (search, [base, exponent], target) => {
+  if (!varies(search, exponent))
+    return ofFixedPower(search, base, fromExpr(exponent), target);
+  if (isZero(target)) return search.preimage(base, ZERO);
+  const below = !varies(search, base) && fromExpr(base);
+  if (!below || signOrGiveUp(below) <= 0) return [UNKNOWN];
+  if (compareValues(below, ONE) === 0) return whenEqual(target, ONE);
+  return signOrGiveUp(target) > 0
+    ? search.preimage(exponent, log(target, below))
+    : [];
+};
+
+const ofAbs = (search, [operand], target) => {
+  const sign = signOrGiveUp(target);
+  if (sign < 0) return [];
+  return eachOf(search, operand, sign ? [negate(target), target] : [ZERO]);
+};
+
+const ofLog = (search, [operand, base], target) => {
+  if (!varies(search, base))
+    return search.preimage(operand, Value.power(fromExpr(base), target));
+  return isZero(target) ? search.preimage(operand, ONE) : undefined;
+};
+
+/** Where `angle` is `start` plus a whole multiple of `turn`. */
+const ofAngle = (search, angle, start, turn) => {
+  const line = asLinear(angle, search.name);
+  if (!line) return [UNKNOWN];
+  const family = {
+    offset: divide(subtract(start, line.offset), line.slope),
+    period: divide(turn, abs(line.slope)),
+  };
+  const { window } = search;
+  return window
+    ? membersWithin(family, window.from, window.to).map(at)
+    : [family];
+};
+
+/** `mirror` is twice an angle about which the wave is symmetric. */
+const ofWave =
+  (inverse, mirror) =>
+  (search, [angle], target) => {
+    const room = compareValues(ONE, abs(target));
+    if (room < 0) return [];
+    const first = inverse(target);
+    if (isZero(target)) return ofAngle(search, angle, first, PI);
+    const starts = room ? [first, subtract(mirror, first)] : [first];
+    return starts.flatMap((start) => ofAngle(search, angle, start, FULL_TURN));
+  };
+
+/** `isReached` is told how the target compares with the ends of the range. */
+const ofInverse =
+  (forward, middle, isReached) =>
+  (search, [operand], target) =>
+    isReached(compareValues(QUARTER_TURN, abs(subtract(target, middle))))
+      ? search.preimage(operand, forward(target))
+      : [];
+
+const RULES = {
+  variable: (search, args, target) => [at(target)],
+  negate: (search, [operand], target) =>
+    search.preimage(operand, negate(target)),
+  sum: ofSum,
+  product: ofProduct,
+  quotient: ofQuotient,
+  power: ofPower,
+  root: (search, [radicand, index], target) =>
+    ofPower(search, [radicand, Expr.quotient(Expr.ONE, index)], target),
+  abs: ofAbs,
+  ln: (search, [operand], target) => ofLog(search, [operand, Expr.E], target),
+  log: ofLog,
+  sin: ofWave(Angles.asin, PI),
+  cos: ofWave(Angles.acos, ZERO),
+  tan: (search, [angle], target) =>
+    ofAngle(search, angle, Angles.atan(target), PI),
+  asin: ofInverse(Angles.sin, ZERO, (room) => room >= 0),
+  acos: ofInverse(Angles.cos, QUARTER_TURN, (room) => room >= 0),
+  atan: ofInverse(Angles.tan, ZERO, (room) => room > 0),
+};
+
+export const peel = (search, expr, target) => {
+  if (!varies(search, expr)) return whenEqual(fromExpr(expr), target);
+  const scale = scaleOf(expr);
+  if (scale) return search.preimage(expr.args[0], divide(target, scale));
+  const rule = RULES[expr.type];
+  return rule ? rule(search, expr.args, target) : [UNKNOWN];
+};

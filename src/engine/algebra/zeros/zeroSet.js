@@ -1,0 +1,137 @@
+// Applies the domain to what the search found, and turns conditions into stretches.
+import { domainConditions } from "../../calculus/domain.js";
+import { dependsOn } from "../../expr.js";
+import { quickSign } from "../../numbers/canonical/enclose.js";
+import { attempt, giveUp } from "../../outcome.js";
+import { orUnknown, restrict, UNKNOWN } from "./pieces.js";
+import {
+  comparePoints,
+  holdsAt,
+  inOrder,
+  pointBetween,
+  valueIfDefined,
+} from "./points.js";
+import { searchZeros } from "./search.js";
+
+const endsOf = (window) =>
+  window ? [{ value: window.from }, { value: window.to }] : [];
+
+const isInside = (point, window) => {
+  const [from, to] = endsOf(window);
+  return (
+    !window ||
+    (comparePoints(from, point) <= 0 && comparePoints(point, to) <= 0)
+  );
+};
+
+/** Whether `expr` as typed is defined at `values`, and no interval shows it to be nonzero. */
+export const passesCheck = (expr, values) => {
+  const value = valueIfDefined(expr, values);
+  return value !== undefined && !quickSign(value);
+};
+
+const withinDomain = (piece, expr, name) => {
+  if (piece.point?.value)
+    return passesCheck(expr, { [name]: piece.point.value }) ? [piece] : [];
+  return domainConditions(expr).reduce(
+    (pieces, condition) => restrict(pieces, condition, name),
+    [piece],
+  );
+};
+
+/** Alternately an open gap { from, to } and a { point }, each with a `sample` in it. */
+const cellsAround = (points, window) => {
+  const gap = (from, to) => ({ from, to, sample: pointBetween(from, to) });
+  const cells = points.flatMap((point, i) => [
+    ...(i > 0 || !window ? [gap(points[i - 1], point)] : []),
+    { point, sample: point },
+  ]);
+  return window ? cells : [...cells, gap(points[points.length - 1], undefined)];
+};
+
+/**
+ * Cuts the line, or the window, into cells on which each of `exprs` keeps its
+ * sign or stays undefined. They must include each other's domain conditions.
+ */
+export const cellsOf = (exprs, name, window, extraPoints = []) => {
+  const cuts = exprs
+    .filter((expr) => dependsOn(expr, name))
+    .flatMap((expr) => {
+      const { points, families, stretches, isComplete } = zeroSet(
+        expr,
+        name,
+        window,
+      );
+      if (!isComplete || families.length) giveUp();
+      return [...points, ...stretches.flatMap(({ from, to }) => [from, to])];
+    })
+    .filter(Boolean);
+  return cellsAround(
+    inOrder([...cuts, ...extraPoints, ...endsOf(window)]),
+    window,
+  );
+};
+
+/** The cells that pass `test`, as lone points and stretches { from, to, hasFrom, hasTo }. */
+export const joinCells = (cells, test) => {
+  const runs = [];
+  let wasTaken = false;
+  for (const cell of cells) {
+    const isTaken = test(cell);
+    if (isTaken && wasTaken) runs[runs.length - 1].push(cell);
+    else if (isTaken) runs.push([cell]);
+    wasTaken = isTaken;
+  }
+  const isLone = (run) => run.length === 1 && run[0].point;
+  const toStretch = (run) => {
+    const [first, last] = [run[0], run[run.length - 1]];
+    return {
+      from: first.point ?? first.from,
+      to: last.point ?? last.to,
+      hasFrom: Boolean(first.point),
+      hasTo: Boolean(last.point),
+    };
+  };
+  return {
+    points: runs.filter(isLone).map(([{ point }]) => point),
+    stretches: runs.filter((run) => !isLone(run)).map(toStretch),
+  };
+};
+
+const resolveRegions = (regions, points, name, window) => {
+  const conditions = regions.flatMap((region) => region.conditions);
+  const exprs = [...new Set(conditions.map(({ expr }) => expr))];
+  return joinCells(
+    cellsOf(exprs, name, window, points),
+    ({ point, sample }) =>
+      (point && points.some((it) => comparePoints(it, point) === 0)) ||
+      regions.some((region) =>
+        region.conditions.every((it) => holdsAt(it, name, sample)),
+      ),
+  );
+};
+
+/**
+ * Where `expr` as typed is zero: { points, families, stretches, isComplete }.
+ * Inside a window there are no families, and stretches end at its edges.
+ */
+export const zeroSet = (expr, name, window) => {
+  const pieces = searchZeros(expr, name, window).flatMap((piece) =>
+    orUnknown(() =>
+      piece.point && !isInside(piece.point, window)
+        ? []
+        : withinDomain(piece, expr, name),
+    ),
+  );
+  const points = inOrder(pieces.flatMap(({ point }) => point ?? []));
+  const regions = pieces.filter(({ conditions }) => conditions);
+  const resolved = regions.length
+    ? attempt(() => resolveRegions(regions, points, name, window))
+    : { points, stretches: [] };
+  return {
+    points: resolved.points ?? points,
+    stretches: resolved.stretches ?? [],
+    families: pieces.filter(({ period }) => period),
+    isComplete: Boolean(resolved.points) && !pieces.includes(UNKNOWN),
+  };
+};
