@@ -1,1 +1,167 @@
-export const statistics = {};
+export const statistics = {
+  data: "Gegevens",
+  columnNumber: "Kolom {{number}}",
+  cell: "{{name}}, rij {{row}}",
+  emptyCell: "leeg",
+  previousColumn: "Vorige kolom",
+  previousRow: "Vorige rij",
+  nextRow: "Volgende rij",
+  nextColumn: "Volgende kolom",
+  tableMenu: "Tabelopties",
+  addColumn: "Kolom toevoegen",
+  editColumn: "{{name}} hernoemen of verwijderen",
+  columnName: "Naam",
+  removeColumn: "Kolom verwijderen",
+  columnRemoved: "Kolom verwijderd",
+  removeRow: "Rij {{row}} verwijderen",
+  rowRemoved: "Rij {{row}} verwijderd",
+  goToRow: "Ga naar rij",
+  rowNumber: "Rijnummer",
+  noSuchRow: "Typ een rij van 1 tot en met {{last}}.",
+  go: "Ga",
+  done: "Klaar",
+  export: "Exporteren als CSV",
+  fileName: "gegevens.csv",
+  notExported: "Kon de tabel niet exporteren",
+
+  importFile: "Importeren",
+  paste: "Plakken",
+  import: "Inlezen",
+  restricted: "Importeren staat uit tijdens een toets.",
+  pasteTitle: "Gegevens plakken",
+  pastedText: "Cellen uit een spreadsheet, of een lijst getallen",
+  questionTitle: "Wat is bedoeld?",
+  failureTitle: "Er is niets geïmporteerd",
+  reportTitle: "Importverslag",
+  imported: "{{rows}} en {{columns}} geïmporteerd.",
+  rows_one: "{{count}} rij",
+  rows_other: "{{count}} rijen",
+  columns_one: "{{count}} kolom",
+  columns_other: "{{count}} kolommen",
+  skippedCells_one: "{{count}} cel overgeslagen",
+  skippedCells_other: "{{count}} cellen overgeslagen",
+  droppedUnits: "Weggelaten eenheden",
+  droppedRows: "Weggelaten titels en totalen",
+  showMore: "Meer tonen",
+  skipped: {
+    column: "{{name}}: in alle {{count}} cellen staat tekst",
+    notNumber: "{{place}}: ‘{{text}}’ is geen gewoon getal",
+    tooManyDigits:
+      "{{place}}: {{text}} heeft meer cijfers dan een cel kan bewaren",
+    outOfRange: "{{place}}: {{text}} is te groot of te klein",
+  },
+  questions: {
+    decimalSign:
+      "Het getal {{text}} is op twee manieren te lezen, en geen andere cel geeft uitsluitsel.",
+    separator:
+      "Komma’s en spaties kunnen bij een getal horen of twee getallen scheiden, en in deze tabel kan het allebei.",
+    extraComma:
+      "Regel {{line}} heeft meer cellen dan er kolommen zijn: {{text}}. Hoort een komma daar bij een getal? Sla de tabel dan opnieuw op met puntkomma’s of tabs tussen de cellen.",
+    unevenSpaces:
+      "Regel {{line}} heeft een ander aantal cellen: {{text}}. Aan spaties is niet te zien welke cel leeg is. Zet voor de zekerheid puntkomma’s of tabs tussen de cellen.",
+  },
+  readings: {
+    point: "{{example}} (het decimaalteken is een punt)",
+    decimalComma: "{{example}} (het decimaalteken is een komma)",
+    none: "Eén getal per regel: {{example}}",
+    comma: "Splitsen bij elke komma: {{example}}",
+    spacedComma: "Splitsen bij een komma met spatie: {{example}}",
+    space: "Splitsen bij elke spatie: {{example}}",
+  },
+
+  noData:
+    "Typ getallen in de tabel voor een diagram en een samenvatting. Met Enter ga je naar de volgende rij.",
+  emptyColumn: "In {{name}} staan geen getallen. Kies een andere kolom.",
+  chart: "Diagram",
+  charts: {
+    dotPlot: "Dotplot",
+    histogram: "Histogram",
+    boxPlot: "Boxplot",
+    scatter: "Puntenwolk",
+  },
+  column: "Kolom",
+  xColumn: "Horizontaal (x)",
+  yColumn: "Verticaal (y)",
+  frequency: "Frequentie",
+  class: "Klasse",
+  classes: "Klassen",
+  classStart: "Begin bij",
+  classWidth: "Klassenbreedte",
+  classBounds: "{{from}} –< {{to}}",
+  summary: "Samenvatting",
+  regression: "Regressie",
+  noMode: "Geen modus: elke waarde komt even vaak voor",
+  manyModes: "Niet één modus: {{modes}} waarden komen het vaakst voor",
+  figures: {
+    count: "Aantal waarnemingen",
+    mean: "Gemiddelde",
+    mode: "Modus",
+    minimum: "Minimum",
+    lowerQuartile: "Eerste kwartiel Q₁",
+    median: "Mediaan",
+    upperQuartile: "Derde kwartiel Q₃",
+    maximum: "Maximum",
+    range: "Spreidingsbreedte",
+    quartileRange: "Kwartielafstand",
+    populationDeviation: "Standaardafwijking van de populatie σ",
+    sampleDeviation: "Standaardafwijking van de steekproef s",
+    pairs: "Aantal paren",
+    line: "Regressielijn",
+    slope: "Richtingscoëfficiënt",
+    intercept: "Startgetal",
+    correlation: "Correlatiecoëfficiënt r",
+    rSquared: "r²",
+  },
+  say: {
+    dotPlot_one: "Dotplot van {{name}} met één waarneming.",
+    dotPlot_other:
+      "Dotplot van {{name}}: {{count}} waarnemingen van {{minimum}} tot en met {{maximum}}.",
+    stack_one: "{{value}} één keer.",
+    stack_other: "{{value}}, {{count}} keer.",
+    manyStacks_one: "Alle waarden zijn verschillend.",
+    manyStacks_other:
+      "Er zijn {{different}} verschillende waarden, en de hoogste stapel heeft {{count}} stippen.",
+    histogram_one:
+      "Histogram van {{name}}: één klasse van {{start}} tot {{end}}, met frequentie {{highest}}.",
+    histogram_other:
+      "Histogram van {{name}}: {{count}} klassen van {{start}} tot {{end}}. De hoogste frequentie is {{highest}}, voor het eerst van {{from}} tot {{to}}.",
+    class: "Van {{from}} tot {{to}}: frequentie {{frequency}}",
+    boxPlot:
+      "Boxplot van {{name}}: minimum {{minimum}}, eerste kwartiel {{lowerQuartile}}, mediaan {{median}}, derde kwartiel {{upperQuartile}}, maximum {{maximum}}.",
+    scatter_one:
+      "Spreidingsdiagram van {{yName}} tegen {{xName}} met één punt.",
+    scatter_other:
+      "Spreidingsdiagram van {{yName}} tegen {{xName}}: {{count}} punten, met x van {{minimum}} tot en met {{maximum}}.",
+    rises: "De regressielijn stijgt.",
+    level: "De regressielijn loopt horizontaal.",
+    falls: "De regressielijn daalt.",
+    correlation: "Correlatiecoëfficiënt {{value}}.",
+  },
+
+  problems: {
+    unreadable: "Kon het bestand niet lezen",
+    notText:
+      "Kon het bestand niet lezen. Het is geen tekstbestand: sla het werkblad op als CSV, of kopieer de cellen en plak ze.",
+    noNumbers: "In deze tabel zijn geen getallen gevonden.",
+    openQuote: "Een aanhalingsteken op regel {{line}} wordt niet gesloten.",
+    tooLarge: "Een tabel mag hoogstens 10 MB zijn.",
+    tooManyRows: "Een tabel mag hoogstens 10 000 rijen hebben.",
+    tooManyColumns: "Een tabel mag hoogstens 1000 kolommen hebben.",
+    tooManyCells: "Een tabel mag hoogstens 200 000 cellen hebben.",
+    notDecimal:
+      "In een cel hoort een decimaal getal. Rond deze waarde eerst af.",
+    tooManyDigits:
+      "Zoveel cijfers kan een cel niet bewaren. Rond af op 15 cijfers.",
+    outOfRange:
+      "Een cel bewaart getallen met een grootte van 1E−100 tot 1E100, of 0.",
+    tooFewValues: "Voor kwartielen en s zijn minstens twee waarnemingen nodig.",
+    tooFewPairs:
+      "Voor regressie en correlatie zijn minstens twee rijen met beide waarden nodig.",
+    constantX:
+      "Alle x-waarden zijn gelijk, dus er is geen regressielijn en geen correlatie.",
+    constantY: "Alle y-waarden zijn gelijk, dus de correlatie bestaat niet.",
+    widthNotPositive: "De breedte moet groter zijn dan 0.",
+    startTooHigh: "Begin bij of onder de kleinste waarde.",
+    tooManyClasses: "Dat geeft meer dan 100 klassen. Maak ze breder.",
+  },
+};

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { MAX_BYTES } from "./limits.js";
 import { readTable, readTableText } from "./readTable.js";
 import { isStorable } from "./storedNumber.js";

@@ -1,0 +1,1 @@
+export { Statistics as default } from "../tools/statistics/Statistics.js";

@@ -1,0 +1,153 @@
+import { max } from "d3-array";
+import { View } from "react-native";
+import { Path } from "react-native-svg";
+import { Row, Text } from "../../../components/controls/index.js";
+import { MathField } from "../../../components/field/MathField.js";
+import { boxPath } from "../../../components/plot/paths.js";
+import { Rational } from "../../../engine/index.js";
+import { useColours } from "../../../theme.js";
+import { classify, readClassSetting } from "../figures/classify.js";
+import { Chart } from "./Chart.js";
+import { styles } from "./charts.style.js";
+import { axisAround } from "./geometry.js";
+import { useWording } from "./useWording.js";
+
+const MOST_TICKS = 12;
+
+export const Histogram = ({
+  name,
+  summary,
+  classStart,
+  classWidth,
+  setWork,
+}) => {
+  const { t, write } = useWording();
+  const start = readClassSetting(classStart);
+  const width = readClassSetting(classWidth);
+  const isRead = !start.failure && !width.failure;
+  const histogram = isRead
+    ? classify(summary, { start: start.value, width: width.value })
+    : {};
+  const { classes, problem } = histogram;
+  const message = problem && { message: t(`statistics.problems.${problem}`) };
+  const isStartWrong = problem === "startTooHigh";
+
+  return (
+    <>
+      <Row style={styles.pair}>
+        <MathField
+          label={t("statistics.classStart")}
+          value={classStart}
+          placeholder={classes && write(histogram.start)}
+          failure={start.failure ?? (isStartWrong ? message : undefined)}
+          style={styles.half}
+          onChange={(text) => setWork({ classStart: text })}
+        />
+        <MathField
+          label={t("statistics.classWidth")}
+          value={classWidth}
+          placeholder={classes && write(histogram.width)}
+          failure={width.failure ?? (isStartWrong ? undefined : message)}
+          style={styles.half}
+          onChange={(text) => setWork({ classWidth: text })}
+        />
+      </Row>
+      {classes && <Bars name={name} classes={classes} />}
+      {classes && <Classes classes={classes} />}
+    </>
+  );
+};
+
+const Bars = ({ name, classes }) => {
+  const { t, say } = useWording();
+  const { brand, tint } = useColours();
+  const bounds = [classes[0].from, ...classes.map(({ to }) => to)].map(
+    Rational.toNumber,
+  );
+  const counts = classes.map(({ count }) => count);
+  const highest = max(counts);
+  const peak = classes[counts.indexOf(highest)];
+  const hasRoundBounds = bounds.every(
+    (bound) => Number(bound.toPrecision(6)) === bound,
+  );
+
+  return (
+    <Chart
+      x={axisAround(bounds)}
+      y={[0, highest * 1.1]}
+      xName={name}
+      yName={t("statistics.frequency")}
+      xTicks={
+        bounds.length <= MOST_TICKS && hasRoundBounds ? bounds : undefined
+      }
+      yTicks="whole"
+      description={t("statistics.say.histogram", {
+        name,
+        count: classes.length,
+        start: say(classes[0].from),
+        end: say(classes.at(-1).to),
+        highest,
+        from: say(peak.from),
+        to: say(peak.to),
+      })}
+      sound={{
+        values: counts.map((count) => count || null),
+        range: { min: 0, max: highest },
+      }}
+    >
+      {({ toX, toY }) => {
+        const barOf = (count, i) =>
+          count > 0
+            ? boxPath({
+                left: toX(bounds[i]),
+                right: toX(bounds[i + 1]),
+                top: toY(count),
+                bottom: toY(0),
+              })
+            : "";
+        return (
+          <Path
+            d={counts.map(barOf).join("")}
+            fill={tint}
+            stroke={brand}
+            strokeWidth={1.5}
+          />
+        );
+      }}
+    </Chart>
+  );
+};
+
+const Classes = ({ classes }) => {
+  const { t, say, write } = useWording();
+  const { grid } = useColours();
+  const row = [styles.classRow, { borderColor: grid }];
+  return (
+    <View role="list" aria-label={t("statistics.classes")}>
+      <View aria-hidden style={row}>
+        <Text variant="label" style={styles.grow}>
+          {t("statistics.class")}
+        </Text>
+        <Text variant="label">{t("statistics.frequency")}</Text>
+      </View>
+      {classes.map(({ from, to, count }, index) => (
+        <View
+          key={index}
+          accessible
+          role="listitem"
+          aria-label={t("statistics.say.class", {
+            from: say(from),
+            to: say(to),
+            frequency: count,
+          })}
+          style={row}
+        >
+          <Text style={styles.grow}>
+            {t("statistics.classBounds", { from: write(from), to: write(to) })}
+          </Text>
+          <Text variant="strong">{count}</Text>
+        </View>
+      ))}
+    </View>
+  );
+};

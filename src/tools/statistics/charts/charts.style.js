@@ -1,0 +1,26 @@
+import { StyleSheet } from "react-native";
+import { GAP, RADIUS } from "../../../theme.js";
+
+export const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  remark: { paddingVertical: 12 },
+  pair: { alignItems: "flex-start", columnGap: GAP },
+  half: { flex: 1, minWidth: 130, gap: 4 },
+  whole: { flexBasis: "100%" },
+  figure: { paddingVertical: 2, borderBottomWidth: 1 },
+  chooser: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 12,
+    paddingRight: 4,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
+  classRow: {
+    flexDirection: "row",
+    gap: GAP,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+  },
+});

@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import { useMaths } from "../../../components/maths/useMaths.js";
+import { Rational } from "../../../engine/index.js";
+import { figureExpr } from "../figures/toExpr.js";
+
+const SPOKEN_DIGITS = 4;
+
+/** `say` and `write` take a Rational or a cell's value, and keep every digit. */
+export const useWording = () => {
+  const { t } = useTranslation();
+  const maths = useMaths();
+  const toExpr = (value) =>
+    figureExpr(typeof value === "number" ? Rational.fromDecimal(value) : value);
+
+  const sayRounded = (expr) => {
+    const decimal = maths.decimal(expr, SPOKEN_DIGITS);
+    return maths.speak(
+      decimal?.expr ?? expr,
+      decimal?.isExact === false ? "≈" : undefined,
+    );
+  };
+
+  return {
+    t,
+    sayRounded,
+    say: (value) => maths.speak(toExpr(value)),
+    write: (value) => maths.print(toExpr(value)).replace(/-/g, "−"),
+  };
+};

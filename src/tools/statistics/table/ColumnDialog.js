@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  Dialog,
+  Row,
+  TextField,
+} from "../../../components/controls/index.js";
+
+export const ColumnDialog = ({
+  columns,
+  index,
+  onRename,
+  onRemove,
+  onClose,
+}) => {
+  const { t } = useTranslation();
+  const title = t("statistics.columnNumber", { number: index + 1 });
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <TextField
+        label={t("statistics.columnName")}
+        value={columns[index].name}
+        placeholder={title}
+        autoFocus
+        onChangeText={onRename}
+        onSubmitEditing={onClose}
+      />
+      <Row>
+        <Button primary label={t("statistics.done")} onPress={onClose} />
+        <Button
+          icon="delete-outline"
+          label={t("statistics.removeColumn")}
+          onPress={onRemove}
+        />
+      </Row>
+    </Dialog>
+  );
+};

@@ -1,0 +1,141 @@
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+  IconButton,
+  Row,
+  Stack,
+  useNotify,
+} from "../../../components/controls/index.js";
+import { announce } from "../../../device/announce";
+import { brokenLimit } from "../limits.js";
+import { ImportButtons } from "../transfer/ImportButtons.js";
+import { CellEditor } from "./CellEditor.js";
+import { describeCell } from "./describeCell.js";
+import { ColumnDialog } from "./ColumnDialog.js";
+import { styles } from "./DataTable.style.js";
+import { removeColumn, renameColumn, setCell, sizeOf } from "./editTable.js";
+import { Grid } from "./Grid.js";
+import { TableMenu } from "./TableMenu.js";
+
+const MOVES = [
+  { command: "statistics.previousColumn", icon: "arrow-left", across: -1 },
+  { command: "statistics.previousRow", icon: "arrow-up", down: -1 },
+  { command: "statistics.nextRow", icon: "arrow-down", down: 1 },
+  { command: "statistics.nextColumn", icon: "arrow-right", across: 1 },
+];
+
+const LEAST_ROWS = 5;
+
+const clamp = (index, count) => Math.max(0, Math.min(index, count - 1));
+
+/** One more than is filled, to type in, for as long as the limits allow. */
+const usableRows = (columns) => {
+  const size = sizeOf(columns);
+  const isFull = brokenLimit({ ...size, rows: size.rows + 1 });
+  return isFull ? size.rows : Math.max(size.rows + 1, LEAST_ROWS);
+};
+
+export const DataTable = ({ work, setWork }) => {
+  const { t, i18n } = useTranslation();
+  const notify = useNotify();
+  // `visit` counts selections, so that each one starts a fresh edit.
+  const [cursor, setCursor] = useState({ row: 0, column: 0, visit: 0 });
+  const [openColumn, setOpenColumn] = useState();
+  const { columns } = work;
+  const rowCount = usableRows(columns);
+  const within = ({ row, column }) => ({
+    row: clamp(row, rowCount),
+    column: clamp(column, columns.length),
+  });
+  const cell = within(cursor);
+
+  const select = useCallback(
+    (place, takesFocus = true) =>
+      setCursor(({ visit }) => ({ ...place, takesFocus, visit: visit + 1 })),
+    [],
+  );
+
+  const move = ({ down = 0, across = 0 }) => {
+    const place = within({
+      row: cell.row + down,
+      column: cell.column + across,
+    });
+    select(place, false);
+    announce(describeCell(columns, place, { t, language: i18n.language }));
+  };
+
+  const offerUndo = (message, earlierWork) =>
+    notify(message, { undo: () => setWork(earlierWork) });
+
+  const destroy = (message, patch) => {
+    setWork(patch);
+    offerUndo(message, work);
+  };
+
+  const replace = (patch) => {
+    setWork(patch);
+    select({ row: 0, column: 0 }, false);
+  };
+
+  return (
+    <Stack>
+      <Row>
+        <ImportButtons work={work} onReplace={replace} offerUndo={offerUndo} />
+        <View style={styles.atEnd}>
+          <TableMenu
+            columns={columns}
+            cell={cell}
+            rowCount={rowCount}
+            onSelect={select}
+            onChange={setWork}
+            onDestroy={destroy}
+          />
+        </View>
+      </Row>
+      <CellEditor
+        columns={columns}
+        cell={cell}
+        visit={cursor.visit}
+        autoFocus={cursor.takesFocus}
+        onChange={(value) =>
+          setWork((now) => ({ columns: setCell(now.columns, cell, value) }))
+        }
+        onDone={() => select({ ...cell, row: cell.row + 1 })}
+      >
+        {MOVES.map(({ command, icon, ...step }) => (
+          <IconButton
+            key={command}
+            command={command}
+            icon={icon}
+            onPress={() => move(step)}
+          />
+        ))}
+      </CellEditor>
+      <Grid
+        columns={columns}
+        rowCount={rowCount}
+        cell={cell}
+        onSelect={select}
+        onOpenColumn={setOpenColumn}
+      />
+      {openColumn !== undefined && (
+        <ColumnDialog
+          columns={columns}
+          index={openColumn}
+          onRename={(name) =>
+            setWork({ columns: renameColumn(columns, openColumn, name) })
+          }
+          onRemove={() => {
+            setOpenColumn(undefined);
+            destroy(
+              t("statistics.columnRemoved"),
+              removeColumn(work, openColumn),
+            );
+          }}
+          onClose={() => setOpenColumn(undefined)}
+        />
+      )}
+    </Stack>
+  );
+};

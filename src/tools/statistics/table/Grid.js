@@ -1,0 +1,196 @@
+import { range } from "d3-array";
+import { memo, useEffect, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
+import { Icon, Text, Touchable } from "../../../components/controls/index.js";
+import { TARGET, useColours } from "../../../theme.js";
+import { styles } from "./DataTable.style.js";
+import { describeCell, shownValue } from "./describeCell.js";
+import { nameOf } from "./editTable.js";
+
+// Half a row shows that there are more.
+const VISIBLE_ROWS = 4.5;
+const NUMBER_WIDTH = 52;
+const LEAST_COLUMN_WIDTH = 104;
+
+/** The offset that shows `size` from `start`, moving as little as it can. */
+const offsetShowing = ({ start, size, offset, visible }) =>
+  Math.min(start, Math.max(offset, start + size - visible));
+
+/** Draws only the rows and columns in view, so its size costs nothing. */
+export const Grid = ({ columns, rowCount, cell, onSelect, onOpenColumn }) => {
+  const { t, i18n } = useTranslation();
+  const colours = useColours();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+  const [firstColumn, setFirstColumn] = useState(0);
+  const across = useRef(null);
+  const down = useRef(null);
+  const scrolled = useRef({ x: 0, y: 0 });
+
+  const scale = Math.max(1, fontScale);
+  const rowHeight = Math.max(TARGET, Math.round(28 * scale));
+  const numberWidth = NUMBER_WIDTH * scale;
+  const columnWidth = Math.max(
+    LEAST_COLUMN_WIDTH * scale,
+    Math.floor((width - numberWidth) / columns.length),
+  );
+  const shown = range(
+    Math.max(0, Math.min(firstColumn, columns.length) - 1),
+    Math.min(columns.length, firstColumn + Math.ceil(width / columnWidth) + 2),
+  );
+  const rows = useMemo(() => range(rowCount), [rowCount]);
+  const height = rowHeight * VISIBLE_ROWS;
+
+  useEffect(() => {
+    if (width === 0) return;
+    const { x, y } = scrolled.current;
+    const start = cell.column * columnWidth;
+    const size = columnWidth + numberWidth;
+    across.current.scrollTo({
+      x: offsetShowing({ start, size, offset: x, visible: width }),
+      animated: false,
+    });
+    // The row below shows too, since it is the next to be typed in.
+    const rowSpan = { start: cell.row * rowHeight, size: 2 * rowHeight };
+    down.current.scrollToOffset({
+      offset: offsetShowing({ ...rowSpan, offset: y, visible: height }),
+      animated: false,
+    });
+  }, [
+    cell.row,
+    cell.column,
+    width,
+    height,
+    rowHeight,
+    columnWidth,
+    numberWidth,
+  ]);
+
+  const margin = { width: numberWidth, marginRight: shown[0] * columnWidth };
+  const renderRow = ({ item: row }) => (
+    <View style={[styles.row, { height: rowHeight }]}>
+      <Text aria-hidden variant="small" style={[styles.rowNumber, margin]}>
+        {row + 1}
+      </Text>
+      {shown.map((column) => (
+        <Cell
+          key={column}
+          row={row}
+          column={column}
+          width={columnWidth}
+          text={shownValue(columns[column].values[row], i18n.language)}
+          label={describeCell(
+            columns,
+            { row, column },
+            { t, language: i18n.language },
+          )}
+          isSelected={row === cell.row && column === cell.column}
+          onSelect={onSelect}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label={t("statistics.data")}
+      style={[styles.frame, { borderColor: colours.border }]}
+    >
+      <ScrollView
+        ref={across}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          scrolled.current.x = contentOffset.x;
+          setFirstColumn(
+            Math.max(0, Math.floor(contentOffset.x / columnWidth)),
+          );
+        }}
+      >
+        <View style={{ width: numberWidth + columns.length * columnWidth }}>
+          <View style={[styles.names, { backgroundColor: colours.fill }]}>
+            <View style={margin} />
+            {shown.map((column) => (
+              <Name
+                key={column}
+                column={column}
+                name={nameOf(columns, column, t)}
+                width={columnWidth}
+                onOpen={onOpenColumn}
+              />
+            ))}
+          </View>
+          <FlatList
+            ref={down}
+            data={rows}
+            renderItem={renderRow}
+            keyExtractor={String}
+            getItemLayout={(_, index) => ({
+              index,
+              length: rowHeight,
+              offset: index * rowHeight,
+            })}
+            initialNumToRender={Math.ceil(VISIBLE_ROWS)}
+            windowSize={3}
+            nestedScrollEnabled
+            keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={16}
+            style={[styles.rows, { height }]}
+            onScroll={({ nativeEvent }) =>
+              (scrolled.current.y = nativeEvent.contentOffset.y)
+            }
+          />
+        </View>
+      </ScrollView>
+    </View>
+  );
+};
+
+const Name = memo(function Name({ column, name, width, onOpen }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      label={t("statistics.editColumn", { name })}
+      style={[styles.cell, styles.name, { width }]}
+      onPress={() => onOpen(column)}
+    >
+      <Icon name="pencil-outline" size={16} colour="muted" />
+      <Text variant="label" numberOfLines={2} style={styles.value}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+});
+
+const Cell = memo(function Cell({
+  row,
+  column,
+  width,
+  text,
+  label,
+  isSelected,
+  onSelect,
+}) {
+  const { brand, tint, grid } = useColours();
+  const look = isSelected
+    ? [styles.selected, { borderColor: brand, backgroundColor: tint }]
+    : [styles.unselected, { borderColor: grid }];
+  return (
+    <Touchable
+      label={label}
+      aria-current={isSelected}
+      // The arrow buttons reach the other cells; Tab passes the table in one step.
+      tabIndex={isSelected ? 0 : -1}
+      style={[styles.cell, look, { width }]}
+      onPress={() => onSelect({ row, column })}
+    >
+      <Text numberOfLines={1} style={styles.value}>
+        {text}
+      </Text>
+    </Touchable>
+  );
+});

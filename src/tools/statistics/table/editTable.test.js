@@ -1,0 +1,58 @@
+import * as v from "valibot";
+import { initialWork, schema, workFor } from "../work.js";
+import { removeColumn, removeRow, setCell } from "./editTable.js";
+import { readCell } from "./readCell.js";
+
+const table = (...columns) => columns.map((values) => ({ name: "", values }));
+
+test("a cell can be set below the end of its column, and emptied again", () => {
+  const filled = setCell(table([1], [2]), { row: 2, column: 0 }, 7);
+  expect(filled).toEqual(table([1, null, 7], [2]));
+  expect(setCell(filled, { row: 2, column: 0 }, null)).toEqual(table([1], [2]));
+});
+
+test("removing a row keeps the pairs together", () => {
+  expect(removeRow(table([1, 2, 3], [4, null, 6], [7]), 0)).toEqual(
+    table([2, 3], [null, 6], []),
+  );
+});
+
+test("the charts keep their columns when another is removed", () => {
+  const work = { columns: table([1], [2], [3]), x: 1, y: 2 };
+  expect(removeColumn(work, 0)).toEqual({
+    columns: table([2], [3]),
+    x: 0,
+    y: 1,
+  });
+});
+
+test("an imported table charts its first columns with numbers", () => {
+  expect(workFor(table([null], [1], [null], [2]))).toMatchObject({
+    x: 1,
+    y: 3,
+  });
+});
+
+test.each([
+  ["", { value: null }],
+  ["-2.50", { value: -2.5 }],
+  ["3/8", { value: 0.375 }],
+  ["6.02E-34", { value: 6.02e-34 }],
+  ["1/3", { problem: "notDecimal" }],
+  ["√2", { problem: "notDecimal" }],
+  ["0.12345678901234567891", { problem: "tooManyDigits" }],
+  ["1E200", { problem: "outOfRange" }],
+  ["2+", { error: "syntax" }],
+])("reads the typed cell %j", (text, reading) => {
+  expect(readCell(text)).toMatchObject(reading);
+});
+
+test.each([
+  [true, table([1.5, null])],
+  [false, []],
+  [false, table(["1"])],
+  [false, table([1e300])],
+  [false, table(Array(10_001).fill(1))],
+])("stored work is checked (%#)", (isValid, columns) => {
+  expect(v.is(schema, { ...initialWork, columns })).toBe(isValid);
+});
