@@ -1,0 +1,1 @@
+export { Counting as default } from "../tools/counting/Counting.js";

@@ -1,0 +1,30 @@
+import { Icon, Text, Touchable } from "../../../components/controls/index.js";
+import { Maths } from "../../../components/maths/Maths.js";
+import { useMaths } from "../../../components/maths/useMaths.js";
+import { Rational } from "../../../engine/index.js";
+import { useColours } from "../../../theme.js";
+import { styles } from "./Tree.style.js";
+
+export const PathRow = ({ number, name, probability, isChosen, onToggle }) => {
+  const { speak } = useMaths();
+  const { grid } = useColours();
+  const expr = probability && Rational.toExpr(probability);
+  const title = `${number}. ${name}`;
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChosen}
+      label={expr ? `${title}: ${speak(expr)}` : title}
+      style={[styles.path, { borderColor: grid }]}
+      onPress={onToggle}
+    >
+      <Icon
+        name={isChosen ? "checkbox-marked" : "checkbox-blank-outline"}
+        colour={isChosen ? "brand" : "muted"}
+      />
+      <Text style={styles.pathName}>{title}</Text>
+      {expr && <Maths expr={expr} size={18} bold isSilent />}
+    </Touchable>
+  );
+};

@@ -1,0 +1,61 @@
+import { evaluateRational, Expr, Rational } from "../../../engine/index.js";
+
+const LARGEST_DENOMINATOR = 1e15;
+
+/** Gives `{ exact }`, the engine's failure, or a `problem` of its own. */
+export const readProbability = (text) => {
+  const outcome = evaluateRational(text, { language: "neutral" });
+  const { exact } = outcome;
+  if (!exact) return outcome;
+  if (Rational.sign(exact) < 0 || Rational.compare(exact, Rational.ONE) > 0) {
+    return { problem: "notAProbability" };
+  }
+  return exact.denominator > LARGEST_DENOMINATOR
+    ? { problem: "tooPrecise" }
+    : outcome;
+};
+
+const hasProbability = ({ branches }) =>
+  branches.some(
+    (branch) => branch.probability.trim() !== "" || hasProbability(branch),
+  );
+
+/**
+ * Gives `{}` for a tree without probabilities, `{ probabilityOf }` for a path,
+ * or the first `fault`: its `place`, and the `sum` there if that is known.
+ */
+export const weighTree = (tree) => {
+  if (!hasProbability(tree)) return {};
+  const values = new Map();
+  const valueOf = ({ probability }) => {
+    if (!values.has(probability)) {
+      values.set(probability, readProbability(probability).exact);
+    }
+    return values.get(probability);
+  };
+
+  const findFault = ({ branches }, place) => {
+    if (branches.length === 0) return undefined;
+    if (!branches.every(valueOf)) return { place };
+    const sum = branches.map(valueOf).reduce(Rational.add);
+    if (!Rational.isOne(sum)) return { place, sum };
+    return branches.reduce(
+      (fault, branch, index) => fault ?? findFault(branch, [...place, index]),
+      undefined,
+    );
+  };
+  const fault = findFault(tree, []);
+  if (fault) return { fault };
+  return {
+    probabilityOf: ({ branches }) =>
+      branches.map(valueOf).reduce(Rational.multiply),
+  };
+};
+
+/** An outcome, since a sum of many different fractions can grow too large. */
+export const sumOf = (probabilities) => {
+  const outcome = evaluateRational(
+    Expr.sum(probabilities.map(Rational.toExpr)),
+  );
+  return outcome.exact ? { exact: Rational.toExpr(outcome.exact) } : outcome;
+};

@@ -1,0 +1,98 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Choice, Notice, Row } from "../../../components/controls/index.js";
+import { MathField } from "../../../components/field/MathField.js";
+import { Result } from "../../../components/maths/Result.js";
+import { Expr } from "../../../engine/index.js";
+import { failureOf } from "../failureOf.js";
+import { VENN_INPUTS } from "../work.js";
+import { countName, explainConflict } from "./names.js";
+import { readCount, REGIONS, solveVenn } from "./regions.js";
+import { styles } from "./Venn.style.js";
+import { VennDrawing } from "./VennDrawing.js";
+
+const asTexts = (counts) =>
+  Object.fromEntries(
+    Object.entries(counts).map(([name, count]) => [name, `${count}`]),
+  );
+
+export const Venn = ({ sets, diagrams, setWork }) => {
+  const { t } = useTranslation();
+  const diagram = diagrams[sets];
+  const { input } = diagram;
+  const output = input === "totals" ? "regions" : "totals";
+  const solved = solveVenn(input, diagram[input]);
+  const change = (patch) =>
+    setWork({ diagrams: { ...diagrams, [sets]: { ...diagram, ...patch } } });
+  // The total is given first in a task, and what is outside is found last.
+  const namesIn = (kind) =>
+    kind === "totals" ? ["", ...REGIONS[sets].slice(0, -1)] : REGIONS[sets];
+
+  return (
+    <>
+      <Row style={styles.fields}>
+        <Choice
+          label={t("counting.sets")}
+          value={sets}
+          options={[2, 3].map((value) => ({ value, label: `${value}` }))}
+          onChange={(value) => setWork({ sets: value })}
+        />
+        <Choice
+          label={t("counting.given")}
+          value={input}
+          options={VENN_INPUTS.map((value) => ({
+            value,
+            label: t(`counting.inputs.${value}`),
+          }))}
+          style={styles.given}
+          onChange={(kind) =>
+            change({
+              input: kind,
+              ...(solved[kind] && { [kind]: asTexts(solved[kind]) }),
+            })
+          }
+        />
+      </Row>
+      <Row style={styles.fields}>
+        {namesIn(input).map((name) => (
+          <MathField
+            key={`${sets}${input}${name}`}
+            label={countName({ kind: input, name, sets }, t)}
+            value={diagram[input][name]}
+            failure={
+              diagram[input][name].trim()
+                ? failureOf(readCount(diagram[input][name]), t)
+                : undefined
+            }
+            style={styles.field}
+            onChange={(text) =>
+              change({ [input]: { ...diagram[input], [name]: text } })
+            }
+          />
+        ))}
+      </Row>
+      {solved.conflict && (
+        <Notice kind="error">{explainConflict(solved.conflict, t)}</Notice>
+      )}
+      {solved.isIncomplete && <Notice>{t("counting.fillAll")}</Notice>}
+      <VennDrawing sets={sets} regions={solved.regions} />
+      {solved.regions && (
+        <View>
+          {namesIn(output).map((name) => (
+            <Result
+              key={name}
+              label={countName({ kind: output, name, sets }, t)}
+              outcome={{ exact: Expr.integer(solved[output][name]) }}
+            />
+          ))}
+          <Result
+            label={t("counting.union")}
+            outcome={{
+              exact: Expr.integer(solved.totals[""] - solved.regions[""]),
+            }}
+          />
+        </View>
+      )}
+    </>
+  );
+};
