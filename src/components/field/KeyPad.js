@@ -9,7 +9,7 @@ import { usePadLayout } from "./usePadLayout.js";
 /** Draws a pad from pads.js. It switches layers itself; `onPress` gets the other keys. */
 export const KeyPad = memo(function KeyPad({ pad, onPress }) {
   const { t } = useTranslation();
-  const { keyHeight, padWidth } = usePadLayout();
+  const { rowStyle, padWidth } = usePadLayout();
   const [chosen, setChosen] = useState("main");
   const layer = chosen in pad ? chosen : "main";
 
@@ -28,7 +28,7 @@ export const KeyPad = memo(function KeyPad({ pad, onPress }) {
       style={[styles.pad, { width: padWidth }]}
     >
       {pad[layer].map((row, top) => (
-        <View key={top} style={[styles.row, { height: keyHeight }]}>
+        <View key={top} style={[styles.row, rowStyle]}>
           {row.map(({ key, span }, left) => (
             // Keyed by place, so that the focus stays when the layer changes.
             <Key

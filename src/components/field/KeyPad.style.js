@@ -2,7 +2,12 @@ import { StyleSheet } from "react-native";
 import { RADIUS } from "../../theme.js";
 
 export const styles = StyleSheet.create({
-  pad: { alignSelf: "center", padding: 2 },
+  pad: {
+    flexGrow: 1,
+    alignSelf: "center",
+    justifyContent: "flex-end",
+    padding: 2,
+  },
   row: { flexDirection: "row" },
   key: { borderRadius: RADIUS },
   cap: {

@@ -5,5 +5,5 @@ export const styles = StyleSheet.create({
   dockBeside: { flexDirection: "row" },
   area: { flex: 1 },
   padBelow: { borderTopWidth: 1 },
-  padBeside: { borderLeftWidth: 1, justifyContent: "flex-end" },
+  padBeside: { borderLeftWidth: 1 },
 });

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef } from "react";
-import { useColours } from "../../theme.js";
+
 import { TextField } from "../controls/index.js";
 import { padInputProps } from "./caret";
 import { styles } from "./MathField.style.js";
@@ -23,7 +23,6 @@ export const MathInput = ({
   inputStyle,
   ...props
 }) => {
-  const { error } = useColours();
   const inputRef = useRef(null);
   const { inputProps, read, write, press } = useLine({
     inputRef,
@@ -43,14 +42,14 @@ export const MathInput = ({
       {...inputProps}
       {...padInputProps({ selectsAll, onTap })}
       ref={inputRef}
-      aria-invalid={isInvalid}
+      isInvalid={isInvalid}
       // Phones know only the first of these, browsers only the second.
       submitBehavior="submit"
       blurOnSubmit={false}
       onSubmitEditing={() => onSubmit()}
       inputStyle={[
         compact && styles.compact,
-        isInvalid && [styles.invalid, { borderColor: error }],
+        isInvalid && styles.invalid,
         inputStyle,
       ]}
     />

@@ -46,7 +46,8 @@ export const keepCaretProps = (focus) => ({
     // Events from a dialog bubble through React, but not through the page.
     if (!currentTarget.contains(target) || target.matches("input")) return;
     event.preventDefault();
-    focus();
+    // A screen reader that is on a key stays there.
+    if (target.closest("button") !== document.activeElement) focus();
   },
 });
 

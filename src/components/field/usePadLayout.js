@@ -11,11 +11,13 @@ const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 export const usePadLayout = () => {
   const { width, height } = useWindowDimensions();
   const isBeside = width > height && width >= 2 * NARROWEST - TARGET * 2;
-  // Six rows fit under the header and the banner, or in two fifths of the height.
-  const share = isBeside ? (height - 140) / 6 : height / 15;
+
   return {
     isBeside,
-    keyHeight: clamp(Math.floor(share), TARGET, TALLEST_KEY),
+    // Beside the work, keys share the height; below it, six rows take two fifths.
+    rowStyle: isBeside
+      ? { flex: 1, minHeight: TARGET, maxHeight: TALLEST_KEY }
+      : { height: clamp(Math.floor(height / 15), TARGET, TALLEST_KEY) },
     padWidth: isBeside
       ? clamp(Math.floor(width * 0.45), NARROWEST, WIDEST_BESIDE)
       : Math.min(width, COLUMN_WIDTH),

@@ -12,7 +12,7 @@ export const calculator = {
   answer: "Insert last result",
 
   roll: "History, newest first",
-  emptyRoll: "Enter keeps a calculation here. Tap it to use it again.",
+  emptyRoll: "Enter keeps a calculation here.\nTap it to use it again.",
   insertHint: "Inserts it at the cursor",
   inserted: "Inserted {{maths}}",
   clearRoll: "Clear history",

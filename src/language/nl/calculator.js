@@ -13,7 +13,7 @@ export const calculator = {
 
   roll: "Geschiedenis, nieuwste eerst",
   emptyRoll:
-    "Enter bewaart een berekening hier. Tik erop om die opnieuw te gebruiken.",
+    "Enter bewaart een berekening hier.\nTik erop om die opnieuw te gebruiken.",
   insertHint: "Voegt dit in bij de cursor",
   inserted: "{{maths}} ingevoegd",
   clearRoll: "Geschiedenis wissen",

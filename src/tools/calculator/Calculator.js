@@ -67,7 +67,7 @@ const Body = ({ work, setWork }) => {
           actions={actions}
         />
       </View>
-      <View style={styles.keys}>
+      <View>
         <KeyPad
           pad={isScientific ? SCIENTIFIC_PAD : SIMPLE_PAD}
           onPress={actions.press}

@@ -13,9 +13,8 @@ export const styles = StyleSheet.create({
     justifyContent: "center",
   },
   display: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH },
-  keys: { justifyContent: "flex-end" },
 
-  roll: { flex: 1 },
+  roll: { flex: 1, borderBottomWidth: 1 },
   emptyRoll: { flex: 1, justifyContent: "center", overflow: "hidden" },
   hint: { paddingHorizontal: 2 * GAP, textAlign: "center" },
   line: { flexDirection: "row", alignItems: "center", paddingLeft: 2 * EDGE },

@@ -13,6 +13,7 @@ import { useSpeech } from "./useSpeech.js";
 /** The field, and under it how the text was read and what it comes to. */
 export const CurrentLine = ({ inputRef, text, line, actions, ...view }) => {
   const { t } = useTranslation();
+  const speech = useSpeech(view.angle);
   const { failure } = line;
 
   return (
@@ -37,11 +38,7 @@ export const CurrentLine = ({ inputRef, text, line, actions, ...view }) => {
           <View style={styles.message}>
             <FieldMessage
               value={text}
-              failure={
-                failure.reason === "noAnswerYet"
-                  ? { message: t("calculator.noAnswerYet") }
-                  : failure
-              }
+              failure={{ ...failure, message: speech.ofOutcome(line) }}
               onChange={actions.change}
             />
           </View>

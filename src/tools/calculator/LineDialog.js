@@ -43,8 +43,7 @@ export const LineDialog = ({ line, angle, isMixed, onMixed, actions }) => {
       {failure && <Notice kind="error">{maths.explain(failure)}</Notice>}
       {exact && <Form {...shared} name="exact" {...exactForm(exact)} />}
       {mixed && <Form {...shared} name="mixed" {...mixed} />}
-      {decimal && <Form {...shared} name="decimal" {...decimal} />}
-      {exact && !decimal && <Notice>{t("calculator.uncertainDigits")}</Notice>}
+
       {exact && (
         <Choice
           label={t("calculator.digits")}
@@ -53,6 +52,8 @@ export const LineDialog = ({ line, angle, isMixed, onMixed, actions }) => {
           onChange={setDigits}
         />
       )}
+      {decimal && <Form {...shared} name="decimal" {...decimal} />}
+      {exact && !decimal && <Notice>{t("calculator.uncertainDigits")}</Notice>}
       {mixed && (
         <Toggle
           label={t("calculator.alwaysMixed")}

@@ -12,6 +12,7 @@ import { useSpeech } from "./useSpeech.js";
 /** The earlier lines, the newest at the bottom. Only those near the view are drawn. */
 export const Roll = memo(function Roll({ roll, ...lineProps }) {
   const { t } = useTranslation();
+  const { grid } = useColours();
   const list = useRef(null);
   const newestFirst = useMemo(() => [...roll].reverse(), [roll]);
   const newestId = newestFirst[0]?.id;
@@ -39,7 +40,7 @@ export const Roll = memo(function Roll({ roll, ...lineProps }) {
       initialNumToRender={8}
       windowSize={5}
       keyboardShouldPersistTaps="always"
-      style={styles.roll}
+      style={[styles.roll, { borderColor: grid }]}
       renderItem={({ item }) => <RollLine entry={item} {...lineProps} />}
     />
   );

@@ -97,7 +97,11 @@ export const useCalculator = ({ work, setWork, inputRef }) => {
       inputRef.current.press(key);
     },
     submit: () => {
-      if (!worked.expression) return setRefusedText(text);
+      if (!worked.failure && !worked.exact) return undefined;
+      if (!worked.expression) {
+        setRefusedText(text);
+        return announce(speech.ofOutcome(worked));
+      }
       const entry = toEntry({ ...line, id: newId(), input: text });
       setWork((now) => ({
         ...EMPTY_LINE,

@@ -15,6 +15,8 @@ export const useSpeech = (angle) => {
   };
 
   const ofOutcome = (line) => {
+    if (line.failure?.reason === "noAnswerYet")
+      return t("calculator.noAnswerYet");
     if (line.failure) return maths.explain(line.failure);
     const { expr, prefix } = shownForm(line);
     return ofTree(expr, prefix);

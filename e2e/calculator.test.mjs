@@ -1,0 +1,199 @@
+import assert from "node:assert/strict";
+import { PHONE, PHONE_SIDEWAYS } from "./support/app.mjs";
+import { openCalculator, rollOf } from "./support/calculator.mjs";
+import { button, hear, radio, see, toggle } from "./support/find.mjs";
+import { appTest, inBothLanguages } from "./support/tests.mjs";
+
+const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
+
+inBothLanguages("1/3+1/6 is 1/2, and 0.5 as a decimal", async (test) => {
+  const { page, type, shows, rollResult } = await openCalculator(test);
+  const decimal = toggle(page, test.t("calculator.decimal"));
+  await type("1/3+1/6");
+  await shows("1/2");
+  await decimal.click();
+  await shows("0.5");
+  await see(page, test.language === "nl" ? /=\s0,5/ : /=\s0\.5/);
+  await type("\n");
+  await rollResult("0.5").waitFor();
+  await decimal.click();
+  await rollResult("1/2").waitFor();
+});
+
+inBothLanguages("√8 on the keys is 2√2, and is spoken", async (test) => {
+  const { page, press, shows, input } = await openCalculator(test);
+  await press("sqrt");
+  await hear(page, test.t("field.keys.sqrt"));
+  await press("8");
+  await shows("2√2");
+  assert.ok(await input.evaluate((node) => node === document.activeElement));
+  await press("enter");
+  await hear(
+    page,
+    test.language === "nl" ? "2 keer wortel 2" : "2 times the square root of 2",
+  );
+});
+
+inBothLanguages(
+  "a tapped result goes in exactly, as one unit",
+  async (test) => {
+    const { type, shows, rollResult } = await openCalculator(test);
+    await type("2/3\n-3\n");
+    await rollResult("2/3").click();
+    await type("×3");
+    await shows("2");
+    await type("\n");
+    await rollResult("-3").click();
+    await type("²");
+    await shows("9");
+  },
+);
+
+inBothLanguages(
+  "a line keeps its value in the other angle mode",
+  async (test) => {
+    const { page, type, shows, spoken } = await openCalculator(test);
+    await type("sin(30)\n");
+    await button(page, `DEG: ${test.t("calculator.angles.deg")}`).click();
+    await see(page, /^RAD$/);
+    await button(page, spoken("sin(30°)")).click();
+    await type("+sin(π/2)");
+    await shows("3/2");
+  },
+);
+
+inBothLanguages(
+  "a long value outlives its line and copies in full",
+  async (test) => {
+    const { page, type, shows, input, openLine } = await openCalculator(test);
+    await type("300!\n");
+    await page.getByRole("button", { name: /3 (point|komma) 0 6 0/ }).click();
+    assert.equal(await input.inputValue(), "R₁");
+    await openLine(1);
+    await page.getByRole("button", { name: /^Exact:/ }).click();
+    await see(page, test.t("controls.copied"));
+    assert.match(await clipboard(page), /^30605751\d{607}$/);
+    await openLine(1);
+    await button(page, test.t("calculator.deleteLine")).click();
+    await see(page, /Enter (keeps|bewaart)/);
+    await type("÷299!");
+    await shows("300");
+  },
+);
+
+inBothLanguages(
+  "an operator on an empty line goes on from the last result",
+  async (test) => {
+    const { type, press, shows } = await openCalculator(test);
+    await type("2/3\n*15");
+    await shows("10");
+    await press("enter minus 3");
+    await shows("7");
+    await press("enter sign 3 square");
+    await shows("-9");
+  },
+);
+
+inBothLanguages("the keys edit at the cursor", async (test) => {
+  const { page, press, input, shows } = await openCalculator(test);
+  await press("1 point 5 plus cos 6 0 left left backspace");
+  await hear(page, test.t("field.deleted", { name: test.t("field.keys.cos") }));
+  await press("2 times");
+  assert.equal(
+    await input.inputValue(),
+    test.language === "nl" ? "1,5+2×60" : "1.5+2×60",
+  );
+  await press("clear second nCr 5 separator 2");
+  await shows("10");
+});
+
+inBothLanguages(
+  "errors wait, name their cause and offer both readings",
+  async (test) => {
+    const { page, type, press, input, shows } = await openCalculator(test);
+    await type("2+sq");
+    assert.equal(await input.getAttribute("aria-invalid"), "false");
+    await type("\n");
+    assert.equal(await input.getAttribute("aria-invalid"), "true");
+    await press("clear");
+    await type("2+*3");
+    await see(page, /(character|teken) 3: (times|keer)/);
+    await input.fill("6/2(1+2)");
+    await page.getByRole("button").filter({ hasText: "6/(2(1+2))" }).click();
+    await shows("1");
+    await input.fill("5/0");
+    await type("\n");
+    assert.equal(await input.inputValue(), "");
+    await see(page, test.t("maths.errors.divisionByZero"));
+  },
+);
+
+inBothLanguages(
+  "a result has a mixed form and up to 100 digits",
+  async (test) => {
+    const { page, type, openLine, shows } = await openCalculator(test);
+    await type("22/7");
+    await openLine(0);
+    await radio(page, "100").click();
+    await toggle(page, test.t("calculator.alwaysMixed")).click();
+    await page.getByRole("button", { name: /^Decima.*: / }).click();
+    await see(page, test.t("controls.copied"));
+    assert.match(await clipboard(page), /^3[.,](142857){16}143$/);
+    await shows("3 1/7");
+  },
+);
+
+inBothLanguages(
+  "the roll survives a restart, and clearing can be undone",
+  async (test) => {
+    const { page, type, rollResult } = await openCalculator(test, {
+      roll: rollOf(1000, (i) => `${i}+1`),
+    });
+    await type("1234+1\n");
+    await button(page, test.t("calculator.clearRoll")).click();
+    await rollResult("1235").waitFor({ state: "detached" });
+    await button(page, test.t("frame.undo")).click();
+    await page.waitForTimeout(1500);
+    await page.reload();
+    await rollResult("1235").waitFor();
+    await rollResult("1000").waitFor();
+  },
+);
+
+appTest("typing goes into the field wherever the focus is", async (test) => {
+  const { page, type, shows } = await openCalculator(test);
+  await toggle(page, "Decimal").focus();
+  await type("6*7");
+  await shows("42");
+});
+
+const BANNER = 36;
+
+for (const viewport of [PHONE, PHONE_SIDEWAYS])
+  inBothLanguages(
+    `both pads fit ${viewport.width} wide under a banner`,
+    async (test) => {
+      const height = viewport.height - BANNER;
+      const { page, type } = await openCalculator(test, {
+        viewport: { ...viewport, height },
+      });
+      await type("1/(1+1/(2+1/(3+1/(4+1/(5+1/(6+1/7");
+      for (const count of [42, 30]) {
+        const keys = await page
+          .getByRole("group", { name: test.t("field.pad") })
+          .getByRole("button")
+          .all();
+        assert.equal(keys.length, count);
+        for (const key of [
+          ...keys,
+          toggle(page, test.t("calculator.decimal")),
+        ]) {
+          const box = await key.boundingBox();
+          assert.ok(box.width >= 44 && box.height >= 44);
+          assert.ok(box.x >= 0 && box.x + box.width <= viewport.width);
+          assert.ok(box.y >= 52 && box.y + box.height <= height);
+        }
+        await toggle(page, test.t("calculator.scientific")).click();
+      }
+    },
+  );

@@ -1,0 +1,62 @@
+import { KEYS, nameOfKey } from "../../src/components/field/keys.js";
+import { parse } from "../../src/engine/index.js";
+import { speak } from "../../src/language/speech/speak.js";
+import { toEntry } from "../../src/tools/calculator/roll.js";
+import { lineOf } from "../../src/tools/calculator/testing/lines.js";
+import { initialWork } from "../../src/tools/calculator/work.js";
+import { button, field } from "./find.mjs";
+
+export const rollOf = (count, textAt) =>
+  Array.from({ length: count }, (_, i) =>
+    toEntry({ ...lineOf(textAt(i)), id: `line${i}`, input: textAt(i) }),
+  );
+
+/** Options for openApp that start the calculator with `roll`. */
+export const calculatorWith = (roll = []) => ({
+  path: "/calculator",
+  drafts: { calculator: { ...initialWork, roll } },
+});
+
+/** Presses the key pad's keys, given as ids with spaces between them. */
+export const pressKeys = async (page, t, ids) => {
+  const pad = page.getByRole("group", { name: t("field.pad") });
+  for (const id of ids.split(" "))
+    await button(pad, nameOfKey(KEYS[id], t)).click();
+};
+
+/** Opens the calculator in a test. Values are named in English notation. */
+export const openCalculator = async (
+  { open, t, language },
+  { roll, ...options } = {},
+) => {
+  const page = await open({ ...calculatorWith(roll), ...options });
+  const input = field(page, t("calculator.expression"));
+  await input.waitFor();
+  const spoken = (text, prefix) =>
+    speak(parse(text, { angle: "rad" }).exact, {
+      language,
+      angle: "rad",
+      prefix,
+    });
+
+  return {
+    page,
+    input,
+    spoken,
+    type: (text) => page.keyboard.type(text),
+    press: (ids) => pressKeys(page, t, ids),
+    shows: (text) =>
+      button(
+        page,
+        t("calculator.result", { result: spoken(text, "=") }),
+      ).waitFor(),
+    rollResult: (text) => button(page, spoken(text, "=")),
+    /** Line 0 is the one being typed, and line 1 the newest on the roll. */
+    openLine: (line) => {
+      const all = page.getByRole("button", {
+        name: t("calculator.moreAbout", { line: "" }),
+      });
+      return (line ? all.nth(line - 1) : all.last()).click();
+    },
+  };
+};
