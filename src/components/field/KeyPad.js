@@ -7,9 +7,9 @@ import { layerAfter } from "./pads.js";
 import { usePadLayout } from "./usePadLayout.js";
 
 /** Draws a pad from pads.js. It switches layers itself; `onPress` gets the other keys. */
-export const KeyPad = memo(function KeyPad({ pad, onPress }) {
+export const KeyPad = memo(function KeyPad({ pad, isInline, onPress }) {
   const { t } = useTranslation();
-  const { rowStyle, padWidth } = usePadLayout();
+  const { padStyle, rowStyle } = usePadLayout(isInline);
   const [chosen, setChosen] = useState("main");
   const layer = chosen in pad ? chosen : "main";
 
@@ -25,7 +25,7 @@ export const KeyPad = memo(function KeyPad({ pad, onPress }) {
     <View
       role="group"
       aria-label={t("field.pad")}
-      style={[styles.pad, { width: padWidth }]}
+      style={[styles.pad, padStyle]}
     >
       {pad[layer].map((row, top) => (
         <View key={top} style={[styles.row, rowStyle]}>

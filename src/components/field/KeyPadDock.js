@@ -10,10 +10,11 @@ import { usePadLayout } from "./usePadLayout.js";
 
 /**
  * Shows the key pad of the MathField in use, below `children` or beside them.
- * `scrollRef` is the ScrollView that holds the fields, if there is one.
+ * `scrollRef` is the ScrollView that holds the fields, if there is one. In a
+ * dialog, `isInline` puts the pad in the flow, right after `children`.
  */
-export const KeyPadDock = ({ scrollRef, children }) => {
-  const { isBeside } = usePadLayout();
+export const KeyPadDock = ({ scrollRef, isInline, children }) => {
+  const { isBeside } = usePadLayout(isInline);
   const areaRef = useRef(null);
   const [active, setActive] = useState(null);
 
@@ -32,23 +33,25 @@ export const KeyPadDock = ({ scrollRef, children }) => {
 
   return (
     <DockContext value={dock}>
-      <View style={[styles.dock, isBeside && styles.dockBeside]}>
+      <View style={[!isInline && styles.fill, isBeside && styles.dockBeside]}>
         <View
           ref={areaRef}
-          style={styles.area}
+          style={!isInline && styles.fill}
           onLayout={() => active?.field.current?.reveal()}
         >
           {children}
         </View>
-        {active && <DockedPad {...active} onHide={dock.hide} />}
+        {active && (
+          <DockedPad {...active} isInline={isInline} onHide={dock.hide} />
+        )}
       </View>
     </DockContext>
   );
 };
 
-const DockedPad = ({ field, pad, onHide }) => {
+const DockedPad = ({ field, pad, isInline, onHide }) => {
   const colours = useColours();
-  const { isBeside } = usePadLayout();
+  const { isBeside } = usePadLayout(isInline);
   useCommand("field.hide", () => onHide());
 
   const press = useCallback(
@@ -61,10 +64,11 @@ const DockedPad = ({ field, pad, onHide }) => {
       {...keepCaretProps(() => field.current.focus())}
       style={[
         isBeside ? styles.padBeside : styles.padBelow,
+        isInline && styles.padInline,
         { backgroundColor: colours.page, borderColor: colours.grid },
       ]}
     >
-      <KeyPad pad={pad} onPress={press} />
+      <KeyPad pad={pad} isInline={isInline} onPress={press} />
     </View>
   );
 };

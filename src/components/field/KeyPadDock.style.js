@@ -1,9 +1,12 @@
 import { StyleSheet } from "react-native";
+import { GAP } from "../../theme.js";
 
 export const styles = StyleSheet.create({
-  dock: { flex: 1 },
+  fill: { flex: 1 },
   dockBeside: { flexDirection: "row" },
-  area: { flex: 1 },
+
   padBelow: { borderTopWidth: 1 },
+  // Seven keys need the dialog's padding too.
+  padInline: { marginTop: GAP, marginHorizontal: -GAP },
   padBeside: { borderLeftWidth: 1 },
 });

@@ -67,7 +67,8 @@ const Body = ({ work, setWork }) => {
           actions={actions}
         />
       </View>
-      <View>
+      <View style={styles.keys}>
+        {" "}
         <KeyPad
           pad={isScientific ? SCIENTIFIC_PAD : SIMPLE_PAD}
           onPress={actions.press}

@@ -14,6 +14,8 @@ export const styles = StyleSheet.create({
   },
   display: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH },
 
+  keys: { alignSelf: "stretch" },
+
   roll: { flex: 1, borderBottomWidth: 1 },
   emptyRoll: { flex: 1, justifyContent: "center", overflow: "hidden" },
   hint: { paddingHorizontal: 2 * GAP, textAlign: "center" },
