@@ -1,5 +1,7 @@
+import { readInput } from "../notation/readInput.js";
 import * as Rational from "../numbers/rational.js";
 import * as Integer from "../numbers/integer.js";
+import { attempt, giveUp } from "../outcome.js";
 import * as Polynomial from "./integer/polynomial.js";
 
 const { degree, divideExactly, multiply } = Polynomial;
@@ -92,3 +94,13 @@ export const toRationalFunction = (expr, name) => {
   const [numerator, denominator] = lowestTerms(fraction);
   return { numerator, denominator, excluded };
 };
+
+/** The Rational coefficients of a polynomial in `options.variable`, lowest degree first. */
+export const coefficientsOf = (input, options) =>
+  attempt(() => {
+    const { numerator, denominator, excluded } =
+      toRationalFunction(readInput(input, options), options.variable) ??
+      giveUp();
+    if (excluded.length > 0) giveUp();
+    return { exact: numerator.map((c) => Rational.of(c, denominator[0])) };
+  });

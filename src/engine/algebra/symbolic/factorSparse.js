@@ -2,7 +2,7 @@
 // number so large that the digits of a factor's image spell out that factor.
 import * as Integer from "../../numbers/integer.js";
 import * as Value from "../../numbers/value.js";
-import { attempt, spend } from "../../outcome.js";
+import { attempt, giveUp, spend } from "../../outcome.js";
 import { factorPolynomial } from "../integer/factor.js";
 import { balancedResidue } from "../integer/modular.js";
 import * as Polynomial from "../integer/polynomial.js";
@@ -121,16 +121,16 @@ const irreducibleFactors = (p) => {
   return [...content, ...factors];
 };
 
-const counted = (polynomials) => {
-  const factors = [];
-  for (const polynomial of polynomials) {
-    const known = factors.find((it) =>
-      Sparse.equals(it.polynomial, polynomial),
-    );
-    if (known) known.multiplicity++;
-    else factors.push({ polynomial, multiplicity: 1 });
+/** Adds up the multiplicities of equal factors, and drops those that cancel. */
+export const mergeFactors = (factors) => {
+  const merged = [];
+  for (const { polynomial, multiplicity = 1 } of factors) {
+    spend(merged.length);
+    const known = merged.find((it) => Sparse.equals(it.polynomial, polynomial));
+    if (known) known.multiplicity += multiplicity;
+    else merged.push({ polynomial, multiplicity });
   }
-  return factors;
+  return merged.filter(({ multiplicity }) => multiplicity !== 0);
 };
 
 /**
@@ -139,6 +139,7 @@ const counted = (polynomials) => {
  * that takes rational coefficients and at most `steps`.
  */
 export const factorSparse = (p, steps) => {
+  if (p.length === 0) giveUp();
   const common = Sparse.commonPowers(p);
   const rest = Sparse.withoutPowers(p, common);
   const whole = wholeMultiple(rest);
@@ -151,7 +152,9 @@ export const factorSparse = (p, steps) => {
     constant: Value.divide(rest[0].coefficient, normal[0].coefficient),
     factors: [
       ...kernelFactors(common),
-      ...counted(isComplete ? found : unsplit),
+      ...mergeFactors(
+        (isComplete ? found : unsplit).map((polynomial) => ({ polynomial })),
+      ),
     ],
     isComplete,
   };

@@ -6,7 +6,7 @@ import * as Arithmetic from "../../numbers/operations/arithmetic.js";
 import * as Value from "../../numbers/value.js";
 import { fail, giveUp } from "../../outcome.js";
 import { ratioValue, rationalRatio } from "../values.js";
-import { factorSparse } from "./factorSparse.js";
+import { factorSparse, mergeFactors } from "./factorSparse.js";
 import * as Fraction from "./fraction.js";
 import { fromKernel, kernelIndex, loneKernel } from "./ring.js";
 import { hasNoRealRoot, termwiseSign } from "./signs.js";
@@ -36,10 +36,10 @@ export const splitFraction = ({ top, bottom }) => {
   );
   return {
     constant: Value.divide(above.constant, below.constant),
-    factors: [
+    factors: mergeFactors([
       ...above.factors,
       ...below.factors.map((it) => ({ ...it, multiplicity: -it.multiplicity })),
-    ],
+    ]),
   };
 };
 

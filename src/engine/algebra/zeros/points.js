@@ -82,12 +82,15 @@ export const pointBetween = (left, right) => ({
   value: Value.fromRational(rationalBetween(left, right)),
 });
 
-/** The Value of `expr`, or undefined where it is proven to have none. */
-export const valueIfDefined = (expr, values) => {
-  const outcome = attempt(() => ({ value: Value.fromExpr(expr, values) }));
+/** What `work` returns, or undefined if it meets something that has no value. */
+export const ifDefined = (work) => {
+  const outcome = attempt(() => ({ result: work() }));
   const isUndefined = ["domain", "divisionByZero"].includes(outcome.error);
-  return isUndefined ? undefined : (outcome.value ?? giveUp());
+  return isUndefined ? undefined : (outcome.result ?? giveUp());
 };
+
+export const valueIfDefined = (expr, values) =>
+  ifDefined(() => Value.fromExpr(expr, values));
 
 const signAt = (expr, name, { value, root }) => {
   if (value) {

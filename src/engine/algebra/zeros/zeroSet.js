@@ -3,6 +3,7 @@ import { domainConditions } from "../../calculus/domain.js";
 import { dependsOn } from "../../expr.js";
 import { quickSign } from "../../numbers/canonical/enclose.js";
 import { attempt, giveUp } from "../../outcome.js";
+import { ratioValue } from "../values.js";
 import { orUnknown, restrict, UNKNOWN } from "./pieces.js";
 import {
   comparePoints,
@@ -12,6 +13,8 @@ import {
   valueIfDefined,
 } from "./points.js";
 import { searchZeros } from "./search.js";
+
+export const NEAR_ZERO = { from: ratioValue(-10), to: ratioValue(10) };
 
 const endsOf = (window) =>
   window ? [{ value: window.from }, { value: window.to }] : [];
@@ -132,6 +135,7 @@ export const zeroSet = (expr, name, window) => {
     points: resolved.points ?? points,
     stretches: resolved.stretches ?? [],
     families: pieces.filter(({ period }) => period),
+    hasRegions: regions.length > 0,
     isComplete: Boolean(resolved.points) && !pieces.includes(UNKNOWN),
   };
 };

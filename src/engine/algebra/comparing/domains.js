@@ -1,0 +1,81 @@
+import { domainConditions } from "../../calculus/domain.js";
+import { isSameTree } from "../../expr.js";
+import { abs } from "../../numbers/operations/arithmetic.js";
+import * as Value from "../../numbers/value.js";
+import { attempt } from "../../outcome.js";
+import { canonicalRing } from "../symbolic/canonical.js";
+import * as Fraction from "../symbolic/fraction.js";
+import { splitFraction } from "../symbolic/functions.js";
+import { simplify } from "../symbolic/relations.js";
+import { toFraction } from "../symbolic/ring.js";
+import {
+  hasNoRealRoot,
+  isPlainlyNonZero,
+  termwiseSign,
+} from "../symbolic/signs.js";
+import { holdsAt } from "../zeros/points.js";
+import { joinCells } from "../zeros/zeroSet.js";
+import { survey } from "./samples.js";
+
+const DEMAND_STEPS = 200_000;
+
+/** One condition as plain demands { isSign, fraction }: not negative, or else not zero. */
+const demandsOf = (ring, { expr, relation }) => {
+  const f = simplify(ring, toFraction(ring, expr));
+  const { constant, factors } = splitFraction(f);
+  const nonZero = factors
+    .map(({ polynomial }) => polynomial)
+    .filter((p) => !isPlainlyNonZero(ring, p) && !hasNoRealRoot(p))
+    .map((p) => ({ isSign: false, fraction: Fraction.fromPolynomial(p) }));
+  const isAlwaysMet =
+    relation === "nonZero" ||
+    termwiseSign(ring, f.top) * termwiseSign(ring, f.bottom) === 1;
+  const fraction = Fraction.scale(f, Value.divide(Value.ONE, abs(constant)));
+  return [
+    ...(relation === "nonNegative" ? [] : nonZero),
+    ...(isAlwaysMet ? [] : [{ isSign: true, fraction }]),
+  ];
+};
+
+const includesAll = (demands, others) =>
+  others.every((other) =>
+    demands.some(
+      ({ isSign, fraction }) =>
+        isSign === other.isSign && Fraction.equals(fraction, other.fraction),
+    ),
+  );
+
+/** Whether both trees plainly put the same demands on their letters. */
+export const haveSameDemands = (sides, names) =>
+  isSameTree(...sides) ||
+  attempt(() => {
+    const conditions = sides.map(domainConditions);
+    if (conditions.flat().some(({ isPartial }) => isPartial)) return false;
+    const ring = canonicalRing(names);
+    const [left, right] = conditions.map((list) =>
+      list.flatMap((condition) => demandsOf(ring, condition)),
+    );
+    return includesAll(left, right) && includesAll(right, left);
+  }, DEMAND_STEPS) === true;
+
+/**
+ * For two trees in one letter: the points and stretches where just one is
+ * defined, and whether there `isOverlap`. Undefined if that cannot be found.
+ */
+export const compareDomains = (sides, name) => {
+  const conditions = sides.map(domainConditions);
+  const exprs = conditions.flat().map(({ expr }) => expr);
+  const { cells, isExhaustive, isPeriodic } = survey(exprs, name);
+  if (!isExhaustive) return undefined;
+  const counted = cells.map((cell) => ({
+    ...cell,
+    defined: conditions.filter((list) =>
+      list.every((condition) => holdsAt(condition, name, cell.sample)),
+    ).length,
+  }));
+  return {
+    ...joinCells(counted, ({ defined }) => defined === 1),
+    isOverlap: counted.some(({ defined }) => defined === 2),
+    isPeriodic,
+  };
+};

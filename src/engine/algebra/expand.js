@@ -1,0 +1,102 @@
+import { isConstant } from "../calculus/guards.js";
+import * as Expr from "../expr.js";
+import * as Value from "../numbers/value.js";
+import { attempt, fail } from "../outcome.js";
+import { haveSameDemands } from "./comparing/domains.js";
+import { trim } from "./integer/polynomial.js";
+import { lettersOf, readChecked } from "./readInputs.js";
+import * as Fraction from "./symbolic/fraction.js";
+import { exponentialOf, rootKernel } from "./symbolic/functions.js";
+import { simplify } from "./symbolic/relations.js";
+import { createRing, fromKernel, opaque, toFraction } from "./symbolic/ring.js";
+import * as Sparse from "./symbolic/sparse.js";
+import { writeFraction, writeTerms } from "./symbolic/write.js";
+
+// More than anyone reads, and as many as a phone sets without a pause.
+const MAX_TERMS = 300;
+
+const rationalExponentOf = ({ type, args }) => {
+  if ((type !== "root" && type !== "power") || !isConstant(args[1]))
+    return undefined;
+  const exponent = type === "root" ? Expr.quotient(Expr.ONE, args[1]) : args[1];
+  return Value.asRational(Value.fromExpr(exponent));
+};
+
+/** Roots and powers of e multiply out; any other function only has its inside expanded. */
+const convert = (ring, expr) => {
+  const inner = (arg) => simplify(ring, toFraction(ring, arg));
+  const ratio = rationalExponentOf(expr);
+  if (ratio) {
+    const root = rootKernel(ring, inner(expr.args[0]), ratio.denominator);
+    return Fraction.power(fromKernel(root), Number(ratio.numerator));
+  }
+  if (expr.type === "power" && expr.args[0].type === "e")
+    return exponentialOf(ring, inner(expr.args[1]));
+  return opaque(
+    ring,
+    Expr.mapArgs(expr, (arg) => expandTree(arg, ring)),
+  );
+};
+
+/** Each term over a lone bottom term, with negative powers where those are left. */
+const divideTermwise = ({ top, bottom: [divisor] }) =>
+  top.map((term) => ({
+    powers: trim(
+      Array.from(
+        { length: Math.max(term.powers.length, divisor.powers.length) },
+        (_, i) => Sparse.powerIn(term, i) - Sparse.powerIn(divisor, i),
+      ),
+    ),
+    coefficient: Value.divide(term.coefficient, divisor.coefficient),
+  }));
+
+const addLikeFractions = (fractions) => {
+  if (fractions.length === 0) return [];
+  const isLike = ({ bottom }) => Sparse.equals(bottom, fractions[0].bottom);
+  return [
+    Fraction.sum(fractions.filter(isLike)),
+    ...addLikeFractions(fractions.filter((f) => !isLike(f))),
+  ];
+};
+
+const writeSigned = (ring, f) => {
+  const written = writeFraction(ring, f);
+  const [top, bottom] = written.type === "quotient" ? written.args : [];
+  return top?.type === "negate"
+    ? Expr.negate(Expr.quotient(top.args[0], bottom))
+    : written;
+};
+
+export const expandTree = (expr, options) => {
+  const settings = { angle: options?.angle };
+  const ring = createRing(lettersOf([expr]).sort(), convert, settings);
+  const parts = (expr.type === "sum" ? expr.args : [expr]).map((term) =>
+    simplify(ring, toFraction(ring, term)),
+  );
+  const terms = Sparse.collect(
+    parts.filter(({ bottom }) => bottom.length === 1).flatMap(divideTermwise),
+  );
+  const fractions = addLikeFractions(
+    parts.filter(({ bottom }) => bottom.length > 1),
+  ).filter(({ top }) => top.length > 0);
+  const size = fractions.reduce(
+    (count, { top, bottom }) => count + top.length + bottom.length,
+    terms.length,
+  );
+  if (size > MAX_TERMS) fail("tooLarge", { reason: "tooManyTerms" });
+  return Expr.sum([
+    ...writeTerms(ring, terms),
+    ...fractions.map((f) => writeSigned(ring, f)),
+  ]);
+};
+
+/** Whether `result` may be defined where `input` is not, as 1 is and x/x is not. */
+export const mayBeWider = (input, result) =>
+  !haveSameDemands([input, result], lettersOf([input]));
+
+export const expand = (input, options) =>
+  attempt(() => {
+    const expr = readChecked(input, options);
+    const exact = expandTree(expr, options);
+    return { exact, mayBeWider: mayBeWider(expr, exact) };
+  });

@@ -1,0 +1,128 @@
+import { isConstant } from "../calculus/guards.js";
+import * as Expr from "../expr.js";
+import * as Value from "../numbers/value.js";
+import { attempt, fail, giveUp } from "../outcome.js";
+import { mayBeWider } from "./expand.js";
+import { lettersOf, readChecked } from "./readInputs.js";
+import { factorSparse, mergeFactors } from "./symbolic/factorSparse.js";
+import { createRing, kernelsOf, opaque, toFraction } from "./symbolic/ring.js";
+import * as Sparse from "./symbolic/sparse.js";
+import { raised, withCoefficient, writePolynomial } from "./symbolic/write.js";
+import { compareValues, ratioValue } from "./values.js";
+
+const MAX_MULTIPLICITY = 1e9;
+
+/** The factors as typed, so that (x + 1)⁵⁰⁰ need not be multiplied out. */
+const typedFactors = (expr, times = 1) => {
+  const { type, args } = expr;
+  if (type === "product") return args.flatMap((it) => typedFactors(it, times));
+  if (type === "negate")
+    return [{ expr: Expr.integer(-1), times }, ...typedFactors(args[0], times)];
+  const exponent = type === "power" && Number(args[1].text);
+  return /^[1-9]\d*$/.test(args?.[1]?.text) &&
+    exponent * times < MAX_MULTIPLICITY &&
+    exponent
+    ? typedFactors(args[0], times * exponent)
+    : [{ expr, times }];
+};
+
+const isRational = ({ coefficient }) => Value.asRational(coefficient);
+
+/** The first reading in which all coefficients are rational: { ring, parts }. */
+const readParts = (expr, options) => {
+  const typed = typedFactors(expr);
+  const readings = [
+    [typed, false],
+    [[{ expr, times: 1 }], false],
+    [typed, true],
+  ];
+  for (const [trees, keepsIrrationals] of readings) {
+    const settings = { angle: options?.angle, keepsIrrationals };
+    const ring = createRing(lettersOf([expr]).sort(), opaque, settings);
+    const parts = trees.flatMap(({ expr: tree, times }) => {
+      const { top, bottom } = toFraction(ring, tree);
+      return [
+        { polynomial: top, times },
+        { polynomial: bottom, times: -times },
+      ];
+    });
+    if (parts.every(({ polynomial }) => polynomial.every(isRational)))
+      return { ring, parts };
+  }
+  return giveUp();
+};
+
+const degreeOf = (p) => Math.max(...p.map(Sparse.totalDegree));
+
+const byCoefficients = (p, q) => {
+  const [term] = Sparse.subtract(p, q);
+  return compareValues(term.coefficient, Value.ZERO);
+};
+
+/** Letters first, then by degree, letter and size: x(x − 3)(x + 3)(x² + 1). */
+const inReadingOrder = ({ polynomial: p }, { polynomial: q }) =>
+  Math.min(p.length, 2) - Math.min(q.length, 2) ||
+  degreeOf(p) - degreeOf(q) ||
+  Sparse.byDescendingPowers(p[0], q[0]) ||
+  byCoefficients(p, q);
+
+const writeProduct = (ring, constant, factors) => {
+  const sorted = [...factors].sort(inReadingOrder);
+  const [above, below] = [1, -1].map((side) => {
+    const trees = sorted
+      .filter(({ multiplicity }) => multiplicity * side > 0)
+      .map(({ polynomial, multiplicity }) =>
+        raised(writePolynomial(ring, polynomial), multiplicity * side),
+      );
+    return [
+      ...trees.filter(isConstant),
+      ...trees.filter((it) => !isConstant(it)),
+    ];
+  });
+  return withCoefficient(Value.toExpr(constant), above, below);
+};
+
+const factorTree = (expr, options) => {
+  const { ring, parts } = readParts(expr, options);
+  if (parts.some(({ polynomial }) => polynomial.length === 0))
+    return { exact: Expr.ZERO, isComplete: true, isIrreducible: false };
+  const split = parts.map(({ polynomial, times }) => {
+    const { constant, factors, isComplete } = factorSparse(polynomial);
+    if (!isComplete) giveUp();
+    return {
+      constant: Value.power(constant, ratioValue(times)),
+      factors: factors.map((it) => ({
+        ...it,
+        multiplicity: it.multiplicity * times,
+      })),
+    };
+  });
+  const constant = split.map((it) => it.constant).reduce(Value.multiply);
+  const factors = mergeFactors(split.flatMap((it) => it.factors));
+  // Functions and irrational numbers were taken for letters, which hides their laws.
+  const isComplete = factors.every(({ polynomial }) =>
+    kernelsOf(ring, polynomial).every(({ type }) => type === "variable"),
+  );
+  const isWhole = factors.length === 1 && factors[0].multiplicity === 1;
+  const size = Value.asRational(constant);
+  if (!isComplete && isWhole && Math.abs(Number(size.numerator)) === 1)
+    giveUp();
+  return {
+    exact: writeProduct(ring, constant, factors),
+    isComplete,
+    isIrreducible: isComplete && isWhole,
+  };
+};
+
+/**
+ * Factors over the rationals. `isComplete` tells that every factor is proven
+ * irreducible, and `isIrreducible` that there is just one, a number aside.
+ */
+export const factor = (input, options) =>
+  attempt(() => {
+    const expr = readChecked(input, options);
+    if (isConstant(expr))
+      fail("syntax", { reason: "needsLetter", isUnfinished: true });
+    const found = factorTree(expr, options);
+    return { ...found, mayBeWider: mayBeWider(expr, found.exact) };
+  });

@@ -1,0 +1,31 @@
+import { isConstant } from "../calculus/guards.js";
+import { variablesOf } from "../expr.js";
+import { readInput } from "../notation/readInput.js";
+import * as Value from "../numbers/value.js";
+import { attempt, fail, giveUp } from "../outcome.js";
+import { isZero } from "./values.js";
+
+/** Stops at a part that is undefined whatever the letters are, such as x/0. */
+const checkConstants = (expr) => {
+  if (expr.type !== "equation" && isConstant(expr)) return Value.fromExpr(expr);
+  const [, second] = expr.args?.map(checkConstants) ?? [];
+  if (expr.type === "quotient" && second && isZero(second))
+    fail("divisionByZero");
+  return undefined;
+};
+
+export const readChecked = (input, options) => {
+  const expr = readInput(input, options);
+  checkConstants(expr);
+  return expr;
+};
+
+/** `read(input)` of each input; an error tells by `index` which one it is about. */
+export const readEach = (inputs, read) =>
+  inputs.map((input, index) => {
+    const { expr, error, ...details } = attempt(() => ({ expr: read(input) }));
+    return expr ?? (error ? fail(error, { ...details, index }) : giveUp());
+  });
+
+/** The letters of all these trees, in order of first appearance. */
+export const lettersOf = (exprs) => [...new Set(exprs.flatMap(variablesOf))];
