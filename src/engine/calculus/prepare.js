@@ -25,11 +25,16 @@ const HALF_TURN = number("180");
 
 export const DEGREE = quotient(PI, HALF_TURN);
 
-const raise = (base, exponent) =>
-  power(
-    base,
-    isConstant(exponent) ? Value.toExpr(Value.fromExpr(exponent)) : exponent,
-  );
+const isSquare = ({ type, args }) => type === "power" && args[1].text === "2";
+
+const raise = (base, exponent) => {
+  if (!isConstant(exponent)) return power(base, exponent);
+  const value = Value.fromExpr(exponent);
+  // √(u²) is |u|, which falls apart into two plain formulas.
+  if (isSquare(base) && Value.asRational(value)?.denominator === 2)
+    return raise(node("abs", base.args[0]), product([TWO, exponent]));
+  return power(base, Value.toExpr(value));
+};
 
 // Halves go away from zero, so each side of zero is rounded by itself.
 const round = (u) => {

@@ -1,0 +1,125 @@
+// A factor is a base together with what one search has learned about it. Each
+// fact is worked out once, when first asked for.
+import { realRoots } from "../../algebra/integer/realRoots.js";
+import { toRationalFunction } from "../../algebra/rationalFunction.js";
+import { exactZeros } from "../../algebra/zeros/exactZeros.js";
+import { ONE, difference } from "../../expr.js";
+import * as Integer from "../../numbers/integer.js";
+import * as Rational from "../../numbers/rational.js";
+import * as Value from "../../numbers/value.js";
+import { attempt, giveUp } from "../../outcome.js";
+import { X, minus, times } from "../build.js";
+import { differentiate } from "../differentiate.js";
+import { simplifyingDivisor } from "../products/divisor.js";
+import { factorise, isEvenRoot } from "../products/factorise.js";
+import { compileRange } from "../reals/range.js";
+import * as Real from "../reals/real.js";
+import * as Point from "./point.js";
+import { lastOf } from "./spans.js";
+
+const ROOT_STEPS = 80_000;
+const CLOSED_FORM_STEPS = 60_000;
+// Past this power, following derivatives is cheaper than factoring.
+const MAX_ROOT_POWER = 40;
+const SLOPE_STEPS = 40_000;
+
+const SAME_SIGN_AS = {
+  ln: (u) => difference(u, ONE),
+  asin: (u) => u,
+  atan: (u) => u,
+  acos: (u) => difference(ONE, u),
+};
+
+/** Remembers what `work` returns; running out of steps counts as undefined. */
+const once = (work, steps) => {
+  let outcome;
+  return () => (outcome ??= attempt(() => ({ fact: work() }), steps)).fact;
+};
+
+const hasHighPower = ({ terms = [] }) =>
+  terms.some(({ powers }) =>
+    powers.some(({ exponent }) => exponent.numerator > MAX_ROOT_POWER),
+  );
+
+const rootsOf = (base) => {
+  if (hasHighPower(base)) return undefined;
+  const { numerator, excluded } = toRationalFunction(base.expr, X.name) ?? {};
+  if (!numerator?.length || excluded.length > 0) return undefined;
+  return {
+    zeros: realRoots(numerator).map((root) => Point.fromRoot(root, base)),
+    finalSign: Integer.sign(lastOf(numerator)),
+  };
+};
+
+const closedFormsOf = (base, { from, to }) => {
+  const window = { from: Real.exactOf(from), to: Real.exactOf(to) };
+  const { zeros, stretches, isComplete } = exactZeros(
+    base.expr,
+    X.name,
+    window,
+  );
+  return {
+    zeros: zeros.map((zero) => ({ ...Real.fromValue(zero), sources: [base] })),
+    stretches,
+    isComplete: isComplete && stretches.length === 0,
+  };
+};
+
+const slopeOf = (expr) => differentiate(expr, X.name);
+
+const reductionOf = (base, search) => {
+  const divisor = simplifyingDivisor(base);
+  if (!divisor) return undefined;
+  const slope = minus(
+    times(slopeOf(base.expr), divisor),
+    times(base.expr, slopeOf(divisor)),
+  );
+  return [divisor, slope].map((expr) => signedFactorsOf(expr, search));
+};
+
+const factorOf = (base, search) => {
+  if (!search.factors.has(base.key))
+    search.factors.set(base.key, {
+      base,
+      range: compileRange(base.expr),
+      roots: once(() => rootsOf(base), ROOT_STEPS),
+      closedForms: once(
+        () => closedFormsOf(base, search.window),
+        CLOSED_FORM_STEPS,
+      ),
+      slope: once(
+        () => signedFactorsOf(slopeOf(base.expr), search),
+        SLOPE_STEPS,
+      ),
+      reduction: once(() => reductionOf(base, search), SLOPE_STEPS),
+    });
+  return search.factors.get(base.key);
+};
+
+/**
+ * What decides the sign of a formula on spans where it is smooth: a constant
+ * `sign`, and `parts` { factor, isSquared, mayVanish }. On such spans its
+ * even roots and exponentials are positive and its denominators are not zero.
+ */
+export const signedFactorsOf = (formula, search) => {
+  const parts = [];
+  let sign = 1;
+  const gather = ({ coefficient, powers }, outer) => {
+    const ownSign = Value.decideSign(coefficient) ?? giveUp();
+    sign = sign * (outer.isSquared ? Math.abs(ownSign) : ownSign) || 0;
+    for (const { base, exponent } of powers) {
+      if (isEvenRoot(exponent) || base.expr.type === "power") continue;
+      const isCount = Rational.isInteger(exponent) && exponent.numerator > 0;
+      const part = {
+        isSquared: outer.isSquared || !Integer.isOdd(exponent.numerator),
+        mayVanish: outer.mayVanish && isCount,
+      };
+      if (part.isSquared && !part.mayVanish) continue;
+      const simpler = SAME_SIGN_AS[base.expr.type]?.(base.expr.args[0]);
+      if (simpler) gather(factorise(simpler), part);
+      else parts.push({ ...part, factor: factorOf(base, search) });
+    }
+  };
+  gather(factorise(formula), { isSquared: false, mayVanish: true });
+  return { sign, parts };
+};

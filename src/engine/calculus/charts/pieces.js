@@ -1,0 +1,113 @@
+// Cuts a window into pieces: spans on which a prepared tree has one smooth
+// `formula`, without abs, floor or derivative nodes. The formula is null where
+// the tree is undefined, and missing where neither could be proven. A piece
+// that `isScattered` may be defined at single points, as x^x is left of 0.
+// The power itself is not zero there, but a tree around it `mayHideZeros`.
+import { contains, negate, node } from "../../expr.js";
+import { atParameter, slopeFormula } from "../differentiate.js";
+import { allows, guardsOf, isConstant } from "../guards.js";
+import { constantAt, valueAt } from "../local/atPoint.js";
+import * as Point from "./point.js";
+import { signChart } from "./signChart.js";
+import { uniform } from "./spans.js";
+
+const SMOOTH = ["sum", "product", "negate", "sin", "cos", "atan"];
+
+const isPlainlySmooth = ({ type, args }) =>
+  !args ||
+  SMOOTH.includes(type) ||
+  (type === "power" &&
+    (args[0].type === "e" || /^[1-9]\d*$/.test(args[1].text)));
+
+const needsCutting = (expr) =>
+  !isConstant(expr) && contains(expr, (part) => !isPlainlySmooth(part));
+
+/** Replaces each piece that has a formula by the pieces that `cutPiece` makes of it. */
+function* refine(pieces, cutPiece) {
+  const refined = [];
+  for (const piece of pieces)
+    refined.push(...(piece.formula ? yield* cutPiece(piece) : [piece]));
+  return refined;
+}
+
+/** The formula of a tree in x that is constant on a span. */
+const steadyFormula = (expr, span) => {
+  const point = Point.inside(span);
+  return valueAt(expr, point) && constantAt(expr, point);
+};
+
+/** What a node with smooth arguments comes to where its guard has one sign. */
+const branchOf = (formula, guard, span, inX) => {
+  if (span.sign === undefined) return {};
+  if (guard.isPartial && span.sign <= 0)
+    return span.sign < 0 ? { formula: null, isScattered: true } : {};
+  if (!allows(guard, span.sign)) return { formula: null };
+  if (span.sign === 0 || formula.type === "floor")
+    return { formula: steadyFormula(inX(formula), span) };
+  if (formula.type !== "abs") return { formula };
+  return { formula: span.sign > 0 ? formula.args[0] : negate(formula.args[0]) };
+};
+
+function* cutByGuards(piece, inX, search) {
+  const { formula, from, to } = piece;
+  const guards = yield* search.step(() => guardsOf(formula));
+  let pieces = [guards ? piece : { from, to }];
+  for (const guard of guards ?? [])
+    pieces = yield* refine(pieces, function* (part) {
+      if (part.formula !== formula) return [part];
+      const test = yield* search.step(() => inX(guard.expr));
+      const branches = [];
+      for (const span of test
+        ? yield* signChart(test, part, search)
+        : uniform(part)) {
+        const branch = yield* search.step(() =>
+          branchOf(formula, guard, span, inX),
+        );
+        branches.push({ from: span.from, to: span.to, ...branch });
+      }
+      return branches;
+    });
+  return pieces;
+}
+
+// The body is cut in terms of its own parameter, which stands for the argument.
+function* cutDerivative(body, piece, inX, search) {
+  const at = piece.formula;
+  if (isConstant(at)) {
+    const steady = () => steadyFormula(node("derivative", body, at), piece);
+    return [{ ...piece, formula: yield* search.step(steady) }];
+  }
+  const bodyInX = (part) => inX(atParameter(part, at));
+  return yield* refine(
+    yield* cut(body, piece, bodyInX, search),
+    function* (inner) {
+      const slope = () => atParameter(slopeFormula(inner.formula), at);
+      return [{ ...inner, formula: yield* search.step(slope) }];
+    },
+  );
+}
+
+/** `inX` turns a part of `expr` into a tree in x. */
+function* cut(expr, { from, to }, inX, search) {
+  if (!needsCutting(expr)) return [{ from, to, formula: expr }];
+  if (search.spent >= search.limit) return [{ from, to }];
+  if (expr.type === "derivative")
+    return yield* refine(
+      yield* cut(expr.args[1], { from, to }, inX, search),
+      (piece) => cutDerivative(expr.args[0], piece, inX, search),
+    );
+
+  let pieces = [{ from, to, formula: node(expr.type) }];
+  for (const arg of expr.args)
+    pieces = yield* refine(pieces, function* ({ formula, ...span }) {
+      return (yield* cut(arg, span, inX, search)).map((part) => ({
+        ...part,
+        mayHideZeros: part.isScattered,
+        formula: part.formula && node(expr.type, ...formula.args, part.formula),
+      }));
+    });
+  return yield* refine(pieces, (piece) => cutByGuards(piece, inX, search));
+}
+
+export const piecesOf = (expr, search) =>
+  cut(expr, search.window, (part) => part, search);

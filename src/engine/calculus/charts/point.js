@@ -1,0 +1,107 @@
+// A point on the x-axis is a Real. One found as a zero lists in `sources` the
+// bases that vanish there. A zero of a polynomial has its `root`; any other is
+// the only zero of its `source` between the two points `within`.
+import { closedForm } from "../../algebra/closedForm.js";
+import {
+  compareRoots,
+  rootBounds,
+  rootToNumber,
+} from "../../algebra/integer/root.js";
+import * as Rational from "../../numbers/rational.js";
+import * as Value from "../../numbers/value.js";
+import { attempt, giveUp, spend } from "../../outcome.js";
+import { valueAt } from "../local/atPoint.js";
+import * as Interval from "../reals/interval.js";
+import * as Real from "../reals/real.js";
+
+export const fromRoot = (root, source) => {
+  const real = root.rational
+    ? Real.fromRational(root.rational)
+    : Real.fromInterval(
+        Interval.around(rootToNumber(root)),
+        () => closedForm(root) ?? giveUp(),
+      );
+  return { ...real, root, sources: [source] };
+};
+
+export const fromZero = (real, source, within) => ({
+  ...real,
+  source,
+  sources: [source],
+  within,
+});
+
+/** The point that a float prints as. */
+const fromFloat = (float) =>
+  Real.fromInterval(Interval.around(float), () =>
+    Value.fromRational(Rational.fromDecimal(float)),
+  );
+
+/** The sign of `expr`, which is defined at `point`. */
+export const signAt = (expr, point) =>
+  Real.signOf(valueAt(expr, point) ?? giveUp()) ?? giveUp();
+
+/** Whether `point` is a zero of `expr` strictly between two other points. */
+export const isZeroWithin = (point, expr, [from, to]) =>
+  compare(point, from) > 0 &&
+  compare(point, to) < 0 &&
+  signAt(expr, point) === 0;
+
+const isZeroOfSource = (point, { source, within }) =>
+  source !== undefined &&
+  attempt(() => isZeroWithin(point, source.expr, within)) === true;
+
+const compareOverlapping = (a, b) => {
+  if (a.root && b.root) return compareRoots(a.root, b.root);
+  if (a.within?.[0] === b || b.within?.[1] === a) return 1;
+  if (a.within?.[1] === b || b.within?.[0] === a) return -1;
+  const { order } = attempt(() => ({ order: Real.compare(a, b) }));
+  if (order !== undefined) return order;
+  return isZeroOfSource(a, b) || isZeroOfSource(b, a) ? 0 : giveUp();
+};
+
+const shareKnowledge = (a, b) => {
+  const sources = [...new Set([a, b].flatMap((it) => it.sources ?? []))];
+  const root = a.root ?? b.root;
+  const { compute } = Real.exactOf(a) ? a : b;
+  for (const point of [a, b]) Object.assign(point, { sources, root, compute });
+};
+
+/** −1, 0 or 1. Points found to be equal learn what is known of the other. */
+export const compare = (a, b) => {
+  if (a === b) return 0;
+  if (a.high < b.low) return -1;
+  if (a.low > b.high) return 1;
+  spend(5);
+  const order = compareOverlapping(a, b);
+  if (order === 0) shareKnowledge(a, b);
+  return order;
+};
+
+/** A point strictly inside a span, about `share` of the way along. */
+export const inside = ({ from, to }, share = 0.5) => {
+  spend(5);
+  const point = fromFloat(from.high + share * (to.low - from.high));
+  if (point.low > from.high && point.high < to.low) return point;
+  const way = Real.fromRational(Rational.fromDecimal(share));
+  const exact = Real.add(from, Real.multiply(Real.subtract(to, from), way));
+  return Real.fromValue(Real.exactOf(exact) ?? giveUp());
+};
+
+/** Two Rationals around a point without a closed form that share `bits` bits. */
+export const narrow = (point, bits) => {
+  if (point.root) return rootBounds(point.root, bits);
+  const { expr } = point.source ?? giveUp();
+  const signOn = (x) =>
+    Value.decideSign(Value.fromExpr(expr, { x: Value.fromRational(x) })) ??
+    giveUp();
+  const bounds = [point.low, point.high].map(Rational.fromDecimal);
+  const startSign = signOn(bounds[0]);
+  if (startSign * signOn(bounds[1]) !== -1) giveUp();
+  let share = (point.high - point.low) / Math.abs(Interval.middle(point));
+  for (; share > 2 ** -bits; share /= 2) {
+    const middle = Rational.multiply(Rational.add(...bounds), Rational.HALF);
+    bounds[signOn(middle) === startSign ? 0 : 1] = middle;
+  }
+  return bounds;
+};

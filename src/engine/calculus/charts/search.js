@@ -1,0 +1,43 @@
+import { attempt, spentSoFar } from "../../outcome.js";
+
+const STEPS_PER_STEP = 200_000;
+const STEPS_PER_PAUSE = 4000;
+const OVERHEAD = 5;
+
+/** The state of one search in a `window` { from, to } of exact points. */
+export const startSearch = (window) => {
+  let lastPause = 0;
+  const search = {
+    window,
+    factors: new Map(),
+    isTooDetailed: false,
+    spent: 0,
+    limit: 0,
+
+    /** From here on, at most `steps` more may be spent. */
+    allow: (steps) => {
+      search.limit = search.spent + steps;
+    },
+
+    /** What `work` returns, or undefined if it stops. No attempt stays open over a pause. */
+    *step(work) {
+      if (search.spent >= search.limit) return undefined;
+      const before = spentSoFar();
+      const { result } = attempt(() => ({ result: work() }), STEPS_PER_STEP);
+      search.spent += OVERHEAD + spentSoFar() - before;
+      if (search.spent - lastPause >= STEPS_PER_PAUSE) {
+        lastPause = search.spent;
+        yield;
+      }
+      return result;
+    },
+  };
+  return search;
+};
+
+export const runToEnd = (steps) => {
+  for (;;) {
+    const { done, value } = steps.next();
+    if (done) return value;
+  }
+};

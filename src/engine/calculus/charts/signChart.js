@@ -1,0 +1,92 @@
+import { signedFactorsOf } from "./factors.js";
+import * as Point from "./point.js";
+import {
+  factorChart,
+  signAtPoint,
+  steadyChart,
+  withPart,
+} from "./spanChart.js";
+import { extend, uniform } from "./spans.js";
+
+const MAX_CELLS = 1500;
+const MAX_LEVEL = 48;
+const MAX_DEPTH = 8;
+const LEVELS_PER_DERIVATIVE = 3;
+const MANY_ZEROS = 200;
+const STEPS_PER_CHART = 400_000;
+// Far from round, because zeros tend to lie at round numbers.
+const CUTS = [0.4721359549995794, 0.5857864376269049, 0.3678794411714423];
+
+/** Two halves that meet where the factor is not zero, if there is such a point. */
+const halve = (factor, cell) => {
+  for (const share of CUTS) {
+    const cut = Point.inside(cell, share);
+    const sign = signAtPoint(factor, cut);
+    if (sign)
+      return [
+        { ...cell, to: cut },
+        { from: cut, to: cell.to, startSign: sign },
+      ];
+  }
+  return undefined;
+};
+
+/** The cell with its chart, or else its halves. */
+function* settle(factor, cell, level, search) {
+  const chartTo = (depth) =>
+    search.step(() => factorChart(factor, cell, depth));
+  const depth = 1 + Math.floor(level / LEVELS_PER_DERIVATIVE);
+  const chart = yield* chartTo(Math.min(depth, MAX_DEPTH));
+  if (chart) return [{ ...cell, chart }];
+  const halves = yield* search.step(() => halve(factor, cell));
+  return (
+    halves ?? [{ ...cell, chart: (yield* chartTo(MAX_DEPTH)) ?? uniform(cell) }]
+  );
+}
+
+const countSignChanges = (cells) =>
+  cells.filter((cell, i) => cell.startSign * cells[i - 1]?.startSign < 0)
+    .length;
+
+/** Halves every unsettled cell in turn, so that one hard spot costs the rest nothing. */
+function* subdivide(factor, { from, to }, search) {
+  const limit = Math.min(search.spent + STEPS_PER_CHART, search.limit);
+  let cells = [{ from, to }];
+  let tried = 0;
+  const mayGoOn = () => tried < MAX_CELLS && search.spent < limit;
+  const isOpen = () => cells.some((cell) => !cell.chart);
+
+  for (let level = 0; level <= MAX_LEVEL && isOpen() && mayGoOn(); level++) {
+    const next = [];
+    for (const cell of cells) {
+      if (cell.chart || !mayGoOn()) {
+        next.push(cell);
+        continue;
+      }
+      tried++;
+      next.push(...(yield* settle(factor, cell, level, search)));
+    }
+    cells = next;
+  }
+
+  const chart = [];
+  for (const cell of cells) extend(chart, cell.chart ?? uniform(cell));
+  if (isOpen() && Math.max(chart.length, countSignChanges(cells)) > MANY_ZEROS)
+    search.isTooDetailed = true;
+  return chart;
+}
+
+/** The chart of a formula on a span where it is smooth. */
+export function* signChart(formula, span, search) {
+  const factors = yield* search.step(() => signedFactorsOf(formula, search));
+  let chart = uniform(span, factors?.sign);
+  for (const part of factors?.parts ?? []) {
+    const partChart = part.mayVanish
+      ? yield* subdivide(part.factor, span, search)
+      : yield* search.step(() => steadyChart(part.factor, span));
+    chart =
+      partChart && (yield* search.step(() => withPart(chart, part, partChart)));
+    if (!chart) return uniform(span);
+  }
+  return chart;
+}

@@ -1,0 +1,164 @@
+// Charts of one span without cutting it up: from a factor's exact zeros, from
+// its range, or from the chart of its derivative (Rolle's theorem). Each
+// function returns undefined when that is not enough.
+import { contains } from "../../expr.js";
+import { giveUp } from "../../outcome.js";
+import { limitAt, signBeside, valueAt } from "../local/atPoint.js";
+import * as Interval from "../reals/interval.js";
+import * as Real from "../reals/real.js";
+import { locateZero } from "./locate.js";
+import * as Point from "./point.js";
+import { cutAt, extend, multiplyCharts, uniform } from "./spans.js";
+
+export const signAtPoint = ({ range, base }, point) =>
+  range(point).sign || Point.signAt(base.expr, point);
+
+/** The sign of a factor that keeps one sign on the span. */
+const signOn = (factor, span) => signAtPoint(factor, Point.inside(span));
+
+/** The chart of a factor that has no zero on the span. */
+export const steadyChart = (factor, span) =>
+  uniform(span, signOn(factor, span) || giveUp());
+
+/** Multiplies a chart by one part of a product, whose factor has `partChart`. */
+export const withPart = (chart, { isSquared }, partChart) =>
+  multiplyCharts(
+    chart,
+    isSquared
+      ? partChart.map((span) => ({ ...span, sign: span.sign && 1 }))
+      : partChart,
+  );
+
+const fromRoots = ({ zeros, finalSign }, span) => {
+  const chart = cutAt(span, zeros);
+  const beyond = zeros.filter((zero) => Point.compare(zero, span.to) >= 0);
+  const flip = (sign, { root }) => (root.multiplicity % 2 ? -sign : sign);
+  let sign = beyond.reduce(flip, finalSign);
+  for (let i = chart.length - 1; i >= 0; i--) {
+    chart[i].sign = sign;
+    if (i > 0) sign = flip(sign, chart[i].from);
+  }
+  return chart;
+};
+
+const covers = ({ from, to }, span) => {
+  const order = (end, point) => Point.compare(Real.fromValue(end), point);
+  return (
+    (!from || order(from, span.from) <= 0) && (!to || order(to, span.to) >= 0)
+  );
+};
+
+const fromClosedForms = (factor, span) => {
+  const { zeros, stretches = [], isComplete } = factor.closedForms() ?? {};
+  if (stretches.some((stretch) => covers(stretch, span)))
+    return uniform(span, 0);
+  if (!isComplete) return undefined;
+  return cutAt(span, zeros).flatMap((part) => steadyChart(factor, part));
+};
+
+const rangeOn = (factor, { from, to }) =>
+  factor.range(Interval.between(from.low, to.high));
+
+const directChart = (factor, span) => {
+  const { sign } = rangeOn(factor, span);
+  if (sign) return uniform(span, sign);
+  const roots = factor.roots();
+  return roots ? fromRoots(roots, span) : fromClosedForms(factor, span);
+};
+
+/** The sign of the limit, or just beside the point where that is plain. */
+const limitSign = (factor, point, side) => {
+  const { sign } = factor.range(Interval.around(point.low, point.high));
+  if (sign) return sign;
+  const { expr } = factor.base;
+  const limit = valueAt(expr, point) ?? limitAt(expr, point, side) ?? giveUp();
+  return limit.infinity ?? Real.signOf(limit) ?? giveUp();
+};
+
+/**
+ * On each span of `trends` the factor can change sign only once, and only
+ * towards that span's sign. `besideZero(point, side, trend)` is its sign next
+ * to a point where it tends to 0.
+ */
+const followTrends = (factor, trends, besideZero) => {
+  const chart = [];
+  for (const span of trends) {
+    const { from, to, sign: trend } = span;
+    const limit = limitSign(factor, from, 1);
+    const start = limit || besideZero(from, 1, trend);
+    const end =
+      start === trend
+        ? trend
+        : limitSign(factor, to, -1) || besideZero(to, -1, trend);
+    const zero = start !== end && locateZero(factor, span, start);
+    const spans = zero
+      ? [
+          { from, to: zero, sign: start },
+          { from: zero, to, sign: end },
+        ]
+      : uniform(span, start);
+    if (limit === 0 && chart.length > 0) {
+      from.sources = [...from.sources, factor.base];
+      chart.push(...spans);
+    } else extend(chart, spans);
+  }
+  return chart;
+};
+
+const productChart = ({ sign, parts }, span, depth) => {
+  let chart = uniform(span, sign);
+  for (const part of parts) {
+    const partChart = part.mayVanish
+      ? factorChart(part.factor, span, depth)
+      : steadyChart(part.factor, span);
+    if (!partChart) return undefined;
+    chart = withPart(chart, part, partChart);
+  }
+  return chart;
+};
+
+const fromSlope = (factor, span, depth) => {
+  const slope = factor.slope();
+  if (!slope) return undefined;
+  // If g′ = h·g, then g is zero everywhere or nowhere.
+  const isOwnSlope = slope.parts.some(
+    (part) => part.factor === factor && part.mayVanish,
+  );
+  const trends = isOwnSlope
+    ? uniform(span, 0)
+    : productChart(slope, span, depth - 1);
+  if (trends?.[0].sign === 0) return uniform(span, signOn(factor, span));
+  return (
+    trends && followTrends(factor, trends, (point, side, trend) => side * trend)
+  );
+};
+
+/** Follows g/d instead of g, for a divisor d that makes the derivative simpler. */
+const fromReduction = (factor, span, depth) => {
+  const [divisor, slope] = factor.reduction();
+  const divisorChart = productChart(divisor, span, depth - 1);
+  const slopeChart = divisorChart && productChart(slope, span, depth - 1);
+  if (!slopeChart) return undefined;
+  const trends = multiplyCharts(divisorChart, slopeChart);
+  if (trends[0].sign === 0) return fromSlope(factor, span, depth);
+  const besideZero = (point, side) =>
+    signBeside(factor.base.expr, point, side) || giveUp();
+  return followTrends(factor, trends, besideZero);
+};
+
+const isWave = ({ type }) => type === "sin" || type === "cos";
+
+// Waves never go away, so with them a reduction pays only where floats overflow.
+const isWorthReducing = (factor, span) => {
+  const { low, high } = rangeOn(factor, span);
+  return high - low === Infinity || !contains(factor.base.expr, isWave);
+};
+
+/** Uses up to `depth` derivatives. */
+export const factorChart = (factor, span, depth) => {
+  const direct = directChart(factor, span);
+  if (direct || depth === 0) return direct;
+  const isReduced =
+    depth > 1 && isWorthReducing(factor, span) && factor.reduction();
+  return (isReduced ? fromReduction : fromSlope)(factor, span, depth);
+};

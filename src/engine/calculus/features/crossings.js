@@ -1,0 +1,36 @@
+import { difference } from "../../expr.js";
+import { overlay } from "../charts/spans.js";
+import { findZeros } from "./zeros.js";
+
+const subtractPieces = (a, b) => {
+  if (a.formula && b.formula)
+    return { formula: difference(a.formula, b.formula) };
+  const isEmpty = (piece) => piece.formula === null && !piece.isScattered;
+  return isEmpty(a) || isEmpty(b) ? { formula: null } : {};
+};
+
+/** Where two examined curves meet, and the `signs` of the first minus the second. */
+export function* examinePair(first, second, search) {
+  const pieces = yield* search.step(() =>
+    overlay(first.pieces, second.pieces, subtractPieces),
+  );
+  if (!pieces) return { findings: [], signs: [], isComplete: false };
+  const gap = difference(first.expr, second.expr);
+  const { zeros, stretches, signs, isComplete } = yield* findZeros(
+    gap,
+    pieces,
+    search,
+  );
+  // The shorter tree gives the simpler height: 2 rather than tan(atan 2).
+  const lengthOf = ({ expr }) => JSON.stringify(expr).length;
+  const formula = (lengthOf(first) <= lengthOf(second) ? first : second).expr;
+  const findings = [
+    ...zeros.map((zero) => ({ type: "intersection", formula, ...zero })),
+    ...stretches.map(({ from, to }) => ({
+      type: "coincidence",
+      point: from,
+      to,
+    })),
+  ];
+  return { findings, signs, isComplete };
+}
