@@ -3,6 +3,8 @@ import { fail } from "../outcome.js";
 // Hermes throws near 65,536 bits, and shifts past that size are silently wrong.
 const MAX_BITS = 60_000;
 const WORD = 32;
+const WORD_SIZE = 2 ** WORD;
+const SAFE = BigInt(Number.MAX_SAFE_INTEGER);
 
 export const checkBits = (bits) => {
   if (bits > MAX_BITS) fail("tooLarge");
@@ -12,17 +14,18 @@ const wordLimits = [];
 const wordLimit = (words) => (wordLimits[words] ??= 1n << BigInt(words * WORD));
 
 const smallBitLength = (size) =>
-  size < 2 ** WORD
+  size < WORD_SIZE
     ? WORD - Math.clz32(size)
-    : 2 * WORD - Math.clz32(size / 2 ** WORD);
+    : 2 * WORD - Math.clz32(size / WORD_SIZE);
 
 /** The number of binary digits of a safe integer or bigint, without its sign. */
 export const bitLength = (value) => {
   if (typeof value === "number") return smallBitLength(Math.abs(value));
   // Comparing costs next to nothing on Hermes; toString divides over and over.
   const size = value < 0n ? -value : value;
-  let low = 0;
-  let high = 1;
+  if (size < SAFE) return smallBitLength(Number(size));
+  let low = 1;
+  let high = 4;
   while (size >= wordLimit(high)) {
     checkBits(high * WORD);
     low = high;

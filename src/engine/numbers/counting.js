@@ -3,13 +3,20 @@ import * as Integer from "./integer.js";
 import { primesUpTo } from "./primes.js";
 import { MAX_BITS } from "./rational.js";
 
-const productOf = (factors, from = 0, to = factors.length) => {
-  if (to - from <= 1) return to > from ? factors[from] : 1;
-  const middle = (from + to) >> 1;
-  return Integer.multiply(
-    productOf(factors, from, middle),
-    productOf(factors, middle, to),
-  );
+const productOf = (factors) => {
+  let product = 1;
+  let run = 1;
+  for (let i = 0; i < factors.length; i++) {
+    // Runs of factors stay safe integers, which saves most BigInt steps.
+    const factor = factors[i];
+    if (typeof factor !== "number") product = Integer.multiply(product, factor);
+    else if (run * factor <= Number.MAX_SAFE_INTEGER) run *= factor;
+    else {
+      product = Integer.multiply(product, run);
+      run = factor;
+    }
+  }
+  return Integer.multiply(product, run);
 };
 
 /** n, n − 1, …: `count` of them. Stops as soon as `log2Share` adds up past the limit. */
@@ -32,6 +39,8 @@ export const combinations = (n, k) => {
   if (k > n) return 0;
   const others = Integer.subtract(n, k);
   const count = others < k ? others : k;
+  // There are at least 2^count combinations.
+  if (count > MAX_BITS) fail("tooLarge");
   const factors = countDown(
     n,
     count,

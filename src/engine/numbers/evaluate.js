@@ -1,49 +1,57 @@
-import { contains } from "../expr.js";
 import { marksOf } from "../notation/marks.js";
 import { readInput } from "../notation/readInput.js";
 import { attempt, fail } from "../outcome.js";
 import { roundValue, writeDecimal } from "./decimal.js";
+import { newTrail } from "./fromExpr.js";
 import { signOrGiveUp } from "./operations/arithmetic.js";
 import { asRational, fromExpr, toNumber } from "./value.js";
-import { isDecimal, simplest } from "./writing/simplest.js";
+import { simplest } from "./writing/simplest.js";
 
 const DEFAULT_DIGITS = 10;
 const MAX_DIGITS = 1000;
 
-/** Reading with positions costs time, so that is done only after a failure. */
-const locate = (failure, input, options) => {
-  const places = new Map();
-  const trail = { values: new Map(), node: undefined };
-  const again = attempt(() => {
-    const tree = readInput(input, { ...options, variables: [] }, places);
-    fromExpr(tree, undefined, trail);
-    return failure;
-  });
-  const position = again.position ?? places.get(trail.node);
-  return again.error ? { ...again, position } : failure;
+/** The node of `copy` that stands where `wanted` stands in `tree`. */
+const counterpart = (wanted, tree, copy) => {
+  if (tree === wanted) return copy;
+  for (let i = 0; i < (tree.args?.length ?? 0); i++) {
+    const found = counterpart(wanted, tree.args[i], copy.args[i]);
+    if (found) return found;
+  }
+  return undefined;
 };
 
-/** Reads and works out `input`, and returns `finish(value, tree, values)` or the failure. */
-const withValue = (input, options, finish) => {
-  let isWorking = false;
-  const outcome = attempt(() => {
-    const tree = readInput(input, options);
-    const trail = { values: new Map(), node: undefined };
-    isWorking = true;
-    const value = fromExpr(tree, undefined, trail);
-    isWorking = false;
-    return finish(value, tree, trail.values);
+/** Reading with positions costs time, so that is done only after a failure. */
+const locate = (failure, node, tree, input, options) =>
+  attempt(() => {
+    const places = new Map();
+    // The reader says more about an unknown name, such as whether it may become "sin".
+    const strict = failure.name ? { ...options, variables: [] } : options;
+    const copy = readInput(input, strict, places);
+    return { ...failure, position: places.get(counterpart(node, tree, copy)) };
   });
-  return isWorking && outcome.error && typeof input === "string"
-    ? locate(outcome, input, options)
+
+/** Reads and works out `input`, and returns `finish(value, tree, trail, options)` or the failure. */
+const withValue = (input, options, finish) => {
+  const trail = newTrail();
+  let tree;
+  const outcome = attempt(() => {
+    tree = readInput(input, options);
+    const value = fromExpr(tree, undefined, trail);
+    trail.node = undefined;
+    return finish(value, tree, trail, options);
+  });
+  return trail.node && outcome.error && typeof input === "string"
+    ? locate(outcome, trail.node, tree, input, options)
     : outcome;
 };
 
+const writeResult = (value, tree, trail, options) => ({
+  exact: simplest(tree, value, trail, options),
+  prefersDecimal: trail.hasDecimal,
+});
+
 export const evaluate = (input, options) =>
-  withValue(input, options, (value, tree, values) => ({
-    exact: simplest(tree, values, options),
-    prefersDecimal: contains(tree, isDecimal),
-  }));
+  withValue(input, options, writeResult);
 
 export const evaluateRational = (input, options) =>
   withValue(input, options, (value) => ({

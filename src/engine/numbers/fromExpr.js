@@ -9,6 +9,9 @@ import * as Rational from "./rational.js";
 
 const HUNDREDTH = Rational.of(1, 100);
 
+export const isDecimal = ({ text }) =>
+  text?.length > 1 && (text.includes(".") || text.includes("E"));
+
 const { abs, add, divide, ln, log, multiply, power, root } = Arithmetic;
 const { sin, cos, tan, asin, acos, atan, degrees, inDegrees } = Angles;
 
@@ -22,36 +25,76 @@ const OPERATIONS = {
   mixed: (whole, above, below) => add(whole, divide(above, below)),
 };
 
-const leafValue = (expr, values) => {
-  if (expr.type === "number")
-    return Terms.fromRational(Rational.fromDecimal(expr.text));
-  if (expr.type === "pi") return PI;
-  if (expr.type === "e") return E;
-  return (
-    values?.[expr.name] ??
-    fail("syntax", { reason: "unknownName", name: expr.name })
-  );
-};
-
 /** The value of a node of this type whose arguments have these values. */
 export const applyFunction = (type, args) => {
   if (type === "sum") return tidy(Terms.addAll(args));
   if (type === "product") return args.reduce(multiply);
   const operation = OPERATIONS[type] ?? giveUp();
-  return operation(...args);
+  return args.length === 1 ? operation(args[0]) : operation(...args);
 };
 
-/**
- * The value of a tree, with `values` for its variables. `trail`, if given, gets
- * the node being worked on as `node` and each node's value in the Map `values`.
- */
-export const fromExpr = (expr, values, trail) => {
-  const known = trail?.values.get(expr);
-  if (known) return known;
-  spend(3);
-  const args = expr.args?.map((arg) => fromExpr(arg, values, trail));
-  if (trail) trail.node = expr;
-  const value = args ? applyFunction(expr.type, args) : leafValue(expr, values);
-  trail?.values.set(expr, value);
-  return value;
+const leafValue = ({ type, name }, values) => {
+  if (type === "pi") return PI;
+  if (type === "e") return E;
+  return values?.[name] ?? fail("syntax", { reason: "unknownName", name });
 };
+
+/** What `fromExpr` met: the node it stopped at, a decimal, and the values that are no fractions. */
+export const newTrail = () => ({
+  node: undefined,
+  hasDecimal: false,
+  irrationals: undefined,
+});
+
+const fold = (combine) => (ratios) => {
+  let result = ratios[0];
+  for (let i = 1; i < ratios.length; i++) result = combine(result, ratios[i]);
+  return result;
+};
+
+// Most input is fractions throughout, and these skip building values for it.
+const ON_RATIONALS = {
+  sum: fold(Rational.add),
+  product: fold(Rational.multiply),
+  quotient: fold(Rational.divide),
+  negate: (ratios) => Rational.negate(ratios[0]),
+  power: (ratios) =>
+    ratios[0].numerator !== 0 && ratios[1].denominator === 1
+      ? Rational.power(ratios[0], ratios[1].numerator)
+      : undefined,
+};
+
+const asValue = (result) =>
+  result.denominator ? Terms.fromRational(result) : result;
+
+/** Returns a Rational where it can, else a value. */
+const walk = (expr, values, trail) => {
+  const { args, type } = expr;
+  if (!args) {
+    trail.node = expr;
+    if (type !== "number") return leafValue(expr, values);
+    trail.hasDecimal ||= isDecimal(expr);
+    return Rational.fromDecimal(expr.text);
+  }
+  const known = trail.irrationals?.get(expr);
+  if (known) return known;
+  spend(3 * args.length);
+  const inner = [];
+  let areRational = true;
+  for (let i = 0; i < args.length; i++) {
+    inner[i] = walk(args[i], values, trail);
+    if (!inner[i].denominator) areRational = false;
+  }
+  trail.node = expr;
+  const ratio = areRational && ON_RATIONALS[type]?.(inner);
+  if (ratio) return ratio;
+  for (let i = 0; i < inner.length; i++) inner[i] = asValue(inner[i]);
+  const value = applyFunction(type, inner);
+  const plain = Terms.asRational(value);
+  if (!plain) (trail.irrationals ??= new Map()).set(expr, value);
+  return plain ?? value;
+};
+
+/** The value of a tree, with `values` for its variables. */
+export const fromExpr = (expr, values, trail = newTrail()) =>
+  asValue(walk(expr, values, trail));

@@ -72,13 +72,21 @@ export const remainder = (a, b) => {
 };
 
 /** `a / b` rounded down, for a positive `b`. */
-export const floorQuotient = (a, b) =>
-  a < 0 ? add(quotient(add(a, 1), b), -1) : quotient(a, b);
+export const floorQuotient = (a, b) => {
+  if (typeof a === "number" && typeof b === "number")
+    return Math.floor(a / b) + 0;
+  return a < 0 ? add(quotient(add(a, 1), b), -1) : quotient(a, b);
+};
 
 /** `exponent` is a number of at least 0. */
 export const power = (base, exponent) => {
   if (exponent === 0) return 1;
   if (exponent === 1) return base;
+  if (typeof base === "number" && exponent < 53) {
+    let product = base;
+    for (let i = 1; i < exponent; i++) product *= base;
+    if (product <= LIMIT && product >= -LIMIT) return product;
+  }
   checkBits((bitLength(base) - 1) * exponent);
   const half = power(base, Math.floor(exponent / 2));
   const square = multiply(half, half);
@@ -120,11 +128,7 @@ const bigGcd = (a, b) => {
   return small === 0n ? of(large) : gcd(Number(small), remainder(large, small));
 };
 
-/** Never negative. */
-export const gcd = (a, b) => {
-  if (a === 1 || b === 1) return 1;
-  if (typeof a !== "number" || typeof b !== "number")
-    return bigGcd(BigInt(abs(a)), BigInt(abs(b)));
+export const safeGcd = (a, b) => {
   let x = a;
   let y = b;
   while (y !== 0) {
@@ -132,7 +136,14 @@ export const gcd = (a, b) => {
     x = y;
     y = rest;
   }
-  return Math.abs(x);
+  return x < 0 ? -x : x;
+};
+
+/** Never negative. */
+export const gcd = (a, b) => {
+  if (typeof a === "number" && typeof b === "number") return safeGcd(a, b);
+  if (a === 1 || b === 1) return 1;
+  return bigGcd(BigInt(abs(a)), BigInt(abs(b)));
 };
 
 export const lcm = (a, b) =>

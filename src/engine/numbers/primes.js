@@ -3,7 +3,7 @@ import * as Integer from "./integer.js";
 
 /** Every prime below this is always found. */
 export const SMALL_PRIME_LIMIT = 1000;
-const TRIAL_LIMIT = 30_000;
+const TRIAL_LIMIT = 10_000;
 
 export const primesUpTo = (limit) => {
   const isComposite = new Uint8Array(limit + 1);
@@ -33,6 +33,7 @@ const divideOut = (n, factor) => {
 
 /** `n` has no small prime factor, so a root of it is not small either. */
 const asPerfectPower = (n) => {
+  if (n < SMALL_PRIME_LIMIT * SMALL_PRIME_LIMIT) return { base: n, count: 1 };
   const highest = Integer.log2(n) / Math.log2(SMALL_PRIME_LIMIT);
   for (const index of SMALL_PRIMES) {
     if (index > highest) break;
@@ -44,36 +45,44 @@ const asPerfectPower = (n) => {
   return { base: n, count: 1 };
 };
 
+const splitSafe = (n) => {
+  const powers = [];
+  let rest = n;
+  let base = 2;
+  // Past the cube root, what is left is a square or has no square factor.
+  for (
+    let i = 1;
+    base < TRIAL_LIMIT &&
+    base * base * (base < SMALL_PRIME_LIMIT ? 1 : base) <= rest;
+    base = SMALL_PRIMES[i++] ?? base + 2
+  ) {
+    let count = 0;
+    for (; rest % base === 0; rest /= base) count++;
+    if (count > 0) powers.push({ base, count });
+  }
+  spend(2 + base / 20);
+  if (rest > 1) powers.push(asPerfectPower(rest));
+  return powers;
+};
+
 /**
  * Writes a positive Integer as [{ base, count }]. The bases are coprime and no
  * perfect powers; only the last may be composite.
  */
 export const splitInteger = (n) => {
+  if (typeof n === "number") return splitSafe(n);
   const powers = [];
   let rest = n;
-  const take = (base) => {
+  let smallPart = Integer.gcd(n, PRIMORIAL);
+  for (let i = 0; smallPart > 1; i++) {
+    const base = SMALL_PRIMES[i];
+    if (Integer.remainder(smallPart, base) !== 0) continue;
+    smallPart = Integer.quotient(smallPart, base);
     const divided = divideOut(rest, base);
     powers.push({ base, count: divided.count });
     rest = divided.rest;
-  };
-
-  let smallPart = typeof n === "number" ? n : Integer.gcd(n, PRIMORIAL);
-  for (const prime of SMALL_PRIMES) {
-    if (prime * prime > smallPart) break;
-    if (Integer.remainder(smallPart, prime) !== 0) continue;
-    take(prime);
-    smallPart =
-      typeof n === "number" ? rest : Integer.quotient(smallPart, prime);
   }
-  if (smallPart > 1 && smallPart < SMALL_PRIME_LIMIT) take(smallPart);
-
-  // Past the cube root, what is left is a square or has no square factor.
-  let trial = SMALL_PRIME_LIMIT + 1;
-  if (typeof rest === "number")
-    for (; trial < TRIAL_LIMIT && trial * trial * trial <= rest; trial += 2)
-      if (rest % trial === 0) take(trial);
-  spend(10 + (trial - SMALL_PRIME_LIMIT) / 20);
-
-  if (rest !== 1) powers.push(asPerfectPower(rest));
-  return powers;
+  return powers.concat(
+    typeof rest === "number" ? splitSafe(rest) : asPerfectPower(rest),
+  );
 };

@@ -9,18 +9,39 @@ const MAX_DIGITS = 4000;
 export const MAX_BITS = MAX_DIGITS * Math.log2(10);
 const TOO_LARGE = 10n ** BigInt(MAX_DIGITS);
 const TOO_NEGATIVE = -TOO_LARGE;
+// Two products of numbers below this add up to a safe integer.
+const SMALL = 2 ** 26;
 const SAFE_DIGITS = 15;
 const DECIMAL = /^([+-]?)(\d*)\.?(\d*)(?:e([+-]?\d+))?$/i;
 
-const isOversized = (part) =>
-  typeof part !== "number" && (part >= TOO_LARGE || part <= TOO_NEGATIVE);
+const isOversized = (big) => big >= TOO_LARGE || big <= TOO_NEGATIVE;
 
 const make = (numerator, denominator) =>
-  isOversized(numerator) || isOversized(denominator)
+  (typeof numerator !== "number" && isOversized(numerator)) ||
+  (typeof denominator !== "number" && isOversized(denominator))
     ? fail("tooLarge")
     : { numerator, denominator };
 
+/** For safe integers, the denominator positive. */
+const reduceSafe = (numerator, denominator) => {
+  const common =
+    denominator === 1 ? 1 : Integer.safeGcd(numerator, denominator);
+  return {
+    numerator: numerator / common + 0,
+    denominator: denominator / common,
+  };
+};
+
+const isSmall = ({ numerator, denominator }) =>
+  typeof numerator === "number" &&
+  typeof denominator === "number" &&
+  numerator < SMALL &&
+  numerator > -SMALL &&
+  denominator < SMALL;
+
 const reduce = (numerator, denominator) => {
+  if (typeof numerator === "number" && typeof denominator === "number")
+    return reduceSafe(numerator, denominator);
   const common = Integer.gcd(numerator, denominator);
   if (common === 1) return make(numerator, denominator);
   return make(
@@ -31,6 +52,8 @@ const reduce = (numerator, denominator) => {
 
 /** From whole numbers or bigints. */
 export const of = (numerator, denominator = 1) => {
+  if (denominator > 0 && isSmall({ numerator, denominator }))
+    return reduceSafe(numerator, denominator);
   const top = Integer.of(numerator);
   if (denominator === 1) return make(top, 1);
   const bottom = Integer.of(denominator);
@@ -44,11 +67,26 @@ export const ZERO = of(0);
 export const ONE = of(1);
 export const HALF = of(1, 2);
 
+/** Unsigned digits with at most one point, few enough to be safe. */
+const fromShortDecimal = (text) => {
+  let numerator = 0;
+  let denominator = 0;
+  for (let i = 0; i < text.length; i++) {
+    const digit = text.charCodeAt(i) - 48;
+    if (digit >= 0 && digit <= 9) {
+      numerator = 10 * numerator + digit;
+      denominator *= 10;
+    } else if (text[i] === "." && denominator === 0 && i > 0) denominator = 1;
+    else return undefined;
+  }
+  return reduceSafe(numerator, denominator || 1);
+};
+
 /** Reads "-12.5" or "6.022E23" exactly, and a float as the decimal it prints as. */
 export const fromDecimal = (decimal) => {
   const text = `${decimal}`;
-  if (text.length <= SAFE_DIGITS && /^\d+$/.test(text))
-    return { numerator: Number(text), denominator: 1 };
+  const short = text && text.length <= SAFE_DIGITS && fromShortDecimal(text);
+  if (short) return short;
   const [, sign, whole, fraction, exponent = 0] = DECIMAL.exec(text) ?? [];
   if (!whole && !fraction) fail("syntax");
   const padded = whole + fraction;
@@ -79,6 +117,11 @@ export const negate = (a) => ({
 export const abs = (a) => (a.numerator < 0 ? negate(a) : a);
 
 export const add = (a, b) => {
+  if (isSmall(a) && isSmall(b))
+    return reduceSafe(
+      a.numerator * b.denominator + b.numerator * a.denominator,
+      a.denominator * b.denominator,
+    );
   if (a.denominator === b.denominator)
     return reduce(Integer.add(a.numerator, b.numerator), a.denominator);
   // Only the denominators' common factor can cancel, which keeps the gcds small.
@@ -99,6 +142,8 @@ export const add = (a, b) => {
 export const subtract = (a, b) => add(a, negate(b));
 
 export const multiply = (a, b) => {
+  if (isSmall(a) && isSmall(b))
+    return reduceSafe(a.numerator * b.numerator, a.denominator * b.denominator);
   if (a.denominator === 1 && b.denominator === 1)
     return make(Integer.multiply(a.numerator, b.numerator), 1);
   const first = Integer.gcd(a.numerator, b.denominator);
@@ -127,7 +172,7 @@ export const divide = (a, b) => multiply(a, invert(b));
 const wholePower = (base, exponent) => {
   if (base === 0 || base === 1) return base;
   if (base === -1) return Integer.isOdd(exponent) ? -1 : 1;
-  if (exponent > MAX_BITS / Integer.log2(Integer.abs(base)) + 1)
+  if (exponent > 3 && exponent > MAX_BITS / Integer.log2(Integer.abs(base)) + 1)
     fail("tooLarge");
   return Integer.power(base, exponent);
 };

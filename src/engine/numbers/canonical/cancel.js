@@ -52,22 +52,24 @@ const orderOf = (factors) => {
   return first ? Rational.sign(first.exponent) : 0;
 };
 
-const extremeTerm = (value, direction) =>
-  value.reduce((a, b) => (orderOf(ratioOf(a, b)) === direction ? a : b));
+const leadingTerm = (value) =>
+  value.reduce((a, b) => (orderOf(ratioOf(a, b)) > 0 ? a : b));
 
 /** `a / b` by long division, if that leaves no remainder. */
 export const divideExactly = (a, b) => {
   if (a.length < 2 || b.length < 2) return undefined;
-  const leading = extremeTerm(b, 1);
+  const leading = leadingTerm(b);
   if (!quickSign([leading])) return undefined;
-  const last = { factors: ratioOf(extremeTerm(a, -1), extremeTerm(b, -1)) };
+  const isNewDivisor = (factor) =>
+    factor.exponent.numerator < 0 &&
+    !isRadical(factor) &&
+    !a.some((term) => Terms.exponentIn(term, factor.atom).numerator < 0);
   const parts = [];
   for (let rest = a; rest.length > 0;) {
-    spend(4 * rest.length);
-    const term = extremeTerm(rest, 1);
+    spend(10 * rest.length);
+    const term = leadingTerm(rest);
     const factors = ratioOf(term, leading);
-    const beyond = ratioOf({ factors }, last).filter((it) => !isRadical(it));
-    if (orderOf(beyond) < 0 || parts.length > a.length + MAX_TERMS)
+    if (factors.some(isNewDivisor) || parts.length > a.length + MAX_TERMS)
       return undefined;
     const ratio = Rational.divide(term.coefficient, leading.coefficient);
     const part = assemble(ratio, factors);

@@ -87,13 +87,15 @@ export const encloseTightly = (value, bits) =>
     bits + 16,
   ) ?? giveUp();
 
+const isPositive = ({ atom }) => atom.isPositive;
+
 const evidentSign = (value) => {
   if (value.length === 0) return 0;
-  const sign = Rational.sign(value[0].coefficient);
-  return value.every((term) => Rational.sign(term.coefficient) === sign) &&
-    hasOnly(value, ({ atom }) => atom.isPositive)
-    ? sign
-    : undefined;
+  const isAbove = value[0].coefficient.numerator > 0;
+  for (let i = 1; i < value.length; i++)
+    if (value[i].coefficient.numerator > 0 !== isAbove) return undefined;
+  if (!hasOnly(value, isPositive)) return undefined;
+  return isAbove ? 1 : -1;
 };
 
 /** The sign, if the form or one cheap interval shows it. */

@@ -14,15 +14,25 @@ const logOfAtom = (atom) => {
   return fromAtom(functionAtom("ln", argument, atom.type === "pi"));
 };
 
+const logOfRational = (ratio) =>
+  splitRational(ratio)
+    .map(({ base, count }) =>
+      Terms.termOf(Rational.of(count), [
+        { atom: integerLogAtom(base), exponent: Rational.ONE },
+      ]),
+    )
+    .sort((a, b) => (a.key < b.key ? -1 : 1));
+
 /** The natural logarithm of a positive value, split over its factors. */
 export const logarithm = (value) => {
+  const ratio = Terms.asRational(value);
+  if (ratio) return logOfRational(ratio);
   const { coefficient, factors } = factorOutPositive(value);
-  return Terms.addAll([
-    ...splitRational(coefficient).map(({ base, count }) =>
-      scale(fromAtom(integerLogAtom(base)), Rational.of(count)),
-    ),
-    ...factors.map(({ atom, exponent }) => scale(logOfAtom(atom), exponent)),
-  ]);
+  return factors.reduce(
+    (sum, { atom, exponent }) =>
+      Terms.add(sum, scale(logOfAtom(atom), exponent)),
+    logOfRational(coefficient),
+  );
 };
 
 const exponentialOfTerm = (term) => {

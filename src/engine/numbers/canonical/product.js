@@ -70,25 +70,27 @@ export const assemble = (coefficient, factors) => {
   const kept = [];
   let ratio = coefficient;
   let opened = ONE;
-  for (const factor of factors) {
-    const { atom, exponent } = factor;
-    const times = Integer.floorQuotient(
-      exponent.numerator,
-      exponent.denominator,
-    );
-    if (Integer.abs(times) > MAX_EXPONENT) fail("tooLarge");
-    const sum = times !== 0 && atom.type === "group" && openGroup(atom, times);
+  for (let i = 0; i < factors.length; i++) {
+    const { atom, exponent } = factors[i];
+    const { numerator, denominator } = exponent;
+    if (numerator > 0 && numerator < denominator) {
+      kept.push(factors[i]);
+      continue;
+    }
+    const times = Integer.floorQuotient(numerator, denominator);
+    if (times > MAX_EXPONENT || times < -MAX_EXPONENT) fail("tooLarge");
+    const sum = atom.type === "group" && openGroup(atom, times);
     if (sum) opened = multiply(opened, sum);
-    else if (times !== 0 && atom.type === "radical")
+    else if (atom.type === "radical")
       ratio = Rational.multiply(
         ratio,
         Rational.power(Rational.of(atom.base), times),
       );
     else {
-      kept.push(factor);
+      kept.push(factors[i]);
       continue;
     }
-    if (!Rational.isInteger(exponent))
+    if (denominator !== 1)
       kept.push({
         atom,
         exponent: Rational.subtract(exponent, Rational.of(times)),
@@ -111,8 +113,8 @@ export const multiply = (a, b) => {
   const bRatio = asRational(b);
   if (bRatio) return scale(a, bRatio);
   const parts = [];
-  for (const left of a)
-    for (const right of b) parts.push(multiplyTerms(left, right));
+  for (let i = 0; i < a.length; i++)
+    for (let j = 0; j < b.length; j++) parts.push(multiplyTerms(a[i], b[j]));
   return addAll(parts);
 };
 

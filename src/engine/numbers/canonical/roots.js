@@ -23,24 +23,41 @@ export const splitRational = ({ numerator, denominator }) => {
   ];
 };
 
-const radicalFactors = (ratio) =>
-  splitRational(ratio)
-    .map(({ base, count }) => ({
-      atom: radicalAtom(base),
-      exponent: Rational.of(count),
-    }))
-    .sort((a, b) => (a.atom.key < b.atom.key ? -1 : 1));
+const byAtom = (a, b) => (a.atom.key < b.atom.key ? -1 : 1);
+
+/** A positive Rational to a power. Only primes that stay under the root become atoms. */
+const powerOfRational = (ratio, exponent) => {
+  const powers = splitRational(ratio);
+  const factors = [];
+  let coefficient = Rational.ONE;
+  for (let i = 0; i < powers.length; i++) {
+    const { base, count } = powers[i];
+    const { denominator } = exponent;
+    const total = Integer.multiply(count, exponent.numerator);
+    const whole = Integer.floorQuotient(total, denominator);
+    const left = Integer.subtract(total, Integer.multiply(whole, denominator));
+    if (whole !== 0)
+      coefficient = Rational.multiply(
+        coefficient,
+        Rational.power({ numerator: base, denominator: 1 }, whole),
+      );
+    if (left !== 0)
+      factors.push({
+        atom: radicalAtom(base),
+        exponent: Rational.of(left, denominator),
+      });
+  }
+  if (factors.length > 1) factors.sort(byAtom);
+  return [Terms.termOf(coefficient, factors)];
+};
 
 const powerOfProduct = ({ coefficient, factors }, exponent) =>
-  assemble(
-    Rational.ONE,
-    Terms.raiseFactors(
-      Terms.mergeFactors(radicalFactors(coefficient), factors),
-      exponent,
-    ),
+  multiply(
+    powerOfRational(coefficient, exponent),
+    assemble(Rational.ONE, Terms.raiseFactors(factors, exponent)),
   );
 
-const isSquareRoot = (factor) =>
+export const isSquareRoot = (factor) =>
   isRadical(factor) && factor.exponent.denominator === 2;
 
 /** √(a + b) = √((a + s)/2) ± √((a − s)/2) with s = √(a² − b²), if s needs no new root. */
@@ -106,6 +123,8 @@ const denest = (value, exponent) => {
 export const rationalPower = (value, exponent) => {
   if (Rational.isInteger(exponent))
     return wholePower(value, exponent.numerator);
+  const ratio = asRational(value);
+  if (ratio) return powerOfRational(ratio, exponent);
   return (
     (value.length > 1 && denest(value, exponent)) ||
     powerOfProduct(factorOutPositive(value), exponent)

@@ -9,7 +9,7 @@ const NO_FACTORS = [];
 export const ZERO = [];
 
 export const fromRational = (coefficient) =>
-  Rational.isZero(coefficient)
+  coefficient.numerator === 0
     ? ZERO
     : [{ coefficient, factors: NO_FACTORS, key: "" }];
 
@@ -32,8 +32,8 @@ export const rationalKey = ({ numerator, denominator }) =>
 
 export const termOf = (coefficient, factors) => {
   let key = "";
-  for (const { atom, exponent } of factors)
-    key += `${atom.key}^${rationalKey(exponent)} `;
+  for (let i = 0; i < factors.length; i++)
+    key += `${factors[i].atom.key}^${rationalKey(factors[i].exponent)} `;
   spend(2 + 2 * factors.length + key.length / 200);
   return { coefficient, factors, key };
 };
@@ -48,6 +48,19 @@ export const loneAtom = ({ factors }) =>
     ? factors[0].atom
     : undefined;
 
+/** The Rational r with a = r·b, if there is one and neither is written as zero. */
+export const proportion = (a, b) => {
+  if (a.length !== b.length || a.length === 0) return undefined;
+  let ratio;
+  for (let i = 0; i < a.length; i++) {
+    if (a[i].key !== b[i].key) return undefined;
+    const next = Rational.divide(a[i].coefficient, b[i].coefficient);
+    if (ratio && !Rational.equals(ratio, next)) return undefined;
+    ratio = next;
+  }
+  return ratio;
+};
+
 /** Equal keys mean equal values. */
 export const keyOf = (value) =>
   value.map((term) => `${rationalKey(term.coefficient)} ${term.key}`).join("+");
@@ -59,17 +72,25 @@ export const withCoefficient = ({ factors, key }, coefficient) => ({
 });
 
 export const scale = (value, ratio) => {
-  if (Rational.isZero(ratio)) return ZERO;
+  if (ratio.numerator === 0) return ZERO;
   spend(value.length);
-  return value.map((term) =>
-    withCoefficient(term, Rational.multiply(term.coefficient, ratio)),
-  );
+  const scaled = new Array(value.length);
+  for (let i = 0; i < value.length; i++) {
+    const { coefficient, factors, key } = value[i];
+    scaled[i] = {
+      coefficient: Rational.multiply(coefficient, ratio),
+      factors,
+      key,
+    };
+  }
+  return scaled;
 };
 
 export const negate = (value) =>
   value.map((term) => withCoefficient(term, Rational.negate(term.coefficient)));
 
 export const add = (a, b) => {
+  if (a.length === 0) return b;
   spend(1 + (a.length + b.length) / 2);
   const terms = [];
   let i = 0;
@@ -91,6 +112,7 @@ export const add = (a, b) => {
 export const subtract = (a, b) => add(a, negate(b));
 
 export const addAll = (values, from = 0, to = values.length) => {
+  if (to - from === 2) return add(values[from], values[from + 1]);
   if (to - from <= 1) return to > from ? values[from] : ZERO;
   const middle = (from + to) >> 1;
   return add(addAll(values, from, middle), addAll(values, middle, to));
@@ -98,6 +120,7 @@ export const addAll = (values, from = 0, to = values.length) => {
 
 /** The factors of a product. */
 export const mergeFactors = (a, b) => {
+  if (a.length === 0 || b.length === 0) return a.length === 0 ? b : a;
   const factors = [];
   let i = 0;
   let j = 0;
@@ -127,15 +150,18 @@ export const invertFactors = (factors) =>
 export const exponentIn = ({ factors }, { key }) =>
   factors.find(({ atom }) => atom.key === key)?.exponent ?? Rational.ZERO;
 
-/** The first factor of any term that passes `test`. */
-export const findFactor = (value, test) => {
-  for (const { factors } of value)
-    for (const factor of factors) if (test(factor)) return factor;
+/** The first factor of any term for which `test` gives `wanted`. */
+export const findFactor = (value, test, wanted = true) => {
+  // Iterators are slow without a JIT, and nearly every operation comes through here.
+  for (let i = 0; i < value.length; i++) {
+    const { factors } = value[i];
+    for (let j = 0; j < factors.length; j++)
+      if (!test(factors[j]) !== wanted) return factors[j];
+  }
   return undefined;
 };
 
-export const hasOnly = (value, test) =>
-  !findFactor(value, (factor) => !test(factor));
+export const hasOnly = (value, test) => !findFactor(value, test, false);
 
 /**
  * Writes a value as a sum of `shared` × `rest`, where `shared` holds the factors

@@ -47,11 +47,19 @@ const TANGENTS = new Map([
   [75, surd(1, [2, 1], [1, 3])],
 ]);
 
-const lookUp = (table, { numerator, denominator }) =>
-  denominator <= 12 ? table.get((180 * numerator) / denominator) : undefined;
+/** From 0 up to 360, for the angles that the tables may hold; NaN for others. */
+const inTableDegrees = ({ numerator, denominator }) => {
+  if (denominator > 12) return NaN;
+  const turn = 2 * denominator;
+  return (
+    (180 * ((Integer.remainder(numerator, turn) + turn) % turn)) / denominator
+  );
+};
 
 /** An angle as `multiple`·π + `rest`. */
 export const splitAngle = (angle) => {
+  if (angle.length === 1 && angle[0].key === PI[0].key)
+    return { multiple: angle[0].coefficient, rest: ZERO };
   const turning = angle.find((term) => term.key === PI[0].key);
   return {
     multiple: turning?.coefficient ?? Rational.ZERO,
@@ -60,15 +68,12 @@ export const splitAngle = (angle) => {
 };
 
 /** A multiple of π as a quadrant from 0 to 3 and what is left, below 1/2. */
-const splitQuadrant = ({ numerator, denominator }) => {
-  const twice = Integer.multiply(2, numerator);
-  const quarters = Integer.floorQuotient(twice, denominator);
+const splitQuadrant = (multiple) => {
+  const twice = Integer.multiply(2, multiple.numerator);
+  const quarters = Integer.floorQuotient(twice, multiple.denominator);
   return {
     quadrant: (Integer.remainder(quarters, 4) + 4) % 4,
-    left: Rational.of(
-      Integer.subtract(twice, Integer.multiply(quarters, denominator)),
-      Integer.multiply(2, denominator),
-    ),
+    left: Rational.subtract(multiple, Rational.of(quarters, 2)),
   };
 };
 
@@ -76,11 +81,16 @@ const complement = (multiple) => Rational.subtract(Rational.HALF, multiple);
 
 /** sin(multiple·π), written as the function `type` if it has no simpler form. */
 const sineOfMultiple = (multiple, type) => {
+  const degrees = inTableDegrees(multiple);
+  const known = SINES.get(
+    degrees % 180 > 90 ? 180 - (degrees % 180) : degrees % 180,
+  );
+  if (known) return degrees < 180 ? known : negate(known);
   const { quadrant, left } = splitQuadrant(multiple);
   const acute = quadrant % 2 ? complement(left) : left;
-  const size =
-    lookUp(SINES, acute) ??
-    fromAtom(acuteAtom(type, type === "sin" ? acute : complement(acute)));
+  const size = fromAtom(
+    acuteAtom(type, type === "sin" ? acute : complement(acute)),
+  );
   return quadrant < 2 ? size : negate(size);
 };
 
@@ -153,7 +163,8 @@ export const tangent = (angle) => {
   if (rest.length === 0) {
     const { quadrant, left } = splitQuadrant(multiple);
     const acute = quadrant % 2 ? complement(left) : left;
-    const size = lookUp(TANGENTS, acute) ?? fromAtom(acuteAtom("tan", acute));
+    const size =
+      TANGENTS.get(inTableDegrees(acute)) ?? fromAtom(acuteAtom("tan", acute));
     return quadrant % 2 ? negate(size) : size;
   }
   if (isOfInverses(rest)) {

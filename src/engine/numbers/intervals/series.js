@@ -31,10 +31,10 @@ const countTerms = ({ above, below }, log2Y, bits) => {
 export const sumSeries = (series, y, bits) => {
   if (Interval.magnitude(y) > (series === ATAN ? -2 : 0))
     throw Interval.TOO_WIDE;
-  checkBits(3 * bits + 200);
   const { low, high } = Interval.rescale(y, -bits);
   const log2Y = Integer.log2((low < 0n ? -low : low) + 1n) - bits;
   const count = countTerms(series, log2Y, bits);
+  checkBits(2 * bits + count * Math.log2(series.below(count)));
   spend(10 + count * (3 + (bits * bits) / 8e5) + (bits * bits) / 20_000);
 
   // Dividing is very slow on Hermes, so all terms share one division at the end.

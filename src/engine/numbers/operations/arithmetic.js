@@ -9,15 +9,24 @@ import * as Quotient from "../canonical/quotient.js";
 import { rationalPower } from "../canonical/roots.js";
 import * as Terms from "../canonical/terms.js";
 import * as Integer from "../integer.js";
+import { SMALL_PRIME_LIMIT } from "../primes.js";
 import { tidy } from "../proofs/tidy.js";
 import { decideSign } from "../proofs/zero.js";
 import * as Rational from "../rational.js";
 
 const { ONE, ZERO, asRational, fromRational, negate } = Terms;
 
+const isPrimeRadical = ({ atom }) =>
+  atom.type === "radical" && atom.base < SMALL_PRIME_LIMIT ** 2;
+
 export const outsideDomain = (reason) => fail("domain", { reason });
 
 export const signOrGiveUp = (value) => decideSign(value) ?? giveUp();
+
+/** Radicals of different primes are independent, so a sum of them is never zero. */
+const isNonZero = (value) =>
+  (value.length > 0 && Terms.hasOnly(value, isPrimeRadical)) ||
+  signOrGiveUp(value) !== 0;
 
 export const add = (a, b) => tidy(Terms.add(a, b));
 
@@ -32,24 +41,29 @@ const shorten = (value) => {
   return signOrGiveUp(value) === 0 ? ZERO : Quotient.wholePower(value, 1);
 };
 
-export const multiply = (a, b) =>
-  tidy(
-    a.length > 2 || b.length > 2
-      ? Product.multiply(
-          b.length > 1 ? shorten(a) : a,
-          a.length > 1 ? shorten(b) : b,
-        )
-      : Product.multiply(a, b),
+export const multiply = (a, b) => {
+  const ratio = asRational(a);
+  if (ratio) return Terms.scale(b, ratio);
+  const areSums = a.length > 1 && b.length > 1;
+  return tidy(
+    areSums ? Product.multiply(shorten(a), shorten(b)) : Product.multiply(a, b),
   );
+};
+
+const divideByNonZero = (a, b) => {
+  const ratio = Terms.proportion(a, b);
+  if (ratio) return fromRational(ratio);
+  const isSum = a.length > 1 && b.length > 1 && !Product.isSmallSurd(b);
+  const inverse = isSum && divideExactly(b, a);
+  return inverse
+    ? tidy(Quotient.invert(inverse))
+    : multiply(a, Quotient.invert(b));
+};
 
 export const divide = (a, b) => {
   const ratio = asRational(b);
   if (ratio) return Terms.scale(a, Rational.invert(ratio));
-  if (signOrGiveUp(b) === 0) fail("divisionByZero");
-  const isSum = a.length > 1 && b.length > 1 && !Product.isSmallSurd(b);
-  const inverse = isSum && divideExactly(b, a);
-  if (inverse) return tidy(Quotient.invert(inverse));
-  return multiply(a, Quotient.invert(b));
+  return isNonZero(b) ? divideByNonZero(a, b) : fail("divisionByZero");
 };
 
 /** Refuses a power so far out of range that it has no decimal. */
@@ -93,8 +107,7 @@ export const power = (base, exponent) => {
   if (times && Rational.isInteger(times)) {
     const ratio = asRational(base);
     if (ratio) return fromRational(Rational.power(ratio, times.numerator));
-    if (times.numerator <= 0 && signOrGiveUp(base) === 0)
-      return powerOfZero(exponent);
+    if (times.numerator <= 0 && !isNonZero(base)) return powerOfZero(exponent);
     if (times.numerator === 0) return ONE;
     return tidy(Quotient.wholePower(base, times.numerator));
   }
@@ -104,7 +117,10 @@ export const power = (base, exponent) => {
 };
 
 export const root = (radicand, index) => {
-  if (signOrGiveUp(index) === 0) outsideDomain("zeroIndex");
+  const ratio = asRational(index);
+  if (ratio?.numerator > 0)
+    return power(radicand, fromRational(Rational.invert(ratio)));
+  if (!isNonZero(index)) outsideDomain("zeroIndex");
   return power(radicand, divide(ONE, index));
 };
 
@@ -115,7 +131,7 @@ export const ln = (value) =>
 
 export const log = (value, base) => {
   const above = ln(value);
-  if (signOrGiveUp(base) <= 0 || signOrGiveUp(Terms.subtract(base, ONE)) === 0)
+  if (signOrGiveUp(base) <= 0 || !isNonZero(Terms.subtract(base, ONE)))
     outsideDomain("logBase");
-  return multiply(above, Quotient.invert(logarithm(base)));
+  return divideByNonZero(above, logarithm(base));
 };

@@ -32,6 +32,8 @@ export const floor = (value) => {
 export const ceil = (value) => negate(floor(negate(value)));
 
 const asInteger = (value, reason) => {
+  const ratio = asRational(value);
+  if (ratio?.denominator === 1) return ratio.numerator;
   const whole = floor(value);
   if (signOrGiveUp(Terms.subtract(value, whole)) !== 0) outsideDomain(reason);
   return asRational(whole).numerator;

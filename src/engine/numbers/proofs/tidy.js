@@ -7,6 +7,7 @@ import {
 import { estimateTerm, nearbyFraction } from "../canonical/estimate.js";
 import { squareRoot } from "../canonical/roots.js";
 import * as Terms from "../canonical/terms.js";
+import { SMALL_PRIME_LIMIT } from "../primes.js";
 import * as Rational from "../rational.js";
 import { isProvenZero } from "./zero.js";
 
@@ -41,19 +42,18 @@ const recognise = (value) => {
   if (hiding.length === 0) return value;
   const isLone =
     hiding.length === 1 && hiding[0].factors.filter(mayHide).length === 1;
-  if (hiding.length === value.length && isLone) return value;
   return (
-    replaceByGuess(value, value) ??
-    (hiding.length < value.length && !isLone
-      ? replaceByGuess(value, hiding)
-      : undefined) ??
+    (!isLone && replaceByGuess(value, hiding)) ||
+    (hiding.length < value.length && replaceByGuess(value, value)) ||
     value
   );
 };
 
+const needsCare = ({ atom }) => atom.mayHide || atom.base > SMALL_PRIME_LIMIT;
+
 /** The simplest form of a value that arithmetic term by term has produced. */
 export const tidy = (value) => {
-  if (Terms.asRational(value)) return value;
+  if (!Terms.findFactor(value, needsCare)) return value;
   const separated = separateBases(value);
   return Terms.findFactor(separated, mayHide)
     ? recognise(cancelDivisors(joinNestedRoots(separated)))

@@ -4,13 +4,16 @@ import * as Expr from "../../expr.js";
 import { attempt } from "../../outcome.js";
 import { E_ATOM, isRadical } from "../canonical/atoms.js";
 import { multiply } from "../canonical/product.js";
+import { isSquareRoot } from "../canonical/roots.js";
 import * as Terms from "../canonical/terms.js";
+import { fromExpr, isDecimal } from "../fromExpr.js";
 import * as Rational from "../rational.js";
 import { toExpr } from "./toExpr.js";
 
 const MAX_PLAIN_TERMS = 8;
 // How much longer the canonical form may be: 3·ln 2 wins from ln 8.
 const ALLOWANCE = 2.5;
+const SHORT = 2 + ALLOWANCE;
 const WRITING_STEPS = 30_000;
 
 const isSchoolRoot = (factor) =>
@@ -27,10 +30,8 @@ const isSchoolFactor = (factor) =>
 const isPlain = (value) =>
   Terms.hasOnly(
     value,
-    value.length <= MAX_PLAIN_TERMS ? isSchoolFactor : isSchoolRoot,
+    value.length <= MAX_PLAIN_TERMS ? isSchoolFactor : isSquareRoot,
   );
-
-export const isDecimal = ({ text }) => text !== undefined && /[.E]/.test(text);
 
 const lengthOf = ({ type, text, args }) => {
   if (!args) return 1 + (text?.length ?? 0) / 4;
@@ -41,13 +42,14 @@ const lengthOf = ({ type, text, args }) => {
 const flatten = (type, trees) =>
   trees.flatMap((tree) => (tree.type === type ? tree.args : [tree]));
 
-/** `values` maps every node of `expr` to its value. */
-export const simplest = (expr, values, options) => {
-  const isPlainNode = (node) => isPlain(values.get(node));
+const shorten = (expr, trail, options) => {
+  const valueOf = (node) => fromExpr(node, undefined, trail);
+  const isPlainNode = (node) =>
+    !trail.irrationals.has(node) || isPlain(valueOf(node));
 
   const joinPlain = ({ type, args }) => {
     const others = args.filter((arg) => !isPlainNode(arg)).map(shortest);
-    const plain = args.filter(isPlainNode).map((arg) => values.get(arg));
+    const plain = args.filter(isPlainNode).map(valueOf);
     if (type === "sum") {
       const total = Terms.addAll(plain);
       const trees = total.length === 0 ? [] : [toExpr(total, options)];
@@ -71,6 +73,7 @@ export const simplest = (expr, values, options) => {
 
   const shortenArgument = (arg) => {
     if (arg.type === "degrees") return asTyped(arg);
+    if (!arg.args && isDecimal(arg)) return arg;
     const short = shortest(arg);
     // log(100!) and 10^(−7.4) read best as they are.
     const slack = isDecimal(arg.type === "negate" ? arg.args[0] : arg) ? 0 : 6;
@@ -89,14 +92,25 @@ export const simplest = (expr, values, options) => {
   };
 
   const shortest = (node) => {
-    const value = values.get(node);
+    const value = valueOf(node);
     if (isPlain(value)) return toExpr(value, options);
+    const write = () => attempt(() => toExpr(value, options), WRITING_STEPS);
+    const early = value.length === 1 ? write() : undefined;
+    if (early?.type && lengthOf(early) <= SHORT) return early;
     const typed = asTyped(node);
-    const canonical = attempt(() => toExpr(value, options), WRITING_STEPS);
-    return canonical.type && lengthOf(canonical) <= lengthOf(typed) + ALLOWANCE
-      ? canonical
-      : typed;
+    const limit = lengthOf(typed) + ALLOWANCE;
+    const canonical = early ?? (value.length < 2 * limit ? write() : undefined);
+    return canonical?.type && lengthOf(canonical) <= limit ? canonical : typed;
   };
 
   return shortest(expr);
+};
+
+/** The result to show for `expr`, given the value and the trail that `fromExpr` made of it. */
+export const simplest = (expr, value, trail, options) => {
+  const ratio = Terms.asRational(value);
+  if (ratio) return Rational.toExpr(ratio);
+  return isPlain(value)
+    ? toExpr(value, options)
+    : shorten(expr, trail, options);
 };

@@ -12,7 +12,7 @@ import * as Integer from "../integer.js";
 import { DEGREE, inDegrees } from "../operations/angles.js";
 import * as Rational from "../rational.js";
 import { gatherLogs, logBaseOf } from "./logGroups.js";
-import { MAX_ROOT_INDEX, powersOf } from "./powers.js";
+import { MAX_ROOT_INDEX, powersOf, radicalPowers } from "./powers.js";
 
 const ANGLE_DIGITS = 12;
 
@@ -29,6 +29,7 @@ const writeDegrees = (value, angle) => {
 
 const writeAtom = (atom, angle) => {
   const { type, argument } = atom;
+  if (type === "radical") return wholeExpr(atom.base);
   if (type === "pi") return Expr.PI;
   if (type === "group") return write(argument, angle);
   if (type === "exp") return Expr.E;
@@ -69,25 +70,38 @@ const writeExponentials = (factors, angle) => {
 
 const isExponential = ({ atom }) => atom.type === "exp";
 
+const withSign = (coefficient, size) =>
+  coefficient.numerator < 0 ? Expr.negate(size) : size;
+
+/** The coefficient's size times the trees `above`, over the trees `below`. */
+const fractionOf = ({ numerator, denominator }, above, below) => {
+  spend(10);
+  if (numerator !== 1 && numerator !== -1)
+    above.unshift(wholeExpr(Integer.abs(numerator)));
+  if (denominator !== 1) below.unshift(wholeExpr(denominator));
+  const top = Expr.product(above);
+  return below.length === 0 ? top : Expr.quotient(top, Expr.product(below));
+};
+
 /** The term's size times the trees in `extras`, as one fraction. */
 const writeFraction = ({ coefficient, factors }, extras, angle) => {
-  spend(5 + 5 * factors.length);
-  const exponentials = factors.filter(isExponential);
-  const areJoined = exponentials.some(({ atom }) => atom.key !== E_ATOM.key);
-  const size = Integer.abs(coefficient.numerator);
-  const above = size === 1 ? [] : [wholeExpr(size)];
-  const below =
-    coefficient.denominator === 1 ? [] : [wholeExpr(coefficient.denominator)];
-  const powers = areJoined
+  spend(10 * factors.length);
+  const areJoined = factors.some(
+    ({ atom }) => atom.type === "exp" && atom.key !== E_ATOM.key,
+  );
+  const apart = areJoined
     ? factors.filter((it) => !isExponential(it))
     : factors;
-  for (const power of powersOf(powers))
+  const above = [];
+  const below = [];
+  powersOf(apart).forEach((power) =>
     (power.exponent.numerator > 0 ? above : below).push(
       writePower(power, angle),
-    );
-  if (areJoined) above.push(...writeExponentials(exponentials, angle));
-  const top = Expr.product([...above, ...extras]);
-  return below.length === 0 ? top : Expr.quotient(top, Expr.product(below));
+    ),
+  );
+  if (areJoined)
+    above.push(...writeExponentials(factors.filter(isExponential), angle));
+  return fractionOf(coefficient, above.concat(extras), below);
 };
 
 /** An inverse function that is written in degrees leaves a factor π/180 behind. */
@@ -116,13 +130,13 @@ const writePart = ({ term, argument }, angle) => {
       )
     : term;
   const size = writeFraction(inAngleUnit(rest, angle), extras, angle);
-  return term.coefficient.numerator < 0 ? Expr.negate(size) : size;
+  return withSign(term.coefficient, size);
 };
 
 /** Fractions first, then roots from small to large, then the rest. */
-const rankOf = ({ term, argument }) =>
-  !argument && term.factors.every(isRadical)
-    ? Math.min(estimateTerm({ ...term, coefficient: Rational.ONE }), 1e300)
+const rankOf = ({ factors }) =>
+  factors.every(isRadical)
+    ? Math.min(estimateTerm({ coefficient: Rational.ONE, factors }), 1e300)
     : Number.MAX_VALUE;
 
 /** A sum starts with a positive term if it has one: √2 − 1. */
@@ -132,21 +146,37 @@ const sumOf = (trees) => {
   return Expr.sum(trees);
 };
 
-const writeParts = (parts, angle) =>
-  parts
-    .map((part, at) => ({ part, at, rank: rankOf(part) }))
+const inOrder = (items, rank) =>
+  items
+    .map((item, at) => ({ item, at, rank: rank(item) }))
     .sort((a, b) => a.rank - b.rank || a.at - b.at)
-    .map(({ part }) => writePart(part, angle));
+    .map(({ item }) => item);
+
+const writeParts = (parts, angle) =>
+  inOrder(parts, (it) =>
+    it.argument ? Number.MAX_VALUE : rankOf(it.term),
+  ).map((part) => writePart(part, angle));
+
+const writeRootTerm = ({ coefficient, factors }) =>
+  factors.length === 0
+    ? Rational.toExpr(coefficient)
+    : withSign(
+        coefficient,
+        fractionOf(
+          coefficient,
+          radicalPowers(factors).map((it) => writePower(it)),
+          [],
+        ),
+      );
 
 /** (1 + √5)/2 has one bar; 1 + √10/2 has no need of it. */
-const writeSurd = (value, angle) => {
-  const { denominator } = rationalContent(value);
+const writeSurd = (value) => {
+  if (value.length === 1) return writeRootTerm(value[0]);
   const hasOneBar = value.every((it) => it.coefficient.denominator !== 1);
-  const above = hasOneBar
-    ? Terms.scale(value, Rational.of(denominator))
-    : value;
-  const sum = sumOf(writeParts(gatherLogs(above), angle));
-  return hasOneBar ? Expr.quotient(sum, wholeExpr(denominator)) : sum;
+  if (!hasOneBar) return sumOf(inOrder(value, rankOf).map(writeRootTerm));
+  const { denominator } = rationalContent(value);
+  const above = writeSurd(Terms.scale(value, Rational.of(denominator)));
+  return Expr.quotient(above, wholeExpr(denominator));
 };
 
 /** Terms over the same sum share one bar, unless they are logarithms to that base. */
@@ -167,8 +197,8 @@ const writeOverDivisor = ({ shared, rest }, angle) => {
 const write = (value, angle) => {
   const ratio = Terms.asRational(value);
   if (ratio) return Rational.toExpr(ratio);
+  if (Terms.hasOnly(value, isRadical)) return writeSurd(value);
   if (value.length === 1) return writePart(gatherLogs(value)[0], angle);
-  if (Terms.hasOnly(value, isRadical)) return writeSurd(value, angle);
   const fractions = Terms.groupBy(value, Terms.factorsWhere(isDivisor));
   return sumOf(fractions.flatMap((it) => writeOverDivisor(it, angle)));
 };
