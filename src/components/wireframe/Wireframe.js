@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { announce } from "../../device/announce";
@@ -13,20 +13,37 @@ const MAX_FONT_SCALE = 1.4;
 const HEIGHT = 280;
 
 /** A solid with buttons to rotate it, or a flat figure. `label` describes it. */
-export const Wireframe = ({ model, label, ...options }) => {
-  const { t } = useTranslation();
-  const start = { ...START_VIEW, ...model.view };
+export const Wireframe = ({ model, ...options }) => {
+  const [start] = useState({ ...START_VIEW, ...model.view });
   const [view, setView] = useState(start);
-  if (!model.body) return <Figure model={model} label={label} {...options} />;
+  return (
+    <View>
+      <Figure model={model} view={view} {...options} />
+      {model.body && (
+        <RotationButtons
+          view={view}
+          start={start}
+          lowestTilt={model.lowestTilt}
+          onChange={setView}
+        />
+      )}
+    </View>
+  );
+};
 
-  const lowestTilt = model.lowestTilt ?? -MAX_TILT;
+const RotationButtons = memo(function RotationButtons({
+  view,
+  start,
+  lowestTilt = -MAX_TILT,
+  onChange,
+}) {
+  const { t } = useTranslation();
   const show = (next) => {
-    setView(next);
+    onChange(next);
     announce(
-      t("wireframe.view", {
+      t(next.tilt < 0 ? "wireframe.fromBelow" : "wireframe.fromAbove", {
         turn: next.turn,
         tilt: Math.abs(next.tilt),
-        context: next.tilt < 0 ? "below" : undefined,
       }),
     );
   };
@@ -38,38 +55,35 @@ export const Wireframe = ({ model, label, ...options }) => {
       tilt: Math.max(lowestTilt, Math.min(MAX_TILT, view.tilt + step)),
     });
   return (
-    <View>
-      <Figure model={model} view={view} label={label} {...options} />
-      <View style={styles.buttons}>
-        <IconButton
-          command="wireframe.turnLeft"
-          icon="arrow-left"
-          onPress={turn(TURN_STEP)}
-        />
-        <IconButton
-          command="wireframe.turnRight"
-          icon="arrow-right"
-          onPress={turn(-TURN_STEP)}
-        />
-        <IconButton
-          command="wireframe.tiltUp"
-          icon="arrow-up"
-          onPress={tilt(-TILT_STEP)}
-        />
-        <IconButton
-          command="wireframe.tiltDown"
-          icon="arrow-down"
-          onPress={tilt(TILT_STEP)}
-        />
-        <IconButton
-          command="wireframe.reset"
-          icon="restore"
-          onPress={() => show(start)}
-        />
-      </View>
+    <View style={styles.buttons}>
+      <IconButton
+        command="wireframe.turnLeft"
+        icon="arrow-left"
+        onPress={turn(TURN_STEP)}
+      />
+      <IconButton
+        command="wireframe.turnRight"
+        icon="arrow-right"
+        onPress={turn(-TURN_STEP)}
+      />
+      <IconButton
+        command="wireframe.tiltUp"
+        icon="arrow-up"
+        onPress={tilt(-TILT_STEP)}
+      />
+      <IconButton
+        command="wireframe.tiltDown"
+        icon="arrow-down"
+        onPress={tilt(TILT_STEP)}
+      />
+      <IconButton
+        command="wireframe.reset"
+        icon="restore"
+        onPress={() => show(start)}
+      />
     </View>
   );
-};
+});
 
 /** The drawing alone. Without a `label`, screen readers skip it. */
 export const Figure = ({

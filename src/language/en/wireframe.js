@@ -4,6 +4,6 @@ export const wireframe = {
   tiltUp: "Tilt up",
   tiltDown: "Tilt down",
   reset: "Reset the view",
-  view: "Turned {{turn}} degrees, seen from {{tilt}} degrees above",
-  view_below: "Turned {{turn}} degrees, seen from {{tilt}} degrees below",
+  fromAbove: "Turned {{turn}} degrees, seen from {{tilt}} degrees above",
+  fromBelow: "Turned {{turn}} degrees, seen from {{tilt}} degrees below",
 };

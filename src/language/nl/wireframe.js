@@ -4,6 +4,6 @@ export const wireframe = {
   tiltUp: "Omhoog kantelen",
   tiltDown: "Omlaag kantelen",
   reset: "Beginstand",
-  view: "{{turn}} graden gedraaid, {{tilt}} graden van boven gezien",
-  view_below: "{{turn}} graden gedraaid, {{tilt}} graden van onderen gezien",
+  fromAbove: "{{turn}} graden gedraaid, {{tilt}} graden van boven gezien",
+  fromBelow: "{{turn}} graden gedraaid, {{tilt}} graden van onderen gezien",
 };

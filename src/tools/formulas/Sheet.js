@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -140,7 +140,7 @@ const Letter = ({ letter, isChosen, ...props }) => {
   );
 };
 
-const Formula = ({ shape, formula, isInWords }) => {
+const Formula = memo(function Formula({ shape, formula, isInWords }) {
   const { t } = useTranslation();
   const { speak } = useMaths("rad");
   const { meaningOf, nameOf } = useWording(shape);
@@ -166,4 +166,4 @@ const Formula = ({ shape, formula, isInWords }) => {
       )}
     </View>
   );
-};
+});
