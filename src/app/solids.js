@@ -1,0 +1,1 @@
+export { Solids as default } from "../tools/solids/Solids.js";

@@ -1,0 +1,99 @@
+import { useTranslation } from "react-i18next";
+import { Notice, Stack, Text } from "../../../components/controls/index.js";
+import { MathField } from "../../../components/field/MathField.js";
+import { Result } from "../../../components/maths/Result.js";
+import { useMaths } from "../../../components/maths/useMaths.js";
+import { Wireframe } from "../../../components/wireframe/Wireframe.js";
+import { areAllRead, readNumber } from "../exactly.js";
+import { NumberRow } from "../NumberRow.js";
+import { Obstacle } from "../Obstacle.js";
+import { readFormula, revolutionOf } from "./revolution.js";
+import { revolutionModel } from "./revolutionModel.js";
+
+export const SolidOfRevolution = ({ revolution, setWork }) => {
+  const { t } = useTranslation();
+  const outcomes = {
+    formula: readFormula(revolution.formula),
+    from: readNumber(revolution.from),
+    to: readNumber(revolution.to),
+  };
+  const field = (name) => ({
+    label: t(`solids.${name}`),
+    value: revolution[name],
+    onChange: (text) =>
+      setWork({ revolution: { ...revolution, [name]: text } }),
+  });
+
+  return (
+    <>
+      <MathField
+        {...field("formula")}
+        keys="formula"
+        letters="x"
+        failure={outcomes.formula}
+      />
+      <NumberRow
+        fields={["from", "to"].map((name) => ({
+          ...field(name),
+          outcome: outcomes[name],
+        }))}
+      />
+      {areAllRead(Object.values(outcomes)) ? (
+        <Solid
+          formula={outcomes.formula.exact}
+          from={outcomes.from.exact}
+          to={outcomes.to.exact}
+        />
+      ) : (
+        <Obstacle problem="incomplete" />
+      )}
+    </>
+  );
+};
+
+const Solid = (given) => {
+  const { t } = useTranslation();
+  const { speak } = useMaths("rad");
+  const { volume, undefinedAt, ...obstacle } = revolutionOf(given);
+  if (undefinedAt) return <Gap {...undefinedAt} />;
+  if (!volume) return <Obstacle {...obstacle} />;
+
+  const model = revolutionModel(given);
+  return (
+    <>
+      <Result label={t("solids.volume")} outcome={volume} angle="rad" />
+      {model ? (
+        <Stack>
+          <Wireframe
+            model={model}
+            label={t("solids.revolutionDrawing", {
+              formula: speak(given.formula),
+              from: speak(given.from),
+              to: speak(given.to),
+            })}
+          />
+          <Text variant="small">
+            {t("solids.revolutionCaption")}{" "}
+            {model.isStretched && t("solids.stretched")}
+          </Text>
+        </Stack>
+      ) : (
+        <Obstacle problem="notDrawable" />
+      )}
+    </>
+  );
+};
+
+const Gap = ({ exact, value }) => {
+  const { t } = useTranslation();
+  return (
+    <Stack>
+      <Notice>{t("solids.problems.undefinedSomewhere")}</Notice>
+      <Result
+        label={t("solids.undefinedAt")}
+        outcome={exact ? { exact } : { approximately: value }}
+        angle="rad"
+      />
+    </Stack>
+  );
+};

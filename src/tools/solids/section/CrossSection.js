@@ -1,0 +1,129 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+  Heading,
+  Row,
+  Stack,
+  Text,
+} from "../../../components/controls/index.js";
+import { Result } from "../../../components/maths/Result.js";
+import { useMaths } from "../../../components/maths/useMaths.js";
+import { Wireframe } from "../../../components/wireframe/Wireframe.js";
+import { marksOf } from "../../../engine/index.js";
+import { areAllRead, readLength, readNumber } from "../exactly.js";
+import { NumberRow } from "../NumberRow.js";
+import { Obstacle } from "../Obstacle.js";
+import { styles } from "./CrossSection.style.js";
+import { POINT_NAMES, replaced, sectionOf } from "./section.js";
+import { AXIS_NAMES, sectionModel } from "./sectionModel.js";
+
+const exactOf = (outcomes) => outcomes.map(({ exact }) => exact);
+
+export const CrossSection = ({ size, points, setWork }) => {
+  const { t } = useTranslation();
+  const readSize = size.map(readLength);
+  const readPoints = points.map((coordinates) => coordinates.map(readNumber));
+
+  return (
+    <>
+      <Stack>
+        <Heading level={3}>{t("solids.cuboidSize")}</Heading>
+        <NumberRow
+          fields={AXIS_NAMES.map((axis, i) => ({
+            label: t("solids.along", { axis }),
+            value: size[i],
+            outcome: readSize[i],
+            onChange: (text) => setWork({ size: replaced(size, i, text) }),
+          }))}
+        />
+      </Stack>
+      <Stack>
+        <Heading level={3}>{t("solids.threePoints")}</Heading>
+        {POINT_NAMES.map((name, p) => (
+          <NumberRow
+            key={name}
+            title={name}
+            fields={AXIS_NAMES.map((axis, i) => ({
+              label: t("solids.coordinate", { name, axis }),
+              value: points[p][i],
+              outcome: readPoints[p][i],
+              onChange: (text) =>
+                setWork({
+                  points: replaced(points, p, replaced(points[p], i, text)),
+                }),
+            }))}
+          />
+        ))}
+      </Stack>
+      {areAllRead([...readSize, ...readPoints.flat()]) ? (
+        <Section size={exactOf(readSize)} points={readPoints.map(exactOf)} />
+      ) : (
+        <Obstacle problem="incomplete" />
+      )}
+    </>
+  );
+};
+
+const Section = ({ size, points }) => {
+  const { t } = useTranslation();
+  const section = sectionOf({ size, points });
+  const { shape, corners, sides, area } = section;
+  const title =
+    shape &&
+    `${t(`solids.shapes.${shape}`)} ${corners.map(({ name }) => name).join("")}`;
+
+  return (
+    <>
+      <Wireframe
+        model={sectionModel({ size, points, corners })}
+        height={300}
+        label={t(shape ? "solids.sectionDrawing" : "solids.cuboidDrawing", {
+          title,
+        })}
+      />
+      <Obstacle {...section} />
+      {shape && (
+        <>
+          <View>
+            <Heading>{title}</Heading>
+            <Result label={t("solids.area")} outcome={{ exact: area }} />
+            {sides.map(({ names, length }) => (
+              <Result
+                key={names[0]}
+                label={names.join(" = ")}
+                outcome={{ exact: length }}
+              />
+            ))}
+          </View>
+          <Stack>
+            <Heading level={3}>{t("solids.corners")}</Heading>
+            <Row style={styles.corners}>
+              {corners.map((corner) => (
+                <Corner key={corner.name} {...corner} />
+              ))}
+            </Row>
+          </Stack>
+        </>
+      )}
+    </>
+  );
+};
+
+const Corner = ({ name, position }) => {
+  const { t, i18n } = useTranslation();
+  const { print, speak } = useMaths();
+  const [x, y, z] = position.map((part) => speak(part));
+  const written = position.map((part) => print(part).replace(/-/g, "−"));
+  return (
+    <View
+      accessible
+      role="math"
+      aria-label={t("solids.corner", { name, x, y, z })}
+      style={styles.corner}
+    >
+      <Text
+        aria-hidden
+      >{`${name}(${written.join(`${marksOf(i18n.language).separator} `)})`}</Text>
+    </View>
+  );
+};
