@@ -1,5 +1,6 @@
 const BREAKS = ["asymptote", "jump"];
 const FILLED = ["jump", "endpoint", "isolatedPoint"];
+const POINTS = ["zero", "minimum", "maximum", "intersection"];
 
 const featuresOf = (features, index) =>
   features.filter(({ functions }) => functions.includes(index));
@@ -28,3 +29,9 @@ export const endMarks = (features, index) =>
         : []),
     ],
   );
+
+/** Dots on the zeros, extrema and intersections of curve `index`. */
+export const pointMarks = (features, index) =>
+  featuresOf(features, index)
+    .filter(({ type }) => POINTS.includes(type))
+    .map(({ x, y }) => ({ x: x.value, y: y.value }));

@@ -1,1 +1,72 @@
-export const graph = {};
+export const graph = {
+  show: "Panel",
+  tabs: {
+    functions: "Functions",
+    table: "Table",
+    points: "Points",
+    window: "Window",
+  },
+
+  example: "Such as x²−4",
+  addFunction: "Add function",
+  draw: "Show {{name}}",
+  options: "Options for {{name}}",
+  showD1: { draw: "Draw derivative", hide: "Hide derivative" },
+  showD2: { draw: "Draw second derivative", hide: "Hide second derivative" },
+  investigate: "Investigate",
+  delete: "Delete",
+  deleted: "{{title}} deleted",
+
+  decrease: "Decrease {{name}}",
+  increase: "Increase {{name}}",
+  sliderSettings: "Range and step of {{name}}",
+  slider: {
+    min: "Lowest {{name}}",
+    max: "Highest {{name}}",
+    step: "Step of {{name}}",
+  },
+
+  table: { start: "Start at x", step: "Step" },
+  tableEarlier: "Earlier rows",
+  tableLater: "Later rows",
+  undefined: "undefined",
+  doesNotExist: "does not exist",
+
+  noPoints:
+    "Add a point to mark it on the graph. Coordinates can use functions and sliders, such as a and f(a).",
+  addPoint: "Add point",
+  deletePoint: "Delete {{name}}",
+  coordinate: "{{axis}} of {{name}}",
+
+  zoomIn: "Zoom in",
+  zoomOut: "Zoom out",
+  zoomInX: "Zoom in on x",
+  zoomOutX: "Zoom out on x",
+  zoomInY: "Zoom in on y",
+  zoomOutY: "Zoom out on y",
+  panLeft: "Move left",
+  panRight: "Move right",
+  panUp: "Move up",
+  panDown: "Move down",
+  resetWindow: "Reset",
+  windowNow: "x from {{xMin}} to {{xMax}}, y from {{yMin}} to {{yMax}}",
+  edges: {
+    xMin: "Lowest x",
+    xMax: "Highest x",
+    yMin: "Lowest y",
+    yMax: "Highest y",
+  },
+  angle: "Angles",
+  angles: { rad: "Radians", deg: "Degrees" },
+
+  errors: {
+    nameTaken: "Another line is already called {{name}}",
+    notAFunction: "Type one formula in {{name}}, such as 2{{name}}+1",
+    reversed: "The lowest value must be below the highest",
+    tooNarrow: "This window is too narrow to draw",
+    tooFar: "This window is too large to draw",
+    step: "The step must be above 0 and fit in the range",
+    tooManySteps: "A slider has at most {{most}} steps; take a larger step",
+    notDecimal: "Use decimals of at most 15 digits",
+  },
+};

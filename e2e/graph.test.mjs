@@ -1,0 +1,188 @@
+import assert from "node:assert/strict";
+import { fromNeutral } from "../src/engine/index.js";
+import { PHONE_SIDEWAYS } from "./support/app.mjs";
+import {
+  button,
+  field,
+  hear,
+  radio,
+  see,
+  tab,
+  toggle,
+} from "./support/find.mjs";
+import { appTest, inBothLanguages } from "./support/tests.mjs";
+
+const curves = (page) => page.getByTestId("curve");
+const openCircles = (page) => page.getByTestId("open-mark");
+
+const waitForCount = async (locator, count) => {
+  if (count > 0) await locator.nth(count - 1).waitFor({ state: "attached" });
+  await locator.nth(count).waitFor({ state: "detached" });
+};
+
+const choose = async (page, t, name, item) => {
+  await button(page, t("graph.options", { name })).click();
+  await button(page, t(item)).click();
+};
+
+const addFunction = async (page, t, name, text) => {
+  await button(page, t("graph.addFunction")).click();
+  await field(page, `${name}(x)`).fill(text);
+};
+
+const edgesOf = async (page, t) => {
+  await radio(page, t("graph.tabs.window")).click();
+  const texts = ["xMin", "xMax", "yMin", "yMax"].map((edge) =>
+    field(page, t(`graph.edges.${edge}`)).inputValue(),
+  );
+  return (await Promise.all(texts)).join(" ");
+};
+
+inBothLanguages(
+  "the derivative of |x−2| is a step with open circles, and has no value at 2",
+  async ({ open, t }) => {
+    const page = await open({ path: "/graph" });
+    await field(page, "f(x)").fill("|x−2|");
+    await choose(page, t, "f", "graph.showD1.draw");
+    await waitForCount(openCircles(page), 2);
+
+    const { width, height } = await page
+      .locator("svg", { has: curves(page) })
+      .boundingBox();
+    const places = await openCircles(page).evaluateAll((circles) =>
+      circles.map(({ cx, cy }) => [cx.baseVal.value, cy.baseVal.value]),
+    );
+    assert.deepEqual(
+      places.map(([px, py]) =>
+        [(20 * px) / width - 10, 10 - (20 * py) / height].map(Math.round),
+      ),
+      [
+        [2, -1],
+        [2, 1],
+      ],
+    );
+    const step = await curves(page).nth(1).getAttribute("d");
+    assert.equal(step.match(/M/g).length, 2);
+
+    await addFunction(page, t, "g", "f′(2)");
+    await see(page, t("maths.errors.doesNotExist"));
+    await waitForCount(curves(page), 2);
+  },
+);
+
+inBothLanguages(
+  "a hole is an open circle and an undefined row of the table",
+  async ({ open, t }) => {
+    const page = await open({ path: "/graph" });
+    await field(page, "f(x)").fill("y=(x²−1)/(x−1)");
+    await waitForCount(openCircles(page), 1);
+    await radio(page, t("graph.tabs.table")).click();
+    const row = page.getByRole("row").filter({ hasText: t("graph.undefined") });
+    assert.equal(await row.getByRole("cell").first().textContent(), "1");
+  },
+);
+
+inBothLanguages(
+  "a slider steps exactly and moves a point",
+  async ({ open, t, language }) => {
+    const page = await open({ path: "/graph" });
+    await field(page, "f(x)").fill("x²+a");
+    for (let press = 0; press < 7; press++)
+      await button(page, t("graph.decrease", { name: "a" })).click();
+    await see(page, fromNeutral("a = 0.3", language));
+
+    await radio(page, t("graph.tabs.points")).click();
+    await button(page, t("graph.addPoint")).click();
+    await field(page, t("graph.coordinate", { axis: "x", name: "A" })).fill(
+      "1",
+    );
+    await field(page, t("graph.coordinate", { axis: "y", name: "A" })).fill(
+      "f(1)",
+    );
+    await waitForCount(page.getByTestId("mark"), 1);
+    await see(page, fromNeutral("1.3", language));
+  },
+);
+
+appTest(
+  "a function is investigated, hidden, deleted and brought back",
+  async ({ open, t }) => {
+    const page = await open({ path: "/graph" });
+    await field(page, "f(x)").fill("x³−3x");
+    await choose(page, t, "f", "graph.investigate");
+    await waitForCount(page.getByTestId("mark"), 5);
+    await see(page, /negative the square root of 3/);
+
+    await addFunction(page, t, "g", "f(x)+1");
+    await toggle(page, t("graph.draw", { name: "f" })).click();
+    await waitForCount(curves(page), 1);
+    await choose(page, t, "f", "graph.delete");
+    await see(page, "There is no function f");
+    await button(page, t("frame.undo")).click();
+    assert.equal(await field(page, "f(x)").inputValue(), "x³−3x");
+    await waitForCount(curves(page), 1);
+  },
+);
+
+appTest(
+  "the window follows keys, buttons, a drag and typing",
+  async ({ open, t }) => {
+    const page = await open({ path: "/graph", viewport: PHONE_SIDEWAYS });
+    const plot = await page.getByRole("img").first().boundingBox();
+    for (const key of ["ArrowRight", "x"]) await page.keyboard.press(key);
+    await hear(page, "x from negative 3 to 7");
+    assert.equal(await edgesOf(page, t), "-3 7 -10 10");
+
+    await button(page, t("graph.zoomOutY")).click();
+    await page.mouse.move(plot.x + 20, plot.y + 100);
+    await page.mouse.down();
+    await page.mouse.move(plot.x + 20 + plot.width / 2, plot.y + 100, {
+      steps: 4,
+    });
+    await page.mouse.up();
+    assert.equal(await edgesOf(page, t), "-8 2 -20 20");
+
+    await field(page, t("graph.edges.xMin")).fill("5");
+    await see(page, t("graph.errors.reversed"));
+    await field(page, t("graph.edges.xMax")).fill("2π");
+    await see(page, /x from 5 to/);
+  },
+);
+
+appTest("a pinch along the x-axis zooms x only", async ({ open, t }) => {
+  const page = await open({ path: "/graph", hasTouch: true });
+  const { x, y, width } = await page.getByRole("img").first().boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...offsets) =>
+    session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: offsets.map((offset, id) => ({
+        id,
+        x: x + width / 2 + offset,
+        y: y + 80,
+      })),
+    });
+  await touch("touchStart", -40, 40);
+  await touch("touchMove", -60, 60);
+  await touch("touchMove", -80, 80);
+  await touch("touchEnd");
+  assert.equal(await edgesOf(page, t), "-5 5 -10 10");
+});
+
+inBothLanguages(
+  "with derivatives off, neither the menu nor typing gives one",
+  async ({ open, t }) => {
+    const page = await open({ path: "/assessment" });
+    await button(page, t("assessment.practise")).click();
+    await tab(page, t("tabs.home")).click();
+    await page.getByText(t("tools.graph"), { exact: true }).click();
+    await field(page, "f(x)").fill("x³");
+    await addFunction(page, t, "g", "f'(x)");
+    await see(page, t("maths.errors.notAllowed"));
+    await waitForCount(curves(page), 1);
+
+    await button(page, t("graph.options", { name: "f" })).click();
+    await button(page, t("graph.investigate")).waitFor();
+    assert.equal(await button(page, t("graph.showD1.draw")).count(), 0);
+  },
+);

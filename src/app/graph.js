@@ -1,0 +1,1 @@
+export { Graph as default } from "../tools/graph/Graph.js";

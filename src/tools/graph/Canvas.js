@@ -1,0 +1,95 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AudioMarker } from "../../components/audioGraph/index.js";
+import { IconButton, Text } from "../../components/controls/index.js";
+import { useCommand } from "../../components/shortcuts/useCommand.js";
+import {
+  endMarks,
+  pointMarks,
+  tracingHints,
+} from "../../components/plot/featureDrawing.js";
+import { Plot } from "../../components/plot/Plot.js";
+import { useColours } from "../../theme.js";
+import { styles } from "./Graph.style.js";
+import { useDragging } from "./useDragging.js";
+import { MOVES } from "./viewWindow.js";
+
+const AXIS_NAMES = { x: "x", y: "y" };
+const ZOOM_ICONS = { zoomOut: "minus", zoomIn: "plus" };
+const KEYS_ONLY = [...Object.keys(MOVES), "resetWindow"].filter(
+  (command) => !ZOOM_ICONS[command],
+);
+
+export const Canvas = ({ graph, audio, control, investigated }) => {
+  const { t } = useTranslation();
+  const { page, border } = useColours();
+  const ground = { backgroundColor: page, borderColor: border };
+  return (
+    <View style={styles.canvas}>
+      <DraggedPlot
+        graph={graph}
+        audio={audio}
+        onDrop={control.show}
+        investigated={investigated}
+      />
+      <Text variant="small" style={[styles.angle, { backgroundColor: page }]}>
+        {t(`graph.angles.${graph.options.angle}`)}
+      </Text>
+      <View style={styles.zoom}>
+        {Object.entries(ZOOM_ICONS).map(([command, icon]) => (
+          <IconButton
+            key={command}
+            icon={icon}
+            command={`graph.${command}`}
+            style={[styles.outlined, ground]}
+            onPress={() => control.run(command)}
+          />
+        ))}
+      </View>
+      {KEYS_ONLY.map((command) => (
+        <Shortcut key={command} command={command} run={control.run} />
+      ))}
+    </View>
+  );
+};
+
+/** Keeps a key working while its button's tab is closed. */
+const Shortcut = ({ command, run }) => {
+  useCommand(`graph.${command}`, () => run(command));
+  return null;
+};
+
+const marksOf = ({ curves, features, points }, investigated) => [
+  ...curves.flatMap(({ key, look: { colour } }, index) =>
+    [
+      ...(key === investigated ? pointMarks(features, index) : []),
+      ...endMarks(features, index),
+    ].map((mark) => ({ ...mark, colour })),
+  ),
+  ...points.map(({ mark }) => mark).filter(Boolean),
+];
+
+const DraggedPlot = ({ graph, audio, onDrop, investigated }) => {
+  const { shown, setSize, handlers } = useDragging(graph.window, onDrop);
+  const { label, ...actions } = audio.plotProps;
+  const curves = graph.curves.map(({ valueAt, look }, index) => ({
+    at: valueAt,
+    ...look,
+    ...tracingHints(graph.features, index),
+  }));
+  return (
+    <View style={styles.dragged} {...handlers}>
+      <Plot
+        window={shown}
+        label={label}
+        viewProps={actions}
+        axisNames={AXIS_NAMES}
+        curves={curves}
+        marks={marksOf(graph, investigated)}
+        onSize={setSize}
+      >
+        {({ toX, toY }) => <AudioMarker audio={audio} toX={toX} toY={toY} />}
+      </Plot>
+    </View>
+  );
+};

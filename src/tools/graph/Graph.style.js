@@ -1,0 +1,53 @@
+import { StyleSheet } from "react-native";
+import { GAP, RADIUS, TARGET } from "../../theme.js";
+
+const HALF = GAP / 2;
+const LEGEND_WIDTH = 64;
+const across = { flexDirection: "row", alignItems: "center" };
+
+export const styles = StyleSheet.create({
+  split: { flex: 1 },
+  wide: { flexDirection: "row" },
+  panelBelow: { flex: 1.15, borderTopWidth: 1 },
+  panelBeside: { width: "45%", maxWidth: 420, borderLeftWidth: 1 },
+  panel: { gap: HALF, padding: HALF, paddingBottom: GAP },
+
+  canvas: { flex: 1 },
+  dragged: { flex: 1, touchAction: "none" },
+  angle: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    paddingHorizontal: HALF,
+    pointerEvents: "none",
+  },
+  zoom: { ...across, position: "absolute", right: HALF, bottom: HALF, gap: 4 },
+  outlined: { borderWidth: 1, borderRadius: RADIUS },
+
+  grow: { flex: 1 },
+  stretch: { flexGrow: 1 },
+  start: { alignSelf: "flex-start" },
+
+  line: { flexDirection: "row", alignItems: "flex-start", gap: 4 },
+  legend: {
+    ...across,
+    justifyContent: "flex-start",
+    gap: 4,
+    minWidth: LEGEND_WIDTH,
+  },
+  legendName: { alignItems: "center" },
+  underField: { paddingLeft: LEGEND_WIDTH + 4 },
+  derivative: { ...across, gap: 12, paddingLeft: 24 },
+
+  slider: { ...across, flexWrap: "wrap" },
+  sliderValue: { minWidth: LEGEND_WIDTH + HALF },
+  sliderControls: { ...across, flexGrow: 1, flexBasis: 200 },
+  track: { flex: 1, height: TARGET },
+
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: HALF },
+  field: { flexGrow: 1, flexBasis: "40%" },
+  point: { flexDirection: "row", alignItems: "flex-end" },
+
+  tableRow: { flexDirection: "row", borderBottomWidth: 1 },
+  cell: { justifyContent: "center", padding: 4 },
+});

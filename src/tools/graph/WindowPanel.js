@@ -1,0 +1,87 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  Choice,
+  IconButton,
+  Row,
+  Stack,
+} from "../../components/controls/index.js";
+import { useColours } from "../../theme.js";
+import { styles } from "./Graph.style.js";
+import { NumberFields } from "./NumberFields.js";
+import { readWindow } from "./viewWindow.js";
+import { ANGLES } from "./work.js";
+
+const ZOOMS = ["zoomInX", "zoomOutX", "zoomInY", "zoomOutY"];
+const PAN_ICONS = {
+  panLeft: "arrow-left",
+  panRight: "arrow-right",
+  panUp: "arrow-up",
+  panDown: "arrow-down",
+};
+
+// The canvas binds these buttons' keys, so that they work from every tab.
+export const WindowPanel = ({ work, setWork, control }) => {
+  const { t } = useTranslation();
+  const { border } = useColours();
+  const propsOf = (command) => ({
+    label: t(`graph.${command}`),
+    onPress: () => control.run(command),
+  });
+
+  return (
+    <Stack>
+      <Row>
+        {ZOOMS.map((command) => (
+          <Button key={command} style={styles.field} {...propsOf(command)} />
+        ))}
+      </Row>
+      <Row>
+        {Object.entries(PAN_ICONS).map(([command, icon]) => (
+          <IconButton
+            key={command}
+            icon={icon}
+            style={[styles.outlined, { borderColor: border }]}
+            {...propsOf(command)}
+          />
+        ))}
+        <Button style={styles.stretch} {...propsOf("resetWindow")} />
+      </Row>
+      <Edges edges={work.edges} onChange={(edges) => setWork({ edges })} />
+      <Choice
+        label={t("graph.angle")}
+        value={work.angle}
+        options={ANGLES.map((value) => ({
+          value,
+          label: t(`graph.angles.${value}`),
+        }))}
+        onChange={(angle) => setWork({ angle })}
+      />
+    </Stack>
+  );
+};
+
+/** Half-typed edges stay here, and the graph keeps its last possible window. */
+const Edges = ({ edges, onChange }) => {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState();
+  const texts = draft?.base === edges ? draft.texts : edges;
+  const { failures, problem } = readWindow(texts);
+
+  const change = (next) => {
+    const isPossible = Boolean(readWindow(next).window);
+    setDraft(isPossible ? undefined : { base: edges, texts: next });
+    if (isPossible) onChange(next);
+  };
+
+  return (
+    <NumberFields
+      texts={texts}
+      labelOf={(edge) => t(`graph.edges.${edge}`)}
+      failures={failures}
+      problem={problem && t(`graph.errors.${problem}`)}
+      onChange={change}
+    />
+  );
+};

@@ -1,0 +1,149 @@
+import { toText } from "../../engine/index.js";
+import { tabulate } from "./tabulate.js";
+import { graphOf } from "./testing/graphOf.js";
+
+const failuresOf = (graph) =>
+  graph.rows.map(({ failure }) => failure && (failure.reason ?? failure.error));
+
+const keysOf = (graph) => graph.curves.map(({ key }) => key);
+
+const tableOf = (graph, table, page = 0) =>
+  tabulate(graph, table, page).rows.map(({ x, values }) =>
+    [x, ...values].map(({ exact, error }) => error ?? toText(exact)).join(" "),
+  );
+
+describe("lines", () => {
+  test.each(["2x+1", "y=2x+1", " y = 2x+1", "f(x)=2x+1", "f(t) = 2t+1"])(
+    "%s is a line through (3, 7)",
+    (text) => {
+      const { curves, letters } = graphOf([text]);
+      expect(curves[0].valueAt(3)).toBe(7);
+      expect(letters).toEqual([]);
+    },
+  );
+
+  test("use each other, above or below, under a typed name too", () => {
+    const { curves } = graphOf(["k(x-1)+g(x)", "x^2", "k(x)=10x"]);
+    expect(curves[0].valueAt(3)).toBe(29);
+  });
+
+  test("a circle is an error on its own lines only", () => {
+    const graph = graphOf(["g(x)+1", "f(x)", "x"]);
+    expect(failuresOf(graph)).toEqual(["circular", "circular", undefined]);
+    expect(keysOf(graph)).toEqual(["h"]);
+  });
+
+  test.each([
+    ["x=3", "notAFunction"],
+    ["x^2+y^2=25", "notAFunction"],
+    ["y=2y+x", "notAFunction"],
+    ["g(t)=t+x", "notAFunction"],
+    ["f(x)=x", "nameTaken"],
+    ["2h(x)", "unknownFunction"],
+    ["1/0", "divisionByZero"],
+  ])("%s is refused as %s", (text, reason) => {
+    expect(failuresOf(graphOf(["x", text]))).toEqual([undefined, reason]);
+  });
+
+  test("a line that uses a faulty one says so", () => {
+    expect(failuresOf(graphOf(["x=3", "f(x)"]))[1]).toBe("faultyDefinition");
+  });
+
+  test("both readings of an ambiguous line keep its heading", () => {
+    const [{ failure }] = graphOf(["y=1/2x"]).rows;
+    expect(failure.readings).toHaveLength(2);
+    for (const reading of failure.readings) expect(reading).toMatch(/^y=\(?1/);
+  });
+
+  test("a hidden line is not drawn but can still be used", () => {
+    const graph = graphOf([
+      { expr: "x", visible: false, showD1: true },
+      "2f(x)",
+    ]);
+    expect(keysOf(graph)).toEqual(["g"]);
+  });
+
+  test("f(2) is a value and y = f(2) is a line", () => {
+    const graph = graphOf(["√x", "f(8)", "y=f(8)"]);
+    expect(toText(graph.rows[1].value.exact)).toBe("2√2");
+    expect(keysOf(graph)).toEqual(["f", "h"]);
+  });
+
+  test("degrees reach the drawing", () => {
+    const { curves } = graphOf(["sin(x)"], { angle: "deg" });
+    expect(curves[0].valueAt(30)).toBeCloseTo(0.5);
+  });
+});
+
+describe("letters", () => {
+  test("become sliders, h and g included", () => {
+    expect(graphOf(["a(x-h)^2+g*log(x)"]).letters).toEqual(["a", "h", "g"]);
+  });
+
+  test("are exact in values and points", () => {
+    const graph = graphOf(["ax^2"], {
+      sliders: [{ name: "a", min: 0, max: 1, step: 0.1, value: 0.1 + 0.2 }],
+      points: [{ name: "A", x: "a", y: "f(a)" }],
+    });
+    expect(toText(graph.points[0].y.exact)).toBe("27/1000");
+    expect(graph.points[0].mark).toEqual({ x: 0.3, y: 0.027, label: "A" });
+  });
+});
+
+describe("derivatives", () => {
+  test("are drawn from the menu or typed, each in its own line style", () => {
+    const { curves } = graphOf([
+      { expr: "x^3", showD1: true, showD2: true },
+      { expr: "f''(x)", showD1: true },
+    ]);
+    expect(curves.map(({ valueAt }) => valueAt(2))).toEqual([8, 12, 12, 12, 6]);
+    const styles = curves.map(({ look }) => `${look.dash} ${look.isThin}`);
+    expect(new Set(styles).size).toBe(curves.length);
+  });
+
+  test("have no route when they are off", () => {
+    const graph = graphOf(
+      [
+        { expr: "x^3", showD1: true, showD2: true },
+        "f′(x)",
+        "f''(2)",
+        "g(x)+1",
+      ],
+      { allowDerivatives: false, points: [{ name: "A", x: "1", y: "f'(1)" }] },
+    );
+    expect(keysOf(graph)).toEqual(["f"]);
+    expect(
+      graph.rows
+        .map(({ value, derivatives }) => value ?? derivatives)
+        .filter(Boolean),
+    ).toEqual([]);
+    expect(failuresOf(graph).slice(1)).toEqual([
+      "notAllowed",
+      "notAllowed",
+      "faultyDefinition",
+    ]);
+    expect(graph.points[0].y.error).toBe("notAllowed");
+    expect(tableOf(graph, { start: "2", step: "1" })[0]).toBe("2 8");
+    expect(tabulate(graph, { start: "f'(2)", step: "1" }, 0).start.error).toBe(
+      "notAllowed",
+    );
+  });
+});
+
+describe("the table", () => {
+  test("is exact, and goes on in both directions", () => {
+    const graph = graphOf(["sin(x)"]);
+    const table = { start: "0", step: "π/6" };
+    expect(tableOf(graph, table).slice(1, 3)).toEqual(["π/6 1/2", "π/3 √3/2"]);
+    expect(tableOf(graph, table, 1)[0]).toBe("7π/6 -1/2");
+    expect(tableOf(graph, table, -1).at(-1)).toBe("-π/6 -1/2");
+  });
+
+  test("tells an undefined function from a missing derivative", () => {
+    const graph = graphOf(["(x^2-1)/(x-1)", { expr: "|x-1|", showD1: true }]);
+    expect(tableOf(graph, { start: "1", step: "1" }).slice(0, 2)).toEqual([
+      "1 divisionByZero 0 doesNotExist",
+      "2 3 1 1",
+    ]);
+  });
+});

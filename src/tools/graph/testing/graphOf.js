@@ -1,0 +1,26 @@
+import { toNeutral } from "../../../engine/index.js";
+import { buildGraph } from "../buildGraph.js";
+import { readLines } from "../readLines.js";
+import { slidersFor } from "../sliders.js";
+import { blankFunction, initialWork } from "../work.js";
+
+/** The graph of `lines` as typed: texts, or entries such as `{ expr, showD1 }`. */
+export const graphOf = (
+  lines,
+  { language = "en", allowDerivatives = true, ...work } = {},
+) => {
+  const functions = [];
+  for (const line of lines) {
+    const { expr, ...rest } = typeof line === "string" ? { expr: line } : line;
+    const blank = blankFunction(functions.map(({ name }) => name));
+    functions.push({ ...blank, ...rest, expr: toNeutral(expr, language) });
+  }
+  const read = readLines({
+    ...initialWork,
+    ...work,
+    functions,
+    allowDerivatives,
+  });
+  const sliders = slidersFor(read.letters, work.sliders ?? []);
+  return { ...buildGraph(read, sliders), letters: read.letters };
+};

@@ -1,0 +1,26 @@
+import { useMemo } from "react";
+import { useFeatures } from "../../components/plot/useFeatures.js";
+import { useRestrictions } from "../../state/assessment/restrictions.js";
+import { buildGraph } from "./buildGraph.js";
+import { readLines } from "./readLines.js";
+import { slidersFor } from "./sliders.js";
+import { readWindow } from "./viewWindow.js";
+
+/** All that follows from the work. A slider's move parses nothing again. */
+export const useGraph = ({ functions, points, sliders, edges, angle }) => {
+  const { allowDerivatives } = useRestrictions();
+  const read = useMemo(
+    () => readLines({ functions, points, angle, allowDerivatives }),
+    [functions, points, angle, allowDerivatives],
+  );
+  const graph = useMemo(() => {
+    const used = slidersFor(read.letters, sliders);
+    return { ...buildGraph(read, used), read, sliders: used };
+  }, [read, sliders]);
+  const { window, from, to } = useMemo(() => readWindow(edges), [edges]);
+  const { outcome, known } = useFeatures(
+    graph.curves.map(({ expr }) => expr),
+    { from, to },
+  );
+  return { ...graph, window, analysis: outcome, features: known };
+};

@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { useNotify } from "../../components/controls/index.js";
+import { withItem, withRestored } from "./work.js";
+
+/** Changes or deletes `entry`, which is at `index` in the work's `list`. */
+export const useListItem = ({ list, entry, index, title, setWork }) => {
+  const { t } = useTranslation();
+  const notify = useNotify();
+  const update = (change) =>
+    setWork((work) => ({ [list]: change(work[list]) }));
+
+  return {
+    change: (patch) =>
+      update((items) => withItem(items, { ...entry, ...patch })),
+    remove: () => {
+      update((items) => items.filter(({ name }) => name !== entry.name));
+      notify(t("graph.deleted", { title }), {
+        undo: () => update((items) => withRestored(list, items, entry, index)),
+      });
+    },
+  };
+};
