@@ -1,0 +1,1 @@
+export { Economics as default } from "../tools/economics/Economics.js";

@@ -1,0 +1,126 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+  AudioGraph,
+  AudioMarker,
+  PlayAudioGraph,
+  useAudioGraph,
+} from "../../components/audioGraph/index.js";
+import { Row, Stack, Text } from "../../components/controls/index.js";
+import { tracingHints } from "../../components/plot/featureDrawing.js";
+import { LineSample } from "../../components/plot/LineSample.js";
+import { Plot } from "../../components/plot/Plot.js";
+import { useFeatures } from "../../components/plot/useFeatures.js";
+import { compile } from "../../engine/index.js";
+import { styles } from "./Economics.style.js";
+
+const HEIGHT = 260;
+
+/** The picture of a topic, its results as `children`, then its audio graph. */
+export const Diagram = ({ topic, scene, children }) => {
+  const { t } = useTranslation();
+  const [selected, setSelected] = useState();
+  const [fitted, setFitted] = useState();
+  const window = fitted?.scene === scene ? fitted.window : scene.window;
+  const nameOf = (key) => t(`economics.lines.${key}`);
+  const axisNames = useMemo(
+    () => t(`economics.axes.${topic}`, { returnObjects: true }),
+    [t, topic],
+  );
+
+  // An upright line is no function of the quantity, so it has no tone.
+  const curves = useMemo(
+    () =>
+      scene.lines
+        .filter(({ expr }) => expr)
+        .map((line) => ({
+          ...line,
+          name: t(`economics.lines.${line.key}`),
+          order: 0,
+          valueAt: compile(line.expr),
+        })),
+    [scene, t],
+  );
+  const { outcome, known } = useFeatures(
+    curves.map(({ expr }) => expr),
+    { from: window.xMin, to: window.xMax },
+  );
+  const analysis = useMemo(
+    () =>
+      outcome?.features
+        ? { ...outcome, features: outcome.features.filter(scene.isMeaningful) }
+        : outcome,
+    [outcome, scene],
+  );
+  const audio = useAudioGraph({
+    curves,
+    analysis,
+    window,
+    angle: "rad",
+    axisNames,
+    selected,
+    onSelect: setSelected,
+    onWindowChange: (next) => setFitted({ scene, window: next }),
+  });
+  const { label, ...actions } = audio.plotProps;
+
+  const drawn = [
+    ...scene.marks.filter(({ hasGuides }) => hasGuides).map(guidesOf),
+    ...scene.lines
+      .filter(({ points }) => points)
+      .map(({ points, look }) => ({ points, ...look })),
+    ...curves.map(({ valueAt, look }, index) => ({
+      at: valueAt,
+      ...look,
+      ...tracingHints(known, index),
+    })),
+  ];
+
+  return (
+    <>
+      <Stack>
+        <Plot
+          axes="edges"
+          height={HEIGHT}
+          window={window}
+          label={
+            t("economics.picture", {
+              lines: scene.lines.map(({ key }) => nameOf(key)).join(", "),
+              ...axisNames,
+            }) +
+            " " +
+            label
+          }
+          viewProps={actions}
+          axisNames={axisNames}
+          curves={drawn}
+          marks={scene.marks}
+        >
+          {({ toX, toY }) => <AudioMarker audio={audio} toX={toX} toY={toY} />}
+        </Plot>
+        <Row style={styles.legend}>
+          {scene.lines.map(({ key, look }) => (
+            <View key={key} style={styles.legendItem}>
+              <LineSample {...look} />
+              <Text variant="small">{nameOf(key)}</Text>
+            </View>
+          ))}
+        </Row>
+      </Stack>
+      {children}
+      <PlayAudioGraph audio={audio} />
+      <AudioGraph audio={audio} />
+    </>
+  );
+};
+
+const guidesOf = ({ x, y }) => ({
+  points: [
+    { x: 0, y },
+    { x, y },
+    { x, y: 0 },
+  ],
+  dash: "dotted",
+  isThin: true,
+});

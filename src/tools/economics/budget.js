@@ -1,0 +1,66 @@
+import { Rational } from "../../engine/index.js";
+import {
+  firstQuadrant,
+  isAboveAxis,
+  resultOf,
+  straightLine,
+} from "./drawing.js";
+import { readAmounts } from "./readAmounts.js";
+
+const { divide, negate, toNumber } = Rational;
+
+const CHANGES = ["newIncome", "newPriceA", "newPriceB"];
+
+const LOOKS = {
+  budgetLine: { colour: 0 },
+  newBudgetLine: { colour: 1, dash: "dashed" },
+};
+
+const lineOf = (key, income, priceA, priceB) => ({
+  key,
+  mostA: divide(income, priceA),
+  mostB: divide(income, priceB),
+  slope: negate(divide(priceA, priceB)),
+});
+
+/** What an income buys of good A (across) and good B (up). */
+export const analyseBudget = (texts) => {
+  const { amounts, failures } = readAmounts(texts, {
+    optional: CHANGES,
+    mustBePositive: true,
+  });
+  if (!amounts) return { failures };
+  const { income, priceA, priceB } = amounts;
+  const {
+    newIncome = income,
+    newPriceA = priceA,
+    newPriceB = priceB,
+  } = amounts;
+  const lines = [lineOf("budgetLine", income, priceA, priceB)];
+  if (CHANGES.some((key) => amounts[key]))
+    lines.push(lineOf("newBudgetLine", newIncome, newPriceA, newPriceB));
+
+  return {
+    failures,
+    groups: lines.map(({ key, mostA, mostB }) => ({
+      key,
+      results: [resultOf("mostA", mostA), resultOf("mostB", mostB)],
+    })),
+    scene: {
+      window: firstQuadrant(
+        lines.map(({ mostA }) => toNumber(mostA)),
+        lines.map(({ mostB }) => toNumber(mostB)),
+      ),
+      lines: lines.map(({ key, slope, mostB }) => ({
+        key,
+        expr: straightLine(slope, mostB),
+        look: LOOKS[key],
+      })),
+      marks: lines.flatMap(({ key, mostA, mostB }) => [
+        { x: toNumber(mostA), y: 0, colour: LOOKS[key].colour },
+        { x: 0, y: toNumber(mostB), colour: LOOKS[key].colour },
+      ]),
+      isMeaningful: isAboveAxis,
+    },
+  };
+};

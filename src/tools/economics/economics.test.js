@@ -1,0 +1,154 @@
+import * as fc from "fast-check";
+import { evaluate, Expr, toText } from "../../engine/index.js";
+import { analyseBudget } from "./budget.js";
+import { analyseCosts } from "./costs.js";
+import { analyseMarket } from "./market.js";
+
+const textOf = ({ exact, approximately }) =>
+  exact ? toText(exact) : (approximately?.toFixed(4) ?? "unknown");
+
+/** Each group as its results and then its verdict. */
+const answersOf = ({ groups }) =>
+  groups.map(({ results = [], verdict }) =>
+    [...results.map(({ outcome }) => textOf(outcome)), verdict]
+      .filter(Boolean)
+      .join(" "),
+  );
+
+const budget = (income, priceA, priceB, change) =>
+  analyseBudget({
+    income,
+    priceA,
+    priceB,
+    newIncome: "",
+    newPriceA: "",
+    newPriceB: "",
+    ...change,
+  });
+
+const market = ([demandSlope, demandBase], [supplySlope, supplyBase], shifts) =>
+  analyseMarket({
+    demandSlope,
+    demandBase,
+    supplySlope,
+    supplyBase,
+    demandShift: "",
+    supplyShift: "",
+    ...shifts,
+  });
+
+describe("the budget line", () => {
+  test("turns when one price rises", () => {
+    const answer = budget("60", "4", "2.50", { newPriceA: "5" });
+    expect(answersOf(answer)).toEqual(["15 24", "12 24"]);
+    expect(answer.scene.lines).toHaveLength(2);
+  });
+
+  test.each([
+    ["0", "notPositive"],
+    ["-3", "notPositive"],
+    ["1E400", "tooManyDigits"],
+    ["1E-400", "tooManyDigits"],
+  ])("refuses a price of %s", (price, reason) => {
+    const { failures, scene } = budget("60", price, "2");
+    expect(failures.priceA.reason).toBe(reason);
+    expect(scene).toBeUndefined();
+  });
+});
+
+describe("the market", () => {
+  test("shows both equilibria of a shift, with price upright", () => {
+    const answer = market(["-2", "100"], ["3", "-25"], { demandShift: "10" });
+    expect(answersOf(answer)).toEqual(["25 50", "27 56"]);
+    expect(answer.scene.lines.map(({ key }) => key)).toEqual([
+      "demand",
+      "supply",
+      "newDemand",
+    ]);
+    expect(answer.scene.marks).toMatchObject([
+      { x: 50, y: 25 },
+      { x: 56, y: 27 },
+    ]);
+  });
+
+  test("a crossing at a negative quantity is no equilibrium", () => {
+    const { groups, scene } = market(["-2", "10"], ["3", "-30"]);
+    expect(groups[0].verdict).toBe("negativeQuantity");
+    expect(Object.values(groups[0].values).map((expr) => toText(expr))).toEqual(
+      ["8", "-6"],
+    );
+    expect(scene.marks).toEqual([]);
+  });
+
+  test.each([
+    [["-2", "10"], ["3", "30"], "negativePrice"],
+    [["2", "10"], ["2", "30"], "parallel"],
+    [["0", "10"], ["0", "10"], "sameLine"],
+    [["-3", "100"], ["0", "50"], "50/3 50"],
+  ])("%j with %j gives %s", (demand, supply, answer) => {
+    expect(answersOf(market(demand, supply))).toEqual([answer]);
+  });
+
+  test("an equilibrium lies on both lines and inside the picture", () => {
+    const positive = fc.integer({ min: 1, max: 5000 });
+    fc.assert(
+      fc.property(positive, positive, positive, positive, (a, b, c, d) => {
+        const { groups, scene } = market(
+          [`-${a}/7`, `${b}`],
+          [`${c}`, `-${d}`],
+        );
+        const [{ results, verdict }] = groups;
+        expect(verdict === "negativeQuantity").toBe(7 * b * c < a * d);
+        if (verdict) return;
+        const [price, quantity] = results.map(({ outcome }) => outcome.exact);
+        for (const { expr } of scene.lines)
+          expect(
+            evaluate(Expr.substitute(expr, { x: quantity })).exact,
+          ).toEqual(price);
+        expect(scene.marks[0].x).toBeLessThan(scene.window.xMax);
+        expect(scene.marks[0].y).toBeLessThan(scene.window.yMax);
+      }),
+      { seed: 6, numRuns: 200 },
+    );
+  });
+});
+
+describe("costs and revenue", () => {
+  test.each([
+    ["12q", "7q+1002", "1002/5 201", "keepsRising"],
+    ["12q", "7q+1000", "200 201", "keepsRising"],
+    ["5q", "6q+200", "alwaysLoss", "-200 0 smallestLoss"],
+    ["−2q²+40q", "4q+90", "3 15 4", "72 9"],
+    ["10Q-Q^2", "25", "5 noWholeProfit", "0 5"],
+    ["10q-q^2", "4", "5-√21 5+√21 1", "21 5"],
+    ["3q", "3q", "alwaysEven", "0 constantProfit"],
+    ["3q", "3q+5", "alwaysLoss", "-5 constantProfit"],
+    ["3q+9", "2q", "alwaysProfit", "keepsRising"],
+    ["30q", "q^3-6q^2+15q+30", "1.3994 7.4704 2", "70 5"],
+    ["q", "q^3-6q^2+10q+1", "alwaysLoss", "-1 0 3 smallestLoss"],
+    ["0.001q", "5000000", "5000000000 5000000001", "keepsRising"],
+    ["20√q", "q+64", "16 256 17", "36 100"],
+  ])("TR = %s, TC = %s", (revenue, cost, breakEven, greatest) => {
+    expect(answersOf(analyseCosts({ revenue, cost }))).toEqual([
+      breakEven,
+      greatest,
+    ]);
+  });
+
+  test("only a polynomial is answered for every quantity", () => {
+    expect(analyseCosts({ revenue: "9q", cost: "q^2" }).limit).toBeUndefined();
+    expect(analyseCosts({ revenue: "9√q", cost: "q" }).limit).toBe(1e6);
+  });
+
+  test("a broken profit gets no verdict that was not proven", () => {
+    const [, greatest] = answersOf(
+      analyseCosts({ revenue: "1/(q-5)^2", cost: "q" }),
+    );
+    expect(greatest).toBe("unknown");
+  });
+
+  test("another letter is an error in its own field", () => {
+    const { failures } = analyseCosts({ revenue: "pq", cost: "3q" });
+    expect(failures).toMatchObject({ revenue: { name: "p" }, cost: undefined });
+  });
+});

@@ -1,0 +1,34 @@
+import * as v from "valibot";
+
+export const TOPICS = ["budget", "market", "costs"];
+
+export const initialWork = {
+  topic: "market",
+  budget: {
+    income: "120",
+    priceA: "8",
+    priceB: "5",
+    newIncome: "",
+    newPriceA: "10",
+    newPriceB: "",
+  },
+  market: {
+    demandSlope: "-4",
+    demandBase: "160",
+    supplySlope: "2",
+    supplyBase: "-20",
+    demandShift: "30",
+    supplyShift: "",
+  },
+  costs: { revenue: "-q^2+30q", cost: "6q+80" },
+};
+
+const textsLike = (example) =>
+  v.object(v.entriesFromList(Object.keys(example), v.string()));
+
+export const schema = v.object({
+  topic: v.picklist(TOPICS),
+  budget: textsLike(initialWork.budget),
+  market: textsLike(initialWork.market),
+  costs: textsLike(initialWork.costs),
+});
