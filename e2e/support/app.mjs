@@ -90,6 +90,7 @@ export const openApp = async ({
     storageState: { cookies: [], origins: [{ origin, localStorage: records }] },
     ...options,
   });
+  context.setDefaultTimeout(15_000);
   const page = await context.newPage();
   const errors = [];
   page.on("pageerror", (error) => errors.push(error.message));
