@@ -12,7 +12,7 @@ import { X, minus, times } from "../build.js";
 import { differentiate } from "../differentiate.js";
 import { simplifyingDivisor } from "../products/divisor.js";
 import { factorise, isEvenRoot } from "../products/factorise.js";
-import { compileRange } from "../reals/range.js";
+
 import * as Real from "../reals/real.js";
 import * as Point from "./point.js";
 import { lastOf } from "./spans.js";
@@ -81,7 +81,7 @@ const factorOf = (base, search) => {
   if (!search.factors.has(base.key))
     search.factors.set(base.key, {
       base,
-      range: compileRange(base.expr),
+      range: search.rangeOf(base),
       roots: once(() => rootsOf(base), ROOT_STEPS),
       closedForms: once(
         () => closedFormsOf(base, search.window),

@@ -92,7 +92,7 @@ const RULES = {
   ln: applied(Functions.ln),
   sin: applied(Functions.sin),
   cos: applied(Functions.cos),
-  tan: applied(Functions.tan),
+  tan: ([u], { expand }) => expand(quotient(node("sin", u), node("cos", u))),
   atan: applied(Functions.atan),
   asin: inverseSine("asin", 1),
   acos: inverseSine("acos", -1),

@@ -123,9 +123,6 @@ const wave =
 export const sin = wave(0);
 export const cos = wave(1);
 
-export const tan = (argument, setting) =>
-  divide(sin(argument, setting), cos(argument, setting), setting);
-
 /** `constant` + atan(small). */
 const shiftedAtan = (constant, small, { length }) =>
   Series.compose(

@@ -76,7 +76,7 @@ export const invert = (a) => {
   return widened(1 / Math.abs(a.high), 1 / Math.abs(a.low), ROUNDING, 1, 1);
 };
 
-export const abs = (a) => {
+const abs = (a) => {
   const side = sideOf(a);
   if (side === 0) return make(0, Math.max(-a.low, a.high));
   return side > 0 ? a : negate(a);
@@ -92,12 +92,12 @@ const increasing = (apply, least, most) => (a) =>
     LIBRARY,
   );
 
-export const ln = increasing(Math.log, 0, Infinity);
-export const atan = increasing(Math.atan, -Infinity, Infinity);
-export const asin = increasing(Math.asin, -1, 1);
+const ln = increasing(Math.log, 0, Infinity);
+const atan = increasing(Math.atan, -Infinity, Infinity);
+const asin = increasing(Math.asin, -1, 1);
 
 const negatedAcos = increasing((u) => -Math.acos(u), -1, 1);
-export const acos = (a) => negate(negatedAcos(a));
+const acos = (a) => negate(negatedAcos(a));
 
 /** Whether `a` may hold a number of the form (`turn` + k) × `period`. */
 const mayHold = ({ low, high }, turn, period) => {
@@ -115,13 +115,15 @@ const wave = (apply, crest) => (a) => {
   return make(hasTrough ? -1 : ends.low, hasCrest ? 1 : ends.high);
 };
 
-export const sin = wave(Math.sin, 0.25);
-export const cos = wave(Math.cos, 0);
+const sin = wave(Math.sin, 0.25);
+const cos = wave(Math.cos, 0);
 
-export const tan = (a) =>
+const tan = (a) =>
   mayHold(a, 0.5, Math.PI)
     ? EVERYTHING
     : widened(Math.tan(a.low), Math.tan(a.high), LIBRARY);
+
+export const FUNCTIONS = { ln, sin, cos, tan, asin, acos, atan };
 
 const positivePower = (a, exponent) => {
   // A rounded exponent costs accuracy in proportion to the result's logarithm.
@@ -154,4 +156,27 @@ export const power = (base, exponent) => {
     : base.low > 0
       ? exp(multiply(exponent, ln(base)))
       : EVERYTHING;
+};
+
+/** A polynomial whose `coefficients`, lowest first, are good to a few units in the last place. */
+export const polynomial = (coefficients, x) => {
+  const centre = middle(x);
+  const radius = above(Math.max(x.high - centre, centre - x.low), ROUNDING);
+  const degree = coefficients.length - 1;
+  const shifted = [...coefficients];
+  for (let start = 0; start < (radius > 0 ? degree : 1); start++)
+    for (let i = degree - 1; i >= start; i--) shifted[i] += centre * shifted[i + 1];
+
+  let rise = 0;
+  let fall = 0;
+  let size = 0;
+  for (let k = degree; k >= 0; k--) {
+    size = size * (Math.abs(centre) + radius) + Math.abs(coefficients[k]);
+    if (k === 0) break;
+    rise = (rise + Math.max(shifted[k], k % 2 ? -shifted[k] : 0)) * radius;
+    fall = (fall + Math.max(-shifted[k], k % 2 ? shifted[k] : 0)) * radius;
+  }
+  const error = (3 * degree + 6) * ROUNDING * size + UNDERFLOW;
+  if (!(error < Infinity)) return EVERYTHING;
+  return make(shifted[0] - fall - error, shifted[0] + rise + error);
 };

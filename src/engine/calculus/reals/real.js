@@ -131,7 +131,7 @@ export const power = (base, exponent) => {
 
 /** `type` is a function of one argument, such as "sin" or "ln". */
 export const apply = (type, a) =>
-  derived(Interval[type](a), (u) => Value.applyFunction(type, [u]), a);
+  derived(Interval.FUNCTIONS[type](a), (u) => Value.applyFunction(type, [u]), a);
 
 /** −1, 0 or 1; gives up when the order cannot be proven. */
 export const compare = (a, b) => {

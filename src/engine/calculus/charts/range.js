@@ -1,0 +1,101 @@
+// Encloses the values of a base while x stays in an interval. The polynomial
+// parts of a sum are taken around the interval's middle, which overshoots far
+// less than adding up their terms.
+import * as Rational from "../../numbers/rational.js";
+import { giveUp, spend } from "../../outcome.js";
+import { factorise } from "../products/factorise.js";
+import * as Product from "../products/product.js";
+import * as Interval from "../reals/interval.js";
+import * as Real from "../reals/real.js";
+
+const MAX_DEGREE = 40;
+const STEPS_PER_OPERATION = 2;
+
+const folded = (combine, parts) =>
+  parts.reduce((left, right) => (x) => combine(left(x), right(x)));
+
+const raised = (range, exponent) => {
+  if (Rational.isOne(exponent)) return range;
+  const real = Real.fromRational(exponent);
+  return (x) => Interval.power(range(x), real);
+};
+
+/** The terms of a sum that differ only in a whole power of x, as `coefficients` × `powers`. */
+const groupTerms = (terms) => {
+  const groups = new Map();
+  // Terms come by falling power of x, so each group starts from its lowest.
+  for (const term of [...terms].reverse()) {
+    const exponent = Product.exponentOf(term, Product.VARIABLE);
+    const others = term.powers.filter(({ base }) => base !== Product.VARIABLE);
+    const isDense = Rational.isInteger(exponent) && exponent.numerator <= MAX_DEGREE;
+    const key = isDense ? Product.keyOfPowers(others) : term;
+    if (!groups.has(key)) groups.set(key, { powers: term.powers, exponent, coefficients: [] });
+    const group = groups.get(key);
+    const degree = Rational.subtract(exponent, group.exponent).numerator;
+    group.coefficients[degree] = Real.fromValue(term.coefficient);
+  }
+  return [...groups.values()];
+};
+
+const polynomial = (coefficients) => {
+  const [constant, linear] = coefficients;
+  if (coefficients.length === 1) return () => constant;
+  if (coefficients.length === 2)
+    return (x) => Interval.add(constant, Interval.multiply(linear, x));
+  const floats = Array.from(coefficients, (real) => (real ? Interval.middle(real) : 0));
+  return (x) => {
+    spend(floats.length ** 2 / 16);
+    return Interval.polynomial(floats, x);
+  };
+};
+
+/** Returns `rangeOf(base)`, which gives a function from intervals to intervals. Equal bases share their work. */
+export const rangeCompiler = () => {
+  const compiled = new Map();
+
+  const ofPower = ({ base, exponent }) => {
+    if (!base.exponential) return raised(rangeOf(base), exponent);
+    // As one exponential, so that e^(x/1000) does not overflow with e^x.
+    const [radix, argument] = base.exponential;
+    const rate = Real.multiply(Real.fromRational(exponent), Real.apply("ln", Real.fromConstant(radix)));
+    const range = ofProduct(argument);
+    return (x) => Interval.exp(Interval.multiply(rate, range(x)));
+  };
+
+  const ofGroup = ({ coefficients, powers }) =>
+    folded(Interval.multiply, [polynomial(coefficients), ...powers.map(ofPower)]);
+
+  const ofProduct = ({ coefficient, powers }) =>
+    ofGroup({ coefficients: [Real.fromValue(coefficient)], powers });
+
+  const ofBase = ({ expr, terms }) => {
+    if (terms) return folded(Interval.add, groupTerms(terms).map(ofGroup));
+    const [first, second] = expr.args.map((arg) => ofProduct(factorise(arg)));
+    if (second) return (x) => Interval.power(first(x), second(x));
+    const apply = Interval.FUNCTIONS[expr.type] ?? giveUp();
+    return (x) => apply(first(x));
+  };
+
+  const remembered = (base) => {
+    const range = ofBase(base);
+    const steps = STEPS_PER_OPERATION * (2 + 2 * (base.terms?.length ?? 1));
+    let last = {};
+    let result;
+    return (x) => {
+      if (x.low !== last.low || x.high !== last.high || x.sign !== last.sign) {
+        spend(steps);
+        result = range(x);
+        last = x;
+      }
+      return result;
+    };
+  };
+
+  const rangeOf = (base) => {
+    if (base === Product.VARIABLE) return (x) => x;
+    if (!compiled.has(base.key)) compiled.set(base.key, remembered(base));
+    return compiled.get(base.key);
+  };
+
+  return rangeOf;
+};
