@@ -14,6 +14,7 @@ import { simplifyingDivisor } from "../products/divisor.js";
 import { factorise, isEvenRoot } from "../products/factorise.js";
 
 import * as Real from "../reals/real.js";
+import { waveGuesser } from "./guess.js";
 import * as Point from "./point.js";
 import { lastOf } from "./spans.js";
 
@@ -82,6 +83,7 @@ const factorOf = (base, search) => {
     search.factors.set(base.key, {
       base,
       range: search.rangeOf(base),
+      waveGuesses: waveGuesser(base),
       roots: once(() => rootsOf(base), ROOT_STEPS),
       closedForms: once(
         () => closedFormsOf(base, search.window),

@@ -73,7 +73,8 @@ const findClosedForm = (factor, within, bracket) => {
     ) === true;
   return (
     factor.closedForms()?.zeros.find(isTheZero) ??
-    guessesIn(bracket).find(isTheZero)
+    guessesIn(bracket).find(isTheZero) ??
+    factor.waveGuesses(bracket).find(isTheZero)
   );
 };
 

@@ -7,6 +7,7 @@ import { factorise } from "../products/factorise.js";
 import * as Product from "../products/product.js";
 import * as Interval from "../reals/interval.js";
 import * as Real from "../reals/real.js";
+import { lastOf } from "./spans.js";
 
 const MAX_DEGREE = 40;
 const STEPS_PER_OPERATION = 2;
@@ -20,21 +21,24 @@ const raised = (range, exponent) => {
   return (x) => Interval.power(range(x), real);
 };
 
-/** The terms of a sum that differ only in a whole power of x, as `coefficients` × `powers`. */
-const groupTerms = (terms) => {
-  const groups = new Map();
-  // Terms come by falling power of x, so each group starts from its lowest.
-  for (const term of [...terms].reverse()) {
-    const exponent = Product.exponentOf(term, Product.VARIABLE);
-    const others = term.powers.filter(({ base }) => base !== Product.VARIABLE);
-    const isDense = Rational.isInteger(exponent) && exponent.numerator <= MAX_DEGREE;
-    const key = isDense ? Product.keyOfPowers(others) : term;
-    if (!groups.has(key)) groups.set(key, { powers: term.powers, exponent, coefficients: [] });
-    const group = groups.get(key);
-    const degree = Rational.subtract(exponent, group.exponent).numerator;
-    group.coefficients[degree] = Real.fromValue(term.coefficient);
-  }
-  return [...groups.values()];
+const asGroup = ({ coefficient, powers }) => ({
+  coefficients: [Real.fromValue(coefficient)],
+  powers,
+});
+
+/** Terms that differ only in their power of x, as polynomials with `coefficients` times `powers`. */
+const asPolynomials = ({ members }) => {
+  const lowest = lastOf(members);
+  const degrees = members.map((term) =>
+    Rational.subtract(Product.degreeOf(term), Product.degreeOf(lowest)),
+  );
+  if (!degrees.every(Rational.isInteger) || degrees[0].numerator > MAX_DEGREE)
+    return members.map(asGroup);
+  const coefficients = [];
+  members.forEach(({ coefficient }, i) => {
+    coefficients[degrees[i].numerator] = Real.fromValue(coefficient);
+  });
+  return [{ coefficients, powers: lowest.powers }];
 };
 
 const polynomial = (coefficients) => {
@@ -42,7 +46,9 @@ const polynomial = (coefficients) => {
   if (coefficients.length === 1) return () => constant;
   if (coefficients.length === 2)
     return (x) => Interval.add(constant, Interval.multiply(linear, x));
-  const floats = Array.from(coefficients, (real) => (real ? Interval.middle(real) : 0));
+  const floats = Array.from(coefficients, (real) =>
+    real ? Interval.middle(real) : 0,
+  );
   return (x) => {
     spend(floats.length ** 2 / 16);
     return Interval.polynomial(floats, x);
@@ -57,19 +63,28 @@ export const rangeCompiler = () => {
     if (!base.exponential) return raised(rangeOf(base), exponent);
     // As one exponential, so that e^(x/1000) does not overflow with e^x.
     const [radix, argument] = base.exponential;
-    const rate = Real.multiply(Real.fromRational(exponent), Real.apply("ln", Real.fromConstant(radix)));
+    const rate = Real.multiply(
+      Real.fromRational(exponent),
+      Real.apply("ln", Real.fromConstant(radix)),
+    );
     const range = ofProduct(argument);
     return (x) => Interval.exp(Interval.multiply(rate, range(x)));
   };
 
   const ofGroup = ({ coefficients, powers }) =>
-    folded(Interval.multiply, [polynomial(coefficients), ...powers.map(ofPower)]);
+    folded(Interval.multiply, [
+      polynomial(coefficients),
+      ...powers.map(ofPower),
+    ]);
 
-  const ofProduct = ({ coefficient, powers }) =>
-    ofGroup({ coefficients: [Real.fromValue(coefficient)], powers });
+  const ofProduct = (product) => ofGroup(asGroup(product));
 
   const ofBase = ({ expr, terms }) => {
-    if (terms) return folded(Interval.add, groupTerms(terms).map(ofGroup));
+    if (terms)
+      return folded(
+        Interval.add,
+        Product.groupByRest(terms).flatMap(asPolynomials).map(ofGroup),
+      );
     const [first, second] = expr.args.map((arg) => ofProduct(factorise(arg)));
     if (second) return (x) => Interval.power(first(x), second(x));
     const apply = Interval.FUNCTIONS[expr.type] ?? giveUp();

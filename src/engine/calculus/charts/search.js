@@ -11,7 +11,7 @@ export const startSearch = (window) => {
   const search = {
     window,
     factors: new Map(),
- rangeOf: rangeCompiler(),
+    rangeOf: rangeCompiler(),
     isTooDetailed: false,
     spent: 0,
     limit: 0,

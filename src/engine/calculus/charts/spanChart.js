@@ -6,6 +6,7 @@ import { giveUp } from "../../outcome.js";
 import { limitAt, signBeside, valueAt } from "../local/atPoint.js";
 import * as Interval from "../reals/interval.js";
 import * as Real from "../reals/real.js";
+import { isWave } from "./guess.js";
 import { locateZero } from "./locate.js";
 import * as Point from "./point.js";
 import { cutAt, extend, multiplyCharts, uniform } from "./spans.js";
@@ -145,8 +146,6 @@ const fromReduction = (factor, span, depth) => {
     signBeside(factor.base.expr, point, side) || giveUp();
   return followTrends(factor, trends, besideZero);
 };
-
-const isWave = ({ type }) => type === "sin" || type === "cos";
 
 // Waves never go away, so with them a reduction pays only where floats overflow.
 const isWorthReducing = (factor, span) => {

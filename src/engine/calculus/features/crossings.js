@@ -22,10 +22,12 @@ export function* examinePair(first, second, search) {
     search,
   );
   // The shorter tree gives the simpler height: 2 rather than tan(atan 2).
-  const lengthOf = ({ expr }) => JSON.stringify(expr).length;
-  const formula = (lengthOf(first) <= lengthOf(second) ? first : second).expr;
+  const lengthOf = (expr) => JSON.stringify(expr).length;
+  const formulas = [first.expr, second.expr].sort(
+    (a, b) => lengthOf(a) - lengthOf(b),
+  );
   const findings = [
-    ...zeros.map((zero) => ({ type: "intersection", formula, ...zero })),
+    ...zeros.map((zero) => ({ type: "intersection", formulas, ...zero })),
     ...stretches.map(({ from, to }) => ({
       type: "coincidence",
       point: from,

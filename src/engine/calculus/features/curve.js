@@ -116,7 +116,7 @@ export function* examineCurve(expr, search, stepsPerStage) {
       isComplete &&= found.isComplete;
     } else {
       const type = extremumBetween(-left.sign, right.sign);
-      if (type) findings.push({ type, point, formula: left.piece.formula });
+      if (type) findings.push({ type, point, formulas: [left.piece.formula] });
     }
   }
 

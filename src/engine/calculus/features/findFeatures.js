@@ -9,6 +9,7 @@ import {
   endsOf,
   featureOf,
   inOrder,
+  keepApart,
   trendOf,
   yInterceptOf,
 } from "./report.js";
@@ -70,6 +71,7 @@ function* report(curves, pairs, search, options) {
     (finding) => featureOf(finding, search.window, coordinate),
     search,
   );
+  keepApart(features);
   for (const part of parts)
     part.isComplete &&=
       part.findings.length ===

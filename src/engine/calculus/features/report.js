@@ -1,5 +1,5 @@
 // Turns findings into the plain data that `findFeatures` returns.
-import { giveUp } from "../../outcome.js";
+import { attempt, giveUp } from "../../outcome.js";
 import * as Point from "../charts/point.js";
 import { valueAt } from "../local/atPoint.js";
 import * as Real from "../reals/real.js";
@@ -62,8 +62,20 @@ const describeBreak = (type, { value, left, right }, coordinate) => {
   };
 };
 
+/** The height at a point, from the first of some equal `formulas` that yields it. */
+const heightOf = (formulas, point, coordinate) => {
+  for (const formula of formulas) {
+    const height = attempt(() =>
+      coordinate(valueAt(formula, point) ?? giveUp(), { formula, point }),
+    );
+    if ("value" in height) return height;
+  }
+  return giveUp();
+};
+
 export const featureOf = (finding, { from, to }, coordinate) => {
-  const { type, functions, point, joint, formula, isTouching } = finding;
+  const { type, functions, point, joint, height, formulas, isTouching } =
+    finding;
   const feature = { type, functions, x: coordinate(point) };
   if (joint) return { ...feature, ...describeBreak(type, joint, coordinate) };
   if (finding.to) {
@@ -71,8 +83,9 @@ export const featureOf = (finding, { from, to }, coordinate) => {
       Point.compare(point, from) === 0 && Point.compare(finding.to, to) === 0;
     return { ...feature, to: coordinate(finding.to), isWholeWindow };
   }
-  const height = finding.height ?? valueAt(formula, point) ?? giveUp();
-  feature.y = coordinate(height, { formula, point });
+  feature.y = height
+    ? coordinate(height)
+    : heightOf(formulas, point, coordinate);
   return isTouching === undefined ? feature : { ...feature, isTouching };
 };
 
@@ -93,3 +106,13 @@ export const yInterceptOf = (expr, { from, to }, coordinate) => {
   const height = isInView && valueAt(expr, Real.of(0));
   return height ? coordinate(height) : undefined;
 };
+
+/** Makes the floats of different points rise strictly, so that equal floats mean one point. */
+export const keepApart = (features) =>
+  features.forEach(({ x }, i) => {
+    const before = features[i - 1]?.x;
+    if (before && before !== x && x.value <= before.value)
+      x.value =
+        before.value +
+        (Math.abs(before.value) * Number.EPSILON || Number.MIN_VALUE);
+  });

@@ -1,5 +1,6 @@
 // What a prepared tree does at one point and on either side of it.
-import { contains } from "../../expr.js";
+import { contains, mapArgs, negate } from "../../expr.js";
+import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
 import { attempt, fail, giveUp } from "../../outcome.js";
 import { X } from "../build.js";
@@ -58,6 +59,16 @@ const evaluate = (expr, point) => {
     return slope.value;
   };
 
+  // Zeros were found as those of smooth formulas, which have no abs or floor.
+  const smoothed = (part) => {
+    if (isConstant(part) || part.type === "derivative") return part;
+    const whole = part.type === "floor" && known.get(part)?.rational;
+    if (whole) return Rational.toExpr(whole);
+    if (part.type !== "abs") return mapArgs(part, smoothed);
+    const inner = smoothed(part.args[0]);
+    return Real.signOf(valueOf(part.args[0])) < 0 ? negate(inner) : inner;
+  };
+
   const ofNode = (part) => {
     const args = part.args.map(valueOf);
     const signs = [];
@@ -69,8 +80,8 @@ const evaluate = (expr, point) => {
       signs.push(sign);
     }
     const value = applyNode(part.type, args, signs);
-    const isInDoubt = !value.sign && !value.rational;
-    return isInDoubt && isKnownZero(part, point) ? Real.ZERO : value;
+    const isInDoubt = !value.sign && !value.rational && point.sources;
+    return isInDoubt && isKnownZero(smoothed(part), point) ? Real.ZERO : value;
   };
 
   const valueOf = (part) => {

@@ -22,5 +22,4 @@ const hasVanishingFactor = ({ powers }, point) =>
 
 /** Whether `expr`, which is defined at `point`, has a factor that the point was found as a zero of. */
 export const isKnownZero = (expr, point) =>
-  point.sources !== undefined &&
   attempt(() => hasVanishingFactor(factorise(expr), point), STEPS) === true;

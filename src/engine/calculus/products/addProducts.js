@@ -1,14 +1,13 @@
 import * as Integer from "../../numbers/integer.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
-import { spend } from "../../outcome.js";
+import { giveUp, spend } from "../../outcome.js";
 import * as Product from "./product.js";
-import { writeTerms } from "./write.js";
+import { writeGrouped } from "./write.js";
 
 const MAX_EXPANDED_POWER = Rational.of(12);
 
 const lesser = (a, b) => (Rational.compare(a, b) <= 0 ? a : b);
-const degreeOf = (term) => Product.exponentOf(term, Product.VARIABLE);
 
 /** Adds like terms, and sorts by falling power of x with the constant last. */
 export const collect = (products) => {
@@ -24,7 +23,8 @@ export const collect = (products) => {
     .filter(({ coefficient }) => Value.decideSign(coefficient) !== 0)
     .sort(
       (a, b) =>
-        Rational.compare(degreeOf(b), degreeOf(a)) || (a.key < b.key ? 1 : -1),
+        Rational.compare(Product.degreeOf(b), Product.degreeOf(a)) ||
+        (a.key < b.key ? 1 : -1),
     );
 };
 
@@ -49,31 +49,41 @@ export const multiplyOut = (product) => {
   return terms;
 };
 
+const divideTerms = (terms, divisor) =>
+  terms.map(({ coefficient, powers }) => ({
+    coefficient: Value.divide(coefficient, divisor),
+    powers,
+  }));
+
+const rationalsIn = (terms) =>
+  terms.map(({ coefficient }) => Value.asRational(coefficient));
+
 /** What to divide by so that multiples of one sum get the same terms. */
 const contentOf = (terms) => {
-  const rationals = terms
-    .map(({ coefficient }) => Value.asRational(coefficient))
-    .filter(Boolean);
+  const first = terms[0].coefficient;
+  const sign = Value.decideSign(first) ?? giveUp();
+  const ratios = Value.asRational(first)
+    ? []
+    : rationalsIn(divideTerms(terms, first));
+  const isCommon = ratios.length > 0 && ratios.every(Boolean);
+  const rationals = isCommon ? ratios : rationalsIn(terms).filter(Boolean);
   const size = Rational.of(
     rationals.reduce((a, b) => Integer.gcd(a, b.numerator), 0) || 1,
     rationals.reduce((a, b) => Integer.lcm(a, b.denominator), 1),
   );
-  const isNegative = Value.decideSign(terms[0].coefficient) < 0;
-  return isNegative ? Rational.negate(size) : size;
+  const unit = isCommon ? first : Value.fromRational(Rational.of(sign));
+  return Value.multiply(unit, Value.fromRational(size));
 };
 
 const asBase = (loose) => {
   const content = contentOf(loose);
-  const inverse = Product.constant(
-    Value.fromRational(Rational.invert(content)),
-  );
-  const terms = loose.map((term) => Product.multiply(term, inverse));
+  const terms = divideTerms(loose, content);
   const key = `(${terms.map(Product.keyOfProduct).join(" + ")})`;
   spend(key.length / 8);
-  const base = { key, expr: writeTerms(terms), terms };
+  const base = { key, expr: writeGrouped(terms), terms };
   return {
     ...Product.fromBase(base),
-    coefficient: Value.fromRational(content),
+    coefficient: content,
   };
 };
 

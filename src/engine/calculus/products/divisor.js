@@ -4,30 +4,38 @@ import { writeTerms } from "./write.js";
 
 const WITH_ALGEBRAIC_SLOPE = ["ln", "atan", "asin", "acos"];
 
-/**
- * For a sum g, a divisor d such that the derivative of g/d has less of one
- * logarithm or exponential: Q for P + Q·ln u, and Q·e^u for P + Q·e^u.
- 
- */
-export const simplifyingDivisor = ({ terms = [] }) => {
-  const bases = terms.flatMap(({ powers }) => powers.map(({ base }) => base));
-  const logarithm = bases.find((base) =>
-    WITH_ALGEBRAIC_SLOPE.includes(base.expr.type),
-  );
-  const kernel =
-    logarithm ??
-    bases.find((base) => base.expr.type === "power" && !base.inner);
-  if (!kernel) return undefined;
-
+const factorOfHighest = (terms, kernel) => {
   const exponentIn = (term) => Product.exponentOf(term, kernel);
   const highest = terms.map(exponentIn).sort(Rational.compare).pop();
-  const removed = Product.fromBase(
-    kernel,
-    logarithm ? Rational.negate(highest) : Rational.ZERO,
+  const inverse = Product.fromBase(kernel, Rational.negate(highest));
+  return terms
+    .filter((term) => Rational.equals(exponentIn(term), highest))
+    .map((term) => Product.multiply(term, inverse));
+};
+
+/** The exponentials and roots in a term, which come back in its derivative. */
+const kindOf = ({ powers }) =>
+  Product.keyOfPowers(
+    powers
+      .map(({ base, exponent }) => ({
+        base,
+        exponent:
+          base.expr.type === "power" && !base.inner
+            ? exponent
+            : Rational.subtract(exponent, Rational.floor(exponent)),
+      }))
+      .filter(({ exponent }) => !Rational.isZero(exponent)),
   );
-  return writeTerms(
-    terms
-      .filter((term) => Rational.equals(exponentIn(term), highest))
-      .map((term) => Product.multiply(term, removed)),
-  );
+
+/**
+ * For a sum g, a divisor d such that the derivative of g/d is simpler than g:
+ * Q for P + Q·ln u, Q·e^u for P + Q·e^u, and Q·√u for P + Q·√u.
+ */
+export const simplifyingDivisor = ({ terms = [] }) => {
+  const logarithm = terms
+    .flatMap(({ powers }) => powers)
+    .find(({ base }) => WITH_ALGEBRAIC_SLOPE.includes(base.expr.type));
+  if (logarithm) return writeTerms(factorOfHighest(terms, logarithm.base));
+  const kind = terms.map(kindOf).find(Boolean);
+  return kind && writeTerms(terms.filter((term) => kindOf(term) === kind));
 };

@@ -77,3 +77,17 @@ export const raise = ({ coefficient, powers }, times) => ({
     Rational.multiply(exponent, times),
   ),
 });
+
+/** Groups terms that differ only in their power of x: `members` that share the powers `rest`. */
+export const groupByRest = (terms) => {
+  const groups = new Map();
+  for (const term of terms) {
+    const rest = term.powers.filter(({ base }) => base !== VARIABLE);
+    const key = keyOfPowers(rest);
+    if (!groups.has(key)) groups.set(key, { rest, members: [] });
+    groups.get(key).members.push(term);
+  }
+  return [...groups.values()];
+};
+
+export const degreeOf = (term) => exponentOf(term, VARIABLE);

@@ -59,3 +59,16 @@ export const writeTerms = (terms) => {
     terms.length === 2 && isNegative(terms[0]) && !isNegative(terms[1]);
   return plus(...(isTurned ? [terms[1], terms[0]] : terms).map(writeProduct));
 };
+
+const writeGroup = ({ rest, members }) => {
+  if (rest.length === 0 || members.length === 1) return writeTerms(members);
+  const polynomial = members.map(({ coefficient, powers }) => ({
+    coefficient,
+    powers: powers.filter(({ base }) => base === Product.VARIABLE),
+  }));
+  return times(writeTerms(polynomial), writeProduct(Product.fromPowers(rest)));
+};
+
+/** (x²−2)sin(x) rather than x²sin(x)−2sin(x), so that each polynomial is a part of its own. */
+export const writeGrouped = (terms) =>
+  plus(...Product.groupByRest(terms).map(writeGroup));

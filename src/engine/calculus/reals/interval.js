@@ -165,7 +165,8 @@ export const polynomial = (coefficients, x) => {
   const degree = coefficients.length - 1;
   const shifted = [...coefficients];
   for (let start = 0; start < (radius > 0 ? degree : 1); start++)
-    for (let i = degree - 1; i >= start; i--) shifted[i] += centre * shifted[i + 1];
+    for (let i = degree - 1; i >= start; i--)
+      shifted[i] += centre * shifted[i + 1];
 
   let rise = 0;
   let fall = 0;

@@ -98,9 +98,11 @@ export const add = (a, b) => {
 
 export const subtract = (a, b) => (a === b ? ZERO : add(a, negate(b)));
 
+// A zero factor is found first, because the other may have no exact value.
 export const multiply = (a, b) => {
-  if (isZero(a) || b === ONE) return a;
-  if (isZero(b) || a === ONE) return b;
+  if (signOf(a) === 0 || signOf(b) === 0) return ZERO;
+  if (b === ONE) return a;
+  if (a === ONE) return b;
   spend(2);
   return isSmall(a) && isSmall(b)
     ? fromRational(Rational.multiply(a.rational, b.rational))
@@ -109,7 +111,7 @@ export const multiply = (a, b) => {
 
 /** Here and below, the caller has proven that the result is defined. */
 export const divide = (a, b) => {
-  if (isZero(a)) return a;
+  if (signOf(a) === 0) return ZERO;
   if (isSmall(a) && isSmall(b))
     return fromRational(Rational.divide(a.rational, b.rational));
   const interval = Interval.multiply(a, Interval.invert(b));
@@ -131,7 +133,11 @@ export const power = (base, exponent) => {
 
 /** `type` is a function of one argument, such as "sin" or "ln". */
 export const apply = (type, a) =>
-  derived(Interval.FUNCTIONS[type](a), (u) => Value.applyFunction(type, [u]), a);
+  derived(
+    Interval.FUNCTIONS[type](a),
+    (u) => Value.applyFunction(type, [u]),
+    a,
+  );
 
 /** −1, 0 or 1; gives up when the order cannot be proven. */
 export const compare = (a, b) => {
