@@ -34,11 +34,24 @@ export const power = (base, exponent) => node("power", base, exponent);
 
 export const root = (radicand, index = TWO) => node("root", radicand, index);
 
-export const mapArgs = (expr, change) =>
-  expr.args ? { ...expr, args: expr.args.map((arg) => change(arg)) } : expr;
+// The walks below use loops: Hermes allows only about 190 nested calls through
+// a callback of map or some, which is less than the deepest input.
+const NO_ARGS = [];
 
-export const contains = (expr, test) =>
-  test(expr) || (expr.args?.some((arg) => contains(arg, test)) ?? false);
+export const mapArgs = (expr, change) => {
+  if (!expr.args) return expr;
+  const args = [];
+  for (const arg of expr.args) args.push(change(arg));
+  return { ...expr, args };
+};
+
+export const contains = (expr, test) => {
+  if (test(expr)) return true;
+  const { args = NO_ARGS } = expr;
+  for (let i = 0; i < args.length; i++)
+    if (contains(args[i], test)) return true;
+  return false;
+};
 
 export const dependsOn = (expr, name) =>
   contains(expr, (part) => part.type === "variable" && part.name === name);
@@ -46,11 +59,10 @@ export const dependsOn = (expr, name) =>
 /** The names of the variables in `expr`, in order of first appearance. */
 export const variablesOf = (expr) => {
   const names = new Set();
-  const collect = (part) =>
-    part.type === "variable"
-      ? names.add(part.name)
-      : part.args?.forEach(collect);
-  collect(expr);
+  contains(expr, (part) => {
+    if (part.type === "variable") names.add(part.name);
+    return false;
+  });
   return [...names];
 };
 
@@ -60,11 +72,17 @@ export const substitute = (expr, values) =>
     ? (values[expr.name] ?? expr)
     : mapArgs(expr, (arg) => substitute(arg, values));
 
-export const isSameTree = (left, right) =>
-  left === right ||
-  (left.type === right.type &&
+export const isSameTree = (left, right) => {
+  if (left === right) return true;
+  const { args = NO_ARGS } = left;
+  const isSameNode =
+    left.type === right.type &&
     left.text === right.text &&
     left.name === right.name &&
     left.order === right.order &&
-    left.args?.length === right.args?.length &&
-    (left.args?.every((arg, i) => isSameTree(arg, right.args[i])) ?? true));
+    args.length === (right.args?.length ?? 0);
+  if (!isSameNode) return false;
+  for (let i = 0; i < args.length; i++)
+    if (!isSameTree(args[i], right.args[i])) return false;
+  return true;
+};
