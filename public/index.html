@@ -27,6 +27,10 @@
         outline: 3px solid CanvasText !important;
         outline-offset: -2px;
       }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: 2px solid var(--brand) !important;
+      }
       h1:focus-visible {
         outline: none !important;
       }

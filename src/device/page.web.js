@@ -2,6 +2,7 @@ export const dressPage = ({ language, colours }) => {
   const { documentElement } = document;
   documentElement.lang = language;
   documentElement.style.colorScheme = colours.isDark ? "dark" : "light";
+  documentElement.style.setProperty("--brand", colours.brand);
   documentElement.style.backgroundColor = colours.page;
 };
 
