@@ -1,3 +1,4 @@
+import { pairs } from "d3-array";
 import { edge, fine } from "./parts.js";
 import { anglesBetween, polar, spread } from "./vectors.js";
 
@@ -16,34 +17,42 @@ const AXES = {
 
 const MOST_BELTS = 6;
 
-/** Between two profile points the solid is a frustum, so the test is a quadratic. */
+/** Between two profile points the solid is a frustum. */
+const frustaOf = (profile) =>
+  pairs(profile, ([from, radius], [to, endRadius]) => ({
+    from,
+    to,
+    radius,
+    slope: (endRadius - radius) / (to - from),
+  }));
+
+/** Whether a ray gets `depth` deep: in each frustum, the least value of a quadratic. */
 const passesThrough = (
-  profile,
+  frusta,
   depth,
   [along, u, v],
-  [eyeAlong, eyeU, eyeV],
+  [towardsEye, eyeU, eyeV],
 ) => {
-  if (Math.abs(eyeAlong) < 1e-9) eyeAlong = 1e-9;
-  for (let i = 1; i < profile.length; i++) {
-    const [[from, fromRadius], [to, toRadius]] = [profile[i - 1], profile[i]];
-    const first = (from - along) / eyeAlong;
-    const second = (to - along) / eyeAlong;
-    const leave = Math.max(first, second);
-    if (leave < depth || from === to) continue;
+  const eyeAlong = Math.abs(towardsEye) < 1e-9 ? 1e-9 : towardsEye;
+  const isInside = (step, radius) =>
+    radius > 0 && (u + step * eyeU) ** 2 + (v + step * eyeV) ** 2 < radius ** 2;
 
-    const enter = Math.max(depth, Math.min(first, second));
-    const slope = (toRadius - fromRadius) / (to - from);
-    const radius = fromRadius + slope * (along - from) - depth;
+  return frusta.some(({ from, to, radius, slope }) => {
+    const leave = ((eyeAlong > 0 ? to : from) - along) / eyeAlong;
+    if (leave < depth) return false;
+
+    const enter = Math.max(depth, leave - Math.abs((to - from) / eyeAlong));
+    const atStart = radius + slope * (along - from) - depth;
     const growth = slope * eyeAlong;
     const bend = eyeU * eyeU + eyeV * eyeV - growth * growth;
-    const deepest =
-      bend > 0 ? (radius * growth - u * eyeU - v * eyeV) / bend : enter;
-    const isInside = (step) =>
-      Math.hypot(u + step * eyeU, v + step * eyeV) < radius + step * growth;
-    if (isInside(leave) || isInside(Math.min(leave, Math.max(enter, deepest))))
-      return true;
-  }
-  return false;
+    const lowest =
+      bend > 0 ? (atStart * growth - u * eyeU - v * eyeV) / bend : enter;
+    const deepest = Math.min(leave, Math.max(enter, lowest));
+    return (
+      isInside(deepest, atStart + deepest * growth) ||
+      isInside(leave, atStart + leave * growth)
+    );
+  });
 };
 
 /**
@@ -102,8 +111,9 @@ export const revolved = (profile, axis = "z") => {
     ([, radius], i) =>
       radius > profile[i - 1]?.[1] && radius >= profile[i + 1]?.[1],
   );
+  const frusta = frustaOf(profile);
   const isHidden = (position, eye, depth) =>
-    passesThrough(profile, depth * widest[1], toLocal(position), toLocal(eye));
+    passesThrough(frusta, depth * widest[1], toLocal(position), toLocal(eye));
 
   return {
     points: [

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Choice } from "../../components/controls/index.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
@@ -24,21 +25,27 @@ export const Solids = () => (
 );
 
 const Body = ({ work, setWork }) => {
-  const { t } = useTranslation();
   const Screen = SCREENS[work.topic];
   return (
     <>
-      <Choice
-        hideLabel
-        label={t("solids.topic")}
-        value={work.topic}
-        options={TOPICS.map((value) => ({
-          value,
-          label: t(`solids.topics.${value}`),
-        }))}
-        onChange={(topic) => setWork({ topic })}
-      />
+      <Topics topic={work.topic} setWork={setWork} />
       <Screen {...work} setWork={setWork} />
     </>
   );
 };
+
+const Topics = memo(function Topics({ topic, setWork }) {
+  const { t } = useTranslation();
+  return (
+    <Choice
+      hideLabel
+      label={t("solids.topic")}
+      value={topic}
+      options={TOPICS.map((value) => ({
+        value,
+        label: t(`solids.topics.${value}`),
+      }))}
+      onChange={(value) => setWork({ topic: value })}
+    />
+  );
+});

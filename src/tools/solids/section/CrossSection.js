@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -28,30 +29,16 @@ export const CrossSection = ({ size, points, setWork }) => {
     <>
       <Stack>
         <Heading level={3}>{t("solids.cuboidSize")}</Heading>
-        <NumberRow
-          fields={AXIS_NAMES.map((axis, i) => ({
-            label: t("solids.along", { axis }),
-            value: size[i],
-            outcome: readSize[i],
-            onChange: (text) => setWork({ size: replaced(size, i, text) }),
-          }))}
-        />
+        <SizeRow size={size} setWork={setWork} />
       </Stack>
       <Stack>
         <Heading level={3}>{t("solids.threePoints")}</Heading>
-        {POINT_NAMES.map((name, p) => (
-          <NumberRow
-            key={name}
-            title={name}
-            fields={AXIS_NAMES.map((axis, i) => ({
-              label: t("solids.coordinate", { name, axis }),
-              value: points[p][i],
-              outcome: readPoints[p][i],
-              onChange: (text) =>
-                setWork({
-                  points: replaced(points, p, replaced(points[p], i, text)),
-                }),
-            }))}
+        {points.map((coordinates, index) => (
+          <PointRow
+            key={index}
+            index={index}
+            coordinates={coordinates}
+            setWork={setWork}
           />
         ))}
       </Stack>
@@ -63,6 +50,32 @@ export const CrossSection = ({ size, points, setWork }) => {
     </>
   );
 };
+
+const SizeRow = memo(function SizeRow({ size, setWork }) {
+  const { t } = useTranslation();
+  const fields = AXIS_NAMES.map((axis, i) => ({
+    label: t("solids.along", { axis }),
+    value: size[i],
+    outcome: readLength(size[i]),
+    onChange: (text) => setWork({ size: replaced(size, i, text) }),
+  }));
+  return <NumberRow fields={fields} />;
+});
+
+const PointRow = memo(function PointRow({ index, coordinates, setWork }) {
+  const { t } = useTranslation();
+  const name = POINT_NAMES[index];
+  const fields = AXIS_NAMES.map((axis, i) => ({
+    label: t("solids.coordinate", { name, axis }),
+    value: coordinates[i],
+    outcome: readNumber(coordinates[i]),
+    onChange: (text) =>
+      setWork(({ points }) => ({
+        points: replaced(points, index, replaced(coordinates, i, text)),
+      })),
+  }));
+  return <NumberRow title={name} fields={fields} />;
+});
 
 const Section = ({ size, points }) => {
   const { t } = useTranslation();
