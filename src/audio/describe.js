@@ -3,17 +3,10 @@ import { samplesOf } from "./planSweep.js";
 import { areComparable, findType } from "./points.js";
 import { directionOf, sentences } from "./sentences.js";
 import { isUndefinedThroughout } from "./summary.js";
-import { roundNumber } from "./voice.js";
+import { edgeNumber, resolutionOf } from "./voice.js";
 
 const MOST_STRETCHES = 8;
 const SMALL_SHARE = 1 / 6;
-const EDGE_DIGITS = 6;
-
-/** A dragged window has edges with many digits, which are given rounded. */
-const edgeOf = (value) =>
-  Number(value.toPrecision(EDGE_DIGITS)) === Number(value.toPrecision(15))
-    ? roundNumber(value)
-    : { value };
 
 const span = (key, axis, [from, to], voice, values) =>
   voice.t(key, {
@@ -22,8 +15,25 @@ const span = (key, axis, [from, to], voice, values) =>
     ...values,
   });
 
-export const sayHeights = ({ yMin, yMax }, voice) =>
-  span("windowY", "y", [yMin, yMax].map(edgeOf), voice);
+const edgesOf = (window, axis) =>
+  [window[`${axis}Min`], window[`${axis}Max`]].map((edge) =>
+    edgeNumber(edge, resolutionOf(window)[axis]),
+  );
+
+const sayWidths = (window, voice) =>
+  span("windowX", "x", edgesOf(window, "x"), voice);
+
+export const sayHeights = (window, voice) =>
+  span("windowY", "y", edgesOf(window, "y"), voice);
+
+/** The ends of a stretch, which may be the edges of the window. */
+const endsOf = ({ from, to }, window) => {
+  const edges = edgesOf(window, "x");
+  return [
+    from.value > window.xMin ? from : edges[0],
+    to.value < window.xMax ? to : edges[1],
+  ];
+};
 
 /** The curve, its formula and the window. */
 export const labelOf = ({ curve, window }, voice) =>
@@ -32,7 +42,7 @@ export const labelOf = ({ curve, window }, voice) =>
       ? voice.t("graphOf", { name: voice.name(curve) })
       : voice.t("emptyGraph"),
     curve?.formula && !curve.order && voice.formula(curve),
-    `${span("windowX", "x", [window.xMin, window.xMax].map(edgeOf), voice)}, ${sayHeights(window, voice)}`,
+    `${sayWidths(window, voice)}, ${sayHeights(window, voice)}`,
   ]);
 
 const firstFew = (stretches, say, voice) => {
@@ -42,14 +52,15 @@ const firstFew = (stretches, say, voice) => {
     : said;
 };
 
-const sayInterval = ({ from, to, includesFrom, includesTo }, voice) => {
+const sayInterval = (interval, window, voice) => {
+  const { from, to, includesFrom, includesTo } = interval;
   if (from.value === to.value) return voice.coordinate("x", from);
   const keys = [
     ["open", "openLeft"],
     ["openRight", "closed"],
   ];
   const key = keys[Number(includesFrom)][Number(includesTo)];
-  return span(`intervals.${key}`, "x", [from, to], voice);
+  return span(`intervals.${key}`, "x", endsOf(interval, window), voice);
 };
 
 const sayDomain = ({ survey: { domain }, window }, voice) => {
@@ -61,24 +72,28 @@ const sayDomain = ({ survey: { domain }, window }, voice) => {
     from.value <= window.xMin &&
     to.value >= window.xMax;
   if (isWhole) return voice.t("definedThroughout");
-  const intervals = firstFew(domain, (part) => sayInterval(part, voice), voice);
+  const intervals = firstFew(
+    domain,
+    (part) => sayInterval(part, window, voice),
+    voice,
+  );
   return voice.t("domain", {
     intervals: intervals.join(`, ${voice.t("or")} `),
   });
 };
 
-const sayTrend = (stretch, voice) =>
-  span("over", "x", [stretch.from, stretch.to], voice, {
+const sayTrend = (stretch, window, voice) =>
+  span("over", "x", endsOf(stretch, window), voice, {
     what: directionOf(stretch, voice),
   });
 
-const sayComparisons = ({ analysis, curves, curve }, voice) =>
+const sayComparisons = ({ analysis, curves, curve, window }, voice) =>
   (analysis.comparisons ?? []).flatMap(({ functions, stretches }) => {
     const pair = functions.map((i) => curves[i]);
     if (!pair.includes(curve) || !areComparable(...pair)) return [];
     const name = voice.name(pair.find((each) => each !== curve));
-    const say = ({ from, to, higher }) =>
-      span("over", "x", [from, to], voice, {
+    const say = ({ higher, ...stretch }) =>
+      span("over", "x", endsOf(stretch, window), voice, {
         what: voice.t(curves[higher] === curve ? "above" : "below", { name }),
       });
     return firstFew(stretches, say, voice);
@@ -118,7 +133,7 @@ const needsFitting = (situation) => {
 
 /** The curve in words, as far as it is proven in this window. */
 export const describe = (situation, voice) => {
-  const { survey } = situation;
+  const { survey, window } = situation;
   const label = labelOf(situation, voice);
   if (isUndefinedThroughout(survey))
     return sentences([label, voice.t("undefinedThroughout")]);
@@ -129,7 +144,11 @@ export const describe = (situation, voice) => {
       voice.t("yIntercept", {
         place: voice.coordinate("y", survey.yIntercept),
       }),
-    ...firstFew(survey.trends, (trend) => sayTrend(trend, voice), voice),
+    ...firstFew(
+      survey.trends,
+      (trend) => sayTrend(trend, window, voice),
+      voice,
+    ),
     ...sayComparisons(situation, voice),
     !survey.isComplete && voice.t("mayBeMore"),
     needsFitting(situation) && voice.t("tryFit"),

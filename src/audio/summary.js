@@ -79,7 +79,7 @@ export const notesOf = (situation, voice) => {
     return sentences([voice.t("noFeatures"), ...hintOf(situation, voice)]);
   return sentences([
     isTooDetailed(survey) && voice.t("tooDetailed"),
-    isEmpty && voice.t("noneFound"),
+    isEmpty && !isTooDetailed(survey) && voice.t("noneFound"),
     !survey.isComplete && voice.t("mayBeMore"),
   ]);
 };

@@ -7,7 +7,8 @@ import { speak, speakName } from "../language/speech/speak.js";
 const LONGEST_EXACT_TEXT = 40;
 const LARGEST_NAMED_DENOMINATOR = 10;
 // A proven feature's float is good to 1e-9, so later digits could be wrong.
-const MOST_DIGITS = 8;
+const PROVEN_DIGITS = 8;
+const FLOAT_DIGITS = 15;
 const PRIMES = ["", "′", "″"];
 
 const unsigned = (expr) => (expr.type === "negate" ? expr.args[0] : expr);
@@ -19,11 +20,15 @@ const isRational = (expr) => {
     : type === "number";
 };
 
-/** 1.37 rather than 137/100. */
+const hasLargeDenominator = (rational) =>
+  unsigned(rational).args?.[1].text > LARGEST_NAMED_DENOMINATOR;
+
+/** 1.37 rather than 137/100, and 1E30 rather than all its zeros. */
 const simplestOf = (exact) => {
-  const denominator = isRational(exact) && unsigned(exact).args?.[1].text;
-  if (!(denominator > LARGEST_NAMED_DENOMINATOR)) return exact;
-  const decimal = decimalOf(exact, 15);
+  const isAwkward =
+    isRational(exact) &&
+    (hasLargeDenominator(exact) || unsigned(exact).text?.length > FLOAT_DIGITS);
+  const decimal = isAwkward && decimalOf(exact, FLOAT_DIGITS);
   return decimal?.isExact ? decimal.expr : exact;
 };
 
@@ -31,29 +36,33 @@ const simplestOf = (exact) => {
 const digitsFor = (value, resolution) => {
   const magnitude = (size) => Math.floor(Math.log10(Math.abs(size)));
   const digits = magnitude(value) - magnitude(resolution) + 1;
-  return Math.min(MOST_DIGITS, Math.max(2, digits || 0));
+  return Math.min(FLOAT_DIGITS, Math.max(2, digits || 0));
 };
 
 /** The `exact` tree to give for a number and its `rounded` one; either may be absent. */
-export const formsOfNumber = ({ value, exact }, resolution) => {
-  const simplest = exact && simplestOf(exact);
+export const formsOfNumber = ({ value, exact, isRounded }, resolution) => {
+  const simplest = exact && !isRounded && simplestOf(exact);
+  const isShort = simplest && toText(simplest).length <= LONGEST_EXACT_TEXT;
+  if (isShort && isRational(simplest) && !hasLargeDenominator(simplest))
+    return { exact: simplest };
   const digits = digitsFor(value, resolution);
-  const rounded = () =>
-    (exact && decimalOf(exact, digits)?.expr) ?? roundedFloat(value, digits);
-  if (!simplest || toText(simplest).length > LONGEST_EXACT_TEXT)
-    return { rounded: rounded() };
-  const isPlain =
-    isRational(simplest) &&
-    !(unsigned(simplest).args?.[1].text > LARGEST_NAMED_DENOMINATOR);
-  return isPlain
-    ? { exact: simplest }
-    : { exact: simplest, rounded: rounded() };
+  const rounded =
+    (exact && decimalOf(exact, digits)?.expr) ??
+    roundedFloat(value, Math.min(digits, PROVEN_DIGITS));
+  return isShort ? { exact: simplest, rounded } : { rounded };
 };
 
-/** A float that is exactly its shortest decimal, such as an edge of the window. */
+/** A float that is exactly its shortest decimal, such as a step of the grid. */
 export const roundNumber = (value) => {
-  const exact = roundedFloat(value, 15);
-  return { value: Number(value.toPrecision(15)), exact };
+  const exact = roundedFloat(value, FLOAT_DIGITS);
+  return { value: Number(value.toPrecision(FLOAT_DIGITS)), exact };
+};
+
+/** An edge of the window. Dragging gives it more digits than are worth hearing. */
+export const edgeNumber = (value, resolution) => {
+  const edge = roundNumber(value);
+  const short = value.toPrecision(digitsFor(value, resolution / 100));
+  return { ...edge, isRounded: Number(short) !== edge.value };
 };
 
 const DEFAULT_AXES = { x: "x", y: "y" };

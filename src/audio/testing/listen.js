@@ -1,5 +1,8 @@
 // Measures a WAV file without any of the code that made it.
 
+// Looked up once: a global is slow inside Jest.
+const { PI, cos, sin } = Math;
+
 const decode = (bytes) => {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const tag = (at) => String.fromCharCode(...bytes.subarray(at, at + 4));
@@ -39,10 +42,9 @@ export const listenTo = (bytes) => {
       const samples = around(channel, time, length);
       let [real, imaginary] = [0, 0];
       samples.forEach((value, i) => {
-        const weighted = value * Math.sin((Math.PI * i) / samples.length) ** 2;
-        real += weighted * Math.cos((2 * Math.PI * hertz * i) / format.rate);
-        imaginary +=
-          weighted * Math.sin((2 * Math.PI * hertz * i) / format.rate);
+        const weighted = value * sin((PI * i) / samples.length) ** 2;
+        real += weighted * cos((2 * PI * hertz * i) / format.rate);
+        imaginary += weighted * sin((2 * PI * hertz * i) / format.rate);
       });
       return (4 * Math.hypot(real, imaginary)) / samples.length;
     });

@@ -1,0 +1,35 @@
+import { compile, findFeatures, parse, resolve } from "../../engine/index.js";
+import { translator } from "../../language/i18n.js";
+import { surveyOf } from "../points.js";
+import { createVoice, resolutionOf } from "../voice.js";
+
+export const WINDOW = { xMin: -10, xMax: 10, yMin: -10, yMax: 10 };
+
+/** The curves of `{ f: "x^2", "f'": "" }` and their features, as the Graph tool finds them. */
+export const graphOf = (formulas, { window = WINDOW, sliders } = {}) => {
+  const scope = { ...sliders };
+  const curves = Object.entries(formulas).map(([key, body]) => {
+    const [name, order] = [key[0], key.length - 1];
+    if (!order) scope[name] = { parameter: "x", body };
+    const expr = resolve(`${key}(x)`, { scope }).exact;
+    const formula = parse(body, { scope }).exact;
+    return { key, name, order, formula, expr, valueAt: compile(expr) };
+  });
+  const inputs = curves.map(({ expr }) => expr);
+  const analysis = findFeatures(inputs, { from: window.xMin, to: window.xMax });
+  return { curves, analysis, window };
+};
+
+export const situationOf = (formulas, { index = 0, ...options } = {}) => {
+  const graph = graphOf(formulas, options);
+  const survey = surveyOf(graph.analysis, graph.curves, index);
+  return { ...graph, curve: graph.curves[index], survey, seconds: 5 };
+};
+
+export const voiceFor = ({ window, survey }, language, manner) =>
+  createVoice({
+    t: translator(language),
+    language,
+    resolution: resolutionOf(window, survey?.points),
+    ...manner,
+  });
