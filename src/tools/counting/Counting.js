@@ -32,7 +32,7 @@ const Body = ({ work, setWork }) => {
         onChange={(view) => setWork({ view })}
       />
       {work.view === "tree" ? (
-        <Tree tree={work.tree} onChange={(tree) => setWork({ tree })} />
+        <Tree tree={work.tree} setWork={setWork} />
       ) : (
         <Venn sets={work.sets} diagrams={work.diagrams} setWork={setWork} />
       )}

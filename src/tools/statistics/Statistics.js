@@ -1,7 +1,7 @@
-import { useDeferredValue } from "react";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { Analysis } from "./charts/Analysis.js";
 import { DataTable } from "./table/DataTable.js";
+import { useSettled } from "./useSettled.js";
 import { initialWork, schema } from "./work.js";
 
 export const Statistics = () => (
@@ -15,12 +15,11 @@ export const Statistics = () => (
 
 const Body = ({ work, setWork }) => {
   const { columns, ...choices } = work;
-  // A key press shows first; the figures of a large table follow.
-  const settledColumns = useDeferredValue(columns);
+  const { settled, holdWhileTyping } = useSettled(columns);
   return (
     <>
-      <DataTable work={work} setWork={setWork} />
-      <Analysis columns={settledColumns} {...choices} setWork={setWork} />
+      <DataTable onType={holdWhileTyping} work={work} setWork={setWork} />
+      <Analysis columns={settled} {...choices} setWork={setWork} />
     </>
   );
 };

@@ -1,3 +1,5 @@
+import isEqual from "lodash.isequal";
+import { memo } from "react";
 import { Icon, Text, Touchable } from "../../../components/controls/index.js";
 import { Maths } from "../../../components/maths/Maths.js";
 import { useMaths } from "../../../components/maths/useMaths.js";
@@ -5,7 +7,14 @@ import { Rational } from "../../../engine/index.js";
 import { useColours } from "../../../theme.js";
 import { styles } from "./Tree.style.js";
 
-export const PathRow = ({ number, name, probability, isChosen, onToggle }) => {
+export const PathRow = memo(function PathRow({
+  number,
+  name,
+  place,
+  probability,
+  isChosen,
+  onChoose,
+}) {
   const { speak } = useMaths();
   const { grid } = useColours();
   const expr = probability && Rational.toExpr(probability);
@@ -17,7 +26,7 @@ export const PathRow = ({ number, name, probability, isChosen, onToggle }) => {
       aria-checked={isChosen}
       label={expr ? `${title}: ${speak(expr)}` : title}
       style={[styles.path, { borderColor: grid }]}
-      onPress={onToggle}
+      onPress={() => onChoose(place, !isChosen)}
     >
       <Icon
         name={isChosen ? "checkbox-marked" : "checkbox-blank-outline"}
@@ -27,4 +36,4 @@ export const PathRow = ({ number, name, probability, isChosen, onToggle }) => {
       {expr && <Maths expr={expr} size={18} bold isSilent />}
     </Touchable>
   );
-};
+}, isEqual);

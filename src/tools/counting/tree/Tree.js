@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -26,7 +26,7 @@ import { TreeDrawing } from "./TreeDrawing.js";
 
 const PATHS_PER_PAGE = 16;
 
-export const Tree = ({ tree, onChange }) => {
+export const Tree = ({ tree, setWork }) => {
   const { t } = useTranslation();
   const [wanted, setWanted] = useState({ place: [], page: 0 });
   const paths = useMemo(() => pathsOf(tree), [tree]);
@@ -37,6 +37,14 @@ export const Tree = ({ tree, onChange }) => {
   const first = page * PATHS_PER_PAGE;
   const shown = paths.slice(first, first + PATHS_PER_PAGE);
   const chosen = paths.filter(isChosen);
+
+  const choose = useCallback(
+    (end, value) =>
+      setWork((work) => ({
+        tree: editBranch(work.tree, end, { isChosen: value }),
+      })),
+    [setWork],
+  );
 
   const goTo = (next) => {
     const index = paths.findIndex((path) =>
@@ -56,7 +64,7 @@ export const Tree = ({ tree, onChange }) => {
       <BranchEditor
         tree={tree}
         place={place}
-        onChange={onChange}
+        onChange={(next) => setWork({ tree: next })}
         onGoTo={goTo}
       />
       {fault && (
@@ -92,16 +100,13 @@ export const Tree = ({ tree, onChange }) => {
           <View role="group" aria-label={t("counting.paths")}>
             {shown.map((path, index) => (
               <PathRow
-                key={path.key}
+                key={index}
+                place={path.place}
                 number={first + index + 1}
                 name={routeName(tree, path.place, t)}
                 probability={probabilityOf?.(path)}
                 isChosen={isChosen(path)}
-                onToggle={() =>
-                  onChange(
-                    editBranch(tree, path.place, { isChosen: !isChosen(path) }),
-                  )
-                }
+                onChoose={choose}
               />
             ))}
           </View>

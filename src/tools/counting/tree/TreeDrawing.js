@@ -1,5 +1,5 @@
 import { max } from "d3-array";
-import { Fragment, useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
@@ -26,7 +26,7 @@ const linesOf = (branches) =>
 /** The part of the tree that `paths` run through, with `place` marked. */
 export const TreeDrawing = ({ tree, paths, first, total, place }) => {
   const { t, i18n } = useTranslation();
-  const { border, brand, tint } = useColours();
+  const { border, brand } = useColours();
   const fontSize = FONT_SIZE * useWindowDimensions().fontScale;
   const [leastWidth, setLeastWidth] = useState(0);
   const textsOf = (branch, index) => ({
@@ -42,7 +42,6 @@ export const TreeDrawing = ({ tree, paths, first, total, place }) => {
     fontSize,
     leastWidth,
   });
-  const lineHeight = fontSize * LINE_HEIGHT;
   const description = t("counting.drawing", {
     starts: tree.branches.length,
     levels: max(paths, (path) => path.place.length),
@@ -79,43 +78,12 @@ export const TreeDrawing = ({ tree, paths, first, total, place }) => {
             <Circle cx={start.x} cy={start.y} r={5} fill={brand} />
           </Svg>
           {branches.map(
-            ({ key, name, probability, y, bend, nameLeft, right }) => (
-              <Fragment key={key}>
-                {probability !== "" && (
-                  <Text
-                    variant="small"
-                    numberOfLines={1}
-                    style={[
-                      styles.drawn,
-                      {
-                        left: bend,
-                        width: nameLeft - bend,
-                        top: y - lineHeight - 1,
-                      },
-                    ]}
-                  >
-                    {probability}
-                  </Text>
-                )}
-                <Text
-                  variant="label"
-                  numberOfLines={1}
-                  style={[
-                    styles.drawn,
-                    {
-                      left: nameLeft,
-                      width: right - nameLeft,
-                      top: y - lineHeight / 2,
-                    },
-                    key === keyOf(place) && [
-                      styles.current,
-                      { backgroundColor: tint },
-                    ],
-                  ]}
-                >
-                  {name}
-                </Text>
-              </Fragment>
+            ({ key, name, probability, y, bend, nameLeft, right }, index) => (
+              <Labels
+                key={index}
+                {...{ name, probability, y, bend, nameLeft, right, fontSize }}
+                isCurrent={key === keyOf(place)}
+              />
             ),
           )}
         </View>
@@ -123,3 +91,41 @@ export const TreeDrawing = ({ tree, paths, first, total, place }) => {
     </ScrollView>
   );
 };
+
+const Labels = memo(function Labels({
+  name,
+  probability,
+  y,
+  bend,
+  nameLeft,
+  right,
+  fontSize,
+  isCurrent,
+}) {
+  const { tint } = useColours();
+  const lineHeight = fontSize * LINE_HEIGHT;
+  const above = { left: bend, width: nameLeft - bend, top: y - lineHeight - 1 };
+  const behind = {
+    left: nameLeft,
+    width: right - nameLeft,
+    top: y - lineHeight / 2,
+  };
+  return (
+    <>
+      <Text variant="small" numberOfLines={1} style={[styles.drawn, above]}>
+        {probability}
+      </Text>
+      <Text
+        variant="label"
+        numberOfLines={1}
+        style={[
+          styles.drawn,
+          behind,
+          isCurrent && [styles.current, { backgroundColor: tint }],
+        ]}
+      >
+        {name}
+      </Text>
+    </>
+  );
+});

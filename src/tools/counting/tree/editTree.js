@@ -96,7 +96,7 @@ export const keyOf = (place) => place.join(".");
 export const pathsOf = (tree) => {
   const walk = (point, place, branches) =>
     isEnd(point)
-      ? [{ key: keyOf(place), place, branches }]
+      ? [{ place, branches }]
       : point.branches.flatMap((branch, index) =>
           walk(branch, [...place, index], [...branches, branch]),
         );

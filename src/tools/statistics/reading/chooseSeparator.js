@@ -48,7 +48,7 @@ const closeReadings = (sample, comma) => {
   );
   const hasCommaNames = comma.names.length > 1;
   // "x,y" names two columns; "Length, in cm" may name one.
-  const isSplit = hasCommaNames && !/, /.test(single.names[0] ?? "");
+  const isSplit = hasCommaNames && /,(?! )/.test(single.names[0] ?? ",");
   const all = [single, comma, ...others].filter(
     ({ separator, splitsRows }) =>
       !(separator === NO_SEPARATOR && isSplit) &&

@@ -11,10 +11,16 @@ import { announce } from "../../../device/announce";
 import { brokenLimit } from "../limits.js";
 import { ImportButtons } from "../transfer/ImportButtons.js";
 import { CellEditor } from "./CellEditor.js";
-import { describeCell } from "./describeCell.js";
+import { describeCell, shownValue } from "./describeCell.js";
 import { ColumnDialog } from "./ColumnDialog.js";
 import { styles } from "./DataTable.style.js";
-import { removeColumn, renameColumn, setCell, sizeOf } from "./editTable.js";
+import {
+  nameOf,
+  removeColumn,
+  renameColumn,
+  setCell,
+  sizeOf,
+} from "./editTable.js";
 import { Grid } from "./Grid.js";
 import { TableMenu } from "./TableMenu.js";
 
@@ -36,7 +42,7 @@ const usableRows = (columns) => {
   return isFull ? size.rows : Math.max(size.rows + 1, LEAST_ROWS);
 };
 
-export const DataTable = ({ work, setWork }) => {
+export const DataTable = ({ work, setWork, onType }) => {
   const { t, i18n } = useTranslation();
   const notify = useNotify();
   // `visit` counts selections, so that each one starts a fresh edit.
@@ -62,7 +68,17 @@ export const DataTable = ({ work, setWork }) => {
       column: cell.column + across,
     });
     select(place, false);
-    announce(describeCell(columns, place, { t, language: i18n.language }));
+    const name = nameOf(columns, place.column, t);
+    const text = shownValue(
+      columns[place.column].values[place.row],
+      i18n.language,
+    );
+    announce(describeCell({ name, row: place.row, text }, t));
+  };
+
+  const type = (value) => {
+    onType();
+    setWork((now) => ({ columns: setCell(now.columns, cell, value) }));
   };
 
   const offerUndo = (message, earlierWork) =>
@@ -98,9 +114,7 @@ export const DataTable = ({ work, setWork }) => {
         cell={cell}
         visit={cursor.visit}
         autoFocus={cursor.takesFocus}
-        onChange={(value) =>
-          setWork((now) => ({ columns: setCell(now.columns, cell, value) }))
-        }
+        onChange={type}
         onDone={() => select({ ...cell, row: cell.row + 1 })}
       >
         {MOVES.map(({ command, icon, ...step }) => (

@@ -5,8 +5,9 @@ import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
 import { Icon, Text, Touchable } from "../../../components/controls/index.js";
 import { TARGET, useColours } from "../../../theme.js";
 import { styles } from "./DataTable.style.js";
-import { describeCell, shownValue } from "./describeCell.js";
+import { shownValue } from "./describeCell.js";
 import { nameOf } from "./editTable.js";
+import { GridRow, marginOf } from "./GridRow.js";
 
 // Half a row shows that there are more.
 const VISIBLE_ROWS = 4.5;
@@ -67,29 +68,19 @@ export const Grid = ({ columns, rowCount, cell, onSelect, onOpenColumn }) => {
     numberWidth,
   ]);
 
-  const margin = { width: numberWidth, marginRight: shown[0] * columnWidth };
+  const names = shown.map((column) => nameOf(columns, column, t));
+  const sizes = { rowHeight, numberWidth, columnWidth, firstShown: shown[0] };
   const renderRow = ({ item: row }) => (
-    <View style={[styles.row, { height: rowHeight }]}>
-      <Text aria-hidden variant="small" style={[styles.rowNumber, margin]}>
-        {row + 1}
-      </Text>
-      {shown.map((column) => (
-        <Cell
-          key={column}
-          row={row}
-          column={column}
-          width={columnWidth}
-          text={shownValue(columns[column].values[row], i18n.language)}
-          label={describeCell(
-            columns,
-            { row, column },
-            { t, language: i18n.language },
-          )}
-          isSelected={row === cell.row && column === cell.column}
-          onSelect={onSelect}
-        />
-      ))}
-    </View>
+    <GridRow
+      {...sizes}
+      row={row}
+      names={names}
+      texts={shown.map((column) =>
+        shownValue(columns[column].values[row], i18n.language),
+      )}
+      selected={row === cell.row ? cell.column : undefined}
+      onSelect={onSelect}
+    />
   );
 
   return (
@@ -113,12 +104,12 @@ export const Grid = ({ columns, rowCount, cell, onSelect, onOpenColumn }) => {
       >
         <View style={{ width: numberWidth + columns.length * columnWidth }}>
           <View style={[styles.names, { backgroundColor: colours.fill }]}>
-            <View style={margin} />
-            {shown.map((column) => (
+            <View style={marginOf(sizes)} />
+            {shown.map((column, index) => (
               <Name
                 key={column}
                 column={column}
-                name={nameOf(columns, column, t)}
+                name={names[index]}
                 width={columnWidth}
                 onOpen={onOpenColumn}
               />
@@ -161,35 +152,6 @@ const Name = memo(function Name({ column, name, width, onOpen }) {
       <Icon name="pencil-outline" size={16} colour="muted" />
       <Text variant="label" numberOfLines={2} style={styles.value}>
         {name}
-      </Text>
-    </Touchable>
-  );
-});
-
-const Cell = memo(function Cell({
-  row,
-  column,
-  width,
-  text,
-  label,
-  isSelected,
-  onSelect,
-}) {
-  const { brand, tint, grid } = useColours();
-  const look = isSelected
-    ? [styles.selected, { borderColor: brand, backgroundColor: tint }]
-    : [styles.unselected, { borderColor: grid }];
-  return (
-    <Touchable
-      label={label}
-      aria-current={isSelected}
-      // The arrow buttons reach the other cells; Tab passes the table in one step.
-      tabIndex={isSelected ? 0 : -1}
-      style={[styles.cell, look, { width }]}
-      onPress={() => onSelect({ row, column })}
-    >
-      <Text numberOfLines={1} style={styles.value}>
-        {text}
       </Text>
     </Touchable>
   );

@@ -9,7 +9,5 @@ export const shownValue = (value, language) =>
 export const placeName = (columns, { row, column }, t) =>
   t("statistics.cell", { name: nameOf(columns, column, t), row: row + 1 });
 
-export const describeCell = (columns, place, { t, language }) => {
-  const value = shownValue(columns[place.column].values[place.row], language);
-  return `${placeName(columns, place, t)}: ${value || t("statistics.emptyCell")}`;
-};
+export const describeCell = ({ name, row, text }, t) =>
+  `${t("statistics.cell", { name, row: row + 1 })}: ${text || t("statistics.emptyCell")}`;
