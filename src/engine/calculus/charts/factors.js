@@ -14,7 +14,7 @@ import { simplifyingDivisor } from "../products/divisor.js";
 import { factorise, isEvenRoot } from "../products/factorise.js";
 
 import * as Real from "../reals/real.js";
-import { waveGuesser } from "./guess.js";
+import { isWave, waveGuesser } from "./guess.js";
 import * as Point from "./point.js";
 import { lastOf } from "./spans.js";
 
@@ -52,7 +52,20 @@ const rootsOf = (base) => {
   };
 };
 
+const familyOf = ({ expr, inner }) => {
+  if (inner || expr.type === "variable" || expr.type === "sum")
+    return "algebraic";
+  return isWave(expr) ? "wave" : expr.type;
+};
+
+/** No method solves x + sin x or eˣ + ln x, and trying costs time. */
+const isMixed = ({ terms = [] }) =>
+  new Set(
+    terms.flatMap(({ powers }) => powers.map(({ base }) => familyOf(base))),
+  ).size > 1;
+
 const closedFormsOf = (base, { from, to }) => {
+  if (isMixed(base)) return undefined;
   const window = { from: Real.exactOf(from), to: Real.exactOf(to) };
   const { zeros, stretches, isComplete } = exactZeros(
     base.expr,

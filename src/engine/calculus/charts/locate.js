@@ -3,11 +3,13 @@ import { attempt } from "../../outcome.js";
 import * as Interval from "../reals/interval.js";
 import * as Real from "../reals/real.js";
 import { guessesIn } from "./guess.js";
+import { narrow } from "./narrow.js";
 import * as Point from "./point.js";
 
 const MAX_ROUNDS = 250;
 const GOOD_ENOUGH = 2 ** -40;
 const EXACT_BITS = 52;
+const NARROWING_STEPS = 80_000;
 const PROOF_STEPS = 20_000;
 
 /** Halves the number of floats in between, so that a zero at 1E-200 is found as fast as any. */
@@ -82,15 +84,16 @@ const findClosedForm = (factor, within, bracket) => {
 export const locateZero = (factor, span, startSign) => {
   const within = [span.from, span.to];
   const asPoint = (real) => Point.fromZero(real, factor.base, within);
-  let bracket = bracketZero(factor, span, startSign);
-  const holdsZero = bracket.low <= 0 && bracket.high >= 0;
-  if (!holdsZero && !Interval.isNarrow(bracket, GOOD_ENOUGH)) {
-    const rough = asPoint(Real.fromInterval(bracket));
-    const bounds = attempt(() => Point.narrow(rough, EXACT_BITS));
-    if (Array.isArray(bounds))
-      bracket = Interval.around(...bounds.map(Rational.toNumber));
-  }
-  return asPoint(
+  const bracket = bracketZero(factor, span, startSign);
+  const point = asPoint(
     findClosedForm(factor, within, bracket) ?? Real.fromInterval(bracket),
+  );
+  if (point.compute || Interval.isNarrow(bracket, GOOD_ENOUGH)) return point;
+
+  const bounds = attempt(() => narrow(point, EXACT_BITS), NARROWING_STEPS);
+  if (!Array.isArray(bounds)) return point;
+  const closer = Interval.around(...bounds.map(Rational.toNumber));
+  return asPoint(
+    findClosedForm(factor, within, closer) ?? Real.fromInterval(closer),
   );
 };

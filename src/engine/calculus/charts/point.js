@@ -2,11 +2,7 @@
 // bases that vanish there. A zero of a polynomial has its `root`; any other is
 // the only zero of its `source` between the two points `within`.
 import { closedForm } from "../../algebra/closedForm.js";
-import {
-  compareRoots,
-  rootBounds,
-  rootToNumber,
-} from "../../algebra/integer/root.js";
+import { compareRoots, rootToNumber } from "../../algebra/integer/root.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
 import { attempt, giveUp, spend } from "../../outcome.js";
@@ -86,22 +82,4 @@ export const inside = ({ from, to }, share = 0.5) => {
   const way = Real.fromRational(Rational.fromDecimal(share));
   const exact = Real.add(from, Real.multiply(Real.subtract(to, from), way));
   return Real.fromValue(Real.exactOf(exact) ?? giveUp());
-};
-
-/** Two Rationals around a point without a closed form that share `bits` bits. */
-export const narrow = (point, bits) => {
-  if (point.root) return rootBounds(point.root, bits);
-  const { expr } = point.source ?? giveUp();
-  const signOn = (x) =>
-    Value.decideSign(Value.fromExpr(expr, { x: Value.fromRational(x) })) ??
-    giveUp();
-  const bounds = [point.low, point.high].map(Rational.fromDecimal);
-  const startSign = signOn(bounds[0]);
-  if (startSign * signOn(bounds[1]) !== -1) giveUp();
-  let share = (point.high - point.low) / Math.abs(Interval.middle(point));
-  for (; share > 2 ** -bits; share /= 2) {
-    const middle = Rational.multiply(Rational.add(...bounds), Rational.HALF);
-    bounds[signOn(middle) === startSign ? 0 : 1] = middle;
-  }
-  return bounds;
 };

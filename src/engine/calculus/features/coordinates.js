@@ -1,7 +1,8 @@
 // From the search's Reals to the { value, exact } that leave the engine.
 import * as Value from "../../numbers/value.js";
 import { giveUp } from "../../outcome.js";
-import * as Point from "../charts/point.js";
+import { heightAt, narrow } from "../charts/narrow.js";
+import { valueAt } from "../local/atPoint.js";
 import * as Interval from "../reals/interval.js";
 import * as Real from "../reals/real.js";
 
@@ -23,22 +24,30 @@ const roundedCoordinate = (interval) =>
     ? { value: Interval.middle(interval) }
     : undefined;
 
+const knownCoordinate = (real, options) =>
+  exactCoordinate(real, options) ?? roundedCoordinate(real);
+
+/** `real` may be UP or DOWN. */
+export const coordinateOf = (real, options) =>
+  real.infinity
+    ? { value: real.infinity * Infinity }
+    : (knownCoordinate(real, options) ?? giveUp());
+
 /** Rounding has swamped the height, so it is worked out exactly just beside the point. */
 const heightNear = (formula, point) => {
-  const [first, second] = Point.narrow(point, CLOSER_BITS).map((x) =>
-    Value.toNumber(Value.fromExpr(formula, { x: Value.fromRational(x) })),
-  );
+  const heights = narrow(point, CLOSER_BITS).map((x) => heightAt(formula, x));
   return roundedCoordinate({
-    low: Math.min(first, second),
-    high: Math.max(first, second),
+    low: Math.min(...heights),
+    high: Math.max(...heights),
   });
 };
 
-/** `real` may be UP or DOWN. If it is the value of a smooth `formula` at `point`, those help. */
-export const coordinateOf = (real, options, { formula, point } = {}) =>
-  real.infinity
-    ? { value: real.infinity * Infinity }
-    : (exactCoordinate(real, options) ??
-      roundedCoordinate(real) ??
-      (formula && heightNear(formula, point)) ??
-      giveUp());
+/** The height at a point, from the first of some `formulas`, equal there, that yields it. */
+export const heightOf = (formulas, point, options) => {
+  for (const formula of formulas) {
+    const height = valueAt(formula, point) ?? giveUp();
+    const coordinate = knownCoordinate(height, options);
+    if (coordinate) return coordinate;
+  }
+  return heightNear(formulas[0], point) ?? giveUp();
+};

@@ -68,7 +68,7 @@ function* report(curves, pairs, search, options) {
   );
   const features = yield* convertAll(
     (yield* inOrder(findings, search)).slice(0, MAX_FEATURES),
-    (finding) => featureOf(finding, search.window, coordinate),
+    (finding) => featureOf(finding, search.window, coordinate, options),
     search,
   );
   keepApart(features);

@@ -1,8 +1,14 @@
 // A joint is a point where two pieces of a curve meet, or an edge of the window.
-import { contains, isSameTree } from "../../expr.js";
-import { giveUp } from "../../outcome.js";
+import { contains, difference, isSameTree } from "../../expr.js";
+import { attempt, giveUp } from "../../outcome.js";
 import { isConstant } from "../guards.js";
-import { inspect, limitAt, mayJump, slopeBeside } from "../local/atPoint.js";
+import {
+  inspect,
+  limitAt,
+  mayJump,
+  slopeBeside,
+  valueAt,
+} from "../local/atPoint.js";
 import * as Real from "../reals/real.js";
 
 /** Without these parts, a finite limit is the same from both sides. */
@@ -31,11 +37,19 @@ const bendOf = (formulas, point) => {
   return isSameLimit(left, right) ? null : "corner";
 };
 
+/** Whether a piece's formula, which is continuous, reaches the value of `expr` at the point. */
+const reachesValue = (formula, expr, point) =>
+  !mayJump(expr) ||
+  attempt(() =>
+    Real.signOf(valueAt(difference(formula, expr), point) ?? Real.ONE),
+  ) === 0;
+
 const limitsOf = (expr, formulas, point, value) => {
   const isContinuous = value && !mayJump(expr);
   const [left, right] = formulas.map((formula, i) => {
     if (!formula) return null;
-    if (isContinuous && formula !== expr) return value;
+    if (value && formula !== expr && reachesValue(formula, expr, point))
+      return value;
     const limit = limitAt(formula, point, i ? 1 : -1);
     return limit && isContinuous ? value : limit;
   });

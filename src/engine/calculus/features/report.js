@@ -1,9 +1,9 @@
 // Turns findings into the plain data that `findFeatures` returns.
-import { attempt, giveUp } from "../../outcome.js";
+import { giveUp } from "../../outcome.js";
 import * as Point from "../charts/point.js";
 import { valueAt } from "../local/atPoint.js";
 import * as Real from "../reals/real.js";
-import { coordinateOf } from "./coordinates.js";
+import { coordinateOf, heightOf } from "./coordinates.js";
 
 const ORDER_AT_ONE_POINT = [
   ...["endpoint", "isolatedPoint", "asymptote", "hole", "jump"],
@@ -16,8 +16,8 @@ const TRENDS = { 1: "rising", 0: "constant", [-1]: "falling" };
 /** Makes each coordinate once, so that features at one point share it. */
 export const coordinateMaker = (options) => {
   const made = new Map();
-  return (real, help) => {
-    if (!made.has(real)) made.set(real, coordinateOf(real, options, help));
+  return (real) => {
+    if (!made.has(real)) made.set(real, coordinateOf(real, options));
     return made.get(real);
   };
 };
@@ -62,18 +62,7 @@ const describeBreak = (type, { value, left, right }, coordinate) => {
   };
 };
 
-/** The height at a point, from the first of some equal `formulas` that yields it. */
-const heightOf = (formulas, point, coordinate) => {
-  for (const formula of formulas) {
-    const height = attempt(() =>
-      coordinate(valueAt(formula, point) ?? giveUp(), { formula, point }),
-    );
-    if ("value" in height) return height;
-  }
-  return giveUp();
-};
-
-export const featureOf = (finding, { from, to }, coordinate) => {
+export const featureOf = (finding, { from, to }, coordinate, options) => {
   const { type, functions, point, joint, height, formulas, isTouching } =
     finding;
   const feature = { type, functions, x: coordinate(point) };
@@ -83,9 +72,7 @@ export const featureOf = (finding, { from, to }, coordinate) => {
       Point.compare(point, from) === 0 && Point.compare(finding.to, to) === 0;
     return { ...feature, to: coordinate(finding.to), isWholeWindow };
   }
-  feature.y = height
-    ? coordinate(height)
-    : heightOf(formulas, point, coordinate);
+  feature.y = height ? coordinate(height) : heightOf(formulas, point, options);
   return isTouching === undefined ? feature : { ...feature, isTouching };
 };
 

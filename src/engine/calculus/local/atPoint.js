@@ -11,7 +11,7 @@ import { expandAt } from "./expand.js";
 import { isKnownZero } from "./knownZero.js";
 import * as Series from "./series.js";
 
-const SERIES_LENGTHS = [3, 6, 12];
+const SERIES_LENGTHS = [2, 4, 7, 12];
 const UNDEFINED = ["doesNotExist", "domain", "divisionByZero"];
 
 export const UP = { infinity: 1 };

@@ -4,6 +4,7 @@ import * as Rational from "../../numbers/rational.js";
 import { attempt } from "../../outcome.js";
 import { X } from "../build.js";
 import { factorise } from "../products/factorise.js";
+import { isZero } from "../products/product.js";
 
 const STEPS = 30_000;
 
@@ -14,8 +15,9 @@ const vanishes = (base, point) => {
   return Boolean(fraction) && signAtRoot(fraction.numerator, point.root) === 0;
 };
 
-const hasVanishingFactor = ({ powers }, point) =>
-  powers.some(
+const hasVanishingFactor = (product, point) =>
+  isZero(product) ||
+  product.powers.some(
     ({ base, exponent }) =>
       Rational.sign(exponent) > 0 && vanishes(base, point),
   );
