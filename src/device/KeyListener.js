@@ -22,11 +22,11 @@ const KEY_NAMES = Platform.select({
   },
 });
 
-const toPress = ({ keyCode, unicode, unicodeChar, isCtrlPressed }) => ({
+const toPress = ({ keyCode, unicode, unicodeChar, ...held }) => ({
   key: KEY_NAMES[keyCode] ?? (unicode >= 32 ? unicodeChar : ""),
-  hasControl: isCtrlPressed,
+  hasControl: held.isCtrlPressed,
   // A phone does not tell Alt from AltGr, which types characters.
-  hasAlt: false,
+  hasAltGr: held.isAltPressed,
   field: TextInput.State.currentlyFocusedInput(),
 });
 

@@ -24,12 +24,12 @@ test("an arrow is known by its code", () => {
   );
 });
 
-test("AltGr is no shortcut", () => {
+test("Alt counts as AltGr, which types", () => {
   const altGr = {
     keyCode: 8,
     unicode: 8364,
     unicodeChar: "€",
     isAltPressed: true,
   };
-  expect(pressed(altGr).hasAlt).toBe(false);
+  expect(pressed(altGr)).toMatchObject({ key: "€", hasAltGr: true });
 });

@@ -7,6 +7,7 @@ const toPress = (event) => ({
   key: event.key,
   hasControl: !isAltGr(event) && (event.ctrlKey || event.metaKey),
   hasAlt: !isAltGr(event) && event.altKey,
+  hasAltGr: isAltGr(event),
   field: event.target.closest("input, textarea"),
 });
 

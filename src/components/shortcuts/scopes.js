@@ -32,7 +32,7 @@ const runShortcut = (key) => {
 };
 
 /** Returns whether the press was used. `field` is the focused field, if any. */
-export const handleKey = ({ key, hasControl, hasAlt, field }) => {
+export const handleKey = ({ key, hasControl, hasAlt, hasAltGr, field }) => {
   const { onType } = activeScope();
   const isCharacter = key.length === 1;
   if (hasControl) return runShortcut(`Ctrl+${key.toLowerCase()}`);
@@ -41,5 +41,6 @@ export const handleKey = ({ key, hasControl, hasAlt, field }) => {
   if (key === "Escape" && !dialogScopes.size) field?.blur();
   if (field && key !== "Escape") return false;
   const types = (isCharacter && key !== " ") || key === "Dead";
-  return types && onType ? Boolean(onType(key)) : runShortcut(key);
+  if (types && onType) return Boolean(onType(key));
+  return !hasAltGr && runShortcut(key);
 };
