@@ -1,12 +1,13 @@
 import { isConstant } from "../calculus/guards.js";
 import * as Expr from "../expr.js";
+import { isDecimal } from "../numbers/fromExpr.js";
 import * as Value from "../numbers/value.js";
 import { attempt, fail } from "../outcome.js";
 import { haveSameDemands } from "./comparing/domains.js";
 import { trim } from "./integer/polynomial.js";
 import { lettersOf, readChecked } from "./readInputs.js";
 import * as Fraction from "./symbolic/fraction.js";
-import { exponentialOf, rootKernel } from "./symbolic/functions.js";
+import { absKernel, exponentialOf, rootKernel } from "./symbolic/functions.js";
 import { simplify } from "./symbolic/relations.js";
 import { createRing, fromKernel, opaque, toFraction } from "./symbolic/ring.js";
 import * as Sparse from "./symbolic/sparse.js";
@@ -22,14 +23,19 @@ const rationalExponentOf = ({ type, args }) => {
   return Value.asRational(Value.fromExpr(exponent));
 };
 
-/** Roots and powers of e multiply out; any other function only has its inside expanded. */
+/** Roots, bars and powers of e multiply out; any other function only has its inside expanded. */
 const convert = (ring, expr) => {
   const inner = (arg) => simplify(ring, toFraction(ring, arg));
   const ratio = rationalExponentOf(expr);
   if (ratio) {
-    const root = rootKernel(ring, inner(expr.args[0]), ratio.denominator);
+    const radicand = inner(expr.args[0]);
+    const fixed = Fraction.asConstant(radicand);
+    if (fixed)
+      return Fraction.constant(Value.power(fixed, Value.fromRational(ratio)));
+    const root = rootKernel(ring, radicand, ratio.denominator);
     return Fraction.power(fromKernel(root), Number(ratio.numerator));
   }
+  if (expr.type === "abs") return absKernel(ring, inner(expr.args[0]));
   if (expr.type === "power" && expr.args[0].type === "e")
     return exponentialOf(ring, inner(expr.args[1]));
   return opaque(
@@ -68,7 +74,10 @@ const writeSigned = (ring, f) => {
 };
 
 export const expandTree = (expr, options) => {
-  const settings = { angle: options?.angle };
+  const settings = {
+    angle: options?.angle,
+    prefersDecimal: Expr.contains(expr, isDecimal),
+  };
   const ring = createRing(lettersOf([expr]).sort(), convert, settings);
   const parts = (expr.type === "sum" ? expr.args : [expr]).map((term) =>
     simplify(ring, toFraction(ring, term)),

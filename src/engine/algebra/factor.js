@@ -1,7 +1,8 @@
 import { isConstant } from "../calculus/guards.js";
 import * as Expr from "../expr.js";
+import { isDecimal } from "../numbers/fromExpr.js";
 import * as Value from "../numbers/value.js";
-import { attempt, fail, giveUp } from "../outcome.js";
+import { attempt, giveUp } from "../outcome.js";
 import { mayBeWider } from "./expand.js";
 import { lettersOf, readChecked } from "./readInputs.js";
 import { factorSparse, mergeFactors } from "./symbolic/factorSparse.js";
@@ -19,9 +20,12 @@ const typedFactors = (expr, times = 1) => {
   if (type === "negate")
     return [{ expr: Expr.integer(-1), times }, ...typedFactors(args[0], times)];
   const exponent = type === "power" && Number(args[1].text);
-  return /^[1-9]\d*$/.test(args?.[1]?.text) &&
-    exponent * times < MAX_MULTIPLICITY &&
-    exponent
+  const isRepeated =
+    Number.isInteger(exponent) &&
+    exponent > 0 &&
+    !isDecimal(args[1]) &&
+    exponent * times < MAX_MULTIPLICITY;
+  return isRepeated
     ? typedFactors(args[0], times * exponent)
     : [{ expr, times }];
 };
@@ -54,17 +58,19 @@ const readParts = (expr, options) => {
 
 const degreeOf = (p) => Math.max(...p.map(Sparse.totalDegree));
 
-const byCoefficients = (p, q) => {
-  const [term] = Sparse.subtract(p, q);
-  return compareValues(term.coefficient, Value.ZERO);
-};
+/** By the first term in which they differ. */
+const byTerms = ([a, ...p], [b, ...q]) =>
+  a && b
+    ? Sparse.byDescendingPowers(a, b) ||
+      compareValues(a.coefficient, b.coefficient) ||
+      byTerms(p, q)
+    : Number(Boolean(a)) - Number(Boolean(b));
 
 /** Letters first, then by degree, letter and size: x(x − 3)(x + 3)(x² + 1). */
 const inReadingOrder = ({ polynomial: p }, { polynomial: q }) =>
   Math.min(p.length, 2) - Math.min(q.length, 2) ||
   degreeOf(p) - degreeOf(q) ||
-  Sparse.byDescendingPowers(p[0], q[0]) ||
-  byCoefficients(p, q);
+  byTerms(p, q);
 
 const writeProduct = (ring, constant, factors) => {
   const sorted = [...factors].sort(inReadingOrder);
@@ -85,7 +91,7 @@ const writeProduct = (ring, constant, factors) => {
 const factorTree = (expr, options) => {
   const { ring, parts } = readParts(expr, options);
   if (parts.some(({ polynomial }) => polynomial.length === 0))
-    return { exact: Expr.ZERO, isComplete: true, isIrreducible: false };
+    return { exact: Expr.ZERO, isComplete: true };
   const split = parts.map(({ polynomial, times }) => {
     const { constant, factors, isComplete } = factorSparse(polynomial);
     if (!isComplete) giveUp();
@@ -122,7 +128,10 @@ export const factor = (input, options) =>
   attempt(() => {
     const expr = readChecked(input, options);
     if (isConstant(expr))
-      fail("syntax", { reason: "needsLetter", isUnfinished: true });
+      return {
+        exact: Value.toExpr(Value.fromExpr(expr), options),
+        isComplete: true,
+      };
     const found = factorTree(expr, options);
     return { ...found, mayBeWider: mayBeWider(expr, found.exact) };
   });

@@ -4,12 +4,13 @@ import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
 import { attempt, giveUp } from "../outcome.js";
 import { canonicalRing } from "./symbolic/canonical.js";
+import { factorSparse } from "./symbolic/factorSparse.js";
 import * as Fraction from "./symbolic/fraction.js";
 import { applyRules, simplify } from "./symbolic/relations.js";
 import { asLinear, toFraction } from "./symbolic/ring.js";
 import * as Sparse from "./symbolic/sparse.js";
 import { linearise } from "./symbolic/waves.js";
-import { writeFraction } from "./symbolic/write.js";
+import { writeFraction, writePolynomial } from "./symbolic/write.js";
 
 const X = Expr.variable("x");
 const WAVES = {
@@ -70,28 +71,41 @@ const primitiveOfTerm = (ring, term, divisor) => {
   );
 };
 
+const primitiveOf = (expr) => {
+  const ring = canonicalRing([X.name]);
+  const f = simplify(ring, toFraction(ring, expr));
+  const { top, bottom } = applyRules(ring, f, [linearise]);
+  if (bottom.length > 1) return primitiveAroundPole(expr, ring, bottom);
+  const [divisor] = bottom;
+  return Expr.sum(
+    top.map((term) =>
+      Expr.product([
+        Value.toExpr(Value.divide(term.coefficient, divisor.coefficient)),
+        primitiveOfTerm(ring, term, divisor),
+      ]),
+    ),
+  );
+};
+
+/** Over a power of ax + b, moving the pole to 0 leaves a sum of powers. */
+const primitiveAroundPole = (expr, ring, bottom) => {
+  const [{ polynomial }, ...others] = factorSparse(bottom).factors;
+  const line =
+    !others.length && asLinear(writePolynomial(ring, polynomial), X.name);
+  if (!line) giveUp();
+  const distance = Value.toExpr(Value.divide(line.offset, line.slope));
+  const moved = Expr.substitute(expr, { x: Expr.difference(X, distance) });
+  return Expr.substitute(primitiveOf(moved), { x: Expr.sum([X, distance]) });
+};
+
 /**
  * The definite integral over x of a sum of powers, exponentials and waves of
  * linear arguments. The caller has proven `input` defined between the bounds.
  */
 export const integratePolynomial = (input, from, to, options) =>
   attempt(() => {
-    const ring = canonicalRing([X.name]);
     const expr = readInput(input, { ...options, variables: [X.name] });
-    const { top, bottom } = applyRules(
-      ring,
-      simplify(ring, toFraction(ring, expr)),
-      [linearise],
-    );
-    if (bottom.length > 1) giveUp();
-    const primitive = Expr.sum(
-      top.map((term) =>
-        Expr.product([
-          Value.toExpr(Value.divide(term.coefficient, bottom[0].coefficient)),
-          primitiveOfTerm(ring, term, bottom[0]),
-        ]),
-      ),
-    );
+    const primitive = primitiveOf(expr);
     const [start, end] = [from, to].map((bound) =>
       Value.fromExpr(primitive, {
         x: Value.fromExpr(readInput(bound, options)),

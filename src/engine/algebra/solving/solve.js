@@ -1,4 +1,5 @@
-import { difference } from "../../expr.js";
+import { contains, difference } from "../../expr.js";
+import { isDecimal } from "../../numbers/fromExpr.js";
 import { attempt, fail } from "../../outcome.js";
 import { lettersOf, readChecked, readEach } from "../readInputs.js";
 import { solveSingle } from "./single.js";
@@ -31,5 +32,6 @@ export const solve = (inputs, options) =>
     const unknowns = [...names].sort();
     return {
       exact: { unknowns, solutions: [], families: [], intervals: [], ...found },
+      prefersDecimal: exprs.some((expr) => contains(expr, isDecimal)),
     };
   });

@@ -40,10 +40,21 @@ const hasInnerSolution = (chain, exprs, names) => {
   });
 };
 
+/** 3 − 2y reads better than −2y + 3. */
+const positiveFirst = (expr) => {
+  const isNegative = ({ type }) => type === "negate";
+  if (expr.type !== "sum" || !isNegative(expr.args[0])) return expr;
+  const { args } = expr;
+  return Expr.sum([
+    ...args.filter((it) => !isNegative(it)),
+    ...args.filter(isNegative),
+  ]);
+};
+
 const writeFamily = (chain, names, options) => ({
   values: chain.reduceRight(
     (later, { name, value }) => ({
-      [name]: expandTree(Expr.substitute(value, later), options),
+      [name]: positiveFirst(expandTree(Expr.substitute(value, later), options)),
       ...later,
     }),
     {},

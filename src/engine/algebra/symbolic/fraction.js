@@ -1,5 +1,6 @@
 // { top, bottom }: two sparse polynomials. The bottom is nonzero wherever the
 // expression that it came from is defined.
+import { signOrGiveUp } from "../../numbers/operations/arithmetic.js";
 import * as Value from "../../numbers/value.js";
 import { fail } from "../../outcome.js";
 import { rationalRatio } from "../values.js";
@@ -69,6 +70,10 @@ export const power = (f, exponent) =>
   exponent < 0
     ? power(invert(f), -exponent)
     : of(Sparse.power(f.top, exponent), Sparse.power(f.bottom, exponent));
+
+/** Opposite for f and −f, which are not zero. */
+export const leadSign = ({ top, bottom }) =>
+  signOrGiveUp(top[0].coefficient) * signOrGiveUp(bottom[0].coefficient);
 
 const crossed = (a, b) => [
   Sparse.multiply(a.top, b.bottom),

@@ -51,11 +51,14 @@ const knownSign = (ring, p) =>
 
 const signed = (p, sign) => fromPolynomial(sign < 0 ? Sparse.negate(p) : p);
 
+export const absKernel = (ring, argument) =>
+  fromKernel(
+    functionKernel(ring, { type: "abs", argument }, (u) => Expr.node("abs", u)),
+  );
+
 const absOfFactor = (ring, p) => {
   const sign = knownSign(ring, p);
-  if (sign) return signed(p, sign);
-  const kernel = { type: "abs", argument: fromPolynomial(p) };
-  return fromKernel(functionKernel(ring, kernel, (u) => Expr.node("abs", u)));
+  return sign ? signed(p, sign) : absKernel(ring, fromPolynomial(p));
 };
 
 export const absOf = (ring, f) => {

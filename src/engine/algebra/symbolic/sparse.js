@@ -7,6 +7,7 @@ import { trim } from "../integer/polynomial.js";
 import { isZero, ratioValue } from "../values.js";
 
 const STEPS_PER_TERM = 4;
+const MAX_TERMS = 3000;
 const MAX_POWER = 2 ** 40;
 
 export const ZERO = [];
@@ -140,13 +141,26 @@ const termPower = (term, exponent) => {
   );
 };
 
+/** No power has more terms than there are choices of terms, or of degrees. */
+const mostTermsOfPower = (p, exponent) =>
+  Math.min(
+    p
+      .slice(1)
+      .reduce((count, _, i) => (count * (exponent + i + 1)) / (i + 1), 1),
+    kernelsIn(p).reduce(
+      (count, i) => count * (exponent * degreeIn(p, i) + 1),
+      1,
+    ),
+  );
+
 /** By the binomial theorem on the first term and the rest. */
 export const power = (p, exponent) => {
   if (exponent === 0) return ONE;
   if (exponent === 1 || p === ONE || p.length === 0) return p;
   if (exponent > MAX_POWER) fail("tooLarge");
   if (p.length === 1) return termPower(p[0], exponent);
-  spend(exponent * STEPS_PER_TERM);
+  if (mostTermsOfPower(p, exponent) > MAX_TERMS)
+    fail("tooLarge", { reason: "tooManyTerms" });
   const rest = p.slice(1);
   const parts = [];
   let restPower = ONE;

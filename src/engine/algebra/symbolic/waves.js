@@ -1,7 +1,6 @@
 // Polynomials in sines and cosines.
 import * as Expr from "../../expr.js";
 import { cos, sin } from "../../numbers/operations/angles.js";
-import { signOrGiveUp } from "../../numbers/operations/arithmetic.js";
 import * as Value from "../../numbers/value.js";
 import { ratioValue } from "../values.js";
 import * as Fraction from "./fraction.js";
@@ -21,9 +20,7 @@ export const waveKernel = (ring, type, argument) =>
 export const waveOf = (ring, type, angle) => {
   const fixed = Fraction.asConstant(angle);
   if (fixed) return Fraction.constant((type === "sin" ? sin : cos)(fixed));
-  const isForward =
-    signOrGiveUp(angle.top[0].coefficient) ===
-    signOrGiveUp(angle.bottom[0].coefficient);
+  const isForward = Fraction.leadSign(angle) > 0;
   const forward = isForward ? angle : Fraction.negate(angle);
   const wave = fromKernel(waveKernel(ring, type, forward));
   return isForward || type === "cos" ? wave : Fraction.negate(wave);

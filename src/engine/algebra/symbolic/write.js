@@ -1,9 +1,12 @@
 // From polynomials back to trees, as a textbook writes them.
 import * as Expr from "../../expr.js";
+import { roundRational, writeDecimal } from "../../numbers/decimal.js";
 import * as Value from "../../numbers/value.js";
 import { spend } from "../../outcome.js";
 import * as Fraction from "./fraction.js";
 import * as Sparse from "./sparse.js";
+
+const DECIMAL_DIGITS = 15;
 
 export const raised = (base, times) =>
   times === 1 ? base : Expr.power(base, Expr.integer(times));
@@ -35,6 +38,16 @@ const summandsOf = (expr) => {
   return top.args.map((term) => withCoefficient(term, [], [bottom]));
 };
 
+/** With `ring.prefersDecimal`, 6/5 is written 1.2. */
+const writeCoefficient = (ring, value) => {
+  const ratio = ring.prefersDecimal && Value.asRational(value);
+  const rounded =
+    ratio && ratio.denominator > 1 && roundRational(ratio, DECIMAL_DIGITS);
+  if (!rounded?.isExact) return Value.toExpr(value, ring);
+  const size = Expr.number(writeDecimal({ ...rounded, isNegative: false }));
+  return rounded.isNegative ? Expr.negate(size) : size;
+};
+
 /** Irrational numbers that are kernels go before the letters, as in πr². */
 const writePowers = ({ kernels }, powers) => {
   const trees = powers.flatMap((power, i) =>
@@ -58,7 +71,7 @@ export const writeTerms = (ring, p) => {
       const [above, below] = [powers, inverses].map((it) =>
         writePowers(ring, it),
       );
-      return summandsOf(Value.toExpr(coefficient, ring)).map((part) =>
+      return summandsOf(writeCoefficient(ring, coefficient)).map((part) =>
         withCoefficient(part, above, below),
       );
     });

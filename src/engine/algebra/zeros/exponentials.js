@@ -2,9 +2,10 @@ import * as Expr from "../../expr.js";
 import * as Value from "../../numbers/value.js";
 import * as Fraction from "../symbolic/fraction.js";
 import { exponentialKernel } from "../symbolic/functions.js";
-import { exponentOf } from "../symbolic/relations.js";
+import { exponentOf, indexesOfType } from "../symbolic/relations.js";
+import { kernelsOf } from "../symbolic/ring.js";
 import * as Sparse from "../symbolic/sparse.js";
-import { writeFraction } from "../symbolic/write.js";
+import { writeFraction, writePolynomial } from "../symbolic/write.js";
 import { ratioValue, rationalRatio, wholeProportion } from "../values.js";
 import { zerosInOneKernel } from "./oneKernel.js";
 import { UNKNOWN } from "./pieces.js";
@@ -22,8 +23,12 @@ export const commonUnit = (fractions) => {
   );
   if (!multiples?.every((it) => it < MAX_MULTIPLE && it > -MAX_MULTIPLE))
     return undefined;
-  const times = multiples[multiples.length - 1];
-  return { multiples, unit: Fraction.scale(last, ratioValue(1, times)) };
+  const sign = Fraction.leadSign(last);
+  const times = sign * multiples[multiples.length - 1];
+  return {
+    multiples: multiples.map((it) => sign * it),
+    unit: Fraction.scale(last, ratioValue(1, times)),
+  };
 };
 
 /** Divided by its first term, 4ˣ − 5·6ˣ + 6·9ˣ is a polynomial in (3/2)ˣ. */
@@ -43,9 +48,13 @@ export const zerosWithExponentials = (search, ring, p) => {
   return zerosInOneKernel(search, ring, Sparse.collect(terms));
 };
 
-/** A sum of whole multiples of logarithms is the logarithm of a product. */
+/**
+ * A sum of whole multiples of logarithms is the logarithm of a product, which
+ * is then the base to the power of the other terms.
+ */
 export const zerosWithLogarithms = (search, ring, p) => {
-  const [constant, terms] = Sparse.splitConstant(p);
+  const isLogarithm = (term) => indexesOfType(ring, [term], "log").length > 0;
+  const terms = p.filter(isLogarithm);
   const [{ coefficient }] = terms;
   const multiples = wholeProportion(
     terms.map((term) => rationalRatio(term.coefficient, coefficient)),
@@ -53,20 +62,15 @@ export const zerosWithLogarithms = (search, ring, p) => {
   if (!multiples || terms.some((term) => Sparse.totalDegree(term) > 1))
     return [UNKNOWN];
   const product = Fraction.product(
-    terms.map(({ powers }, i) =>
-      Fraction.power(
-        ring.kernels[powers.length - 1].argument,
-        Number(multiples[i]),
-      ),
+    terms.map((term, i) =>
+      Fraction.power(kernelsOf(ring, [term])[0].argument, Number(multiples[i])),
     ),
   );
-  const unit = Value.divide(coefficient, ratioValue(multiples[0]));
-  return search.preimage(
-    Expr.node(
-      "log",
-      Expr.node("abs", writeFraction(ring, product)),
-      ring.logBase,
-    ),
-    Value.negate(Value.divide(constant, unit)),
+  const exponent = Sparse.scale(
+    p.filter((term) => !isLogarithm(term)),
+    Value.negate(Value.divide(ratioValue(multiples[0]), coefficient)),
   );
+  const size = Expr.node("abs", writeFraction(ring, product));
+  const power = Expr.power(ring.logBase, writePolynomial(ring, exponent));
+  return search.preimage(Expr.difference(size, power), Value.ZERO);
 };

@@ -1,9 +1,18 @@
 // Undoes the outermost operation: sin u = 1/2 becomes u = π/6 + 2kπ, and so on.
 // A rule gives pieces, or nothing if the unknown occurs in several operands.
+import { domainConditions } from "../../calculus/domain.js";
+import { prepare } from "../../calculus/prepare.js";
+import { around } from "../../calculus/reals/interval.js";
+import { compileRange } from "../../calculus/reals/range.js";
 import * as Expr from "../../expr.js";
 import * as Integer from "../../numbers/integer.js";
 import * as Angles from "../../numbers/operations/angles.js";
-import { abs, log, signOrGiveUp } from "../../numbers/operations/arithmetic.js";
+import {
+  abs,
+  ln,
+  log,
+  signOrGiveUp,
+} from "../../numbers/operations/arithmetic.js";
 import * as Value from "../../numbers/value.js";
 import { asLinear, scaleOf } from "../symbolic/ring.js";
 import {
@@ -12,11 +21,14 @@ import {
   isZero,
   PI,
   QUARTER_TURN,
+  ratioValue,
 } from "../values.js";
 import { membersWithin } from "./periods.js";
 import { at, EVERYWHERE, UNKNOWN } from "./pieces.js";
 
 const { ONE, ZERO, divide, fromExpr, negate, subtract } = Value;
+
+const MAX_SWEEP = 200;
 
 const varies = ({ name }, expr) => Expr.dependsOn(expr, name);
 
@@ -73,12 +85,28 @@ const ofFixedPower = (search, base, exponent, target) => {
   ]);
 };
 
+/** In x^(log x) the exponent keeps the base positive, so logarithms may be taken. */
+const ofTower = (search, base, exponent, target) => {
+  const isPositive = domainConditions(exponent).some(
+    ({ expr, relation, isPartial }) =>
+      relation === "positive" && !isPartial && Expr.isSameTree(expr, base),
+  );
+  if (!isPositive) return [UNKNOWN];
+  return signOrGiveUp(target) > 0
+    ? search.preimage(
+        Expr.product([exponent, Expr.node("ln", base)]),
+        ln(target),
+      )
+    : [];
+};
+
 const ofPower = (search, [base, exponent], target) => {
   if (!varies(search, exponent))
     return ofFixedPower(search, base, fromExpr(exponent), target);
   if (isZero(target)) return search.preimage(base, ZERO);
-  const below = !varies(search, base) && fromExpr(base);
-  if (!below || signOrGiveUp(below) <= 0) return [UNKNOWN];
+  if (varies(search, base)) return ofTower(search, base, exponent, target);
+  const below = fromExpr(base);
+  if (signOrGiveUp(below) <= 0) return [UNKNOWN];
   if (compareValues(below, ONE) === 0) return whenEqual(target, ONE);
   return signOrGiveUp(target) > 0
     ? search.preimage(exponent, log(target, below))
@@ -97,10 +125,23 @@ const ofLog = (search, [operand, base], target) => {
   return isZero(target) ? search.preimage(operand, ONE) : undefined;
 };
 
+/** In a window, an angle such as x² passes only so many members of `family`. */
+const ofCurvedAngle = (search, angle, family) => {
+  if (!search.window) return [UNKNOWN];
+  const { from, to } = search.window;
+  const { low, high } = compileRange(prepare(angle))(
+    around(Value.toNumber(from), Value.toNumber(to)),
+  );
+  if (!(high - low < MAX_SWEEP)) return [UNKNOWN];
+  const ends = [Math.floor(low), Math.ceil(high)].map((end) => ratioValue(end));
+  return eachOf(search, angle, membersWithin(family, ...ends));
+};
+
 /** Where `angle` is `start` plus a whole multiple of `turn`. */
 const ofAngle = (search, angle, start, turn) => {
   const line = asLinear(angle, search.name);
-  if (!line) return [UNKNOWN];
+  if (!line)
+    return ofCurvedAngle(search, angle, { offset: start, period: turn });
   const family = {
     offset: divide(subtract(start, line.offset), line.slope),
     period: divide(turn, abs(line.slope)),

@@ -10,12 +10,14 @@ import { factorSparse } from "../symbolic/factorSparse.js";
 import { fromPolynomial } from "../symbolic/fraction.js";
 import {
   applyRules,
+  indexesOfType,
   mergeExponentials,
   unifyRoots,
 } from "../symbolic/relations.js";
-import { kernelsOf, toFraction } from "../symbolic/ring.js";
+import { createRing, kernelsOf, opaque, toFraction } from "../symbolic/ring.js";
 import { isPlainlyNonZero } from "../symbolic/signs.js";
 import * as Sparse from "../symbolic/sparse.js";
+import { writePolynomial } from "../symbolic/write.js";
 import { zerosWithExponentials, zerosWithLogarithms } from "./exponentials.js";
 import { zerosInOneKernel, zerosOfPolynomial } from "./oneKernel.js";
 import { peel } from "./peel.js";
@@ -53,12 +55,17 @@ const zerosBySign = (search, expr, bars) =>
 
 /** `p` is irreducible as far as is known, and has several kernels. */
 const zerosByKind = (search, ring, p) => {
-  const types = kernelsOf(ring, p).map(({ type }) => type);
+  const kernels = kernelsOf(ring, p);
+  const types = kernels.map(({ type }) => type);
+  const isLogOfExponential = ({ type, argument }) =>
+    type === "log" &&
+    indexesOfType(ring, argument.top, "exponential").length > 0;
   const areAll = (wanted) => types.every((type) => type === wanted);
   if (types.includes("abs")) return zerosOfPolynomial(search, ring, p);
   if (types.includes("root")) return zerosWithRoots(search, ring, p);
   if (areAll("exponential")) return zerosWithExponentials(search, ring, p);
-  if (areAll("log")) return zerosWithLogarithms(search, ring, p);
+  if (areAll("log") || kernels.some(isLogOfExponential))
+    return zerosWithLogarithms(search, ring, p);
   if (types.includes("sin") || types.includes("cos"))
     return zerosWithWaves(search, ring, p);
   return [UNKNOWN];
@@ -84,6 +91,24 @@ const zerosIn = (search, ring, polynomial) => {
   );
 };
 
+/** x³ − √2x² − x + √2 factors once √2 is taken for a letter. */
+const zerosByGrouping = (search, source, p) => {
+  const ring = createRing([search.name], opaque, { keepsIrrationals: true });
+  const { top } = toFraction(ring, writePolynomial(source, p));
+  const factors = factorSparse(top, FACTOR_STEPS).factors.filter(
+    ({ polynomial }) =>
+      kernelsOf(ring, polynomial).some(({ expr }) =>
+        Expr.dependsOn(expr, search.name),
+      ),
+  );
+  return (
+    factors.length > 1 &&
+    factors.flatMap(({ polynomial }) =>
+      zerosOfPolynomial(search, ring, polynomial),
+    )
+  );
+};
+
 const zerosOfMixture = (search, expr) => {
   const { name } = search;
   const numerator = toRationalFunction(expr, name)?.numerator;
@@ -93,7 +118,12 @@ const zerosOfMixture = (search, expr) => {
   const bars = innermostAbs(expr, name);
   if (bars) return zerosBySign(search, expr, bars);
   const ring = canonicalRing([name]);
-  return zerosIn(search, ring, toFraction(ring, expr).top);
+  const { top } = toFraction(ring, expr);
+  const pieces = zerosIn(search, ring, top);
+  const mayHideFactors =
+    pieces.includes(UNKNOWN) &&
+    top.some(({ coefficient }) => !Value.asRational(coefficient));
+  return (mayHideFactors && zerosByGrouping(search, ring, top)) || pieces;
 };
 
 /**

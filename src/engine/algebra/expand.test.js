@@ -1,0 +1,40 @@
+import { toText } from "../index.js";
+import { expand } from "./expand.js";
+import { failureText, RADIANS } from "./testing/answers.js";
+
+test.each([
+  ["(2x−3)²", "4x^2-12x+9"],
+  ["(0.5x+1.2)^2", "0.25x^2+1.2x+1.44"],
+  ["(x+1+√2)^2", "x^2+2x+2√2*x+3+2√2"],
+  ["(x+1/x)^2", "x^2+2+1/x^2"],
+  ["(x+1)^2/(x-1)", "(x^2+2x+1)/(x-1)"],
+  ["x(x+2)-1/(x+1)", "x^2+2x-1/(x+1)"],
+  ["(√x+1)^2", "x+2√x+1"],
+  ["(e^x+e^(-x))^2", "e^(2x)+e^(-2x)+2"],
+  ["|x|*(|x|+1)", "x^2+|x|"],
+  ["sin((x+1)^2)", "sin(x^2+2x+1)"],
+  ["x-x", "0"],
+  ["x^1000000*x", "x^1000001"],
+])("%s expands to %s", (input, wanted) => {
+  const { exact, mayBeWider } = expand(input, RADIANS);
+  expect(toText(exact, RADIANS)).toBe(wanted);
+  expect(mayBeWider).toBe(false);
+});
+
+test.each(["x*(1/x+1)", "(√x)^2"])(
+  "expanding %s widens its domain",
+  (input) => {
+    expect(expand(input, RADIANS).mayBeWider).toBe(true);
+  },
+);
+
+test.each([
+  ["(x+y+z)^500", "tooManyTerms"],
+  ["(x+1)^1000000", "tooManyTerms"],
+  ["(x+1)^300", "tooManyTerms"],
+  ["((x^1000000)^1000000)^1000000", "tooLarge"],
+  ["x/(x-x)", "divisionByZero"],
+  ["(x-x)^0", "zeroToZero"],
+])("%s is refused: %s", (input, cause) => {
+  expect(failureText(expand(input, RADIANS))).toBe(cause);
+});
