@@ -13,6 +13,8 @@ export const matrices = {
   cols: "Columns of {{name}}",
   cell: "{{name}}, row {{row}}, column {{col}}",
   row: "Row {{row}}",
+  columns_one: "Column {{from}}",
+  columns_other: "Columns {{from}} to {{to}}",
   spokenRow: "Row {{row}}: {{cells}}",
 
   rowOperation: "Next step",

@@ -13,6 +13,8 @@ export const matrices = {
   cols: "Kolommen van {{name}}",
   cell: "{{name}}, rij {{row}}, kolom {{col}}",
   row: "Rij {{row}}",
+  columns_one: "Kolom {{from}}",
+  columns_other: "Kolommen {{from}} tot en met {{to}}",
   spokenRow: "Rij {{row}}: {{cells}}",
 
   rowOperation: "Volgende stap",

@@ -33,8 +33,9 @@ export const workOut = ({ text, angle, values, last }) => {
     scope: { ...values, ...answers },
   };
 
-  const expression = resolve(input, { ...options, variables: [] }).exact;
-  const outcome = evaluate(input, options);
+  const read = resolve(input, { ...options, variables: [] });
+  const expression = read.exact;
+  const outcome = expression ? evaluate(input, options) : read;
   if (outcome.exact) {
     const isDecimal =
       (usesAnswer && last.isDecimal) || startsAsDecimal(expression, outcome);

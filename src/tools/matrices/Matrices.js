@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from "react";
+import { memo, useCallback, useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Choice } from "../../components/controls/index.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
@@ -19,42 +19,28 @@ export const Matrices = () => (
 );
 
 const Body = ({ work, setWork }) => {
-  const { t } = useTranslation();
+  const { operation } = work;
   const A = useMemo(() => readMatrix(work.A), [work.A]);
   const B = useMemo(() => readMatrix(work.B), [work.B]);
-  const operation = OPERATIONS[work.operation];
-  const isComplete = A.values && (!operation?.usesB || B.values);
+  // Setting 36 fractions must not hold up the next key.
+  const valuesOfA = useDeferredValue(A.values);
+  const valuesOfB = useDeferredValue(B.values);
 
   const changeMatrix = useCallback(
     (name, change) => setWork((now) => ({ [name]: change(now[name]) })),
     [setWork],
   );
 
-  const options = [
-    { value: "rows", label: t("matrices.operations.rows") },
-    ...OPERATION_NAMES.map((value) => ({
-      value,
-      label: OPERATIONS[value].sign,
-      name: t(`matrices.operations.${value}`),
-    })),
-  ];
-
   return (
     <>
-      <Choice
-        label={t("matrices.operation")}
-        hideLabel
-        value={work.operation}
-        options={options}
-        onChange={(chosen) => setWork({ operation: chosen })}
-      />
+      <OperationChoice operation={operation} setWork={setWork} />
       <MatrixEditor
         name="A"
         matrix={work.A}
         outcomes={A.outcomes}
         onChange={changeMatrix}
       />
-      {operation?.usesB && (
+      {OPERATIONS[operation]?.usesB && (
         <MatrixEditor
           name="B"
           matrix={work.B}
@@ -62,15 +48,48 @@ const Body = ({ work, setWork }) => {
           onChange={changeMatrix}
         />
       )}
-      {!operation && (
-        <RowPanel values={A.values} work={work} setWork={setWork} />
-      )}
-      {operation && isComplete && (
-        <MatrixResult
-          title={t(`matrices.operations.${work.operation}`)}
-          outcome={operation.run({ A: A.values, B: B.values })}
+      {operation === "rows" ? (
+        <RowPanel
+          values={valuesOfA}
+          rowCount={work.A.rows}
+          steps={work.steps}
+          nextStep={work.nextStep}
+          setWork={setWork}
         />
+      ) : (
+        <Answer operation={operation} A={valuesOfA} B={valuesOfB} />
       )}
     </>
   );
 };
+
+const OperationChoice = memo(function OperationChoice({ operation, setWork }) {
+  const { t } = useTranslation();
+  const options = ["rows", ...OPERATION_NAMES].map((value) => {
+    const name = t(`matrices.operations.${value}`);
+    return { value, name, label: OPERATIONS[value]?.sign ?? name };
+  });
+
+  return (
+    <Choice
+      label={t("matrices.operation")}
+      hideLabel
+      value={operation}
+      options={options}
+      onChange={(chosen) => setWork({ operation: chosen })}
+    />
+  );
+});
+
+const Answer = memo(function Answer({ operation, A, B }) {
+  const { t } = useTranslation();
+  const { usesB, run } = OPERATIONS[operation];
+  if (!A || (usesB && !B)) return null;
+
+  return (
+    <MatrixResult
+      title={t(`matrices.operations.${operation}`)}
+      outcome={run({ A, B })}
+    />
+  );
+});

@@ -10,9 +10,13 @@ export const styles = StyleSheet.create({
   cell: { flex: 1 },
   cellInput: { paddingHorizontal: 2, textAlign: "center" },
 
+  rowChoice: { flexGrow: 1, maxWidth: "100%" },
+
+  part: { flexDirection: "row" },
+  rows: { flexShrink: 1 },
   bracket: { width: 8, borderTopWidth: STROKE, borderBottomWidth: STROKE },
   opening: { borderLeftWidth: STROKE },
   closing: { borderRightWidth: STROKE },
   resultRow: { flexDirection: "row", alignItems: "center", paddingVertical: 4 },
-  resultCell: { alignItems: "center" },
+  resultCell: { flexShrink: 1, alignItems: "center" },
 });

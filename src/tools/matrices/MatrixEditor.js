@@ -50,21 +50,7 @@ export const MatrixEditor = memo(function MatrixEditor({
 
   return (
     <Stack role="group" aria-label={t("matrices.matrix", { name })}>
-      <Row style={styles.header}>
-        <Heading style={styles.name}>{name}</Heading>
-        {["rows", "cols"].map((side) => (
-          <Stepper
-            key={side}
-            label={t(`matrices.${side}`, { name })}
-            value={matrix[side]}
-            min={1}
-            max={LARGEST}
-            onChange={(count) =>
-              onChange(name, (now) => ({ ...now, [side]: count }))
-            }
-          />
-        ))}
-      </Row>
+      <Size name={name} rows={rows} cols={cols} onChange={onChange} />
       <View style={styles.cells}>
         {outcomes.map((rowOutcomes, row) => (
           <View key={row} style={styles.cellRow}>
@@ -98,6 +84,28 @@ export const MatrixEditor = memo(function MatrixEditor({
         />
       )}
     </Stack>
+  );
+});
+
+const Size = memo(function Size({ name, onChange, ...size }) {
+  const { t } = useTranslation();
+
+  return (
+    <Row style={styles.header}>
+      <Heading style={styles.name}>{name}</Heading>
+      {Object.entries(size).map(([side, count]) => (
+        <Stepper
+          key={side}
+          label={t(`matrices.${side}`, { name })}
+          value={count}
+          min={1}
+          max={LARGEST}
+          onChange={(next) =>
+            onChange(name, (now) => ({ ...now, [side]: next }))
+          }
+        />
+      ))}
+    </Row>
   );
 });
 

@@ -1,9 +1,11 @@
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import {
   Heading,
   Notice,
   Stack,
+  Text,
   Touchable,
   useCopy,
 } from "../../components/controls/index.js";
@@ -11,12 +13,12 @@ import { Maths } from "../../components/maths/Maths.js";
 import { Result } from "../../components/maths/Result.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { Rational } from "../../engine/index.js";
-import { useColours } from "../../theme.js";
+import { COLUMN_WIDTH, useColours } from "../../theme.js";
+import { splitColumns } from "./columns.js";
 import { styles } from "./Matrices.style.js";
 
-const SIZE = 20;
-const DIGIT_WIDTH = 0.65 * SIZE;
-const WIDEST_CELL = 280;
+const SIZE = 18;
+const BRACKETS = 16;
 
 /** Returns `explain(outcome)`, the reason why there is no matrix. */
 export const useRefusal = () => {
@@ -32,7 +34,7 @@ export const useRefusal = () => {
 };
 
 /** A matrix or a number, which copies on a tap, or the reason why there is none. */
-export const MatrixResult = ({ title, outcome }) => {
+export const MatrixResult = memo(function MatrixResult({ title, outcome }) {
   const explain = useRefusal();
   const { exact } = outcome;
 
@@ -42,56 +44,91 @@ export const MatrixResult = ({ title, outcome }) => {
   return (
     <Stack role="group" aria-label={title}>
       <Heading level={3}>{title}</Heading>
-      <Bracketed values={exact} />
+      <Matrix values={exact} />
+    </Stack>
+  );
+});
+
+// A matrix that is wider than the page goes on below, so nothing needs dragging.
+const Matrix = ({ values }) => {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const [room, setRoom] = useState(Math.min(0.9 * width, COLUMN_WIDTH));
+  const { print } = useMaths();
+  const copy = useCopy();
+  const rows = values.map((row) => row.map(Rational.toExpr));
+  const parts = splitColumns(values, {
+    room: room - BRACKETS,
+    size: SIZE * fontScale,
+  });
+  const copyAll = () =>
+    copy(rows.map((row) => row.map(print).join("\t")).join("\n"));
+
+  return (
+    <Stack onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      {parts.map(({ from, widths }) => {
+        const to = from + widths.length;
+        return (
+          <Stack key={from}>
+            {parts.length > 1 && (
+              <Text variant="small">
+                {t("matrices.columns", {
+                  count: widths.length,
+                  from: from + 1,
+                  to,
+                })}
+              </Text>
+            )}
+            <Part
+              rows={rows.map((row) => row.slice(from, to))}
+              widths={widths}
+              isFirst={from === 0}
+              isLast={to === rows[0].length}
+              onPress={copyAll}
+            />
+          </Stack>
+        );
+      })}
     </Stack>
   );
 };
 
-const countCharacters = ({ numerator, denominator }) =>
-  Math.max(
-    `${numerator}`.length,
-    `${denominator}`.length + (numerator < 0 ? 1 : 0),
-  );
-
-// Row by row, which is how a screen reader needs it, so columns get their width here.
-const Bracketed = ({ values }) => {
+const Part = ({ rows, widths, isFirst, isLast, onPress }) => {
   const { t } = useTranslation();
-  const { text } = useColours();
-  const { fontScale } = useWindowDimensions();
-  const maths = useMaths();
-  const copy = useCopy();
-  const rows = values.map((row) => row.map(Rational.toExpr));
-  const widths = values[0].map((_, col) => {
-    const most = Math.max(...values.map((row) => countCharacters(row[col])));
-    return Math.min(WIDEST_CELL, (most + 1.5) * DIGIT_WIDTH * fontScale);
-  });
-  const copyAll = () =>
-    copy(rows.map((row) => row.map(maths.print).join("\t")).join("\n"));
+  const { text: borderColor } = useColours();
+  const { speak } = useMaths();
 
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled">
-      <View style={[styles.bracket, styles.opening, { borderColor: text }]} />
-      <View>
+    <View style={styles.part}>
+      {isFirst && (
+        <View style={[styles.bracket, styles.opening, { borderColor }]} />
+      )}
+      <View style={styles.rows}>
         {rows.map((row, i) => (
           <Touchable
             key={i}
             label={t("matrices.spokenRow", {
               row: i + 1,
-              cells: row.map((cell) => maths.speak(cell)).join("; "),
+              cells: row.map((cell) => speak(cell)).join("; "),
             })}
             accessibilityHint={t("maths.copy")}
             style={styles.resultRow}
-            onPress={copyAll}
+            onPress={onPress}
           >
             {row.map((cell, j) => (
-              <View key={j} style={[styles.resultCell, { width: widths[j] }]}>
+              <View
+                key={j}
+                style={[styles.resultCell, { minWidth: widths[j] }]}
+              >
                 <Maths isSilent bold expr={cell} size={SIZE} />
               </View>
             ))}
           </Touchable>
         ))}
       </View>
-      <View style={[styles.bracket, styles.closing, { borderColor: text }]} />
-    </ScrollView>
+      {isLast && (
+        <View style={[styles.bracket, styles.closing, { borderColor }]} />
+      )}
+    </View>
   );
 };

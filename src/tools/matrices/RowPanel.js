@@ -22,25 +22,34 @@ import {
   MOST_STEPS,
   STEP_KINDS,
 } from "./rowOperations.js";
+import { styles } from "./Matrices.style.js";
 
 /** Row operations on A, whose `values` are missing while a cell is faulty. */
-export const RowPanel = ({ values, work, setWork }) => {
+export const RowPanel = memo(function RowPanel({
+  values,
+  rowCount,
+  steps,
+  nextStep,
+  setWork,
+}) {
   const { t } = useTranslation();
   const maths = useMaths();
   const explain = useRefusal();
-  const { steps, nextStep } = work;
   const [refused, setRefused] = useState(null);
   const outcome = useMemo(
     () => values && applySteps(values, steps),
     [values, steps],
   );
 
+  const isRefused =
+    refused?.nextStep === nextStep && refused.before === outcome;
+
   const apply = () => {
     const next =
       steps.length < MOST_STEPS
         ? applyStep(outcome.exact, nextStep)
         : { refusal: "tooManySteps", count: MOST_STEPS };
-    if (!next.exact) return setRefused({ work, outcome: next });
+    if (!next.exact) return setRefused({ ...next, before: outcome, nextStep });
     setWork({ steps: [...steps, nextStep] });
     return announce(describeStep(nextStep, t, maths).spoken);
   };
@@ -55,7 +64,7 @@ export const RowPanel = ({ values, work, setWork }) => {
     <>
       <StepForm
         step={nextStep}
-        rowCount={work.A.rows}
+        rowCount={rowCount}
         onChange={(change) =>
           setWork((now) => ({ nextStep: { ...now.nextStep, ...change } }))
         }
@@ -75,9 +84,7 @@ export const RowPanel = ({ values, work, setWork }) => {
           onPress={undo}
         />
       </Row>
-      {refused?.work === work && (
-        <Notice kind="error">{explain(refused.outcome)}</Notice>
-      )}
+      {isRefused && <Notice kind="error">{explain(refused)}</Notice>}
       {outcome && (
         <MatrixResult
           title={t(
@@ -90,7 +97,7 @@ export const RowPanel = ({ values, work, setWork }) => {
       {steps.length > 0 && <Steps steps={steps} />}
     </>
   );
-};
+});
 
 const StepForm = ({ step, rowCount, onChange, onSubmit }) => {
   const { t } = useTranslation();
@@ -105,6 +112,7 @@ const StepForm = ({ step, rowCount, onChange, onSubmit }) => {
       label={t(`matrices.fields.${kind}.${field}`)}
       value={step[field]}
       options={rows}
+      style={styles.rowChoice}
       onChange={(row) => onChange({ [field]: row })}
     />
   );
@@ -120,8 +128,10 @@ const StepForm = ({ step, rowCount, onChange, onSubmit }) => {
         }))}
         onChange={(chosen) => onChange({ kind: chosen })}
       />
-      {chooseRow("row")}
-      {kind !== "scale" && chooseRow("other")}
+      <Row>
+        {chooseRow("row")}
+        {kind !== "scale" && chooseRow("other")}
+      </Row>
       {kind !== "swap" && (
         <MathField
           label={t(`matrices.fields.${kind}.factor`)}
@@ -135,28 +145,28 @@ const StepForm = ({ step, rowCount, onChange, onSubmit }) => {
   );
 };
 
-const Steps = memo(function Steps({ steps }) {
+const Steps = ({ steps }) => {
   const { t } = useTranslation();
-  const maths = useMaths();
 
   return (
     <Stack>
       <Heading level={3}>{t("matrices.steps")}</Heading>
       <Stack role="list">
-        {steps.map((step, i) => {
-          const { written, spoken } = describeStep(step, t, maths);
-          return (
-            <View
-              key={i}
-              accessible
-              role="listitem"
-              aria-label={`${i + 1}. ${spoken}`}
-            >
-              <Text>{`${i + 1}.  ${written}`}</Text>
-            </View>
-          );
-        })}
+        {steps.map((step, i) => (
+          <Step key={i} number={i + 1} step={step} />
+        ))}
       </Stack>
     </Stack>
+  );
+};
+
+const Step = memo(function Step({ number, step }) {
+  const { t } = useTranslation();
+  const { written, spoken } = describeStep(step, t, useMaths());
+
+  return (
+    <View accessible role="listitem" aria-label={`${number}. ${spoken}`}>
+      <Text>{`${number}.  ${written}`}</Text>
+    </View>
   );
 });

@@ -3,6 +3,7 @@ import { Rational, toText } from "../../engine/index.js";
 import { translator } from "../../language/i18n.js";
 import { speak } from "../../language/speech/speak.js";
 import { readMatrix, withCell } from "./cells.js";
+import { splitColumns } from "./columns.js";
 import { describeStep } from "./describeStep.js";
 import { OPERATIONS } from "./operations.js";
 import { applyStep, applySteps } from "./rowOperations.js";
@@ -107,4 +108,11 @@ test("steps are written as in a book, and spoken in words", () => {
     "R₁ → R₁ + R₂",
   ]);
   expect(described[1].spoken).toBe("Tel min 2 keer rij 1 op bij rij 2");
+});
+
+test("columns that do not fit the page go on in a next part", () => {
+  const starts = (text) =>
+    splitColumns(matrix(text), { room: 308, size: 18 }).map(({ from }) => from);
+  expect(starts("1 -2 3 4/5 -5/6 6")).toEqual([0]);
+  expect(starts("1/123456789 -123456789 10^40 1")).toEqual([0, 2, 3]);
 });
