@@ -4,6 +4,7 @@ import { renderInApp } from "../../../test/renderInApp.js";
 import { parse } from "../../engine/index.js";
 import { KeyPadDock } from "./KeyPadDock.js";
 import { MathField } from "./MathField.js";
+import { pressKeys } from "./testing/pressKeys.js";
 
 const Formula = () => {
   const [text, setText] = useState("");
@@ -21,11 +22,6 @@ const Formula = () => {
   );
 };
 
-const press = (...names) =>
-  names.forEach((name) =>
-    fireEvent.press(screen.getByRole("button", { name })),
-  );
-
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
@@ -39,7 +35,7 @@ const focusField = async () => {
 
 test("the pad comes with the focus and reaches every letter", async () => {
   const input = await focusField();
-  press(
+  pressKeys(
     "q",
     "squared",
     "plus",
@@ -55,7 +51,7 @@ test("the pad comes with the focus and reaches every letter", async () => {
 
 test("an unfinished text is an error only once it is left", async () => {
   const input = await focusField();
-  press("q", "plus");
+  pressKeys("q", "plus");
   expect(screen.queryByLabelText(/end of the line|character/)).toBeNull();
   fireEvent(input, "blur");
   act(() => jest.advanceTimersByTime(1000));

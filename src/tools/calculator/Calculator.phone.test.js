@@ -1,12 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { renderInApp } from "../../../test/renderInApp.js";
+import {
+  pressKeys,
+  setSelection,
+} from "../../components/field/testing/pressKeys.js";
 import { Calculator } from "./Calculator.js";
-
-const press = (...names) =>
-  names.forEach((name) =>
-    fireEvent.press(screen.getByRole("button", { name })),
-  );
 
 test("on a phone the keys type at the caret, and are spoken", async () => {
   renderInApp(<Calculator />, { language: "nl" });
@@ -17,14 +16,15 @@ test("on a phone the keys type at the caret, and are spoken", async () => {
   fireEvent(input, "selectionChange", {
     nativeEvent: { selection: { start: 1, end: 1 } },
   });
-  press("komma", "2");
+  pressKeys("komma", "2");
   expect(input.props.value).toBe("1,25+2");
-  press("Teken wissen");
+  expect(setSelection).toHaveBeenLastCalledWith(3, 3);
+  pressKeys("Teken wissen");
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     "2 gewist",
   );
 
-  press("Enter", "keer", "2");
+  pressKeys("Enter", "keer", "2");
   expect(input.props.value).toBe("Ans×2");
   expect(screen.getByRole("button", { name: "Uitkomst: is 7" })).toBeTruthy();
 });
