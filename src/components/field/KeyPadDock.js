@@ -16,17 +16,26 @@ import { usePadLayout } from "./usePadLayout.js";
 export const KeyPadDock = ({ scrollRef, isInline, children }) => {
   const { isBeside } = usePadLayout(isInline);
   const areaRef = useRef(null);
+  const inUse = useRef(null);
   const [active, setActive] = useState(null);
 
   const dock = useMemo(
     () => ({
       scrollRef,
-      show: (field, pad) =>
-        setActive((now) => (now?.field === field ? now : { field, pad })),
-      hide: (field) =>
-        setActive((now) => (field && now?.field !== field ? now : null)),
-      reveal: (view) =>
-        reveal(view, { area: areaRef.current, scroller: scrollRef?.current }),
+      show: (field, pad) => {
+        inUse.current = field;
+        setActive((now) => (now?.field === field ? now : { field, pad }));
+      },
+      hide: (field = inUse.current) => {
+        if (field !== inUse.current) return;
+        inUse.current = null;
+        setActive(null);
+      },
+      keepInView: () => {
+        const view = inUse.current?.current?.view;
+        if (view)
+          reveal(view, { area: areaRef.current, scroller: scrollRef?.current });
+      },
     }),
     [scrollRef],
   );
@@ -37,7 +46,7 @@ export const KeyPadDock = ({ scrollRef, isInline, children }) => {
         <View
           ref={areaRef}
           style={!isInline && styles.fill}
-          onLayout={() => active?.field.current?.reveal()}
+          onLayout={dock.keepInView}
         >
           {children}
         </View>

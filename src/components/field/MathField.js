@@ -45,7 +45,9 @@ export const MathField = ({
   useImperativeHandle(field, () => ({
     press: (key) => input.current.press(key),
     focus: () => input.current.focus(),
-    reveal: () => dock.reveal(view.current),
+    get view() {
+      return view.current;
+    },
   }));
   useEffect(
     () => () => {
@@ -76,7 +78,7 @@ export const MathField = ({
     <View
       ref={view}
       style={[styles.field, style]}
-      onLayout={isTyping ? () => field.current?.reveal() : undefined}
+      onLayout={() => isTyping && dock.keepInView()}
     >
       <MathInput
         {...props}

@@ -29,7 +29,7 @@ const focusField = async () => {
   renderInApp(<Formula />);
   const input = await screen.findByLabelText("Cost");
   expect(screen.queryByLabelText("Key pad")).toBeNull();
-  fireEvent(input, "focus");
+  await act(async () => fireEvent(input, "focus"));
   return input;
 };
 

@@ -4,6 +4,6 @@ export const DockContext = createContext(null);
 
 /**
  * The nearest KeyPadDock. A tool may call its `hide()`, and one with a
- * ScrollView of its own gives that the dock's `scrollRef`.
+ * ScrollView of its own gives that `scrollRef` as ref and `keepInView` as onLayout.
  */
 export const useDock = () => useContext(DockContext);
