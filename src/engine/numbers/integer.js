@@ -179,7 +179,7 @@ export const floorRoot = (a, index) => {
   const lower = BigInt(index - 1);
   let guess = rootFromAbove(big, index);
   for (;;) {
-    spend(5 + (bits * bits) / index / 40_000);
+    spend(5 + (bits * bits) / Math.min(40_000 * index, 1e6));
     const part = guess ** lower;
     if (part * guess <= big) return of(guess);
     guess = (lower * guess + big / part) / BigInt(index);

@@ -7,7 +7,7 @@ import * as Rational from "../rational.js";
 import { hasOnly, keyOf } from "./terms.js";
 
 export const FIRST_BITS = 64;
-const MAX_BITS = 17_000;
+const MAX_BITS = 28_000;
 const SIGN_BITS = 2048;
 const SIGN_STEPS = 500_000;
 
@@ -32,7 +32,7 @@ const computeAtom = ({ type, base, argument }, bits) => {
 const encloseAtom = (atom, bits) => {
   // π and e outlive a call, and what one call costs must not depend on another.
   if (!atom.mayHide) return computeAtom(atom, bits);
-  if (atom.enclosure?.bits !== bits)
+  if (!(atom.enclosure?.bits >= bits))
     atom.enclosure = { bits, interval: computeAtom(atom, bits) };
   return atom.enclosure.interval;
 };

@@ -19,8 +19,11 @@ export const estimateTerm = ({ coefficient, factors }) => {
   return product;
 };
 
-export const estimate = (value) =>
-  value.reduce((total, term) => total + estimateTerm(term), 0);
+export const estimate = (value) => {
+  let total = 0;
+  for (const term of value) total += estimateTerm(term);
+  return total;
+};
 
 /** A simple fraction within `tolerance` of a float, by continued fractions. */
 export const nearbyFraction = (float, tolerance) => {

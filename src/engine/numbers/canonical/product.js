@@ -1,4 +1,4 @@
-import { fail } from "../../outcome.js";
+import { fail, spend } from "../../outcome.js";
 import * as Integer from "../integer.js";
 import * as Rational from "../rational.js";
 import { isRadical } from "./atoms.js";
@@ -18,8 +18,9 @@ export const MAX_TERMS = 32;
 const MAX_EXPONENT = 1e10;
 
 /** At least the degree over the rationals of a sum of radicals; else Infinity. */
-export const surdDegree = (value) => {
-  if (!hasOnly(value, isRadical)) return Infinity;
+const surdDegree = (value) => {
+  if (value.length > MAX_TERMS || !hasOnly(value, isRadical)) return Infinity;
+  spend(3 * value.length);
   const indexes = new Map();
   let byTerm = 1;
   for (const { factors } of value) {
@@ -112,6 +113,7 @@ export const multiply = (a, b) => {
   if (aRatio) return scale(b, aRatio);
   const bRatio = asRational(b);
   if (bRatio) return scale(a, bRatio);
+  spend(6 * a.length * b.length);
   const parts = [];
   for (let i = 0; i < a.length; i++)
     for (let j = 0; j < b.length; j++) parts.push(multiplyTerms(a[i], b[j]));

@@ -1,5 +1,5 @@
 // Reciprocals and whole powers. Callers have shown that a divisor is not zero.
-import { giveUp } from "../../outcome.js";
+import { giveUp, spend } from "../../outcome.js";
 import * as Integer from "../integer.js";
 import { splitInteger } from "../primes.js";
 import * as Rational from "../rational.js";
@@ -66,6 +66,7 @@ export const commonFactors = (value) => {
   const atoms = new Map();
   for (const { factors } of value)
     for (const { atom } of factors) atoms.set(atom.key, atom);
+  spend(2 * atoms.size * value.length);
   const lowest = (atom) =>
     value
       .map((term) => exponentIn(term, atom))

@@ -34,7 +34,7 @@ export const termOf = (coefficient, factors) => {
   let key = "";
   for (let i = 0; i < factors.length; i++)
     key += `${factors[i].atom.key}^${rationalKey(factors[i].exponent)} `;
-  spend(2 + 2 * factors.length + key.length / 200);
+  spend(2 + 3 * factors.length + key.length / 200);
   return { coefficient, factors, key };
 };
 

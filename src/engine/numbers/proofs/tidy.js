@@ -9,6 +9,7 @@ import { squareRoot } from "../canonical/roots.js";
 import * as Terms from "../canonical/terms.js";
 import { SMALL_PRIME_LIMIT } from "../primes.js";
 import * as Rational from "../rational.js";
+import { joinSquares } from "./trigIdentities.js";
 import { isProvenZero } from "./zero.js";
 
 const FLOAT_ERROR = 1e-13;
@@ -56,6 +57,6 @@ export const tidy = (value) => {
   if (!Terms.findFactor(value, needsCare)) return value;
   const separated = separateBases(value);
   return Terms.findFactor(separated, mayHide)
-    ? recognise(cancelDivisors(joinNestedRoots(separated)))
+    ? recognise(cancelDivisors(joinSquares(joinNestedRoots(separated))))
     : separated;
 };

@@ -4,7 +4,7 @@ import { isAlgebraic, isInverseTrig } from "../canonical/atoms.js";
 import { cancelDivisors, separateBases } from "../canonical/cancel.js";
 import { quickSign, searchSign } from "../canonical/enclose.js";
 import { exponential, logarithm } from "../canonical/logarithms.js";
-import { multiply } from "../canonical/product.js";
+import { expandPower, multiply, rewrite } from "../canonical/product.js";
 import {
   commonFactors,
   divideByFactors,
@@ -13,7 +13,7 @@ import {
 import * as Terms from "../canonical/terms.js";
 import { sine } from "../canonical/trigonometry.js";
 import * as Rational from "../rational.js";
-import { linearise, withoutTangents } from "./linearise.js";
+import { linearise, withoutTangents } from "./trigIdentities.js";
 import { isAlgebraicZero } from "./separation.js";
 
 const { ONE, add, findFactor, hasOnly, negate, scale, subtract } = Terms;
@@ -22,12 +22,23 @@ const PROOF_STEPS = 150_000;
 const PROOF_DEPTH = 3;
 const CHECK_BITS = 128;
 
-/** A zero stays one when its common factors go, and so do its denominators. */
-const withoutCommonFactors = (value) => {
-  const common = value.length > 1 ? commonFactors(value) : [];
+/** Multiplies out the sums that were too long to expand. */
+const withoutHeldSums = (value) =>
+  rewrite(value, ({ atom, exponent }) =>
+    atom.type === "group" &&
+    exponent.denominator === 1 &&
+    exponent.numerator > 0
+      ? withoutHeldSums(expandPower(atom.argument, exponent.numerator))
+      : undefined,
+  );
+
+/** A zero stays one without its common factors, and so without its denominators. */
+const multiplyOut = (value) => {
+  const opened = withoutTangents(withoutHeldSums(value));
+  const common = opened.length > 1 ? commonFactors(opened) : [];
   return common.length === 0
-    ? value
-    : withoutCommonFactors(withoutTangents(divideByFactors(value, common)));
+    ? opened
+    : multiplyOut(divideByFactors(opened, common));
 };
 
 const isTranscendental = (factor) => !isAlgebraic(factor);
@@ -103,8 +114,7 @@ const proveZero = (value, depth) => {
   if (tidied.length < 2) return tidied.length === 0;
   if (quickSign(tidied, CHECK_BITS)) return false;
   if (hasOnly(tidied, isAlgebraic) && isAlgebraicZero(tidied)) return true;
-  const cleared = withoutCommonFactors(withoutTangents(tidied));
-  const linear = separateBases(linearise(cleared));
+  const linear = separateBases(linearise(multiplyOut(tidied)));
   if (vanishesTermwise(linear)) return true;
   const prove = (next) => proveZero(next, depth - 1);
   return depth > 0 && RULES.some((rule) => rule(linear, prove));

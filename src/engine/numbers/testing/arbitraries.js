@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import * as Expr from "../../expr.js";
 
 const whole = (min, max) => fc.integer({ min, max }).map(Expr.integer);

@@ -1,5 +1,5 @@
 // A second opinion from decimal.js, which shares no code with the engine.
-import Decimal from "decimal.js";
+import { Decimal } from "decimal.js";
 
 const Wide = Decimal.clone({ precision: 130, rounding: Decimal.ROUND_HALF_UP });
 const PI = Wide.acos(-1);

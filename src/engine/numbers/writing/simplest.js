@@ -1,7 +1,7 @@
 // The canonical form can be far longer than what was typed, as for 1.05^(1/12)
 // or log 2 · log 3. Then the typed shape is kept, with its parts simplified.
 import * as Expr from "../../expr.js";
-import { attempt } from "../../outcome.js";
+import { attempt, spend } from "../../outcome.js";
 import { E_ATOM, isRadical } from "../canonical/atoms.js";
 import { multiply } from "../canonical/product.js";
 import { isSquareRoot } from "../canonical/roots.js";
@@ -11,9 +11,10 @@ import * as Rational from "../rational.js";
 import { toExpr } from "./toExpr.js";
 
 const MAX_PLAIN_TERMS = 8;
-// How much longer the canonical form may be: 3·ln 2 wins from ln 8.
-const ALLOWANCE = 2.5;
-const SHORT = 2 + ALLOWANCE;
+// A canonical form this short always wins: 3·ln 2 from ln 8.
+const SHORT = 6;
+const ALLOWANCE = 0.5;
+const MAX_KEY_LENGTH = 400;
 const WRITING_STEPS = 30_000;
 
 const isSchoolRoot = (factor) =>
@@ -35,72 +36,94 @@ const isPlain = (value) =>
 
 const lengthOf = ({ type, text, args }) => {
   if (!args) return 1 + (text?.length ?? 0) / 4;
-  const own = type === "degrees" || type === "inDegrees" ? 0 : 1;
-  return args.reduce((total, arg) => total + lengthOf(arg), own);
+  let length = type === "degrees" || type === "inDegrees" ? 0 : 1;
+  for (const arg of args) length += lengthOf(arg);
+  spend(args.length);
+  return length;
 };
 
 const flatten = (type, trees) =>
   trees.flatMap((tree) => (tree.type === type ? tree.args : [tree]));
 
+const isNegated = ({ type }) => type === "negate";
+
+const productOf = (trees) => {
+  const sizes = trees.map((tree) => (isNegated(tree) ? tree.args[0] : tree));
+  const size = Expr.product(
+    flatten("product", sizes).filter((tree) => tree.text !== "1"),
+  );
+  return trees.filter(isNegated).length % 2 ? Expr.negate(size) : size;
+};
+
+/** A node with new arguments, without steps that do nothing. */
+const rebuild = (type, args) => {
+  const [first, second] = args;
+  if (type === "percent") return Expr.quotient(first, Expr.number("100"));
+  if (type === "negate" && isNegated(first)) return first.args[0];
+  const isIdle =
+    (type === "quotient" || type === "power") && second.text === "1";
+  return isIdle ? first : { type, args };
+};
+
+// The recursion below uses loops: Hermes allows few nested calls through map.
 const shorten = (expr, trail, options) => {
   const valueOf = (node) => fromExpr(node, undefined, trail);
-  const isPlainNode = (node) =>
-    !trail.irrationals.has(node) || isPlain(valueOf(node));
 
+  /** A sum or product, with its plain parts worked out into one. */
   const joinPlain = ({ type, args }) => {
-    const others = args.filter((arg) => !isPlainNode(arg)).map(shortest);
-    const plain = args.filter(isPlainNode).map(valueOf);
-    if (type === "sum") {
-      const total = Terms.addAll(plain);
-      const trees = total.length === 0 ? [] : [toExpr(total, options)];
-      const isFirst = isPlainNode(args[0]);
-      return Expr.sum(
-        flatten(type, isFirst ? [...trees, ...others] : [...others, ...trees]),
-      );
+    const plain = [];
+    const others = [];
+    for (const arg of args) {
+      const value = valueOf(arg);
+      if (isPlain(value) && (type === "sum" || value.length === 1))
+        plain.push(value);
+      else others.push(shortest(arg));
     }
-    const trees = [
-      toExpr(plain.reduce(multiply, Terms.ONE), options),
-      ...others,
-    ];
-    const isNegated = (tree) => tree.type === "negate";
-    const sizes = flatten(
-      type,
-      trees.map((tree) => (isNegated(tree) ? tree.args[0] : tree)),
+    if (type === "product") {
+      const factor = toExpr(plain.reduce(multiply, Terms.ONE), options);
+      return productOf([factor, ...others]);
+    }
+    const total = Terms.addAll(plain);
+    const joined = total.length === 0 ? [] : [toExpr(total, options)];
+    const isFirst = isPlain(valueOf(args[0]));
+    return Expr.sum(
+      flatten(type, isFirst ? joined.concat(others) : others.concat(joined)),
     );
-    const size = Expr.product(sizes.filter((tree) => tree.text !== "1"));
-    return trees.filter(isNegated).length % 2 ? Expr.negate(size) : size;
   };
 
   const shortenArgument = (arg) => {
     if (arg.type === "degrees") return asTyped(arg);
-    if (!arg.args && isDecimal(arg)) return arg;
+    if (isDecimal(arg)) return arg;
     const short = shortest(arg);
     // log(100!) and 10^(−7.4) read best as they are.
-    const slack = isDecimal(arg.type === "negate" ? arg.args[0] : arg) ? 0 : 6;
+    const slack = isNegated(arg) && isDecimal(arg.args[0]) ? 0 : SHORT;
     return lengthOf(arg) + slack < lengthOf(short) ? arg : short;
   };
 
   const asTyped = (node) => {
     if (node.type === "sum" || node.type === "product") return joinPlain(node);
-    const tree = Expr.mapArgs(node, shortenArgument);
-    const [first, second] = tree.args ?? [];
-    if (tree.type === "percent")
-      return Expr.quotient(first, Expr.number("100"));
-    if (tree.type === "negate" && first.type === "negate") return first.args[0];
-    const isIdle = tree.type === "quotient" || tree.type === "power";
-    return isIdle && second.text === "1" ? first : tree;
+    const args = [];
+    for (const arg of node.args) args.push(shortenArgument(arg));
+    return rebuild(node.type, args);
+  };
+
+  const writeCanonical = (value) => {
+    if (value.some(({ key }) => key.length > MAX_KEY_LENGTH)) return undefined;
+    const tree = attempt(() => toExpr(value, options), WRITING_STEPS);
+    return tree.type ? tree : undefined;
   };
 
   const shortest = (node) => {
     const value = valueOf(node);
     if (isPlain(value)) return toExpr(value, options);
-    const write = () => attempt(() => toExpr(value, options), WRITING_STEPS);
-    const early = value.length === 1 ? write() : undefined;
-    if (early?.type && lengthOf(early) <= SHORT) return early;
+    const isFew = value.length <= 2;
+    const early = isFew ? writeCanonical(value) : undefined;
+    if (early && lengthOf(early) <= SHORT) return early;
     const typed = asTyped(node);
     const limit = lengthOf(typed) + ALLOWANCE;
-    const canonical = early ?? (value.length < 2 * limit ? write() : undefined);
-    return canonical?.type && lengthOf(canonical) <= limit ? canonical : typed;
+    const canonical =
+      isFew || value.length > 2 * limit ? early : writeCanonical(value);
+    return canonical && lengthOf(canonical) <= limit ? canonical : typed;
   };
 
   return shortest(expr);

@@ -1,5 +1,5 @@
 import { PI } from "../canonical/atoms.js";
-import { multiply, rewrite } from "../canonical/product.js";
+import { expandPower, multiply, rewrite } from "../canonical/product.js";
 import { divide, wholePower } from "../canonical/quotient.js";
 import * as Terms from "../canonical/terms.js";
 import {
@@ -12,18 +12,46 @@ import * as Rational from "../rational.js";
 
 const { add, addAll, scale, subtract } = Terms;
 
-const isFree = ({ atom, exponent }) =>
-  !atom.isAlgebraic && Rational.isInteger(exponent);
+const isWave = ({ atom, exponent }) =>
+  (atom.type === "sin" || atom.type === "cos") &&
+  Rational.isInteger(exponent) &&
+  exponent.numerator > 0;
 
-const isWave = (factor) =>
-  (factor.atom.type === "sin" || factor.atom.type === "cos") &&
-  isFree(factor) &&
-  factor.exponent.numerator > 0;
+const MAX_SQUARES = 8;
+
+const isSquaredWave = (factor) =>
+  isWave(factor) && factor.exponent.numerator >= 2;
+
+/** Writes sin² as 1 − cos², or cos² as 1 − sin², wherever that saves terms. */
+export const joinSquares = (value) => {
+  if (value.length < 2 || !Terms.findFactor(value, isSquaredWave)) return value;
+  const squared = value.flatMap(({ factors }) => factors.filter(isSquaredWave));
+  const atoms = new Map(squared.map(({ atom }) => [atom.key, atom]));
+  if (atoms.size > MAX_SQUARES) return value;
+  for (const atom of atoms.values()) {
+    const other = (atom.type === "sin" ? cosine : sine)(atom.argument);
+    const square = subtract(Terms.ONE, multiply(other, other));
+    const joined = rewrite(value, (factor) => {
+      const times = factor.exponent.numerator;
+      if (
+        factor.atom.key !== atom.key ||
+        !isSquaredWave(factor) ||
+        times > MAX_SQUARES
+      )
+        return undefined;
+      const odd = times % 2 ? Terms.fromAtom(atom) : Terms.ONE;
+      return multiply(odd, expandPower(square, times >> 1));
+    });
+    if (joined.length < value.length) return joinSquares(joined);
+  }
+  return value;
+};
 
 export const withoutTangents = (value) =>
   rewrite(value, (factor) => {
     const { type, argument } = factor.atom;
-    if (type !== "tan" || !isFree(factor)) return undefined;
+    if (type !== "tan" || !Rational.isInteger(factor.exponent))
+      return undefined;
     const ratio = divide(sine(argument), cosine(argument));
     return wholePower(ratio, factor.exponent.numerator);
   });
