@@ -82,6 +82,18 @@ export const divideExactly = (a, b) => {
 export const isDivisor = ({ atom, exponent }) =>
   atom.type === "group" && exponent.numerator < 0;
 
+/** a + b/c as (ac + b)/c, if that has fewer terms. */
+const overOneBar = (value, fractions) => {
+  const whole = fractions.find(({ shared }) => shared.key === "");
+  const { shared, rest } = fractions.find((it) => it !== whole);
+  const [{ atom, exponent }] = shared.factors;
+  const isSimple =
+    shared.factors.length === 1 && Rational.equals(exponent, Rational.of(-1));
+  if (!whole || !isSimple) return value;
+  const above = Terms.add(multiply(whole.rest, atom.argument), rest);
+  return above.length < value.length ? multiply(above, [shared]) : value;
+};
+
 /** Cancels sums in denominators: (ln 2 + ln 5) / ln 10 is 1. */
 export const cancelDivisors = (value) => {
   if (value.length < 2 || !findFactor(value, isDivisor)) return value;
@@ -95,7 +107,7 @@ export const cancelDivisors = (value) => {
       const others = Terms.subtract(value, multiply(rest, [shared]));
       return cancelDivisors(Terms.add(others, multiply(quotient, left)));
     }
-  return value;
+  return fractions.length === 2 ? overOneBar(value, fractions) : value;
 };
 
 const isNestedRoot = ({ atom }) => atom.invert !== undefined;

@@ -167,6 +167,12 @@ export const tangent = (angle) => {
       TANGENTS.get(inTableDegrees(acute)) ?? fromAtom(acuteAtom("tan", acute));
     return quadrant % 2 ? negate(size) : size;
   }
+  const lone = angle.length === 1 && Terms.loneAtom(angle[0]);
+  if (
+    lone?.type === "atan" &&
+    Rational.isOne(Rational.abs(angle[0].coefficient))
+  )
+    return scale(lone.argument, angle[0].coefficient);
   if (isOfInverses(rest)) {
     const { cos, sin } = pointOfInverses(multiple, rest);
     return divide(sin, cos);

@@ -5,24 +5,62 @@ import * as Integer from "../integer.js";
 import * as Rational from "../rational.js";
 
 export const MAX_ROOT_INDEX = 12;
-const MAX_RADICAND_BITS = 24;
+const SHORT_RADICAND = 1000;
+const MAX_SHARED_INDEX = 1000;
+const MAX_RADICAND_BITS = 26;
 
 /** The radicals under one root sign, unless that makes the radicand long. */
 const underOneRoot = (radicals) => {
   let index = 1;
   for (let i = 0; i < radicals.length; i++)
     index = Integer.lcm(index, radicals[i].exponent.denominator);
-  if (index > MAX_ROOT_INDEX) return undefined;
-  const maxBits = index > 3 ? MAX_RADICAND_BITS : Rational.MAX_BITS - 1;
-  let radicand = 1;
+  const isUnit = ({ exponent }) => exponent.numerator === 1;
+  if (
+    index > MAX_ROOT_INDEX &&
+    (index > MAX_SHARED_INDEX || !radicals.some(isUnit))
+  )
+    return undefined;
+  let bitsLeft = index > 3 ? MAX_RADICAND_BITS : Rational.MAX_BITS - 1;
+  let radicand = Rational.ONE;
   for (let i = 0; i < radicals.length; i++) {
     const { atom, exponent } = radicals[i];
     const times = (exponent.numerator * index) / exponent.denominator;
-    if (Integer.log2(radicand) + times * Integer.log2(atom.base) > maxBits)
-      return undefined;
-    radicand = Integer.multiply(radicand, Integer.power(atom.base, times));
+    bitsLeft -= Math.abs(times) * Integer.log2(atom.base);
+    if (bitsLeft < 0) return undefined;
+    const base = Rational.of(atom.base);
+    radicand = Rational.multiply(
+      radicand,
+      times === 1 ? base : Rational.power(base, times),
+    );
   }
-  return { base: Terms.fromInteger(radicand), exponent: Rational.of(1, index) };
+  return {
+    base: Terms.fromRational(radicand),
+    exponent: Rational.of(1, index),
+  };
+};
+
+const isHighRoot = (factor) =>
+  isRadical(factor) && factor.exponent.denominator > 3;
+
+/** The same term, with a fraction under the root where a whole radicand is long: ¹²√(21/20). */
+export const withShortRadicand = (term) => {
+  if (!term.factors.some(isHighRoot)) return term;
+  const whole = underOneRoot(term.factors.filter(isRadical));
+  if (whole && Terms.asRational(whole.base).numerator < SHORT_RADICAND)
+    return term;
+  let { coefficient } = term;
+  const factors = term.factors.map((factor) => {
+    const { atom, exponent } = factor;
+    if (!isRadical(factor) || Rational.compare(exponent, Rational.HALF) <= 0)
+      return factor;
+    coefficient = Rational.multiply(coefficient, Rational.of(atom.base));
+    return { atom, exponent: Rational.subtract(exponent, Rational.ONE) };
+  });
+  if (whole && coefficient.denominator === term.coefficient.denominator)
+    return term;
+  return underOneRoot(factors.filter(isRadical))
+    ? { coefficient, factors }
+    : term;
 };
 
 /** √2·∛3 as ⁶√72, or else one root for each index, or else each by itself. */

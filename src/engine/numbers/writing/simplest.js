@@ -10,7 +10,7 @@ import { fromExpr, isDecimal } from "../fromExpr.js";
 import * as Rational from "../rational.js";
 import { toExpr } from "./toExpr.js";
 
-const MAX_PLAIN_TERMS = 8;
+const MAX_PLAIN_TERMS = 9;
 // A canonical form this short always wins: 3·ln 2 from ln 8.
 const SHORT = 6;
 const ALLOWANCE = 0.5;

@@ -12,7 +12,12 @@ import * as Integer from "../integer.js";
 import { DEGREE, inDegrees } from "../operations/angles.js";
 import * as Rational from "../rational.js";
 import { gatherLogs, logBaseOf } from "./logGroups.js";
-import { MAX_ROOT_INDEX, powersOf, radicalPowers } from "./powers.js";
+import {
+  MAX_ROOT_INDEX,
+  powersOf,
+  radicalPowers,
+  withShortRadicand,
+} from "./powers.js";
 
 const ANGLE_DIGITS = 12;
 
@@ -84,7 +89,8 @@ const fractionOf = ({ numerator, denominator }, above, below) => {
 };
 
 /** The term's size times the trees in `extras`, as one fraction. */
-const writeFraction = ({ coefficient, factors }, extras, angle) => {
+const writeFraction = (term, extras, angle) => {
+  const { coefficient, factors } = withShortRadicand(term);
   spend(10 * factors.length);
   const areJoined = factors.some(
     ({ atom }) => atom.type === "exp" && atom.key !== E_ATOM.key,
@@ -157,17 +163,12 @@ const writeParts = (parts, angle) =>
     it.argument ? Number.MAX_VALUE : rankOf(it.term),
   ).map((part) => writePart(part, angle));
 
-const writeRootTerm = ({ coefficient, factors }) =>
-  factors.length === 0
-    ? Rational.toExpr(coefficient)
-    : withSign(
-        coefficient,
-        fractionOf(
-          coefficient,
-          radicalPowers(factors).map((it) => writePower(it)),
-          [],
-        ),
-      );
+const writeRootTerm = (term) => {
+  if (term.factors.length === 0) return Rational.toExpr(term.coefficient);
+  const { coefficient, factors } = withShortRadicand(term);
+  const roots = radicalPowers(factors).map((it) => writePower(it));
+  return withSign(coefficient, fractionOf(coefficient, roots, []));
+};
 
 /** (1 + √5)/2 has one bar; 1 + √10/2 has no need of it. */
 const writeSurd = (value) => {
