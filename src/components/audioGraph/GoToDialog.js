@@ -1,13 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  evaluate,
-  fromNeutral,
-  toFloat,
-  toNeutral,
-} from "../../engine/index.js";
-import { Button, Dialog, TextField } from "../controls/index.js";
-import { FieldMessage } from "../field/FieldMessage.js";
+import { evaluate, toFloat } from "../../engine/index.js";
+import { Button, Dialog } from "../controls/index.js";
+import { KeyPadDock } from "../field/KeyPadDock.js";
+import { MathField } from "../field/MathField.js";
 
 const readX = (text, angle) => {
   const outcome = evaluate(text, { language: "neutral", angle });
@@ -15,39 +11,35 @@ const readX = (text, angle) => {
   return isOffScale ? { error: "tooLarge" } : outcome;
 };
 
-// The key pad's dock lies behind a dialog, so this uses the system's keyboard.
 export const GoToDialog = ({ audio: { angle, voiceOf, run, stopAsking } }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const [text, setText] = useState("");
-  const [failure, setFailure] = useState();
-
-  const change = (next) => {
-    setText(next);
-    setFailure(undefined);
-  };
+  const outcome = readX(text, angle);
 
   const go = () => {
-    const outcome = readX(text, angle);
-    if (!outcome.exact) return setFailure(outcome);
+    if (!outcome.exact) return;
     stopAsking();
-    return run("goTo", outcome.exact);
+    run("goTo", outcome.exact);
   };
 
   return (
     <Dialog title={t("audio.goTo")} onClose={stopAsking}>
-      <TextField
-        autoFocus
-        label={voiceOf().axes.x}
-        placeholder="pi/2"
-        value={fromNeutral(text, i18n.language)}
-        isInvalid={Boolean(failure)}
-        onChangeText={(typed) => change(toNeutral(typed, i18n.language))}
-        onSubmitEditing={go}
+      <KeyPadDock isInline>
+        <MathField
+          autoFocus
+          label={voiceOf().axes.x}
+          value={text}
+          failure={outcome}
+          onChange={setText}
+          onSubmit={go}
+        />
+      </KeyPadDock>
+      <Button
+        primary
+        label={t("audio.go")}
+        disabled={!outcome.exact}
+        onPress={go}
       />
-      {failure && (
-        <FieldMessage value={text} failure={failure} onChange={change} />
-      )}
-      <Button primary label={t("audio.go")} onPress={go} />
     </Dialog>
   );
 };

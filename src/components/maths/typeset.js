@@ -1,4 +1,4 @@
-import { asWritten, marksOf } from "../../engine/index.js";
+import { asWritten, marksOf, toText } from "../../engine/index.js";
 import { inStandardForm } from "../../language/decimals.js";
 import {
   fenced,
@@ -14,6 +14,8 @@ const NO_BREAK = "\u00a0";
 const THIN = "\u2009";
 const THIN_NO_BREAK = "\u202f";
 const MINUS = "−";
+// Anything deeper is set on one line: a phone cannot nest views without limit.
+const DEEPEST_TREE = 30;
 const LONGEST_UNGROUPED = 12;
 const LONGEST_UNBROKEN = 18;
 
@@ -205,10 +207,15 @@ const typesetter = (language) => {
   return set;
 };
 
+const isDeeperThan = ({ args }, depth) =>
+  depth === 0 || (args?.some((arg) => isDeeperThan(arg, depth - 1)) ?? false);
+
 const TYPESETTERS = { en: typesetter("en"), nl: typesetter("nl") };
 
 /** The boxes of `expr` as a textbook sets it, after any `prefix` such as "≈". */
 export const typeset = (expr, { language, angle, size, prefix }) => {
-  const boxes = TYPESETTERS[language](asWritten(expr, { angle }), size);
+  const boxes = isDeeperThan(expr, DEEPEST_TREE)
+    ? [text(toText(expr, { language, angle }), size)]
+    : TYPESETTERS[language](asWritten(expr, { angle }), size);
   return row(prefix ? [text(prefix + NO_BREAK, size), ...boxes] : boxes);
 };

@@ -42,6 +42,9 @@ test("Dutch has its own comma, dot and logarithm", () =>
 test("an expression without stacked parts is one text", () =>
   expect(boxOf("3x^2-2(x+1)^3+sin(x)").kind).toBe("text"));
 
+test("very deep input is set on one line", () =>
+  expect(boxOf(`${"1/(1+".repeat(90)}1`).kind).toBe("text"));
+
 test("a fraction bar lies on the axis, however tall the numerator", () => {
   const { above, below, top, bottom } = boxOf("(1/2+x)/3");
   expect(above - below).toBeCloseTo(

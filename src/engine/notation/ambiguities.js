@@ -15,7 +15,8 @@ const isLiteral = (expr, value) =>
 const readRest = (reader) => {
   const { end } = reader.last;
   checkNeighbours(reader);
-  reader.grammar.readImplicitProduct(reader);
+  const { readNeighbours, readPower } = reader.grammar;
+  readNeighbours(reader, readPower(reader), end);
   return reader.textFrom(end);
 };
 

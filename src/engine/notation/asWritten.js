@@ -85,7 +85,12 @@ const writer = ({ angle, isLinear }) => {
       ? { ...expr, args: written }
       : { type: expr.type, args: written };
   };
-  const plain = (expr) => build(expr, expr.args.map(write));
+  const plain = (expr) => {
+    const { args } = expr;
+    const written = [];
+    for (let i = 0; i < args.length; i++) written[i] = write(args[i]);
+    return build(expr, written);
+  };
   /** Applies a conversion to a part that is written already. */
   const convert = (conversion, written) => {
     const { args } = conversion(written);
@@ -115,9 +120,19 @@ const writer = ({ angle, isLinear }) => {
   return write;
 };
 
+const writersFor = (angle) => ({
+  linear: writer({ angle, isLinear: true }),
+  stacked: writer({ angle, isLinear: false }),
+});
+
+const WRITERS = { deg: writersFor("deg"), rad: writersFor("rad") };
+
 /**
  * The tree as a person writes it in the angle mode, with a "brackets" node
  * wherever one is needed: on one line if `isLinear`, else as in a textbook.
  * Printing, typesetting and speech all start from this. It is never stored.
  */
-export const asWritten = (expr, options = {}) => writer(options)(expr);
+export const asWritten = (expr, { angle, isLinear } = {}) =>
+  WRITERS[angle === "deg" ? "deg" : "rad"][isLinear ? "linear" : "stacked"](
+    expr,
+  );

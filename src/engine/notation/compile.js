@@ -1,7 +1,7 @@
 // A compiled part is a number where it is constant, else a function of x.
 // Phones have no JIT, so each saved call counts: hence the special cases.
 import { expandDerivatives } from "../calculus/differentiate.js";
-import { contains, dependsOn } from "../expr.js";
+import { contains, dependsOn, mapArgs } from "../expr.js";
 import { attempt } from "../outcome.js";
 import { FLOATS, signOfNegativePower } from "./floats.js";
 
@@ -118,7 +118,7 @@ export const compile = (expr, names = ["x"]) => {
   };
   const compilePart = (part) =>
     part.args
-      ? compileNode(part, part.args.map(compilePart), names[0])
+      ? compileNode(part, mapArgs(part, compilePart).args, names[0])
       : compileLeaf(part);
 
   const plain = contains(expr, ({ type }) => type === "derivative")

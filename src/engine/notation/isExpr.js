@@ -39,11 +39,8 @@ const isNode = (json, depth) => {
   if (type === "apply" && !(isName(name) && [0, 1, 2].includes(order)))
     return false;
   const [fewest, most] = COUNTS.get(type);
-  return (
-    args.length >= fewest &&
-    args.length <= most &&
-    args.every((arg) => isNode(arg, depth + 1))
-  );
+  for (const arg of args) if (!isNode(arg, depth + 1)) return false;
+  return args.length >= fewest && args.length <= most;
 };
 
 /** Whether stored JSON is a tree that the engine can take. */

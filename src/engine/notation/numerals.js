@@ -2,6 +2,7 @@ import { failAmbiguous, failSyntax } from "./errors.js";
 import { marksOf } from "./marks.js";
 
 const EXPONENT = /[eE]([-+−–]?)(\d+)/y;
+const CONTINUES = { ".": true, ",": true, E: true, e: true };
 const GROUPED_ONCE = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED = /^[1-9]\d{0,2}([.,]\d{3})+([.,]\d+)?$/;
 
@@ -12,7 +13,7 @@ export const isDecimalMark = (char, language) =>
 
 const skipDigits = (text, from) => {
   let at = from;
-  while (isDigit(text[at])) at++;
+  while (text[at] >= "0" && text[at] <= "9") at++;
   return at;
 };
 
@@ -56,6 +57,7 @@ export const readNumeral = (text, start, language) => {
   let end = skipDigits(text, start);
   let value = text.slice(start, end);
   if (value[0] === "0") value = value.replace(/^0+(?=\d)/, "");
+  if (!CONTINUES[text[end]]) return { end, value };
   const mark = isDecimalMark(text[end], language) ? text[end] : null;
   if (mark) {
     const decimals = text.slice(end + 1, skipDigits(text, end + 1));

@@ -11,19 +11,14 @@ import {
   variable,
 } from "../expr.js";
 import { fail } from "../outcome.js";
-import {
-  checkAfterMixed,
-  checkBareArgument,
-  checkRadicand,
-} from "./ambiguities.js";
+import { checkBareArgument, checkRadicand } from "./ambiguities.js";
 import { failSyntax } from "./errors.js";
 import { ARGUMENT_COUNTS, INVERSES, buildCall } from "./functions.js";
+import { fractionParts, isWhole, readNumber } from "./mixedNumbers.js";
 import { SUBSCRIPTS } from "./tokens.js";
 
 const ROOT_INDEXES = { "√": "2", "∛": "3", "∜": "4" };
 const MAX_DERIVATIVE = 2;
-
-const isWhole = ({ kind, value }) => kind === "number" && /^\d+$/.test(value);
 
 export const isFunction = (entry) => entry?.parameter !== undefined;
 
@@ -40,39 +35,6 @@ export const readRaised = (reader) => {
   if (digits) factors.push(number(digits));
   if (letter) factors.push(variable(letter));
   return sign === "-" ? negate(product(factors)) : product(factors);
-};
-
-const fractionParts = ({ value }) => value.split("/").map(number);
-
-/** Only a proper fraction makes a mixed number: 12 500/4 is something else. */
-const startsProperFraction = (reader) => {
-  if (reader.next.kind !== "number") return false;
-  const [top, slash, bottom] = [reader.next, reader.peek(1), reader.peek(2)];
-  return (
-    slash.kind === "/" &&
-    isWhole(top) &&
-    isWhole(bottom) &&
-    reader.text[top.start] !== "0" &&
-    Number(top.value) < Number(bottom.value)
-  );
-};
-
-const readNumber = (reader) => {
-  const token = reader.advance();
-  const whole = number(token.value);
-  let parts;
-  if (reader.next.kind === "fraction" && isWhole(token))
-    parts = fractionParts(reader.advance());
-  else if (
-    startsProperFraction(reader) &&
-    isWhole(token) &&
-    reader.allowsMixedNumber()
-  ) {
-    const [top, , bottom] = [1, 2, 3].map(() => reader.advance());
-    parts = [number(top.value), number(bottom.value)];
-    checkAfterMixed(reader, node("mixed", whole, ...parts), token.start);
-  }
-  return parts ? node("mixed", whole, ...parts) : whole;
 };
 
 const readEnclosed = (reader, isInsideBars) => {

@@ -1,6 +1,14 @@
 // The grammar from the loosest operator to the tightest. Chains become flat
 // nodes, so that a tree is only as deep as its text is nested.
-import { negate, node, power, product, quotient, sum } from "../expr.js";
+import {
+  negate,
+  node,
+  number,
+  power,
+  product,
+  quotient,
+  sum,
+} from "../expr.js";
 import { failSyntax } from "./errors.js";
 import { readOperand, readRaised } from "./operands.js";
 import {
@@ -11,8 +19,28 @@ import {
   checkRaisedPrefix,
 } from "./ambiguities.js";
 
+const ENDS_TERM = {
+  "+": true,
+  "-": true,
+  ")": true,
+  separator: true,
+  end: true,
+};
+const SUFFIXES = {
+  "^": true,
+  superscript: true,
+  "!": true,
+  "%": true,
+  "°": true,
+};
+
 const readSigned = (reader, rule) => {
-  const { kind, start } = reader.next;
+  const { kind, start, value } = reader.next;
+  // Most terms are a lone number, which no rule below has anything to add to.
+  if (kind === "number" && ENDS_TERM[reader.tokens[reader.index + 1].kind]) {
+    reader.advance();
+    return reader.placed(number(value), start);
+  }
   if (kind !== "-" && kind !== "+") return rule(reader);
   reader.advance();
   const operand = reader.nested(() => readSigned(reader, rule));
@@ -56,7 +84,10 @@ const readSuffixes = (reader, operand, start) => {
 
 const readPower = (reader) => {
   const { start } = reader.next;
-  return readSuffixes(reader, readOperand(reader), start);
+  const operand = readOperand(reader);
+  return SUFFIXES[reader.next.kind]
+    ? readSuffixes(reader, operand, start)
+    : operand;
 };
 
 /** Reads the factors that follow `first` with no sign between them. */
@@ -68,11 +99,6 @@ const readNeighbours = (reader, first, start) => {
     factors.push(readPower(reader));
   } while (reader.startsOperand());
   return reader.placed(product(factors), start);
-};
-
-const readImplicitProduct = (reader) => {
-  const { start } = reader.next;
-  return readNeighbours(reader, readPower(reader), start);
 };
 
 const divide = (dividend, divisors) =>
@@ -97,7 +123,10 @@ const readSlashes = (reader, dividend, start) => {
 
 const readFraction = (reader) => {
   const { start } = reader.next;
-  return readSlashes(reader, readImplicitProduct(reader), start);
+  const dividend = readNeighbours(reader, readPower(reader), start);
+  return reader.next.kind === "/"
+    ? readSlashes(reader, dividend, start)
+    : dividend;
 };
 
 /** A slash binds tighter than ÷, which makes 2/3÷4/9 one fraction over another. */
@@ -142,10 +171,9 @@ export const GRAMMAR = {
   readSum,
   readSigned,
   readSuffixes,
-  readFraction,
   readSlashes,
   readNeighbours,
-  readImplicitProduct,
+  readPower,
 };
 
 export const readLine = (reader) => {

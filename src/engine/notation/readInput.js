@@ -1,6 +1,14 @@
 import { derivativeNode } from "../calculus/differentiate.js";
 import { settleDerivative } from "../calculus/settleDerivative.js";
-import { ZERO, dependsOn, mapArgs, product, substitute, sum } from "../expr.js";
+import {
+  ZERO,
+  contains,
+  dependsOn,
+  mapArgs,
+  product,
+  substitute,
+  sum,
+} from "../expr.js";
 import { attempt, fail, spend } from "../outcome.js";
 import { isFunction } from "./operands.js";
 import { treeOf } from "./parse.js";
@@ -11,11 +19,8 @@ const MAX_NODES = 50_000;
 /** Functions that use each other twice over grow exponentially when written out. */
 const checkSize = (expr) => {
   let count = 0;
-  const visit = (part) => {
-    if (++count > MAX_NODES) fail("tooLarge", { reason: "tooLong" });
-    part.args?.forEach(visit);
-  };
-  visit(expr);
+  if (contains(expr, () => ++count > MAX_NODES))
+    fail("tooLarge", { reason: "tooLong" });
   spend(count);
   return expr;
 };

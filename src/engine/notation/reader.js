@@ -74,7 +74,9 @@ export class Reader {
   startsOperand() {
     const { kind } = this.next;
     if (kind === "|") return !this.isInsideBars;
-    return OPERAND_STARTS.has(kind) || this.startsRaisedPrefix();
+    return kind === "superscript"
+      ? this.startsRaisedPrefix()
+      : OPERAND_STARTS.has(kind);
   }
 
   checkNesting(extra) {

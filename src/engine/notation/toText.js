@@ -22,7 +22,11 @@ const canTouch = (left, right, rightText) => {
 };
 
 const printer = ({ decimal, separator }) => {
-  const call = (name, args) => `${name}(${args.map(print).join(separator)})`;
+  const call = (name, args) => {
+    let text = `${name}(${print(args[0])}`;
+    for (let i = 1; i < args.length; i++) text += separator + print(args[i]);
+    return `${text})`;
+  };
 
   const printProduct = (factors) => {
     let text = print(factors[0]);

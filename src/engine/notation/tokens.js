@@ -1,6 +1,6 @@
 import { failSyntax } from "./errors.js";
 import { SPELLINGS, UNSUPPORTED } from "./functions.js";
-import { isDecimalMark, isDigit, readNumeral } from "./numerals.js";
+import { isDecimalMark, readNumeral } from "./numerals.js";
 
 const SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹⁻⁺ˣⁿ";
 const RAISED = "0123456789-+xn";
@@ -14,6 +14,7 @@ const FRACTION_VALUES =
 /** Each kind of token, with the characters that keyboards and books use for it. */
 const CHARACTERS = {
   space: " \t\n\r\u00a0\u2009\u200b\u200e\u200f\u202f\ufeff",
+  number: "0123456789.",
   "+": "+",
   "-": "-−–—‐‑",
   "*": "*×·⋅∙•∗",
@@ -70,17 +71,20 @@ const readScript = (kind, text, start) => {
   return token(kind, start, end, value);
 };
 
-const readSymbol = (kind, text, start) => {
-  const character = text[start];
-  if (kind === "superscript" || kind === "subscript")
-    return readScript(kind, text, start);
-  if (kind === "fraction") {
-    const value = FRACTION_VALUES[FRACTIONS.indexOf(character)];
-    return token(kind, start, start + 1, value);
-  }
-  if (character === "*" && text[start + 1] === "*")
-    return token("^", start, start + 2, "**");
-  return token(kind, start, start + 1, character);
+const SPECIAL_READERS = {
+  superscript: readScript,
+  subscript: readScript,
+  fraction: (kind, text, start) =>
+    token(
+      kind,
+      start,
+      start + 1,
+      FRACTION_VALUES[FRACTIONS.indexOf(text[start])],
+    ),
+  "*": (kind, text, start) =>
+    text[start] === "*" && text[start + 1] === "*"
+      ? token("^", start, start + 2, "**")
+      : token(kind, start, start + 1, text[start]),
 };
 
 const readWord = (text, start) => {
@@ -122,25 +126,32 @@ const readLongName = (names, text, start) => {
 
 const readToken = (text, start, language, longNames) => {
   const character = text[start];
-  if (isDigit(character) || isDecimalMark(character, language)) {
+  const kind = KINDS.get(character);
+  if (
+    kind === "number" ||
+    (character === "," && isDecimalMark(",", language))
+  ) {
     const { end, value } = readNumeral(text, start, language);
-    return token("number", start, end, value);
+    return { kind: "number", start, end, value };
   }
   const longName = longNames && readLongName(longNames, text, start);
   if (longName) return longName;
-  const kind = KINDS.get(character);
-  return kind ? readSymbol(kind, text, start) : readWord(text, start);
+  if (!kind) return readWord(text, start);
+  if (SPECIAL_READERS[kind]) return SPECIAL_READERS[kind](kind, text, start);
+  return { kind, start, end: start + 1, value: character };
 };
 
 /** Splits text into `{ kind, start, end, value }`; the last kind is "end". */
 export const tokenize = (text, { language, scope }) => {
   const longNames = scope && longNamesOf(scope);
+  const { length } = text;
   const tokens = [];
-  for (let at = 0; at < text.length;) {
+  let count = 0;
+  for (let at = 0; at < length;) {
     const next = readToken(text, at, language, longNames);
-    if (next.kind !== "space") tokens.push(next);
+    if (next.kind !== "space") tokens[count++] = next;
     at = next.end;
   }
-  tokens.push(token("end", text.length, text.length, ""));
+  tokens[count] = token("end", length, length, "");
   return tokens;
 };

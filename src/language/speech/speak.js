@@ -1,6 +1,6 @@
 // The meaning has to survive without pauses, so every compound part ends in a
 // closing word. Commas are for comfort only.
-import { asWritten } from "../../engine/index.js";
+import { Expr, asWritten } from "../../engine/index.js";
 import { inStandardForm } from "../decimals.js";
 import { speech as en } from "../en/speech.js";
 import { speech as nl } from "../nl/speech.js";
@@ -10,8 +10,15 @@ const TRIGONOMETRIC = ["sin", "cos", "tan"];
 const isAtom = (expr) => !expr.args && !expr.text?.includes("E");
 const isLetter = (expr) => !expr.args && expr.type !== "number";
 const holdsFraction = (expr) =>
-  expr.type === "quotient" || (expr.args?.some(holdsFraction) ?? false);
+  Expr.contains(expr, ({ type }) => type === "quotient");
 const isHalf = (top, bottom) => top.text === "1" && bottom.text === "2";
+
+/** Like map, which Hermes cannot nest as deep as an expression goes. */
+const each = (items, change) => {
+  const changed = [];
+  for (const item of items) changed.push(change(item, changed.length));
+  return changed;
+};
 
 const speaker = (words) => {
   const [numerators, onePart, parts] = [
@@ -79,7 +86,7 @@ const speaker = (words) => {
 
   const sayProduct = (factors, isLast) => {
     const [first, second] = factors;
-    const said = factors.map((factor, i) =>
+    const said = each(factors, (factor, i) =>
       say(factor, isLast && i === factors.length - 1),
     );
     if (first.type === "mixed" && second.type === "pi") {
@@ -97,7 +104,7 @@ const speaker = (words) => {
       : asOperand(expr);
 
   const sayCall = (name, args) =>
-    `${name} ${words.of} ${args.map(sayArgument).join(` ${words.and} `)}`;
+    `${name} ${words.of} ${each(args, sayArgument).join(` ${words.and} `)}`;
 
   const sayPower = (base, exponent, isLast) => {
     if (exponent.text === "2" && TRIGONOMETRIC.includes(base.type))
@@ -151,7 +158,9 @@ const speaker = (words) => {
       case "brackets":
         return inBrackets(args[0]);
       case "sum":
-        return args.map((term, i) => sayTerm(term, i, args, isLast)).join(" ");
+        return each(args, (term, i) => sayTerm(term, i, args, isLast)).join(
+          " ",
+        );
       case "negate":
         return `${words.negative} ${say(args[0], isLast)}`;
       case "product":
