@@ -28,7 +28,11 @@ export const DEGREE = quotient(PI, HALF_TURN);
 const isSquare = ({ type, args }) => type === "power" && args[1].text === "2";
 
 const raise = (base, exponent) => {
-  if (!isConstant(exponent)) return power(base, exponent);
+  if (!isConstant(exponent))
+    // 0^u is 0 wherever u is positive.
+    return isConstant(base) && Real.signOf(Real.fromConstant(base)) === 0
+      ? product([ZERO, node("ln", exponent)])
+      : power(base, exponent);
   const value = Value.fromExpr(exponent);
   // √(u²) is |u|, which falls apart into two plain formulas.
   if (isSquare(base) && Value.asRational(value)?.denominator === 2)
