@@ -3,7 +3,7 @@ import { readInput } from "../notation/readInput.js";
 import { evaluate } from "../numbers/evaluate.js";
 import * as Rational from "../numbers/rational.js";
 import { attempt, fail } from "../outcome.js";
-import { X, raised } from "./build.js";
+import { X, raised, sizeOf } from "./build.js";
 import { derivativeNode, differentiate } from "./differentiate.js";
 import { isConstant } from "./guards.js";
 import { DEGREE, prepare } from "./prepare.js";
@@ -25,9 +25,6 @@ export const derivativeAt = (input, atInput, { order = 1, ...options } = {}) =>
     const slope = settleDerivative(derivativeNode(body, X.name, order, at));
     return evaluate(slope, options);
   });
-
-const sizeOf = ({ args = [] }) =>
-  args.reduce((size, arg) => size + sizeOf(arg), 1);
 
 /** The shortest of one product, a sum of products, and that sum multiplied out. */
 const tidy = (expr) => {
@@ -62,7 +59,7 @@ const asPupilsWrite = (expr) => {
   return root(raised(written.args[0], top), bottom);
 };
 
-/** A formula for the derivative. It holds where the derivative exists, and may be defined elsewhere too. */
+/** A formula for the derivative. It is for reading: it says nothing of corners, jumps or the domain. */
 export const derivativeOf = (input, { order = 1, ...options } = {}) =>
   attempt(() => {
     let formula = prepare(readFunction(input, options));

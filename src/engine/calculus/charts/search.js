@@ -1,5 +1,5 @@
 import { attempt, spentSoFar } from "../../outcome.js";
-import { rangeCompiler } from "./range.js";
+import { rangeCompiler } from "../reals/range.js";
 
 const STEPS_PER_STEP = 200_000;
 const STEPS_PER_PAUSE = 4000;
@@ -11,7 +11,7 @@ export const startSearch = (window) => {
   const search = {
     window,
     factors: new Map(),
-    rangeOf: rangeCompiler(),
+    rangeOf: rangeCompiler().rangeOf,
     isTooDetailed: false,
     spent: 0,
     limit: 0,

@@ -1,6 +1,7 @@
 // From the search's Reals to the { value, exact } that leave the engine.
 import * as Value from "../../numbers/value.js";
 import { giveUp } from "../../outcome.js";
+import { sizeOf } from "../build.js";
 import { heightAt, narrow } from "../charts/narrow.js";
 import { valueAt } from "../local/atPoint.js";
 import * as Interval from "../reals/interval.js";
@@ -8,6 +9,8 @@ import * as Real from "../reals/real.js";
 
 const TOLERANCE = 1e-10;
 const CLOSER_BITS = 90;
+// A longer formula tells a pupil less than its decimal does.
+const MAX_HEIGHT_NODES = 30;
 
 const exactCoordinate = (real, options) => {
   const exact = Real.exactOf(real);
@@ -47,7 +50,10 @@ export const heightOf = (formulas, point, options) => {
   for (const formula of formulas) {
     const height = valueAt(formula, point) ?? giveUp();
     const coordinate = knownCoordinate(height, options);
-    if (coordinate) return coordinate;
+    if (!coordinate) continue;
+    const isUnwieldy =
+      coordinate.exact && sizeOf(coordinate.exact) > MAX_HEIGHT_NODES;
+    return isUnwieldy ? { value: coordinate.value } : coordinate;
   }
   return heightNear(formulas[0], point) ?? giveUp();
 };

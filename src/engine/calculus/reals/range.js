@@ -5,9 +5,8 @@ import * as Rational from "../../numbers/rational.js";
 import { giveUp, spend } from "../../outcome.js";
 import { factorise } from "../products/factorise.js";
 import * as Product from "../products/product.js";
-import * as Interval from "../reals/interval.js";
-import * as Real from "../reals/real.js";
-import { lastOf } from "./spans.js";
+import * as Interval from "./interval.js";
+import * as Real from "./real.js";
 
 const MAX_DEGREE = 40;
 const STEPS_PER_OPERATION = 2;
@@ -28,7 +27,7 @@ const asGroup = ({ coefficient, powers }) => ({
 
 /** Terms that differ only in their power of x, as polynomials with `coefficients` times `powers`. */
 const asPolynomials = ({ members }) => {
-  const lowest = lastOf(members);
+  const lowest = members[members.length - 1];
   const degrees = members.map((term) =>
     Rational.subtract(Product.degreeOf(term), Product.degreeOf(lowest)),
   );
@@ -55,7 +54,7 @@ const polynomial = (coefficients) => {
   };
 };
 
-/** Returns `rangeOf(base)`, which gives a function from intervals to intervals. Equal bases share their work. */
+/** Compiles a base or a product to a function of intervals. Equal bases share their work. */
 export const rangeCompiler = () => {
   const compiled = new Map();
 
@@ -112,5 +111,9 @@ export const rangeCompiler = () => {
     return compiled.get(base.key);
   };
 
-  return rangeOf;
+  return { rangeOf, ofProduct };
 };
+
+/** A function that encloses the values of a prepared tree on an interval. */
+export const compileRange = (expr) =>
+  rangeCompiler().ofProduct(factorise(expr));
