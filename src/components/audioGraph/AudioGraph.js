@@ -17,23 +17,26 @@ import { GoToDialog } from "./GoToDialog.js";
 import { COMMANDS } from "./useAudioGraph.js";
 
 /** Play keeps its name and the focus, so Stop is a button of its own. */
-export const PlayAudioGraph = ({ audio: { run }, style }) => {
+export const PlayAudioGraph = ({ audio: { run, player }, style }) => {
   const { t } = useTranslation();
   return (
-    <Row style={[styles.playRow, style]} onMagicTap={() => run("stop")}>
-      <Button
-        primary
-        icon="play"
-        label={t("audio.play")}
-        style={styles.play}
-        onPress={() => run("play")}
-      />
-      <IconButton
-        icon="stop"
-        label={t("audio.stop")}
-        onPress={() => run("stop")}
-      />
-    </Row>
+    <Stack style={style} onMagicTap={() => run("stop")}>
+      <Row style={styles.playRow}>
+        <Button
+          primary
+          icon="play"
+          label={t("audio.play")}
+          style={styles.play}
+          onPress={() => run("play")}
+        />
+        <IconButton
+          icon="stop"
+          label={t("audio.stop")}
+          onPress={() => run("stop")}
+        />
+      </Row>
+      {player.hasFailed && <Notice>{t("audio.noSound")}</Notice>}
+    </Stack>
   );
 };
 
@@ -41,14 +44,13 @@ export const PlayAudioGraph = ({ audio: { run }, style }) => {
 export const AudioGraph = ({ audio }) => {
   const { t } = useTranslation();
   const [isExploring, setExploring] = useState(false);
-  const { situation, player, run } = audio;
+  const { situation, run } = audio;
 
   return (
     <Stack onMagicTap={() => run("stop")}>
       {COMMANDS.map((command) => (
         <Key key={command} command={command} run={run} />
       ))}
-      {player.hasFailed && <Notice>{t("audio.noSound")}</Notice>}
       {situation.curves.length > 1 && <CurveChoice audio={audio} />}
       {situation.curve && <FeatureList audio={audio} />}
       <View style={styles.start}>

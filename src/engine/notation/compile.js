@@ -103,11 +103,27 @@ const compileNode = ({ type, args }, parts, mainName) => {
   return joinAll((left, right) => combine(operation, left, right), parts);
 };
 
+const STEPS_PER_NODE = 20;
+
+/** The tree with its derivatives written out, unless that fails or is too large. */
+const withoutDerivatives = (expr, maxNodes) => {
+  const steps = maxNodes === Infinity ? undefined : maxNodes * STEPS_PER_NODE;
+  const plain = contains(expr, ({ type }) => type === "derivative")
+    ? attempt(() => expandDerivatives(expr), steps)
+    : expr;
+  let count = 0;
+  const isUsable = plain.type && !contains(plain, () => ++count > maxNodes);
+  return isUsable ? plain : undefined;
+};
+
 /**
  * A floating-point function of the variables in `names`, in that order, for
- * drawing and sound. It gives NaN where the expression is undefined.
+ * drawing and sound. It gives NaN where the expression is undefined. With
+ * `maxNodes`, a tree that is too costly to draw gives no function at all.
  */
-export const compile = (expr, names = ["x"]) => {
+export const compile = (expr, names = ["x"], maxNodes = Infinity) => {
+  const plain = withoutDerivatives(expr, maxNodes);
+  if (!plain) return maxNodes === Infinity ? () => NaN : undefined;
   let values = [];
   const compileLeaf = ({ type, text, name }) => {
     if (type === "number") return Number(text);
@@ -121,10 +137,7 @@ export const compile = (expr, names = ["x"]) => {
       ? compileNode(part, mapArgs(part, compilePart).args, names[0])
       : compileLeaf(part);
 
-  const plain = contains(expr, ({ type }) => type === "derivative")
-    ? attempt(() => expandDerivatives(expr))
-    : expr;
-  const compiled = asFunction(plain.type ? compilePart(plain) : NaN);
+  const compiled = asFunction(compilePart(plain));
   if (names.length <= 1) return (x) => compiled(x);
   return (...given) => {
     values = given;

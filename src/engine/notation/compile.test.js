@@ -50,3 +50,12 @@ test("a derivative is drawn only where its function is defined", () => {
 
 test("a long sum needs no deep stack", () =>
   expect(compiled(`x${"+x".repeat(4999)}`)(1)).toBe(5000));
+
+test("a derivative that grows past the limit is refused", () => {
+  const secondOf = (body) => {
+    const scope = { f: { parameter: "x", body } };
+    return compile(resolve("f''(x)", { scope }).exact, ["x"], 3000);
+  };
+  expect(secondOf("x^3")(2)).toBe(12);
+  expect(secondOf(`${"sin(".repeat(60)}x`)).toBeUndefined();
+});
