@@ -197,3 +197,34 @@ for (const viewport of [PHONE, PHONE_SIDEWAYS])
       }
     },
   );
+
+appTest(
+  "an interrupted assessment leaves only the simple pad",
+  async (test) => {
+    const now = new Date().toISOString();
+    const profile = {
+      id: "p",
+      name: "Test",
+      allowedToolIds: ["graph"],
+      derivativesAllowed: false,
+    };
+    const session = {
+      id: "s",
+      profileId: "p",
+      profile,
+      codeHash: null,
+      startedAt: now,
+      endedAt: null,
+      state: "active",
+      wrongCodes: 0,
+      interruptedAt: now,
+    };
+    const { page, press, shows } = await openCalculator(test, {
+      stored: { sessions: [session] },
+    });
+    await press("6 times 7");
+    await shows("42");
+    assert.equal(await button(page, "sine").count(), 0);
+    assert.equal(await toggle(page, "Scientific").count(), 0);
+  },
+);

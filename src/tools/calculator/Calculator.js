@@ -68,7 +68,6 @@ const Body = ({ work, setWork }) => {
         />
       </View>
       <View style={styles.keys}>
-        {" "}
         <KeyPad
           pad={isScientific ? SCIENTIFIC_PAD : SIMPLE_PAD}
           onPress={actions.press}
