@@ -66,6 +66,11 @@ inBothLanguages(
     };
     await see(page, `${t("solids.shapes.regularHexagon")} PQRSTU`);
 
+    await place("P", [4, "1/3", 0]);
+    await place("Q", [2.5, 4, 0]);
+    await see(page, /^P\(4[,;] 1\/3[,;] 0\)$/);
+    await see(page, /^Q\(2[.,]5[,;] 4[,;] 0\)$/);
+
     await place("P", [4, 0, 0]);
     await place("Q", [4, 2, 0]);
     await place("R", [4, 4, 0]);
@@ -95,6 +100,9 @@ inBothLanguages(
     await radio(page, t("solids.nets.cone.name")).click();
     await seeResult(page, t("solids.measures.angle"), "216");
     await seeResult(page, t("solids.surfaceArea"), "24π");
+
+    await field(page, t("solids.nets.cone.r")).fill("0.9");
+    await seeResult(page, t("solids.measures.l"), /l=\s4[.,]1=/);
 
     await field(page, t("solids.nets.cone.r")).fill("0");
     await see(page, t("solids.problems.notPositive"));

@@ -11,7 +11,7 @@ const ORIGIN = [0, 0, 0];
 const measure = (letter, from, to) => trace([from, to], named(letter));
 
 /** A point of a rim, at the right of the drawing before it is turned. */
-export const onRim = (radius, height) => [
+const onRim = (radius, height) => [
   ...polar(radius, ((START_VIEW.turn + 90) * Math.PI) / 180),
   height,
 ];

@@ -45,8 +45,7 @@ const convexBody = (faces, edges) => {
   };
 };
 
-export const raised = (polygon, height) =>
-  polygon.map(([x, y]) => [x, y, height]);
+const raised = (polygon, height) => polygon.map(([x, y]) => [x, y, height]);
 
 /** The right prism on a convex polygon in the plane z = 0. */
 export const prism = (base, height) => {

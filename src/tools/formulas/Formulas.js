@@ -72,7 +72,7 @@ const ShapeList = ({ title, shapes, onPick }) => {
   const { grid } = useColours();
   return (
     <View>
-      <Heading>{title}</Heading>
+      <Heading style={styles.title}>{title}</Heading>
       {Object.keys(shapes).map((shape) => (
         <Touchable
           key={shape}

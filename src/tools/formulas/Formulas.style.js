@@ -4,6 +4,7 @@ import { GAP } from "../../theme.js";
 export const THUMBNAIL_HEIGHT = 52;
 
 export const styles = StyleSheet.create({
+  title: { marginBottom: GAP / 2 },
   shape: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Text } from "../../components/controls/index.js";
 import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathField } from "../../components/field/MathField.js";
-import { styles } from "./NumberRow.style.js";
+import { LABEL_WIDTH, styles } from "./NumberRow.style.js";
 
 /**
  * Number `fields` side by side, each `{ label, value, outcome, onChange }`, with
@@ -11,6 +11,7 @@ import { styles } from "./NumberRow.style.js";
  */
 export const NumberRow = ({ title, fields }) => {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const failureOf = (outcome) =>
     outcome.problem
       ? { message: t(`solids.problems.${outcome.problem}`) }
@@ -30,7 +31,10 @@ export const NumberRow = ({ title, fields }) => {
             failure={failureOf(outcome)}
             hideLabel={Boolean(title)}
             hideMessage
-            style={styles.field}
+            style={[
+              styles.field,
+              !title && { minWidth: LABEL_WIDTH * fontScale },
+            ]}
           />
         ))}
       </View>

@@ -1,9 +1,16 @@
 import { StyleSheet } from "react-native";
 import { GAP } from "../../theme.js";
 
+export const LABEL_WIDTH = 64;
+
 export const styles = StyleSheet.create({
   group: { gap: 4 },
-  row: { flexDirection: "row", alignItems: "flex-end", gap: GAP / 2 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    gap: GAP / 2,
+  },
   title: { alignSelf: "center", minWidth: 24 },
   field: { flex: 1, minWidth: 0 },
 });

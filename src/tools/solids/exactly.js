@@ -54,3 +54,7 @@ export const readLength = (text) => {
 };
 
 export const areAllRead = (outcomes) => outcomes.every(({ exact }) => exact);
+
+/** Lengths typed as decimals get their results as decimals first. */
+export const hasDecimals = (outcomes) =>
+  outcomes.some(({ prefersDecimal }) => prefersDecimal);

@@ -4,7 +4,7 @@ import { Choice, Heading } from "../../../components/controls/index.js";
 import { Result } from "../../../components/maths/Result.js";
 import { Wireframe } from "../../../components/wireframe/Wireframe.js";
 import { toFloat } from "../../../engine/index.js";
-import { areAllRead, readLength } from "../exactly.js";
+import { areAllRead, hasDecimals, readLength } from "../exactly.js";
 import { NumberRow } from "../NumberRow.js";
 import { Obstacle } from "../Obstacle.js";
 import { netModels } from "./netModels.js";
@@ -50,6 +50,7 @@ export const Net = ({ solid, lengths, setWork }) => {
         <Unfolded
           solid={solid}
           models={netModels(solid, byLetter(toFloat))}
+          prefersDecimal={hasDecimals(outcomes)}
           {...net}
         />
       )}
@@ -57,23 +58,33 @@ export const Net = ({ solid, lengths, setWork }) => {
   );
 };
 
-const Unfolded = ({ solid, models, measures, pieces, area }) => {
+const Unfolded = ({
+  solid,
+  models,
+  measures,
+  pieces,
+  area,
+  prefersDecimal,
+}) => {
   const { t } = useTranslation();
   return (
     <>
       <Wireframe model={models.net} label={t(`solids.nets.${solid}.net`)} />
       <View>
-        <Result label={t("solids.surfaceArea")} outcome={{ exact: area }} />
+        <Result
+          label={t("solids.surfaceArea")}
+          outcome={{ exact: area, prefersDecimal }}
+        />
         {Object.entries(measures).map(([name, exact]) => (
           <Result
             key={name}
             label={t(`solids.measures.${name}`)}
-            outcome={{ exact }}
+            outcome={{ exact, prefersDecimal }}
           />
         ))}
       </View>
       <View>
-        <Heading level={3}>{t("solids.pieceAreas")}</Heading>
+        <Heading variant="heading3">{t("solids.pieceAreas")}</Heading>
         {pieces.map(
           (
             { count, shape, letters: [first, second, third], area: exact },
@@ -88,7 +99,7 @@ const Unfolded = ({ solid, models, measures, pieces, area }) => {
                 second,
                 third,
               })}
-              outcome={{ exact }}
+              outcome={{ exact, prefersDecimal }}
             />
           ),
         )}

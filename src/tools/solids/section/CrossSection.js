@@ -11,7 +11,7 @@ import { Result } from "../../../components/maths/Result.js";
 import { useMaths } from "../../../components/maths/useMaths.js";
 import { Wireframe } from "../../../components/wireframe/Wireframe.js";
 import { marksOf } from "../../../engine/index.js";
-import { areAllRead, readLength, readNumber } from "../exactly.js";
+import { areAllRead, hasDecimals, readLength, readNumber } from "../exactly.js";
 import { NumberRow } from "../NumberRow.js";
 import { Obstacle } from "../Obstacle.js";
 import { styles } from "./CrossSection.style.js";
@@ -24,15 +24,16 @@ export const CrossSection = ({ size, points, setWork }) => {
   const { t } = useTranslation();
   const readSize = size.map(readLength);
   const readPoints = points.map((coordinates) => coordinates.map(readNumber));
+  const outcomes = [...readSize, ...readPoints.flat()];
 
   return (
     <>
       <Stack>
-        <Heading level={3}>{t("solids.cuboidSize")}</Heading>
+        <Heading variant="heading3">{t("solids.cuboidSize")}</Heading>
         <SizeRow size={size} setWork={setWork} />
       </Stack>
       <Stack>
-        <Heading level={3}>{t("solids.threePoints")}</Heading>
+        <Heading variant="heading3">{t("solids.threePoints")}</Heading>
         {points.map((coordinates, index) => (
           <PointRow
             key={index}
@@ -42,8 +43,12 @@ export const CrossSection = ({ size, points, setWork }) => {
           />
         ))}
       </Stack>
-      {areAllRead([...readSize, ...readPoints.flat()]) ? (
-        <Section size={exactOf(readSize)} points={readPoints.map(exactOf)} />
+      {areAllRead(outcomes) ? (
+        <Section
+          size={exactOf(readSize)}
+          points={readPoints.map(exactOf)}
+          prefersDecimal={hasDecimals(outcomes)}
+        />
       ) : (
         <Obstacle problem="incomplete" />
       )}
@@ -77,7 +82,7 @@ const PointRow = memo(function PointRow({ index, coordinates, setWork }) {
   return <NumberRow title={name} fields={fields} />;
 });
 
-const Section = ({ size, points }) => {
+const Section = ({ size, points, prefersDecimal }) => {
   const { t } = useTranslation();
   const section = sectionOf({ size, points });
   const { shape, corners, sides, area } = section;
@@ -99,20 +104,27 @@ const Section = ({ size, points }) => {
         <>
           <View>
             <Heading>{title}</Heading>
-            <Result label={t("solids.area")} outcome={{ exact: area }} />
+            <Result
+              label={t("solids.area")}
+              outcome={{ exact: area, prefersDecimal }}
+            />
             {sides.map(({ names, length }) => (
               <Result
                 key={names[0]}
                 label={names.join(" = ")}
-                outcome={{ exact: length }}
+                outcome={{ exact: length, prefersDecimal }}
               />
             ))}
           </View>
           <Stack>
-            <Heading level={3}>{t("solids.corners")}</Heading>
+            <Heading variant="heading3">{t("solids.corners")}</Heading>
             <Row style={styles.corners}>
               {corners.map((corner) => (
-                <Corner key={corner.name} {...corner} />
+                <Corner
+                  key={corner.name}
+                  {...corner}
+                  prefersDecimal={prefersDecimal}
+                />
               ))}
             </Row>
           </Stack>
@@ -122,11 +134,15 @@ const Section = ({ size, points }) => {
   );
 };
 
-const Corner = ({ name, position }) => {
+const Corner = ({ name, position, prefersDecimal }) => {
   const { t, i18n } = useTranslation();
-  const { print, speak } = useMaths();
-  const [x, y, z] = position.map((part) => speak(part));
-  const written = position.map((part) => print(part).replace(/-/g, "−"));
+  const { decimal, print, speak } = useMaths();
+  const parts = position.map((exact) => {
+    const rounded = prefersDecimal && decimal(exact);
+    return rounded?.isExact ? rounded.expr : exact;
+  });
+  const [x, y, z] = parts.map((part) => speak(part));
+  const written = parts.map((part) => print(part).replace(/-/g, "−"));
   return (
     <View
       accessible
