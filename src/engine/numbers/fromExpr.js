@@ -1,5 +1,6 @@
 import { fail, giveUp, spend } from "../outcome.js";
 import { E, PI } from "./canonical/atoms.js";
+import { powerOfRational } from "./canonical/roots.js";
 import * as Terms from "./canonical/terms.js";
 import * as Angles from "./operations/angles.js";
 import * as Arithmetic from "./operations/arithmetic.js";
@@ -52,15 +53,24 @@ const fold = (combine) => (ratios) => {
   return result;
 };
 
-// Most input is fractions throughout, and these skip building values for it.
+const powerOf = (base, exponent) => {
+  if (base.numerator !== 0 && exponent.denominator === 1)
+    return Rational.power(base, exponent.numerator);
+  return base.numerator > 0 ? powerOfRational(base, exponent) : undefined;
+};
+
+// Most input is fractions, and these skip building values for it. They leave
+// the edges of their domain to the general operations.
 const ON_RATIONALS = {
   sum: fold(Rational.add),
   product: fold(Rational.multiply),
   quotient: fold(Rational.divide),
   negate: (ratios) => Rational.negate(ratios[0]),
-  power: (ratios) =>
-    ratios[0].numerator !== 0 && ratios[1].denominator === 1
-      ? Rational.power(ratios[0], ratios[1].numerator)
+  degrees: (ratios) => Terms.scale(Angles.DEGREE, ratios[0]),
+  power: (ratios) => powerOf(ratios[0], ratios[1]),
+  root: (ratios) =>
+    ratios[1].numerator > 0
+      ? powerOf(ratios[0], Rational.invert(ratios[1]))
       : undefined,
 };
 
@@ -86,10 +96,12 @@ const walk = (expr, values, trail) => {
     if (!inner[i].denominator) areRational = false;
   }
   trail.node = expr;
-  const ratio = areRational && ON_RATIONALS[type]?.(inner);
-  if (ratio) return ratio;
-  for (let i = 0; i < inner.length; i++) inner[i] = asValue(inner[i]);
-  const value = applyFunction(type, inner);
+  let value = areRational ? ON_RATIONALS[type]?.(inner) : undefined;
+  if (value?.denominator) return value;
+  if (!value) {
+    for (let i = 0; i < inner.length; i++) inner[i] = asValue(inner[i]);
+    value = applyFunction(type, inner);
+  }
   const plain = Terms.asRational(value);
   if (!plain) (trail.irrationals ??= new Map()).set(expr, value);
   return plain ?? value;

@@ -1,5 +1,6 @@
 import { attempt, giveUp } from "../../outcome.js";
 import { bitLength } from "../bits.js";
+import * as Integer from "../integer.js";
 import * as Functions from "../intervals/functions.js";
 import * as Interval from "../intervals/interval.js";
 import { pi } from "../intervals/pi.js";
@@ -98,9 +99,30 @@ const evidentSign = (value) => {
   return isAbove ? 1 : -1;
 };
 
+/** The sign of a + b√c, by comparing squares. */
+const quadraticSign = (value) => {
+  if (value.length !== 2 || value[0].key !== "") return undefined;
+  const [{ coefficient: a }, { coefficient: b, factors }] = value;
+  const [{ atom, exponent }] = factors;
+  if (
+    factors.length > 1 ||
+    atom.type !== "radical" ||
+    exponent.denominator !== 2
+  )
+    return undefined;
+  // Squares of the longest numbers would be too large.
+  if (typeof atom.base !== "number") return undefined;
+  const square = (x, y) => Integer.power(Integer.multiply(x, y), 2);
+  const left = square(a.numerator, b.denominator);
+  const right = Integer.multiply(square(b.numerator, a.denominator), atom.base);
+  return Rational.sign(left > right ? a : b);
+};
+
 /** The sign, if the form or one cheap interval shows it. */
 export const quickSign = (value, bits = FIRST_BITS) =>
-  evidentSign(value) ?? refineUntil(value, Interval.sign, bits, bits);
+  evidentSign(value) ??
+  quadraticSign(value) ??
+  refineUntil(value, Interval.sign, bits, bits);
 
 /** The sign, if a finer interval shows it. Longer numbers can cancel further. */
 export const searchSign = (value) => {

@@ -26,7 +26,7 @@ export const splitRational = ({ numerator, denominator }) => {
 const byAtom = (a, b) => (a.atom.key < b.atom.key ? -1 : 1);
 
 /** A positive Rational to a power. Only primes that stay under the root become atoms. */
-const powerOfRational = (ratio, exponent) => {
+export const powerOfRational = (ratio, exponent) => {
   const powers = splitRational(ratio);
   const factors = [];
   let coefficient = Rational.ONE;

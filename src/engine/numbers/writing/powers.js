@@ -39,6 +39,18 @@ const underOneRoot = (radicals) => {
   };
 };
 
+/** The common case, quickly: n, if the radicals make √n for a safe n. */
+export const squareRadicand = (radicals) => {
+  let radicand = 1;
+  for (let i = 0; i < radicals.length; i++) {
+    const { atom, exponent } = radicals[i];
+    if (exponent.denominator !== 2 || typeof atom.base !== "number")
+      return undefined;
+    radicand *= atom.base;
+  }
+  return radicand <= Number.MAX_SAFE_INTEGER ? radicand : undefined;
+};
+
 const isHighRoot = (factor) =>
   isRadical(factor) && factor.exponent.denominator > 3;
 

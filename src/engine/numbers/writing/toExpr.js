@@ -16,6 +16,7 @@ import {
   MAX_ROOT_INDEX,
   powersOf,
   radicalPowers,
+  squareRadicand,
   withShortRadicand,
 } from "./powers.js";
 
@@ -165,6 +166,11 @@ const writeParts = (parts, angle) =>
 
 const writeRootTerm = (term) => {
   if (term.factors.length === 0) return Rational.toExpr(term.coefficient);
+  const radicand = squareRadicand(term.factors);
+  if (radicand) {
+    const root = Expr.root(wholeExpr(radicand));
+    return withSign(term.coefficient, fractionOf(term.coefficient, [root], []));
+  }
   const { coefficient, factors } = withShortRadicand(term);
   const roots = radicalPowers(factors).map((it) => writePower(it));
   return withSign(coefficient, fractionOf(coefficient, roots, []));
