@@ -57,6 +57,9 @@ test.each([
   ["nl", "x,y\n1,2\n3,4", [[1, 3], [2, 4]]],
   ["en", "x,y\n1,2\n3\n5,6", [[1, 3, 5], [2, null, 6]]],
   ["en", 'a,"b, c"\n1.125,2\n3,4', [[1.125, 3], [2, 4]]],
+  ["en", "1,lost\n2,5.5\n3,6.5", [[1, 2, 3], [null, 5.5, 6.5]]],
+  ["nl", "Naam;n\nJan;ziek\nPiet;vergeten\nAn;8\nBo;7", [Array(4).fill(null), [null, null, 8, 7]]],
+  ["nl", `a;b\n${lines(200, ";")}1,5;2`, [[...Array(200).fill(null), 1.5], [...Array(200).fill(null), 2]]],
   ["en", "2, 4, 4, 5", [[2, 4, 4, 5]]],
   ["en", "2,4,4,5", [[2, 4, 4, 5]]],
   ["nl", "1,5; 2; 3,25", [[1.5, 2, 3.25]]],
@@ -87,63 +90,13 @@ test.each([
   expect(namesOf(read(text, "nl"))).toEqual(names);
 });
 
+// prettier-ignore
 test.each([
-  [
-    "nl",
-    "a;b\n1;1.250\n2;2.375",
-    "decimalSign",
-    [
-      [
-        [1, 2],
-        [1.25, 2.375],
-      ],
-      [
-        [1, 2],
-        [1250, 2375],
-      ],
-    ],
-  ],
-  [
-    "en",
-    "Sales\n1,250\n14,600",
-    "decimalSign",
-    [[[1250, 14600]], [[1.25, 14.6]]],
-  ],
-  [
-    "en",
-    "1,2\n3,4",
-    "separator",
-    [
-      [[1.2, 3.4]],
-      [
-        [1, 3],
-        [2, 4],
-      ],
-    ],
-  ],
-  [
-    "nl",
-    "t,x\n1,5,2\n2,3",
-    "extraComma",
-    [
-      [
-        [1, 2],
-        [5, 3],
-        [2, null],
-      ],
-    ],
-  ],
-  [
-    "en",
-    "a b\n1 2.5\n3\n4 5.5",
-    "unevenSpaces",
-    [
-      [
-        [1, 3, 4],
-        [2.5, null, 5.5],
-      ],
-    ],
-  ],
+  ["nl", "a;b\n1;1.250\n2;2.375", "decimalSign", [[[1, 2], [1.25, 2.375]], [[1, 2], [1250, 2375]]]],
+  ["en", "Sales\n1,250\n14,600", "decimalSign", [[[1250, 14600]], [[1.25, 14.6]]]],
+  ["en", "1,2\n3,4", "separator", [[[1.2, 3.4]], [[1, 3], [2, 4]]]],
+  ["nl", "t,x\n1,5,2\n2,3", "extraComma", [[[1, 2], [5, 3], [2, null]]]],
+  ["en", "a b\n1 2.5\n3\n4 5.5", "unevenSpaces", [[[1, 3, 4], [2.5, null, 5.5]]]],
 ])("in %s asks about %j", (language, text, reason, tables) => {
   const question = read(text, language);
   expect(question).toMatchObject({ error: "ambiguous", reason });
@@ -151,6 +104,13 @@ test.each([
     read(text, language, answer),
   );
   expect(answered.map(valuesOf)).toEqual(tables);
+});
+
+test("asks when every cell of a comma-separated file may hold a decimal comma", () => {
+  expect(read("t,x\n1,5,2,5\n2,5,3,5", "nl")).toMatchObject({
+    reason: "extraComma",
+    line: 2,
+  });
 });
 
 test("reports what it left out", () => {

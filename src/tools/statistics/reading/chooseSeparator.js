@@ -5,6 +5,7 @@ import { NO_SEPARATOR, splitRows } from "./splitRows.js";
 
 const SAMPLE_LINES = 100;
 const SAMPLE_LENGTH = 50_000;
+const EMPTY_ROWS = /\n[\s;,|]*\n/g;
 /** A stray typing error must not rule a reading out. */
 const CLOSE_SHARE = 0.8;
 
@@ -12,7 +13,12 @@ const CLOSE_SHARE = 0.8;
 const CLEAR_SEPARATORS = ["\t", ";", "|"];
 
 const sampleOf = (text) =>
-  text.trimStart().slice(0, SAMPLE_LENGTH).split("\n", SAMPLE_LINES).join("\n");
+  text
+    .trimStart()
+    .slice(0, SAMPLE_LENGTH)
+    .replace(EMPTY_ROWS, "\n\n")
+    .split("\n", SAMPLE_LINES)
+    .join("\n");
 
 const tryReading = (sample, separator) => {
   const { rows } = splitRows(sample, separator);

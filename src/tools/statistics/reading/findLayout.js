@@ -5,7 +5,7 @@ import { KNOWN_UNIT, MISSING_VALUE, SUMMARY_LABEL } from "./vocabulary.js";
 const ROWS_LOOKED_AT = 100;
 const YEAR = /^(19|20)\d\d$/;
 const NEARLY_A_VALUE = /^([<>~±≈]|about|ca\.?|ongeveer) ?\d|^\d[\d.,]*[?*+-]$/i;
-const REMARK = /^(#|\/\/)\s|[:=]$/;
+const REMARK = /^(#|\/\/)\s|[:=]$|: /;
 
 const filledCells = (row) => row.cells.filter(Boolean);
 const hasNumber = (row) => row.cells.some(readNumeral);
@@ -73,61 +73,69 @@ const endOfSettings = (rows, kinds) => {
   return areSettings ? end : 0;
 };
 
+const hasYearNames = ({ years, values }) => years > 1 && years === values;
+
+const findFirstData = (rows, kinds, numericCount) => {
+  const from = endOfSettings(rows, kinds);
+  const isData = (kind, index) =>
+    index >= from &&
+    kind.values > kind.names &&
+    kind.values * 2 >= numericCount &&
+    (numericCount === 1 || filledCells(rows[index]).length > 1) &&
+    !hasYearNames(kind) &&
+    !REMARK.test(rows[index].cells[0]);
+  const first = kinds.findIndex(isData);
+  return first >= 0 ? first : kinds.findIndex(({ values }) => values > 0);
+};
+
+/** The lowest row that could name the columns, trying the surest signs first. */
+const findNames = (rows, kinds, numericCount) => {
+  const isWide = (row) => filledCells(row).length * 2 > numericCount;
+  const signs = [
+    (row, kind) => kind.names > 0 && kind.values === 0 && isWide(row),
+    (row, kind) => hasYearNames(kind) && isWide(row),
+    (row, kind) => kind.names > 0 && !readNumeral(row.cells[0]) && isWide(row),
+    (row, kind) => kind.names > 0 && kind.values === 0 && row.width > 1,
+  ];
+  return signs
+    .map((sign) => rows.findLastIndex((row, index) => sign(row, kinds[index])))
+    .find((index) => index >= 0);
+};
+
 /** Gives the index of the row of `names` and of `units`, and the data's `start`. */
 const findHead = (rows) => {
   const columns = profileColumns(rows);
   const numeric = columns.filter(({ isNumeric }) => isNumeric);
   const kinds = rows.map((row) => classify(row, numeric));
-  const from = endOfSettings(rows, kinds);
-  const hasYearNames = ({ years, values }) => years > 1 && years === values;
-  const isData = (kind, index) =>
-    index >= from &&
-    kind.values > kind.names &&
-    kind.values * 2 >= numeric.length &&
-    (numeric.length === 1 || filledCells(rows[index]).length > 1) &&
-    !hasYearNames(kind) &&
-    !REMARK.test(rows[index].cells[0]);
-  const firstValues = kinds.findIndex(({ values }) => values > 0);
-  const firstData = kinds.some(isData) ? kinds.findIndex(isData) : firstValues;
-
-  const above = kinds.slice(0, Math.max(firstData, 0)).map((_, i) => i);
-  const isWideEnough = (i) => filledCells(rows[i]).length * 2 > numeric.length;
-  const pureNames = above.filter((i) => kinds[i].names > 0 && !kinds[i].values);
-  const anyNames = above.filter(
-    (i) => kinds[i].names || hasYearNames(kinds[i]),
+  const above = rows.slice(
+    0,
+    Math.max(0, findFirstData(rows, kinds, numeric.length)),
   );
-  let names =
-    pureNames.findLast(isWideEnough) ?? anyNames.findLast(isWideEnough);
-  names ??= pureNames.findLast(
-    (i) => rows[i].cells.length > 1 && !rows[i].cells[0],
-  );
+  let names = findNames(above, kinds, numeric.length);
   if (names === undefined) {
-    const isTitle = (row, i) =>
-      i < firstData && (kinds[i].values === 0 || REMARK.test(row.cells[0]));
-    return { start: rows.findIndex((row, i) => !isTitle(row, i)) };
+    const start = above.findIndex(
+      (row, i) => kinds[i].values > 0 && !REMARK.test(row.cells[0]),
+    );
+    return { start: start >= 0 ? start : above.length };
   }
 
-  const continuesRowAbove = (i) =>
-    pureNames.includes(i - 1) &&
+  const isUnderText = (i) =>
+    kinds[i - 1]?.values === 0 &&
     !followsGap(rows, i) &&
-    !REMARK.test(rows[i - 1].cells[0]) &&
+    !REMARK.test(rows[i - 1].cells[0]);
+  const isUnderFullRow = (i) =>
+    isUnderText(i) &&
     filledCells(rows[i - 1]).length >= Math.max(filledCells(rows[i]).length, 2);
-  if (continuesRowAbove(names) && isUnitRow(rows[names])) {
+  if (isUnderFullRow(names) && isUnitRow(rows[names])) {
     return { names: names - 1, units: names, start: names + 1 };
   }
   // Beside a column of text, a row without numbers is an ordinary record.
   const hasText = columns.some(({ isText }) => isText);
-  while (hasText && continuesRowAbove(names)) names -= 1;
+  while (hasText && isUnderFullRow(names)) names -= 1;
   const isSpoiltValue = rows[names].cells.some((cell) =>
     NEARLY_A_VALUE.test(cell),
   );
-  if (
-    isSpoiltValue &&
-    pureNames.includes(names - 1) &&
-    !followsGap(rows, names)
-  ) {
-    names -= 1;
-  }
+  if (isSpoiltValue && isUnderText(names)) names -= 1;
   return { names, start: names + 1 };
 };
 

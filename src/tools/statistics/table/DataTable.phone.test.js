@@ -1,0 +1,95 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+import { shareAsync } from "expo-sharing";
+import { useState } from "react";
+import { renderInApp } from "../../../../test/renderInApp.js";
+import { KeyPadDock } from "../../../components/field/KeyPadDock.js";
+import {
+  endAssessment,
+  startAssessment,
+} from "../../../state/assessment/lifecycle.js";
+import { newProfile } from "../../../state/assessment/profiles.js";
+import { Analysis } from "../charts/Analysis.js";
+import { initialWork } from "../work.js";
+import { DataTable } from "./DataTable.js";
+
+const mockFiles = new Map();
+
+jest.mock("expo-av", () => require("../../../components/audioGraph/testing/speaker.js").av);
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-file-system", () => ({
+  Paths: { cache: "cache" },
+  File: class {
+    constructor(...parts) {
+      this.uri = parts.join("/");
+      this.size = mockFiles.get(this.uri)?.length ?? 0;
+    }
+    create() {}
+    write(text) {
+      mockFiles.set(this.uri, text);
+    }
+    async bytes() {
+      if (!mockFiles.has(this.uri)) throw new Error("No such file");
+      return new TextEncoder().encode(mockFiles.get(this.uri));
+    }
+  },
+}));
+
+jest.useFakeTimers();
+
+const Tool = () => {
+  const [work, replaceWork] = useState({
+    ...initialWork,
+    columns: [{ name: "old", values: [7] }],
+  });
+  const setWork = (patch) => replaceWork({ ...work, ...patch });
+  return (
+    <KeyPadDock>
+      <DataTable work={work} setWork={setWork} onType={() => {}} />
+      <Analysis {...work} setWork={setWork} />
+    </KeyPadDock>
+  );
+};
+
+const press = (name) =>
+  act(async () => fireEvent.press(screen.getByRole("button", { name })));
+
+const pick = (uri) => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri }] });
+  return press("Import file");
+};
+
+test("a picked file is imported, charted and shared again", async () => {
+  mockFiles.set("picked.csv", "Mass;Length\n1,5;2\n2,5;4\n");
+  renderInApp(<Tool />);
+  await pick("picked.csv");
+  expect(screen.getByLabelText("Mass, row 2: 2.5")).toBeTruthy();
+  expect(screen.getByLabelText(/^Dot plot of Mass: 2 values/)).toBeTruthy();
+
+  await press("Table options");
+  await press("Export as CSV");
+  const [[uri]] = shareAsync.mock.calls;
+  expect(mockFiles.get(uri)).toBe(
+    '\ufeff"Mass","Length"\r\n1.5,2\r\n2.5,4\r\n',
+  );
+});
+
+test("a file that cannot be read changes nothing", async () => {
+  renderInApp(<Tool />);
+  await pick("gone.csv");
+  expect(screen.getByText("Could not read file")).toBeTruthy();
+  await press("Close");
+  expect(screen.getByLabelText("old, row 1: 7")).toBeTruthy();
+});
+
+test("nothing comes in or goes out during an assessment", async () => {
+  await startAssessment({ profile: newProfile("Test") });
+  renderInApp(<Tool />);
+  expect(
+    screen.queryByRole("button", { name: /Import file|Paste/ }),
+  ).toBeNull();
+  await press("Table options");
+  expect(screen.getByRole("button", { name: "Export as CSV" })).toBeDisabled();
+  await act(() => endAssessment());
+});
