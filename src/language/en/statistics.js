@@ -82,6 +82,7 @@ export const statistics = {
   xColumn: "Horizontal (x)",
   yColumn: "Vertical (y)",
   frequency: "Frequency",
+  sharedStacks: "Values that lie close together share a stack.",
   class: "Class",
   classes: "Classes",
   classStart: "Start at",
@@ -106,8 +107,8 @@ export const statistics = {
     sampleDeviation: "Sample standard deviation s",
     pairs: "Number of pairs",
     line: "Regression line",
-    slope: "Gradient",
-    intercept: "y-intercept",
+    slope: "Gradient a",
+    intercept: "Intercept b",
     correlation: "Correlation coefficient r",
     rSquared: "r²",
   },
@@ -117,9 +118,8 @@ export const statistics = {
       "Dot plot of {{name}}: {{count}} values from {{minimum}} to {{maximum}}.",
     stack_one: "{{value}} once.",
     stack_other: "{{value}}, {{count}} times.",
-    manyStacks_one: "All values differ.",
-    manyStacks_other:
-      "There are {{different}} different values, and the highest stack has {{count}} dots.",
+    highestStack:
+      "The highest stack has height {{height}} and stands near {{value}}.",
     histogram_one:
       "Histogram of {{name}}: one class from {{start}} to {{end}}, with frequency {{highest}}.",
     histogram_other:

@@ -83,6 +83,7 @@ export const statistics = {
   xColumn: "Horizontaal (x)",
   yColumn: "Verticaal (y)",
   frequency: "Frequentie",
+  sharedStacks: "Waarden die dicht bij elkaar liggen, staan op één stapel.",
   class: "Klasse",
   classes: "Klassen",
   classStart: "Begin bij",
@@ -107,8 +108,8 @@ export const statistics = {
     sampleDeviation: "Standaardafwijking van de steekproef s",
     pairs: "Aantal paren",
     line: "Regressielijn",
-    slope: "Richtingscoëfficiënt",
-    intercept: "Startgetal",
+    slope: "Richtingscoëfficiënt a",
+    intercept: "Startgetal b",
     correlation: "Correlatiecoëfficiënt r",
     rSquared: "r²",
   },
@@ -118,9 +119,8 @@ export const statistics = {
       "Dotplot van {{name}}: {{count}} waarnemingen van {{minimum}} tot en met {{maximum}}.",
     stack_one: "{{value}} één keer.",
     stack_other: "{{value}}, {{count}} keer.",
-    manyStacks_one: "Alle waarden zijn verschillend.",
-    manyStacks_other:
-      "Er zijn {{different}} verschillende waarden, en de hoogste stapel heeft {{count}} stippen.",
+    highestStack:
+      "De hoogste stapel heeft hoogte {{height}} en staat rond {{value}}.",
     histogram_one:
       "Histogram van {{name}}: één klasse van {{start}} tot {{end}}, met frequentie {{highest}}.",
     histogram_other:

@@ -2,15 +2,23 @@ import { range } from "d3-array";
 import { memo } from "react";
 import { View } from "react-native";
 import { Heading, Notice } from "../../../components/controls/index.js";
-import { Rational } from "../../../engine/index.js";
+import { Expr, Rational } from "../../../engine/index.js";
 import { regress } from "../figures/regress.js";
-import { correlationOf, lineExpr } from "../figures/toExpr.js";
+import { correlationOf, isUnwieldy, lineExpr } from "../figures/toExpr.js";
 import { Chart, Dots } from "./Chart.js";
 import { axisAround } from "./geometry.js";
 import { Figure } from "./Summary.js";
 import { useWording } from "./useWording.js";
 
 const MANY_DOTS = 200;
+
+/** Long fractions give way to a and b, whose values follow as decimals. */
+const readableLine = ({ slope, intercept }) => {
+  const line = lineExpr(Rational.toExpr(slope), Rational.toExpr(intercept));
+  return isUnwieldy(line)
+    ? lineExpr(Expr.variable("a"), Expr.variable("b"))
+    : line;
+};
 
 export const Scatter = memo(function Scatter({ xValues, yValues, ...names }) {
   const { t } = useWording();
@@ -27,17 +35,7 @@ export const Scatter = memo(function Scatter({ xValues, yValues, ...names }) {
       <View>
         <Heading>{t("statistics.regression")}</Heading>
         <Figure name="pairs" outcome={exactly(Rational.of(xs.length))} />
-        <Figure
-          name="line"
-          outcome={
-            slope && {
-              exact: lineExpr(
-                Rational.toExpr(slope),
-                Rational.toExpr(intercept),
-              ),
-            }
-          }
-        />
+        <Figure name="line" outcome={slope && { exact: readableLine(fit) }} />
         <Figure name="slope" outcome={exactly(slope)} />
         <Figure name="intercept" outcome={exactly(intercept)} />
         <Figure name="correlation" outcome={correlation} />

@@ -5,7 +5,7 @@ import { Heading, Notice, Text } from "../../../components/controls/index.js";
 import { Result } from "../../../components/maths/Result.js";
 import { Rational } from "../../../engine/index.js";
 import { useColours } from "../../../theme.js";
-import { figureExpr, rootOf } from "../figures/toExpr.js";
+import { figureExpr, isUnwieldy, rootOf } from "../figures/toExpr.js";
 import { styles } from "./charts.style.js";
 
 const MOST_MODES = 3;
@@ -23,6 +23,7 @@ const outcomeOf = (value) => value && { exact: figureExpr(value) };
 
 export const Summary = memo(function Summary({ summary }) {
   const { t } = useTranslation();
+  const { grid } = useColours();
   const { count, mean, modes, populationVariance, sampleVariance } = summary;
   const hasFewModes = modes.length > 0 && modes.length <= MOST_MODES;
 
@@ -41,7 +42,7 @@ export const Summary = memo(function Summary({ summary }) {
             />
           ))
         ) : (
-          <Text style={styles.remark}>
+          <Text style={[styles.figure, styles.remark, { borderColor: grid }]}>
             {modes.length > 0
               ? t("statistics.manyModes", { modes: modes.length })
               : t("statistics.noMode")}
@@ -69,11 +70,16 @@ export const Figure = ({ name, outcome }) => {
   const { t } = useTranslation();
   const { grid } = useColours();
   if (!outcome) return null;
+  const isLong = outcome.exact && isUnwieldy(outcome.exact);
   return (
     <View style={[styles.figure, { borderColor: grid }]}>
       <Result
         label={t(`statistics.figures.${name}`)}
-        outcome={outcome}
+        outcome={
+          isLong
+            ? { ...outcome, prefersDecimal: true, decimalOnly: true }
+            : outcome
+        }
         size={20}
       />
     </View>

@@ -3,11 +3,11 @@ import { GAP, RADIUS } from "../../../theme.js";
 
 export const styles = StyleSheet.create({
   grow: { flex: 1 },
-  remark: { paddingVertical: 12 },
+  remark: { paddingVertical: 16 },
   pair: { alignItems: "flex-start", columnGap: GAP },
   half: { flex: 1, minWidth: 130, gap: 4 },
   whole: { flexBasis: "100%" },
-  figure: { paddingVertical: 2, borderBottomWidth: 1 },
+  figure: { paddingVertical: 4, borderBottomWidth: 1 },
   chooser: {
     flexDirection: "row",
     alignItems: "center",

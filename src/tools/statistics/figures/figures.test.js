@@ -4,11 +4,13 @@ import { Rational, toDecimal, toText } from "../../../engine/index.js";
 import { isStorable } from "../storedNumber.js";
 import { classify, readClassSetting } from "./classify.js";
 import { regress } from "./regress.js";
+import { stackDots } from "./stackDots.js";
 import { summarise } from "./summarise.js";
 import {
   correlationOf,
   decimalText,
   figureExpr,
+  isUnwieldy,
   lineExpr,
   rootOf,
 } from "./toExpr.js";
@@ -138,6 +140,27 @@ describe("regression", () => {
     });
     expect(regress([1, null], [1, 2]).problem).toBe("tooFewPairs");
   });
+});
+
+test("only long fractions and roots count as unwieldy", () => {
+  const values = [
+    Rational.of(11_839, 70),
+    Rational.of(-12_345_678, 100),
+    Rational.of(1_000_000, 7),
+  ];
+  expect(values.map((value) => isUnwieldy(figureExpr(value)))).toEqual([
+    false,
+    false,
+    true,
+  ]);
+});
+
+test("a dot plot stacks close values only when there are many, and loses none", () => {
+  const stacksOf = (count) =>
+    stackDots(summarise(Array.from({ length: count }, (_, i) => i * i)).counts);
+  expect(stacksOf(50)).toHaveLength(50);
+  expect(stacksOf(1000).length).toBeLessThanOrEqual(50);
+  expect(stacksOf(1000).reduce((sum, { count }) => sum + count, 0)).toBe(1000);
 });
 
 describe("histogram", () => {

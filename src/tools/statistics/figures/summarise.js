@@ -51,7 +51,6 @@ export const summarise = (cells) => {
     sorted,
     count,
     counts,
-    highestCount,
     modes: modesOf(counts, highestCount),
     mean: meanOf(decimals),
     minimum,

@@ -1,6 +1,7 @@
 import { evaluate, Expr, Rational } from "../../../engine/index.js";
 
 const LONGEST_PLAIN = 24;
+const LONGEST_PART = 5;
 
 /** The number of decimals that a fraction has, or undefined if they never end. */
 const placesOf = ({ denominator }) => {
@@ -48,6 +49,17 @@ export const rootOf = (square, sign = 1) => {
 
 export const correlationOf = ({ rSquared, slope }) =>
   rootOf(rSquared, Rational.sign(slope));
+
+/** Whether an exact form holds a number too long to be of use to a reader. */
+export const isUnwieldy = (expr) =>
+  Expr.contains(
+    expr,
+    ({ args }) =>
+      args?.length > 1 &&
+      args.some((arg) =>
+        Expr.contains(arg, ({ text }) => text?.length > LONGEST_PART),
+      ),
+  );
 
 /** y = ax + b from two Exprs, without a zero term or a factor 1. */
 export const lineExpr = (slope, intercept) => {

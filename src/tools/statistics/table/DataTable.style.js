@@ -5,7 +5,7 @@ export const styles = StyleSheet.create({
   atEnd: { marginLeft: "auto" },
   editor: { gap: 4 },
   editorRow: { columnGap: 0 },
-  field: { flex: 1, minWidth: 130, marginRight: 4 },
+  field: { flex: 1, minWidth: 96, marginRight: 4 },
 
   frame: { borderWidth: 1, borderRadius: RADIUS, overflow: "hidden" },
   names: { flexDirection: "row" },

@@ -3,6 +3,7 @@ import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
 import { Icon, Text, Touchable } from "../../../components/controls/index.js";
+import { shorten } from "../../../language/shorten.js";
 import { TARGET, useColours } from "../../../theme.js";
 import { styles } from "./DataTable.style.js";
 import { shownValue } from "./describeCell.js";
@@ -11,6 +12,8 @@ import { GridRow, marginOf } from "./GridRow.js";
 
 // Half a row shows that there are more.
 const VISIBLE_ROWS = 4.5;
+// Over two lines; the field above the table has the whole name.
+const WIDTH_PER_LETTER = 6;
 const NUMBER_WIDTH = 52;
 const LEAST_COLUMN_WIDTH = 104;
 
@@ -151,7 +154,7 @@ const Name = memo(function Name({ column, name, width, onOpen }) {
     >
       <Icon name="pencil-outline" size={16} colour="muted" />
       <Text variant="label" numberOfLines={2} style={styles.value}>
-        {name}
+        {shorten(name, Math.floor(width / WIDTH_PER_LETTER))}
       </Text>
     </Touchable>
   );
