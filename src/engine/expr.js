@@ -53,6 +53,12 @@ export const contains = (expr, test) => {
   return false;
 };
 
+export const sizeOf = ({ args = NO_ARGS }) => {
+  let size = 1;
+  for (const arg of args) size += sizeOf(arg);
+  return size;
+};
+
 export const dependsOn = (expr, name) =>
   contains(expr, (part) => part.type === "variable" && part.name === name);
 
