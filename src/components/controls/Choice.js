@@ -35,6 +35,7 @@ const Options = ({
           option={option}
           role="radio"
           label={option.name ?? option.label}
+          isSymbolic={Boolean(option.name)}
           command={option.command}
           disabled={option.disabled}
           aria-checked={option.value === value}

@@ -6,7 +6,12 @@ import { styles } from "./controls.style.js";
 export const Text = ({ variant = "body", colour, style, ...props }) => {
   const colours = useColours();
   const color = colours[colour ?? (variant === "small" ? "muted" : "text")];
-  return <PaperText style={[styles[variant], { color }, style]} {...props} />;
+  return (
+    <PaperText
+      style={[styles.text, styles[variant], { color }, style]}
+      {...props}
+    />
+  );
 };
 
 export const Heading = ({ level = 2, ...props }) => (

@@ -60,6 +60,7 @@ export const useCopy = () => {
 };
 
 const Toast = ({ text, undo, onHide }) => {
+  const { t } = useTranslation();
   const { text: ground, page } = useColours();
   const look = {
     backgroundColor: ground,
@@ -69,7 +70,11 @@ const Toast = ({ text, undo, onHide }) => {
   };
 
   return (
-    <View style={[styles.toast, look]}>
+    <View
+      role="region"
+      aria-label={t("controls.message")}
+      style={[styles.toast, look]}
+    >
       <Text colour="page" style={styles.shrink}>
         {text}
       </Text>

@@ -1,13 +1,19 @@
+import { Platform, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 import { useColours } from "../../theme.js";
 import { useCommand } from "../shortcuts/useCommand.js";
 import { styles } from "./controls.style.js";
 
-/** The base of every control: named, 44 pt, and pressed by touch or keyboard. */
+/**
+ * The base of every control: named, 44 pt, and pressed by touch or keyboard.
+ * The name must contain the visible text, for voice control, unless what it
+ * shows `isSymbolic`, such as maths.
+ */
 export const Touchable = ({
   label,
   command,
   role = "button",
+  isSymbolic,
   disabled,
   onPress,
   style,
@@ -16,6 +22,9 @@ export const Touchable = ({
 }) => {
   const colours = useColours();
   useCommand(command, disabled ? undefined : onPress, label);
+
+  // A browser is told that symbols are a picture, whose name the control takes.
+  const isPicture = isSymbolic && Platform.OS === "web";
 
   // On the web, Space presses only buttons.
   const pressOnSpace = (event) => {
@@ -27,7 +36,7 @@ export const Touchable = ({
   return (
     <TouchableRipple
       role={role}
-      aria-label={label}
+      aria-label={isPicture ? undefined : label}
       disabled={disabled}
       onPress={() => onPress()}
       onKeyDown={pressOnSpace}
@@ -35,7 +44,13 @@ export const Touchable = ({
       style={[styles.target, disabled && styles.disabled, style]}
       {...props}
     >
-      <>{children}</>
+      {isPicture ? (
+        <View role="img" aria-label={label} style={styles.unboxed}>
+          {children}
+        </View>
+      ) : (
+        <>{children}</>
+      )}
     </TouchableRipple>
   );
 };

@@ -1,10 +1,12 @@
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { COLUMN_WIDTH, GAP, RADIUS, TARGET } from "../../theme.js";
 
 const line = { flexDirection: "row", alignItems: "center" };
 const box = { borderWidth: 1, borderRadius: RADIUS };
 
 export const styles = StyleSheet.create({
+  // A phone breaks a word that is too long for its row; a browser must be told.
+  text: Platform.select({ web: { wordWrap: "anywhere" }, default: {} }),
   body: { fontSize: 16 },
   small: { fontSize: 14 },
   label: { fontSize: 14, fontWeight: "600" },
@@ -26,6 +28,7 @@ export const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: RADIUS,
   },
+  unboxed: { display: "contents" },
   disabled: { opacity: 0.45 },
   button: {
     ...line,
@@ -71,5 +74,12 @@ export const styles = StyleSheet.create({
   dialogHeader: { ...line, paddingLeft: GAP, paddingRight: 4, paddingTop: 4 },
   dialogContent: { gap: GAP, padding: GAP, paddingTop: 8 },
 
-  toast: { ...line, ...box, gap: 12, maxWidth: "90%", padding: 12 },
+  toast: {
+    ...line,
+    ...box,
+    flexWrap: "wrap",
+    gap: 8,
+    maxWidth: "90%",
+    padding: 12,
+  },
 });

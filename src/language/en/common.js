@@ -66,6 +66,7 @@ export const controls = {
   cancel: "Cancel",
   decrease: "Decrease {{label}}",
   increase: "Increase {{label}}",
+  message: "Message",
   copied: "Copied",
   notCopied: "Could not copy",
   canUndo: "{{text}}. Undo is available.",

@@ -66,6 +66,7 @@ export const controls = {
   cancel: "Annuleren",
   decrease: "{{label}} verlagen",
   increase: "{{label}} verhogen",
+  message: "Melding",
   copied: "Gekopieerd",
   notCopied: "Kopiëren is niet gelukt",
   canUndo: "{{text}}. Je kunt dit ongedaan maken.",

@@ -37,6 +37,7 @@ const Tile = ({ id, icon, isBeta }) => {
     <Touchable
       command={`tools.${id}`}
       label={t(`tools.${id}`)}
+      accessibilityHint={isBeta ? t("app.beta") : undefined}
       style={[styles.tile, { borderColor: border }]}
       onPress={() => router.navigate(`/${id}`)}
     >
@@ -46,7 +47,7 @@ const Tile = ({ id, icon, isBeta }) => {
       </Text>
       {isBeta && (
         <Text variant="small" style={styles.beta}>
-          {t("app.beta")}
+          ({t("app.beta")})
         </Text>
       )}
     </Touchable>
