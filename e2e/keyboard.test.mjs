@@ -1,0 +1,108 @@
+import assert from "node:assert/strict";
+import { button, field, radio, see, toggle } from "./support/find.mjs";
+import { appTest } from "./support/tests.mjs";
+
+const focusedName = (page) =>
+  page.evaluate(() => document.activeElement.ariaLabel);
+
+const tabTo = async (page, name) => {
+  for (let presses = 0; (await focusedName(page)) !== name; presses++) {
+    assert.ok(presses < 60, `Tab never reaches ${name}`);
+    await page.keyboard.press("Tab");
+  }
+};
+
+appTest(
+  "a newcomer gets from the welcome to saved work by keyboard alone",
+  async ({ open }) => {
+    const page = await open({ isFirstRun: true });
+    await tabTo(page, "All tools");
+    await page.keyboard.press("Space");
+    assert.ok(await radio(page, "All tools").isChecked());
+    await tabTo(page, "Continue");
+    const outline = await button(page, "Continue").evaluate(
+      (focused) => getComputedStyle(focused).outlineWidth,
+    );
+    assert.equal(outline, "3px");
+    await page.keyboard.press("Enter");
+    await button(page, "Calculator").waitFor();
+    await page.keyboard.press("c");
+    await field(page, "Expression").waitFor();
+    await page.keyboard.type("sqrt(8)");
+    await see(page, "2 times the square root of 2");
+    await page.keyboard.press("Control+s");
+    await field(page, "Title").waitFor();
+    await page.keyboard.type("Roots\n");
+    await see(page, "Saved as");
+    await page.keyboard.press("Alt+b");
+    await button(page, "Graph").waitFor();
+    await page.keyboard.press("2");
+    await page.getByRole("button", { name: /^Roots, / }).waitFor();
+  },
+);
+
+appTest(
+  "the help sheet lists keys and presses any button by name",
+  async ({ open }) => {
+    const page = await open({ path: "/assessment" });
+    await toggle(page, "Matrices").waitFor();
+    await page.keyboard.press("?");
+    await button(page, "Settings 4").waitFor();
+    await page.keyboard.type("matr\n");
+    assert.equal(await toggle(page, "Matrices").isChecked(), false);
+  },
+);
+
+appTest(
+  "a dialog keeps the focus and the keys, and gives them back",
+  async ({ open }) => {
+    const page = await open({ path: "/matrices" });
+    await tabTo(page, "More");
+    await page.keyboard.press("Enter");
+    const dialog = page.getByRole("dialog");
+    await dialog.waitFor();
+    await page.keyboard.press("b");
+    for (let presses = 0; presses < 8; presses++)
+      await page.keyboard.press("Tab");
+    assert.equal(await dialog.locator(":focus").count(), 1);
+    await page.keyboard.press("Escape");
+    await dialog.waitFor({ state: "detached" });
+    assert.equal(await focusedName(page), "More");
+  },
+);
+
+appTest(
+  "a shortcut follows the character, not the key's place",
+  async ({ open }) => {
+    const page = await open();
+    await button(page, "Algebra").waitFor();
+    const press = (init) =>
+      page.evaluate(
+        (event) =>
+          document.body.dispatchEvent(new KeyboardEvent("keydown", event)),
+        init,
+      );
+    await press({ key: "m", code: "KeyM", ctrlKey: true, altKey: true });
+    assert.equal(new URL(page.url()).pathname, "/");
+    // On AZERTY, A is where a US keyboard has Q.
+    await press({ key: "a", code: "KeyQ" });
+    await page.waitForURL("/algebra");
+  },
+);
+
+appTest("under reduced motion nothing animates", async ({ open }) => {
+  const page = await open({ path: "/calculator", reducedMotion: "reduce" });
+  await page.evaluate(() => {
+    window.moved = [];
+    for (const type of ["transitionrun", "animationstart"])
+      document.addEventListener(type, ({ target }) => {
+        const { transitionDuration, animationDuration } =
+          getComputedStyle(target);
+        if (parseFloat(transitionDuration) + parseFloat(animationDuration) > 0)
+          window.moved.push(type);
+      });
+  });
+  for (const name of ["7", "More", "Start afresh", "Undo", "Back", "Graph"])
+    await button(page, name).click();
+  assert.deepEqual(await page.evaluate(() => window.moved), []);
+});

@@ -1,0 +1,27 @@
+import { button, field } from "./find.mjs";
+import { importFile } from "./tables.mjs";
+
+const fillFirst = (page, text) =>
+  page.getByRole("main").getByRole("textbox").first().fill(text);
+
+const TYPED = {
+  calculator: async (page) => {
+    await page.getByRole("textbox").waitFor();
+    await page.keyboard.type("1/0\n2^200\n(1+sqrt(5))/2\n6/2(1+2)");
+  },
+  graph: (page) => field(page, "f(x)").fill("a(x^2-2)/(x-1)"),
+  equations: (page) => fillFirst(page, "2x^2-4x-3=0"),
+  statistics: (page, t) =>
+    importFile(page, t, "Height;Mass\n150;41\n162;?\n171;63\n171;70\n188;82"),
+  matrices: (page) => fillFirst(page, "12/7"),
+  algebra: (page) => fillFirst(page, "(2x-3)^7"),
+};
+
+/** Gives a tool that opens empty some work to show. */
+export const putWorkIn = (page, t, toolId) => TYPED[toolId]?.(page, t);
+
+export const saveAs = async (page, t, title) => {
+  await button(page, t("frame.save")).click();
+  await field(page, t("saved.title")).fill(title);
+  await page.keyboard.press("Enter");
+};
