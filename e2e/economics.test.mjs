@@ -4,7 +4,9 @@ import { button, field, hear, radio, see } from "./support/find.mjs";
 import { inBothLanguages } from "./support/tests.mjs";
 
 const fillIn = async (page, t, topic, texts) => {
-  await radio(page, t(`economics.topics.${topic}`)).click();
+  await radio(page, t(`economics.topics.${topic}`))
+    .first()
+    .click();
   for (const [key, text] of Object.entries(texts))
     await field(page, t(`economics.fields.${key}`)).fill(text);
 };

@@ -1,15 +1,7 @@
 import assert from "node:assert/strict";
 import { fromNeutral } from "../src/engine/index.js";
 import { PHONE_SIDEWAYS } from "./support/app.mjs";
-import {
-  button,
-  field,
-  hear,
-  radio,
-  see,
-  tab,
-  toggle,
-} from "./support/find.mjs";
+import { button, field, hear, see, tab, toggle } from "./support/find.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
 const curves = (page) => page.getByTestId("curve");
@@ -31,7 +23,7 @@ const addFunction = async (page, t, name, text) => {
 };
 
 const edgesOf = async (page, t) => {
-  await radio(page, t("graph.tabs.window")).click();
+  await tab(page, t("graph.tabs.window")).click();
   const texts = ["xMin", "xMax", "yMin", "yMax"].map((edge) =>
     field(page, t(`graph.edges.${edge}`)).inputValue(),
   );
@@ -76,7 +68,7 @@ inBothLanguages(
     const page = await open({ path: "/graph" });
     await field(page, "f(x)").fill("y=(x²−1)/(x−1)");
     await waitForCount(openCircles(page), 1);
-    await radio(page, t("graph.tabs.table")).click();
+    await tab(page, t("graph.tabs.table")).click();
     const row = page.getByRole("row").filter({ hasText: t("graph.undefined") });
     assert.equal(await row.getByRole("cell").first().textContent(), "1");
   },
@@ -91,7 +83,7 @@ inBothLanguages(
       await button(page, t("graph.decrease", { name: "a" })).click();
     await see(page, fromNeutral("a = 0.3", language));
 
-    await radio(page, t("graph.tabs.points")).click();
+    await tab(page, t("graph.tabs.points")).click();
     await button(page, t("graph.addPoint")).click();
     await field(page, t("graph.coordinate", { axis: "x", name: "A" })).fill(
       "1",
@@ -111,7 +103,7 @@ appTest(
     await field(page, "f(x)").fill("x³−3x");
     await choose(page, t, "f", "graph.investigate");
     await waitForCount(page.getByTestId("mark"), 5);
-    await see(page, /negative the square root of 3/);
+    await hear(page, /Zero at x equals the square root of 3/);
 
     await addFunction(page, t, "g", "f(x)+1");
     await toggle(page, t("graph.draw", { name: "f" })).click();

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import Svg, { Circle, G, Path, Text } from "react-native-svg";
@@ -107,7 +107,7 @@ const anchorX = ({ anchor, left, right }) =>
 const Labels = ({ plot: { labels, fontSize }, colours }) => (
   <G fontFamily={FONT_FAMILY} fontSize={fontSize}>
     {labels.map((label, index) => (
-      <Text
+      <Label
         key={index}
         x={anchorX(label)}
         y={label.bottom - fontSize * 0.15}
@@ -116,10 +116,12 @@ const Labels = ({ plot: { labels, fontSize }, colours }) => (
         fill={label.isName ? colours.text : colours.muted}
       >
         {label.text}
-      </Text>
+      </Label>
     ))}
   </G>
 );
+
+const Label = memo(Text);
 
 const gridPath = ({ xTicks, yTicks, toX, toY, left, right, top, bottom }) =>
   [

@@ -1,7 +1,7 @@
 import { textWidth, widestLabel, xTicksFor, yTicksFor } from "./ticks.js";
 
 const PAD = 4;
-const MARK_CLEARANCE = 7;
+const MARK_CLEARANCE = 10;
 
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
@@ -22,7 +22,7 @@ const frameOf = ({ width, height, fontSize, axisNames }, yTicks) => {
 };
 
 /** Places each label at the first of its corners where it fits, or drops it. */
-const placeLabels = (wanted, { width, height, fontSize }) => {
+const placeLabels = (wanted, dots, { width, height, fontSize }) => {
   const placed = [];
   for (const { corners, ...label } of wanted) {
     const labelWidth = textWidth(label.text, fontSize);
@@ -39,7 +39,8 @@ const placeLabels = (wanted, { width, height, fontSize }) => {
           option.right <= width &&
           option.top >= 0 &&
           option.bottom <= height &&
-          !placed.some((other) => overlaps(option, other)),
+          !placed.some((other) => overlaps(option, other)) &&
+          !(label.isMarkName && dots.some((dot) => overlaps(option, dot))),
       );
     if (box) placed.push({ ...label, ...box });
   }
@@ -99,15 +100,27 @@ const axisLabels = (plot, options) => {
   ];
 };
 
+// A plot is wider than high, so crossing lines leave most room above.
 const markLabel = ({ px, py, label }, fontSize) => ({
   text: label,
   isName: true,
+  isMarkName: true,
   anchor: "middle",
-  corners: (w) =>
-    [py - MARK_CLEARANCE - fontSize, py + MARK_CLEARANCE].flatMap((top) => [
-      [px + MARK_CLEARANCE, top],
-      [px - MARK_CLEARANCE - w, top],
-    ]),
+  corners: (w) => {
+    const beside = [px + MARK_CLEARANCE, px - MARK_CLEARANCE - w];
+    const tops = [py - fontSize / 2, py - fontSize * 1.5, py + fontSize / 2];
+    return [
+      [px - w / 2, py - MARK_CLEARANCE - fontSize],
+      ...tops.flatMap((top) => beside.map((left) => [left, top])),
+    ];
+  },
+});
+
+const dotBox = ({ px, py }) => ({
+  left: px,
+  right: px,
+  top: py - PAD,
+  bottom: py + PAD,
 });
 
 /** Scales, ticks, marks and labels in pixels. No two labels overlap. */
@@ -145,6 +158,7 @@ export const layOutPlot = (options) => {
         .filter(({ label }) => label)
         .map((mark) => markLabel(mark, fontSize)),
     ],
+    marks.map(dotBox),
     options,
   );
   return { ...plot, labels, fontSize };

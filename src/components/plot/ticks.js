@@ -1,7 +1,7 @@
 import { ticks } from "d3-array";
 
-const X_SPACING = 56;
-const Y_SPACING = 44;
+const X_SPACING = 48;
+const Y_SPACING = 40;
 
 /** A generous estimate, since SVG text cannot be measured before it is drawn. */
 export const textWidth = (text, fontSize) => text.length * fontSize * 0.62;

@@ -1,9 +1,9 @@
 export const economics = {
   topic: "Topic",
   topics: {
-    budget: "Budget line",
-    market: "Supply and demand",
-    costs: "Costs and revenue",
+    budget: "Budget",
+    market: "Market",
+    costs: "Profit",
   },
   headings: {
     now: "Income and prices",

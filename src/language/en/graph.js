@@ -1,5 +1,7 @@
 export const graph = {
   show: "Panel",
+  fullWidth: "Give the graph the full width",
+  showPanel: "Show the panel",
   tabs: {
     functions: "Functions",
     table: "Table",

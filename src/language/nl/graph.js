@@ -1,5 +1,7 @@
 export const graph = {
   show: "Paneel",
+  fullWidth: "Grafiek over de volle breedte",
+  showPanel: "Paneel tonen",
   tabs: {
     functions: "Functies",
     table: "Tabel",

@@ -15,7 +15,7 @@ import { useFeatures } from "../../components/plot/useFeatures.js";
 import { compile } from "../../engine/index.js";
 import { styles } from "./Economics.style.js";
 
-const HEIGHT = 260;
+const HEIGHT = 240;
 
 /** The picture of a topic, its results as `children`, then its audio graph. */
 export const Diagram = ({ topic, scene, children }) => {

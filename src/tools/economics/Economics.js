@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -8,10 +8,11 @@ import {
   Stack,
   Text,
 } from "../../components/controls/index.js";
+import { isUnfinished } from "../../components/field/editing.js";
+import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathField } from "../../components/field/MathField.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
-import { Result } from "../../components/maths/Result.js";
-import { useMaths } from "../../components/maths/useMaths.js";
+import { Answer } from "./Answer.js";
 import { analyseBudget } from "./budget.js";
 import { analyseCosts } from "./costs.js";
 import { Diagram } from "./Diagram.js";
@@ -60,27 +61,16 @@ const Body = ({ work, setWork }) => {
   );
 
   const propsOf = (key) => ({
-    label: t(`economics.fields.${key}`),
+    topic,
+    name: key,
     value: texts[key],
-    failure: OWN_REASONS.includes(failures[key]?.reason)
-      ? { message: t(`economics.errors.${failures[key].reason}`) }
-      : failures[key],
-    onChange: (text) =>
-      setWork((now) => ({ [topic]: { ...now[topic], [key]: text } })),
+    failure: failures[key],
+    setWork,
   });
 
   return (
     <>
-      <Choice
-        hideLabel
-        label={t("economics.topic")}
-        value={topic}
-        options={TOPICS.map((value) => ({
-          value,
-          label: t(`economics.topics.${value}`),
-        }))}
-        onChange={(value) => setWork({ topic: value })}
-      />
+      <Topics topic={topic} setWork={setWork} />
       {Object.entries(lines).map(([name, keys]) => (
         <Stack key={name}>
           <Heading level={2} variant="heading3">
@@ -88,19 +78,39 @@ const Body = ({ work, setWork }) => {
           </Heading>
           <View style={styles.fields}>
             {keys.map((key) => (
-              <MathField key={key} style={styles.field} {...propsOf(key)} />
+              <Field
+                key={key}
+                hideMessage
+                style={styles.field}
+                {...propsOf(key)}
+              />
             ))}
           </View>
+          {keys
+            .filter(
+              (key) =>
+                failures[key] && !isUnfinished(texts[key], failures[key]),
+            )
+            .map((key) => (
+              <Field key={key} as={FieldMessage} {...propsOf(key)} />
+            ))}
         </Stack>
       ))}
       {formulas.map((key) => (
-        <MathField key={key} keys="formula" letters="q" {...propsOf(key)} />
+        <Field key={key} keys="formula" letters="q" {...propsOf(key)} />
       ))}
       {scene ? (
         <Diagram key={topic} topic={topic} scene={scene}>
-          {groups.map(({ key, ...group }) => (
-            <Answer key={key} name={key} {...group} />
-          ))}
+          <View style={styles.answers}>
+            {groups.map(({ key, ...group }) => (
+              <Answer
+                key={key}
+                name={key}
+                isLong={topic === "costs"}
+                {...group}
+              />
+            ))}
+          </View>
           {limit && <Text variant="small">{t("economics.searchLimit")}</Text>}
         </Diagram>
       ) : (
@@ -110,30 +120,43 @@ const Body = ({ work, setWork }) => {
   );
 };
 
-const Answer = ({ name, results = [], verdict, values = {} }) => {
+const Topics = memo(function Topics({ topic, setWork }) {
   const { t } = useTranslation();
-  const { print } = useMaths();
-  const printed = Object.entries(values).map(([key, expr]) => [
-    key,
-    print(expr).replace("-", "−"),
-  ]);
   return (
-    <View>
-      <Heading level={2} variant="heading3">
-        {t(`economics.groups.${name}`)}
-      </Heading>
-      {results.map(({ key, outcome }, index) => (
-        <Result
-          key={index}
-          label={t(`economics.results.${key}`)}
-          outcome={outcome}
-        />
-      ))}
-      {verdict && (
-        <Notice style={styles.verdict}>
-          {t(`economics.verdicts.${verdict}`, Object.fromEntries(printed))}
-        </Notice>
-      )}
-    </View>
+    <Choice
+      hideLabel
+      label={t("economics.topic")}
+      value={topic}
+      options={TOPICS.map((value) => ({
+        value,
+        label: t(`economics.topics.${value}`),
+      }))}
+      onChange={(value) => setWork({ topic: value })}
+    />
   );
-};
+});
+
+const Field = memo(function Field({
+  as: Part = MathField,
+  topic,
+  name,
+  failure,
+  setWork,
+  ...props
+}) {
+  const { t } = useTranslation();
+  return (
+    <Part
+      {...props}
+      label={t(`economics.fields.${name}`)}
+      failure={
+        OWN_REASONS.includes(failure?.reason)
+          ? { message: t(`economics.errors.${failure.reason}`) }
+          : failure
+      }
+      onChange={(text) =>
+        setWork((work) => ({ [topic]: { ...work[topic], [name]: text } }))
+      }
+    />
+  );
+});

@@ -2,9 +2,17 @@ import { StyleSheet } from "react-native";
 import { GAP } from "../../theme.js";
 
 export const styles = StyleSheet.create({
-  fields: { flexDirection: "row", flexWrap: "wrap", gap: GAP / 2 },
+  fields: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    gap: GAP / 2,
+  },
   field: { flexGrow: 1, flexBasis: 96 },
   legend: { columnGap: GAP, rowGap: 4 },
   legendItem: { flexDirection: "row", alignItems: "center", gap: 6 },
+  answers: { flexDirection: "row", flexWrap: "wrap", gap: GAP / 2 },
+  answer: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+  longAnswer: { width: "100%" },
   verdict: { marginTop: GAP / 2 },
 });

@@ -1,5 +1,5 @@
 import { ticks } from "d3-array";
-import { compile, Expr, resolve } from "../../engine/index.js";
+import { compile, evaluate, Expr, resolve } from "../../engine/index.js";
 import { roundAbove } from "./drawing.js";
 import { studyProfit } from "./profit.js";
 
@@ -12,7 +12,7 @@ const ROOM = 1.25;
 const LOOKS = {
   revenue: { colour: 0 },
   cost: { colour: 1, dash: "dashed" },
-  profit: { colour: 2, dash: "dotted" },
+  profit: { colour: 2, dash: "dashDot" },
 };
 const PROFIT_INDEX = 2;
 
@@ -23,6 +23,8 @@ const readFormula = (text) => {
     variables: QUANTITY_LETTERS,
   });
   if (!outcome.exact) return outcome;
+  if (Expr.variablesOf(outcome.exact).length === 0)
+    return evaluate(outcome.exact);
   return { exact: Expr.substitute(outcome.exact, { q: X, Q: X }) };
 };
 
@@ -43,7 +45,7 @@ const breakEvenGroup = ({
       ? { results, verdict: "mayBeMore" }
       : { results: [{ key: "breakEvenAt", outcome: UNKNOWN }] };
   if (isAlwaysEven) return { verdict: "alwaysEven" };
-  if (results.length === 0)
+  if (results.length === 0 && !firstProfit?.noExactAnswer)
     return { verdict: firstProfit ? "alwaysProfit" : "alwaysLoss" };
   if (!firstProfit) return { results, verdict: "noWholeProfit" };
   return {

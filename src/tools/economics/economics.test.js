@@ -147,6 +147,13 @@ describe("costs and revenue", () => {
     expect(greatest).toBe("unknown");
   });
 
+  test("a profit of 0 on part of the way is not always even", () => {
+    const [breakEven] = answersOf(
+      analyseCosts({ revenue: "|q-5|+q", cost: "5" }),
+    );
+    expect(breakEven).toBe("unknown");
+  });
+
   test("another letter is an error in its own field", () => {
     const { failures } = analyseCosts({ revenue: "pq", cost: "3q" });
     expect(failures).toMatchObject({ revenue: { name: "p" }, cost: undefined });

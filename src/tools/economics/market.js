@@ -15,7 +15,7 @@ const { equals, isZero, sign, toNumber } = Rational;
 const LOOKS = {
   demand: { colour: 0 },
   supply: { colour: 1, dash: "longDash" },
-  newDemand: { colour: 0, dash: "dotted" },
+  newDemand: { colour: 0, dash: "dashed" },
   newSupply: { colour: 1, dash: "dashDot" },
 };
 

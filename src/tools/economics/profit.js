@@ -90,7 +90,9 @@ const isUnbroken = ({ features, curves: [{ yIntercept }] }) =>
   yIntercept &&
   features.every(
     ({ type, x, isWholeWindow }) =>
-      PLAIN_FEATURES.includes(type) || isWholeWindow || x.value === 0,
+      PLAIN_FEATURES.includes(type) ||
+      isWholeWindow ||
+      (type === "endpoint" && x.value === 0),
   );
 
 /**

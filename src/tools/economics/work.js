@@ -13,14 +13,14 @@ export const initialWork = {
     newPriceB: "",
   },
   market: {
-    demandSlope: "-4",
-    demandBase: "160",
-    supplySlope: "2",
-    supplyBase: "-20",
-    demandShift: "30",
+    demandSlope: "-2",
+    demandBase: "120",
+    supplySlope: "4",
+    supplyBase: "-60",
+    demandShift: "36",
     supplyShift: "",
   },
-  costs: { revenue: "-q^2+30q", cost: "6q+80" },
+  costs: { revenue: "30q−q²", cost: "6q+80" },
 };
 
 const textsLike = (example) =>

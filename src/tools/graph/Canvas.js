@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AudioMarker } from "../../components/audioGraph/index.js";
@@ -20,20 +21,21 @@ const KEYS_ONLY = [...Object.keys(MOVES), "resetWindow"].filter(
   (command) => !ZOOM_ICONS[command],
 );
 
-export const Canvas = ({ graph, audio, control, investigated }) => {
+export const Canvas = ({ control, ...props }) => (
+  <>
+    <DraggedPlot {...props} onDrop={control.show} />
+    <Overlay angle={props.graph.options.angle} run={control.run} />
+  </>
+);
+
+const Overlay = memo(function Overlay({ angle, run }) {
   const { t } = useTranslation();
   const { page, border } = useColours();
   const ground = { backgroundColor: page, borderColor: border };
   return (
-    <View style={styles.canvas}>
-      <DraggedPlot
-        graph={graph}
-        audio={audio}
-        onDrop={control.show}
-        investigated={investigated}
-      />
+    <>
       <Text variant="small" style={[styles.angle, { backgroundColor: page }]}>
-        {t(`graph.angles.${graph.options.angle}`)}
+        {t(`graph.angles.${angle}`)}
       </Text>
       <View style={styles.zoom}>
         {Object.entries(ZOOM_ICONS).map(([command, icon]) => (
@@ -42,16 +44,16 @@ export const Canvas = ({ graph, audio, control, investigated }) => {
             icon={icon}
             command={`graph.${command}`}
             style={[styles.outlined, ground]}
-            onPress={() => control.run(command)}
+            onPress={() => run(command)}
           />
         ))}
       </View>
       {KEYS_ONLY.map((command) => (
-        <Shortcut key={command} command={command} run={control.run} />
+        <Shortcut key={command} command={command} run={run} />
       ))}
-    </View>
+    </>
   );
-};
+});
 
 /** Keeps a key working while its button's tab is closed. */
 const Shortcut = ({ command, run }) => {

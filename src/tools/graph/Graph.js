@@ -1,28 +1,23 @@
-import { useCallback, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { useCallback, useEffect, useRef, useState } from "react";
+import { View } from "react-native";
 import {
   AudioGraph,
   PlayAudioGraph,
   useAudioGraph,
 } from "../../components/audioGraph/index.js";
-import { Choice } from "../../components/controls/index.js";
 import { useDock } from "../../components/field/dock.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
-import { useColours } from "../../theme.js";
 import { Canvas } from "./Canvas.js";
 import { FunctionList } from "./FunctionList.js";
-import { styles } from "./Graph.style.js";
 import { PointList } from "./PointList.js";
 import { SliderList } from "./SliderList.js";
+import { Split } from "./Split.js";
+import { Tabs, TABS } from "./Tabs.js";
 import { useGraph } from "./useGraph.js";
 import { useWindowControl } from "./useWindowControl.js";
 import { ValueTable } from "./ValueTable.js";
 import { WindowPanel } from "./WindowPanel.js";
 import { initialWork, schema } from "./work.js";
-
-const TABS = ["functions", "table", "points", "window"];
-const SIDE_BY_SIDE_WIDTH = 560;
 
 export const Graph = () => (
   <ToolFrame
@@ -40,6 +35,7 @@ const Body = ({ work, setWork }) => {
   const [selected, setSelected] = useState();
   const [isInvestigating, setInvestigating] = useState(false);
   const featuresTop = useRef(0);
+  const isDescriptionDue = useRef(false);
   const graph = useGraph(work);
   const control = useWindowControl(work.edges, setWork);
   const audio = useAudioGraph({
@@ -57,10 +53,18 @@ const Body = ({ work, setWork }) => {
     (key) => {
       setSelected(key);
       setInvestigating(true);
+      isDescriptionDue.current = true;
       scrollRef.current.scrollTo({ y: featuresTop.current, animated: false });
     },
     [scrollRef],
   );
+
+  // Waits a render, so that it is the newly selected curve that is spoken.
+  useEffect(() => {
+    if (!isDescriptionDue.current) return;
+    isDescriptionDue.current = false;
+    audio.run("describe");
+  });
 
   const canvas = (
     <Canvas
@@ -72,17 +76,16 @@ const Body = ({ work, setWork }) => {
   );
 
   return (
-    <Split canvas={canvas} audio={audio}>
+    <Split canvas={canvas} toolbar={<PlayAudioGraph audio={audio} />}>
       <Tabs tab={tab} onChange={setTab} />
       {tab === "functions" && (
-        <>
-          <FunctionList
-            graph={graph}
-            setWork={setWork}
-            onInvestigate={investigate}
-          />
+        <FunctionList
+          graph={graph}
+          setWork={setWork}
+          onInvestigate={investigate}
+        >
           <SliderList sliders={graph.sliders} setWork={setWork} />
-        </>
+        </FunctionList>
       )}
       {tab === "table" && (
         <ValueTable graph={graph} table={work.table} setWork={setWork} />
@@ -99,51 +102,5 @@ const Body = ({ work, setWork }) => {
         <AudioGraph audio={audio} />
       </View>
     </Split>
-  );
-};
-
-const Tabs = ({ tab, onChange }) => {
-  const { t } = useTranslation();
-  return (
-    <Choice
-      hideLabel
-      label={t("graph.show")}
-      value={tab}
-      options={TABS.map((value) => ({
-        value,
-        label: t(`graph.tabs.${value}`),
-      }))}
-      onChange={onChange}
-    />
-  );
-};
-
-/** The canvas above the panel, or beside it where there is the width. */
-const Split = ({ canvas, audio, children }) => {
-  const { scrollRef } = useDock();
-  const { grid } = useColours();
-  const [isWide, setWide] = useState(false);
-  const measure = ({ nativeEvent: { layout } }) =>
-    setWide(layout.width >= SIDE_BY_SIDE_WIDTH && layout.width > layout.height);
-
-  return (
-    <View style={[styles.split, isWide && styles.wide]} onLayout={measure}>
-      {canvas}
-      <View
-        style={[
-          isWide ? styles.panelBeside : styles.panelBelow,
-          { borderColor: grid },
-        ]}
-      >
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.panel}
-        >
-          <PlayAudioGraph audio={audio} />
-          {children}
-        </ScrollView>
-      </View>
-    </View>
   );
 };

@@ -6,13 +6,25 @@ const LEGEND_WIDTH = 64;
 const across = { flexDirection: "row", alignItems: "center" };
 
 export const styles = StyleSheet.create({
-  split: { flex: 1 },
   wide: { flexDirection: "row" },
   panelBelow: { flex: 1.15, borderTopWidth: 1 },
-  panelBeside: { width: "45%", maxWidth: 420, borderLeftWidth: 1 },
-  panel: { gap: HALF, padding: HALF, paddingBottom: GAP },
+  panelBeside: { width: "44%", maxWidth: 420, borderLeftWidth: 1 },
+  folded: { display: "none" },
+  fold: { position: "absolute", top: HALF, right: HALF },
+  toolbar: { padding: HALF, paddingBottom: 4 },
+  panel: { gap: HALF, paddingHorizontal: HALF, paddingBottom: GAP },
 
-  canvas: { flex: 1 },
+  tabs: { flexDirection: "row", flexWrap: "wrap" },
+  tab: {
+    flexGrow: 1,
+    alignItems: "center",
+    paddingHorizontal: 2,
+    paddingBottom: 2,
+    borderRadius: 0,
+    borderBottomWidth: 1,
+  },
+  chosenTab: { paddingBottom: 0, borderBottomWidth: 3 },
+
   dragged: { flex: 1, touchAction: "none" },
   angle: {
     position: "absolute",
@@ -49,5 +61,5 @@ export const styles = StyleSheet.create({
   point: { flexDirection: "row", alignItems: "flex-end" },
 
   tableRow: { flexDirection: "row", borderBottomWidth: 1 },
-  cell: { justifyContent: "center", padding: 4 },
+  cell: { flexGrow: 1, justifyContent: "center", padding: 4 },
 });

@@ -1,5 +1,5 @@
 import Slider from "@react-native-community/slider";
-import { memo, useState } from "react";
+import { memo, useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton, Stack, Text } from "../../components/controls/index.js";
@@ -27,25 +27,32 @@ export const SliderList = ({ sliders, setWork }) =>
     <SliderRow key={slider.name} {...slider} setWork={setWork} />
   ));
 
+// A sliding thumb renders its row every frame, and the buttons need not follow.
+const SteadyButton = memo(IconButton);
+
 const SliderRow = memo(function SliderRow({ setWork, ...slider }) {
   const { t } = useTranslation();
   const { brand, border } = useColours();
   const { decimal, speak } = useMaths();
   const [isSetting, setSetting] = useState(false);
+  const latest = useRef();
   const { name } = slider;
-  const [position, last] = [positionOf(slider), stepCount(slider)];
-  const shown = (which) => decimal(exactValueOf(which), ALL_DIGITS);
-  const value = shown(slider);
+  const value = decimal(exactValueOf(slider), ALL_DIGITS);
+  const spoken = speak(value.expr);
   const store = (next) =>
     setWork(({ sliders }) => ({ sliders: withItem(sliders, next) }));
 
-  const stepBy = (steps) => {
-    const next = slideTo(slider, Math.min(last, Math.max(0, position + steps)));
-    store(next);
-    announce(
-      speak(Expr.node("equation", Expr.variable(name), shown(next).expr)),
-    );
-  };
+  useEffect(() => {
+    latest.current = (steps) => {
+      const next = slideTo(slider, positionOf(slider) + steps);
+      const { expr } = decimal(exactValueOf(next), ALL_DIGITS);
+      store(next);
+      announce(speak(Expr.node("equation", Expr.variable(name), expr)));
+    };
+  });
+  const decrease = useCallback(() => latest.current(-1), []);
+  const increase = useCallback(() => latest.current(1), []);
+  const toggleSetting = useCallback(() => setSetting((now) => !now), []);
 
   return (
     <Stack>
@@ -54,37 +61,37 @@ const SliderRow = memo(function SliderRow({ setWork, ...slider }) {
           {`${name} = ${value.text.replace("-", "−")}`}
         </Text>
         <View style={styles.sliderControls}>
-          <IconButton
+          <SteadyButton
             icon="minus"
             label={t("graph.decrease", { name })}
-            onPress={() => stepBy(-1)}
+            onPress={decrease}
           />
           <Slider
             aria-label={name}
             aria-valuemin={slider.min}
             aria-valuemax={slider.max}
             aria-valuenow={slider.value}
-            aria-valuetext={speak(value.expr)}
-            accessibilityValue={{ text: speak(value.expr) }}
-            maximumValue={last}
+            aria-valuetext={spoken}
+            accessibilityValue={{ text: spoken }}
+            maximumValue={stepCount(slider)}
             step={1}
-            value={position}
+            value={positionOf(slider)}
             thumbTintColor={brand}
             minimumTrackTintColor={brand}
             maximumTrackTintColor={border}
             style={styles.track}
-            onValueChange={(next) => store(slideTo(slider, Math.round(next)))}
+            onValueChange={(next) => store(slideTo(slider, next))}
           />
-          <IconButton
+          <SteadyButton
             icon="plus"
             label={t("graph.increase", { name })}
-            onPress={() => stepBy(1)}
+            onPress={increase}
           />
-          <IconButton
+          <SteadyButton
             icon={isSetting ? "chevron-up" : "tune-variant"}
             label={t("graph.sliderSettings", { name })}
             aria-expanded={isSetting}
-            onPress={() => setSetting(!isSetting)}
+            onPress={toggleSetting}
           />
         </View>
       </View>

@@ -1,31 +1,58 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Button, Row, Stack, Text } from "../../components/controls/index.js";
 import { formsOf } from "../../components/maths/formsOf.js";
 import { Maths } from "../../components/maths/Maths.js";
 import { useMaths } from "../../components/maths/useMaths.js";
-import { Expr } from "../../engine/index.js";
+import { Expr, toText } from "../../engine/index.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Graph.style.js";
 import { NumberFields } from "./NumberFields.js";
 import { tabulate } from "./tabulate.js";
 
 const X = Expr.variable("x");
-const CELL_WIDTH = 104;
+const COLUMN_WIDTHS = { number: 52, words: 96, decimal: 116 };
 const UNDEFINED = ["domain", "divisionByZero"];
+
+const isShort = (expr) => toText(expr).length <= 4;
+
+const widthOf = ({ forms: [main, decimal] }) => {
+  if (!main) return COLUMN_WIDTHS.words;
+  const isNarrow = isShort(main.expr) && decimal?.prefix !== "≈";
+  return isNarrow ? COLUMN_WIDTHS.number : COLUMN_WIDTHS.decimal;
+};
+
+/** The table's cells, each an `outcome` with the `forms` to show it in. */
+const cellsOf = ({ rows, prefersDecimal }) =>
+  rows.map(({ x, values }) =>
+    [x, ...values].map((outcome) => ({
+      outcome,
+      forms: formsOf({
+        ...outcome,
+        prefersDecimal: prefersDecimal || outcome.prefersDecimal,
+      }),
+    })),
+  );
 
 export const ValueTable = ({ graph: { curves, options }, table, setWork }) => {
   const { t } = useTranslation();
   const { grid } = useColours();
   const [page, setPage] = useState(0);
-  const { rows, prefersDecimal, ...failures } = useMemo(
-    () => tabulate({ curves, options }, table, page),
-    [curves, options, table, page],
-  );
+  const { fontScale } = useWindowDimensions();
+  const { rows, start, step } = useMemo(() => {
+    const values = tabulate({ curves, options }, table, page);
+    return { ...values, rows: cellsOf(values) };
+  }, [curves, options, table, page]);
   const headings = [X, ...curves.map(({ input }) => input)];
   const rowStyle = [styles.tableRow, { borderColor: grid }];
-  const cellStyle = [styles.cell, { width: `${100 / headings.length}%` }];
+  const cellStyles = headings.map((_, column) => {
+    const widths = rows.map((cells) => widthOf(cells[column]));
+    return [
+      styles.cell,
+      { width: Math.max(COLUMN_WIDTHS.number, ...widths) * fontScale },
+    ];
+  });
 
   return (
     <Stack>
@@ -37,27 +64,24 @@ export const ValueTable = ({ graph: { curves, options }, table, setWork }) => {
         <View
           role="table"
           aria-label={t("graph.tabs.table")}
-          style={[styles.stretch, { width: headings.length * CELL_WIDTH }]}
+          style={styles.stretch}
         >
           <View role="row" style={rowStyle}>
             {headings.map((expr, column) => (
-              <View key={column} role="columnheader" style={cellStyle}>
+              <View key={column} role="columnheader" style={cellStyles[column]}>
                 <Maths expr={expr} size={16} bold />
               </View>
             ))}
           </View>
-          {rows.map(({ x, values }, row) => (
+          {rows.map((cells, row) => (
             <View key={row} role="row" style={rowStyle}>
-              {[x, ...values].map((outcome, column) => (
+              {cells.map((cell, column) => (
                 <Cell
                   key={column}
                   heading={headings[column]}
-                  outcome={{
-                    ...outcome,
-                    prefersDecimal: prefersDecimal || outcome.prefersDecimal,
-                  }}
+                  {...cell}
                   angle={options.angle}
-                  style={cellStyle}
+                  style={cellStyles[column]}
                 />
               ))}
             </View>
@@ -81,7 +105,7 @@ export const ValueTable = ({ graph: { curves, options }, table, setWork }) => {
       <NumberFields
         texts={table}
         labelOf={(key) => t(`graph.table.${key}`)}
-        failures={failures}
+        failures={{ start, step }}
         onChange={(next) => {
           setPage(0);
           setWork({ table: next });
@@ -92,10 +116,9 @@ export const ValueTable = ({ graph: { curves, options }, table, setWork }) => {
 };
 
 // A phone's screen reader knows no tables, so each cell names its column.
-const Cell = ({ heading, outcome, angle, style }) => {
+const Cell = ({ heading, outcome, forms: [main, decimal], angle, style }) => {
   const { t } = useTranslation();
   const { speak, explain } = useMaths(angle);
-  const [main, decimal] = formsOf(outcome);
   const missing = () => {
     if (UNDEFINED.includes(outcome.error)) return t("graph.undefined");
     return outcome.error === "doesNotExist"

@@ -9,6 +9,8 @@ import { DASHES } from "../../theme.js";
 import { exactValueOf } from "./sliders.js";
 
 const X = Expr.variable("x");
+// Each frame works a formula out hundreds of times.
+const MAX_NODES = 3000;
 const [SOLID, ...BROKEN] = Object.keys(DASHES);
 const DERIVATIVE_DASHES = [...BROKEN, SOLID];
 
@@ -33,6 +35,8 @@ const curveOf = ({ entry, name, written }, order, options) => {
   const input = applied(name, order);
   const outcome = resolve(input, options);
   if (!outcome.exact) return { failure: outcome };
+  const valueAt = compile(outcome.exact, ["x"], MAX_NODES);
+  if (!valueAt) return { failure: { error: "tooLarge", reason: "tooLong" } };
   return {
     key: entry.name + PRIMES[order],
     title: `${name}${PRIMES[order]}(x)`,
@@ -41,7 +45,7 @@ const curveOf = ({ entry, name, written }, order, options) => {
     ...(order === 0 && { formula: written, ...typedDerivative(written) }),
     input,
     expr: outcome.exact,
-    valueAt: compile(outcome.exact),
+    valueAt,
     look: { colour: entry.colour, dash: entry.dashStyle, isThin: order > 0 },
   };
 };

@@ -29,12 +29,15 @@ export const slidersFor = (letters, stored) =>
       stored.find((slider) => slider.name === name) ?? { name, ...STANDARD },
   );
 
+const nearestPosition = (slider, steps) =>
+  Math.min(stepCount(slider), Math.max(0, Math.round(steps)));
+
 /** The k of the nearest min + k × step that the slider can reach. */
-export const positionOf = (slider) => {
-  const steps = stepsBetween(slider.min, slider.value, slider.step);
-  const nearest = Math.round(Rational.toNumber(steps));
-  return Math.min(stepCount(slider), Math.max(0, nearest));
-};
+export const positionOf = (slider) =>
+  nearestPosition(
+    slider,
+    Rational.toNumber(stepsBetween(slider.min, slider.value, slider.step)),
+  );
 
 const valueAt = ({ min, step }, position) =>
   Rational.add(
@@ -47,7 +50,7 @@ export const exactValueOf = (slider) =>
 
 export const slideTo = (slider, position) => ({
   ...slider,
-  value: Rational.toNumber(valueAt(slider, position)),
+  value: Rational.toNumber(valueAt(slider, nearestPosition(slider, position))),
 });
 
 /** The settings as they are typed into their fields. */

@@ -19,20 +19,22 @@ export const useDragging = (window, onDrop) => {
       y: pageY - gesture.current.top,
     }));
 
-  const begin = (event) => {
-    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
-    const [left, top] = [pageX - locationX, pageY - locationY];
-    gesture.current = { left, top, start: window, now: window };
+  const changeGrip = (event) => {
+    gesture.current.start = gesture.current.now;
     gesture.current.fingers = fingersOf(event);
   };
 
+  const begin = (event) => {
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    const [left, top] = [pageX - locationX, pageY - locationY];
+    gesture.current = { left, top, now: window };
+    changeGrip(event);
+  };
+
   const follow = (event) => {
-    const { start, now, fingers } = gesture.current;
+    const { start, fingers } = gesture.current;
     const moved = fingersOf(event);
-    if (moved.length !== fingers.length) {
-      Object.assign(gesture.current, { start: now, fingers: moved });
-      return;
-    }
+    if (moved.length !== fingers.length) return;
     gesture.current.now = moveWindow(
       start,
       moveOfFingers(fingers, moved, size),
@@ -52,6 +54,8 @@ export const useDragging = (window, onDrop) => {
       onStartShouldSetResponder: always,
       onResponderTerminationRequest: never,
       onResponderGrant: begin,
+      onResponderStart: changeGrip,
+      onResponderEnd: changeGrip,
       onResponderMove: follow,
       onResponderRelease: drop,
       onResponderTerminate: drop,

@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { announce } from "../../device/announce";
@@ -15,17 +16,22 @@ export const useWindowControl = (edges, setWork) => {
   const { t } = useTranslation();
   const { speak } = useMaths();
 
-  const run = (command) => {
-    const next = MOVES[command]
-      ? edgesFor(moveWindow(readWindow(edges).window, MOVES[command]), edges)
-      : STANDARD_EDGES;
-    const spoken = Object.entries(next).map(([edge, text]) => [
-      edge,
-      speak(parse(text, { language: "neutral" }).exact),
-    ]);
-    setWork({ edges: next });
-    announce(t("graph.windowNow", Object.fromEntries(spoken)));
-  };
+  return useMemo(() => {
+    const run = (command) => {
+      const next = MOVES[command]
+        ? edgesFor(moveWindow(readWindow(edges).window, MOVES[command]), edges)
+        : STANDARD_EDGES;
+      const spoken = Object.entries(next).map(([edge, text]) => [
+        edge,
+        speak(parse(text, { language: "neutral" }).exact),
+      ]);
+      setWork({ edges: next });
+      announce(t("graph.windowNow", Object.fromEntries(spoken)));
+    };
 
-  return { run, show: (window) => setWork({ edges: edgesFor(window, edges) }) };
+    return {
+      run,
+      show: (window) => setWork({ edges: edgesFor(window, edges) }),
+    };
+  }, [edges, setWork, speak, t]);
 };

@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Heading, Notice } from "../../components/controls/index.js";
+import { Result } from "../../components/maths/Result.js";
+import { useMaths } from "../../components/maths/useMaths.js";
+import { styles } from "./Economics.style.js";
+
+/** One group of results, and the `verdict` that explains or replaces them. */
+export const Answer = ({
+  name,
+  isLong,
+  results = [],
+  verdict,
+  values = {},
+}) => {
+  const { t } = useTranslation();
+  const { print } = useMaths();
+  const printed = Object.entries(values).map(([key, expr]) => [
+    key,
+    print(expr).replace("-", "−"),
+  ]);
+  return (
+    <View style={verdict || isLong ? styles.longAnswer : styles.answer}>
+      <Heading level={2} variant="heading3">
+        {t(`economics.groups.${name}`)}
+      </Heading>
+      {results.map(({ key, outcome }, index) => (
+        <Result
+          key={index}
+          label={t(`economics.results.${key}`)}
+          outcome={outcome}
+        />
+      ))}
+      {verdict && (
+        <Notice style={styles.verdict}>
+          {t(`economics.verdicts.${verdict}`, Object.fromEntries(printed))}
+        </Notice>
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { IconButton } from "../../components/controls/index.js";
+import { useDock } from "../../components/field/dock.js";
+import { useColours } from "../../theme.js";
+import { styles } from "./Graph.style.js";
+
+const SIDE_BY_SIDE_WIDTH = 540;
+
+/** The canvas above a scrolling panel, or beside one that can be folded away. */
+export const Split = ({ canvas, toolbar, children }) => {
+  const { t } = useTranslation();
+  const { scrollRef, keepInView } = useDock();
+  const { grid, page, border } = useColours();
+  const [isWide, setWide] = useState(false);
+  const [wantsRoom, setWantsRoom] = useState(false);
+  const isFolded = isWide && wantsRoom;
+  const measure = ({ nativeEvent: { layout } }) =>
+    setWide(layout.width >= SIDE_BY_SIDE_WIDTH && layout.width > layout.height);
+
+  return (
+    <View style={[styles.grow, isWide && styles.wide]} onLayout={measure}>
+      <View style={styles.grow}>
+        {canvas}
+        {isWide && (
+          <IconButton
+            command="graph.fullWidth"
+            icon={isFolded ? "chevron-double-left" : "chevron-double-right"}
+            label={t(isFolded ? "graph.showPanel" : "graph.fullWidth")}
+            style={[
+              styles.fold,
+              styles.outlined,
+              { backgroundColor: page, borderColor: border },
+            ]}
+            onPress={() => setWantsRoom(!wantsRoom)}
+          />
+        )}
+      </View>
+      <View
+        style={[
+          isWide ? styles.panelBeside : styles.panelBelow,
+          isFolded && styles.folded,
+          { borderColor: grid },
+        ]}
+      >
+        <View style={styles.toolbar}>{toolbar}</View>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.panel}
+          onLayout={keepInView}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </View>
+  );
+};

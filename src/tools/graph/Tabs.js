@@ -1,0 +1,37 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text, Touchable } from "../../components/controls/index.js";
+import { useColours } from "../../theme.js";
+import { styles } from "./Graph.style.js";
+
+export const TABS = ["functions", "table", "points", "window"];
+
+/** Narrower than a Choice, so that the panel leaves the canvas its room. */
+export const Tabs = memo(function Tabs({ tab, onChange }) {
+  const { t } = useTranslation();
+  const { brand, grid } = useColours();
+  return (
+    <View role="tablist" aria-label={t("graph.show")} style={styles.tabs}>
+      {TABS.map((name) => (
+        <Touchable
+          key={name}
+          role="tab"
+          command={`graph.tabs.${name}`}
+          label={t(`graph.tabs.${name}`)}
+          aria-selected={name === tab}
+          style={[
+            styles.tab,
+            { borderColor: grid },
+            name === tab && [styles.chosenTab, { borderColor: brand }],
+          ]}
+          onPress={() => onChange(name)}
+        >
+          <Text colour={name === tab ? "brand" : "text"}>
+            {t(`graph.tabs.${name}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+});
