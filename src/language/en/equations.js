@@ -1,1 +1,36 @@
-export const equations = {};
+export const equations = {
+  equation: "Equation {{number}}",
+  add: "Add equation",
+  remove: "Remove equation {{number}}",
+  removed: "Equation removed",
+  hint: "Type an equation in any letter. Add more equations to solve a system.",
+  or: "or",
+  counter: "{{name}} is any whole number",
+  free_one: "{{names}} can be any number",
+  free_other: "{{names}} can be any numbers",
+  angle: "Angles",
+  angles: { rad: "Radians", deg: "Degrees" },
+  interval: {
+    one: "{{name}} is {{first}}",
+    both: "{{name}} is {{first}} and {{second}}",
+    atLeast: "at least {{end}}",
+    above: "greater than {{end}}",
+    atMost: "at most {{end}}",
+    below: "less than {{end}}",
+  },
+  verdicts: {
+    some_one: "{{count}} solution",
+    some_other: "{{count}} solutions",
+    none: "No real solutions",
+    all: "True for every number",
+    many: "Infinitely many solutions",
+    unlisted: "Infinitely many solutions",
+    unsolved: "No exact solution found",
+  },
+  notes: {
+    none: "It is proven that no number fits.",
+    all: "There are infinitely many solutions.",
+    unlisted: "The app cannot write them all down.",
+    unsolved: "There may still be solutions.",
+  },
+};

@@ -1,1 +1,36 @@
-export const equations = {};
+export const equations = {
+  equation: "Vergelijking {{number}}",
+  add: "Vergelijking toevoegen",
+  remove: "Vergelijking {{number}} verwijderen",
+  removed: "Vergelijking verwijderd",
+  hint: "Typ een vergelijking met een letter naar keuze. Voeg vergelijkingen toe om een stelsel op te lossen.",
+  or: "of",
+  counter: "{{name}} is een geheel getal",
+  free_one: "{{names}} kan elk getal zijn",
+  free_other: "{{names}} kunnen elk getal zijn",
+  angle: "Hoeken",
+  angles: { rad: "Radialen", deg: "Graden" },
+  interval: {
+    one: "{{name}} is {{first}}",
+    both: "{{name}} is {{first}} en {{second}}",
+    atLeast: "minstens {{end}}",
+    above: "groter dan {{end}}",
+    atMost: "hoogstens {{end}}",
+    below: "kleiner dan {{end}}",
+  },
+  verdicts: {
+    some_one: "{{count}} oplossing",
+    some_other: "{{count}} oplossingen",
+    none: "Geen reële oplossingen",
+    all: "Waar voor elk getal",
+    many: "Oneindig veel oplossingen",
+    unlisted: "Oneindig veel oplossingen",
+    unsolved: "Geen exacte oplossing gevonden",
+  },
+  notes: {
+    none: "Het is bewezen dat geen enkel getal voldoet.",
+    all: "Er zijn oneindig veel oplossingen.",
+    unlisted: "De app kan ze niet allemaal opschrijven.",
+    unsolved: "Er kunnen toch oplossingen zijn.",
+  },
+};

@@ -1,0 +1,1 @@
+export { Algebra as default } from "../tools/algebra/Algebra.js";

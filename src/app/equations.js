@@ -1,0 +1,1 @@
+export { Equations as default } from "../tools/equations/Equations.js";

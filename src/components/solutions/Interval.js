@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { intervalParts, speakInterval } from "../../language/intervals.js";
+import { Row, Text, Touchable, useCopy } from "../controls/index.js";
+import { Maths } from "../maths/Maths.js";
+import { styles } from "./Interval.style.js";
+import { useMaths } from "../maths/useMaths.js";
+
+const isText = (part) => typeof part === "string";
+
+/** One of the engine's intervals as a bold inequality, which copies on a tap. */
+export const Interval = ({ name, interval, angle }) => {
+  const { t } = useTranslation();
+  const { print, speak } = useMaths(angle);
+  const copy = useCopy();
+  const parts = intervalParts(name, interval);
+
+  return (
+    <Touchable
+      label={speakInterval(name, interval, speak, t)}
+      accessibilityHint={t("maths.copy")}
+      onPress={() =>
+        copy(parts.map((it) => (isText(it) ? it : print(it))).join(" "))
+      }
+    >
+      <Row>
+        {parts.map((part, i) =>
+          isText(part) ? (
+            <Text key={i} style={styles.relation}>
+              {part}
+            </Text>
+          ) : (
+            <Maths key={i} expr={part} angle={angle} size={24} bold isSilent />
+          ),
+        )}
+      </Row>
+    </Touchable>
+  );
+};

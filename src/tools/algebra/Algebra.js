@@ -1,0 +1,113 @@
+import { useMemo, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Choice,
+  Notice,
+  Stack,
+  Text,
+} from "../../components/controls/index.js";
+import { MathField } from "../../components/field/MathField.js";
+import { useSpokenAfterPause } from "../../components/field/useSpokenAfterPause.js";
+import { ToolFrame } from "../../components/frame/ToolFrame.js";
+import {
+  AngleChoice,
+  usesAngles,
+} from "../../components/solutions/AngleChoice.js";
+import { Result } from "../../components/maths/Result.js";
+import { useMaths } from "../../components/maths/useMaths.js";
+import { Comparison } from "./Comparison.js";
+import { initialWork, OPERATIONS, schema } from "./work.js";
+import { fieldsOf, notesOn, workOut } from "./workOut.js";
+
+const EXAMPLES = {
+  expand: { first: "(2x−3)²" },
+  factor: { first: "x²−5x+6" },
+  compare: { first: "(x+3)²", second: "x²+9" },
+};
+
+export const Algebra = () => (
+  <ToolFrame
+    toolId="algebra"
+    schema={schema}
+    initialWork={initialWork}
+    body={Body}
+  />
+);
+
+const Body = ({ work, setWork }) => {
+  const { t } = useTranslation();
+  const lastField = useRef(null);
+  const { operation, angle } = work;
+  const { outcome, failure, field } = useMemo(() => workOut(work), [work]);
+  const fields = fieldsOf(operation);
+  const last = fields[fields.length - 1];
+
+  return (
+    <>
+      <Choice
+        label={t("algebra.operation")}
+        hideLabel
+        value={operation}
+        options={OPERATIONS.map((value) => ({
+          value,
+          command: `algebra.${value}`,
+          label: t(`algebra.${value}`),
+        }))}
+        onChange={(chosen) => setWork({ operation: chosen })}
+      />
+      <Stack>
+        {fields.map((name) => (
+          <MathField
+            key={name}
+            ref={name === last ? lastField : undefined}
+            label={t(`algebra.fields.${name}`)}
+            hideLabel
+            placeholder={EXAMPLES[operation][name]}
+            keys="formula"
+            value={work[name]}
+            failure={name === field ? failure : undefined}
+            onChange={(text) => setWork({ [name]: text })}
+            onSubmit={
+              name === last ? undefined : () => lastField.current.focus()
+            }
+          />
+        ))}
+        {usesAngles(fields.map((name) => work[name])) && (
+          <AngleChoice
+            hideLabel
+            value={angle}
+            onChange={(chosen) => setWork({ angle: chosen })}
+          />
+        )}
+      </Stack>
+      {!failure && <Outcome {...{ operation, outcome, angle }} />}
+    </>
+  );
+};
+
+const Outcome = ({ operation, outcome, angle }) => {
+  const { t } = useTranslation();
+  if (!outcome)
+    return <Text colour="muted">{t(`algebra.hints.${operation}`)}</Text>;
+  if (outcome.noExactAnswer)
+    return <Notice>{t(`algebra.cannot.${operation}`)}</Notice>;
+  if (outcome.error) return <Result outcome={outcome} />;
+  const Shown = operation === "compare" ? Comparison : Rewritten;
+  return <Shown outcome={outcome} angle={angle} />;
+};
+
+const Rewritten = ({ outcome, angle }) => {
+  const { t } = useTranslation();
+  const { speak } = useMaths(angle);
+  const notes = notesOn(outcome).map((note) => t(`algebra.notes.${note}`));
+  useSpokenAfterPause([speak(outcome.exact, "="), ...notes].join(". "));
+
+  return (
+    <Stack>
+      <Result outcome={outcome} angle={angle} />
+      {notes.map((note) => (
+        <Text key={note}>{note}</Text>
+      ))}
+    </Stack>
+  );
+};

@@ -1,0 +1,67 @@
+import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Row, Text } from "../../components/controls/index.js";
+import { useSpokenAfterPause } from "../../components/field/useSpokenAfterPause.js";
+import { Interval } from "../../components/solutions/Interval.js";
+import { Result } from "../../components/maths/Result.js";
+import { useMaths } from "../../components/maths/useMaths.js";
+import {
+  alternativesOf,
+  freedomOf,
+  headingOf,
+  speakAnswer,
+} from "./describeAnswer.js";
+import { styles } from "./Equations.style.js";
+
+export const Answer = ({ answer, angle }) => {
+  const { t } = useTranslation();
+  const { speak } = useMaths(angle);
+  const { verdict, unknowns, prefersDecimal } = answer;
+  const alternatives = alternativesOf(answer);
+  useSpokenAfterPause(speakAnswer(answer, speak, t));
+
+  if (alternatives.length === 0)
+    return (
+      <View>
+        <Text style={styles.verdict}>{headingOf(answer, t)}</Text>
+        <Text variant="small">{t(`equations.notes.${verdict}`)}</Text>
+      </View>
+    );
+
+  return (
+    <View>
+      <Text variant="label">{headingOf(answer, t)}</Text>
+      {alternatives.map(({ interval, ...solution }, i) => (
+        <Fragment key={i}>
+          {i > 0 && <Text variant="small">{t("equations.or")}</Text>}
+          {interval ? (
+            <Interval name={unknowns[0]} interval={interval} angle={angle} />
+          ) : (
+            <Solution {...solution} {...{ prefersDecimal, angle }} />
+          )}
+        </Fragment>
+      ))}
+    </View>
+  );
+};
+
+const Solution = ({ values, prefersDecimal, angle, ...family }) => {
+  const { t } = useTranslation();
+  const freedom = freedomOf(family, t);
+
+  return (
+    <Row style={styles.solution}>
+      {Object.entries(values).map(([name, exact]) => (
+        <View key={name} style={styles.value}>
+          <Result
+            name={name}
+            outcome={{ exact, prefersDecimal }}
+            angle={angle}
+          />
+        </View>
+      ))}
+      {Boolean(freedom) && <Text style={styles.value}>{freedom}</Text>}
+    </Row>
+  );
+};

@@ -1,0 +1,117 @@
+import { useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+  Button,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+  useNotify,
+} from "../../components/controls/index.js";
+import { MathField } from "../../components/field/MathField.js";
+import { ToolFrame } from "../../components/frame/ToolFrame.js";
+import {
+  AngleChoice,
+  usesAngles,
+} from "../../components/solutions/AngleChoice.js";
+import { Result } from "../../components/maths/Result.js";
+import { Answer } from "./Answer.js";
+import { styles } from "./Equations.style.js";
+import { solveLines } from "./solveLines.js";
+import { initialWork, MOST_EQUATIONS, schema } from "./work.js";
+
+export const Equations = () => (
+  <ToolFrame
+    toolId="equations"
+    schema={schema}
+    initialWork={initialWork}
+    body={Body}
+  />
+);
+
+const Body = ({ work, setWork }) => {
+  const { t } = useTranslation();
+  const notify = useNotify();
+  const fields = useRef([]);
+  const [addedLine, setAddedLine] = useState();
+  const { equations, angle } = work;
+  const answer = useMemo(
+    () => solveLines({ equations, angle }),
+    [equations, angle],
+  );
+  const isSystem = equations.length > 1;
+
+  const change = (line, text) =>
+    setWork((now) => ({
+      equations: now.equations.map((old, i) => (i === line ? text : old)),
+    }));
+
+  const add = () => {
+    setAddedLine(equations.length);
+    setWork({ equations: [...equations, ""] });
+  };
+
+  const remove = (line) => {
+    setAddedLine(undefined);
+    setWork({ equations: equations.filter((_, i) => i !== line) });
+    if (equations[line].trim())
+      notify(t("equations.removed"), { undo: () => setWork({ equations }) });
+  };
+
+  return (
+    <>
+      <Stack>
+        {equations.map((text, line) => (
+          <View key={line} style={styles.line}>
+            <MathField
+              ref={(field) => void (fields.current[line] = field)}
+              label={t("equations.equation", { number: line + 1 })}
+              hideLabel
+              placeholder={isSystem ? undefined : "x²−5x+6=0"}
+              keys="formula"
+              autoFocus={line === addedLine}
+              style={styles.field}
+              value={text}
+              failure={line === answer.line ? answer.failure : undefined}
+              onChange={(typed) => change(line, typed)}
+              onSubmit={
+                line + 1 < equations.length
+                  ? () => fields.current[line + 1].focus()
+                  : undefined
+              }
+            />
+            {isSystem && (
+              <IconButton
+                icon="close"
+                label={t("equations.remove", { number: line + 1 })}
+                onPress={() => remove(line)}
+              />
+            )}
+          </View>
+        ))}
+        <Row>
+          {equations.length < MOST_EQUATIONS && (
+            <Button command="equations.add" icon="plus" onPress={add} />
+          )}
+          {usesAngles(equations) && (
+            <AngleChoice
+              hideLabel
+              value={angle}
+              onChange={(chosen) => setWork({ angle: chosen })}
+            />
+          )}
+        </Row>
+      </Stack>
+      <Outcome answer={answer} angle={angle} />
+    </>
+  );
+};
+
+const Outcome = ({ answer, angle }) => {
+  const { t } = useTranslation();
+  if (answer.verdict) return <Answer answer={answer} angle={angle} />;
+  if (!answer.failure) return <Text colour="muted">{t("equations.hint")}</Text>;
+  // A failure in one line shows under its field.
+  return answer.line === undefined && <Result outcome={answer.failure} />;
+};

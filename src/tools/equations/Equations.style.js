@@ -1,0 +1,10 @@
+import { StyleSheet } from "react-native";
+import { GAP } from "../../theme.js";
+
+export const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "flex-start", gap: 4 },
+  field: { flex: 1 },
+  verdict: { fontSize: 24, fontWeight: "bold" },
+  solution: { columnGap: 1.5 * GAP, rowGap: 0 },
+  value: { maxWidth: "100%" },
+});
