@@ -27,6 +27,7 @@ export const statistics = {
   importFile: "Import file",
   paste: "Paste",
   import: "Import",
+  reading: "Reading the file…",
   restricted: "Importing is off during an assessment.",
   pasteTitle: "Paste data",
   pastedText: "Cells from a spreadsheet, or a list of numbers",

@@ -27,6 +27,7 @@ export const statistics = {
   importFile: "Importeren",
   paste: "Plakken",
   import: "Inlezen",
+  reading: "Bezig met lezen…",
   restricted: "Importeren staat uit tijdens een toets.",
   pasteTitle: "Gegevens plakken",
   pastedText: "Cellen uit een spreadsheet, of een lijst getallen",

@@ -18,6 +18,8 @@ import { Question } from "./Question.js";
 import { describeImport, hasRemarks, Report } from "./Report.js";
 import { styles } from "./transfer.style.js";
 
+const LARGE_FILE = 100_000;
+
 /** Imports a file or pasted text. Nothing changes until it has been read. */
 export const ImportButtons = ({ work, onReplace, offerUndo }) => {
   const { t, i18n } = useTranslation();
@@ -63,6 +65,8 @@ export const ImportButtons = ({ work, onReplace, offerUndo }) => {
       if (!file) return;
       if (file.size > MAX_BYTES)
         return setStep({ failure: { error: "tooLarge" } });
+      // Reading blocks the screen, for seconds if the file is large.
+      if (file.size > LARGE_FILE) notify(t("statistics.reading"));
       const bytes = await file.readBytes();
       take((options) => readTable(bytes, options), {});
     } catch {
