@@ -174,7 +174,11 @@ const COMMANDS = {
   play: (situation) => play(situation),
   nextFeature: (situation) => moveToFeature(situation, 1),
   previousFeature: (situation) => moveToFeature(situation, -1),
-  goToFeature,
+  // Silent, since sighted pupils press the rows too, in class.
+  pickFeature: (situation, index) => ({
+    ...goToFeature(situation, index),
+    plan: undefined,
+  }),
   stepRight: (situation) => step(situation, 1),
   stepLeft: (situation) => step(situation, -1),
   goTo: (situation, exact) => ({

@@ -3,7 +3,7 @@ import { breakOf, findType } from "./points.js";
 
 const NEEDS_NO_HEIGHT = ["asymptote", "jump", "verticalTangent"];
 
-const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
 /** Ends each of `parts` with a full stop, leaving out those that are absent. */
 export const sentences = (parts) =>

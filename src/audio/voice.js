@@ -65,15 +65,13 @@ export const edgeNumber = (value, resolution) => {
   return { ...edge, isRounded: Number(short) !== edge.value };
 };
 
-const DEFAULT_AXES = { x: "x", y: "y" };
-
 /**
- * `resolution` holds the smallest difference that matters on each axis. With
- * `isDetailed`, a value such as √2 is followed by its decimal.
+ * `axes` holds the name of each axis, and `resolution` the smallest difference
+ * that matters on it. With `isDetailed`, a value such as √2 is followed by its decimal.
  */
 export const createVoice = (settings) => {
-  const { t, language, angle, isWritten, isDetailed, resolution } = settings;
-  const axes = settings.axisNames ?? DEFAULT_AXES;
+  const { t, language, angle, axes, isWritten, isDetailed, resolution } =
+    settings;
   const [equals, about] = isWritten
     ? ["=", "≈"]
     : [t("speech.equals"), t("speech.approximately")];

@@ -30,6 +30,7 @@ export const voiceFor = ({ window, survey }, language, manner) =>
   createVoice({
     t: translator(language),
     language,
+    axes: { x: "x", y: "y" },
     resolution: resolutionOf(window, survey?.points),
     ...manner,
   });

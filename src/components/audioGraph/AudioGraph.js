@@ -14,7 +14,6 @@ import { styles } from "./AudioGraph.style.js";
 import { Explore, Readout } from "./Explore.js";
 import { FeatureList } from "./FeatureList.js";
 import { GoToDialog } from "./GoToDialog.js";
-import { COMMANDS } from "./useAudioGraph.js";
 
 /** Play keeps its name and the focus, so Stop is a button of its own. */
 export const PlayAudioGraph = ({ audio: { run, player }, style }) => {
@@ -48,8 +47,8 @@ export const AudioGraph = ({ audio }) => {
 
   return (
     <Stack onMagicTap={() => run("stop")}>
-      {COMMANDS.map((command) => (
-        <Key key={command} command={command} run={run} />
+      {audio.actions.map((action) => (
+        <Key key={action.name} {...action} run={run} />
       ))}
       {situation.curves.length > 1 && <CurveChoice audio={audio} />}
       {situation.curve && <FeatureList audio={audio} />}
@@ -61,17 +60,15 @@ export const AudioGraph = ({ audio }) => {
           onPress={() => setExploring(!isExploring)}
         />
       </View>
-      <Readout audio={audio} isAlwaysShown={isExploring} />
-      {isExploring && <Explore audio={audio} />}
+      {isExploring ? <Explore audio={audio} /> : <Readout audio={audio} />}
       {audio.isAskingX && <GoToDialog audio={audio} />}
     </Stack>
   );
 };
 
 /** Keys work with the buttons folded away too. */
-const Key = ({ command, run }) => {
-  const { t } = useTranslation();
-  useCommand(`audio.${command}`, () => run(command), t(`audio.${command}`));
+const Key = ({ name, label, run }) => {
+  useCommand(`audio.${name}`, () => run(name), label);
   return null;
 };
 

@@ -90,6 +90,7 @@ test("the features are also rows, in Dutch too", async () => {
   press("Minimum bij x is 0, y is min 4.");
   await wait(1000);
   expect(spoken()).toEqual(["Minimum bij x is 0, y is min 4. Punt 2 van 3."]);
+  expect(speaker.sounds).toEqual([]);
 });
 
 test("playing again reuses the file and ends the earlier sound", async () => {

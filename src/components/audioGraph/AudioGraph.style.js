@@ -7,7 +7,6 @@ export const styles = StyleSheet.create({
   start: { alignItems: "flex-start" },
   half: { flexGrow: 1, flexBasis: 140 },
   commands: { alignItems: "stretch" },
-  explore: { gap: GAP },
   readout: { padding: 12, borderRadius: RADIUS },
   feature: {
     paddingVertical: 6,
@@ -20,6 +19,7 @@ export const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    justifyContent: "flex-end",
     columnGap: GAP,
   },
   featureTitle: { flexGrow: 1, flexShrink: 1 },

@@ -16,11 +16,14 @@ import { styles } from "./AudioGraph.style.js";
 import { useLinearNames } from "./FeatureList.js";
 import { LessonsDialog } from "./LessonsDialog.js";
 
-const ICONS = {
+const MOVES = {
   previousFeature: "skip-previous",
   nextFeature: "skip-next",
   stepLeft: "chevron-left",
   stepRight: "chevron-right",
+};
+
+const OTHERS = {
   goTo: "crosshairs",
   nextCurve: "chart-bell-curve-cumulative",
   describe: "text",
@@ -32,24 +35,29 @@ const ICONS = {
 
 const SWIPES = { increment: "nextFeature", decrement: "previousFeature" };
 
-export const Explore = ({ audio: { run } }) => {
+export const Explore = ({ audio }) => {
   const { t } = useTranslation();
   const [volume, setVolume] = useVolume();
   const [isLinear, setLinear] = useLinearNames();
   const [isLearning, setLearning] = useState(false);
 
+  const buttonsFor = (icons) =>
+    Object.entries(icons).map(([command, icon]) => (
+      <Button
+        key={command}
+        icon={icon}
+        label={t(`audio.${command}`)}
+        style={styles.half}
+        onPress={() => audio.run(command)}
+      />
+    ));
+
   return (
-    <Stack style={styles.explore}>
+    <Stack>
+      <Row style={styles.commands}>{buttonsFor(MOVES)}</Row>
+      <Readout audio={audio} isAlwaysShown />
       <Row style={styles.commands}>
-        {Object.entries(ICONS).map(([command, icon]) => (
-          <Button
-            key={command}
-            icon={icon}
-            label={t(`audio.${command}`)}
-            style={styles.half}
-            onPress={() => run(command)}
-          />
-        ))}
+        {buttonsFor(OTHERS)}
         <Button
           icon="ear-hearing"
           label={t("audio.learn")}

@@ -1,7 +1,7 @@
-import { useState } from "react";
+import { memo, useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { partsOf, sentenceOf } from "../../audio/sentences.js";
+import { capitalised, partsOf, sentenceOf } from "../../audio/sentences.js";
 import { notesOf } from "../../audio/summary.js";
 import { formsOfNumber } from "../../audio/voice.js";
 import { Expr } from "../../engine/index.js";
@@ -18,6 +18,12 @@ const FINER = 100;
 
 export const useLinearNames = () => usePreference("linearFeatures", false);
 
+/** One voice for what is shown, and one for what a screen reader gets. */
+const voicesOf = (voiceOf, isLinear) => ({
+  written: voiceOf({ isWritten: true }),
+  named: voiceOf({ isWritten: isLinear, isDetailed: true }),
+});
+
 /** No platform guarantees that speech arrives, so every feature also has a row. */
 export const FeatureList = ({ audio }) => {
   const { t } = useTranslation();
@@ -25,8 +31,15 @@ export const FeatureList = ({ audio }) => {
   const [isLinear] = useLinearNames();
   const { situation, voiceOf, angle, run } = audio;
   const { curve, survey, cursor } = situation;
-  const written = voiceOf({ isWritten: true });
-  const named = voiceOf({ isWritten: isLinear, isDetailed: true });
+  const { written, named } = voicesOf(voiceOf, isLinear);
+  const latestRun = useRef(run);
+  useEffect(() => {
+    latestRun.current = run;
+  });
+  const pick = useCallback(
+    (index) => latestRun.current("pickFeature", index),
+    [],
+  );
   const points = survey?.points ?? [];
   const shown = showsAll ? points : points.slice(0, ROWS_AT_FIRST);
   const notes = (voice) =>
@@ -43,12 +56,9 @@ export const FeatureList = ({ audio }) => {
       {shown.map((point, index) => (
         <FeatureRow
           key={index}
-          label={sentenceOf(point, curve, named)}
-          parts={partsOf(point, curve, written)}
-          voice={written}
-          angle={angle}
+          {...{ point, index, curve, angle, voiceOf, isLinear }}
           isCurrent={cursor?.index === index}
-          onPress={() => run("goToFeature", index)}
+          onPick={pick}
         />
       ))}
       {shown.length < points.length && (
@@ -67,10 +77,25 @@ export const FeatureList = ({ audio }) => {
   );
 };
 
-const FeatureRow = ({ parts, voice, angle, isCurrent, ...props }) => {
+// Memoised, so that a command does not typeset the whole list again.
+const FeatureRow = memo(function FeatureRow({
+  point,
+  index,
+  curve,
+  angle,
+  voiceOf,
+  isLinear,
+  isCurrent,
+  onPick,
+}) {
+  const { written: voice, named } = voicesOf(voiceOf, isLinear);
+  const parts = partsOf(point, curve, voice);
   const { grid, brand, tint } = useColours();
   const { title, clauses, remarks } = parts;
-  const details = [clauses.join(", "), ...remarks].filter(Boolean).join(". ");
+  const details = [clauses.join(", "), ...remarks]
+    .filter(Boolean)
+    .map(capitalised)
+    .join(". ");
   const look = {
     borderBottomColor: grid,
     borderLeftColor: isCurrent ? brand : "transparent",
@@ -79,7 +104,8 @@ const FeatureRow = ({ parts, voice, angle, isCurrent, ...props }) => {
 
   return (
     <Touchable
-      {...props}
+      label={sentenceOf(point, curve, named)}
+      onPress={() => onPick(index)}
       aria-current={isCurrent}
       style={[styles.feature, look]}
     >
@@ -103,7 +129,7 @@ const FeatureRow = ({ parts, voice, angle, isCurrent, ...props }) => {
       {Boolean(details) && <Text variant="small">{details}</Text>}
     </Touchable>
   );
-};
+});
 
 const Coordinate = ({ name, forms: { exact, rounded }, angle }) => {
   const look = { angle, size: VALUE_SIZE, isSilent: true };

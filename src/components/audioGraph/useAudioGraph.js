@@ -9,7 +9,7 @@ import { createVoice, resolutionOf } from "../../audio/voice.js";
 import { playheadOf } from "./playhead.js";
 
 /** In the order in which a screen reader offers them. */
-export const COMMANDS = [
+const COMMANDS = [
   "play",
   "stop",
   "nextFeature",
@@ -70,6 +70,10 @@ export const useAudioGraph = ({
   const heard = useRef({});
   const waiting = useRef(null);
 
+  const actions = useMemo(
+    () => COMMANDS.map((name) => ({ name, label: t(`audio.${name}`) })),
+    [t],
+  );
   const survey = useMemo(
     () => analysis && curves[index] && surveyOf(analysis, curves, index),
     [analysis, curves, index],
@@ -87,15 +91,20 @@ export const useAudioGraph = ({
     hasInvalidFormula,
   };
 
-  const voiceOf = (manner) =>
-    createVoice({
-      t,
-      language: i18n.language,
-      angle,
-      axisNames,
-      resolution: resolutionOf(window, survey?.points),
-      ...manner,
-    });
+  const { language } = i18n;
+  const { x = "x", y = "y" } = axisNames ?? {};
+  const voiceOf = useMemo(() => {
+    const resolution = resolutionOf(window, survey?.points);
+    return (manner) =>
+      createVoice({
+        t,
+        language,
+        angle,
+        axes: { x, y },
+        resolution,
+        ...manner,
+      });
+  }, [t, language, angle, x, y, window, survey]);
 
   const sweepingAt = () =>
     player.playing?.isSweep ? playheadOf(player.playing, window) : undefined;
@@ -174,6 +183,7 @@ export const useAudioGraph = ({
 
   return {
     situation,
+    actions,
     angle,
     player,
     voiceOf,
@@ -184,10 +194,7 @@ export const useAudioGraph = ({
     stopAsking: () => setAskingX(false),
     plotProps: {
       label: labelOf(situation, voiceOf()),
-      accessibilityActions: COMMANDS.map((name) => ({
-        name,
-        label: t(`audio.${name}`),
-      })),
+      accessibilityActions: actions,
       onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
         COMMANDS.includes(actionName) && run(actionName),
       onMagicTap: stop,

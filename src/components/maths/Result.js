@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Expr } from "../../engine/index.js";
 import { Notice, Text, Touchable, useCopy } from "../controls/index.js";
 import { formsOf } from "./formsOf.js";
 import { Maths } from "./Maths.js";
@@ -9,35 +10,44 @@ import { useMaths } from "./useMaths.js";
 
 /**
  * Any engine outcome, or `{ approximately: float }`: the value, which copies on
- * a tap, or the message. An unfinished input shows nothing yet.
+ * a tap, or the message. An unfinished input shows nothing yet. `name` is the
+ * letter that has the value; `outcome.decimalOnly` leaves out the exact form.
  */
-export const Result = ({ label, outcome, angle, size = 24 }) => {
+export const Result = ({ label, name, outcome, angle, size = 24 }) => {
   const { t } = useTranslation();
   const maths = useMaths(angle);
   const copy = useCopy();
-  const { exact, prefersDecimal, approximately } = outcome ?? {};
+  const { exact, prefersDecimal, decimalOnly, approximately } = outcome ?? {};
   const forms = useMemo(
-    () => formsOf({ exact, prefersDecimal, approximately }, t("maths.exactly")),
-    [exact, prefersDecimal, approximately, t],
+    () =>
+      formsOf(
+        { exact, prefersDecimal, decimalOnly, approximately },
+        t("maths.exactly"),
+      ),
+    [exact, prefersDecimal, decimalOnly, approximately, t],
   );
 
   if (!outcome || outcome.isUnfinished) return null;
   if (forms.length === 0)
     return (
       <Notice kind={outcome.error ? "error" : "info"}>
-        {[label, maths.explain(outcome)].filter(Boolean).join(": ")}
+        {[label ?? name, maths.explain(outcome)].filter(Boolean).join(": ")}
       </Notice>
     );
 
+  const letter = name && Expr.variable(name);
   const spoken = forms.map(({ expr, prefix }) => maths.speak(expr, prefix));
   return (
     <Touchable
-      label={[label, spoken.join(", ")].filter(Boolean).join(" ")}
+      label={[label, letter && maths.speak(letter), spoken.join(", ")]
+        .filter(Boolean)
+        .join(" ")}
       accessibilityHint={t("maths.copy")}
       onPress={() => copy(maths.print(forms[0].expr))}
     >
       <View style={styles.result}>
         {Boolean(label) && <Text style={styles.label}>{label}</Text>}
+        {letter && <Maths expr={letter} size={size} bold isSilent />}
         {forms.map((form, i) => (
           <Maths
             key={i}

@@ -15,7 +15,7 @@ test("typeset maths has one spoken name", () => {
 });
 
 test("a result is spoken with its decimal, and copies as text", async () => {
-  renderInApp(<Result label="x" outcome={evaluate("√18/2")} />);
+  renderInApp(<Result name="x" outcome={evaluate("√18/2")} />);
   const name =
     "x equals the fraction 3 times the square root of 2, end root, over 2, end fraction, approximately 2 point 1 2 1 3 2 0 3 4 4";
   fireEvent.press(screen.getByRole("button", { name }));

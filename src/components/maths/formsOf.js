@@ -10,7 +10,8 @@ const isPlainNumber = (expr) =>
     : expr.type === "number" && expr.text.length <= 15;
 
 /** What a result shows, the main form first: `[{ expr, prefix }]`. `exactly` is that word. */
-export const formsOf = ({ exact, prefersDecimal, approximately }, exactly) => {
+export const formsOf = (outcome, exactly) => {
+  const { exact, prefersDecimal, decimalOnly, approximately } = outcome;
   if (approximately !== undefined)
     return [{ expr: roundedFloat(approximately, FLOAT_DIGITS), prefix: "≈" }];
   if (!exact) return [];
@@ -24,6 +25,7 @@ export const formsOf = ({ exact, prefersDecimal, approximately }, exactly) => {
     expr: decimal.expr,
     prefix: decimal.isExact ? "=" : "≈",
   };
+  if (decimalOnly) return [decimalForm];
   if (!prefersDecimal) return [exactForm, decimalForm];
   // An equals sign after a rounded value would be false.
   return [

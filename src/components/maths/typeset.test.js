@@ -66,3 +66,8 @@ test.each([
     forms.map(({ prefix, expr }) => `${prefix} ${toText(expr)}`).join(" "),
   ).toBe(wanted);
 });
+
+test("the exact form can be left out", () =>
+  expect(formsOf({ ...evaluate("√8"), decimalOnly: true })).toMatchObject([
+    { prefix: "≈" },
+  ]));

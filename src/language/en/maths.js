@@ -65,7 +65,6 @@ export const maths = {
     roundPlaces: "The number of decimal places must be whole",
     emptyWindow: "The window must run from a lower to a higher number",
     tooManyTerms: "The answer has too many terms to show",
-    needsLetter: "Type an expression with a letter in it",
     needsEquals: "An equation needs an equals sign",
     needsUnknown: "There is no letter to solve for",
     singular: "This matrix has no inverse",

@@ -68,7 +68,6 @@ export const maths = {
     roundPlaces: "Het aantal decimalen moet een geheel getal zijn",
     emptyWindow: "Het venster moet van een lager naar een hoger getal lopen",
     tooManyTerms: "Het antwoord heeft te veel termen om te tonen",
-    needsLetter: "Typ een uitdrukking met een letter erin",
     needsEquals: "Een vergelijking heeft een isgelijkteken nodig",
     needsUnknown: "Er is geen letter om op te lossen",
     singular: "Deze matrix heeft geen inverse",

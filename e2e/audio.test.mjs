@@ -1,0 +1,109 @@
+import assert from "node:assert/strict";
+import { button, field, hear, see } from "./support/find.mjs";
+import { playedSound, recordSounds } from "./support/sound.mjs";
+import { appTest, inBothLanguages } from "./support/tests.mjs";
+
+const FEATURES = {
+  en: [
+    "Zero at x equals negative 2.",
+    "Minimum at x equals 0, y equals negative 4.",
+    "Zero at x equals 2.",
+  ],
+  nl: [
+    "Nulpunt bij x is min 2.",
+    "Minimum bij x is 0, y is min 4.",
+    "Nulpunt bij x is 2.",
+  ],
+};
+
+const openGraph = async (open, formula, prepare = recordSounds) => {
+  const page = await open({ path: "/graph", prepare });
+  await field(page, "f(x)").fill(formula);
+  await page.keyboard.press("Enter");
+  await field(page, "f(x)").blur();
+  return page;
+};
+
+inBothLanguages(
+  "the tone follows f(x), and then the zeros are announced",
+  async ({ open, t, language }) => {
+    const page = await openGraph(open, "x^2-4");
+    await button(page, t("audio.play")).click();
+
+    const sound = await playedSound(page);
+    for (const x of [-3.5, -2.7, -1.3, 0.7, 1.4, 3]) {
+      const wanted = 220 * 8 ** ((x * x - 4 + 10) / 20);
+      const heard = sound.pitchAt((x + 10) / 4);
+      assert.ok(Math.abs(heard / wanted - 1) < 0.03, `${heard} Hz at ${x}`);
+    }
+
+    assert.equal(await hear(page, "f. "), `f. ${FEATURES[language].join(" ")}`);
+    const { startedAt, endedAt } = await page.evaluate(() => window.sounds[0]);
+    assert.ok(endedAt > startedAt, "the sound had ended before the speech");
+    for (const name of FEATURES[language]) await button(page, name).waitFor();
+  },
+);
+
+inBothLanguages(
+  "without sound the features are still spoken",
+  async ({ open, t, language }) => {
+    const page = await openGraph(open, "x^2-4", (blank) =>
+      blank.addInitScript(() => {
+        HTMLMediaElement.prototype.play = () => Promise.reject(new Error());
+      }),
+    );
+    await button(page, t("audio.play")).click();
+    await hear(
+      page,
+      `${t("audio.noSound")}. f. ${FEATURES[language].join(" ")}`,
+    );
+    await see(page, t("audio.noSound"));
+  },
+);
+
+appTest("the keys alone explore a curve", async ({ open }) => {
+  const page = await openGraph(open, "x^2-2");
+  const pressAndHear = async (key, text) => {
+    await page.keyboard.press(key);
+    await hear(page, text);
+  };
+
+  await pressAndHear(
+    "p",
+    "Zero at x equals the square root of 2, approximately 1 point 4 1. Feature 3 of 3.",
+  );
+  await see(page, "Zero at x = √2 ≈ 1.41. Feature 3 of 3.");
+  await page.getByTestId("audio-marker").waitFor();
+  await pressAndHear("l", "x equals 2, y equals 2.");
+  await pressAndHear(
+    "d",
+    "Decreasing from negative 10 to 0. Increasing from 0 to 10.",
+  );
+  await page.keyboard.press("g");
+  await field(page, "x").fill("1/2");
+  await pressAndHear(
+    "Enter",
+    "x equals one half, y equals negative seven quarters.",
+  );
+  await pressAndHear("f", "The window now shows y from negative 10 to 110.");
+});
+
+appTest(
+  "Stop ends the sound and keeps the focus on Play",
+  async ({ open, t }) => {
+    const page = await openGraph(open, "x");
+    await button(page, t("audio.play")).focus();
+    await page.keyboard.press("Enter");
+    await playedSound(page);
+    await page.keyboard.press("s");
+    await page.waitForFunction(() => window.sounds[0].element.paused);
+    assert.equal(
+      await page.evaluate(() => window.sounds[0].endedAt),
+      undefined,
+    );
+    assert.equal(
+      await page.locator(":focus").getAttribute("aria-label"),
+      t("audio.play"),
+    );
+  },
+);
