@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ToastProvider, useToast } from "react-native-toast-notifications";
@@ -9,6 +9,7 @@ import { Button } from "./Button.js";
 import { styles } from "./controls.style.js";
 import { Text } from "./Text.js";
 
+const TOAST_ID = "message";
 const SHOWN_MS = 2500;
 // Long enough to hear the message and find the button without sight.
 const SHOWN_WITH_UNDO_MS = 15_000;
@@ -18,10 +19,11 @@ export const Toasts = ({ children }) => (
   <ToastProvider
     placement="bottom"
     offset={ABOVE_TAB_BAR}
+    duration={0}
     animationDuration={0}
     swipeEnabled={false}
     renderToast={({ message, data, onHide }) => (
-      <Toast text={message} undo={data.undo} onHide={onHide} />
+      <Toast text={message} data={data} onHide={onHide} />
     )}
   >
     {children}
@@ -35,11 +37,10 @@ export const useNotify = () => {
 
   return useCallback(
     (text, { undo } = {}) => {
-      toast.hideAll();
-      toast.show(text, {
-        data: { undo },
-        duration: undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS,
-      });
+      // A new message takes the place of the one that is showing.
+      const options = { id: TOAST_ID, data: { undo } };
+      if (toast.isOpen(TOAST_ID)) toast.update(TOAST_ID, text, options);
+      else toast.show(text, options);
       announce(undo ? t("controls.canUndo", { text }) : text);
     },
     [toast, t],
@@ -59,7 +60,13 @@ export const useCopy = () => {
   );
 };
 
-const Toast = ({ text, undo, onHide }) => {
+const Toast = ({ text, data, onHide }) => {
+  const { undo } = data;
+  useEffect(() => {
+    const timer = setTimeout(onHide, data.undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [data, onHide]);
+
   const { t } = useTranslation();
   const { text: ground, page } = useColours();
   const look = {
