@@ -5,12 +5,11 @@ const relationOf = (isClosed, isUpper) => {
 
 const SIGNS = { atMost: "≤", below: "<", atLeast: "≥", above: ">" };
 
-/** An interval with at least one end, as a line of texts and trees: 2 ≤ x < 5. */
-export const intervalParts = (name, { from, to, hasFrom, hasTo }) => {
-  const upper = (isClosed) => SIGNS[relationOf(isClosed, true)];
-  if (!to) return [`${name} ${SIGNS[relationOf(hasFrom, false)]}`, from];
-  const end = `${name} ${upper(hasTo)}`;
-  return from ? [from, `${upper(hasFrom)} ${end}`, to] : [end, to];
+/** An interval with at least one end, as a line of trees and signs: 2 ≤ x < 5. */
+export const intervalParts = (letter, { from, to, hasFrom, hasTo }) => {
+  if (!to) return [letter, SIGNS[relationOf(hasFrom, false)], from];
+  const end = [letter, SIGNS[relationOf(hasTo, true)], to];
+  return from ? [from, SIGNS[relationOf(hasFrom, true)], ...end] : end;
 };
 
 /** "x is at least 2 and less than 5"; `speak` reads a tree aloud. */

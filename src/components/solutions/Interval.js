@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { Expr } from "../../engine/index.js";
 import { intervalParts, speakInterval } from "../../language/intervals.js";
 import { Row, Text, Touchable, useCopy } from "../controls/index.js";
 import { Maths } from "../maths/Maths.js";
@@ -12,7 +13,7 @@ export const Interval = ({ name, interval, angle }) => {
   const { t } = useTranslation();
   const { print, speak } = useMaths(angle);
   const copy = useCopy();
-  const parts = intervalParts(name, interval);
+  const parts = intervalParts(Expr.variable(name), interval);
 
   return (
     <Touchable

@@ -4,6 +4,7 @@ export const algebra = {
   factor: "Factor",
   compare: "Compare",
   fields: { first: "Expression", second: "Second expression" },
+  suchAs: "e.g. {{example}}",
   hints: {
     expand: "Type an expression to multiply out its brackets.",
     factor: "Type an expression to write it as a product.",

@@ -1,5 +1,6 @@
 export const equations = {
   equation: "Equation {{number}}",
+  example: "e.g. x²−5x+6=0",
   add: "Add equation",
   remove: "Remove equation {{number}}",
   removed: "Equation removed",

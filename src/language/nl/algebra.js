@@ -4,6 +4,7 @@ export const algebra = {
   factor: "Ontbinden",
   compare: "Vergelijken",
   fields: { first: "Uitdrukking", second: "Tweede uitdrukking" },
+  suchAs: "bijv. {{example}}",
   hints: {
     expand: "Typ een uitdrukking om de haakjes weg te werken.",
     factor: "Typ een uitdrukking om die in factoren te ontbinden.",

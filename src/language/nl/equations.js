@@ -1,5 +1,6 @@
 export const equations = {
   equation: "Vergelijking {{number}}",
+  example: "bijv. x²−5x+6=0",
   add: "Vergelijking toevoegen",
   remove: "Vergelijking {{number}} verwijderen",
   removed: "Vergelijking verwijderd",

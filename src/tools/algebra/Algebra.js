@@ -62,7 +62,9 @@ const Body = ({ work, setWork }) => {
             ref={name === last ? lastField : undefined}
             label={t(`algebra.fields.${name}`)}
             hideLabel
-            placeholder={EXAMPLES[operation][name]}
+            placeholder={t("algebra.suchAs", {
+              example: EXAMPLES[operation][name],
+            })}
             keys="formula"
             value={work[name]}
             failure={name === field ? failure : undefined}

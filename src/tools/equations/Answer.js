@@ -23,14 +23,14 @@ export const Answer = ({ answer, angle }) => {
 
   if (alternatives.length === 0)
     return (
-      <View>
+      <View style={styles.answer}>
         <Text style={styles.verdict}>{headingOf(answer, t)}</Text>
         <Text variant="small">{t(`equations.notes.${verdict}`)}</Text>
       </View>
     );
 
   return (
-    <View>
+    <View style={styles.answer}>
       <Text variant="label">{headingOf(answer, t)}</Text>
       {alternatives.map(({ interval, ...solution }, i) => (
         <Fragment key={i}>

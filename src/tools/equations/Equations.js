@@ -68,7 +68,7 @@ const Body = ({ work, setWork }) => {
               ref={(field) => void (fields.current[line] = field)}
               label={t("equations.equation", { number: line + 1 })}
               hideLabel
-              placeholder={isSystem ? undefined : "x²−5x+6=0"}
+              placeholder={isSystem ? undefined : t("equations.example")}
               keys="formula"
               autoFocus={line === addedLine}
               style={styles.field}
