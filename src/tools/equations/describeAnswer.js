@@ -1,3 +1,4 @@
+import { Expr } from "../../engine/index.js";
 import { speakInterval } from "../../language/intervals.js";
 
 export const headingOf = ({ verdict, solutions }, t) =>
@@ -21,15 +22,15 @@ export const alternativesOf = ({ verdict, solutions, families, intervals }) =>
       ]
     : [];
 
-/** The whole answer in words; `speak(expr, prefix)` reads a tree aloud. */
+/** The whole answer in words; `speak` reads a tree aloud. */
 export const speakAnswer = (answer, speak, t) => {
   const spoken = alternativesOf(answer).map(
     ({ interval, values, ...family }) => {
       if (interval)
         return speakInterval(answer.unknowns[0], interval, speak, t);
       return [
-        ...Object.entries(values).map(
-          ([name, expr]) => `${name} ${speak(expr, "=")}`,
+        ...Object.entries(values).map(([name, expr]) =>
+          speak(Expr.node("equation", Expr.variable(name), expr)),
         ),
         freedomOf(family, t),
       ]

@@ -8,7 +8,7 @@ const answerTo = (...equations) => solveLines({ equations, angle: "rad" });
 const spoken = (equations, language) =>
   speakAnswer(
     answerTo(...equations),
-    (expr, prefix) => speak(expr, { language, angle: "rad", prefix }),
+    (expr) => speak(expr, { language, angle: "rad" }),
     translator(language),
   );
 
