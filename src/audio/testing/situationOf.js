@@ -1,5 +1,6 @@
 import { compile, findFeatures, parse, resolve } from "../../engine/index.js";
 import { translator } from "../../language/i18n.js";
+import { respond } from "../commands.js";
 import { surveyOf } from "../points.js";
 import { createVoice, resolutionOf } from "../voice.js";
 
@@ -34,3 +35,8 @@ export const voiceFor = ({ window, survey }, language, manner) =>
     resolution: resolutionOf(window, survey?.points),
     ...manner,
   });
+
+export const said = (command, situation, language = "en", argument) => {
+  const { report, isSweep } = respond(command, situation, argument);
+  return report(voiceFor(situation, language, { isDetailed: !isSweep }));
+};

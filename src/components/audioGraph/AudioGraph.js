@@ -14,6 +14,7 @@ import { styles } from "./AudioGraph.style.js";
 import { Explore, Readout } from "./Explore.js";
 import { FeatureList } from "./FeatureList.js";
 import { GoToDialog } from "./GoToDialog.js";
+import { LessonsDialog } from "./LessonsDialog.js";
 
 /** Play keeps its name and the focus, so Stop is a button of its own. */
 export const PlayAudioGraph = ({ audio: { run, player }, style }) => {
@@ -43,7 +44,10 @@ export const PlayAudioGraph = ({ audio: { run, player }, style }) => {
 export const AudioGraph = ({ audio }) => {
   const { t } = useTranslation();
   const [isExploring, setExploring] = useState(false);
+  const [isLearning, setLearning] = useState(false);
   const { situation, run } = audio;
+  const learn = () => setLearning(true);
+  useCommand("audio.learn", learn);
 
   return (
     <Stack onMagicTap={() => run("stop")}>
@@ -60,7 +64,12 @@ export const AudioGraph = ({ audio }) => {
           onPress={() => setExploring(!isExploring)}
         />
       </View>
-      {isExploring ? <Explore audio={audio} /> : <Readout audio={audio} />}
+      {isExploring ? (
+        <Explore audio={audio} onLearn={learn} />
+      ) : (
+        <Readout audio={audio} />
+      )}
+      {isLearning && <LessonsDialog onClose={() => setLearning(false)} />}
       {audio.isAskingX && <GoToDialog audio={audio} />}
     </Stack>
   );

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { useVolume } from "../../audio/usePlayer.js";
@@ -14,7 +13,6 @@ import {
 } from "../controls/index.js";
 import { styles } from "./AudioGraph.style.js";
 import { useLinearNames } from "./FeatureList.js";
-import { LessonsDialog } from "./LessonsDialog.js";
 
 const MOVES = {
   previousFeature: "skip-previous",
@@ -35,11 +33,10 @@ const OTHERS = {
 
 const SWIPES = { increment: "nextFeature", decrement: "previousFeature" };
 
-export const Explore = ({ audio }) => {
+export const Explore = ({ audio, onLearn }) => {
   const { t } = useTranslation();
   const [volume, setVolume] = useVolume();
   const [isLinear, setLinear] = useLinearNames();
-  const [isLearning, setLearning] = useState(false);
 
   const buttonsFor = (icons) =>
     Object.entries(icons).map(([command, icon]) => (
@@ -62,7 +59,7 @@ export const Explore = ({ audio }) => {
           icon="ear-hearing"
           label={t("audio.learn")}
           style={styles.half}
-          onPress={() => setLearning(true)}
+          onPress={onLearn}
         />
       </Row>
       <Stepper
@@ -73,7 +70,6 @@ export const Explore = ({ audio }) => {
         onChange={setVolume}
       />
       <Toggle label={t("audio.linear")} value={isLinear} onChange={setLinear} />
-      {isLearning && <LessonsDialog onClose={() => setLearning(false)} />}
     </Stack>
   );
 };

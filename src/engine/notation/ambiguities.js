@@ -27,7 +27,7 @@ export const checkNeighbours = (reader) => {
   if (!isDigit(text[next.start]))
     failSyntax("decimalMark", { start: next.start, end: next.start + 1 });
   const isLetter = ["name", "pi", "e"].includes(last.kind);
-  if (!isLetter && last.kind !== "number" && last.kind !== "fraction") return;
+  if (!isLetter && !["number", "fraction", "%"].includes(last.kind)) return;
 
   const [left, right] = [last, next].map(({ start, end }) =>
     text.slice(start, end),
@@ -43,10 +43,11 @@ export const checkNeighbours = (reader) => {
           MIXED_SO_FAR.test(text.slice(last.start)),
       },
     );
+  const isTimesSign = /^[xX]$/.test(left) && reader.peek(-2)?.kind === "number";
   reader.advance();
   if (isLetter)
     reader.failAmbiguous("numberAfterLetter", last.start, [
-      `${left}*${right}`,
+      `${isTimesSign ? "" : left}*${right}`,
       `${left}^${right}`,
     ]);
   while (reader.next.kind === "number") reader.advance();

@@ -1,7 +1,7 @@
 import { E, node, number, power, root } from "../expr.js";
 
-export const TEN = number("10");
-export const THREE = number("3");
+const TEN = number("10");
+const THREE = number("3");
 
 /** Each trigonometric function, with its inverse. */
 export const INVERSES = { sin: "asin", cos: "acos", tan: "atan" };

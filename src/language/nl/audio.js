@@ -1,5 +1,5 @@
 export const audio = {
-  play: "Grafiek afspelen",
+  play: "Hoorbare grafiek afspelen",
   stop: "Stop",
   nextFeature: "Volgend punt",
   previousFeature: "Vorig punt",
