@@ -28,7 +28,9 @@ const openMatrices = async ({ open, t }, work) => {
 inBothLanguages(
   "swapping two rows and undoing restores the matrix",
   async (test) => {
-    const { page, row, cell, apply } = await openMatrices(test);
+    const { page, row, cell, apply } = await openMatrices(test, {
+      A: "9 9; 9 9",
+    });
     await cell("A", 1, 1).click();
     await page.keyboard.type("1\n2\n3\n4\n");
     await apply();

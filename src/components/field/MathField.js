@@ -41,7 +41,7 @@ export const MathField = ({
   const leaving = useRef(null);
   const [isTyping, setTyping] = useState(false);
 
-  useImperativeHandle(ref, () => ({ focus: () => input.current.focus() }), []);
+  useImperativeHandle(ref, () => ({ focus: () => input.current.enter() }), []);
   useImperativeHandle(field, () => ({
     press: (key) => input.current.press(key),
     focus: () => input.current.focus(),

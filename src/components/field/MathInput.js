@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef } from "react";
 
 import { TextField } from "../controls/index.js";
-import { padInputProps } from "./caret";
+import { padInputProps, selectAll } from "./caret";
 import { styles } from "./MathField.style.js";
 import { useLine } from "./useLine.js";
 
@@ -9,7 +9,8 @@ const doNothing = () => {};
 
 /**
  * The bare input under MathField, for a tool that draws its own key pad. Its
- * ref has `focus()`, `press(key)`, and `edit(line => line)`.
+ * ref has `press(key)`, `edit(line => line)`, `focus()`, which keeps the caret
+ * where it was, and `enter()`, which arrives as a tap does.
  */
 export const MathInput = ({
   ref,
@@ -32,6 +33,10 @@ export const MathInput = ({
 
   useImperativeHandle(ref, () => ({
     focus: () => inputRef.current.focus(),
+    enter: () => {
+      inputRef.current.focus();
+      if (selectsAll) selectAll(inputRef.current);
+    },
     press: (key) => (key.action === "submit" ? onSubmit() : press(key)),
     edit: (change) => write(change(read())),
   }));

@@ -7,6 +7,9 @@ export const readSelection = (_input, reported) => reported;
 
 export const placeCaret = (input, caret) => input.setSelection(caret, caret);
 
+/** Here selectTextOnFocus has done it. */
+export const selectAll = () => {};
+
 /** Props for an input that is typed into with a key pad. */
 export const padInputProps = ({ selectsAll, onTap }) => ({
   showSoftInputOnFocus: false,

@@ -1,3 +1,5 @@
+import { GAP } from "../../theme.js";
+
 // The browser's side of the caret; caret.js describes each export.
 
 const CARET_MARGIN = 24;
@@ -26,6 +28,8 @@ export const placeCaret = (input, caret) => {
   input.setSelectionRange(caret, caret);
   scrollToCaret(input, caret);
 };
+
+export const selectAll = (input) => input.select();
 
 export const padInputProps = ({ selectsAll, onTap }) => ({
   inputMode: "none",
@@ -56,4 +60,7 @@ export const keepCaretProps = (focus) => ({
 export const endsTyping = (blur) =>
   blur.relatedTarget?.matches("input, textarea") ?? false;
 
-export const reveal = (view) => view.scrollIntoView({ block: "nearest" });
+export const reveal = (view) => {
+  view.style.scrollMargin = `${GAP / 2}px`;
+  view.scrollIntoView({ block: "nearest" });
+};

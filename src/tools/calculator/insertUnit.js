@@ -33,8 +33,8 @@ const giveName = (tree, values, text) => {
   return { name, values: { ...Object.fromEntries(used), [name]: tree } };
 };
 
-// 2E3 is one number, but a base 2E3 would look like 2E(3²).
-const isOneSymbol = (tree) => !tree.args && !tree.text?.includes("E");
+/** A plain number, a constant or one simple call, such as sin(40°). */
+const HOLDS_TOGETHER = /^([\d.]+|[πe]|[a-z]{2,}\([^()]*\))$/i;
 
 /**
  * Puts `tree` at the caret as one unit. A long tree goes in as a name, which
@@ -46,7 +46,9 @@ export const insertUnit = ({ line, tree, angle, values }) => {
   const before = line.text.slice(0, line.start);
   const after = line.text.slice(line.end);
   const standsAlone =
-    (named || isOneSymbol(tree)) && OPENS.test(before) && CLOSES.test(after);
+    (named || HOLDS_TOGETHER.test(text)) &&
+    OPENS.test(before) &&
+    CLOSES.test(after);
   const unit = named ? named.name : text;
 
   return {

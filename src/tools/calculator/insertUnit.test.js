@@ -60,7 +60,7 @@ test("a value keeps its meaning in every place and both angle modes", () => {
 });
 
 test("degrees go in with their sign, so a later change of mode is harmless", () => {
-  expect(tap(lineOf("sin(40)").exact, "‸").text).toBe("(sin(40°))");
+  expect(tap(lineOf("sin(40)").exact, "‸").text).toBe("sin(40°)");
 });
 
 test("long values go in as names, each with its full value", () => {

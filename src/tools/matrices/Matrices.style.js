@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { GAP } from "../../theme.js";
 
 const STROKE = 2;
 
@@ -10,6 +11,7 @@ export const styles = StyleSheet.create({
   cell: { flex: 1 },
   cellInput: { paddingHorizontal: 2, textAlign: "center" },
 
+  rowChoices: { columnGap: GAP },
   rowChoice: { flexGrow: 1, maxWidth: "100%" },
 
   part: { flexDirection: "row" },

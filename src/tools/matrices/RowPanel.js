@@ -128,7 +128,7 @@ const StepForm = ({ step, rowCount, onChange, onSubmit }) => {
         }))}
         onChange={(chosen) => onChange({ kind: chosen })}
       />
-      <Row>
+      <Row style={styles.rowChoices}>
         {chooseRow("row")}
         {kind !== "scale" && chooseRow("other")}
       </Row>
