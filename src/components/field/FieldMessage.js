@@ -86,6 +86,7 @@ const Reading = ({ reading, from, onPress }) => {
 
   return (
     <Touchable
+      isSymbolic
       label={t("field.readAs", { reading: speakKeys(part, t) })}
       style={[styles.reading, { borderColor: brand, backgroundColor: tint }]}
       onPress={onPress}

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Platform, Pressable, View } from "react-native";
 import { fromNeutral } from "../../engine/index.js";
 import { useColours } from "../../theme.js";
 import { Icon, Text } from "../controls/index.js";
@@ -19,16 +19,20 @@ const LOOKS = {
 // A key cannot grow with the system's text size and still fit the screen.
 const LARGEST_SCALE = 1.25;
 
+// As for a symbolic Touchable, a browser takes the name from the key's picture.
+const IS_PICTURE = Platform.OS === "web";
+
 /** The whole cell takes the tap; the gap between keys is only drawn. */
 export const Key = memo(function Key({ definition, span, isOn, onPress }) {
   const { t } = useTranslation();
   const colours = useColours();
   const look = LOOKS[definition.look ?? "plain"];
+  const name = nameOfKey(definition, t);
 
   return (
     <Pressable
       role="button"
-      aria-label={nameOfKey(definition, t)}
+      aria-label={IS_PICTURE ? undefined : name}
       aria-expanded={definition.layer ? isOn : undefined}
       onPress={() => onPress(definition)}
       style={[styles.key, { flex: span }]}
@@ -37,6 +41,7 @@ export const Key = memo(function Key({ definition, span, isOn, onPress }) {
         const { ground, edge, ink } = pressed || isOn ? LOOKS.pressed : look;
         return (
           <View
+            {...(IS_PICTURE && { role: "img", "aria-label": name })}
             style={[
               styles.cap,
               { backgroundColor: colours[ground], borderColor: colours[edge] },

@@ -15,7 +15,7 @@ import { usePadLayout } from "./usePadLayout.js";
  */
 export const KeyPadDock = ({ scrollRef, isInline, children }) => {
   const { isBeside } = usePadLayout(isInline);
-  const areaRef = useRef(null);
+
   const inUse = useRef(null);
   const [active, setActive] = useState(null);
 
@@ -33,8 +33,7 @@ export const KeyPadDock = ({ scrollRef, isInline, children }) => {
       },
       keepInView: () => {
         const view = inUse.current?.current?.view;
-        if (view)
-          reveal(view, { area: areaRef.current, scroller: scrollRef?.current });
+        if (view) reveal(view, scrollRef?.current);
       },
     }),
     [scrollRef],
@@ -43,11 +42,7 @@ export const KeyPadDock = ({ scrollRef, isInline, children }) => {
   return (
     <DockContext value={dock}>
       <View style={[!isInline && styles.fill, isBeside && styles.dockBeside]}>
-        <View
-          ref={areaRef}
-          style={!isInline && styles.fill}
-          onLayout={dock.keepInView}
-        >
+        <View style={!isInline && styles.fill} onLayout={dock.keepInView}>
           {children}
         </View>
         {active && (

@@ -23,18 +23,13 @@ export const keepCaretProps = () => ({});
 /** Here only another input, or a tap on the bare page, takes the focus. */
 export const endsTyping = () => true;
 
-/** Scrolls `view` up if the key pad covers it. `area` is what the pad leaves. */
-export const reveal = (view, { area, scroller }) => {
-  if (!scroller) return;
-  area.measureInWindow((_x, areaTop, _width, areaHeight) =>
+/** Scrolls `view` up if the key pad has pushed it out of `scroller`. */
+export const reveal = (view, scroller) =>
+  scroller?.getNativeScrollRef().measureInWindow((_x, roomTop, _width, room) =>
     view.measureInWindow((_left, top, _wide, height) => {
-      if (top + height <= areaTop + areaHeight) return;
+      if (top + height <= roomTop + room) return;
       view.measureLayout(scroller.getInnerViewRef(), (_across, y) =>
-        scroller.scrollTo({
-          y: y + height + GAP - areaHeight,
-          animated: false,
-        }),
+        scroller.scrollTo({ y: y + height + GAP / 2 - room, animated: false }),
       );
     }),
   );
-};

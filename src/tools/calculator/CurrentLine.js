@@ -70,6 +70,7 @@ const Preview = ({ line, angle, isMixed, onOpen }) => {
         <Glance expr={line.expression} angle={angle} size={17} />
       </View>
       <Touchable
+        isSymbolic
         label={t("calculator.result", { result })}
         accessibilityHint={t("maths.copy")}
         style={styles.result}

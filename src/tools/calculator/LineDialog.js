@@ -82,6 +82,7 @@ const Form = ({ name, expr, prefix, angle, onCopy }) => {
 
   return (
     <Touchable
+      isSymbolic
       label={t("calculator.copyForm", { label, maths: speak(expr, prefix) })}
       style={styles.form}
       onPress={() => onCopy(expr)}

@@ -68,6 +68,7 @@ const RollLine = memo(function RollLine({
       onOpen={() => onOpen(entry.id)}
     >
       <Touchable
+        isSymbolic
         label={name}
         accessibilityHint={hint}
         style={styles.expression}
@@ -81,6 +82,7 @@ const RollLine = memo(function RollLine({
         </Text>
       ) : (
         <Touchable
+          isSymbolic
           label={outcome}
           accessibilityHint={hint}
           style={styles.result}

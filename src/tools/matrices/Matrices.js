@@ -66,8 +66,9 @@ const Body = ({ work, setWork }) => {
 const OperationChoice = memo(function OperationChoice({ operation, setWork }) {
   const { t } = useTranslation();
   const options = ["rows", ...OPERATION_NAMES].map((value) => {
-    const name = t(`matrices.operations.${value}`);
-    return { value, name, label: OPERATIONS[value]?.sign ?? name };
+    const command = `matrices.operations.${value}`;
+    const name = t(command);
+    return { value, command, name, label: OPERATIONS[value]?.sign ?? name };
   });
 
   return (

@@ -43,7 +43,7 @@ export const MatrixResult = memo(function MatrixResult({ title, outcome }) {
     return <Result label={title} outcome={{ exact: Rational.toExpr(exact) }} />;
   return (
     <Stack role="group" aria-label={title}>
-      <Heading level={3}>{title}</Heading>
+      <Heading>{title}</Heading>
       <Matrix values={exact} />
     </Stack>
   );
@@ -106,6 +106,7 @@ const Part = ({ rows, widths, isFirst, isLast, onPress }) => {
       <View style={styles.rows}>
         {rows.map((row, i) => (
           <Touchable
+            isSymbolic
             key={i}
             label={t("matrices.spokenRow", {
               row: i + 1,

@@ -124,6 +124,7 @@ const StepForm = ({ step, rowCount, onChange, onSubmit }) => {
         value={kind}
         options={STEP_KINDS.map((value) => ({
           value,
+          command: `matrices.kinds.${value}`,
           label: t(`matrices.kinds.${value}`),
         }))}
         onChange={(chosen) => onChange({ kind: chosen })}
@@ -150,7 +151,7 @@ const Steps = ({ steps }) => {
 
   return (
     <Stack>
-      <Heading level={3}>{t("matrices.steps")}</Heading>
+      <Heading>{t("matrices.steps")}</Heading>
       <Stack role="list">
         {steps.map((step, i) => (
           <Step key={i} number={i + 1} step={step} />
