@@ -29,6 +29,8 @@ const play = (situation, from) => ({
   cursor: null,
 });
 
+const sayFeatures = (situation) => ({ ...play(situation), plan: undefined });
+
 /** Plays the stretch that leads up to a feature, then names it. */
 const goToFeature = (situation, index) => {
   const { curve, survey, window, cursor } = situation;
@@ -187,8 +189,8 @@ const COMMANDS = {
   }),
   nextCurve,
   describe: (situation) => ({ report: (voice) => describe(situation, voice) }),
-  repeat: (situation) =>
-    situation.lastResponse ?? { ...play(situation), plan: undefined },
+  sayFeatures,
+  repeat: (situation) => situation.lastResponse ?? sayFeatures(situation),
   fitY,
   slower: (situation) => changePace(situation, 1),
   faster: (situation) => changePace(situation, -1),

@@ -42,7 +42,6 @@ export const PlayAudioGraph = ({ audio: { run, player }, style }) => {
 
 /** The features of the selected curve, and the ways to explore it by ear. */
 export const AudioGraph = ({ audio }) => {
-  const { t } = useTranslation();
   const [isExploring, setExploring] = useState(false);
   const [isLearning, setLearning] = useState(false);
   const { situation, run } = audio;
@@ -59,7 +58,7 @@ export const AudioGraph = ({ audio }) => {
       <View style={styles.start}>
         <Button
           icon={isExploring ? "chevron-up" : "chevron-down"}
-          label={t("audio.explore")}
+          command="audio.explore"
           aria-expanded={isExploring}
           onPress={() => setExploring(!isExploring)}
         />

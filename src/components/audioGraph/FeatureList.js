@@ -48,7 +48,7 @@ export const FeatureList = ({ audio }) => {
   return (
     <View>
       <Heading
-        level={3}
+        variant="heading3"
         aria-label={named.t("featuresOf", { name: named.name(curve) })}
       >
         {written.t("featuresOf", { name: written.name(curve) })}
@@ -106,6 +106,7 @@ const FeatureRow = memo(function FeatureRow({
     <Touchable
       label={sentenceOf(point, curve, named)}
       onPress={() => onPick(index)}
+      isSymbolic
       aria-current={isCurrent}
       style={[styles.feature, look]}
     >

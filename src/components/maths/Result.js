@@ -42,6 +42,7 @@ export const Result = ({ label, name, outcome, angle, size = 24 }) => {
       label={[label, letter && maths.speak(letter), spoken.join(", ")]
         .filter(Boolean)
         .join(" ")}
+      isSymbolic
       accessibilityHint={t("maths.copy")}
       onPress={() => copy(maths.print(forms[0].expr))}
     >
