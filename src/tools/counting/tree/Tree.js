@@ -77,13 +77,6 @@ export const Tree = ({ tree, setWork }) => {
       )}
       {paths.length > 0 && (
         <>
-          <TreeDrawing
-            tree={tree}
-            paths={shown}
-            first={first}
-            total={paths.length}
-            place={place}
-          />
           {pageCount > 1 && (
             <Stepper
               label={t("counting.page", { pages: pageCount })}
@@ -93,6 +86,13 @@ export const Tree = ({ tree, setWork }) => {
               onChange={(number) => setWanted({ place, page: number - 1 })}
             />
           )}
+          <TreeDrawing
+            tree={tree}
+            paths={shown}
+            first={first}
+            total={paths.length}
+            place={place}
+          />
           <Result
             label={t("counting.pathCount")}
             outcome={count(paths.length)}

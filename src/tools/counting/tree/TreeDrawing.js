@@ -1,4 +1,5 @@
 import { max } from "d3-array";
+import isEqual from "lodash.isequal";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
@@ -13,15 +14,8 @@ import { branchName } from "./names.js";
 import { FONT_SIZE, styles } from "./Tree.style.js";
 
 const LONGEST_PROBABILITY = 16;
-const LINE_HEIGHT = 1.3;
 
-const linesOf = (branches) =>
-  branches
-    .map(
-      ({ left, fromY, bend, y, nameLeft }) =>
-        `M${left} ${fromY}L${bend} ${y}H${nameLeft}`,
-    )
-    .join("");
+const linesOf = (branches) => branches.map(({ line }) => line).join("");
 
 /** The part of the tree that `paths` run through, with `place` marked. */
 export const TreeDrawing = ({ tree, paths, first, total, place }) => {
@@ -78,10 +72,10 @@ export const TreeDrawing = ({ tree, paths, first, total, place }) => {
             <Circle cx={start.x} cy={start.y} r={5} fill={brand} />
           </Svg>
           {branches.map(
-            ({ key, name, probability, y, bend, nameLeft, right }, index) => (
+            ({ key, name, nameBox, probability, probabilityBox }, index) => (
               <Labels
                 key={index}
-                {...{ name, probability, y, bend, nameLeft, right, fontSize }}
+                {...{ name, nameBox, probability, probabilityBox }}
                 isCurrent={key === keyOf(place)}
               />
             ),
@@ -94,38 +88,29 @@ export const TreeDrawing = ({ tree, paths, first, total, place }) => {
 
 const Labels = memo(function Labels({
   name,
+  nameBox,
   probability,
-  y,
-  bend,
-  nameLeft,
-  right,
-  fontSize,
+  probabilityBox,
   isCurrent,
 }) {
   const { tint } = useColours();
-  const lineHeight = fontSize * LINE_HEIGHT;
-  const above = { left: bend, width: nameLeft - bend, top: y - lineHeight - 1 };
-  const behind = {
-    left: nameLeft,
-    width: right - nameLeft,
-    top: y - lineHeight / 2,
-  };
+  const mark = isCurrent && [styles.current, { backgroundColor: tint }];
   return (
     <>
-      <Text variant="small" numberOfLines={1} style={[styles.drawn, above]}>
+      <Text
+        variant="small"
+        numberOfLines={1}
+        style={[styles.drawn, probabilityBox]}
+      >
         {probability}
       </Text>
       <Text
         variant="label"
         numberOfLines={1}
-        style={[
-          styles.drawn,
-          behind,
-          isCurrent && [styles.current, { backgroundColor: tint }],
-        ]}
+        style={[styles.drawn, nameBox, mark]}
       >
         {name}
       </Text>
     </>
   );
-});
+}, isEqual);

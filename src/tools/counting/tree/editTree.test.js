@@ -137,12 +137,13 @@ test("the texts of a drawing stay apart and inside it", () => {
         fontSize,
         leastWidth: 320,
       });
-      const boxes = branches.map(({ bend, right, y }) => ({
-        left: bend,
-        right,
-        top: y - 1.4 * fontSize,
-        bottom: y + 0.7 * fontSize,
-      }));
+      const boxes = branches
+        .flatMap(({ nameBox, probabilityBox }) => [nameBox, probabilityBox])
+        .map((box) => ({
+          ...box,
+          right: box.left + box.width - 0.01,
+          bottom: box.top + 1.3 * fontSize,
+        }));
       const meet = (a, b) =>
         a !== b &&
         a.left < b.right &&

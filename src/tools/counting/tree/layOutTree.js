@@ -1,19 +1,21 @@
-import { max, mean, range } from "d3-array";
+import { max, mean, range, sum } from "d3-array";
 import { textWidth } from "../../../components/plot/ticks.js";
 import { isChosen, keyOf } from "./editTree.js";
 
 const START = 8;
 const FORK = 16;
 const PADDING = 4;
+const LINE_HEIGHT = 1.3;
 
 /**
  * Places the branches of `paths`: a slanting line, then a level line with the
- * probability above it, then the name. Each level has a column of its own and
- * each path a row, so no two texts can meet. `textsOf(branch, index)` gives
- * `{ name, probability }`; the drawing grows to `leastWidth`.
+ * probability above it and the name behind it, or below it if room is short.
+ * Each level has a column of its own and each path a row, so no two texts can
+ * meet. `textsOf(branch, index)` gives `{ name, probability }`.
  */
 export const layOutTree = ({ paths, textsOf, fontSize, leastWidth }) => {
-  const rowHeight = Math.ceil(fontSize * 2.6);
+  const lineHeight = fontSize * LINE_HEIGHT;
+  const rowHeight = Math.ceil(2 * lineHeight) + PADDING;
   const nodes = new Map();
   paths.forEach((path, row) =>
     path.branches.forEach((branch, level) => {
@@ -37,30 +39,44 @@ export const layOutTree = ({ paths, textsOf, fontSize, leastWidth }) => {
     line: widest(level, "probability") + PADDING,
     name: widest(level, "name") + fontSize * 0.6,
   }));
-  const needed = columns.reduce(
-    (sum, { line, name }) => sum + FORK + line + name,
-    START,
-  );
-  const fork = FORK + Math.max(0, leastWidth - needed) / columns.length;
+  const widthBy = (sizeOf) =>
+    START + sum(columns, (column) => FORK + sizeOf(column));
+  const sideBySide = ({ line, name }) => line + name;
+  const isStacked = widthBy(sideBySide) > leastWidth;
+  const sizeOf = isStacked
+    ? ({ line, name }) => Math.max(line, name)
+    : sideBySide;
+  const fork =
+    FORK + Math.max(0, leastWidth - widthBy(sizeOf)) / columns.length;
 
   let right = START;
-  const edges = columns.map(({ line, name }) => {
+  const edges = columns.map((column) => {
     const left = right;
-    right += fork + line + name;
-    return { left, bend: left + fork, nameLeft: left + fork + line, right };
+    const bend = left + fork;
+    right = bend + sizeOf(column);
+    return { left, bend, end: isStacked ? right : bend + column.line, right };
   });
-  const yOf = (rows) => (mean(rows) + 0.6) * rowHeight;
+  const yOf = (rows) => (mean(rows) + 0.5) * rowHeight;
   const start = { x: START, y: yOf([0, paths.length - 1]) };
 
+  const place = ({ parent, level, rows, ...node }) => {
+    const { left, bend, end, right: last } = edges[level];
+    const y = yOf(rows);
+    const fromY = level === 0 ? start.y : yOf(nodes.get(parent).rows);
+    const onLine = { left: bend, width: end - bend };
+    return {
+      ...node,
+      line: `M${left} ${fromY}L${bend} ${y}H${end}`,
+      probabilityBox: { ...onLine, top: y - lineHeight - 1 },
+      nameBox: isStacked
+        ? { ...onLine, top: y + 1 }
+        : { left: end, width: last - end, top: y - lineHeight / 2 },
+    };
+  };
   return {
     start,
     width: right,
-    height: (paths.length + 0.1) * rowHeight,
-    branches: all.map(({ parent, level, rows, ...node }) => ({
-      ...node,
-      ...edges[level],
-      y: yOf(rows),
-      fromY: level === 0 ? start.y : yOf(nodes.get(parent).rows),
-    })),
+    height: paths.length * rowHeight,
+    branches: all.map(place),
   };
 };

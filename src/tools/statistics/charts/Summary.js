@@ -75,11 +75,7 @@ export const Figure = ({ name, outcome }) => {
     <View style={[styles.figure, { borderColor: grid }]}>
       <Result
         label={t(`statistics.figures.${name}`)}
-        outcome={
-          isLong
-            ? { ...outcome, prefersDecimal: true, decimalOnly: true }
-            : outcome
-        }
+        outcome={isLong ? { ...outcome, prefersDecimal: true } : outcome}
         size={20}
       />
     </View>
