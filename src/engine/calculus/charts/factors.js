@@ -14,12 +14,12 @@ import { simplifyingDivisor } from "../products/divisor.js";
 import { factorise, isEvenRoot } from "../products/factorise.js";
 
 import * as Real from "../reals/real.js";
-import { isWave, waveGuesser } from "./guess.js";
+
 import * as Point from "./point.js";
 import { lastOf } from "./spans.js";
 
 const ROOT_STEPS = 80_000;
-const CLOSED_FORM_STEPS = 60_000;
+const CLOSED_FORM_STEPS = 30_000;
 // Past this power, following derivatives is cheaper than factoring.
 const MAX_ROOT_POWER = 40;
 const SLOPE_STEPS = 40_000;
@@ -51,6 +51,8 @@ const rootsOf = (base) => {
     finalSign: Integer.sign(lastOf(numerator)),
   };
 };
+
+export const isWave = ({ type }) => type === "sin" || type === "cos";
 
 const familyOf = ({ expr, inner }) => {
   if (inner || expr.type === "variable" || expr.type === "sum")
@@ -96,7 +98,7 @@ const factorOf = (base, search) => {
     search.factors.set(base.key, {
       base,
       range: search.rangeOf(base),
-      waveGuesses: waveGuesser(base),
+      
       roots: once(() => rootsOf(base), ROOT_STEPS),
       closedForms: once(
         () => closedFormsOf(base, search.window),

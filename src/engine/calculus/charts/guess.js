@@ -1,18 +1,11 @@
 // Closed forms that a float suggests. They count only once they are proven.
-import { exactZeros } from "../../algebra/zeros/exactZeros.js";
-import { E, PI, difference, product } from "../../expr.js";
-import * as Rational from "../../numbers/rational.js";
-import { attempt, spend } from "../../outcome.js";
-import { X } from "../build.js";
-import { valueAt } from "../local/atPoint.js";
+import { E, PI } from "../../expr.js";
+import { spend } from "../../outcome.js";
 import * as Interval from "../reals/interval.js";
 import * as Real from "../reals/real.js";
 
 const MAX_HEIGHT = 1e9;
 const TOLERANCE = 1e-12;
-const PARTS_OF_HALF_TURN = 12;
-const MAX_ANGLES = 40;
-const ANGLE_STEPS = 5000;
 
 /** The first convergent of the continued fraction that is as good as equal. */
 const nearbyFraction = (float) => {
@@ -52,37 +45,4 @@ export const guessesIn = (bracket) => {
     const fraction = nearbyFraction(toFraction(x));
     return fraction ? [fromFraction(fraction, x)] : [];
   });
-};
-
-export const isWave = ({ type }) => type === "sin" || type === "cos";
-
-/** Guesses for sin(x² − x) and the like: solves for the wave's argument where that is a familiar angle. */
-export const waveGuesser = (base) => {
-  const bases = [
-    base,
-    ...(base.terms ?? []).flatMap(({ powers }) => powers.map((it) => it.base)),
-  ];
-  const argument = bases.find(({ expr }) => isWave(expr))?.expr.args[0];
-  const solved = new Map();
-
-  const solve = (parts) => {
-    const share = Rational.toExpr(Rational.of(parts, PARTS_OF_HALF_TURN));
-    const { zeros = [] } = attempt(
-      () => exactZeros(difference(argument, product([share, PI])), X.name),
-      ANGLE_STEPS,
-    );
-    return zeros.map(Real.fromValue);
-  };
-
-  return (bracket) => {
-    const angle =
-      argument && attempt(() => valueAt(argument, Real.fromInterval(bracket)));
-    const parts =
-      angle && (Interval.middle(angle) * PARTS_OF_HALF_TURN) / Math.PI;
-    const whole = Math.round(parts);
-    if (!angle || !(Math.abs(parts - whole) < 1e-9)) return [];
-    if (!solved.has(whole) && solved.size < MAX_ANGLES)
-      solved.set(whole, solve(whole));
-    return solved.get(whole) ?? [];
-  };
 };

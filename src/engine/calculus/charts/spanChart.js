@@ -6,7 +6,7 @@ import { giveUp } from "../../outcome.js";
 import { limitAt, signBeside, valueAt } from "../local/atPoint.js";
 import * as Interval from "../reals/interval.js";
 import * as Real from "../reals/real.js";
-import { isWave } from "./guess.js";
+import { isWave } from "./factors.js";
 import { locateZero } from "./locate.js";
 import * as Point from "./point.js";
 import { cutAt, extend, multiplyCharts, uniform } from "./spans.js";
