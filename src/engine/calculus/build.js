@@ -44,6 +44,3 @@ export const raised = (base, exponent) => {
 };
 
 export const squareRoot = (radicand) => power(radicand, quotient(ONE, TWO));
-
-export const sizeOf = ({ args = [] }) =>
-  args.reduce((size, arg) => size + sizeOf(arg), 1);

@@ -1,9 +1,9 @@
-import { mapArgs, node, root } from "../expr.js";
+import { mapArgs, node, root, sizeOf } from "../expr.js";
 import { readInput } from "../notation/readInput.js";
 import { evaluate } from "../numbers/evaluate.js";
 import * as Rational from "../numbers/rational.js";
 import { attempt, fail } from "../outcome.js";
-import { X, raised, sizeOf } from "./build.js";
+import { X, raised } from "./build.js";
 import { derivativeNode, differentiate } from "./differentiate.js";
 import { isConstant } from "./guards.js";
 import { DEGREE, prepare } from "./prepare.js";

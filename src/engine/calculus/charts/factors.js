@@ -3,7 +3,7 @@
 import { realRoots } from "../../algebra/integer/realRoots.js";
 import { toRationalFunction } from "../../algebra/rationalFunction.js";
 import { exactZeros } from "../../algebra/zeros/exactZeros.js";
-import { ONE, difference } from "../../expr.js";
+
 import * as Integer from "../../numbers/integer.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
@@ -11,7 +11,7 @@ import { attempt, giveUp } from "../../outcome.js";
 import { X, minus, times } from "../build.js";
 import { differentiate } from "../differentiate.js";
 import { simplifyingDivisor } from "../products/divisor.js";
-import { factorise, isEvenRoot } from "../products/factorise.js";
+import { factorise, isEvenRoot, withSameSign } from "../products/factorise.js";
 
 import * as Real from "../reals/real.js";
 
@@ -23,13 +23,6 @@ const CLOSED_FORM_STEPS = 30_000;
 // Past this power, following derivatives is cheaper than factoring.
 const MAX_ROOT_POWER = 40;
 const SLOPE_STEPS = 40_000;
-
-const SAME_SIGN_AS = {
-  ln: (u) => difference(u, ONE),
-  asin: (u) => u,
-  atan: (u) => u,
-  acos: (u) => difference(ONE, u),
-};
 
 /** Remembers what `work` returns; running out of steps counts as undefined. */
 const once = (work, steps) => {
@@ -98,7 +91,7 @@ const factorOf = (base, search) => {
     search.factors.set(base.key, {
       base,
       range: search.rangeOf(base),
-      
+
       roots: once(() => rootsOf(base), ROOT_STEPS),
       closedForms: once(
         () => closedFormsOf(base, search.window),
@@ -132,8 +125,8 @@ export const signedFactorsOf = (formula, search) => {
         mayVanish: outer.mayVanish && isCount,
       };
       if (part.isSquared && !part.mayVanish) continue;
-      const simpler = SAME_SIGN_AS[base.expr.type]?.(base.expr.args[0]);
-      if (simpler) gather(factorise(simpler), part);
+      const simpler = withSameSign(base);
+      if (simpler) gather(simpler, part);
       else parts.push({ ...part, factor: factorOf(base, search) });
     }
   };

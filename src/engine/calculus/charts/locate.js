@@ -75,7 +75,7 @@ const findClosedForm = (factor, within, bracket) => {
     ) === true;
   return (
     factor.closedForms()?.zeros.find(isTheZero) ??
-    guessesIn(bracket).find(isTheZero) 
+    guessesIn(bracket).find(isTheZero)
   );
 };
 

@@ -1,7 +1,8 @@
 // From the search's Reals to the { value, exact } that leave the engine.
+import { sizeOf } from "../../expr.js";
 import * as Value from "../../numbers/value.js";
-import { giveUp } from "../../outcome.js";
-import { sizeOf } from "../build.js";
+import { attempt, giveUp } from "../../outcome.js";
+
 import { heightAt, narrow } from "../charts/narrow.js";
 import { valueAt } from "../local/atPoint.js";
 import * as Interval from "../reals/interval.js";
@@ -48,8 +49,10 @@ const heightNear = (formula, point) => {
 /** The height at a point, from the first of some `formulas`, equal there, that yields it. */
 export const heightOf = (formulas, point, options) => {
   for (const formula of formulas) {
-    const height = valueAt(formula, point) ?? giveUp();
-    const coordinate = knownCoordinate(height, options);
+    // A point next to one curve's asymptote is too close for floats on that curve only.
+    const { coordinate } = attempt(() => ({
+      coordinate: knownCoordinate(valueAt(formula, point) ?? giveUp(), options),
+    }));
     if (!coordinate) continue;
     const isUnwieldy =
       coordinate.exact && sizeOf(coordinate.exact) > MAX_HEIGHT_NODES;

@@ -1,4 +1,4 @@
-import { difference } from "../../expr.js";
+import { difference, sizeOf } from "../../expr.js";
 import { overlay } from "../charts/spans.js";
 import { findZeros } from "./zeros.js";
 
@@ -22,9 +22,9 @@ export function* examinePair(first, second, search) {
     search,
   );
   // The shorter tree gives the simpler height: 2 rather than tan(atan 2).
-  const lengthOf = (expr) => JSON.stringify(expr).length;
+
   const formulas = [first.expr, second.expr].sort(
-    (a, b) => lengthOf(a) - lengthOf(b),
+    (a, b) => sizeOf(a) - sizeOf(b),
   );
   const findings = [
     ...zeros.map((zero) => ({ type: "intersection", formulas, ...zero })),

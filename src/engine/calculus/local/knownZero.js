@@ -3,14 +3,15 @@ import { toRationalFunction } from "../../algebra/rationalFunction.js";
 import * as Rational from "../../numbers/rational.js";
 import { attempt } from "../../outcome.js";
 import { X } from "../build.js";
-import { factorise } from "../products/factorise.js";
+import { factorise, withSameSign } from "../products/factorise.js";
 import { isZero } from "../products/product.js";
 
 const STEPS = 30_000;
 
 const vanishes = (base, point) => {
   if (point.sources.some(({ key }) => key === base.key)) return true;
-  if (base.inner) return hasVanishingFactor(base.inner, point);
+  const simpler = base.inner ?? withSameSign(base);
+  if (simpler) return hasVanishingFactor(simpler, point);
   const fraction = point.root && toRationalFunction(base.expr, X.name);
   return Boolean(fraction) && signAtRoot(fraction.numerator, point.root) === 0;
 };

@@ -41,7 +41,7 @@ export const single = (coefficient, order = CONSTANT_ORDER) => ({
 });
 
 /** An order that the series does not exceed; null for exactly zero. */
-export const sizeOf = ({ terms, error }) => terms[0]?.order ?? error;
+const sizeOf = ({ terms, error }) => terms[0]?.order ?? error;
 
 const collect = (loose, error, length) => {
   spend(4 * loose.length);

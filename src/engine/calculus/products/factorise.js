@@ -1,3 +1,4 @@
+import { ONE, difference } from "../../expr.js";
 import { keyOf } from "../../numbers/canonical/terms.js";
 import * as Integer from "../../numbers/integer.js";
 import * as Rational from "../../numbers/rational.js";
@@ -112,3 +113,14 @@ export const factorise = (expr) => {
     known.set(expr, unwrap((RULES[expr.type] ?? opaque)(expr)));
   return known.get(expr);
 };
+
+const SAME_SIGN_AS = {
+  ln: (u) => difference(u, ONE),
+  asin: (u) => u,
+  atan: (u) => u,
+  acos: (u) => difference(ONE, u),
+};
+
+/** A simpler product with the sign of `base`, such as u − 1 for ln u, if there is one. */
+export const withSameSign = ({ expr }) =>
+  SAME_SIGN_AS[expr.type] && factorise(SAME_SIGN_AS[expr.type](expr.args[0]));
