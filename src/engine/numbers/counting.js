@@ -3,49 +3,50 @@ import * as Integer from "./integer.js";
 import { primesUpTo } from "./primes.js";
 import { MAX_BITS } from "./rational.js";
 
+/** Refuses `count` factors of at least `log2Each` bits; the rest cannot overflow a BigInt. */
+const checkSize = (count, log2Each) => {
+  if (count > MAX_BITS || count * log2Each() > MAX_BITS) fail("tooLarge");
+};
+
 const productOf = (factors) => {
-  let product = 1;
+  let product = 1n;
   let run = 1;
   for (let i = 0; i < factors.length; i++) {
     // Runs of factors stay safe integers, which saves most BigInt steps.
     const factor = factors[i];
-    if (typeof factor !== "number") product = Integer.multiply(product, factor);
+    if (typeof factor !== "number") product *= factor;
     else if (run * factor <= Number.MAX_SAFE_INTEGER) run *= factor;
     else {
-      product = Integer.multiply(product, run);
+      product *= BigInt(run);
       run = factor;
     }
   }
-  return Integer.multiply(product, run);
+  return Integer.of(product * BigInt(run));
 };
 
-/** n, n − 1, …: `count` of them. Stops as soon as `log2Share` adds up past the limit. */
-const countDown = (n, count, log2Share) => {
+/** n, n − 1, …: `count` of them. */
+const countDown = (n, count) => {
+  spend(2 * count);
   const factors = [];
-  let bits = 0;
-  for (let i = 0; i < count; i++) {
-    factors.push(Integer.subtract(n, i));
-    bits += log2Share(factors[i], i);
-    if (bits > MAX_BITS + 1) fail("tooLarge");
-  }
-  spend(2 * factors.length);
+  for (let i = 0; i < count; i++)
+    factors[i] = typeof n === "number" ? n - i : Integer.subtract(n, i);
   return factors;
 };
 
-export const permutations = (n, k) =>
-  k > n ? 0 : productOf(countDown(n, k, Integer.log2));
+export const permutations = (n, k) => {
+  if (k > n) return 0;
+  // There are at least (n/e)^k.
+  checkSize(k, () => Integer.log2(n) - Math.LOG2E);
+  return productOf(countDown(n, k));
+};
 
 export const combinations = (n, k) => {
   if (k > n) return 0;
   const others = Integer.subtract(n, k);
   const count = others < k ? others : k;
-  // There are at least 2^count combinations.
-  if (count > MAX_BITS) fail("tooLarge");
-  const factors = countDown(
-    n,
-    count,
-    (factor, i) => Integer.log2(factor) - Math.log2(i + 1),
-  );
+  // There are at least (n/count)^count.
+  checkSize(count, () => Integer.log2(n) - Math.log2(count));
+  const factors = countDown(n, count);
   // Cancelling count! prime by prime keeps every product below the result.
   for (const prime of primesUpTo(count))
     for (let step = prime; step <= count; step *= prime) {

@@ -22,7 +22,7 @@ const isTooLong = (logs) => {
 };
 
 /** A sum of multiples of logarithms as times·ln(argument), if the argument stays short. */
-export const joinLogs = (logs) => {
+const joinLogs = (logs) => {
   if (!logs.every((term) => Terms.loneAtom(term)?.type === "ln"))
     return undefined;
   const content = rationalContent(logs);
