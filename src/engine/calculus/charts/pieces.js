@@ -2,7 +2,7 @@
 // `formula`, without abs, floor or derivative nodes. The formula is null where
 // the tree is undefined, and missing where neither could be proven. A piece
 // that `isScattered` may be defined at single points, as x^x is left of 0.
-// The power itself is not zero there, but a tree around it `mayHideZeros`.
+
 import { contains, negate, node } from "../../expr.js";
 import { atParameter, slopeFormula } from "../differentiate.js";
 import { allows, guardsOf, isConstant } from "../guards.js";
@@ -10,6 +10,9 @@ import { constantAt, valueAt } from "../local/atPoint.js";
 import * as Point from "./point.js";
 import { signChart } from "./signChart.js";
 import { uniform } from "./spans.js";
+
+// Hermes runs out of stack at about 200 nested generators, and each level takes three.
+const MAX_DEPTH = 24;
 
 const SMOOTH = ["sum", "product", "negate", "sin", "cos", "atan"];
 
@@ -102,12 +105,19 @@ function* cut(expr, { from, to }, inX, search) {
     pieces = yield* refine(pieces, function* ({ formula, ...span }) {
       return (yield* cut(arg, span, inX, search)).map((part) => ({
         ...part,
-        mayHideZeros: part.isScattered,
+
         formula: part.formula && node(expr.type, ...formula.args, part.formula),
       }));
     });
   return yield* refine(pieces, (piece) => cutByGuards(piece, inX, search));
 }
 
-export const piecesOf = (expr, search) =>
-  cut(expr, search.window, (part) => part, search);
+/** How many levels deep `cut` goes into a tree. */
+const depthOf = (expr) =>
+  needsCutting(expr) ? 1 + Math.max(...expr.args.map(depthOf)) : 0;
+
+export function* piecesOf(expr, search) {
+  const depth = yield* search.step(() => depthOf(expr));
+  if (!(depth <= MAX_DEPTH)) return [{ ...search.window }];
+  return yield* cut(expr, search.window, (part) => part, search);
+}

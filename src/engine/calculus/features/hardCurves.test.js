@@ -60,6 +60,12 @@ test("an intersection 1E-58 from an asymptote takes its height from the other cu
   expect(isComplete).toBe(true);
 });
 
+test("a tree too deep for a phone's stack is not cut", () => {
+  const nested = (levels) => "abs(".repeat(levels) + "x" + "-1)".repeat(levels);
+  expect(search(nested(10)).isComplete).toBe(true);
+  expect(search(nested(30)).isComplete).toBe(false);
+});
+
 test("one curve beyond reach leaves the others complete", () =>
   expect(search(["x!", "x−1"]).curves.map((it) => it.isComplete)).toEqual([
     false,

@@ -52,7 +52,7 @@ export function* findZeros(expr, pieces, search) {
   const signAt = new Map();
   let isComplete = chart.every(
     ({ sign, piece }) =>
-      sign !== undefined || (piece.formula === null && !piece.mayHideZeros),
+      sign !== undefined || (piece.formula === null && !piece.isScattered),
   );
 
   for (const place of pointsOf(chart)) {
