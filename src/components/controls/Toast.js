@@ -13,12 +13,13 @@ const TOAST_ID = "message";
 const SHOWN_MS = 2500;
 // Long enough to hear the message and find the button without sight.
 const SHOWN_WITH_UNDO_MS = 15_000;
+const BELOW_HEADER = 80;
 const ABOVE_TAB_BAR = 68;
 
 export const Toasts = ({ children }) => (
   <ToastProvider
-    placement="bottom"
-    offset={ABOVE_TAB_BAR}
+    offsetTop={BELOW_HEADER}
+    offsetBottom={ABOVE_TAB_BAR}
     duration={0}
     animationDuration={0}
     swipeEnabled={false}
@@ -38,7 +39,12 @@ export const useNotify = () => {
   return useCallback(
     (text, { undo } = {}) => {
       // A new message takes the place of the one that is showing.
-      const options = { id: TOAST_ID, data: { undo } };
+      const options = {
+        id: TOAST_ID,
+        data: { undo },
+        // One that stays and takes taps must not lie over a key pad.
+        placement: undo ? "top" : "bottom",
+      };
       if (toast.isOpen(TOAST_ID)) toast.update(TOAST_ID, text, options);
       else toast.show(text, options);
       announce(undo ? t("controls.canUndo", { text }) : text);
