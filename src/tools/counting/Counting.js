@@ -28,6 +28,7 @@ const Body = ({ work, setWork }) => {
         options={VIEWS.map((value) => ({
           value,
           label: t(`counting.views.${value}`),
+          command: `counting.views.${value}`,
         }))}
         onChange={(view) => setWork({ view })}
       />

@@ -45,6 +45,7 @@ export const BranchEditor = ({ tree, place, onChange, onGoTo }) => {
 
   const items = [
     {
+      command: "counting.copyAcross",
       label: t("counting.copyAcross"),
       icon: "content-copy",
       disabled: isStart,
@@ -52,6 +53,7 @@ export const BranchEditor = ({ tree, place, onChange, onGoTo }) => {
         reshape(copyAcrossLevel(tree, place), t("counting.copied")),
     },
     {
+      command: "counting.clear",
       label: t("counting.clear"),
       icon: "delete-outline",
       disabled: tree.branches.length === 0,

@@ -23,6 +23,7 @@ export const PathRow = memo(function PathRow({
   return (
     <Touchable
       role="checkbox"
+      isSymbolic={Boolean(expr)}
       aria-checked={isChosen}
       label={expr ? `${title}: ${speak(expr)}` : title}
       style={[styles.path, { borderColor: grid }]}

@@ -15,7 +15,7 @@ const LINE_HEIGHT = 1.3;
  */
 export const layOutTree = ({ paths, textsOf, fontSize, leastWidth }) => {
   const lineHeight = fontSize * LINE_HEIGHT;
-  const rowHeight = Math.ceil(2 * lineHeight) + PADDING;
+  const rowHeight = Math.ceil(2 * lineHeight) + 2 * PADDING;
   const nodes = new Map();
   paths.forEach((path, row) =>
     path.branches.forEach((branch, level) => {

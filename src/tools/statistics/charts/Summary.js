@@ -5,7 +5,7 @@ import { Heading, Notice, Text } from "../../../components/controls/index.js";
 import { Result } from "../../../components/maths/Result.js";
 import { Rational } from "../../../engine/index.js";
 import { useColours } from "../../../theme.js";
-import { figureExpr, isUnwieldy, rootOf } from "../figures/toExpr.js";
+import { figureExpr, readableOutcome, rootOf } from "../figures/toExpr.js";
 import { styles } from "./charts.style.js";
 
 const MOST_MODES = 3;
@@ -70,12 +70,11 @@ export const Figure = ({ name, outcome }) => {
   const { t } = useTranslation();
   const { grid } = useColours();
   if (!outcome) return null;
-  const isLong = outcome.exact && isUnwieldy(outcome.exact);
   return (
     <View style={[styles.figure, { borderColor: grid }]}>
       <Result
         label={t(`statistics.figures.${name}`)}
-        outcome={isLong ? { ...outcome, prefersDecimal: true } : outcome}
+        outcome={readableOutcome(outcome)}
         size={20}
       />
     </View>

@@ -2,6 +2,7 @@ import { evaluate, Expr, Rational } from "../../../engine/index.js";
 
 const LONGEST_PLAIN = 24;
 const LONGEST_PART = 5;
+const LONGEST_SHOWN_PART = 15;
 
 /** The number of decimals that a fraction has, or undefined if they never end. */
 const placesOf = ({ denominator }) => {
@@ -50,16 +51,28 @@ export const rootOf = (square, sign = 1) => {
 export const correlationOf = ({ rSquared, slope }) =>
   rootOf(rSquared, Rational.sign(slope));
 
-/** Whether an exact form holds a number too long to be of use to a reader. */
-export const isUnwieldy = (expr) =>
+const hasPartLongerThan = (expr, digits) =>
   Expr.contains(
     expr,
     ({ args }) =>
       args?.length > 1 &&
       args.some((arg) =>
-        Expr.contains(arg, ({ text }) => text?.length > LONGEST_PART),
+        Expr.contains(arg, ({ text }) => text?.length > digits),
       ),
   );
+
+/** Whether a fraction or root says less to a reader than its decimal. */
+export const isUnwieldy = (expr) => hasPartLongerThan(expr, LONGEST_PART);
+
+/** The longer an exact form is, the less room it gets beside its decimal. */
+export const readableOutcome = ({ exact, ...failure }) =>
+  exact
+    ? {
+        exact,
+        prefersDecimal: isUnwieldy(exact),
+        decimalOnly: hasPartLongerThan(exact, LONGEST_SHOWN_PART),
+      }
+    : failure;
 
 /** y = ax + b from two Exprs, without a zero term or a factor 1. */
 export const lineExpr = (slope, intercept) => {

@@ -48,11 +48,13 @@ export const TableMenu = ({
 
   const items = [
     {
+      command: "statistics.addColumn",
       label: t("statistics.addColumn"),
       icon: "table-column-plus-after",
       onPress: addColumn,
     },
     {
+      command: "statistics.goToRow",
       label: t("statistics.goToRow"),
       icon: "table-search",
       onPress: () => setAskingRow(true),
@@ -67,6 +69,7 @@ export const TableMenu = ({
         }),
     },
     {
+      command: "statistics.export",
       label: t("statistics.export"),
       icon: "export-variant",
       // The share sheet leads to other apps.
