@@ -11,6 +11,7 @@ export const AngleChoice = (props) => {
   const { t } = useTranslation();
   const options = ANGLES.map((value) => ({
     value,
+    command: `equations.angles.${value}`,
     label: t(`equations.angles.${value}`),
   }));
   return <Choice {...props} label={t("equations.angle")} options={options} />;

@@ -18,6 +18,7 @@ export const Interval = ({ name, interval, angle }) => {
   return (
     <Touchable
       label={speakInterval(name, interval, speak, t)}
+      isSymbolic
       accessibilityHint={t("maths.copy")}
       onPress={() =>
         copy(parts.map((it) => (isText(it) ? it : print(it))).join(" "))

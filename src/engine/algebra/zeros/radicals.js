@@ -7,8 +7,6 @@ import { writePolynomial } from "../symbolic/write.js";
 import { zerosOfPolynomial } from "./oneKernel.js";
 import { restrict, UNKNOWN } from "./pieces.js";
 
-const sizeOf = ({ args = [] }) => args.reduce((n, arg) => n + sizeOf(arg), 1);
-
 /**
  * A + B·k = 0, for a `k` whose `index`th power is the fraction `power`. Raising
  * to an odd index loses nothing; an even one also needs A and B·k of opposite
@@ -56,7 +54,8 @@ export const zerosWithRoots = (search, ring, p) => {
   if (reduced !== p) return search.zerosIn(ring, reduced);
 
   const [outermost] = indexesOfType(ring, p, "root").sort(
-    (i, j) => sizeOf(ring.kernels[j].expr) - sizeOf(ring.kernels[i].expr),
+    (i, j) =>
+      Expr.sizeOf(ring.kernels[j].expr) - Expr.sizeOf(ring.kernels[i].expr),
   );
   const [high, low, ...others] = Sparse.termsIn(p, outermost);
   if (others.length) return [UNKNOWN];
