@@ -9,5 +9,5 @@ export { compare } from "./comparing/compare.js";
 export { expand } from "./expand.js";
 export { factor } from "./factor.js";
 export { integratePolynomial } from "./integrate.js";
-export { coefficientsOf } from "./rationalFunction.js";
+export { coefficientsOf } from "./coefficients.js";
 export { solve } from "./solving/solve.js";

@@ -1,17 +1,18 @@
-import { readInput } from "../notation/readInput.js";
 import * as Rational from "../numbers/rational.js";
 import * as Integer from "../numbers/integer.js";
-import { attempt, giveUp } from "../outcome.js";
 import * as Polynomial from "./integer/polynomial.js";
 
 const { degree, divideExactly, multiply } = Polynomial;
 const MAX_DEGREE = 2000;
+const MAX_POWER_OF_SUM = 200;
 const ONE = [1];
 
 const constant = ({ numerator, denominator }) => [
   numerator === 0 ? [] : [numerator],
   [denominator],
 ];
+
+const isSum = (p) => p.filter((c) => c !== 0).length > 1;
 
 const addFractions = ([a, b], [c, d]) =>
   Polynomial.equals(b, d)
@@ -59,6 +60,7 @@ export const toRationalFunction = (expr, name) => {
     const size = Integer.abs(times);
     if (size > MAX_DEGREE / Math.max(...base.map(degree), 0.1))
       return undefined;
+    if (size > MAX_POWER_OF_SUM && base.some(isSum)) return undefined;
     if (times === 0) exclude(base[0]);
     return (times < 0 ? invert(base) : base).map((p) =>
       Polynomial.power(p, size),
@@ -94,13 +96,3 @@ export const toRationalFunction = (expr, name) => {
   const [numerator, denominator] = lowestTerms(fraction);
   return { numerator, denominator, excluded };
 };
-
-/** The Rational coefficients of a polynomial in `options.variable`, lowest degree first. */
-export const coefficientsOf = (input, options) =>
-  attempt(() => {
-    const { numerator, denominator, excluded } =
-      toRationalFunction(readInput(input, options), options.variable) ??
-      giveUp();
-    if (excluded.length > 0) giveUp();
-    return { exact: numerator.map((c) => Rational.of(c, denominator[0])) };
-  });

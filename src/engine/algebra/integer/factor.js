@@ -1,9 +1,10 @@
 import * as Integer from "../../numbers/integer.js";
-import { spend } from "../../outcome.js";
+import { giveUp, spend } from "../../outcome.js";
 import * as Polynomial from "./polynomial.js";
 import { zassenhaus } from "./zassenhaus.js";
 
 const { degree, derivative, divideExactly, lead, primitive } = Polynomial;
+const MAX_DEGREE = 400;
 const MAX_TRIAL_PRODUCT = 100_000;
 
 const divisorsOf = (whole) => {
@@ -90,6 +91,7 @@ const squareFreeParts = (p) => {
 export const factorPolynomial = (p) => {
   if (degree(p) < 1) return [];
   const lowest = p.findIndex((c) => c !== 0);
+  if (degree(p) - lowest > MAX_DEGREE) giveUp();
   const factors = squareFreeParts(primitive(p.slice(lowest))).flatMap(
     ({ part, multiplicity }) =>
       splitSquareFree(part).map((polynomial) => ({ polynomial, multiplicity })),

@@ -1,12 +1,14 @@
 // Factors modulo a small prime, lifts the factors to a modulus that exceeds
 // every possible coefficient, and multiplies them back into whole factors.
 import * as Integer from "../../numbers/integer.js";
-import { spend } from "../../outcome.js";
+import { giveUp, spend } from "../../outcome.js";
 import { recombine } from "../recombine.js";
 import * as Modular from "./modular.js";
 import * as Polynomial from "./polynomial.js";
 
 const { add, degree, lead, multiply, subtract } = Polynomial;
+// Beyond this the budget runs out anyway, so the call ends at once.
+const MAX_DEGREE = 72;
 const PRIMES_COMPARED = 3;
 const FEW_FACTORS = 4;
 
@@ -87,6 +89,7 @@ export const factorBound = (coefficients, degrees) =>
 
 /** The irreducible factors of a primitive square-free `p` with p(0) ≠ 0. */
 export const zassenhaus = (p) => {
+  if (degree(p) > MAX_DEGREE) giveUp();
   const { prime, groups, count } = bestImage(p);
   if (count === 1) return [p];
 

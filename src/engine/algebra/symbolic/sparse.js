@@ -7,7 +7,7 @@ import { trim } from "../integer/polynomial.js";
 import { isZero, ratioValue } from "../values.js";
 
 const STEPS_PER_TERM = 4;
-const MAX_TERMS = 3000;
+const MAX_TERMS = 1000;
 const MAX_POWER = 2 ** 40;
 
 export const ZERO = [];
