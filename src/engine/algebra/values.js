@@ -7,7 +7,6 @@ import { fromRationals, primitive } from "./integer/polynomial.js";
 export const ratioValue = (top, bottom) =>
   Value.fromRational(Rational.of(top, bottom));
 
-export const MINUS_ONE = ratioValue(-1);
 export const PI = Value.fromExpr({ type: "pi" });
 export const FULL_TURN = Value.multiply(PI, ratioValue(2));
 export const QUARTER_TURN = Value.divide(PI, ratioValue(2));

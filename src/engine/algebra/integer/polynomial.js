@@ -1,7 +1,6 @@
 // A polynomial is an array of Integers, lowest degree first and without
 // trailing zeros, so the zero polynomial is [].
 import * as Integer from "../../numbers/integer.js";
-import * as Rational from "../../numbers/rational.js";
 import { spend } from "../../outcome.js";
 
 export const degree = (p) => p.length - 1;
@@ -119,12 +118,6 @@ export const scaledValueAt = (p, top, bottom) => {
 
 export const signAt = (p, { numerator, denominator }) =>
   Integer.sign(scaledValueAt(p, numerator, denominator));
-
-export const valueAt = (p, { numerator, denominator }) =>
-  Rational.of(
-    scaledValueAt(p, numerator, denominator),
-    Integer.power(denominator, Math.max(degree(p), 0)),
-  );
 
 /** The whole multiple of a list of Rationals by their common denominator. */
 export const fromRationals = (rationals) => {

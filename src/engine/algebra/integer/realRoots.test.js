@@ -5,7 +5,6 @@ import { realRoots } from "./realRoots.js";
 import {
   compareRoots,
   compareRootTo,
-  estimateAt,
   rootToNumber,
   signAtRoot,
 } from "./root.js";
@@ -60,10 +59,9 @@ test("knows a root that two polynomials share", () => {
   expect(signAtRoot([-4, 0, 0, 0, 1], root)).toBe(0);
 });
 
-test("estimates a value that nearly cancels", () => {
-  const [, root] = realRoots(SILVER);
-  const p = [-665857, 470832];
-  expect(signAtRoot(p, root)).toBe(-1);
-  const wanted = -1 / (665857 + 470832 * Math.SQRT2);
-  expect(Rational.toNumber(estimateAt(p, root)) / wanted).toBeCloseTo(1, 14);
+test("finds the sign of a value that nearly cancels", () => {
+  const [negative, positive] = realRoots(SILVER);
+  expect(signAtRoot([-665857, 470832], positive)).toBe(-1);
+  expect(signAtRoot([-1607521, 1136689], positive)).toBe(1);
+  expect(signAtRoot([665857, 470832], negative)).toBe(1);
 });

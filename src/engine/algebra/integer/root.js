@@ -6,7 +6,7 @@ import * as Integer from "../../numbers/integer.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Polynomial from "./polynomial.js";
 
-const ESTIMATE_BITS = 56;
+const FLOAT_BITS = 56;
 const FIRST_LEAP = 4;
 
 /** `whole`·2^`bits` as [numerator, denominator]. */
@@ -64,7 +64,7 @@ export const rootBounds = (root, bits) => {
 };
 
 export const rootToNumber = (root) =>
-  Rational.toNumber(rootBounds(root, ESTIMATE_BITS)[0]);
+  Rational.toNumber(rootBounds(root, FLOAT_BITS)[0]);
 
 export const compareRootTo = (root, rational) => {
   if (root.rational) return Rational.compare(root.rational, rational);
@@ -89,30 +89,19 @@ export const compareRoots = (a, b) => {
   }
 };
 
-/** p at a point so near the root that their values share `bits` bits. */
-const nearbyValue = (p, root, bits) => {
-  if (root.rational) return Polynomial.valueAt(p, root.rational);
-  if (Polynomial.divideExactly(p, root.polynomial)) return Rational.ZERO;
+export const signAtRoot = (p, root) => {
+  if (root.rational) return Polynomial.signAt(p, root.rational);
+  if (Polynomial.divideExactly(p, root.polynomial)) return 0;
   const sizes = p.map(Integer.abs);
   for (; ; narrow(root)) {
-    const { low, bits: grid } = root.bracket;
+    const { low, bits } = root.bracket;
     const size = Integer.abs(low);
     // Across the bracket p moves no more than it would with all signs positive.
     const drift = Integer.subtract(
-      valueOnGrid(sizes, Integer.add(size, 1), grid),
-      valueOnGrid(sizes, size, grid),
+      valueOnGrid(sizes, Integer.add(size, 1), bits),
+      valueOnGrid(sizes, size, bits),
     );
-    const value = valueOnGrid(p, low, grid);
-    if (Integer.bitLength(value) > Integer.bitLength(drift) + bits) {
-      const dropped = Math.max(Integer.bitLength(value) - 2 * ESTIMATE_BITS, 0);
-      const kept = Integer.quotient(value, Integer.power(2, dropped));
-      const scale = Math.max(grid, 0) * Polynomial.degree(p);
-      return Rational.of(...dyadic(kept, dropped - scale));
-    }
+    const value = valueOnGrid(p, low, bits);
+    if (Integer.abs(value) > drift) return Integer.sign(value);
   }
 };
-
-export const signAtRoot = (p, root) => Rational.sign(nearbyValue(p, root, 0));
-
-/** p(root) within a relative 2^−55, and so 0 only if it is 0. */
-export const estimateAt = (p, root) => nearbyValue(p, root, ESTIMATE_BITS);

@@ -96,6 +96,7 @@ describe("systems", () =>
     ["y=√x & y=x-2", "x=4,y=2"],
     ["x/y=1 & x+y=0", "none"],
     ["x/y=2 & x=2y", "many"],
+    ["x^2+y^2=4 & 2x^2+2y^2=8", "many"],
     ["x^2=4 & x^3=8", "x=2"],
   ]));
 
@@ -107,6 +108,8 @@ describe("a list that may be incomplete is not given", () =>
       "x*(x-cos(x))=0",
       "y=x^3 & y=x+1",
       "x!=6",
+      "x^2+y^2=0",
+      "x^3+y^3=4 & x^2+y^2=3",
     ].map((text) => [text, "unknown"]),
   ));
 

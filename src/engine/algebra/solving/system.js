@@ -2,12 +2,13 @@ import { domainConditions } from "../../calculus/domain.js";
 import { isConstant } from "../../calculus/guards.js";
 import * as Expr from "../../expr.js";
 import * as Value from "../../numbers/value.js";
-import { giveUp } from "../../outcome.js";
+import { attempt, giveUp } from "../../outcome.js";
 import { samplePoints } from "../comparing/samples.js";
 import { expandTree } from "../expand.js";
 import { compareValues, isZero } from "../values.js";
 import { valueIfDefined } from "../zeros/points.js";
 import { passesCheck } from "../zeros/zeroSet.js";
+import { isOneCurve } from "./curve.js";
 import { reduceSystem } from "./reduce.js";
 
 const freeIn = (chain, names) =>
@@ -79,7 +80,11 @@ const listSolutions = (chains, exprs, names, options) => {
 
 /** Solves for all `exprs` to be zero. Unknowns that come late in `names` stay free. */
 export const solveSystem = (exprs, names, options) => {
-  const chains = reduceSystem(exprs, names);
+  const chains = attempt(() => reduceSystem(exprs, names));
+  if (!Array.isArray(chains))
+    return attempt(() => isOneCurve(exprs, names)) === true
+      ? { isInfinite: true }
+      : giveUp();
   const open = chains.filter((chain) => chain.length < names.length);
   const closed = chains.filter((chain) => !open.includes(chain));
   const solutions = listSolutions(closed, exprs, names, options);

@@ -118,7 +118,7 @@ export const rationalPowerOf = (ring, f, { numerator, denominator }) => {
 };
 
 /** The kernels' logarithms share the base `ring.logBase`, a tree. */
-export const lnOfBase = (ring) => Arithmetic.ln(Value.fromExpr(ring.logBase));
+const lnOfBase = (ring) => Arithmetic.ln(Value.fromExpr(ring.logBase));
 
 const lnOfFactor = (ring, p) => {
   const inner = loneKernel(ring, p);
