@@ -63,7 +63,7 @@ const Body = ({ work, setWork }) => {
   useEffect(() => {
     if (!isDescriptionDue.current) return;
     isDescriptionDue.current = false;
-    audio.run("describe");
+    audio.run("repeat");
   });
 
   const canvas = (
