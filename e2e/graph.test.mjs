@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { fromNeutral } from "../src/engine/index.js";
-import { PHONE_SIDEWAYS } from "./support/app.mjs";
+import { PHONE, PHONE_SIDEWAYS } from "./support/app.mjs";
 import { button, field, hear, see, tab, toggle } from "./support/find.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
@@ -104,6 +104,8 @@ appTest(
     await choose(page, t, "f", "graph.investigate");
     await waitForCount(page.getByTestId("mark"), 5);
     await hear(page, /Zero at x equals the square root of 3/);
+    const last = await page.getByText("Minimum").first().boundingBox();
+    assert.ok(last.y < PHONE.height, "the features are scrolled into view");
 
     await addFunction(page, t, "g", "f(x)+1");
     await toggle(page, t("graph.draw", { name: "f" })).click();

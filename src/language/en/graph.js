@@ -62,6 +62,7 @@ export const graph = {
   angles: { rad: "Radians", deg: "Degrees" },
 
   errors: {
+    cannotDraw: "This is too complicated to draw",
     nameTaken: "Another line is already called {{name}}",
     notAFunction: "Type one formula in {{name}}, such as 2{{name}}+1",
     reversed: "The lowest value must be below the highest",

@@ -65,6 +65,7 @@ export const graph = {
   angles: { rad: "Radialen", deg: "Graden" },
 
   errors: {
+    cannotDraw: "Dit is te ingewikkeld om te tekenen",
     nameTaken: "Een andere regel heet al {{name}}",
     notAFunction: "Typ één formule in {{name}}, zoals 2{{name}}+1",
     reversed: "De laagste waarde moet onder de hoogste liggen",

@@ -130,6 +130,7 @@ const Topics = memo(function Topics({ topic, setWork }) {
       options={TOPICS.map((value) => ({
         value,
         label: t(`economics.topics.${value}`),
+        command: `economics.topics.${value}`,
       }))}
       onChange={(value) => setWork({ topic: value })}
     />

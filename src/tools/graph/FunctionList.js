@@ -1,9 +1,9 @@
 import { Fragment, memo, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Stack, Text } from "../../components/controls/index.js";
 import { Maths } from "../../components/maths/Maths.js";
 import { Result } from "../../components/maths/Result.js";
-import { useMaths } from "../../components/maths/useMaths.js";
 import { LineSample } from "../../components/plot/LineSample.js";
 import { derivativeOf, Expr } from "../../engine/index.js";
 import { applied, PRIMES } from "./buildGraph.js";
@@ -40,7 +40,7 @@ export const FunctionList = ({ graph, setWork, onInvestigate, children }) => {
               {...look}
               name={line.name}
               order={order}
-              failure={failure}
+              isDrawn={!failure}
               options={read.options}
             />
           ))}
@@ -75,20 +75,21 @@ const AddFunction = memo(function AddFunction({ read, setWork, onAdd }) {
 const DerivativeRow = memo(function DerivativeRow({
   name,
   order,
-  failure,
+  isDrawn,
   options,
   ...look
 }) {
-  const { explain } = useMaths();
+  const { t } = useTranslation();
   const { exact } = useMemo(
-    () => derivativeOf(applied(name, 0), { ...options, order }),
-    [name, order, options],
+    () =>
+      isDrawn ? derivativeOf(applied(name, 0), { ...options, order }) : {},
+    [name, order, options, isDrawn],
   );
   const left = applied(name, order);
-  if (failure)
+  if (!isDrawn)
     return (
       <Text variant="small" style={styles.underField}>
-        {`${name}${PRIMES[order]}: ${explain(failure)}`}
+        {`${name}${PRIMES[order]}: ${t("graph.errors.cannotDraw")}`}
       </Text>
     );
   return (

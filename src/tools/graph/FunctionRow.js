@@ -13,7 +13,7 @@ import { styles } from "./Graph.style.js";
 import { useListItem } from "./useListItem.js";
 
 const DERIVATIVE_SWITCHES = ["showD1", "showD2"];
-const OWN_REASONS = ["nameTaken", "notAFunction"];
+const OWN_REASONS = ["cannotDraw", "nameTaken", "notAFunction"];
 
 export const FunctionRow = memo(function FunctionRow({
   line: { entry, name, parameter },
@@ -36,7 +36,7 @@ export const FunctionRow = memo(function FunctionRow({
   });
   const derivativeItems = DERIVATIVE_SWITCHES.map((key) => ({
     label: t(`graph.${key}.${entry[key] ? "hide" : "draw"}`),
-    icon: "slope-uphill",
+    icon: "chart-line-variant",
     onPress: () => change({ [key]: !entry[key], visible: true }),
   }));
   const items = [

@@ -34,8 +34,8 @@ const Body = ({ work, setWork }) => {
   const [tab, setTab] = useState(TABS[0]);
   const [selected, setSelected] = useState();
   const [isInvestigating, setInvestigating] = useState(false);
-  const featuresTop = useRef(0);
-  const isDescriptionDue = useRef(false);
+  const features = useRef();
+  const isAnswerDue = useRef(false);
   const graph = useGraph(work);
   const control = useWindowControl(work.edges, setWork);
   const audio = useAudioGraph({
@@ -49,20 +49,20 @@ const Body = ({ work, setWork }) => {
     hasInvalidFormula: graph.rows.some(({ failure }) => failure),
   });
 
-  const investigate = useCallback(
-    (key) => {
-      setSelected(key);
-      setInvestigating(true);
-      isDescriptionDue.current = true;
-      scrollRef.current.scrollTo({ y: featuresTop.current, animated: false });
-    },
-    [scrollRef],
-  );
+  const investigate = useCallback((key) => {
+    setSelected(key);
+    setInvestigating(true);
+    isAnswerDue.current = true;
+  }, []);
 
-  // Waits a render, so that it is the newly selected curve that is spoken.
+  // Waits a render, so that the newly selected curve is shown and spoken.
   useEffect(() => {
-    if (!isDescriptionDue.current) return;
-    isDescriptionDue.current = false;
+    if (!isAnswerDue.current) return;
+    isAnswerDue.current = false;
+    const scroller = scrollRef.current;
+    features.current.measureLayout(scroller.getInnerViewRef(), (_x, y) =>
+      scroller.scrollTo({ y, animated: false }),
+    );
     audio.run("repeat");
   });
 
@@ -94,11 +94,7 @@ const Body = ({ work, setWork }) => {
       {tab === "window" && (
         <WindowPanel work={work} setWork={setWork} control={control} />
       )}
-      <View
-        onLayout={({ nativeEvent }) =>
-          (featuresTop.current = nativeEvent.layout.y)
-        }
-      >
+      <View ref={features} collapsable={false}>
         <AudioGraph audio={audio} />
       </View>
     </Split>

@@ -36,7 +36,7 @@ const curveOf = ({ entry, name, written }, order, options) => {
   const outcome = resolve(input, options);
   if (!outcome.exact) return { failure: outcome };
   const valueAt = compile(outcome.exact, ["x"], MAX_NODES);
-  if (!valueAt) return { failure: { error: "tooLarge", reason: "tooLong" } };
+  if (!valueAt) return { failure: { error: "tooLarge", reason: "cannotDraw" } };
   return {
     key: entry.name + PRIMES[order],
     title: `${name}${PRIMES[order]}(x)`,

@@ -69,6 +69,16 @@ describe("lines", () => {
     expect(keysOf(graph)).toEqual(["f", "h"]);
   });
 
+  test("a formula too large to draw is refused, and so is such a derivative", () => {
+    const graph = graphOf([
+      { expr: `${"sin(".repeat(60)}x`, showD2: true },
+      "x*".repeat(4000) + "x",
+    ]);
+    expect(keysOf(graph)).toEqual(["f"]);
+    expect(graph.rows[0].derivatives[0].failure.error).toBe("tooLarge");
+    expect(graph.rows[1].failure.error).toBe("tooLarge");
+  });
+
   test("degrees reach the drawing", () => {
     const { curves } = graphOf(["sin(x)"], { angle: "deg" });
     expect(curves[0].valueAt(30)).toBeCloseTo(0.5);
