@@ -63,7 +63,7 @@ const Body = ({ work, setWork }) => {
     features.current.measureLayout(scroller.getInnerViewRef(), (_x, y) =>
       scroller.scrollTo({ y, animated: false }),
     );
-    audio.run("repeat");
+    audio.run("sayFeatures");
   });
 
   const canvas = (

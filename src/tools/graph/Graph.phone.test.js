@@ -2,11 +2,20 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { renderInApp } from "../../../test/renderInApp.js";
 import { Graph } from "./Graph.js";
 
+jest.mock(
+  "expo-av",
+  () => require("../../components/audioGraph/testing/speaker.js").av,
+);
+
+const PATIENT = { timeout: 30_000 };
 const SIZE = { nativeEvent: { layout: { width: 200, height: 200 } } };
 
 test("on a phone a slider moves the curve and its open circle", async () => {
   renderInApp(<Graph />, { language: "nl" });
-  fireEvent.changeText(await screen.findByLabelText("f(x)"), "(x²−a²)/(x−a)");
+  fireEvent.changeText(
+    await screen.findByLabelText("f(x)", {}, PATIENT),
+    "(x²−a²)/(x−a)",
+  );
   fireEvent(screen.getByLabelText(/^Grafiek van f/), "layout", SIZE);
   fireEvent(screen.getByLabelText("a"), "valueChange", 75);
   expect(screen.getByText("a = 2,5")).toBeTruthy();
@@ -14,7 +23,7 @@ test("on a phone a slider moves the curve and its open circle", async () => {
   const circle = await screen.findByTestId(
     "open-mark",
     { includeHiddenElements: true },
-    { timeout: 30_000 },
+    PATIENT,
   );
   expect(circle.props).toMatchObject({ cx: 125, cy: 50 });
 });

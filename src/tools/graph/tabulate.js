@@ -1,6 +1,6 @@
 import { evaluate, Expr } from "../../engine/index.js";
 
-export const TABLE_ROWS = 7;
+const TABLE_ROWS = 7;
 
 /** One page of exact values; page 0 begins at the table's start. */
 export const tabulate = ({ curves, options }, table, page) => {
