@@ -4,13 +4,12 @@ import * as Value from "../numbers/value.js";
 import { giveUp, spend } from "../outcome.js";
 import * as Integer from "../numbers/integer.js";
 
-const UNKNOWNS = ["variable", "parameter", "derivative"];
-
-const isUnknown = ({ type }) => UNKNOWNS.includes(type);
+const isUnknown = ({ type }) =>
+  type === "variable" || type === "parameter" || type === "derivative";
 
 export const isConstant = (expr) => {
   spend();
-  return !contains(expr, isUnknown);
+  return expr.args ? !contains(expr, isUnknown) : !isUnknown(expr);
 };
 
 const guard = (relation) => (expr) => ({ expr, relation });
@@ -28,7 +27,10 @@ const ofConstantPower = (base, exponent) => {
   return Rational.isInteger(rational) ? [] : [anySign(base)];
 };
 
+export const isCount = ({ text }) => /^[1-9]\d*$/.test(text);
+
 const ofPower = (base, exponent) => {
+  if (isCount(exponent)) return [];
   if (isConstant(exponent))
     return ofConstantPower(base, Value.fromExpr(exponent));
   const isSafe = isConstant(base) && Value.decideSign(Value.fromExpr(base)) > 0;

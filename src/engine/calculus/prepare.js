@@ -17,7 +17,7 @@ import {
 import * as Value from "../numbers/value.js";
 import { giveUp } from "../outcome.js";
 import { X } from "./build.js";
-import { isConstant } from "./guards.js";
+import { isConstant, isCount } from "./guards.js";
 import { constantAt } from "./local/atPoint.js";
 import * as Real from "./reals/real.js";
 
@@ -28,6 +28,7 @@ export const DEGREE = quotient(PI, HALF_TURN);
 const isSquare = ({ type, args }) => type === "power" && args[1].text === "2";
 
 const raise = (base, exponent) => {
+  if (isCount(exponent)) return power(base, exponent);
   if (!isConstant(exponent))
     // 0^u is 0 wherever u is positive.
     return isConstant(base) && Real.signOf(Real.fromConstant(base)) === 0

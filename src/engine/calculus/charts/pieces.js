@@ -5,7 +5,7 @@
 
 import { contains, negate, node } from "../../expr.js";
 import { atParameter, slopeFormula } from "../differentiate.js";
-import { allows, guardsOf, isConstant } from "../guards.js";
+import { allows, guardsOf, isConstant, isCount } from "../guards.js";
 import { constantAt, valueAt } from "../local/atPoint.js";
 import * as Point from "./point.js";
 import { signChart } from "./signChart.js";
@@ -19,8 +19,7 @@ const SMOOTH = ["sum", "product", "negate", "sin", "cos", "atan"];
 const isPlainlySmooth = ({ type, args }) =>
   !args ||
   SMOOTH.includes(type) ||
-  (type === "power" &&
-    (args[0].type === "e" || /^[1-9]\d*$/.test(args[1].text)));
+  (type === "power" && (args[0].type === "e" || isCount(args[1])));
 
 const needsCutting = (expr) =>
   !isConstant(expr) && contains(expr, (part) => !isPlainlySmooth(part));

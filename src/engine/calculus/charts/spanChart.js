@@ -4,12 +4,15 @@
 import { contains } from "../../expr.js";
 import { giveUp } from "../../outcome.js";
 import { limitAt, signBeside, valueAt } from "../local/atPoint.js";
+import { VARIABLE } from "../products/product.js";
 import * as Interval from "../reals/interval.js";
 import * as Real from "../reals/real.js";
 import { isWave } from "./factors.js";
 import { locateZero } from "./locate.js";
 import * as Point from "./point.js";
 import { cutAt, extend, multiplyCharts, uniform } from "./spans.js";
+
+const FEW_TERMS = 4;
 
 export const signAtPoint = ({ range, base }, point) =>
   range(point).sign || Point.signAt(base.expr, point);
@@ -60,11 +63,23 @@ const fromClosedForms = (factor, span) => {
 const rangeOn = (factor, { from, to }) =>
   factor.range(Interval.between(from.low, to.high));
 
+/** Its roots cost less than its range. */
+const isSmallPolynomial = ({ terms }) =>
+  terms?.length <= FEW_TERMS &&
+  terms.every(({ powers }) => powers.every(({ base }) => base === VARIABLE));
+
 const directChart = (factor, span) => {
-  const { sign } = rangeOn(factor, span);
-  if (sign) return uniform(span, sign);
-  const roots = factor.roots();
-  return roots ? fromRoots(roots, span) : fromClosedForms(factor, span);
+  const fromRange = () => {
+    const { sign } = rangeOn(factor, span);
+    return sign ? uniform(span, sign) : undefined;
+  };
+  const exactly = () => {
+    const roots = factor.roots();
+    return roots ? fromRoots(roots, span) : fromClosedForms(factor, span);
+  };
+  return isSmallPolynomial(factor.base)
+    ? (exactly() ?? fromRange())
+    : (fromRange() ?? exactly());
 };
 
 /** The sign of the limit, or just beside the point where that is plain. */

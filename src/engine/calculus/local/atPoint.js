@@ -100,7 +100,13 @@ const evaluate = (expr, point) => {
 };
 
 /** `{ value, isSmooth }`, or null where `expr` is undefined. */
-export const inspect = (expr, point) => orNull(() => evaluate(expr, point));
+export const inspect = (expr, point) => {
+  // Each joint is asked about twice: for its zero and for its kind.
+  if (point.inspected?.expr === expr) return point.inspected.result;
+  const result = orNull(() => evaluate(expr, point));
+  if (!result || result.value.sign) point.inspected = { expr, result };
+  return result;
+};
 
 export const valueAt = (expr, point) => inspect(expr, point)?.value ?? null;
 

@@ -1,3 +1,4 @@
+import { scale } from "../../numbers/canonical/terms.js";
 import * as Integer from "../../numbers/integer.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
@@ -49,11 +50,16 @@ export const multiplyOut = (product) => {
   return terms;
 };
 
-const divideTerms = (terms, divisor) =>
-  terms.map(({ coefficient, powers }) => ({
-    coefficient: Value.divide(coefficient, divisor),
+const divideTerms = (terms, divisor) => {
+  const ratio = Value.asRational(divisor);
+  if (ratio && Rational.isOne(ratio)) return terms;
+  return terms.map(({ coefficient, powers }) => ({
+    coefficient: ratio
+      ? scale(coefficient, Rational.invert(ratio))
+      : Value.divide(coefficient, divisor),
     powers,
   }));
+};
 
 const rationalsIn = (terms) =>
   terms.map(({ coefficient }) => Value.asRational(coefficient));

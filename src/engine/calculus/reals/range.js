@@ -91,13 +91,14 @@ export const rangeCompiler = () => {
   };
 
   const remembered = (base) => {
-    const range = ofBase(base);
+    let range;
     const steps = STEPS_PER_OPERATION * (2 + 2 * (base.terms?.length ?? 1));
     let last = {};
     let result;
     return (x) => {
       if (x.low !== last.low || x.high !== last.high || x.sign !== last.sign) {
         spend(steps);
+        range ??= ofBase(base);
         result = range(x);
         last = x;
       }
