@@ -13,7 +13,6 @@ import {
 } from "./index.js";
 import { resetSpeaker, speaker } from "./testing/speaker.js";
 
-jest.mock("expo-av", () => require("./testing/speaker.js").av);
 jest.mock("expo-file-system", () => require("./testing/speaker.js").fileSystem);
 
 const FEATURES =
