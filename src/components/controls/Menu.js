@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { Shortcut } from "../shortcuts/useCommand.js";
 import { IconButton } from "./Button.js";
 import { styles } from "./controls.style.js";
 import { Dialog } from "./Dialog.js";
@@ -7,7 +8,10 @@ import { Icon } from "./Icon.js";
 import { Text } from "./Text.js";
 import { Touchable } from "./Touchable.js";
 
-/** A button that opens `items`, each `{ label, icon, onPress }`. */
+/**
+ * A button that opens `items`, each `{ label, icon, onPress }`. One with a
+ * `command` also answers its key while the menu is closed.
+ */
 export const Menu = ({ label, title = label, items, ...props }) => {
   const [isOpen, setOpen] = useState(false);
   const choose = (item) => {
@@ -24,6 +28,16 @@ export const Menu = ({ label, title = label, items, ...props }) => {
         onPress={() => setOpen(true)}
         {...props}
       />
+      {items.map(
+        ({ command, disabled, onPress }) =>
+          command && (
+            <Shortcut
+              key={command}
+              command={command}
+              run={disabled ? undefined : onPress}
+            />
+          ),
+      )}
       {isOpen && (
         <Dialog title={title} onClose={() => setOpen(false)}>
           <View>

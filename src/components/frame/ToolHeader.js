@@ -5,7 +5,6 @@ import { View } from "react-native";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { Heading, IconButton, Menu } from "../controls/index.js";
 import { runCommand } from "../shortcuts/scopes.js";
-import { useCommand } from "../shortcuts/useCommand.js";
 import { styles } from "./frame.style.js";
 import { SaveButton } from "./SaveButton.js";
 
@@ -20,10 +19,10 @@ export const ToolHeader = memo(function ToolHeader({
 }) {
   const { t } = useTranslation();
   const { isRestricted } = useRestrictions();
-  useCommand("frame.startAfresh", isOpen ? onStartAfresh : undefined);
 
   const items = [
     {
+      command: "frame.startAfresh",
       label: t("frame.startAfresh"),
       icon: "file-outline",
       disabled: !isOpen,
@@ -45,7 +44,12 @@ export const ToolHeader = memo(function ToolHeader({
       {isOpen && !isRestricted && (
         <SaveButton toolId={toolId} documentId={documentId} />
       )}
-      <Menu label={t("frame.more")} title={title} items={items} />
+      <Menu
+        command="frame.more"
+        label={t("frame.more")}
+        title={title}
+        items={items}
+      />
     </View>
   );
 });

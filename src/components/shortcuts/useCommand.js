@@ -19,6 +19,12 @@ export const useCommand = (command, run, label) => {
   }, [scope]);
 };
 
+/** useCommand for each item of a list. */
+export const Shortcut = ({ command, run, label }) => {
+  useCommand(command, run, label);
+  return null;
+};
+
 /**
  * Sends characters typed outside any field to `onType`, not to the shortcuts.
  * Unless it returns true, the browser types them into whatever it focused.
