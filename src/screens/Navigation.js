@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Page } from "../components/frame/Page.js";
 import { ReadFailure } from "../components/frame/ReadFailure.js";
 import { useLoading } from "../components/frame/useLoading.js";
-import { useRestrictions } from "../state/assessment/restrictions.js";
+import { useSessions } from "../state/assessment/sessions.js";
 import { useSettings } from "../state/settings.js";
 import { startUp } from "../state/startUp.js";
 import { useColours } from "../theme.js";
@@ -14,7 +14,8 @@ export const Navigation = () => {
   const { t } = useTranslation();
   const { page } = useColours();
   const { isLoaded, retry } = useLoading(startUp);
-  const { isRestricted } = useRestrictions();
+  // Cleared storage must show its interrupted assessment and that log, not a welcome.
+  const hasSessions = useSessions(({ sessions }) => sessions.length > 0);
   const firstRunDone = useSettings((settings) => settings.firstRunDone);
 
   if (retry)
@@ -24,7 +25,7 @@ export const Navigation = () => {
       </Page>
     );
   if (!isLoaded) return null;
-  if (!firstRunDone && !isRestricted) return <Welcome />;
+  if (!firstRunDone && !hasSessions) return <Welcome />;
 
   return (
     <Stack
