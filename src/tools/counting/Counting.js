@@ -33,7 +33,7 @@ const Body = ({ work, setWork }) => {
         onChange={(view) => setWork({ view })}
       />
       {work.view === "tree" ? (
-        <Tree tree={work.tree} setWork={setWork} />
+        <Tree tree={work.tree} onChange={(tree) => setWork({ tree })} />
       ) : (
         <Venn sets={work.sets} diagrams={work.diagrams} setWork={setWork} />
       )}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -13,6 +14,7 @@ import {
 } from "../../../components/controls/index.js";
 import { FieldMessage } from "../../../components/field/FieldMessage.js";
 import { MathField } from "../../../components/field/MathField.js";
+import { useSteady } from "../../../components/useSteady.js";
 import { failureOf } from "../failureOf.js";
 import {
   addBranch,
@@ -42,6 +44,14 @@ export const BranchEditor = ({ tree, place, onChange, onGoTo }) => {
     onChange(next);
     if (message) notify(message, { undo: () => onChange(tree) });
   };
+
+  const edit = useSteady((index, patch) =>
+    onChange(editBranch(tree, [...place, index], patch)),
+  );
+  const open = useSteady((index) => onGoTo([...place, index]));
+  const remove = useSteady((index) =>
+    reshape(removeBranch(tree, [...place, index]), t("counting.removed")),
+  );
 
   const items = [
     {
@@ -93,21 +103,17 @@ export const BranchEditor = ({ tree, place, onChange, onGoTo }) => {
           </Text>
         </View>
       )}
-      {branches.map((branch, index) => {
-        const own = [...place, index];
-        return (
-          <Branch
-            key={keyOf(own)}
-            branch={branch}
-            index={index}
-            onEdit={(patch) => onChange(editBranch(tree, own, patch))}
-            onOpen={() => onGoTo(own)}
-            onRemove={() =>
-              reshape(removeBranch(tree, own), t("counting.removed"))
-            }
-          />
-        );
-      })}
+      {branches.map(({ label, probability }, index) => (
+        <Branch
+          key={keyOf([...place, index])}
+          label={label}
+          probability={probability}
+          index={index}
+          onEdit={edit}
+          onOpen={open}
+          onRemove={remove}
+        />
+      ))}
       <Row>
         <Button
           command="counting.addBranch"
@@ -129,14 +135,20 @@ export const BranchEditor = ({ tree, place, onChange, onGoTo }) => {
   );
 };
 
-const Branch = ({ branch, index, onEdit, onOpen, onRemove }) => {
+const Branch = memo(function Branch({
+  label,
+  probability,
+  index,
+  onEdit,
+  onOpen,
+  onRemove,
+}) {
   const { t } = useTranslation();
-  const { label, probability } = branch;
-  const name = branchName(branch, index, t);
+  const name = branchName({ label }, index, t);
   const failure = probability.trim()
     ? failureOf(readProbability(probability), t)
     : undefined;
-  const setProbability = (text) => onEdit({ probability: text });
+  const setProbability = (text) => onEdit(index, { probability: text });
 
   return (
     <>
@@ -148,7 +160,9 @@ const Branch = ({ branch, index, onEdit, onOpen, onRemove }) => {
           maxLength={MAX_LABEL}
           style={styles.name}
           inputStyle={styles.nameInput}
-          onChangeText={(text) => onEdit({ label: text.slice(0, MAX_LABEL) })}
+          onChangeText={(text) =>
+            onEdit(index, { label: text.slice(0, MAX_LABEL) })
+          }
         />
         <MathField
           label={t("counting.probabilityOf", { name })}
@@ -163,12 +177,12 @@ const Branch = ({ branch, index, onEdit, onOpen, onRemove }) => {
         <IconButton
           icon="close"
           label={t("counting.remove", { name })}
-          onPress={onRemove}
+          onPress={() => onRemove(index)}
         />
         <IconButton
           icon="chevron-right"
           label={t("counting.open", { name })}
-          onPress={onOpen}
+          onPress={() => onOpen(index)}
         />
       </View>
       {failure && !failure.isUnfinished && (
@@ -180,4 +194,4 @@ const Branch = ({ branch, index, onEdit, onOpen, onRemove }) => {
       )}
     </>
   );
-};
+});

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -9,6 +9,7 @@ import {
 } from "../../../components/controls/index.js";
 import { Result } from "../../../components/maths/Result.js";
 import { useMaths } from "../../../components/maths/useMaths.js";
+import { useSteady } from "../../../components/useSteady.js";
 import { announce } from "../../../device/announce";
 import { Expr, Rational } from "../../../engine/index.js";
 import { BranchEditor } from "./BranchEditor.js";
@@ -26,7 +27,7 @@ import { TreeDrawing } from "./TreeDrawing.js";
 
 const PATHS_PER_PAGE = 16;
 
-export const Tree = ({ tree, setWork }) => {
+export const Tree = ({ tree, onChange }) => {
   const { t } = useTranslation();
   const [wanted, setWanted] = useState({ place: [], page: 0 });
   const paths = useMemo(() => pathsOf(tree), [tree]);
@@ -38,12 +39,8 @@ export const Tree = ({ tree, setWork }) => {
   const shown = paths.slice(first, first + PATHS_PER_PAGE);
   const chosen = paths.filter(isChosen);
 
-  const choose = useCallback(
-    (end, value) =>
-      setWork((work) => ({
-        tree: editBranch(work.tree, end, { isChosen: value }),
-      })),
-    [setWork],
+  const choose = useSteady((end, value) =>
+    onChange(editBranch(tree, end, { isChosen: value })),
   );
 
   const goTo = (next) => {
@@ -64,7 +61,7 @@ export const Tree = ({ tree, setWork }) => {
       <BranchEditor
         tree={tree}
         place={place}
-        onChange={(next) => setWork({ tree: next })}
+        onChange={onChange}
         onGoTo={goTo}
       />
       {fault && (

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -7,6 +7,7 @@ import {
   Stack,
   useNotify,
 } from "../../../components/controls/index.js";
+import { useSteady } from "../../../components/useSteady.js";
 import { announce } from "../../../device/announce";
 import { brokenLimit } from "../limits.js";
 import { ImportButtons } from "../transfer/ImportButtons.js";
@@ -62,7 +63,7 @@ export const DataTable = ({ work, setWork, onType }) => {
     [],
   );
 
-  const move = ({ down = 0, across = 0 }) => {
+  const move = useSteady(({ down = 0, across = 0 }) => {
     const place = within({
       row: cell.row + down,
       column: cell.column + across,
@@ -74,30 +75,32 @@ export const DataTable = ({ work, setWork, onType }) => {
       i18n.language,
     );
     announce(describeCell({ name, row: place.row, text }, t));
-  };
+  });
 
   const type = (value) => {
     onType();
     setWork((now) => ({ columns: setCell(now.columns, cell, value) }));
   };
 
-  const offerUndo = (message, earlierWork) =>
-    notify(message, { undo: () => setWork(earlierWork) });
+  const offerUndo = useSteady((message, earlierWork) =>
+    notify(message, { undo: () => setWork(earlierWork) }),
+  );
 
   const destroy = (message, patch) => {
     setWork(patch);
     offerUndo(message, work);
   };
 
-  const replace = (patch) => {
+  const replace = useSteady((patch) => {
     setWork(patch);
     select({ row: 0, column: 0 }, false);
-  };
+    return work;
+  });
 
   return (
     <Stack>
       <Row>
-        <ImportButtons work={work} onReplace={replace} offerUndo={offerUndo} />
+        <ImportButtons onReplace={replace} offerUndo={offerUndo} />
         <View style={styles.atEnd}>
           <TableMenu
             columns={columns}
@@ -117,14 +120,7 @@ export const DataTable = ({ work, setWork, onType }) => {
         onChange={type}
         onDone={() => select({ ...cell, row: cell.row + 1 })}
       >
-        {MOVES.map(({ command, icon, ...step }) => (
-          <IconButton
-            key={command}
-            command={command}
-            icon={icon}
-            onPress={() => move(step)}
-          />
-        ))}
+        <Arrows onMove={move} />
       </CellEditor>
       <Grid
         columns={columns}
@@ -153,3 +149,14 @@ export const DataTable = ({ work, setWork, onType }) => {
     </Stack>
   );
 };
+
+const Arrows = memo(function Arrows({ onMove }) {
+  return MOVES.map(({ command, icon, ...step }) => (
+    <IconButton
+      key={command}
+      command={command}
+      icon={icon}
+      onPress={() => onMove(step)}
+    />
+  ));
+});

@@ -15,19 +15,6 @@ import { DataTable } from "./DataTable.js";
 
 const mockFiles = new Map();
 
-jest.mock(
-  "expo-av",
-  () => require("../../../components/audioGraph/testing/speaker.js").av,
-);
-// Beside Node's Buffer, which no phone has, the library mistakes Expo's
-// UTF-8-only TextDecoder for a complete one.
-jest.mock("@exodus/bytes/encoding-lite.js", () => {
-  const { Buffer } = global;
-  global.Buffer = undefined;
-  const library = jest.requireActual("@exodus/bytes/encoding-lite.js");
-  global.Buffer = Buffer;
-  return library;
-});
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
@@ -20,8 +20,14 @@ import { styles } from "./transfer.style.js";
 
 const LARGE_FILE = 100_000;
 
-/** Imports a file or pasted text. Nothing changes until it has been read. */
-export const ImportButtons = ({ work, onReplace, offerUndo }) => {
+/**
+ * Imports a file or pasted text. Nothing changes until it has been read.
+ * `onReplace` takes the new work and returns the earlier work.
+ */
+export const ImportButtons = memo(function ImportButtons({
+  onReplace,
+  offerUndo,
+}) {
   const { t, i18n } = useTranslation();
   const notify = useNotify();
   const { isRestricted } = useRestrictions();
@@ -53,9 +59,9 @@ export const ImportButtons = ({ work, onReplace, offerUndo }) => {
     }
     if (table.error) return setStep({ isPasting, failure: table });
 
-    onReplace(workFor(table.columns));
+    const earlierWork = onReplace(workFor(table.columns));
     if (isPasting) setPasted("");
-    const report = { table, earlierWork: work };
+    const report = { table, earlierWork };
     return hasRemarks(table) ? setStep({ report }) : finish(report);
   };
 
@@ -133,4 +139,4 @@ export const ImportButtons = ({ work, onReplace, offerUndo }) => {
       )}
     </>
   );
-};
+});
