@@ -1,4 +1,4 @@
-import { useMemo, useRef } from "react";
+import { memo, useDeferredValue, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Choice,
@@ -38,7 +38,12 @@ const Body = ({ work, setWork }) => {
   const { t } = useTranslation();
   const lastField = useRef(null);
   const { operation, angle } = work;
-  const { outcome, failure, field } = useMemo(() => workOut(work), [work]);
+  // The key shows first; its result follows in a render that the next key may cut short.
+  const settled = useDeferredValue(work);
+  const { outcome, failure, field } = useMemo(
+    () => workOut(settled),
+    [settled],
+  );
   const fields = fieldsOf(operation);
   const last = fields[fields.length - 1];
 
@@ -82,12 +87,18 @@ const Body = ({ work, setWork }) => {
           />
         )}
       </Stack>
-      {!failure && <Outcome {...{ operation, outcome, angle }} />}
+      {!failure && (
+        <Outcome
+          outcome={outcome}
+          operation={settled.operation}
+          angle={settled.angle}
+        />
+      )}
     </>
   );
 };
 
-const Outcome = ({ operation, outcome, angle }) => {
+const Outcome = memo(function Outcome({ operation, outcome, angle }) {
   const { t } = useTranslation();
   if (!outcome)
     return <Text colour="muted">{t(`algebra.hints.${operation}`)}</Text>;
@@ -96,7 +107,7 @@ const Outcome = ({ operation, outcome, angle }) => {
   if (outcome.error) return <Result outcome={outcome} />;
   const Shown = operation === "compare" ? Comparison : Rewritten;
   return <Shown outcome={outcome} angle={angle} />;
-};
+});
 
 const Rewritten = ({ outcome, angle }) => {
   const { t } = useTranslation();

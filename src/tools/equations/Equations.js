@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from "react";
+import { memo, useDeferredValue, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -36,10 +36,9 @@ const Body = ({ work, setWork }) => {
   const fields = useRef([]);
   const [addedLine, setAddedLine] = useState();
   const { equations, angle } = work;
-  const answer = useMemo(
-    () => solveLines({ equations, angle }),
-    [equations, angle],
-  );
+  // The key shows first; its answer follows in a render that the next key may cut short.
+  const settled = useDeferredValue(work);
+  const answer = useMemo(() => solveLines(settled), [settled]);
   const isSystem = equations.length > 1;
 
   const change = (line, text) =>
@@ -103,15 +102,15 @@ const Body = ({ work, setWork }) => {
           )}
         </Row>
       </Stack>
-      <Outcome answer={answer} angle={angle} />
+      <Outcome answer={answer} angle={settled.angle} />
     </>
   );
 };
 
-const Outcome = ({ answer, angle }) => {
+const Outcome = memo(function Outcome({ answer, angle }) {
   const { t } = useTranslation();
   if (answer.verdict) return <Answer answer={answer} angle={angle} />;
   if (!answer.failure) return <Text colour="muted">{t("equations.hint")}</Text>;
   // A failure in one line shows under its field.
   return answer.line === undefined && <Result outcome={answer.failure} />;
-};
+});
