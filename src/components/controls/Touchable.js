@@ -45,9 +45,12 @@ export const Touchable = ({
       {...props}
     >
       {isPicture ? (
-        <View role="img" aria-label={label} style={styles.unboxed}>
-          {children}
-        </View>
+        <>
+          <View role="img" aria-label={label} style={styles.picture} />
+          <View aria-hidden style={styles.unboxed}>
+            {children}
+          </View>
+        </>
       ) : (
         <>{children}</>
       )}

@@ -28,6 +28,7 @@ export const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: RADIUS,
   },
+  picture: { ...StyleSheet.absoluteFillObject, pointerEvents: "none" },
   unboxed: { display: "contents" },
   disabled: { opacity: 0.45 },
   button: {
