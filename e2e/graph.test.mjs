@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { fromNeutral } from "../src/engine/index.js";
-import { PHONE, PHONE_SIDEWAYS } from "./support/app.mjs";
+import { PHONE, PHONE_SIDEWAYS, TABLET } from "./support/app.mjs";
 import { button, field, hear, see, tab, toggle } from "./support/find.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
@@ -93,6 +93,28 @@ inBothLanguages(
     );
     await waitForCount(page.getByTestId("mark"), 1);
     await see(page, fromNeutral("1.3", language));
+  },
+);
+
+appTest(
+  "a dragged slider moves the curve and its values while it is held",
+  async ({ open, t }) => {
+    const page = await open({ path: "/graph", viewport: TABLET });
+    await field(page, "f(x)").fill("x²+a");
+    await addFunction(page, t, "g", "f(10)");
+    const before = await curves(page).getAttribute("d");
+    const { x, y, width, height } = await page
+      .getByRole("slider", { name: "a", exact: true })
+      .boundingBox();
+    await page.mouse.move(x + width / 2, y + height / 2);
+    await page.mouse.down();
+    await page.mouse.move(x + 1, y + height / 2, { steps: 5 });
+    await see(page, "equals 95");
+    assert.notEqual(await curves(page).getAttribute("d"), before);
+
+    await page.mouse.move(x + width - 1, y + height / 2);
+    await page.mouse.up();
+    await see(page, "equals 105");
   },
 );
 

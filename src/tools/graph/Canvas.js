@@ -11,9 +11,12 @@ import {
 } from "../../components/plot/featureDrawing.js";
 import { Plot } from "../../components/plot/Plot.js";
 import { useColours } from "../../theme.js";
+import { buildGraph } from "./buildGraph.js";
 import { styles } from "./Graph.style.js";
+import { useHeldSlider } from "./thumb.js";
 import { useDragging } from "./useDragging.js";
 import { MOVES } from "./viewWindow.js";
+import { withItem } from "./work.js";
 
 const AXIS_NAMES = { x: "x", y: "y" };
 const ZOOM_ICONS = { zoomOut: "minus", zoomIn: "plus" };
@@ -71,7 +74,16 @@ const marksOf = ({ curves, features, points }, investigated) => [
   ...points.map(({ mark }) => mark).filter(Boolean),
 ];
 
-const DraggedPlot = ({ graph, audio, onDrop, investigated }) => {
+/** Nothing is proven yet about the curves at a thumb's newest place. */
+const withHeld = (graph, slider) => ({
+  ...graph,
+  ...buildGraph(graph.read, withItem(graph.sliders, slider)),
+  features: [],
+});
+
+const DraggedPlot = ({ graph: stored, audio, onDrop, investigated }) => {
+  const held = useHeldSlider();
+  const graph = held ? withHeld(stored, held) : stored;
   const { shown, setSize, handlers } = useDragging(graph.window, onDrop);
   const { label, ...actions } = audio.plotProps;
   const curves = graph.curves.map(({ valueAt, look }, index) => ({

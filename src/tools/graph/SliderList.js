@@ -18,6 +18,7 @@ import {
   slideTo,
   stepCount,
 } from "./sliders.js";
+import { useHeldSlider, useThumb } from "./thumb.js";
 import { withItem } from "./work.js";
 
 const ALL_DIGITS = 20;
@@ -30,7 +31,8 @@ export const SliderList = ({ sliders, setWork }) =>
 // A sliding thumb renders its row every frame, and the buttons need not follow.
 const SteadyButton = memo(IconButton);
 
-const SliderRow = memo(function SliderRow({ setWork, ...slider }) {
+const SliderRow = memo(function SliderRow({ setWork, ...stored }) {
+  const slider = useHeldSlider(stored.name) ?? stored;
   const { t } = useTranslation();
   const { brand, border } = useColours();
   const { decimal, speak } = useMaths();
@@ -41,6 +43,7 @@ const SliderRow = memo(function SliderRow({ setWork, ...slider }) {
   const spoken = speak(value.expr);
   const store = (next) =>
     setWork(({ sliders }) => ({ sliders: withItem(sliders, next) }));
+  const thumb = useThumb(store);
 
   useEffect(() => {
     latest.current = (steps) => {
@@ -80,7 +83,9 @@ const SliderRow = memo(function SliderRow({ setWork, ...slider }) {
             minimumTrackTintColor={brand}
             maximumTrackTintColor={border}
             style={styles.track}
-            onValueChange={(next) => store(slideTo(slider, next))}
+            onSlidingStart={thumb.hold}
+            onValueChange={(next) => thumb.move(slideTo(slider, next))}
+            onSlidingComplete={thumb.release}
           />
           <SteadyButton
             icon="plus"
