@@ -21,7 +21,9 @@ const addFractions = ([a, b], [c, d]) =>
 
 const multiplyFractions = ([a, b], [c, d]) => [multiply(a, c), multiply(b, d)];
 
-const lowestTerms = ([top, bottom]) => {
+const lowestTerms = (fraction) => {
+  const [top, bottom] = fraction;
+  if (bottom.length === 1 && bottom[0] === 1) return fraction;
   const common = Polynomial.gcd(top, bottom);
   const parts = [top, bottom].map((p) =>
     degree(common) ? divideExactly(p, common) : p,

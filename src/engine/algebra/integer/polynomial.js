@@ -42,6 +42,7 @@ export const accumulate = (target, p, factor, offset) => {
 
 export const multiply = (p, q) => {
   if (!p.length || !q.length) return [];
+  if (q.length === 1) return q[0] === 1 ? p : scale(p, q[0]);
   const product = new Array(p.length + q.length - 1).fill(0);
   for (let i = 0; i < p.length; i++) accumulate(product, q, p[i], i);
   return product;

@@ -2,11 +2,13 @@
 // index counting that polynomial's real roots from the left. It has either a
 // `rational` value or a `bracket` { low, bits }: the root is the only one between
 // low / 2^bits and (low + 1) / 2^bits. Brackets only ever narrow, in place.
+import { scaleFloat } from "../../numbers/bits.js";
 import * as Integer from "../../numbers/integer.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Polynomial from "./polynomial.js";
 
 const FLOAT_BITS = 56;
+const MAX_FLOAT_EXPONENT = 900;
 const FIRST_LEAP = 4;
 
 /** `whole`·2^`bits` as [numerator, denominator]. */
@@ -62,6 +64,12 @@ export const rootBounds = (root, bits) => {
     narrow(root);
   return currentBounds(root);
 };
+
+/** The ends of an irrational root's bracket, if floats hold them exactly. */
+export const floatBracket = ({ bracket: { low, bits } }) =>
+  typeof low === "number" && Math.abs(bits) < MAX_FLOAT_EXPONENT
+    ? [scaleFloat(low, -bits), scaleFloat(low + 1, -bits)]
+    : undefined;
 
 export const rootToNumber = (root) =>
   Rational.toNumber(rootBounds(root, FLOAT_BITS)[0]);

@@ -28,7 +28,7 @@ import { at, EVERYWHERE, UNKNOWN } from "./pieces.js";
 
 const { ONE, ZERO, divide, fromExpr, negate, subtract } = Value;
 
-const MAX_SWEEP = 200;
+const MAX_SWEEP = 40;
 
 const varies = ({ name }, expr) => Expr.dependsOn(expr, name);
 

@@ -1,9 +1,7 @@
 // A factor is a base together with what one search has learned about it. Each
 // fact is worked out once, when first asked for.
-import { realRoots } from "../../algebra/integer/realRoots.js";
 import { toRationalFunction } from "../../algebra/rationalFunction.js";
 import { exactZeros } from "../../algebra/zeros/exactZeros.js";
-
 import * as Integer from "../../numbers/integer.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
@@ -12,11 +10,8 @@ import { X, minus, times } from "../build.js";
 import { differentiate } from "../differentiate.js";
 import { simplifyingDivisor } from "../products/divisor.js";
 import { factorise, isEvenRoot, withSameSign } from "../products/factorise.js";
-
 import * as Real from "../reals/real.js";
-
-import * as Point from "./point.js";
-import { lastOf } from "./spans.js";
+import { rootsOf } from "./polynomials.js";
 
 const ROOT_STEPS = 80_000;
 const CLOSED_FORM_STEPS = 30_000;
@@ -35,14 +30,11 @@ const hasHighPower = ({ terms = [] }) =>
     powers.some(({ exponent }) => exponent.numerator > MAX_ROOT_POWER),
   );
 
-const rootsOf = (base) => {
+const rootsOfBase = (base, search) => {
   if (hasHighPower(base)) return undefined;
   const { numerator, excluded } = toRationalFunction(base.expr, X.name) ?? {};
-  if (!numerator?.length || excluded.length > 0) return undefined;
-  return {
-    zeros: realRoots(numerator).map((root) => Point.fromRoot(root, base)),
-    finalSign: Integer.sign(lastOf(numerator)),
-  };
+  const isPolynomial = numerator?.length > 0 && excluded.length === 0;
+  return isPolynomial ? rootsOf(numerator, search) : undefined;
 };
 
 export const isWave = ({ type }) => type === "sin" || type === "cos";
@@ -91,8 +83,7 @@ const factorOf = (base, search) => {
     search.factors.set(base.key, {
       base,
       range: search.rangeOf(base),
-
-      roots: once(() => rootsOf(base), ROOT_STEPS),
+      roots: once(() => rootsOfBase(base, search), ROOT_STEPS),
       closedForms: once(
         () => closedFormsOf(base, search.window),
         CLOSED_FORM_STEPS,

@@ -42,7 +42,6 @@ export const narrow = (point, bits) => {
     const cell = secantCell(ends, leap).map(visit);
     if (holdsZero(cell)) {
       ends = cell;
-
       leap = Math.min(2 * leap, FIRST_LEAP);
     } else if (leap > 1) leap /= 2;
     else {

@@ -2,14 +2,13 @@
 // `formula`, without abs, floor or derivative nodes. The formula is null where
 // the tree is undefined, and missing where neither could be proven. A piece
 // that `isScattered` may be defined at single points, as x^x is left of 0.
-
 import { contains, negate, node } from "../../expr.js";
 import { atParameter, slopeFormula } from "../differentiate.js";
 import { allows, guardsOf, isConstant, isCount } from "../guards.js";
 import { constantAt, valueAt } from "../local/atPoint.js";
 import * as Point from "./point.js";
 import { signChart } from "./signChart.js";
-import { uniform } from "./spans.js";
+import { joinSpans, overlay, uniform } from "./spans.js";
 
 // Hermes runs out of stack at about 200 nested generators, and each level takes three.
 const MAX_DEPTH = 24;
@@ -89,6 +88,16 @@ function* cutDerivative(body, piece, inX, search) {
   );
 }
 
+/** Adds the formula of a `part` to the arguments that a piece has so far. */
+const withArg = ({ formula, isScattered }, part) => {
+  if (!formula) return { formula, isScattered };
+  if (!part.formula)
+    return { formula: part.formula, isScattered: part.isScattered };
+  return {
+    formula: { type: formula.type, args: formula.args.concat(part.formula) },
+  };
+};
+
 /** `inX` turns a part of `expr` into a tree in x. */
 function* cut(expr, { from, to }, inX, search) {
   if (!needsCutting(expr)) return [{ from, to, formula: expr }];
@@ -100,14 +109,16 @@ function* cut(expr, { from, to }, inX, search) {
     );
 
   let pieces = [{ from, to, formula: node(expr.type) }];
-  for (const arg of expr.args)
-    pieces = yield* refine(pieces, function* ({ formula, ...span }) {
-      return (yield* cut(arg, span, inX, search)).map((part) => ({
-        ...part,
-
-        formula: part.formula && node(expr.type, ...formula.args, part.formula),
-      }));
-    });
+  for (const arg of expr.args) {
+    const defined = joinSpans(pieces, (a, b) => a.formula && b.formula);
+    const parts = yield* refine(defined, (run) => cut(arg, run, inX, search));
+    const joined =
+      pieces.length === 1
+        ? parts.map((part) => ({ ...part, ...withArg(pieces[0], part) }))
+        : yield* search.step(() => overlay(pieces, parts, withArg));
+    if (!joined) return [{ from, to }];
+    pieces = joined;
+  }
   return yield* refine(pieces, (piece) => cutByGuards(piece, inX, search));
 }
 

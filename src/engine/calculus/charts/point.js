@@ -1,24 +1,13 @@
-// A point on the x-axis is a Real. One found as a zero lists in `sources` the
-// bases that vanish there. A zero of a polynomial has its `root`; any other is
-// the only zero of its `source` between the two points `within`.
-import { closedForm } from "../../algebra/closedForm.js";
-import { compareRoots, rootToNumber } from "../../algebra/integer/root.js";
+// A point on the x-axis is a Real. One found as a zero lists in `sources` bases
+// that are known to vanish there. A zero of a polynomial has its `root`; one
+// found numerically is the only zero of its `source` between the points `within`.
+import { compareRoots } from "../../algebra/integer/root.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
 import { attempt, giveUp, spend } from "../../outcome.js";
 import { valueAt } from "../local/atPoint.js";
 import * as Interval from "../reals/interval.js";
 import * as Real from "../reals/real.js";
-
-export const fromRoot = (root, source) => {
-  const real = root.rational
-    ? Real.fromRational(root.rational)
-    : Real.fromInterval(
-        Interval.around(rootToNumber(root)),
-        () => closedForm(root) ?? giveUp(),
-      );
-  return { ...real, root, sources: [source] };
-};
 
 export const fromZero = (real, source, within) => ({
   ...real,

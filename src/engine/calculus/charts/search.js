@@ -1,7 +1,7 @@
 import { attempt, spentSoFar } from "../../outcome.js";
 import { rangeCompiler } from "../reals/range.js";
 
-const STEPS_PER_STEP = 200_000;
+const STEPS_PER_STEP = 100_000;
 const STEPS_PER_PAUSE = 4000;
 const OVERHEAD = 5;
 
@@ -11,6 +11,7 @@ export const startSearch = (window) => {
   const search = {
     window,
     factors: new Map(),
+    roots: new Map(),
     rangeOf: rangeCompiler().rangeOf,
     isTooDetailed: false,
     spent: 0,

@@ -1,5 +1,6 @@
 import { signedFactorsOf } from "./factors.js";
 import * as Point from "./point.js";
+import { rationalChart } from "./polynomials.js";
 import {
   factorChart,
   signAtPoint,
@@ -13,7 +14,9 @@ const MAX_LEVEL = 48;
 const MAX_DEPTH = 8;
 const LEVELS_PER_DERIVATIVE = 3;
 const MANY_ZEROS = 200;
-const STEPS_PER_CHART = 400_000;
+// Once a search is too detailed to be complete, more zeros tell little.
+const FEW_ZEROS = 20;
+const STEPS_PER_CHART = 200_000;
 // Far from round, because zeros tend to lie at round numbers.
 const CUTS = [0.4721359549995794, 0.5857864376269049, 0.3678794411714423];
 
@@ -53,7 +56,10 @@ function* subdivide(factor, { from, to }, search) {
   const limit = Math.min(search.spent + STEPS_PER_CHART, search.limit);
   let cells = [{ from, to }];
   let tried = 0;
-  const mayGoOn = () => tried < MAX_CELLS && search.spent < limit;
+  let zeros = 0;
+  const enough = search.isTooDetailed ? FEW_ZEROS : MANY_ZEROS;
+  const mayGoOn = () =>
+    tried < MAX_CELLS && zeros <= enough && search.spent < limit;
   const isOpen = () => cells.some((cell) => !cell.chart);
 
   for (let level = 0; level <= MAX_LEVEL && isOpen() && mayGoOn(); level++) {
@@ -64,20 +70,27 @@ function* subdivide(factor, { from, to }, search) {
         continue;
       }
       tried++;
-      next.push(...(yield* settle(factor, cell, level, search)));
+      const parts = yield* settle(factor, cell, level, search);
+      if (parts[0].chart) zeros += parts[0].chart.length - 1;
+      next.push(...parts);
     }
     cells = next;
   }
 
   const chart = [];
   for (const cell of cells) extend(chart, cell.chart ?? uniform(cell));
-  if (isOpen() && Math.max(chart.length, countSignChanges(cells)) > MANY_ZEROS)
+  if (
+    isOpen() &&
+    Math.max(zeros, chart.length, countSignChanges(cells)) > MANY_ZEROS
+  )
     search.isTooDetailed = true;
   return chart;
 }
 
 /** The chart of a formula on a span where it is smooth. */
 export function* signChart(formula, span, search) {
+  const plain = yield* search.step(() => rationalChart(formula, span, search));
+  if (plain) return plain;
   const factors = yield* search.step(() => signedFactorsOf(formula, search));
   let chart = uniform(span, factors?.sign);
   for (const part of factors?.parts ?? []) {

@@ -10,6 +10,7 @@ import * as Real from "../reals/real.js";
 import { isWave } from "./factors.js";
 import { locateZero } from "./locate.js";
 import * as Point from "./point.js";
+import { chartOfRoots } from "./polynomials.js";
 import { cutAt, extend, multiplyCharts, uniform } from "./spans.js";
 
 const FEW_TERMS = 4;
@@ -32,18 +33,6 @@ export const withPart = (chart, { isSquared }, partChart) =>
       ? partChart.map((span) => ({ ...span, sign: span.sign && 1 }))
       : partChart,
   );
-
-const fromRoots = ({ zeros, finalSign }, span) => {
-  const chart = cutAt(span, zeros);
-  const beyond = zeros.filter((zero) => Point.compare(zero, span.to) >= 0);
-  const flip = (sign, { root }) => (root.multiplicity % 2 ? -sign : sign);
-  let sign = beyond.reduce(flip, finalSign);
-  for (let i = chart.length - 1; i >= 0; i--) {
-    chart[i].sign = sign;
-    if (i > 0) sign = flip(sign, chart[i].from);
-  }
-  return chart;
-};
 
 const covers = ({ from, to }, span) => {
   const order = (end, point) => Point.compare(Real.fromValue(end), point);
@@ -75,7 +64,7 @@ const directChart = (factor, span) => {
   };
   const exactly = () => {
     const roots = factor.roots();
-    return roots ? fromRoots(roots, span) : fromClosedForms(factor, span);
+    return roots ? chartOfRoots(roots, span) : fromClosedForms(factor, span);
   };
   return isSmallPolynomial(factor.base)
     ? (exactly() ?? fromRange())

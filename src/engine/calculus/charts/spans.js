@@ -7,7 +7,7 @@ import * as Point from "./point.js";
 
 export const uniform = ({ from, to }, sign) => [{ from, to, sign }];
 
-export const lastOf = (list) => list[list.length - 1];
+const lastOf = (list) => list[list.length - 1];
 
 /** Cuts two rows over one interval at each other's points; `join` describes each part. */
 export const overlay = (first, second, join) => {

@@ -2,13 +2,13 @@
 import { sizeOf } from "../../expr.js";
 import * as Value from "../../numbers/value.js";
 import { attempt, giveUp } from "../../outcome.js";
-
 import { heightAt, narrow } from "../charts/narrow.js";
 import { valueAt } from "../local/atPoint.js";
 import * as Interval from "../reals/interval.js";
 import * as Real from "../reals/real.js";
 
 const TOLERANCE = 1e-10;
+const AS_GOOD_AS_EXACT = 2 ** -42;
 const CLOSER_BITS = 90;
 // A longer formula tells a pupil less than its decimal does.
 const MAX_HEIGHT_NODES = 30;
@@ -16,7 +16,8 @@ const MAX_HEIGHT_NODES = 30;
 const exactCoordinate = (real, options) => {
   const exact = Real.exactOf(real);
   if (!exact) return undefined;
-  const isClose = !Value.asRational(exact) && Interval.isNarrow(real, 2 ** -48);
+  const isClose =
+    !Value.asRational(exact) && Interval.isNarrow(real, AS_GOOD_AS_EXACT);
   return {
     value: isClose ? Interval.middle(real) : Value.toNumber(exact),
     exact: Value.toExpr(exact, options),

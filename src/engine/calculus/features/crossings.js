@@ -22,7 +22,6 @@ export function* examinePair(first, second, search) {
     search,
   );
   // The shorter tree gives the simpler height: 2 rather than tan(atan 2).
-
   const formulas = [first.expr, second.expr].sort(
     (a, b) => sizeOf(a) - sizeOf(b),
   );

@@ -14,8 +14,8 @@ import {
   yInterceptOf,
 } from "./report.js";
 
-const STEPS_PER_STAGE = 500_000;
-const STEPS_TO_REPORT = 1_500_000;
+const STEPS_PER_STAGE = 250_000;
+const STEPS_TO_REPORT = 500_000;
 const MAX_FEATURES = 1000;
 
 /** Stands in for a curve that could not be prepared; nothing about it can be proven. */

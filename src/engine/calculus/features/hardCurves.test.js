@@ -1,6 +1,6 @@
 import { searchFeatures } from "../../index.js";
 import { spentSoFar } from "../../outcome.js";
-import { RADIANS, search, summary } from "../testing/features.js";
+import { countsOf, RADIANS, search, summary } from "../testing/features.js";
 
 test.each([
   ["x^1000", "touching zero 0; minimum (0, 0)"],
@@ -36,7 +36,7 @@ test.each([
       isComplete: false,
       isTooDetailed: true,
     });
-    expect(spentSoFar() - before).toBeLessThan(1_000_000);
+    expect(spentSoFar() - before).toBeLessThan(400_000);
   },
 );
 
@@ -64,6 +64,25 @@ test("a tree too deep for a phone's stack is not cut", () => {
   const nested = (levels) => "abs(".repeat(levels) + "x" + "-1)".repeat(levels);
   expect(search(nested(10)).isComplete).toBe(true);
   expect(search(nested(30)).isComplete).toBe(false);
+});
+
+test.each([
+  ["x²−1000001x+1", [9.99999000002e-7]],
+  ["x³−3x+1", [-1.879385241571817, 0.3472963553338607, 1.532088886237956]],
+  ["x²−2x+1−2E-14", [1 - Math.SQRT2 * 1e-7, 1 + Math.SQRT2 * 1e-7]],
+])("the zeros of %s are good to eleven digits", (input, wanted) => {
+  const zeros = search(input).features.filter(({ type }) => type === "zero");
+  expect(zeros.map(({ x }, i) => x.value / wanted[i])).toEqual(
+    wanted.map(() => expect.closeTo(1, 11)),
+  );
+});
+
+test("a sum of 31 absolute values has 31 corners and its minimum at the median", () => {
+  const terms = Array.from({ length: 31 }, (_, i) => `abs(x-${i}/5)`);
+  const found = search(terms.join("+"));
+  expect(countsOf(found)).toEqual({ corner: 31, minimum: 1 });
+  expect(summary(found)).toContain("minimum (3, 48)");
+  expect(found.isComplete).toBe(true);
 });
 
 test("one curve beyond reach leaves the others complete", () =>

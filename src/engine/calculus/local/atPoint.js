@@ -2,7 +2,7 @@
 import { contains, mapArgs, negate } from "../../expr.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
-import { attempt, fail, giveUp } from "../../outcome.js";
+import { attempt, fail, giveUp, spend } from "../../outcome.js";
 import { X } from "../build.js";
 import { atParameter, differentiate } from "../differentiate.js";
 import { allows, guardsOf, isConstant } from "../guards.js";
@@ -11,6 +11,7 @@ import { expandAt } from "./expand.js";
 import { isKnownZero } from "./knownZero.js";
 import * as Series from "./series.js";
 
+const STEPS_PER_NODE = 5;
 const SERIES_LENGTHS = [2, 4, 7, 12];
 const UNDEFINED = ["doesNotExist", "domain", "divisionByZero"];
 
@@ -70,6 +71,7 @@ const evaluate = (expr, point) => {
   };
 
   const ofNode = (part) => {
+    spend(STEPS_PER_NODE);
     const args = part.args.map(valueOf);
     const signs = [];
     for (const guard of guardsOf(part)) {

@@ -44,7 +44,7 @@ export const single = (coefficient, order = CONSTANT_ORDER) => ({
 const sizeOf = ({ terms, error }) => terms[0]?.order ?? error;
 
 const collect = (loose, error, length) => {
-  spend(4 * loose.length);
+  spend(5 + 8 * loose.length);
   const merged = [];
   for (const term of loose.sort((a, b) => compareOrders(a.order, b.order))) {
     if (error && compareOrders(term.order, error) >= 0) break;

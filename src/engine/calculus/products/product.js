@@ -34,7 +34,7 @@ export const exponentOf = ({ powers }, { key }) =>
 
 /** Joins two lists of powers base by base; a missing base has exponent 0. */
 export const joinPowers = (a, b, join) => {
-  spend(2 + a.length + b.length);
+  spend(3 + 2 * (a.length + b.length));
   const powers = [];
   let i = 0;
   let j = 0;

@@ -6,10 +6,12 @@ const ROUNDING = 2 ** -52;
 // Math.sin, Math.exp and the like are trusted to four units in the last place.
 const LIBRARY = 2 ** -50;
 const UNDERFLOW = 1e-300;
+const LARGEST = Number.MAX_VALUE;
 
+// These run most often of all, and a comparison costs less than Math.min. NaN fails each.
 const make = (low, high, sign = 0) => ({
-  low: low === low ? Math.min(low, Number.MAX_VALUE) : -Infinity,
-  high: high === high ? Math.max(high, -Number.MAX_VALUE) : Infinity,
+  low: low < LARGEST ? low : low > 0 ? LARGEST : -Infinity,
+  high: high > -LARGEST ? high : high < 0 ? -LARGEST : Infinity,
   sign: low > 0 ? 1 : high < 0 ? -1 : sign,
 });
 
@@ -18,8 +20,8 @@ const above = (value, slack) => value * (value > 0 ? 1 + slack : 1 - slack);
 
 /** `side` is 1 if the result cannot be negative, −1 if it cannot be positive. */
 const widened = (low, high, slack, side = 0, sign = 0) => {
-  const bottom = below(Math.min(low, Number.MAX_VALUE), slack) - UNDERFLOW;
-  const top = above(Math.max(high, -Number.MAX_VALUE), slack) + UNDERFLOW;
+  const bottom = below(low > LARGEST ? LARGEST : low, slack) - UNDERFLOW;
+  const top = above(high < -LARGEST ? -LARGEST : high, slack) + UNDERFLOW;
   return make(
     side > 0 && !(bottom > 0) ? 0 : bottom,
     side < 0 && !(top < 0) ? 0 : top,
@@ -139,6 +141,7 @@ const positivePower = (a, exponent) => {
 
 const rationalPower = (a, top, bottom) => {
   if (top === 0) return exactly(1);
+  if (top === bottom) return a;
   if (top < 0) return invert(rationalPower(a, -top, bottom));
   if (top % 2 === 0) return positivePower(abs(a), top / bottom);
   if (bottom % 2 === 0 || a.low >= 0) return positivePower(a, top / bottom);
