@@ -1,21 +1,50 @@
+const path = require("node:path");
 const {
   AndroidConfig,
   withAndroidManifest,
+  withDangerousMod,
   withGradleProperties,
 } = require("expo/config-plugins");
 
 const STORAGE_MB = 64;
+const INTERNET = "android.permission.INTERNET";
+const DEVELOPMENT_BUILDS = ["debug", "debugOptimized"];
 
-// Development builds need the network to reach Metro. Their own manifest asks
-// for it, and outranks the main one.
 const withoutInternet = (config) =>
   withAndroidManifest(config, (changed) => {
     AndroidConfig.Manifest.ensureToolsAvailable(changed.modResults);
     AndroidConfig.Permissions.addBlockedPermissions(changed.modResults, [
-      "android.permission.INTERNET",
+      INTERNET,
     ]);
     return changed;
   });
+
+const allowInternet = async (file) => {
+  const stored = await AndroidConfig.Manifest.readAndroidManifestAsync(file);
+  const others = (stored.manifest["uses-permission"] ?? []).filter(
+    ({ $ }) => $["android:name"] !== INTERNET,
+  );
+  stored.manifest["uses-permission"] = [
+    ...others,
+    { $: { "android:name": INTERNET, "tools:node": "replace" } },
+  ];
+  await AndroidConfig.Manifest.writeAndroidManifestAsync(file, stored);
+};
+
+// Development builds must reach Metro. Their own manifests outrank the main one.
+const withInternetInDevelopment = (config) =>
+  withDangerousMod(config, [
+    "android",
+    async (changed) => {
+      const sources = path.join(
+        changed.modRequest.platformProjectRoot,
+        "app/src",
+      );
+      for (const build of DEVELOPMENT_BUILDS)
+        await allowInternet(path.join(sources, build, "AndroidManifest.xml"));
+      return changed;
+    },
+  ]);
 
 // AsyncStorage holds 6 MB unless told otherwise.
 const withMoreStorage = (config) =>
@@ -28,4 +57,5 @@ const withMoreStorage = (config) =>
     return changed;
   });
 
-module.exports = (config) => withMoreStorage(withoutInternet(config));
+module.exports = (config) =>
+  withMoreStorage(withInternetInDevelopment(withoutInternet(config)));

@@ -39,7 +39,9 @@ export const KeyListener = ({ onPress, children }) => {
   return (
     <KeyboardExtendedBaseView
       style={styles.fill}
-      canBeFocused={false}
+      // On Android, false keeps the focus from every field inside as well. On iOS
+      // it concerns only this view, which would otherwise take the focus itself.
+      focusable={Platform.OS === "android"}
       onKeyDownPress={({ nativeEvent }) => onPress(toPress(nativeEvent))}
     >
       {children}

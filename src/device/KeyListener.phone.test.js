@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { KeyListener } from "./KeyListener.js";
 
 const pressed = (nativeEvent) => {
@@ -32,4 +32,11 @@ test("Alt counts as AltGr, which types", () => {
     isAltPressed: true,
   };
   expect(pressed(altGr)).toMatchObject({ key: "€", hasAltGr: true });
+});
+
+test("on Android the listener does not keep the focus from its fields", () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  render(<KeyListener onPress={jest.fn()} />);
+  expect(screen.root.props.canBeFocused).toBe(true);
+  jest.restoreAllMocks();
 });
