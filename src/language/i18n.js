@@ -20,4 +20,21 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const translator = (language) => i18n.getFixedT(language);
+const remembering = (language) => {
+  const texts = new Map();
+  return (key, options) => {
+    if (options) return i18n.t(key, { lng: language, ...options });
+    if (!texts.has(key)) texts.set(key, i18n.t(key, { lng: language }));
+    return texts.get(key);
+  };
+};
+
+const TRANSLATORS = Object.fromEntries(
+  LANGUAGES.map((language) => [language, remembering(language)]),
+);
+
+export const translator = (language) => TRANSLATORS[language];
+
+// useTranslation gets its `t` from here. The library's own looks every label up
+// afresh at each render, which shows in the time of a graph's frame.
+i18n.getFixedT = translator;

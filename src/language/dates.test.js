@@ -1,0 +1,13 @@
+import { formatMoment, formatTime } from "./dates.js";
+import { i18n } from "./i18n.js";
+
+const AFTERNOON = new Date(2027, 2, 6, 14, 5, 9);
+
+test.each([
+  ["en", "6 Mar 2027, 14:05"],
+  ["nl", "6 mrt 2027, 14:05"],
+])("in %s the day comes first and the clock has 24 hours", (language, text) => {
+  i18n.changeLanguage(language);
+  expect(formatMoment(AFTERNOON.toISOString())).toBe(text);
+  expect(formatTime(AFTERNOON.getTime())).toBe("14:05:09");
+});
