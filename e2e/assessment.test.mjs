@@ -1,5 +1,13 @@
 import assert from "node:assert/strict";
-import { button, field, see, tab, toggle } from "./support/find.mjs";
+import {
+  button,
+  field,
+  hear,
+  radio,
+  see,
+  tab,
+  toggle,
+} from "./support/find.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
 const CODE = "4821";
@@ -92,14 +100,73 @@ appTest(
 );
 
 appTest(
-  "a browser tab that was already open is restricted too",
+  "a browser tab that was already open shows nothing, and comes back restricted",
   async ({ open, t }) => {
     const waiting = await open({ path: "/graph" });
     const page = await waiting.context().newPage();
     await page.goto("/");
     await start(page, t, { without: ["graph"] });
+    assert.equal(await waiting.getByRole("textbox").count(), 0);
+    await button(waiting, t("frame.continueHere")).click();
     await waiting.getByRole("banner").waitFor();
     await isHome(waiting);
+  },
+);
+
+appTest(
+  "an earlier tab cannot write its older log back",
+  async ({ open, t }) => {
+    const first = await open({ prepare: (fresh) => fresh.clock.install() });
+    await start(first, t);
+    const second = await first.context().newPage();
+    await second.goto("/algebra");
+    await see(first, t("frame.elsewhere"));
+    await button(second, "Back").click();
+    await isHome(second);
+    await first.evaluate(() => window.dispatchEvent(new Event("blur")));
+    await first.clock.fastForward(6000);
+    await second.reload();
+    await end(second, t);
+    assert.match(await logLines(second), /Algebra/);
+  },
+);
+
+appTest(
+  "a page that is not HTTPS runs an assessment too",
+  async ({ open, t }) => {
+    const page = await open({
+      prepare: (fresh) =>
+        fresh.addInitScript(() => {
+          delete Crypto.prototype.randomUUID;
+          delete Crypto.prototype.subtle;
+        }),
+    });
+    await start(page, t);
+    await end(page, t);
+    await see(page, "Latest log");
+  },
+);
+
+appTest(
+  "with derivatives off, no tool takes their notation",
+  async ({ open, t }) => {
+    const page = await open();
+    await start(page, t);
+    const places = [
+      ["/calculator", "f'(2)"],
+      ["/equations", "f'(x)=0"],
+      ["/algebra", "(x^2)'"],
+      ["/solids", "f'(x)", "solids.topics.revolution"],
+      ["/economics", "f'(q)", "economics.topics.costs"],
+    ];
+    for (const [path, text, topic] of places) {
+      await page.goto(path);
+      if (topic) await radio(page, t(topic)).click();
+      const line = page.getByRole("main").getByRole("textbox").first();
+      await line.fill(text);
+      await line.press("Enter");
+      await line.and(page.locator("[aria-invalid=true]")).waitFor();
+    }
   },
 );
 
@@ -126,9 +193,11 @@ appTest(
     await page.evaluate(() => navigator.clipboard.writeText("555"));
     await button(page, "Back").click();
     await start(page, t);
+    assert.equal(await hear(page, "Assessment"), "Assessment: Class test");
 
     await button(page, "Calculator").click();
     await field(page, "Expression").press("ControlOrMeta+v");
+    await see(page, t("assessment.noPasting"));
     assert.equal(await field(page, "Expression").inputValue(), "");
     assert.doesNotMatch(await page.getByRole("main").innerHTML(), /987.?654/);
     await field(page, "Expression").pressSequentially("6*7");

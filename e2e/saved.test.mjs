@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { TOOL_IDS } from "../src/catalogue.js";
+import { storedDocuments } from "./support/documents.mjs";
 import { button, field, see, tab } from "./support/find.mjs";
 import { saveAs } from "./support/screens.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
@@ -55,6 +56,7 @@ appTest(
     await goToSaved(page, t);
     await row(page, "First").click();
     await button(page, "Save it, then open").click();
+    await see(page, "Saved as “Earlier work”");
     assert.equal(await line(page).inputValue(), "1+1");
     await button(page, "Back").click();
     await row(page, "Earlier work").click();
@@ -77,6 +79,29 @@ appTest("starting afresh can be undone", async ({ open }) => {
   assert.equal(await line(page).inputValue(), "");
   await button(page, "Undo").click();
   assert.equal(await line(page).inputValue(), "7*6");
+});
+
+appTest("an undo ends with its screen", async ({ open, t }) => {
+  const page = await open({ path: "/calculator" });
+  await line(page).fill("7*6");
+  await button(page, "More").click();
+  await button(page, "Start afresh").click();
+  await button(page, "Undo").waitFor();
+  await goToSaved(page, t);
+  await see(page, t("saved.empty"));
+  await button(page, "Undo").waitFor({ state: "detached", timeout: 5000 });
+});
+
+appTest("a long list draws its rows as it scrolls", async ({ open }) => {
+  const page = await open({ path: "/saved", stored: storedDocuments(300) });
+  await page.getByRole("heading", { level: 2 }).first().waitFor();
+  assert.ok((await page.getByRole("button").count()) < 200);
+  await page.mouse.move(100, 300);
+  const last = row(page, "Document 9");
+  for (let turn = 0; turn < 500 && !(await last.count()); turn++)
+    await page.mouse.wheel(0, 600);
+  await last.click();
+  await page.waitForURL("/formulas");
 });
 
 appTest(
@@ -119,8 +144,12 @@ appTest(
     await see(page, t("frame.notStored"));
     await saveAs(page, t, "Kept");
     await see(page, t("saved.notSaved"));
+    await page.keyboard.press("Escape");
+    await page.evaluate(() => localStorage.removeItem("filler0"));
+    await page.getByText(t("frame.notStored")).waitFor({ state: "detached" });
     await page.goto("/saved");
     await row(page, "Kept").click();
+    await button(page, "Discard it and open").click();
     assert.equal(await line(page).inputValue(), "1+1");
   },
 );
@@ -134,6 +163,7 @@ appTest(
     await second.goto("/calculator");
     await line(second).fill("5+5");
     await first.waitForFunction(() => localStorage["draft:calculator"]);
+    assert.equal(await line(first).count(), 0);
     await second.close();
     const reloaded = first.waitForEvent("load");
     await first.evaluate(() => window.dispatchEvent(new Event("focus")));

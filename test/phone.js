@@ -42,6 +42,8 @@ export const createPhone = () => {
     getItem: get(phone.values),
     setItem: set(phone.values),
     removeItem: remove(phone.values),
+    multiGet: (keys) =>
+      Promise.all(keys.map(async (key) => [key, await get(phone.values)(key)])),
     multiRemove: (keys) => Promise.all(keys.map(remove(phone.values))),
     getAllKeys: async () => [...phone.values.keys()],
   };

@@ -8,14 +8,21 @@ jest.mock(
   () => global.phone.storage,
 );
 jest.mock("expo-secure-store", () => global.phone.secureStore);
-jest.mock("expo-crypto", () => {
-  const { createHash, randomUUID } = require("node:crypto");
-  return {
-    randomUUID,
-    CryptoDigestAlgorithm: { SHA256: "sha256" },
-    digestStringAsync: async (algorithm, text) =>
-      createHash(algorithm).update(text).digest("hex"),
-  };
+jest.mock("../src/device/random.js", () => ({
+  newId: require("node:crypto").randomUUID,
+}));
+jest.mock("../src/device/hash.js", () => ({
+  hash: (text) => require("node:crypto").hash("sha256", text),
+}));
+// React Native's stand-in never reports that it has gone, as iOS does.
+jest.mock("react-native/Libraries/Modal/Modal", () => {
+  const { default: Base } = require("react-native/jest/mocks/Modal");
+  class Modal extends Base {
+    componentDidUpdate({ visible }) {
+      if (visible && !this.props.visible) this.props.onDismiss?.();
+    }
+  }
+  return { __esModule: true, default: Modal };
 });
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageCode: "en" }],

@@ -1,4 +1,5 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 
-export const hash = (text) =>
-  digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
+// A browser's own digest exists only over HTTPS.
+export const hash = (text) => bytesToHex(sha256(utf8ToBytes(text)));

@@ -15,16 +15,27 @@ export const enterPage = (title) => {
   heading.focus();
 };
 
+// The router forgets the address once its screens are gone.
+let leftAt;
+
+export const reloadPage = () => {
+  history.replaceState(null, "", leftAt);
+  location.reload();
+};
+
+const tabs = new BroadcastChannel("tabs");
+
 /**
- * A tab that kept its old state would overwrite another tab's work, so it
- * reloads when the user returns to it, and at once when `urgentKey` changes.
+ * Makes this the one tab in use. When another does the same, `onLost` is called,
+ * and this tab reloads when the user returns to it.
  */
-export const followOtherTabs = (urgentKey) => {
-  const reload = () => location.reload();
-  window.addEventListener("storage", ({ key }) => {
-    if (key === urgentKey) reload();
-    else window.addEventListener("focus", reload);
-  });
+export const claimFromOtherTabs = (onLost) => {
+  tabs.onmessage = () => {
+    leftAt ??= location.href;
+    onLost();
+    window.addEventListener("focus", reloadPage);
+  };
+  tabs.postMessage("claim");
 };
 
 /** scripts/offline.mjs adds the worker to a build; development has none. */

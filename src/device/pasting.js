@@ -1,3 +1,7 @@
+import { useEffect } from "react";
+
+let tellRefusal;
+
 /**
  * Hides the field's own Paste. A soft keyboard can paste too, which shows only
  * as more text than one key types, so that is refused as well.
@@ -5,7 +9,8 @@
 export const withoutPasting = ({ value, onChangeText }) => ({
   contextMenuHidden: true,
   onChangeText: (text) => {
-    if (!isPasted(value, text)) onChangeText(text);
+    if (isPasted(value, text)) tellRefusal?.();
+    else onChangeText(text);
   },
 });
 
@@ -19,4 +24,8 @@ const isPasted = (before, after) => {
   return !before.slice(kept).endsWith(rest);
 };
 
-export const useRefusedPaste = () => {};
+/** Calls `onRefused` whenever a field has refused text. */
+export const useRefusedPaste = (_isRefused, onRefused) =>
+  useEffect(() => {
+    tellRefusal = onRefused;
+  }, [onRefused]);

@@ -2,14 +2,16 @@ import { useEffect } from "react";
 
 const PASTING_EVENTS = ["paste", "drop"];
 
-const refuse = (event) => event.preventDefault();
-
 export const withoutPasting = () => ({});
 
 /** Refuses pasted and dropped text in the whole page while `isRefused`. */
-export const useRefusedPaste = (isRefused) =>
+export const useRefusedPaste = (isRefused, onRefused) =>
   useEffect(() => {
     if (!isRefused) return;
+    const refuse = (event) => {
+      event.preventDefault();
+      onRefused();
+    };
     const listening = new AbortController();
     for (const type of PASTING_EVENTS)
       document.addEventListener(type, refuse, {
@@ -17,4 +19,4 @@ export const useRefusedPaste = (isRefused) =>
         signal: listening.signal,
       });
     return () => listening.abort();
-  }, [isRefused]);
+  }, [isRefused, onRefused]);

@@ -5,5 +5,6 @@ export const watchPresence = (onChange) => {
   const subscription = AppState.addEventListener("change", (state) =>
     onChange(state === "active"),
   );
+  if (AppState.currentState === "background") onChange(false);
   return () => subscription.remove();
 };

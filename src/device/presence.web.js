@@ -9,5 +9,6 @@ export const watchPresence = (onChange) => {
   on("pagehide", () => false);
   on("focus", () => true);
   on("visibilitychange", () => !document.hidden && document.hasFocus());
+  if (!document.hasFocus()) onChange(false);
   return () => listening.abort();
 };

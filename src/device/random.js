@@ -1,1 +1,5 @@
-export { randomUUID as newId } from "expo-crypto";
+import { getRandomBytes } from "expo-crypto";
+import { v4 } from "uuid";
+
+// A browser has randomUUID only over HTTPS, and Hermes has no random bytes of its own.
+export const newId = () => v4({ random: getRandomBytes(16) });

@@ -1,5 +1,5 @@
+// One call at a time: state/records.js queues them.
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createQueue } from "../queue.js";
 import { newId } from "./random.js";
 
 // Android cannot read a value over 2 MB, and a character takes up to 3 bytes.
@@ -8,7 +8,15 @@ const PART_LENGTH = 500_000;
 const POINTER = /^parts (\S+) (\d{1,3})$/;
 const PART_MARK = "#";
 
-const inTurn = createQueue();
+// Listing all keys is slow in a full store, so it is not done at every write.
+let splitKeys;
+
+const findSplitKeys = async () =>
+  (splitKeys ??= new Set(
+    (await AsyncStorage.getAllKeys())
+      .filter((key) => key.includes(PART_MARK))
+      .map((key) => key.split(PART_MARK)[0]),
+  ));
 
 const partKeysOf = (key, stored) => {
   const [, id, count = 0] = POINTER.exec(stored) ?? [];
@@ -19,10 +27,11 @@ const partKeysOf = (key, stored) => {
 };
 
 const removeUnusedParts = async (key) => {
+  if (!(await findSplitKeys()).has(key)) return;
   const parts = (await AsyncStorage.getAllKeys()).filter((other) =>
     other.startsWith(key + PART_MARK),
   );
-  if (!parts.length) return;
+  if (!parts.length) return splitKeys.delete(key);
   const inUse = partKeysOf(key, await AsyncStorage.getItem(key));
   const unused = parts.filter((part) => !inUse.includes(part));
   if (unused.length) await AsyncStorage.multiRemove(unused);
@@ -34,6 +43,7 @@ const cutNear = (text, index) =>
 
 /** The pointer goes last, so the earlier value stays whole until then. */
 const writeInParts = async (key, text) => {
+  (await findSplitKeys()).add(key);
   const pointer = `parts ${newId()} ${Math.ceil(text.length / PART_LENGTH)}`;
   for (const [index, partKey] of partKeysOf(key, pointer).entries()) {
     const [start, end] = [index, index + 1].map((cut) =>
@@ -46,18 +56,25 @@ const writeInParts = async (key, text) => {
 
 // Parts left behind only take room, and the key's next change removes them.
 const change = (key, action) =>
-  inTurn(() => action().finally(() => removeUnusedParts(key).catch(() => {})));
+  action().finally(() => removeUnusedParts(key).catch(() => {}));
 
-export const readText = (key) =>
-  inTurn(async () => {
-    const stored = await AsyncStorage.getItem(key);
-    const partKeys = partKeysOf(key, stored);
-    if (!partKeys.length) return stored;
-    const parts = await Promise.all(
-      partKeys.map((partKey) => AsyncStorage.getItem(partKey)),
-    );
-    return parts.includes(null) ? null : parts.join("");
-  });
+const joinParts = async (key, stored) => {
+  const partKeys = partKeysOf(key, stored);
+  if (!partKeys.length) return stored;
+  const parts = await Promise.all(
+    partKeys.map((partKey) => AsyncStorage.getItem(partKey)),
+  );
+  return parts.includes(null) ? null : parts.join("");
+};
+
+export const readText = async (key) =>
+  joinParts(key, await AsyncStorage.getItem(key));
+
+/** Many small values in one trip to the store, in any order. */
+export const readTexts = async (keys) => {
+  const pairs = keys.length ? await AsyncStorage.multiGet(keys) : [];
+  return Promise.all(pairs.map(([key, stored]) => joinParts(key, stored)));
+};
 
 export const writeText = (key, text) =>
   change(key, () =>
@@ -69,9 +86,5 @@ export const writeText = (key, text) =>
 export const removeKey = (key) =>
   change(key, () => AsyncStorage.removeItem(key));
 
-export const keysStartingWith = (prefix) =>
-  inTurn(async () =>
-    (await AsyncStorage.getAllKeys()).filter(
-      (key) => key.startsWith(prefix) && !key.includes(PART_MARK),
-    ),
-  );
+export const storedKeys = async () =>
+  (await AsyncStorage.getAllKeys()).filter((key) => !key.includes(PART_MARK));

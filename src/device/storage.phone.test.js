@@ -1,4 +1,4 @@
-import { keysStartingWith, readText, removeKey, writeText } from "./storage.js";
+import { readText, removeKey, storedKeys, writeText } from "./storage.js";
 
 const { phone } = global;
 
@@ -11,7 +11,7 @@ test("a value over Android's limit reads back whole", async () => {
   const text = "√".repeat(900_000);
   await writeText("big", text);
   expect((await readText("big")) === text).toBe(true);
-  expect(await keysStartingWith("b")).toEqual(["big"]);
+  expect(await storedKeys()).toEqual(["big"]);
 });
 
 test.each(["", "a"])("no character is cut in two, after '%s'", async (lead) => {

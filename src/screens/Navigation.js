@@ -1,13 +1,20 @@
 import { Stack } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { Button, Notice } from "../components/controls/index.js";
 import { Page } from "../components/frame/Page.js";
 import { ReadFailure } from "../components/frame/ReadFailure.js";
 import { useLoading } from "../components/frame/useLoading.js";
+import { reloadPage } from "../device/page";
 import { useSessions } from "../state/assessment/sessions.js";
 import { useSettings } from "../state/settings.js";
-import { startUp } from "../state/startUp.js";
+import { startUp, useIsElsewhere } from "../state/startUp.js";
 import { useColours } from "../theme.js";
 import { Welcome } from "./welcome/Welcome.js";
+import { WhileShown } from "./WhileShown.js";
+
+// A link can put one tool over another. The tabs keep their place under a tool.
+const screenLayout = ({ route, children }) =>
+  route.name === "(tabs)" ? children : <WhileShown>{children}</WhileShown>;
 
 /** No screen opens before it is known whether an assessment is on. */
 export const Navigation = () => {
@@ -17,7 +24,15 @@ export const Navigation = () => {
   // Cleared storage must show its interrupted assessment and that log, not a welcome.
   const hasSessions = useSessions(({ sessions }) => sessions.length > 0);
   const firstRunDone = useSettings((settings) => settings.firstRunDone);
+  const isElsewhere = useIsElsewhere();
 
+  if (isElsewhere)
+    return (
+      <Page title={t("app.name")}>
+        <Notice>{t("frame.elsewhere")}</Notice>
+        <Button primary command="frame.continueHere" onPress={reloadPage} />
+      </Page>
+    );
   if (retry)
     return (
       <Page title={t("app.name")}>
@@ -29,6 +44,7 @@ export const Navigation = () => {
 
   return (
     <Stack
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         animation: "none",

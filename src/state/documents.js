@@ -2,9 +2,8 @@ import * as v from "valibot";
 import { create } from "zustand";
 import { TOOL_IDS } from "../catalogue.js";
 import { newId } from "../device/random.js";
-import { keysStartingWith, removeKey } from "../device/storage.js";
 import { createQueue } from "../queue.js";
-import { read, timestamp, write } from "./records.js";
+import { read, readAll, remove, timestamp, write } from "./records.js";
 
 export const MAX_TITLE_LENGTH = 60;
 
@@ -35,34 +34,33 @@ export const useDocuments = create(() => ({ byId: null }));
 
 const inTurn = createQueue();
 
-const readAll = async () => {
-  const keys = await keysStartingWith("doc:");
-  const records = await Promise.all(
-    keys.map((key) => read(key, documentSchema)),
-  );
-  return Object.fromEntries(
-    records.filter(Boolean).map((record) => [record.id, record]),
-  );
+const readById = async () => {
+  const records = await readAll("doc:", documentSchema);
+  return Object.fromEntries(records.map((record) => [record.id, record]));
 };
 
 /** Runs `job` on the documents by id, while nothing else changes them. */
 export const withDocuments = (job) =>
   inTurn(async () => {
     if (!useDocuments.getState().byId)
-      useDocuments.setState({ byId: await readAll() });
+      useDocuments.setState({ byId: await readById() });
     return job(useDocuments.getState().byId);
   });
 
 export const loadDocuments = () => withDocuments(() => {});
 
-export const findDocument = (id) =>
-  withDocuments((byId) => (byId[id]?.deleted ? undefined : byId[id]));
+export const findDocument = async (id) =>
+  id && withDocuments((byId) => (byId[id]?.deleted ? undefined : byId[id]));
 
 export const readContent = async ({ contentKey }) =>
   contentKey ? read(contentKey) : undefined;
 
+/** The newest content, even if `document` has been saved again since it was listed. */
+export const contentOf = ({ id }) =>
+  withDocuments((byId) => readContent(byId[id]));
+
 // Content that nothing points to only takes room.
-const discard = (contentKey) => removeKey(contentKey).catch(() => {});
+const discard = (contentKey) => remove(contentKey).catch(() => {});
 
 /**
  * Call inside `withDocuments`. New content gets a new key and the record is
@@ -113,12 +111,12 @@ export const duplicateDocument = async (document, title) =>
   saveDocument({
     toolId: document.toolId,
     title,
-    content: await readContent(document),
+    content: await contentOf(document),
   });
 
 /** Resolves to a function that brings the document back. */
 export const deleteDocument = async (document) => {
-  const content = await readContent(document);
+  const content = await contentOf(document);
   await edit(document.id, { deleted: true });
   return () => saveDocument({ ...document, content });
 };

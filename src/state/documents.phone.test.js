@@ -96,3 +96,36 @@ test.each([1, 600_000])(
     });
   },
 );
+
+test("a document opens in a full store", async () => {
+  const app = await launch();
+  await save(app, "A", "a long text");
+  await save(app, "B", "1");
+  app.phone.totalBytes = app.phone.usedBytes();
+  await app.openDocument((await app.documents())[0]);
+  expect((await app.workIn("graph")).text).toBe("a long text");
+});
+
+test("a row that was listed before a save acts on the newest content", async () => {
+  const app = await launch();
+  await save(app, "A", "1");
+  const [listed] = await app.documents();
+  await save(app, "A", "2");
+  await app.duplicateDocument(listed, "B");
+  await (
+    await app.deleteDocument(listed)
+  )();
+  await app.openDocument(listed);
+  expect(await texts(app)).toEqual({ A: "2", B: "2" });
+  expect((await app.workIn("graph")).text).toBe("2");
+});
+
+test("a draft that is being written does not undo opening a document", async () => {
+  const app = await launch();
+  await save(app, "A", "1");
+  const [document] = await app.documents();
+  await app.type("graph", { text: "2" });
+  await Promise.all([app.openDocument(document), app.writePendingDrafts()]);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect((await (await launch(app.phone)).workIn("graph")).text).toBe("1");
+});

@@ -2,8 +2,7 @@ import isEqual from "lodash.isequal";
 import * as v from "valibot";
 import { create } from "zustand";
 import { TOOLS } from "../catalogue.js";
-import { removeKey } from "../device/storage.js";
-import { keep, read, write } from "./records.js";
+import { keep, read, remove, retryUnwritten } from "./records.js";
 
 const DEBOUNCE_MS = 1000;
 
@@ -46,12 +45,15 @@ const toRecords = (place, draft) => {
 export const readDraft = async (place) => {
   const opened = useDrafts.getState()[draftKey(place)];
   if (opened) return opened;
-  const draft = (await read(draftKey(place), draftSchema)) ?? NO_DRAFT;
+  const draft = await read(draftKey(place), draftSchema);
   const name = partApart(place);
   const part = name && (await read(place.prefix + name));
-  return part
-    ? { ...draft, content: { ...draft.content, [name]: part } }
-    : draft;
+  if (!part) return draft ?? NO_DRAFT;
+  return {
+    // Without its draft, nothing says that this part was ever saved.
+    ...(draft ?? { ...NO_DRAFT, isChanged: part.length > 0 }),
+    content: { ...draft?.content, [name]: part },
+  };
 };
 
 /** Damaged work opens as `initialWork`; a part kept apart survives the other's damage. */
@@ -79,18 +81,16 @@ export const openDraft = async (place, { schema, initialWork }) => {
   useDrafts.setState((drafts) => ({ [key]: drafts[key] ?? draft }));
 };
 
-/** A draft that cannot be written stays pending, so the next call tries again. */
+/** Also tries again whatever the store refused before. */
 export const writePendingDrafts = async () => {
   clearTimeout(timer);
-  const writes = [...pending].map(async ([key, record]) => {
-    if (!isEqual(record, written.get(key))) {
-      written.delete(key);
-      if (!(await keep(key, record))) return;
-      written.set(key, record);
-    }
-    if (pending.get(key) === record) pending.delete(key);
-  });
-  await Promise.all(writes);
+  const retrying = retryUnwritten();
+  const changed = [...pending].filter(
+    ([key, record]) => !isEqual(record, written.get(key)),
+  );
+  pending.clear();
+  for (const [key, record] of changed) written.set(key, record);
+  await Promise.all([retrying, ...changed.map((entry) => keep(...entry))]);
 };
 
 export const changeDraft = (place, changes) => {
@@ -115,8 +115,10 @@ export const changeWork = (place, change) =>
     isChanged: true,
   }));
 
-const forget = (place, keys) => {
-  for (const key of keys) {
+const keysOf = (place) => toRecords(place, { content: {} }).map(([key]) => key);
+
+const forget = (place) => {
+  for (const key of keysOf(place)) {
     pending.delete(key);
     written.delete(key);
   }
@@ -125,22 +127,16 @@ const forget = (place, keys) => {
 
 /** Puts a document's content in the tool, which checks it when it opens. */
 export const replaceDraft = async (place, { content, documentId }) => {
+  forget(place);
   const records = toRecords(place, {
     content: v.is(workSchema, content) ? content : {},
     documentId,
     isChanged: false,
   });
-  await writePendingDrafts();
-  for (const record of records) await write(...record);
-  forget(
-    place,
-    records.map(([key]) => key),
-  );
+  await Promise.all(records.map((entry) => keep(...entry)));
 };
 
 export const removeDraft = async (place) => {
-  const keys = toRecords(place, { content: {} }).map(([key]) => key);
-  forget(place, keys);
-  // The draft's own key goes first: without it, nothing reads the other.
-  for (const key of keys.reverse()) await removeKey(key);
+  forget(place);
+  for (const key of keysOf(place)) await remove(key);
 };

@@ -85,12 +85,12 @@ test("a full store is reported, keeps the earlier draft, and is tried again", as
   app.phone.totalBytes = app.phone.usedBytes();
   await app.type("graph", { text: "x+1" });
   await app.writePendingDrafts();
-  expect(app.useUnwrittenKeys.getState()).toEqual(["draft:graph"]);
+  expect(app.useHasUnwritten.getState()).toBe(true);
   expect(app.phone.values.get("draft:graph")).toContain('"x"');
 
   app.phone.totalBytes = Infinity;
   await app.writePendingDrafts();
-  expect(app.useUnwrittenKeys.getState()).toEqual([]);
+  expect(app.useHasUnwritten.getState()).toBe(false);
   expect((await afterRestart(app, "graph")).text).toBe("x+1");
 });
 
@@ -105,4 +105,14 @@ test("one damaged setting costs no other", async () => {
     theme: "system",
     firstRunDone: true,
   });
+});
+
+test("a roll without its draft counts as unsaved work", async () => {
+  const app = await launch();
+  await app.type("calculator", { roll: ["a"] });
+  await app.writePendingDrafts();
+  app.phone.values.delete("draft:calculator");
+  expect(await (await launch(app.phone)).hasUnsavedWork("calculator")).toBe(
+    true,
+  );
 });

@@ -1,24 +1,38 @@
-import { followOtherTabs, keepForOffline } from "../device/page";
+import { create } from "zustand";
+import { claimFromOtherTabs, keepForOffline } from "../device/page";
 import { watchPresence } from "../device/presence";
 import { resumeAssessment } from "./assessment/lifecycle.js";
 import { logPresence, logStillRunning } from "./assessment/log.js";
-import { SESSIONS_KEY, useSessions } from "./assessment/sessions.js";
+import { useSessions } from "./assessment/sessions.js";
 import { useDocuments } from "./documents.js";
 import { writePendingDrafts } from "./drafts.js";
-import { stampFormat } from "./records.js";
+import { closeRecords, retryUnwritten, stampFormat } from "./records.js";
 import { loadSettings, useSettings } from "./settings.js";
 import { synchronise } from "./sync/synchronise.js";
 import { syncStore } from "./sync/syncStore.js";
 
-const STILL_RUNNING_MS = 5000;
+const WATCH_MS = 5000;
+
+/** Whether another browser tab has taken over. */
+export const useIsElsewhere = create(() => false);
+
+// Two tabs would overwrite each other's work, and an assessment's log.
+const giveWay = () => {
+  writePendingDrafts();
+  closeRecords();
+  useIsElsewhere.setState(true);
+};
 
 // What a round could not send stays queued.
 const sync = () => synchronise(syncStore).catch(() => {});
 
 const keepWatch = () => {
   keepForOffline();
-  followOtherTabs(SESSIONS_KEY);
-  setInterval(logStillRunning, STILL_RUNNING_MS);
+  const timer = setInterval(() => {
+    if (useIsElsewhere.getState()) return clearInterval(timer);
+    logStillRunning();
+    retryUnwritten();
+  }, WATCH_MS);
   watchPresence((isPresent) => {
     logPresence(isPresent);
     if (isPresent) sync();
@@ -29,13 +43,17 @@ const keepWatch = () => {
   sync();
 };
 
+const start = async () => {
+  claimFromOtherTabs(giveWay);
+  await Promise.all([loadSettings(), resumeAssessment(), stampFormat()]);
+  keepWatch();
+};
+
 let started;
 
 /** Reads only what the first screen needs: no drafts and no documents. */
 export const startUp = () =>
-  (started ??= Promise.all([loadSettings(), resumeAssessment(), stampFormat()])
-    .then(keepWatch)
-    .catch((error) => {
-      started = undefined;
-      throw error;
-    }));
+  (started ??= start().catch((error) => {
+    started = undefined;
+    throw error;
+  }));

@@ -1,4 +1,4 @@
-import { findDocument, readContent, saveDocument } from "./documents.js";
+import { contentOf, findDocument, saveDocument } from "./documents.js";
 import {
   changeDraft,
   readDraft,
@@ -34,6 +34,6 @@ export const hasUnsavedWork = async (toolId) => {
 
 export const openDocument = async (document) =>
   replaceDraft(placeOf(document.toolId), {
-    content: await readContent(document),
+    content: await contentOf(document),
     documentId: document.id,
   });

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { Modal, Platform, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyListener } from "../../device/KeyListener";
 import { useColours } from "../../theme.js";
 import {
@@ -9,14 +10,44 @@ import {
   handleKey,
   ScopeContext,
 } from "../shortcuts/scopes.js";
+import { AboveKeyboard } from "./AboveKeyboard.js";
 import { IconButton } from "./Button.js";
 import { styles } from "./controls.style.js";
 import { Heading } from "./Text.js";
 
+/**
+ * For a dialog that closes to run an action. iOS opens no other dialog, picker
+ * or share sheet until this one has gone, so there the action waits for that.
+ */
+export const useCloseFirst = (onClose) => {
+  const [waiting, setWaiting] = useState(null);
+  const finish = (action) => {
+    onClose();
+    action();
+  };
+
+  return {
+    closeAndRun: (action) =>
+      Platform.OS === "ios" ? setWaiting({ action }) : finish(action),
+    dialogProps: {
+      onClose,
+      visible: !waiting,
+      onDismiss: () => waiting && finish(waiting.action),
+    },
+  };
+};
+
 /** Shown while mounted. Modal, unlike Paper's dialog, traps the focus. */
-export const Dialog = ({ title, onClose, children }) => {
+export const Dialog = ({ title, onClose, children, ...props }) => {
   const { t } = useTranslation();
   const { page, border } = useColours();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const insets = {
+    marginTop: top,
+    marginRight: right,
+    marginBottom: bottom,
+    marginLeft: left,
+  };
   const [scope] = useState(createScope);
 
   useEffect(() => {
@@ -30,34 +61,37 @@ export const Dialog = ({ title, onClose, children }) => {
       aria-label={title}
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
+      {...props}
     >
       <ScopeContext value={scope}>
         <KeyListener onPress={handleKey}>
-          <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-            <View
-              onAccessibilityEscape={onClose}
-              style={[
-                styles.dialog,
-                { backgroundColor: page, borderColor: border },
-              ]}
-            >
-              <View style={styles.dialogHeader}>
-                <Heading style={styles.grow}>{title}</Heading>
-                <IconButton
-                  icon="close"
-                  label={t("controls.close")}
-                  onPress={onClose}
-                />
-              </View>
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.dialogContent}
+          <AboveKeyboard style={styles.backdrop}>
+            <View style={[styles.dialogRoom, insets]}>
+              <View
+                onAccessibilityEscape={onClose}
+                style={[
+                  styles.dialog,
+                  { backgroundColor: page, borderColor: border },
+                ]}
               >
-                {children}
-              </ScrollView>
+                <View style={styles.dialogHeader}>
+                  <Heading style={styles.grow}>{title}</Heading>
+                  <IconButton
+                    icon="close"
+                    label={t("controls.close")}
+                    onPress={onClose}
+                  />
+                </View>
+                <ScrollView
+                  tabIndex={0}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.dialogContent}
+                >
+                  {children}
+                </ScrollView>
+              </View>
             </View>
-          </KeyboardAvoidingView>
+          </AboveKeyboard>
         </KeyListener>
       </ScopeContext>
     </Modal>

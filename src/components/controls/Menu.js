@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Shortcut } from "../shortcuts/useCommand.js";
 import { IconButton } from "./Button.js";
 import { styles } from "./controls.style.js";
-import { Dialog } from "./Dialog.js";
+import { Dialog, useCloseFirst } from "./Dialog.js";
 import { Icon } from "./Icon.js";
 import { Text } from "./Text.js";
 import { Touchable } from "./Touchable.js";
@@ -14,10 +14,6 @@ import { Touchable } from "./Touchable.js";
  */
 export const Menu = ({ label, title = label, items, ...props }) => {
   const [isOpen, setOpen] = useState(false);
-  const choose = (item) => {
-    setOpen(false);
-    item.onPress();
-  };
 
   return (
     <>
@@ -39,24 +35,32 @@ export const Menu = ({ label, title = label, items, ...props }) => {
           ),
       )}
       {isOpen && (
-        <Dialog title={title} onClose={() => setOpen(false)}>
-          <View>
-            {items.map((item) => (
-              <Touchable
-                key={item.label}
-                label={item.label}
-                command={item.command}
-                disabled={item.disabled}
-                style={styles.listItem}
-                onPress={() => choose(item)}
-              >
-                {item.icon && <Icon name={item.icon} />}
-                <Text style={styles.grow}>{item.label}</Text>
-              </Touchable>
-            ))}
-          </View>
-        </Dialog>
+        <Items title={title} items={items} onClose={() => setOpen(false)} />
       )}
     </>
+  );
+};
+
+const Items = ({ title, items, onClose }) => {
+  const { closeAndRun, dialogProps } = useCloseFirst(onClose);
+
+  return (
+    <Dialog title={title} {...dialogProps}>
+      <View>
+        {items.map((item) => (
+          <Touchable
+            key={item.label}
+            label={item.label}
+            command={item.command}
+            disabled={item.disabled}
+            style={styles.listItem}
+            onPress={() => closeAndRun(item.onPress)}
+          >
+            {item.icon && <Icon name={item.icon} />}
+            <Text style={styles.grow}>{item.label}</Text>
+          </Touchable>
+        ))}
+      </View>
+    </Dialog>
   );
 };

@@ -2,6 +2,14 @@ import { Text as PaperText } from "react-native-paper";
 import { useColours } from "../../theme.js";
 import { styles } from "./controls.style.js";
 
+/** On phones, text does not know aria-hidden. */
+export const UNSPOKEN = {
+  "aria-hidden": true,
+  accessible: false,
+  accessibilityElementsHidden: true,
+  importantForAccessibility: "no-hide-descendants",
+};
+
 /** `variant` is body, small, label or strong; `colour` names a theme colour. */
 export const Text = ({ variant = "body", colour, style, ...props }) => {
   const colours = useColours();
@@ -10,6 +18,7 @@ export const Text = ({ variant = "body", colour, style, ...props }) => {
     <PaperText
       style={[styles.text, styles[variant], { color }, style]}
       {...props}
+      {...(props["aria-hidden"] && UNSPOKEN)}
     />
   );
 };

@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { ToastProvider, useToast } from "react-native-toast-notifications";
 import { announce } from "../../device/announce";
 import { copyText } from "../../device/clipboard.js";
@@ -9,11 +9,13 @@ import { Button } from "./Button.js";
 import { styles } from "./controls.style.js";
 import { Text } from "./Text.js";
 
-const TOAST_ID = "message";
+const PLAIN_ID = "message";
+const UNDO_ID = "undo";
 const SHOWN_MS = 2500;
 // Long enough to hear the message and find the button without sight.
 const SHOWN_WITH_UNDO_MS = 15_000;
-const BELOW_HEADER = 80;
+// A browser measures from the top of the window, above any banner.
+const BELOW_HEADER = Platform.OS === "web" ? 84 : 52;
 const ABOVE_TAB_BAR = 68;
 
 export const Toasts = ({ children }) => (
@@ -38,18 +40,33 @@ export const useNotify = () => {
 
   return useCallback(
     (text, { undo } = {}) => {
-      // A new message takes the place of the one that is showing.
+      const [id, otherId] = undo ? [UNDO_ID, PLAIN_ID] : [PLAIN_ID, UNDO_ID];
       const options = {
-        id: TOAST_ID,
+        id,
         data: { undo },
         // One that stays and takes taps must not lie over a key pad.
         placement: undo ? "top" : "bottom",
       };
-      if (toast.isOpen(TOAST_ID)) toast.update(TOAST_ID, text, options);
+      // A new message takes the place of the one that is showing.
+      if (toast.isOpen(otherId)) toast.hide(otherId);
+      if (toast.isOpen(id)) toast.update(id, text, options);
       else toast.show(text, options);
       announce(undo ? t("controls.canUndo", { text }) : text);
     },
     [toast, t],
+  );
+};
+
+/** Withdraws an undo when the caller goes: later it could overwrite newer work. */
+export const useUndoUntilLeft = () => {
+  const toast = useToast();
+
+  useEffect(
+    () => () => {
+      // The provider hands out an empty object at first.
+      if (toast.isOpen?.(UNDO_ID)) toast.hide(UNDO_ID);
+    },
+    [toast],
   );
 };
 

@@ -65,12 +65,8 @@ export const styles = StyleSheet.create({
 
   notice: { ...line, gap: 8, padding: 12, borderRadius: RADIUS },
 
-  backdrop: {
-    flex: 1,
-    justifyContent: "center",
-    alignItems: "center",
-    backgroundColor: "#000000a0",
-  },
+  backdrop: { flex: 1, backgroundColor: "#000000a0" },
+  dialogRoom: { flex: 1, justifyContent: "center", alignItems: "center" },
   dialog: { ...box, width: "92%", maxWidth: COLUMN_WIDTH, maxHeight: "92%" },
   dialogHeader: { ...line, paddingLeft: GAP, paddingRight: 4, paddingTop: 4 },
   dialogContent: { gap: GAP, padding: GAP, paddingTop: 8 },

@@ -1,6 +1,6 @@
 export { Button, IconButton } from "./Button.js";
 export { Choice, RadioList } from "./Choice.js";
-export { Dialog } from "./Dialog.js";
+export { Dialog, useCloseFirst } from "./Dialog.js";
 export { Icon } from "./Icon.js";
 export { Row, Stack } from "./Layout.js";
 export { Menu } from "./Menu.js";

@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useMemo } from "react";
-import { I18nextProvider } from "react-i18next";
-import { KeyboardAvoidingView, useColorScheme, View } from "react-native";
+import { useCallback, useEffect, useMemo } from "react";
+import { I18nextProvider, useTranslation } from "react-i18next";
+import { useColorScheme, View } from "react-native";
 import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyListener } from "../../device/KeyListener";
@@ -11,7 +11,8 @@ import { i18n } from "../../language/i18n.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { useSettings } from "../../state/settings.js";
 import { ColoursContext, PALETTES, RADIUS } from "../../theme.js";
-import { Toasts } from "../controls/Toast.js";
+import { AboveKeyboard } from "../controls/AboveKeyboard.js";
+import { Toasts, useNotify } from "../controls/Toast.js";
 import { handleKey } from "../shortcuts/scopes.js";
 import { Banners } from "./Banners.js";
 import { styles } from "./frame.style.js";
@@ -47,24 +48,37 @@ export const AppFrame = ({ children }) => {
   const paperTheme = useMemo(() => toPaperTheme(colours), [colours]);
 
   useEffect(() => dressPage({ language, colours }), [language, colours]);
-  useRefusedPaste(useRestrictions().isRestricted);
 
   return (
     <I18nextProvider i18n={i18n}>
       <ColoursContext value={colours}>
         <ThemeProvider theme={paperTheme}>
           <KeyListener onPress={handleKey}>
-            <Toasts>
-              <SafeArea backgroundColor={colours.page}>
-                <Banners />
-                {children}
-              </SafeArea>
-            </Toasts>
+            <SafeArea backgroundColor={colours.page}>
+              <Banners />
+              {/* A phone places toasts against this view's edges. */}
+              <View style={styles.fill}>
+                <Toasts>
+                  <PasteGuard />
+                  {children}
+                </Toasts>
+              </View>
+            </SafeArea>
           </KeyListener>
         </ThemeProvider>
       </ColoursContext>
     </I18nextProvider>
   );
+};
+
+const PasteGuard = () => {
+  const { t } = useTranslation();
+  const notify = useNotify();
+  useRefusedPaste(
+    useRestrictions().isRestricted,
+    useCallback(() => notify(t("assessment.noPasting")), [notify, t]),
+  );
+  return null;
 };
 
 const SafeArea = ({ backgroundColor, children }) => {
@@ -76,13 +90,10 @@ const SafeArea = ({ backgroundColor, children }) => {
   };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, { backgroundColor }]}
-    >
+    <AboveKeyboard style={[styles.fill, { backgroundColor }]}>
       <StatusBar style="light" />
       <View style={[styles.bar, { height: top }]} />
       <View style={[styles.fill, insets]}>{children}</View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 };

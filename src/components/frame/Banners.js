@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { formatMoment } from "../../language/dates.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { kindOf, sessionTitle } from "../../state/assessment/sessions.js";
-import { useUnwrittenKeys } from "../../state/records.js";
+import { useHasUnwritten } from "../../state/records.js";
 import { useColours } from "../../theme.js";
 import { Icon, Text } from "../controls/index.js";
 import { styles } from "./frame.style.js";
@@ -17,7 +17,7 @@ const SESSION_LOOKS = {
 export const Banners = () => {
   const { t } = useTranslation();
   const { session } = useRestrictions();
-  const hasUnwritten = useUnwrittenKeys((keys) => keys.length > 0);
+  const hasUnwritten = useHasUnwritten();
 
   return (
     <>

@@ -1,9 +1,10 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, SectionList, View } from "react-native";
 import { enterPage } from "../../device/page";
 import { useColours } from "../../theme.js";
 import { Heading } from "../controls/index.js";
+import { useUndoUntilLeft } from "../controls/Toast.js";
 import { useCommand } from "../shortcuts/useCommand.js";
 import { styles } from "./frame.style.js";
 import { ShortcutSheet } from "./ShortcutSheet.js";
@@ -18,11 +19,31 @@ export const Page = ({ title, children }) => (
   </Screen>
 );
 
+/** A Page for a long list, which takes SectionList's props. `children` stand above it. */
+export const ListPage = ({ title, children, ...props }) => (
+  <Screen title={title}>
+    <SectionList
+      keyboardShouldPersistTaps="handled"
+      stickySectionHeadersEnabled={false}
+      windowSize={5}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <View style={styles.column}>
+          <Heading level={1}>{title}</Heading>
+          {children}
+        </View>
+      }
+      {...props}
+    />
+  </Screen>
+);
+
 export const Screen = ({ title, children }) => {
   const { t } = useTranslation();
   const { page } = useColours();
   const [showsShortcuts, setShowsShortcuts] = useState(false);
 
+  useUndoUntilLeft();
   useCommand("frame.shortcuts", () => setShowsShortcuts(true));
   useEffect(() => enterPage(t("app.pageTitle", { title })), [t, title]);
 

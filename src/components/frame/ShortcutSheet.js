@@ -1,7 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Dialog, Text, TextField, Touchable } from "../controls/index.js";
+import {
+  Dialog,
+  Text,
+  TextField,
+  Touchable,
+  useCloseFirst,
+} from "../controls/index.js";
 import { availableActions } from "../shortcuts/scopes.js";
 import { SHORTCUTS } from "../shortcuts/table.js";
 import { styles } from "./frame.style.js";
@@ -41,20 +47,16 @@ export const ShortcutSheet = ({ onClose }) => {
   const [actions] = useState(() => listActions(t));
   const [search, setSearch] = useState("");
   const shown = matching(actions, search);
-
-  const choose = ({ run }) => {
-    onClose();
-    run();
-  };
+  const { closeAndRun, dialogProps } = useCloseFirst(onClose);
 
   return (
-    <Dialog title={t("frame.shortcuts")} onClose={onClose}>
+    <Dialog title={t("frame.shortcuts")} {...dialogProps}>
       <TextField
         autoFocus
         label={t("frame.findButton")}
         value={search}
         onChangeText={setSearch}
-        onSubmitEditing={() => search && shown[0] && choose(shown[0])}
+        onSubmitEditing={() => search && shown[0] && closeAndRun(shown[0].run)}
       />
       <Text variant="small">
         {t(shown.length ? "frame.shortcutsHint" : "frame.noSuchButton")}
@@ -64,7 +66,7 @@ export const ShortcutSheet = ({ onClose }) => {
           <Shortcut
             key={action.name}
             {...action}
-            onPress={() => choose(action)}
+            onPress={() => closeAndRun(action.run)}
           />
         ))}
       </View>

@@ -20,6 +20,7 @@ export const styles = StyleSheet.create({
   bannerText: { flexShrink: 1 },
   page: { paddingHorizontal: "5%", paddingVertical: GAP },
   column: { ...column, gap: GAP },
+  list: { ...column, width: "90%", paddingVertical: GAP },
   header: {
     flexDirection: "row",
     alignItems: "center",

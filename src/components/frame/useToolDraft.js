@@ -24,7 +24,7 @@ export const useToolDraft = ({ prefix, toolId, schema, initialWork }) => {
   useEffect(() => {
     logToolOpened(toolId);
     return () => {
-      logToolClosed();
+      logToolClosed(toolId);
       writePendingDrafts();
     };
   }, [toolId]);

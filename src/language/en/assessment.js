@@ -17,7 +17,7 @@ export const assessment = {
   noTools: "Allow at least one tool.",
   start: "Start assessment",
   practise: "Practise without a code",
-  notStarted: "Could not start, because storage failed. Nothing was changed.",
+  notStarted: "Could not start. Storage may be full: delete some saved work.",
   end: "End assessment",
   endPractice: "End practice",
   endWithoutCode: "End without code",
@@ -27,6 +27,7 @@ export const assessment = {
   locked: "Three wrong codes. Ending is locked until {{time}}.",
   interrupted:
     "This app’s storage was cleared during an assessment, so its code is gone. Only the simple calculator works. From {{moment}} it can be ended without a code, which the log will show.",
+  noPasting: "Pasting is off. Type one character at a time.",
   lockedPage: "Locked until the assessment or practice has ended.",
   kinds: {
     assessment: "Assessment: {{name}}",
@@ -48,7 +49,7 @@ export const assessment = {
     absence: "Away from the app",
     closed: "App was closed",
     wrongCode: "Wrong code",
-    logLost: "The log up to here was lost",
+    logLost: "Part of the log was lost",
   },
   guide: {
     title: "For teachers",

@@ -95,5 +95,7 @@ export const frame = {
   notStored:
     "Your latest changes could not be stored. Storage may be full: delete some saved work.",
   notRead: "Stored work could not be read. Nothing was changed.",
+  elsewhere: "The app is open in another tab. It works in one at a time.",
+  continueHere: "Continue here",
   toolFailed: "This tool ran into a problem. Your work is kept.",
 };

@@ -14,6 +14,7 @@ export const saved = {
   copyTitle: "{{title}} (copy)",
   delete: "Delete",
   deleted: "Deleted “{{title}}”",
+  notRestored: "Could not bring it back, because storage failed",
   unsaved: "Unsaved work",
   unsavedQuestion:
     "{{tool}} holds work that is not saved. Opening “{{title}}” replaces it.",

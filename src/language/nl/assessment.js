@@ -18,7 +18,7 @@ export const assessment = {
   start: "Toets starten",
   practise: "Oefenen zonder code",
   notStarted:
-    "Starten is niet gelukt door een opslagfout. Er is niets gewijzigd.",
+    "Starten is niet gelukt. Misschien is de opslag vol: verwijder opgeslagen werk.",
   end: "Toets beëindigen",
   endPractice: "Oefenen beëindigen",
   endWithoutCode: "Beëindigen zonder code",
@@ -29,6 +29,7 @@ export const assessment = {
   locked: "Drie verkeerde codes. Beëindigen kan weer om {{time}}.",
   interrupted:
     "De opslag van deze app is tijdens een toets gewist, dus de code is weg. Alleen de eenvoudige rekenmachine werkt. Vanaf {{moment}} kun je de toets zonder code beëindigen; dat komt in het logboek.",
+  noPasting: "Plakken staat uit. Typ teken voor teken.",
   lockedPage: "Vergrendeld tot de toets of het oefenen is beëindigd.",
   kinds: {
     assessment: "Toets: {{name}}",
@@ -50,7 +51,7 @@ export const assessment = {
     absence: "Buiten de app",
     closed: "App was afgesloten",
     wrongCode: "Verkeerde code",
-    logLost: "Het logboek tot hier is verloren gegaan",
+    logLost: "Een deel van het logboek is verloren gegaan",
   },
   guide: {
     title: "Voor docenten",

@@ -95,5 +95,8 @@ export const frame = {
   notStored:
     "Je laatste wijzigingen zijn niet bewaard. Misschien is de opslag vol: verwijder opgeslagen werk.",
   notRead: "Je bewaarde werk kon niet worden gelezen. Er is niets gewijzigd.",
+  elsewhere:
+    "De app is open in een ander tabblad en werkt in één tabblad tegelijk.",
+  continueHere: "Hier verdergaan",
   toolFailed: "Er ging iets mis in dit hulpmiddel. Je werk is bewaard.",
 };

@@ -14,6 +14,7 @@ export const saved = {
   copyTitle: "{{title}} (kopie)",
   delete: "Verwijderen",
   deleted: "‘{{title}}’ verwijderd",
+  notRestored: "Terugzetten is niet gelukt door een opslagfout",
   unsaved: "Niet-opgeslagen werk",
   unsavedQuestion:
     "In {{tool}} staat werk dat niet is opgeslagen. Als je ‘{{title}}’ opent, wordt het vervangen.",

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { Button, Notice, useNotify } from "../../components/controls/index.js";
 import { formatMoment, formatTime } from "../../language/dates.js";
+import { keepAssessmentWork } from "../../state/assessment/keptWork.js";
 import {
   codeSchema,
   endableFrom,
@@ -41,8 +42,11 @@ export const EndForm = ({ session }) => {
       return setProblem("codeRule");
     setCode("");
     const outcome = await endAssessment(code).catch(() => "notEnded");
-    if (outcome === "ended") notify(t("assessment.ended"));
-    else setProblem(outcome === "locked" ? null : outcome);
+    if (outcome !== "ended")
+      return setProblem(outcome === "locked" ? null : outcome);
+    notify(t("assessment.ended"));
+    // Saved work tries again, and says so if it still fails.
+    keepAssessmentWork().catch(() => {});
   };
 
   const error = problem && t(`assessment.${problem}`);

@@ -8,10 +8,15 @@ import {
   Notice,
   Text,
 } from "../../components/controls/index.js";
+import { announce } from "../../device/announce";
 import {
   codeSchema,
   startAssessment,
 } from "../../state/assessment/lifecycle.js";
+import {
+  activeSession,
+  sessionTitle,
+} from "../../state/assessment/sessions.js";
 import { CodeField } from "./CodeField.js";
 
 export const StartForm = ({ profile }) => {
@@ -25,7 +30,11 @@ export const StartForm = ({ profile }) => {
   const start = (options) => {
     if (!profile.allowedToolIds.length) return setProblem("noTools");
     startAssessment({ profile, ...options }).then(
-      () => router.navigate("/"),
+      () => {
+        // This also empties a browser's live region, which could hold notes.
+        announce(sessionTitle(activeSession()));
+        router.navigate("/");
+      },
       () => setProblem("notStarted"),
     );
   };

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
@@ -19,17 +19,19 @@ import {
 import { hasUnsavedWork, openDocument, saveWork } from "../../state/work.js";
 import { ListRow } from "../ListRow.js";
 
-export const DocumentRow = ({ document }) => {
+export const DocumentRow = memo(function DocumentRow({ document }) {
   const { t } = useTranslation();
   const notify = useNotify();
   const [dialog, setDialog] = useState(null);
   const { title, toolId } = document;
 
   const close = () => setDialog(null);
-  const orTell = (action) => () => {
-    close();
-    action().catch(() => notify(t("saved.notSaved")));
-  };
+  const orTell =
+    (action, failure = "saved.notSaved") =>
+    () => {
+      close();
+      action().catch(() => notify(t(failure)));
+    };
 
   const open = async () => {
     await openDocument(document);
@@ -38,7 +40,9 @@ export const DocumentRow = ({ document }) => {
   const askOrOpen = async () =>
     (await hasUnsavedWork(toolId)) ? setDialog("unsaved") : open();
   const saveAndOpen = async () => {
-    await saveWork(toolId, { title: t("saved.earlierWork"), asCopy: true });
+    const earlier = t("saved.earlierWork");
+    await saveWork(toolId, { title: earlier, asCopy: true });
+    notify(t("saved.savedAs", { title: earlier }));
     await open();
   };
   const duplicate = async () => {
@@ -48,7 +52,10 @@ export const DocumentRow = ({ document }) => {
   };
   const remove = async () => {
     const restore = await deleteDocument(document);
-    notify(t("saved.deleted", { title }), { undo: orTell(restore) });
+    // The content is only in memory now, so a failed undo is offered again.
+    const undo = () =>
+      restore().catch(() => notify(t("saved.notRestored"), { undo }));
+    notify(t("saved.deleted", { title }), { undo });
   };
 
   const items = [
@@ -61,7 +68,7 @@ export const DocumentRow = ({ document }) => {
     <ListRow
       title={title}
       detail={formatMoment(document.updatedAt)}
-      onPress={orTell(askOrOpen)}
+      onPress={orTell(askOrOpen, "frame.notRead")}
     >
       <Menu label={t("saved.options", { title })} title={title} items={items} />
       {dialog === "rename" && (
@@ -82,10 +89,13 @@ export const DocumentRow = ({ document }) => {
             command="saved.saveAndOpen"
             onPress={orTell(saveAndOpen)}
           />
-          <Button command="saved.discardAndOpen" onPress={orTell(open)} />
+          <Button
+            command="saved.discardAndOpen"
+            onPress={orTell(open, "frame.notRead")}
+          />
           <Button command="controls.cancel" onPress={close} />
         </Dialog>
       )}
     </ListRow>
   );
-};
+});

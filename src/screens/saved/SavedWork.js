@@ -1,6 +1,5 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { TOOL_IDS } from "../../catalogue.js";
 import {
   Heading,
@@ -8,22 +7,34 @@ import {
   Stack,
   Text,
 } from "../../components/controls/index.js";
+import { ListPage } from "../../components/frame/Page.js";
 import { ReadFailure } from "../../components/frame/ReadFailure.js";
 import { useLoading } from "../../components/frame/useLoading.js";
 import { keepAssessmentWork } from "../../state/assessment/keptWork.js";
 import { loadDocuments, useDocuments } from "../../state/documents.js";
-import { LockablePage } from "../LockablePage.js";
+import { Lockable } from "../Lockable.js";
 import { DocumentRow } from "./DocumentRow.js";
+import { styles } from "./SavedWork.style.js";
 
 const newestFirst = (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt);
+
+const toSections = (byId) => {
+  const documents = Object.values(byId ?? {})
+    .filter(({ deleted }) => !deleted)
+    .sort(newestFirst);
+  return TOOL_IDS.map((key) => ({
+    key,
+    data: documents.filter(({ toolId }) => toolId === key),
+  })).filter(({ data }) => data.length);
+};
 
 export const SavedWork = () => {
   const { t } = useTranslation();
 
   return (
-    <LockablePage title={t("tabs.saved")}>
+    <Lockable title={t("tabs.saved")}>
       <Documents />
-    </LockablePage>
+    </Lockable>
   );
 };
 
@@ -35,41 +46,27 @@ const Documents = () => {
   const { retry: isWorkWaiting } = useLoading(
     useCallback(async () => byId && keepAssessmentWork(), [byId]),
   );
-
-  if (retry) return <ReadFailure retry={retry} />;
-  if (!byId) return null;
-  const documents = Object.values(byId)
-    .filter(({ deleted }) => !deleted)
-    .sort(newestFirst);
+  const sections = toSections(byId);
 
   return (
-    <>
+    <ListPage
+      title={t("tabs.saved")}
+      sections={sections}
+      renderSectionHeader={({ section }) => (
+        <Heading style={styles.toolName}>{t(`tools.${section.key}`)}</Heading>
+      )}
+      renderItem={({ item }) => <DocumentRow document={item} />}
+    >
+      {retry && <ReadFailure retry={retry} />}
       {isWorkWaiting && (
         <Notice kind="error">{t("saved.assessmentWorkWaits")}</Notice>
       )}
-      {documents.length === 0 && (
+      {byId && sections.length === 0 && (
         <Stack>
           <Text variant="strong">{t("saved.empty")}</Text>
           <Text colour="muted">{t("saved.emptyHint")}</Text>
         </Stack>
       )}
-      {TOOL_IDS.map((toolId) => (
-        <ToolDocuments
-          key={toolId}
-          title={t(`tools.${toolId}`)}
-          documents={documents.filter((other) => other.toolId === toolId)}
-        />
-      ))}
-    </>
+    </ListPage>
   );
 };
-
-const ToolDocuments = ({ title, documents }) =>
-  documents.length > 0 && (
-    <View>
-      <Heading>{title}</Heading>
-      {documents.map((document) => (
-        <DocumentRow key={document.id} document={document} />
-      ))}
-    </View>
-  );

@@ -8,37 +8,41 @@ import {
   Toggle,
   useNotify,
 } from "../../components/controls/index.js";
+import { Page } from "../../components/frame/Page.js";
 import { useLoading } from "../../components/frame/useLoading.js";
 import { runCommand } from "../../components/shortcuts/scopes.js";
 import { useSettings } from "../../state/settings.js";
 import { switchSync } from "../../state/sync/synchronise.js";
 import { syncStore } from "../../state/sync/syncStore.js";
-import { LockablePage } from "../LockablePage.js";
+import { Lockable } from "../Lockable.js";
 import { LanguagePicker, PackagePicker, ThemePicker } from "./Pickers.js";
 
 export const Settings = () => {
   const { t } = useTranslation();
+  const title = t("tabs.settings");
 
   return (
-    <LockablePage title={t("tabs.settings")}>
-      <LanguagePicker />
-      <PackagePicker />
-      <ThemePicker />
-      <SyncSwitch />
-      <Button
-        icon="keyboard-outline"
-        label={t("frame.shortcuts")}
-        onPress={() => runCommand("frame.shortcuts")}
-      />
-      <Stack>
-        <Heading>{t("settings.about")}</Heading>
-        <Text>{t("settings.promise")}</Text>
-        <Text>{t("settings.privacy")}</Text>
-        <Text variant="small">
-          {t("settings.version", { version: Constants.expoConfig.version })}
-        </Text>
-      </Stack>
-    </LockablePage>
+    <Lockable title={title}>
+      <Page title={title}>
+        <LanguagePicker />
+        <PackagePicker />
+        <ThemePicker />
+        <SyncSwitch />
+        <Button
+          icon="keyboard-outline"
+          label={t("frame.shortcuts")}
+          onPress={() => runCommand("frame.shortcuts")}
+        />
+        <Stack>
+          <Heading>{t("settings.about")}</Heading>
+          <Text>{t("settings.promise")}</Text>
+          <Text>{t("settings.privacy")}</Text>
+          <Text variant="small">
+            {t("settings.version", { version: Constants.expoConfig.version })}
+          </Text>
+        </Stack>
+      </Page>
+    </Lockable>
   );
 };
 

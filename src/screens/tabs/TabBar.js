@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon, Text, Touchable } from "../../components/controls/index.js";
 import { useColours } from "../../theme.js";
+import { WhileShown } from "../WhileShown.js";
 import { styles } from "./TabBar.style.js";
-import { WhileShown } from "./WhileShown.js";
 
 const TABS = [
   { route: "index", command: "tabs.home", icon: "view-grid-outline" },

@@ -120,6 +120,102 @@ test("a log that was removed says so", async () => {
   ]);
 });
 
+const damage = (phone, key, change) => {
+  const value = JSON.parse(phone.values.get(key));
+  change(value);
+  phone.values.set(key, JSON.stringify(value));
+};
+
+test.each([
+  { openedAt: "yesterday" },
+  { openedAt: "2027-01-06T09:00:00 +01" },
+  { toolId: undefined },
+])("a log entry damaged by %j is marked, and costs no other", async (fault) => {
+  const app = await started();
+  for (const toolId of ["graph", "algebra"]) await app.logToolOpened(toolId);
+  damage(app.phone, `log:${app.activeSession().id}`, (log) => {
+    Object.assign(log.entries[0], fault);
+    log.lastSeenAt = 7;
+  });
+  expect(await entriesOf(await launch(app.phone))).toMatchObject([
+    { type: "logLost" },
+    { toolId: "algebra" },
+    { type: "closed" },
+  ]);
+});
+
+test("a damaged earlier session costs no other, and interrupts nothing", async () => {
+  const app = await launch();
+  for (let round = 0; round < 2; round++) {
+    await start(app);
+    await app.endAssessment(CODE);
+  }
+  await start(app);
+  damage(app.phone, "sessions", (sessions) => (sessions[0].startedAt = 7));
+  const later = await launch(app.phone);
+  expect(kindNow(later)).toBe("assessment");
+  expect(later.useSessions.getState().sessions).toHaveLength(2);
+});
+
+test("a damaged profile costs no other", async () => {
+  const { phone, newProfile } = await launch();
+  phone.values.set("profiles", JSON.stringify([7, newProfile("Kept")]));
+  const app = await launch(phone);
+  await app.loadProfiles();
+  expect(app.useProfiles.getState().profiles).toMatchObject([{ name: "Kept" }]);
+});
+
+test("the log is rewritten only when it changes", async () => {
+  const app = await started();
+  app.phone.beforeWrite = jest.fn();
+  await app.logStillRunning();
+  await app.logPresence(true);
+  expect(app.phone.beforeWrite.mock.calls).toEqual([["lastSeenAt"]]);
+});
+
+test("closing one tool leaves the tool that replaced it open", async () => {
+  const app = await started();
+  for (const toolId of ["graph", "algebra"]) await app.logToolOpened(toolId);
+  await app.logToolClosed("graph");
+  const open = (await entriesOf(app)).filter(({ closedAt }) => !closedAt);
+  expect(open).toMatchObject([{ toolId: "algebra" }]);
+});
+
+test("a log and work that a full store refused are stored once there is room", async () => {
+  const app = await started();
+  app.phone.totalBytes = app.phone.usedBytes();
+  await app.logToolOpened("graph");
+  await app.type("graph", { text: "answer" });
+  await app.endAssessment(CODE);
+  expect(await entriesOf(app)).toMatchObject([{ toolId: "graph" }]);
+  app.phone.totalBytes = Infinity;
+  await app.keepAssessmentWork();
+  expect(app.useHasUnwritten.getState()).toBe(false);
+
+  const later = await launch(app.phone);
+  expect(await entriesOf(later)).toMatchObject([{ toolId: "graph" }]);
+  expect(await later.documents()).toMatchObject([
+    { content: { text: "answer" } },
+  ]);
+  expect(await later.keysStartingWith("session:")).toEqual([]);
+});
+
+test("an assessment's roll is kept without its draft, and stays deleted", async () => {
+  const first = await started();
+  const prefix = first.workPrefix(first.activeSession());
+  await first.type("calculator", { roll: ["answer"] });
+  await first.endAssessment(CODE);
+  first.phone.values.delete(`${prefix}draft:calculator`);
+
+  const app = await launch(first.phone);
+  await app.keepAssessmentWork();
+  const [document] = await app.documents();
+  expect(document.content).toEqual({ roll: ["answer"] });
+  await app.deleteDocument(document);
+  await app.keepAssessmentWork();
+  expect(await app.documents()).toEqual([]);
+});
+
 describe.each([
   ["ordinary storage is cleared", (phone) => phone.values.clear()],
   ["the sessions are damaged", (phone) => phone.values.set("sessions", "[1]")],

@@ -1,12 +1,10 @@
 import { TOOL_IDS } from "../../catalogue.js";
-import { keysStartingWith } from "../../device/storage.js";
 import { createQueue } from "../../queue.js";
 import { fitTitle, saveDocument, withDocuments } from "../documents.js";
-import { draftKey, readDraft, removeDraft, useDrafts } from "../drafts.js";
+import { draftKey, readDraft, removeDraft } from "../drafts.js";
+import { keysStartingWith } from "../records.js";
 import { profileName } from "./profiles.js";
 import { activeSession, useSessions, workPrefix } from "./sessions.js";
-
-const SESSION_DRAFT = /^(session:(.+):)draft:(.+)$/;
 
 const inTurn = createQueue();
 
@@ -16,11 +14,8 @@ const titleOf = (sessionId) => {
   return fitTitle(profileName(session?.profile));
 };
 
-const keepDraft = async (key) => {
-  const [, prefix, sessionId, toolId] = SESSION_DRAFT.exec(key) ?? [];
-  if (!TOOL_IDS.includes(toolId)) return;
-  if (prefix === workPrefix(activeSession())) return;
-  const place = { prefix, toolId };
+const keepDraft = async (sessionId, toolId) => {
+  const place = { prefix: workPrefix({ id: sessionId }), toolId };
   const { content, isChanged } = await readDraft(place);
   // The id is fixed, so a second try after a failure makes no second copy.
   const id = draftKey(place);
@@ -33,10 +28,9 @@ const keepDraft = async (key) => {
 /** Turns the drafts of ended assessments into documents. Safe to repeat. */
 export const keepAssessmentWork = () =>
   inTurn(async () => {
-    // A draft that a full store refused is only in memory.
-    const keys = new Set([
-      ...(await keysStartingWith("session:")),
-      ...Object.keys(useDrafts.getState()),
-    ]);
-    for (const key of keys) await keepDraft(key);
+    const keys = await keysStartingWith("session:");
+    const sessionIds = new Set(keys.map((key) => key.split(":")[1]));
+    sessionIds.delete(activeSession()?.id);
+    for (const sessionId of sessionIds)
+      for (const toolId of TOOL_IDS) await keepDraft(sessionId, toolId);
   });

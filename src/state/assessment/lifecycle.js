@@ -8,7 +8,13 @@ import { readSecret, removeSecret, writeSecret } from "../../device/secrets";
 import { createQueue } from "../../queue.js";
 import { writePendingDrafts } from "../drafts.js";
 import { now } from "../records.js";
-import { logWrongCode, readLog, resumeLog, startLog } from "./log.js";
+import {
+  logEnding,
+  logWrongCode,
+  readLog,
+  resumeLog,
+  startLog,
+} from "./log.js";
 import { newProfile } from "./profiles.js";
 import {
   activeSession,
@@ -66,7 +72,7 @@ export const startAssessment = ({ profile, code }) =>
     if (last?.state === "ending") await finishEnding(last, now());
 
     const salt = newId();
-    const codeHash = code ? await hashCode(salt, code) : null;
+    const codeHash = code ? hashCode(salt, code) : null;
     const session = newSession(profile, { codeHash });
     await startLog(session);
     if (!code) return commitSession(session);
@@ -76,7 +82,7 @@ export const startAssessment = ({ profile, code }) =>
   });
 
 const end = async (session) => {
-  await writePendingDrafts();
+  await Promise.all([writePendingDrafts(), logEnding(session)]);
   // This record is no longer than before, so a full store still takes it.
   await commitSession({ ...session, state: "ending" });
   // It has ended now; what fails below is done at the next start.
@@ -110,7 +116,7 @@ export const endAssessment = (code) =>
     const { lockedUntil } = useSessions.getState();
     if (Date.now() < endableFrom(session, lockedUntil)) return "locked";
     if (kindOf(session) === "assessment") {
-      const typed = await hashCode(await readSecret(SALT), code);
+      const typed = hashCode(await readSecret(SALT), code);
       if (typed !== session.codeHash) return countWrongCode(session);
     }
     await end(session);

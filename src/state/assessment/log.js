@@ -1,26 +1,43 @@
+import isEqual from "lodash.isequal";
 import * as v from "valibot";
 import { TOOL_IDS } from "../../catalogue.js";
 import { keep, now, read, timestamp } from "../records.js";
 import { activeSession } from "./sessions.js";
 
+const LAST_SEEN_KEY = "lastSeenAt";
+
+const entrySchema = v.pipe(
+  v.object({
+    type: v.picklist(["tool", "absence", "closed", "wrongCode", "logLost"]),
+    toolId: v.optional(v.picklist(TOOL_IDS)),
+    openedAt: timestamp,
+    closedAt: v.nullable(timestamp),
+  }),
+  v.check(({ type, toolId }) => type !== "tool" || Boolean(toolId)),
+);
+
 const logSchema = v.object({
-  // Tells when an app that was killed had last been running.
-  lastSeenAt: timestamp,
-  entries: v.array(
-    v.object({
-      type: v.picklist(["tool", "absence", "closed", "wrongCode", "logLost"]),
-      toolId: v.optional(v.picklist(TOOL_IDS)),
-      openedAt: timestamp,
-      closedAt: v.nullable(timestamp),
-    }),
-  ),
+  lastSeenAt: v.fallback(timestamp, null),
+  entries: v.array(v.fallback(entrySchema, null)),
 });
 
 let entries = [];
 
 const logKey = ({ id }) => `log:${id}`;
 
-export const readLog = (session) => read(logKey(session), logSchema);
+const moment = (type, at = now()) => ({ type, openedAt: at, closedAt: at });
+
+/** A damaged entry reads as "logLost", at the time of the one before it. */
+export const readLog = async (session) => {
+  const log = await read(logKey(session), logSchema);
+  if (!log) return;
+  let latest = session.startedAt;
+  const mended = log.entries.map((entry) => {
+    latest = entry?.openedAt ?? latest;
+    return entry ?? moment("logLost", latest);
+  });
+  return { lastSeenAt: log.lastSeenAt ?? latest, entries: mended };
+};
 
 const store = (session, changed) => {
   entries = changed;
@@ -29,7 +46,9 @@ const store = (session, changed) => {
 
 const change = async (edit) => {
   const session = activeSession();
-  if (session) await store(session, edit(entries));
+  if (!session) return;
+  const changed = edit(entries);
+  if (!isEqual(changed, entries)) await store(session, changed);
 };
 
 const isOpen = (type) => (entry) => entry.type === type && !entry.closedAt;
@@ -44,8 +63,6 @@ const opened = (type, details) => ({
   ...details,
 });
 
-const moment = (type) => opened(type, { closedAt: now() });
-
 export const startLog = (session) => store(session, []);
 
 /** After a restart: the time since the app was last seen is an absence. */
@@ -53,7 +70,9 @@ export const resumeLog = async (session) => {
   const log = await readLog(session);
   if (!log) return store(session, [moment("logLost")]);
   const left = log.entries.find(isOpen("absence"));
-  const openedAt = left?.openedAt ?? log.lastSeenAt;
+  const seenAt = await read(LAST_SEEN_KEY, timestamp);
+  const openedAt =
+    left?.openedAt ?? (seenAt > log.lastSeenAt ? seenAt : log.lastSeenAt);
   const earlier = log.entries.filter((entry) => entry !== left);
   return store(session, [
     ...closing(earlier, ({ closedAt }) => !closedAt, openedAt),
@@ -64,8 +83,10 @@ export const resumeLog = async (session) => {
 export const logToolOpened = (toolId) =>
   change((list) => [...list, opened("tool", { toolId })]);
 
-export const logToolClosed = () =>
-  change((list) => closing(list, isOpen("tool")));
+export const logToolClosed = (toolId) =>
+  change((list) =>
+    closing(list, (entry) => entry.toolId === toolId && !entry.closedAt),
+  );
 
 export const logPresence = (isPresent) =>
   change((list) => {
@@ -76,4 +97,10 @@ export const logPresence = (isPresent) =>
 export const logWrongCode = () =>
   change((list) => [...list, moment("wrongCode")]);
 
-export const logStillRunning = () => change((list) => list);
+/** Stamps the log with the time, which dates an ending that a crash cuts off. */
+export const logEnding = (session) => store(session, entries);
+
+/** Dates a forced close. Its own key spares the log a rewrite every few seconds. */
+export const logStillRunning = async () => {
+  if (activeSession()) await keep(LAST_SEEN_KEY, now());
+};

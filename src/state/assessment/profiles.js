@@ -27,11 +27,9 @@ export const newProfile = (name = "") => ({
 
 export const loadProfiles = async () => {
   if (useProfiles.getState().profiles) return;
-  const stored = await read(
-    "profiles",
-    v.pipe(v.array(profileSchema), v.nonEmpty()),
-  );
-  useProfiles.setState({ profiles: stored ?? [newProfile()] });
+  const schema = v.array(v.fallback(profileSchema, null));
+  const stored = (await read("profiles", schema))?.filter(Boolean);
+  useProfiles.setState({ profiles: stored?.length ? stored : [newProfile()] });
 };
 
 const others = ({ id }) =>

@@ -4,7 +4,7 @@ import { i18n } from "../../language/i18n.js";
 import { keep, read, timestamp, write } from "../records.js";
 import { profileName, profileSchema } from "./profiles.js";
 
-export const SESSIONS_KEY = "sessions";
+const SESSIONS_KEY = "sessions";
 
 const sessionSchema = v.object({
   id: v.string(),
@@ -38,8 +38,11 @@ export const sessionTitle = (session) =>
     name: profileName(session.profile),
   });
 
-export const readSessions = async () =>
-  (await read(SESSIONS_KEY, v.array(sessionSchema))) ?? [];
+/** A damaged session is dropped alone. */
+export const readSessions = async () => {
+  const schema = v.array(v.fallback(sessionSchema, null));
+  return (await read(SESSIONS_KEY, schema))?.filter(Boolean) ?? [];
+};
 
 const including = (session) => [
   ...useSessions.getState().sessions.filter(({ id }) => id !== session.id),

@@ -9,7 +9,6 @@ const TOOL = {
 };
 
 const loadModules = () => ({
-  ...require("../../device/storage.js"),
   ...require("../assessment/keptWork.js"),
   ...require("../assessment/lifecycle.js"),
   ...require("../assessment/log.js"),

@@ -3,14 +3,15 @@ import { Notice } from "../components/controls/index.js";
 import { Page } from "../components/frame/Page.js";
 import { useRestrictions } from "../state/assessment/restrictions.js";
 
-/** A page whose content is not even mounted during an assessment. */
-export const LockablePage = ({ title, children }) => {
+/** Around a page that is not even mounted during an assessment. */
+export const Lockable = ({ title, children }) => {
   const { t } = useTranslation();
   const { isRestricted } = useRestrictions();
+  if (!isRestricted) return children;
 
   return (
     <Page title={title}>
-      {isRestricted ? <Notice>{t("assessment.lockedPage")}</Notice> : children}
+      <Notice>{t("assessment.lockedPage")}</Notice>
     </Page>
   );
 };

@@ -1,0 +1,6 @@
+import { StyleSheet } from "react-native";
+import { GAP } from "../../theme.js";
+
+export const styles = StyleSheet.create({
+  toolName: { marginTop: GAP },
+});
