@@ -149,6 +149,7 @@ inBothLanguages(
     const { page, type, rollResult } = await openCalculator(test, {
       roll: rollOf(1000, (i) => `${i}+1`),
     });
+    await rollResult("1000").waitFor();
     await type("1234+1\n");
     await button(page, test.t("calculator.clearRoll")).click();
     await rollResult("1235").waitFor({ state: "detached" });
