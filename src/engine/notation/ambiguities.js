@@ -1,12 +1,15 @@
 // Input that calculators disagree on. Each check stops with both readings.
 import { contains } from "../expr.js";
 import { failSyntax } from "./errors.js";
+import { FRACTION, NEIGHBOURS, SUFFIXES } from "./levels.js";
 import { isDigit } from "./numerals.js";
 
 const MIXED_SO_FAR = /^\d+\s+[1-9]\d*(\/\d*)?$/;
 
 const unsigned = (expr) =>
   expr.type === "negate" ? unsigned(expr.args[0]) : expr;
+
+export const isPercent = (term) => unsigned(term).type === "percent";
 
 const isLiteral = (expr, value) =>
   expr.type === "number" && Number(expr.text) === value;
@@ -15,8 +18,7 @@ const isLiteral = (expr, value) =>
 const readRest = (reader) => {
   const { end } = reader.last;
   checkNeighbours(reader);
-  const { readNeighbours, readPower } = reader.grammar;
-  readNeighbours(reader, readPower(reader), end);
+  reader.grammar.read(reader, NEIGHBOURS);
   return reader.textFrom(end);
 };
 
@@ -43,7 +45,7 @@ export const checkNeighbours = (reader) => {
           MIXED_SO_FAR.test(text.slice(last.start)),
       },
     );
-  const isTimesSign = /^[xX]$/.test(left) && reader.peek(-2)?.kind === "number";
+  const isTimesSign = /^[xX]$/.test(left) && reader.peek(-2).kind === "number";
   reader.advance();
   if (isLetter)
     reader.failAmbiguous("numberAfterLetter", last.start, [
@@ -60,7 +62,6 @@ export const checkNeighbours = (reader) => {
 
 /** 6/2(1+2) and 1/2x. */
 export const checkDivisor = (reader, start, divisorStart) => {
-  if (!reader.startsOperand()) return;
   const division = reader.textFrom(start);
   const rest = readRest(reader);
   const dividend = reader.text.slice(start, divisorStart);
@@ -72,7 +73,7 @@ export const checkDivisor = (reader, start, divisorStart) => {
 
 /** e^2x. A space or a bracket ends an exponent, and x^2y is a common term. */
 export const checkAfterExponent = (reader, parts) => {
-  if (!reader.startsOperand() || reader.isAfterSpace()) return;
+  if (reader.isAfterSpace()) return;
   if (reader.last.kind === ")" || reader.last.kind === "|") return;
   const { base, exponent, start, exponentStart } = parts;
   const isPolynomialTerm =
@@ -89,17 +90,15 @@ export const checkAfterExponent = (reader, parts) => {
   ]);
 };
 
-/** 80+20%. Both readings agree on 1+5% and 80+0%, and 10%+20% has only one. */
+/** 80+20%. Both readings agree on 1+5% and 80+0%. */
 export const checkPercentTerm = (reader, { terms, term, start, sign }) => {
-  const percent = unsigned(term);
-  if (percent.type !== "percent" || isLiteral(percent.args[0], 0)) return;
+  if (isLiteral(unsigned(term).args[0], 0)) return;
   if (terms.length === 1 && isLiteral(terms[0], 1)) return;
-  if (terms.every((other) => unsigned(other).type === "percent")) return;
   const left = reader.text.slice(start, sign.start).trim();
   const right = reader.textFrom(sign.end).trim();
   reader.failAmbiguous("percent", start, [
-    `${terms.length > 1 ? `(${left})` : left}*(1${sign.value}${right})`,
-    `${left}${sign.value}(${right})`,
+    `${terms.length > 1 ? `(${left})` : left}*(1${sign.kind}${right})`,
+    `${left}${sign.kind}(${right})`,
   ]);
 };
 
@@ -109,7 +108,7 @@ export const checkRaisedPrefix = (reader, start) => {
   const following = reader.peek(1);
   if (last.kind !== "number" || following.start > next.end) return;
   if (!/^\d+$/.test(next.value)) return;
-  if (following.value === "√" && next.value === "2") return;
+  if (following.kind === "radical" && next.value === "2") return;
   const operand = reader.textFrom(start);
   reader.advance();
   const raised = reader.textFrom(next.start);
@@ -128,15 +127,14 @@ export const checkBareArgument = (reader, argument, start, argumentStart) => {
   const goesOn =
     next.kind === "/"
       ? reader.peek(1).kind !== "function"
-      : isSuffix(next) || (reader.startsOperand() && next.kind !== "function");
+      : isSuffix(next) ||
+        (reader.level === NEIGHBOURS && next.kind !== "function");
   if (!goesOn) return;
   const name = reader.text.slice(start, argumentStart).trim();
   const short = reader.textFrom(argumentStart);
   const { end } = reader.last;
   const times = !isSuffix(next) && next.kind !== "/" ? "*" : "";
-  const suffixed = grammar.readSuffixes(reader, argument, argumentStart);
-  const whole = grammar.readNeighbours(reader, suffixed, argumentStart);
-  grammar.readSlashes(reader, whole, argumentStart);
+  grammar.readOn(reader, FRACTION, argument, argumentStart);
   reader.failAmbiguous("argument", start, [
     `${name}(${reader.textFrom(argumentStart)})`,
     `${name}(${short})${times}${reader.textFrom(end).trim()}`,
@@ -145,14 +143,14 @@ export const checkBareArgument = (reader, argument, start, argumentStart) => {
 
 /** √x² is |x| or x, depending on where the bar ends. */
 export const checkRadicand = (reader, radicand, start, radicandStart) => {
+  if (radicand.type !== "variable" && radicand.type !== "negate") return;
   const exponent = reader.next.kind === "^" ? reader.peek(1) : reader.next;
   const isPower = reader.next.kind === "^" || exponent.kind === "superscript";
   if (!isPower || reader.last.kind === ")") return;
-  if (radicand.type !== "variable" && radicand.type !== "negate") return;
-  if (Number(exponent.value) % 2 === 1) return;
+  if (exponent.kind !== "radical" && Number(exponent.value) % 2 === 1) return;
   const rooted = reader.textFrom(start);
   const { end } = reader.last;
-  reader.grammar.readSuffixes(reader, radicand, radicandStart);
+  reader.grammar.readOn(reader, SUFFIXES, radicand, radicandStart);
   const sign = reader.text.slice(start, radicandStart);
   reader.failAmbiguous("radicand", start, [
     `${sign}(${reader.textFrom(radicandStart)})`,
@@ -165,7 +163,7 @@ export const checkAfterMixed = (reader, mixed, start) => {
   if (!isSuffix(reader.next) || reader.next.kind === "%") return;
   const typed = reader.textFrom(start);
   const { end } = reader.last;
-  reader.grammar.readSuffixes(reader, mixed, start);
+  reader.grammar.readOn(reader, SUFFIXES, mixed, start);
   const suffix = reader.textFrom(end);
   const [whole, top, bottom] = mixed.args.map(({ text }) => text);
   reader.failAmbiguous("mixedNumber", start, [

@@ -1,10 +1,7 @@
-import { PI, node, number, product, quotient } from "../expr.js";
-import { INVERSES, isInverse } from "./functions.js";
+import { PI, node, number } from "../expr.js";
+import { isInverse } from "./functions.js";
 
 const HALF_TURN = number("180");
-
-const degreesOf = (radians) => quotient(product([radians, HALF_TURN]), PI);
-const radiansOf = (degrees) => quotient(product([degrees, PI]), HALF_TURN);
 
 const brackets = (expr) => node("brackets", expr);
 
@@ -41,31 +38,39 @@ const asLaterTerm = (term, isLinear) => {
   return isSubtracted ? term : afterSign(term, isLinear);
 };
 
-const asFactors = (factors, isLinear) =>
-  factors
-    .flatMap((factor) => (factor.type === "product" ? factor.args : [factor]))
-    .map((factor, i) =>
-      i === 0 && factor.type !== "sum" ? factor : afterSign(factor, isLinear),
-    );
+const isProduct = (expr) => expr.type === "product";
 
-const asLinearQuotient = ([top, bottom]) => [
-  top.type === "sum" || top.type === "mixed" ? brackets(top) : top,
-  COMPOUND.has(bottom.type) ? brackets(bottom) : bottom,
-];
+const asFactors = (factors, isLinear) => {
+  const flat = factors.some(isProduct)
+    ? factors.flatMap((factor) => (isProduct(factor) ? factor.args : [factor]))
+    : factors;
+  for (let i = flat[0].type === "sum" ? 0 : 1; i < flat.length; i++)
+    flat[i] = afterSign(flat[i], isLinear);
+  return flat;
+};
+
+const asDividend = (top) =>
+  top.type === "sum" || top.type === "mixed" ? brackets(top) : top;
+
+const asDivisor = (bottom) =>
+  bottom.args && COMPOUND.has(bottom.type) ? brackets(bottom) : bottom;
 
 const asLinearExponent = (exponent) =>
   exponent.args && exponent.type !== "brackets" ? brackets(exponent) : exponent;
 
+/** Puts brackets around those of the new `args` that need them. */
 const addBrackets = (type, args, isLinear) => {
   switch (type) {
-    case "sum":
-      return args.map((term, i) => (i ? asLaterTerm(term, isLinear) : term));
+    case "quotient":
+      return isLinear ? [asDividend(args[0]), asDivisor(args[1])] : args;
     case "negate":
       return [afterSign(args[0], isLinear)];
     case "product":
       return asFactors(args, isLinear);
-    case "quotient":
-      return isLinear ? asLinearQuotient(args) : args;
+    case "sum":
+      for (let i = 1; i < args.length; i++)
+        args[i] = asLaterTerm(args[i], isLinear);
+      return args;
     case "power":
       return [asBase(args[0]), isLinear ? asLinearExponent(args[1]) : args[1]];
     case "factorial":
@@ -78,61 +83,70 @@ const addBrackets = (type, args, isLinear) => {
 };
 
 /** Writes each node of a tree, whose angles are radians, for one angle mode. */
-const writer = ({ angle, isLinear }) => {
-  const build = (expr, args) => {
-    const written = addBrackets(expr.type, args, isLinear);
-    return expr.name
-      ? { ...expr, args: written }
-      : { type: expr.type, args: written };
+const writer = (isInDegrees, isLinear) => {
+  const build = (type, args) => ({
+    type,
+    args: addBrackets(type, args, isLinear),
+  });
+  const plain = ({ type, args }) => {
+    const written = args.slice();
+    for (let i = 0; i < args.length; i++)
+      if (args[i].args) written[i] = write(args[i]);
+    return build(type, written);
   };
-  const plain = (expr) => {
-    const { args } = expr;
-    const written = [];
-    for (let i = 0; i < args.length; i++) written[i] = write(args[i]);
-    return build(expr, written);
-  };
-  /** Applies a conversion to a part that is written already. */
-  const convert = (conversion, written) => {
-    const { args } = conversion(written);
-    const top = build(args[0], args[0].args);
-    return build({ type: "quotient" }, [top, args[1]]);
-  };
+  /** Multiplies a part that is written already by `above` / `below`. */
+  const convert = (written, above, below) =>
+    build("quotient", [build("product", [written, above]), below]);
+  const degreesOf = (radians) => convert(radians, HALF_TURN, PI);
+  const radiansOf = (degrees) => convert(degrees, PI, HALF_TURN);
 
   const writeDegreeArgument = (argument) => {
-    if (argument.type !== "degrees") return convert(degreesOf, write(argument));
+    if (argument.type !== "degrees") return degreesOf(write(argument));
     const [degrees] = argument.args;
     return degrees.type === "number" ? plain(argument) : write(degrees);
   };
 
   const write = (expr) => {
-    if (!expr.args) return expr;
-    const [first] = expr.args;
-    if (expr.type === "inDegrees")
-      return angle === "deg" && isInverse(first.type)
-        ? plain(first)
-        : convert(degreesOf, write(first));
-    if (angle !== "deg") return plain(expr);
-    if (INVERSES[expr.type]) return build(expr, [writeDegreeArgument(first)]);
-    if (isInverse(expr.type)) return convert(radiansOf, plain(expr));
-    if (expr.type === "degrees") return convert(radiansOf, write(first));
-    return plain(expr);
+    const { type, args } = expr;
+    if (!args) return expr;
+    switch (type) {
+      case "apply":
+        return { ...expr, args: [write(args[0])] };
+      case "inDegrees":
+        return isInDegrees && isInverse(args[0].type)
+          ? plain(args[0])
+          : degreesOf(write(args[0]));
+      case "degrees":
+        return isInDegrees ? radiansOf(write(args[0])) : plain(expr);
+      case "sin":
+      case "cos":
+      case "tan":
+        return isInDegrees
+          ? node(type, writeDegreeArgument(args[0]))
+          : plain(expr);
+      default:
+        return isInDegrees && isInverse(type)
+          ? radiansOf(plain(expr))
+          : plain(expr);
+    }
   };
   return write;
 };
 
-const writersFor = (angle) => ({
-  linear: writer({ angle, isLinear: true }),
-  stacked: writer({ angle, isLinear: false }),
+const writersFor = (isInDegrees) => ({
+  linear: writer(isInDegrees, true),
+  stacked: writer(isInDegrees, false),
 });
 
-const WRITERS = { deg: writersFor("deg"), rad: writersFor("rad") };
+const IN_DEGREES = writersFor(true);
+const IN_RADIANS = writersFor(false);
 
 /**
  * The tree as a person writes it in the angle mode, with a "brackets" node
  * wherever one is needed: on one line if `isLinear`, else as in a textbook.
  * Printing, typesetting and speech all start from this. It is never stored.
  */
-export const asWritten = (expr, { angle, isLinear } = {}) =>
-  WRITERS[angle === "deg" ? "deg" : "rad"][isLinear ? "linear" : "stacked"](
-    expr,
-  );
+export const asWritten = (expr, { angle, isLinear } = {}) => {
+  const writers = angle === "deg" ? IN_DEGREES : IN_RADIANS;
+  return isLinear ? writers.linear(expr) : writers.stacked(expr);
+};

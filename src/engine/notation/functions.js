@@ -9,28 +9,32 @@ export const INVERSES = { sin: "asin", cos: "acos", tan: "atan" };
 export const isInverse = (type) =>
   type === "asin" || type === "acos" || type === "atan";
 
-/** The fewest and most arguments of each function that can be typed. */
+export const ONE_ARGUMENT = { fewest: 1, most: 1 };
+export const TWO_ARGUMENTS = { fewest: 2, most: 2 };
+export const SEVERAL_ARGUMENTS = { fewest: 2, most: Infinity };
+
+/** For each function that can be typed. */
 export const ARGUMENT_COUNTS = {
-  sin: [1, 1],
-  cos: [1, 1],
-  tan: [1, 1],
-  asin: [1, 1],
-  acos: [1, 1],
-  atan: [1, 1],
-  sqrt: [1, 1],
-  cbrt: [1, 1],
-  root: [2, 2],
-  abs: [1, 1],
-  exp: [1, 1],
-  ln: [1, 1],
-  log: [1, 2],
-  nCr: [2, 2],
-  nPr: [2, 2],
-  gcd: [2, Infinity],
-  lcm: [2, Infinity],
-  floor: [1, 1],
-  ceil: [1, 1],
-  round: [1, 2],
+  sin: ONE_ARGUMENT,
+  cos: ONE_ARGUMENT,
+  tan: ONE_ARGUMENT,
+  asin: ONE_ARGUMENT,
+  acos: ONE_ARGUMENT,
+  atan: ONE_ARGUMENT,
+  sqrt: ONE_ARGUMENT,
+  cbrt: ONE_ARGUMENT,
+  root: TWO_ARGUMENTS,
+  abs: ONE_ARGUMENT,
+  exp: ONE_ARGUMENT,
+  ln: ONE_ARGUMENT,
+  log: { fewest: 1, most: 2 },
+  nCr: TWO_ARGUMENTS,
+  nPr: TWO_ARGUMENTS,
+  gcd: SEVERAL_ARGUMENTS,
+  lcm: SEVERAL_ARGUMENTS,
+  floor: ONE_ARGUMENT,
+  ceil: ONE_ARGUMENT,
+  round: { fewest: 1, most: 2 },
 };
 
 /** From each lower-case spelling to the function that it names. */
@@ -51,20 +55,23 @@ export const UNSUPPORTED =
   );
 
 export const buildCall = (name, args, angle) => {
-  const [first] = args;
+  const call = { type: name, args };
   switch (name) {
-    case "sqrt":
-      return root(first);
-    case "cbrt":
-      return root(first, THREE);
-    case "exp":
-      return power(E, first);
+    case "sin":
+    case "cos":
+    case "tan":
+      return angle === "deg" ? node(name, { type: "degrees", args }) : call;
     case "log":
-      return node("log", first, args[1] ?? TEN);
+      return args.length === 1 ? node(name, args[0], TEN) : call;
+    case "sqrt":
+      return root(args[0]);
+    case "cbrt":
+      return root(args[0], THREE);
+    case "exp":
+      return power(E, args[0]);
+    default:
+      return angle === "deg" && isInverse(name)
+        ? node("inDegrees", call)
+        : call;
   }
-  if (angle === "deg" && INVERSES[name])
-    return node(name, node("degrees", first));
-  if (angle === "deg" && isInverse(name))
-    return node("inDegrees", node(name, first));
-  return { type: name, args };
 };

@@ -1,4 +1,9 @@
-import { ARGUMENT_COUNTS } from "./functions.js";
+import {
+  ARGUMENT_COUNTS,
+  ONE_ARGUMENT,
+  SEVERAL_ARGUMENTS,
+  TWO_ARGUMENTS,
+} from "./functions.js";
 
 const MAX_DEPTH = 1000;
 const NUMBER = /^\d+(\.\d+)?(E[+-]?\d+)?$/;
@@ -8,19 +13,19 @@ const { sqrt, cbrt, exp, ...FUNCTION_NODES } = ARGUMENT_COUNTS;
 const COUNTS = new Map(
   Object.entries({
     ...FUNCTION_NODES,
-    log: [2, 2],
-    sum: [2, Infinity],
-    product: [2, Infinity],
-    negate: [1, 1],
-    quotient: [2, 2],
-    power: [2, 2],
-    degrees: [1, 1],
-    inDegrees: [1, 1],
-    factorial: [1, 1],
-    percent: [1, 1],
-    mixed: [3, 3],
-    equation: [2, 2],
-    apply: [1, 1],
+    log: TWO_ARGUMENTS,
+    sum: SEVERAL_ARGUMENTS,
+    product: SEVERAL_ARGUMENTS,
+    negate: ONE_ARGUMENT,
+    quotient: TWO_ARGUMENTS,
+    power: TWO_ARGUMENTS,
+    degrees: ONE_ARGUMENT,
+    inDegrees: ONE_ARGUMENT,
+    factorial: ONE_ARGUMENT,
+    percent: ONE_ARGUMENT,
+    mixed: { fewest: 3, most: 3 },
+    equation: TWO_ARGUMENTS,
+    apply: ONE_ARGUMENT,
   }),
 );
 
@@ -38,7 +43,7 @@ const isNode = (json, depth) => {
   if (!COUNTS.has(type) || !Array.isArray(args)) return false;
   if (type === "apply" && !(isName(name) && [0, 1, 2].includes(order)))
     return false;
-  const [fewest, most] = COUNTS.get(type);
+  const { fewest, most } = COUNTS.get(type);
   for (const arg of args) if (!isNode(arg, depth + 1)) return false;
   return args.length >= fewest && args.length <= most;
 };

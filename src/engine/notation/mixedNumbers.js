@@ -6,16 +6,20 @@ export const isWhole = ({ kind, value }) =>
 
 export const fractionParts = ({ value }) => value.split("/").map(number);
 
-/** Only a proper fraction makes a mixed number: 12 500/4 is something else. */
-const startsProperFraction = (reader) => {
-  if (reader.next.kind !== "number") return false;
+/** Whether a fraction follows `whole` to make a mixed number. 12 500/4 is something else. */
+const startsFraction = (reader, whole) => {
   const [top, slash, bottom] = [reader.next, reader.peek(1), reader.peek(2)];
+  const mayBeThousands =
+    whole.value.length <= 3 &&
+    top.value.length === 3 &&
+    Number(top.value) >= Number(bottom.value);
   return (
     slash.kind === "/" &&
     isWhole(top) &&
     isWhole(bottom) &&
     reader.text[top.start] !== "0" &&
-    Number(top.value) < Number(bottom.value)
+    !mayBeThousands &&
+    reader.allowsMixedNumber()
   );
 };
 
@@ -23,17 +27,15 @@ const startsProperFraction = (reader) => {
 export const readNumber = (reader) => {
   const token = reader.advance();
   const whole = number(token.value);
-  let parts;
-  if (reader.next.kind === "fraction" && isWhole(token))
-    parts = fractionParts(reader.advance());
-  else if (
-    startsProperFraction(reader) &&
-    isWhole(token) &&
-    reader.allowsMixedNumber()
-  ) {
-    const [top, , bottom] = [1, 2, 3].map(() => reader.advance());
-    parts = [number(top.value), number(bottom.value)];
-    checkAfterMixed(reader, node("mixed", whole, ...parts), token.start);
-  }
-  return parts ? node("mixed", whole, ...parts) : whole;
+  const { kind } = reader.next;
+  if ((kind !== "number" && kind !== "fraction") || !isWhole(token))
+    return whole;
+  if (kind === "fraction")
+    return node("mixed", whole, ...fractionParts(reader.advance()));
+  if (!startsFraction(reader, token)) return whole;
+  const top = number(reader.advance().value);
+  reader.advance();
+  const mixed = node("mixed", whole, top, number(reader.advance().value));
+  checkAfterMixed(reader, mixed, token.start);
+  return mixed;
 };

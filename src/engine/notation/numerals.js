@@ -1,8 +1,8 @@
 import { failAmbiguous, failSyntax } from "./errors.js";
+import { NEIGHBOURS } from "./levels.js";
 import { marksOf } from "./marks.js";
 
 const EXPONENT = /[eE]([-+−–]?)(\d+)/y;
-const CONTINUES = { ".": true, ",": true, E: true, e: true };
 const GROUPED_ONCE = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED = /^[1-9]\d{0,2}([.,]\d{3})+([.,]\d+)?$/;
 
@@ -11,9 +11,15 @@ export const isDigit = (char) => char >= "0" && char <= "9";
 export const isDecimalMark = (char, language) =>
   char === "." || (char === "," && marksOf(language).separator !== ",");
 
+const CODE_OF_0 = 48;
+const CODE_OF_9 = 57;
+
 const skipDigits = (text, from) => {
   let at = from;
-  while (text[at] >= "0" && text[at] <= "9") at++;
+  for (const { length } = text; at < length; at++) {
+    const code = text.charCodeAt(at);
+    if (code < CODE_OF_0 || code > CODE_OF_9) break;
+  }
   return at;
 };
 
@@ -27,8 +33,9 @@ const failOnSecondMark = (text, start, language) => {
 /** A Dutch 1.000 is a thousand in economics and one on a numeric keypad. */
 const checkForeignMark = (text, place, mark, language) => {
   const { decimal } = marksOf(language);
+  if (mark === decimal) return;
   const typed = text.slice(place.start, place.end);
-  if (mark === decimal || !GROUPED_ONCE.test(typed)) return;
+  if (!GROUPED_ONCE.test(typed)) return;
   failAmbiguous("thousands", text, place, [
     typed.replace(mark, ""),
     typed.replace(mark, decimal),
@@ -36,11 +43,11 @@ const checkForeignMark = (text, place, mark, language) => {
 };
 
 const readExponent = (text, start, at) => {
-  if (text[at] !== "E" && text[at] !== "e") return null;
+  if (at === text.length || (text[at] !== "E" && text[at] !== "e")) return null;
   EXPONENT.lastIndex = at;
   const match = EXPONENT.exec(text);
   if (!match) return null;
-  const [typed, sign, digits] = match;
+  const { 0: typed, 1: sign, 2: digits } = match;
   const end = at + typed.length;
   if (typed[0] === "e") {
     const mantissa = text.slice(start, at);
@@ -52,17 +59,17 @@ const readExponent = (text, start, at) => {
   return { end, text: `E${sign && sign !== "+" ? "-" : ""}${digits}` };
 };
 
-/** Reads the number at `start`; its `value` is the text of a number node. */
-export const readNumeral = (text, start, language) => {
-  let end = skipDigits(text, start);
+/** Reads on from the whole part of a number, which ends at `wholeEnd`. */
+const readDecimal = (text, start, wholeEnd, language) => {
+  let end = wholeEnd;
   let value = text.slice(start, end);
-  if (value[0] === "0") value = value.replace(/^0+(?=\d)/, "");
-  if (!CONTINUES[text[end]]) return { end, value };
+  if (value.length > 1 && value[0] === "0")
+    value = value.replace(/^0+(?=\d)/, "");
   const mark = isDecimalMark(text[end], language) ? text[end] : null;
   if (mark) {
     const decimals = text.slice(end + 1, skipDigits(text, end + 1));
     end += 1 + decimals.length;
-    if (isDecimalMark(text[end], language))
+    if (end < text.length && isDecimalMark(text[end], language))
       failOnSecondMark(text, start, language);
     if (decimals) value = `${value || "0"}.${decimals}`;
     else if (!value || text[end] === " ")
@@ -73,7 +80,23 @@ export const readNumeral = (text, start, language) => {
       );
   }
   const exponent = readExponent(text, start, end);
-  if (exponent) return { end: exponent.end, value: value + exponent.text };
-  if (mark) checkForeignMark(text, { start, end }, mark, language);
-  return { end, value };
+  if (mark && !exponent) checkForeignMark(text, { start, end }, mark, language);
+  return exponent
+    ? { end: exponent.end, value: value + exponent.text }
+    : { end, value };
+};
+
+/** The token of the number at `start`; its `value` is the text of a number node. */
+export const readNumeral = (text, start, language) => {
+  let end = skipDigits(text, start);
+  let value = end === start + 1 ? text[start] : text.slice(start, end);
+  const next = end < text.length ? text[end] : "";
+  const isPlain =
+    next !== "." &&
+    next !== "," &&
+    next !== "E" &&
+    next !== "e" &&
+    (end === start + 1 || value[0] !== "0");
+  if (!isPlain) ({ end, value } = readDecimal(text, start, end, language));
+  return { kind: "number", level: NEIGHBOURS, start, end, value };
 };

@@ -13,11 +13,17 @@ import {
 import { fail } from "../outcome.js";
 import { checkBareArgument, checkRadicand } from "./ambiguities.js";
 import { failSyntax } from "./errors.js";
-import { ARGUMENT_COUNTS, INVERSES, buildCall } from "./functions.js";
-import { fractionParts, isWhole, readNumber } from "./mixedNumbers.js";
+import {
+  ARGUMENT_COUNTS,
+  INVERSES,
+  ONE_ARGUMENT,
+  buildCall,
+} from "./functions.js";
+import { OPERAND } from "./levels.js";
+import { fractionParts, isWhole } from "./mixedNumbers.js";
+import { isDigit } from "./numerals.js";
 import { SUBSCRIPTS } from "./tokens.js";
 
-const ROOT_INDEXES = { "√": "2", "∛": "3", "∜": "4" };
 const MAX_DERIVATIVE = 2;
 
 export const isFunction = (entry) => entry?.parameter !== undefined;
@@ -25,6 +31,8 @@ export const isFunction = (entry) => entry?.parameter !== undefined;
 /** The value of a superscript such as ², ⁻³ or ²ˣ. */
 export const readRaised = (reader) => {
   const token = reader.advance();
+  if (token.value.length === 1 && isDigit(token.value))
+    return number(token.value);
   const [, sign, digits, letter] =
     /^([-+]?)(\d*)([xn]?)$/.exec(token.value) ?? [];
   if (!digits && !letter)
@@ -37,32 +45,24 @@ export const readRaised = (reader) => {
   return sign === "-" ? negate(product(factors)) : product(factors);
 };
 
-const readEnclosed = (reader, isInsideBars) => {
-  const outer = reader.isInsideBars;
-  reader.isInsideBars = isInsideBars;
-  const inner = reader.nested(reader.grammar.readSum, true);
-  reader.isInsideBars = outer;
-  return inner;
-};
-
 /** A bracket still open at the end closes by itself. */
 const closeBracket = (reader) => {
-  if (!reader.take(")") && reader.next.kind !== "end") {
-    if (reader.next.kind === "=") failSyntax("unclosedBracket", reader.next);
-    reader.failOnLeftover();
-  }
+  const { kind } = reader.next;
+  if (kind === ")") reader.advance();
+  else if (kind === "=") failSyntax("unclosedBracket", reader.next);
+  else if (kind !== "end") reader.failOnLeftover();
 };
 
 const readBrackets = (reader) => {
   reader.advance();
-  const inner = readEnclosed(reader, false);
+  const inner = reader.enclosed(false);
   closeBracket(reader);
   return inner;
 };
 
 const readBars = (reader) => {
   const opening = reader.advance();
-  const inner = readEnclosed(reader, true);
+  const inner = reader.enclosed(true);
   if (!reader.take("|"))
     failSyntax("unclosedBar", opening, {
       isUnfinished: reader.next.kind === "end",
@@ -70,26 +70,23 @@ const readBars = (reader) => {
   return node("abs", inner);
 };
 
-const readSignedOperand = (reader) =>
-  reader.grammar.readSigned(reader, readOperand);
-
 const readRoot = (reader, start, index) => {
   const sign = reader.advance();
   const radicandStart = reader.next.start;
-  const radicand = reader.nested(readSignedOperand);
+  const radicand = reader.nested(OPERAND);
   checkRadicand(reader, radicand, start, radicandStart);
-  return root(radicand, index ?? number(ROOT_INDEXES[sign.value]));
+  return root(radicand, index ?? number(sign.value));
 };
 
-const readArguments = (reader, { name, start }, [fewest, most]) => {
+const readArguments = (reader, name, start, { fewest, most }) => {
   reader.advance();
-  const args = [readEnclosed(reader, false)];
+  const args = [reader.enclosed(false)];
   while (reader.next.kind === "separator") {
     // No argument starts with a zero, as the second of log(1,024) would.
     if (args.length >= most || reader.text[reader.next.end] === "0")
       reader.checkThousands();
     reader.advance();
-    args.push(readEnclosed(reader, false));
+    args.push(reader.enclosed(false));
   }
   const isUnfinished = reader.next.kind === "end" && args.length < fewest;
   closeBracket(reader);
@@ -99,19 +96,19 @@ const readArguments = (reader, { name, start }, [fewest, most]) => {
   return failSyntax(reason, place, { name, isUnfinished });
 };
 
-const failOnMissingBracket = (reader, { name, start }) =>
+const failOnMissingBracket = (reader, name, start) =>
   failSyntax(
     "needsBrackets",
     { start, end: reader.last.end },
     { name, isUnfinished: reader.next.kind === "end" },
   );
 
-const readBareArgument = (reader, call) => {
+const readBareArgument = (reader, callStart) => {
   const { start } = reader.next;
-  let argument = reader.nested(readSignedOperand);
+  let argument = reader.nested(OPERAND);
   if (reader.take("°") && reader.options.angle !== "deg")
     argument = node("degrees", argument);
-  checkBareArgument(reader, argument, call.start, start);
+  checkBareArgument(reader, argument, callStart, start);
   return argument;
 };
 
@@ -121,7 +118,7 @@ const readBase = (reader, start) => {
   if (reader.take("_"))
     return reader.next.kind === "number"
       ? number(reader.advance().value)
-      : reader.nested(readOperand);
+      : reader.nested(OPERAND);
   if (reader.isAfterSpace() || !isWhole(reader.next)) return undefined;
   if (reader.peek(1).kind !== "(") return undefined;
   const digits = reader.advance().value;
@@ -134,29 +131,40 @@ const readBase = (reader, start) => {
 /** The exponent of sin²(x), sin^2(x) and sin^-1(x). */
 const readCallExponent = (reader) => {
   if (reader.next.kind === "superscript") return readRaised(reader);
-  return reader.take("^") ? reader.nested(readSignedOperand) : undefined;
+  return reader.take("^") ? reader.nested(OPERAND) : undefined;
+};
+
+const isMinusOne = (expr) =>
+  expr.type === "negate" && expr.args[0].text === "1";
+
+const inverseOf = (reader, name, start) =>
+  INVERSES[name] ??
+  failSyntax("noInverse", { start, end: reader.last.end }, { name });
+
+const readCallOf = (reader, name, start, base) => {
+  const counts = base ? ONE_ARGUMENT : ARGUMENT_COUNTS[name];
+  const hasBrackets = reader.next.kind === "(";
+  if (!hasBrackets && counts.fewest > 1)
+    failOnMissingBracket(reader, name, start);
+  const args = hasBrackets
+    ? readArguments(reader, name, start, counts)
+    : [readBareArgument(reader, start)];
+  if (base) args.push(base);
+  const call = buildCall(name, args, reader.options.angle);
+  if (call.type === "inDegrees") reader.placed(call.args[0], start);
+  return call;
 };
 
 const readCall = (reader, start, raisedBase) => {
-  let name = reader.advance().value;
+  const name = reader.advance().value;
+  if (reader.next.kind === "(")
+    return readCallOf(reader, name, start, raisedBase);
   const base = raisedBase ?? (name === "log" && readBase(reader, start));
-  let exponent = readCallExponent(reader);
-  if (exponent?.type === "negate" && exponent.args[0].text === "1") {
-    if (!INVERSES[name])
-      failSyntax("noInverse", { start, end: reader.last.end }, { name });
-    [name, exponent] = [INVERSES[name], undefined];
-  }
-  const call = { name, start };
-  const counts = base ? [1, 1] : ARGUMENT_COUNTS[name];
-  const hasBrackets = reader.next.kind === "(";
-  if (!hasBrackets && counts[0] > 1) failOnMissingBracket(reader, call);
-  const args = hasBrackets
-    ? readArguments(reader, call, counts)
-    : [readBareArgument(reader, call)];
-  if (base) args.push(base);
-  const value = buildCall(name, args, reader.options.angle);
-  if (value.type === "inDegrees") reader.placed(value.args[0], start);
-  return exponent ? power(reader.placed(value, start), exponent) : value;
+  const exponent = readCallExponent(reader);
+  if (exponent && isMinusOne(exponent))
+    return readCallOf(reader, inverseOf(reader, name, start), start);
+  const call = readCallOf(reader, name, start, base);
+  return exponent ? power(reader.placed(call, start), exponent) : call;
 };
 
 const readPrimes = (reader) => {
@@ -177,15 +185,14 @@ const readName = (reader) => {
       ? failSyntax("unknownFunction", position, { name })
       : variable(name);
   if (order > MAX_DERIVATIVE) failSyntax("derivativeOrder", position);
-  if (reader.next.kind !== "(") failOnMissingBracket(reader, { name, start });
-  const args = readArguments(reader, { name, start }, [1, 1]);
+  if (reader.next.kind !== "(") failOnMissingBracket(reader, name, start);
+  const args = readArguments(reader, name, start, ONE_ARGUMENT);
   return { type: "apply", name, order, args };
 };
 
-const readByKind = (reader, start) => {
+/** Any operand but a number. */
+export const readOperand = (reader, start) => {
   switch (reader.next.kind) {
-    case "number":
-      return readNumber(reader);
     case "(":
       return readBrackets(reader);
     case "name":
@@ -206,9 +213,4 @@ const readByKind = (reader, start) => {
   const raised = readRaised(reader);
   const read = reader.next.kind === "radical" ? readRoot : readCall;
   return read(reader, start, raised);
-};
-
-export const readOperand = (reader) => {
-  const { start } = reader.next;
-  return reader.placed(readByKind(reader, start), start);
 };

@@ -1,185 +1,149 @@
-// The grammar from the loosest operator to the tightest. Chains become flat
-// nodes, so that a tree is only as deep as its text is nested.
-import {
-  negate,
-  node,
-  number,
-  power,
-  product,
-  quotient,
-  sum,
-} from "../expr.js";
-import { failSyntax } from "./errors.js";
-import { readOperand, readRaised } from "./operands.js";
+// Precedence climbing. Chains become flat nodes, so that a tree is only as deep
+// as its text is nested.
+import { negate, node, power, product, quotient, sum } from "../expr.js";
 import {
   checkAfterExponent,
   checkDivisor,
   checkNeighbours,
   checkPercentTerm,
   checkRaisedPrefix,
+  isPercent,
 } from "./ambiguities.js";
-
-const ENDS_TERM = {
-  "+": true,
-  "-": true,
-  ")": true,
-  separator: true,
-  end: true,
-};
-const SUFFIXES = {
-  "^": true,
-  superscript: true,
-  "!": true,
-  "%": true,
-  "°": true,
-};
-
-const readSigned = (reader, rule) => {
-  const { kind, start, value } = reader.next;
-  // Most terms are a lone number, which no rule below has anything to add to.
-  if (kind === "number" && ENDS_TERM[reader.tokens[reader.index + 1].kind]) {
-    reader.advance();
-    return reader.placed(number(value), start);
-  }
-  if (kind !== "-" && kind !== "+") return rule(reader);
-  reader.advance();
-  const operand = reader.nested(() => readSigned(reader, rule));
-  return kind === "-" ? reader.placed(negate(operand), start) : operand;
-};
-
-const readExponent = (reader) => readSigned(reader, readPower);
+import { failSyntax } from "./errors.js";
+import {
+  DIVISION,
+  FRACTION,
+  NEIGHBOURS,
+  PRODUCT,
+  SUFFIXES,
+  SUM,
+} from "./levels.js";
+import { readNumber } from "./mixedNumbers.js";
+import { readOperand, readRaised } from "./operands.js";
 
 const readSuffix = (reader, operand, start) => {
-  const { kind } = reader.next;
-  if (kind === "superscript") {
-    if (reader.startsRaisedPrefix()) {
-      if (reader.isAfterSpace()) return null;
-      checkRaisedPrefix(reader, start);
-    }
+  if (reader.next.kind === "superscript") {
+    if (reader.startsRaisedPrefix()) checkRaisedPrefix(reader, start);
     return power(operand, readRaised(reader));
   }
-  if (kind !== "!" && kind !== "%" && kind !== "°") return null;
-  reader.advance();
+  const { kind } = reader.advance();
   if (kind === "!") return node("factorial", operand);
   if (kind === "%") return node("percent", operand);
   // In degree mode a number already counts degrees.
   return reader.options.angle === "deg" ? operand : node("degrees", operand);
 };
 
-/** Reads the powers and signs such as ! that follow `operand`. */
 const readSuffixes = (reader, operand, start) => {
   let base = operand;
-  for (let count = 1; ; count++) {
-    const suffixed = readSuffix(reader, base, start);
-    if (!suffixed) break;
-    reader.checkNesting(count - 1);
-    base = reader.placed(suffixed, start);
+  for (let count = 0; reader.next.kind !== "^"; count++) {
+    if (reader.level !== SUFFIXES) return base;
+    base = reader.placed(readSuffix(reader, base, start), start);
+    reader.checkNesting(count);
   }
-  if (!reader.take("^")) return base;
+  reader.advance();
   const exponentStart = reader.next.start;
-  const exponent = reader.nested(readExponent);
-  checkAfterExponent(reader, { base, exponent, start, exponentStart });
-  return reader.placed(power(base, exponent), start);
+  const exponent = reader.nested(SUFFIXES);
+  if (reader.level === NEIGHBOURS)
+    checkAfterExponent(reader, { base, exponent, start, exponentStart });
+  return power(base, exponent);
 };
 
-const readPower = (reader) => {
-  const { start } = reader.next;
-  const operand = readOperand(reader);
-  return SUFFIXES[reader.next.kind]
-    ? readSuffixes(reader, operand, start)
-    : operand;
-};
-
-/** Reads the factors that follow `first` with no sign between them. */
-const readNeighbours = (reader, first, start) => {
-  if (!reader.startsOperand()) return first;
+const readNeighbours = (reader, first) => {
   const factors = [first];
   do {
     checkNeighbours(reader);
-    factors.push(readPower(reader));
-  } while (reader.startsOperand());
-  return reader.placed(product(factors), start);
+    factors.push(read(reader, SUFFIXES));
+  } while (reader.level === NEIGHBOURS);
+  return product(factors);
 };
-
-const divide = (dividend, divisors) =>
-  divisors.length > 2
-    ? quotient(dividend, product(divisors))
-    : divisors.reduce((result, divisor) => quotient(result, divisor), dividend);
 
 const readDivisor = (reader, dividendStart) => {
+  const isSlash = reader.advance().kind === "/";
   const { start } = reader.next;
-  const divisor = readExponent(reader);
-  checkDivisor(reader, dividendStart, start);
-  return divisor;
+  const divisor = read(reader, SUFFIXES);
+  if (reader.level === NEIGHBOURS) checkDivisor(reader, dividendStart, start);
+  return isSlash ? divisor : readOn(reader, FRACTION, divisor, start);
 };
 
-/** Reads the `/ divisor` parts that follow `dividend`. */
-const readSlashes = (reader, dividend, start) => {
-  if (reader.next.kind !== "/") return dividend;
-  const divisors = [];
-  while (reader.take("/")) divisors.push(readDivisor(reader, start));
-  return reader.placed(divide(dividend, divisors), start);
+/** Reads a chain of / or a chain of ÷. */
+const readDivisors = (reader, dividend, start) => {
+  const { kind } = reader.next;
+  const first = readDivisor(reader, start);
+  if (reader.next.kind !== kind) return quotient(dividend, first);
+  const divisors = [first];
+  while (reader.next.kind === kind) divisors.push(readDivisor(reader, start));
+  return divisors.length === 2
+    ? quotient(quotient(dividend, first), divisors[1])
+    : quotient(dividend, product(divisors));
 };
 
-const readFraction = (reader) => {
-  const { start } = reader.next;
-  const dividend = readNeighbours(reader, readPower(reader), start);
-  return reader.next.kind === "/"
-    ? readSlashes(reader, dividend, start)
-    : dividend;
-};
-
-/** A slash binds tighter than ÷, which makes 2/3÷4/9 one fraction over another. */
-const readDivision = (reader) => {
-  const { start } = reader.next;
-  const dividend = readSigned(reader, readFraction);
-  if (reader.next.kind !== "÷") return dividend;
-  const divisors = [];
-  while (reader.take("÷")) {
-    const divisorStart = reader.next.start;
-    const divisor = readDivisor(reader, start);
-    divisors.push(readSlashes(reader, divisor, divisorStart));
-  }
-  return reader.placed(divide(dividend, divisors), start);
-};
-
-const readProduct = (reader) => {
-  const { start } = reader.next;
-  const first = readDivision(reader);
-  if (reader.next.kind !== "*") return first;
+const readFactors = (reader, first) => {
   const factors = [first];
-  while (reader.take("*")) factors.push(readDivision(reader));
-  return reader.placed(product(factors), start);
+  while (reader.take("*")) factors.push(read(reader, DIVISION));
+  return product(factors);
 };
 
-const readSum = (reader) => {
-  const { start } = reader.next;
-  const first = readSigned(reader, readProduct);
-  if (reader.next.kind !== "+" && reader.next.kind !== "-") return first;
+const readTerms = (reader, first, start) => {
   const terms = [first];
+  // 10%+20% has only one reading.
+  let areAllPercent = isPercent(first);
   do {
     const sign = reader.advance();
-    const term = readSigned(reader, readProduct);
-    if (reader.last.kind === "%")
+    const term = read(reader, PRODUCT);
+    areAllPercent &&= isPercent(term);
+    if (reader.last.kind === "%" && isPercent(term) && !areAllPercent)
       checkPercentTerm(reader, { terms, term, start, sign });
     terms.push(sign.kind === "-" ? negate(term) : term);
   } while (reader.next.kind === "+" || reader.next.kind === "-");
-  return reader.placed(sum(terms), start);
+  return sum(terms);
 };
 
-export const GRAMMAR = {
-  readSum,
-  readSigned,
-  readSuffixes,
-  readSlashes,
-  readNeighbours,
-  readPower,
+/** Each reads the rest of a chain, given its first part and where that starts. */
+const RULES = {
+  [SUM]: readTerms,
+  [PRODUCT]: readFactors,
+  [DIVISION]: readDivisors,
+  [FRACTION]: readDivisors,
+  [NEIGHBOURS]: readNeighbours,
+  [SUFFIXES]: readSuffixes,
 };
+
+/** Applies to `first` the operators that follow it, from the level `loosest` up. */
+const readOn = (reader, loosest, first, start) => {
+  let expr = first;
+  while (reader.level >= loosest) {
+    expr = RULES[reader.level](reader, expr, start);
+    if (reader.places) reader.placed(expr, start);
+  }
+  return expr;
+};
+
+/** A sign takes a whole term, and after × a whole fraction. */
+const readSigned = (reader, loosest) => {
+  const { kind } = reader.advance();
+  const isLoose = loosest === SUM || loosest === DIVISION;
+  const operand = reader.nested(isLoose ? loosest + 1 : loosest);
+  return kind === "-" ? negate(operand) : operand;
+};
+
+/** Reads as far as the operators have the level `loosest` or a tighter one. */
+const read = (reader, loosest) => {
+  const { kind, start } = reader.next;
+  let first;
+  if (kind === "number") first = readNumber(reader);
+  else if (kind === "-" || kind === "+") first = readSigned(reader, loosest);
+  else first = readOperand(reader, start);
+  if (reader.places) reader.placed(first, start);
+  return reader.level < loosest ? first : readOn(reader, loosest, first, start);
+};
+
+export const GRAMMAR = { read, readOn };
 
 export const readLine = (reader) => {
-  let line = readSum(reader);
+  let line = read(reader, SUM);
+  if (reader.next.kind === "end") return line;
   if (reader.options.allowEquation && reader.take("=")) {
-    line = node("equation", line, readSum(reader));
+    line = node("equation", line, read(reader, SUM));
     if (reader.next.kind === "=") failSyntax("secondEquals", reader.next);
   }
   if (reader.next.kind !== "end") reader.failOnLeftover();

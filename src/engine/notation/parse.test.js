@@ -29,6 +29,7 @@ describe("reading", () => {
     ["8/4/2", "quotient(quotient(8 4) 2)"],
     ["-4 2/5", "negate(mixed(4 2 5))"],
     ["6÷1 1/2", "quotient(6 mixed(1 1 2))"],
+    ["2 9/4", "mixed(2 9 4)"],
     ["3¾x", "product(mixed(3 3 4) x)"],
     ["10⁻¹²", "power(10 negate(12))"],
     ["2**5", "power(2 5)"],

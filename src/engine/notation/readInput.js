@@ -12,7 +12,7 @@ import {
 import { attempt, fail, spend } from "../outcome.js";
 import { isFunction } from "./operands.js";
 import { treeOf } from "./parse.js";
-import { beginsWord } from "./tokens.js";
+import { beginsWord } from "./words.js";
 
 const MAX_NODES = 50_000;
 

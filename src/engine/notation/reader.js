@@ -1,20 +1,17 @@
 import { fail } from "../outcome.js";
 import { failAmbiguous, failSyntax } from "./errors.js";
+import {
+  BY_CONTEXT,
+  NEIGHBOURS,
+  NO_OPERATOR,
+  SUFFIXES,
+  SUM,
+} from "./levels.js";
 import { marksOf } from "./marks.js";
 import { tokenize } from "./tokens.js";
 
 const MAX_NESTING = 100;
-
-const OPERAND_STARTS = new Set([
-  "number",
-  "fraction",
-  "name",
-  "pi",
-  "e",
-  "function",
-  "radical",
-  "(",
-]);
+const NO_TOKEN = {};
 
 /** After these, the 2 of 2 1/3 is taken before the fraction is seen. */
 const TIGHT = new Set(["/", "^", "radical", "function"]);
@@ -36,19 +33,33 @@ export class Reader {
     this.tokens = tokenize(text, options);
     this.index = 0;
     this.next = this.tokens[0];
+    // How tightly `next` binds to what came before it.
+    this.level = NO_OPERATOR;
     this.last = null;
     this.nesting = 0;
     this.isInsideBars = false;
   }
 
+  /** The token so many places from `next`, or one of no kind. */
   peek(ahead) {
-    return this.tokens[Math.min(this.index + ahead, this.tokens.length - 1)];
+    return this.tokens[this.index + ahead] ?? NO_TOKEN;
   }
 
   advance() {
-    this.last = this.next;
-    this.next = this.tokens[++this.index];
-    return this.last;
+    const last = this.next;
+    const next = this.tokens[++this.index];
+    this.last = last;
+    this.next = next;
+    this.level = next.level === BY_CONTEXT ? this.levelInContext() : next.level;
+    return last;
+  }
+
+  levelInContext() {
+    if (this.next.kind === "|")
+      return this.isInsideBars ? NO_OPERATOR : NEIGHBOURS;
+    return this.isAfterSpace() && this.startsRaisedPrefix()
+      ? NEIGHBOURS
+      : SUFFIXES;
   }
 
   take(kind) {
@@ -63,36 +74,42 @@ export class Reader {
   startsRaisedPrefix() {
     if (this.next.kind !== "superscript") return false;
     const { kind, value } = this.peek(1);
-    return value === "√" || (kind === "function" && value === "log");
+    return kind === "radical" ? value === "2" : value === "log";
   }
 
   /** Whether the number just read may begin a mixed number. */
   allowsMixedNumber() {
-    return !TIGHT.has(this.peek(-2)?.kind);
-  }
-
-  startsOperand() {
-    const { kind } = this.next;
-    if (kind === "|") return !this.isInsideBars;
-    return kind === "superscript"
-      ? this.startsRaisedPrefix()
-      : OPERAND_STARTS.has(kind);
+    return !TIGHT.has(this.peek(-2).kind);
   }
 
   checkNesting(extra) {
-    if (this.nesting + extra <= MAX_NESTING) return;
+    if (this.nesting + extra > MAX_NESTING) this.failOnDepth();
+  }
+
+  failOnDepth() {
     const { start, end } = this.last;
     fail("tooLarge", { reason: "tooDeep", position: { start, end } });
   }
 
-  /** Applies `rule` one level deeper. A bracket counts its own level. */
-  nested(rule, isBracket = false) {
-    const levels = isBracket || this.next.kind !== "(" ? 1 : 0;
-    this.checkNesting(levels);
-    this.nesting += levels;
-    const result = rule(this);
-    this.nesting -= levels;
-    return result;
+  /** Reads from the operator level `loosest` up, one level deeper. A bracket counts its own. */
+  nested(loosest) {
+    const { nesting } = this;
+    if (this.next.kind !== "(" && ++this.nesting > MAX_NESTING)
+      this.failOnDepth();
+    const expr = this.grammar.read(this, loosest);
+    this.nesting = nesting;
+    return expr;
+  }
+
+  /** Reads the inside of brackets or bars. */
+  enclosed(isInsideBars) {
+    const outer = this.isInsideBars;
+    this.isInsideBars = isInsideBars;
+    if (++this.nesting > MAX_NESTING) this.failOnDepth();
+    const expr = this.grammar.read(this, SUM);
+    this.nesting--;
+    this.isInsideBars = outer;
+    return expr;
   }
 
   /** Notes that `expr` was read from `start` up to here. */

@@ -1,8 +1,12 @@
 import { contains } from "../expr.js";
 import { asWritten } from "./asWritten.js";
 import { marksOf } from "./marks.js";
+import { isDigit } from "./numerals.js";
 
-const RADICALS = { 2: "√", 3: "∛" };
+const RADICALS = new Map([
+  ["2", "√"],
+  ["3", "∛"],
+]);
 const SUFFIXES = { factorial: "!", percent: "%", degrees: "°" };
 
 const isLetter = (expr) =>
@@ -10,7 +14,7 @@ const isLetter = (expr) =>
 
 /** Whether two factors read back as a product with no sign between them. */
 const canTouch = (left, right, rightText) => {
-  if (/^[\dE]/.test(rightText)) return false;
+  if (isDigit(rightText[0]) || rightText[0] === "E") return false;
   if (right.type === "quotient" || right.type === "mixed") return false;
   if (right.type === "variable" && !isLetter(right)) return false;
   if (left.type === "negate") return canTouch(left.args[0], right, rightText);
@@ -44,9 +48,10 @@ const printer = ({ decimal, separator }) => {
     return text;
   };
 
-  const printRoot = ([radicand, index]) => {
-    const sign = RADICALS[index.text];
-    if (!sign) return call("root", [radicand, index]);
+  const printRoot = (args) => {
+    const radicand = args[0];
+    const sign = RADICALS.get(args[1].text);
+    if (!sign) return call("root", args);
     return radicand.args || radicand.name?.length > 1
       ? call(sign, [radicand])
       : sign + print(radicand);

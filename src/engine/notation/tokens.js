@@ -1,9 +1,11 @@
 import { failSyntax } from "./errors.js";
-import { SPELLINGS, UNSUPPORTED } from "./functions.js";
+import { LEVELS, NO_OPERATOR } from "./levels.js";
 import { isDecimalMark, readNumeral } from "./numerals.js";
+import { wordAt } from "./words.js";
 
 const SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹⁻⁺ˣⁿ";
 const RAISED = "0123456789-+xn";
+const ROOT_INDEXES = "234";
 export const SUBSCRIPTS = "₀₁₂₃₄₅₆₇₈₉";
 const FRACTIONS = "½⅓⅔¼¾⅕⅖⅗⅘⅙⅚⅐⅛⅜⅝⅞⅑⅒";
 const FRACTION_VALUES =
@@ -39,73 +41,84 @@ const CHARACTERS = {
   subscript: SUBSCRIPTS,
 };
 
-const KINDS = new Map(
-  Object.entries(CHARACTERS).flatMap(([kind, characters]) =>
-    [...characters].map((character) => [character, kind]),
-  ),
-);
-
-const WORDS = [...SPELLINGS.keys(), ...UNSUPPORTED, "pi"].sort(
-  (a, b) => b.length - a.length,
-);
-const WORD = new RegExp(WORDS.join("|"), "iy");
 const LETTER = /[a-zA-Zα-ωΑ-Ω][₀-₉]*/y;
 
-/** Whether more letters could turn `text` into the name of a function. */
-export const beginsWord = (text) =>
-  WORDS.some((word) => word.startsWith(text.toLowerCase()));
-
-const matchAt = (pattern, text, start) => {
-  pattern.lastIndex = start;
-  return pattern.exec(text)?.[0];
-};
-
-const token = (kind, start, end, value) => ({ kind, start, end, value });
+const token = (kind, start, end, value) => ({
+  kind,
+  level: LEVELS[kind] ?? NO_OPERATOR,
+  start,
+  end,
+  value,
+});
 
 /** A run of raised or lowered characters, as ordinary text. */
-const readScript = (kind, text, start) => {
+const readScript = (kind) => (text, start) => {
   let end = start;
   let value = "";
-  while (KINDS.get(text[end]) === kind)
+  while (end < text.length && CHARACTERS[kind].includes(text[end]))
     value += RAISED[CHARACTERS[kind].indexOf(text[end++])];
   return token(kind, start, end, value);
 };
 
-const SPECIAL_READERS = {
-  superscript: readScript,
-  subscript: readScript,
-  fraction: (kind, text, start) =>
-    token(
-      kind,
-      start,
-      start + 1,
-      FRACTION_VALUES[FRACTIONS.indexOf(text[start])],
-    ),
-  "*": (kind, text, start) =>
-    text[start] === "*" && text[start + 1] === "*"
-      ? token("^", start, start + 2, "**")
-      : token(kind, start, start + 1, text[start]),
+/** A token of one character, whose value is at the same place in `values`. */
+const readListed = (kind, values) => (text, start) =>
+  token(kind, start, start + 1, values[CHARACTERS[kind].indexOf(text[start])]);
+
+const readStar = (text, start) =>
+  text.startsWith("**", start)
+    ? token("^", start, start + 2, "")
+    : token("*", start, start + 1, "");
+
+const readSeparator = (text, start, language) =>
+  isDecimalMark(text[start], language)
+    ? readNumeral(text, start, language)
+    : token("separator", start, start + 1, "");
+
+/** The kinds of token that have a value, or may be longer than one character. */
+const READERS = {
+  number: readNumeral,
+  separator: readSeparator,
+  "*": readStar,
+  radical: readListed("radical", ROOT_INDEXES),
+  fraction: readListed("fraction", FRACTION_VALUES),
+  superscript: readScript("superscript"),
+  subscript: readScript("subscript"),
 };
 
+const SYMBOLS = new Map(
+  Object.entries(CHARACTERS).flatMap(([kind, characters]) =>
+    [...characters].map((character) => [
+      character.charCodeAt(0),
+      { kind, level: LEVELS[kind] ?? NO_OPERATOR, read: READERS[kind] },
+    ]),
+  ),
+);
+
 const readWord = (text, start) => {
-  const mayBeWord = text[start + 1] >= "A" && text[start + 1] <= "z";
-  const word = mayBeWord && matchAt(WORD, text, start)?.toLowerCase();
+  const word = wordAt(text, start);
   if (word) {
-    const end = start + word.length;
-    if (word === "pi") return token("pi", start, end, word);
-    if (SPELLINGS.has(word))
-      return token("function", start, end, SPELLINGS.get(word));
-    failSyntax("unknownFunction", { start, end }, { name: word });
+    const { spelling, name } = word;
+    const end = start + spelling.length;
+    if (name) return token("function", start, end, name);
+    if (spelling === "pi") return token("pi", start, end, "");
+    failSyntax("unknownFunction", { start, end }, { name: spelling });
   }
-  const letter = matchAt(LETTER, text, start);
-  if (letter) {
-    const kind = letter === "e" ? "e" : "name";
-    return token(kind, start, start + letter.length, letter);
+  LETTER.lastIndex = start;
+  if (LETTER.test(text)) {
+    const letter = text.slice(start, LETTER.lastIndex);
+    return token(
+      letter === "e" ? "e" : "name",
+      start,
+      LETTER.lastIndex,
+      letter,
+    );
   }
   const name = String.fromCodePoint(text.codePointAt(start));
   const place = { start, end: start + name.length };
   return failSyntax("unknownCharacter", place, { name });
 };
+
+const WORD_START = { kind: "word", level: NO_OPERATOR, read: readWord };
 
 /** The names in `scope` that are more than one letter, longest first. */
 const longNamesOf = (scope) =>
@@ -124,34 +137,30 @@ const readLongName = (names, text, start) => {
   return name && token("name", start, start + name.length, name);
 };
 
-const readToken = (text, start, language, longNames) => {
-  const character = text[start];
-  const kind = KINDS.get(character);
-  if (
-    kind === "number" ||
-    (character === "," && isDecimalMark(",", language))
-  ) {
-    const { end, value } = readNumeral(text, start, language);
-    return { kind: "number", start, end, value };
-  }
-  const longName = longNames && readLongName(longNames, text, start);
-  if (longName) return longName;
-  if (!kind) return readWord(text, start);
-  if (SPECIAL_READERS[kind]) return SPECIAL_READERS[kind](kind, text, start);
-  return { kind, start, end: start + 1, value: character };
-};
-
-/** Splits text into `{ kind, start, end, value }`; the last kind is "end". */
+/** Splits text into `{ kind, level, start, end, value }`; the last kind is "end". */
 export const tokenize = (text, { language, scope }) => {
   const longNames = scope && longNamesOf(scope);
   const { length } = text;
-  const tokens = [];
+  // Growing an array costs more than making it too long.
+  const tokens = new Array(length + 1);
   let count = 0;
-  for (let at = 0; at < length;) {
-    const next = readToken(text, at, language, longNames);
-    if (next.kind !== "space") tokens[count++] = next;
-    at = next.end;
+  for (let start = 0; start < length;) {
+    const { kind, level, read } =
+      SYMBOLS.get(text.charCodeAt(start)) ?? WORD_START;
+    const next =
+      (longNames && readLongName(longNames, text, start)) ||
+      (read
+        ? read(text, start, language)
+        : { kind, level, start, end: start + 1, value: "" });
+    if (kind !== "space") tokens[count++] = next;
+    start = next.end;
   }
-  tokens[count] = token("end", length, length, "");
+  tokens[count] = {
+    kind: "end",
+    level: NO_OPERATOR,
+    start: length,
+    end: length,
+    value: "",
+  };
   return tokens;
 };
