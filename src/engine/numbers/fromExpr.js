@@ -1,13 +1,17 @@
+import { contains } from "../expr.js";
 import { fail, giveUp, spend } from "../outcome.js";
 import { E, PI } from "./canonical/atoms.js";
-import { powerOfRational } from "./canonical/roots.js";
+import { separateBases } from "./canonical/cancel.js";
 import * as Terms from "./canonical/terms.js";
 import * as Angles from "./operations/angles.js";
 import * as Arithmetic from "./operations/arithmetic.js";
+import { applyToFractions } from "./operations/onFractions.js";
 import * as Whole from "./operations/wholeNumbers.js";
 import { tidy } from "./proofs/tidy.js";
 import * as Rational from "./rational.js";
 
+const CODE_OF_0 = 48;
+const DIGITS = Array.from({ length: 10 }, (_, digit) => Rational.of(digit));
 const HUNDREDTH = Rational.of(1, 100);
 
 export const isDecimal = ({ text }) =>
@@ -16,25 +20,27 @@ export const isDecimal = ({ text }) =>
 const { abs, add, divide, ln, log, multiply, power, root } = Arithmetic;
 const { sin, cos, tan, asin, acos, atan, degrees, inDegrees } = Angles;
 
-const OPERATIONS = {
-  ...{ abs, ln, log, power, root },
-  ...{ sin, cos, tan, asin, acos, atan, degrees, inDegrees },
-  ...Whole,
-  quotient: divide,
-  negate: Terms.negate,
-  percent: (value) => Terms.scale(value, HUNDREDTH),
-  mixed: (whole, above, below) => add(whole, divide(above, below)),
-};
+const OPERATIONS = new Map(
+  Object.entries({
+    ...{ abs, ln, log, power, root },
+    ...{ sin, cos, tan, asin, acos, atan, degrees, inDegrees },
+    ...Whole,
+    quotient: divide,
+    negate: Terms.negate,
+    percent: (value) => Terms.scale(value, HUNDREDTH),
+    mixed: (whole, above, below) => add(whole, divide(above, below)),
+  }),
+);
 
 /** The value of a node of this type whose arguments have these values. */
 export const applyFunction = (type, args) => {
   if (type === "sum") return tidy(Terms.addAll(args));
   if (type === "product") return args.reduce(multiply);
-  const operation = OPERATIONS[type] ?? giveUp();
+  const operation = OPERATIONS.get(type) ?? giveUp();
   return args.length === 1 ? operation(args[0]) : operation(...args);
 };
 
-const leafValue = ({ type, name }, values) => {
+const namedValue = ({ type, name }, values) => {
   if (type === "pi") return PI;
   if (type === "e") return E;
   return values?.[name] ?? fail("syntax", { reason: "unknownName", name });
@@ -47,66 +53,63 @@ export const newTrail = () => ({
   irrationals: undefined,
 });
 
-const fold = (combine) => (ratios) => {
-  let result = ratios[0];
-  for (let i = 1; i < ratios.length; i++) result = combine(result, ratios[i]);
-  return result;
-};
-
-const powerOf = (base, exponent) => {
-  if (base.numerator !== 0 && exponent.denominator === 1)
-    return Rational.power(base, exponent.numerator);
-  return base.numerator > 0 ? powerOfRational(base, exponent) : undefined;
-};
-
-// Most input is fractions, and these skip building values for it. They leave
-// the edges of their domain to the general operations.
-const ON_RATIONALS = {
-  sum: fold(Rational.add),
-  product: fold(Rational.multiply),
-  quotient: fold(Rational.divide),
-  negate: (ratios) => Rational.negate(ratios[0]),
-  degrees: (ratios) => Terms.scale(Angles.DEGREE, ratios[0]),
-  power: (ratios) => powerOf(ratios[0], ratios[1]),
-  root: (ratios) =>
-    ratios[1].numerator > 0
-      ? powerOf(ratios[0], Rational.invert(ratios[1]))
-      : undefined,
-};
-
 const asValue = (result) =>
   result.denominator ? Terms.fromRational(result) : result;
 
+const readLeaf = (leaf, values, trail) => {
+  const { text } = leaf;
+  // A lone digit is most of what is typed.
+  if (text?.length === 1) return DIGITS[text.charCodeAt(0) - CODE_OF_0];
+  trail.node = leaf;
+  if (!text) return namedValue(leaf, values);
+  trail.hasDecimal ||= isDecimal(leaf);
+  return Rational.fromDecimal(text);
+};
+
+const isUnsplit = ({ atom }) => typeof atom.base === "bigint";
+
+/** √(p²·q) is too long to factor, but p and q are there to be read. */
+const splitAsTyped = (value, expr) => {
+  const hints = [];
+  contains(expr, ({ text }) => {
+    if (text?.length > 3) hints.push(Rational.fromDecimal(text).numerator);
+    return false;
+  });
+  return separateBases(value, hints);
+};
+
+const applyToAny = (type, results) => {
+  for (let i = 0; i < results.length; i++) results[i] = asValue(results[i]);
+  return applyFunction(type, results);
+};
+
 /** Returns a Rational where it can, else a value. */
 const walk = (expr, values, trail) => {
-  const { args, type } = expr;
-  if (!args) {
-    trail.node = expr;
-    if (type !== "number") return leafValue(expr, values);
-    trail.hasDecimal ||= isDecimal(expr);
-    return Rational.fromDecimal(expr.text);
-  }
   const known = trail.irrationals?.get(expr);
   if (known) return known;
-  spend(3 * args.length);
-  const inner = [];
+  const { args, type } = expr;
+  const count = args.length;
+  spend(3 * count);
+  const inner = new Array(count);
   let areRational = true;
-  for (let i = 0; i < args.length; i++) {
-    inner[i] = walk(args[i], values, trail);
-    if (!inner[i].denominator) areRational = false;
+  for (let i = 0; i < count; i++) {
+    const arg = args[i];
+    const result = (arg.args ? walk : readLeaf)(arg, values, trail);
+    if (!result.denominator) areRational = false;
+    inner[i] = result;
   }
   trail.node = expr;
-  let value = areRational ? ON_RATIONALS[type]?.(inner) : undefined;
-  if (value?.denominator) return value;
-  if (!value) {
-    for (let i = 0; i < inner.length; i++) inner[i] = asValue(inner[i]);
-    value = applyFunction(type, inner);
-  }
+  let value =
+    (areRational && applyToFractions(type, inner)) || applyToAny(type, inner);
+  if (value.denominator) return value;
   const plain = Terms.asRational(value);
-  if (!plain) (trail.irrationals ??= new Map()).set(expr, value);
-  return plain ?? value;
+  if (plain) return plain;
+  if (areRational && args[0].args && Terms.findFactor(value, isUnsplit))
+    value = splitAsTyped(value, expr);
+  (trail.irrationals ??= new Map()).set(expr, value);
+  return value;
 };
 
 /** The value of a tree, with `values` for its variables. */
 export const fromExpr = (expr, values, trail = newTrail()) =>
-  asValue(walk(expr, values, trail));
+  asValue((expr.args ? walk : readLeaf)(expr, values, trail));

@@ -1,5 +1,6 @@
 // An Integer is a number while it is safe and a bigint beyond that, because
 // BigInt is slow on Hermes. Equal Integers are ===, and < and > work on any two.
+import { number } from "../expr.js";
 import { spend } from "../outcome.js";
 import { bitLength, checkBits } from "./bits.js";
 
@@ -7,6 +8,9 @@ const LIMIT = Number.MAX_SAFE_INTEGER;
 const BIG_LIMIT = BigInt(LIMIT);
 const NEGATIVE_BIG_LIMIT = -BIG_LIMIT;
 const LEADING_BITS = 48;
+const SHORT_BITS = 256;
+const SHORT = 1n << BigInt(SHORT_BITS);
+const NEGATIVE_SHORT = -SHORT;
 
 export { bitLength };
 
@@ -25,6 +29,12 @@ export const abs = (a) => (a < 0 ? -a : a);
 export const isOdd = (a) =>
   typeof a === "number" ? a % 2 !== 0 : (a & 1n) === 1n;
 
+/** Counting bits costs more than arithmetic on short numbers, which count as one size. */
+const roughBits = (a) =>
+  typeof a === "number" || (a < SHORT && a > NEGATIVE_SHORT)
+    ? SHORT_BITS
+    : bitLength(a);
+
 export const add = (a, b) => {
   if (typeof a === "number" && typeof b === "number") {
     const sum = a + b;
@@ -42,17 +52,33 @@ export const multiply = (a, b) => {
   }
   if (a === 1) return b;
   if (b === 1) return a;
-  const aBits = bitLength(a);
-  const bBits = bitLength(b);
+  const aBits = roughBits(a);
+  const bBits = roughBits(b);
   checkBits(aBits + bBits);
   spend(2 + (aBits * bBits) / 1e6);
   return of(BigInt(a) * BigInt(b));
 };
 
-/** Hermes divides one bit of the quotient at a time. */
-const spendOnDivision = (a, b) => {
-  const bits = bitLength(a);
-  spend(2 + (Math.max(bits - bitLength(b), 0) * bits) / 40_000);
+const spendOnDivision = (bits, quotientBits) =>
+  spend(3 + (Math.max(quotientBits, 0) * bits) / 40_000);
+
+/**
+ * [quotient, remainder] of positive bigints. Hermes divides one bit of the quotient
+ * at a time over the whole dividend, so a long one is divided half by half.
+ */
+const divideLong = (a, b) => {
+  const bits = roughBits(a);
+  const quotientBits = bits - roughBits(b);
+  if (quotientBits <= 2 * SHORT_BITS || 2 * quotientBits < bits) {
+    spendOnDivision(bits, quotientBits);
+    const whole = a / b;
+    return [whole, a - whole * b];
+  }
+  const half = BigInt(quotientBits >> 1);
+  const top = a >> half;
+  const [high, carried] = divideLong(top, b);
+  const [low, rest] = divideLong(a + ((carried - top) << half), b);
+  return [(high << half) + low, rest];
 };
 
 /** Rounded towards zero. */
@@ -60,15 +86,21 @@ export const quotient = (a, b) => {
   if (typeof a === "number" && typeof b === "number")
     return (a - (a % b)) / b + 0;
   if (b === 1) return a;
-  spendOnDivision(a, b);
-  return of(BigInt(a) / BigInt(b));
+  const size = divideLong(BigInt(abs(a)), BigInt(abs(b)))[0];
+  return of(a < 0 === b < 0 ? size : -size);
 };
 
 /** With the sign of `a`. */
 export const remainder = (a, b) => {
   if (typeof a === "number" && typeof b === "number") return (a % b) + 0;
-  spendOnDivision(a, b);
-  return of(BigInt(a) % BigInt(b));
+  const size = divideLong(BigInt(abs(a)), BigInt(abs(b)))[1];
+  return of(a < 0 ? -size : size);
+};
+
+/** From 0 up to a positive `b`. */
+export const modulo = (a, b) => {
+  const rest = remainder(a, b);
+  return rest < 0 ? add(rest, b) : rest;
 };
 
 /** `a / b` rounded down, for a positive `b`. */
@@ -82,10 +114,21 @@ export const floorQuotient = (a, b) => {
 export const power = (base, exponent) => {
   if (exponent === 0) return 1;
   if (exponent === 1) return base;
-  if (typeof base === "number" && exponent < 53) {
+  if (typeof base === "number") {
     let product = base;
-    for (let i = 1; i < exponent; i++) product *= base;
-    if (product <= LIMIT && product >= -LIMIT) return product;
+    let done = 1;
+    for (; done < exponent && done < 53; done++) {
+      const next = product * base;
+      if (next > LIMIT || next < -LIMIT) break;
+      product = next;
+    }
+    if (done === exponent) return product;
+    // A safe power of the base saves most of the BigInt steps.
+    if (done > 1 && done < 53)
+      return multiply(
+        power(product, Math.floor(exponent / done)),
+        power(base, exponent % done),
+      );
   }
   checkBits((bitLength(base) - 1) * exponent);
   const half = power(base, Math.floor(exponent / 2));
@@ -193,6 +236,9 @@ export const exactRoot = (a, index) => {
 };
 
 export const toText = (a) => {
-  if (typeof a !== "number") spendOnDivision(a, 10);
+  if (typeof a !== "number") spendOnDivision(roughBits(a), roughBits(a));
   return `${a}`;
 };
+
+/** The leaf for `a` ≥ 0. */
+export const toExpr = (a) => number(typeof a === "number" ? `${a}` : toText(a));

@@ -3,7 +3,8 @@ import * as Integer from "./integer.js";
 
 /** Every prime below this is always found. */
 export const SMALL_PRIME_LIMIT = 1000;
-const TRIAL_LIMIT = 10_000;
+/** Trial division this far leaves no square factor in a safe integer. */
+export const EVERY_SQUARE = Math.cbrt(Number.MAX_SAFE_INTEGER);
 
 export const primesUpTo = (limit) => {
   const isComposite = new Uint8Array(limit + 1);
@@ -45,32 +46,36 @@ const asPerfectPower = (n) => {
   return { base: n, count: 1 };
 };
 
-const splitSafe = (n) => {
+/** Every prime above 3 lies beside a multiple of 6. */
+const nextCandidate = (base) => base + (base % 6 === 1 ? 4 : 2);
+
+const splitSafe = (n, reach) => {
   const powers = [];
   let rest = n;
   let base = 2;
   // Past the cube root, what is left is a square or has no square factor.
-  for (
-    let i = 1;
-    base < TRIAL_LIMIT &&
-    base * base * (base < SMALL_PRIME_LIMIT ? 1 : base) <= rest;
-    base = SMALL_PRIMES[i++] ?? base + 2
-  ) {
-    let count = 0;
-    for (; rest % base === 0; rest /= base) count++;
-    if (count > 0) powers.push({ base, count });
+  for (let i = 1; base * base <= rest; i++) {
+    if (rest % base === 0) {
+      let count = 0;
+      for (; rest % base === 0; rest /= base) count++;
+      powers.push({ base, count });
+    }
+    base = i < SMALL_PRIMES.length ? SMALL_PRIMES[i] : nextCandidate(base);
+    if (base > SMALL_PRIME_LIMIT && (base > reach || base * base * base > rest))
+      break;
   }
-  spend(2 + base / 20);
+  spend(2 + (base >> 4));
   if (rest > 1) powers.push(asPerfectPower(rest));
   return powers;
 };
 
 /**
  * Writes a positive Integer as [{ base, count }]. The bases are coprime and no
- * perfect powers; only the last may be composite.
+ * perfect powers; only the last may be composite. Trial division of a safe
+ * integer goes on past the small primes, up to `reach`.
  */
-export const splitInteger = (n) => {
-  if (typeof n === "number") return splitSafe(n);
+export const splitInteger = (n, reach = 0) => {
+  if (typeof n === "number") return splitSafe(n, reach);
   const powers = [];
   let rest = n;
   let smallPart = Integer.gcd(n, PRIMORIAL);
@@ -83,6 +88,6 @@ export const splitInteger = (n) => {
     rest = divided.rest;
   }
   return powers.concat(
-    typeof rest === "number" ? splitSafe(rest) : asPerfectPower(rest),
+    typeof rest === "number" ? splitSafe(rest, reach) : asPerfectPower(rest),
   );
 };

@@ -30,6 +30,26 @@ it("fractions agree with plain BigInt arithmetic", () =>
     expect(Rational.floor(x)).toEqual(lowestTerms(a - (((a % b) + b) % b), b));
   }));
 
+it("long divisions agree with BigInt's own", () => {
+  const ofBits = (...sizes) =>
+    fc
+      .constantFrom(...sizes)
+      .chain((bits) => fc.bigInt(-(2n ** bits), 2n ** bits));
+  const divisors = ofBits(8n, 60n, 700n, 3000n).filter((n) => n !== 0n);
+  check(ofBits(60n, 900n, 5000n), divisors, (a, b) => {
+    const [x, y] = [Integer.of(a), Integer.of(b)];
+    expect(Integer.quotient(x, y)).toBe(Integer.of(a / b));
+    expect(Integer.remainder(x, y)).toBe(Integer.of(a % b));
+  });
+});
+
+it("powers agree with BigInt's own", () =>
+  check(big, fc.nat(120), (base, exponent) => {
+    expect(Integer.power(Integer.of(base), exponent)).toBe(
+      Integer.of(base ** BigInt(exponent)),
+    );
+  }));
+
 it("gcd agrees with Euclid's", () =>
   check(big, big, positive, (a, b, common) => {
     expect(Integer.gcd(Integer.of(a * common), Integer.of(b * common))).toBe(

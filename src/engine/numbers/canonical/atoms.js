@@ -9,6 +9,7 @@
 // `mayHide` marks atoms that can combine into something simpler unnoticed, as
 // in sin²1 + cos²1.
 import { toText } from "../integer.js";
+import { SMALL_PRIME_LIMIT } from "../primes.js";
 import * as Rational from "../rational.js";
 import {
   ONE,
@@ -41,18 +42,27 @@ export const mayHide = ({ atom }) => atom.mayHide;
 export const isInverseTrig = (atom) =>
   atom?.type === "asin" || atom?.type === "acos" || atom?.type === "atan";
 
-export const radicalAtom = (base) =>
+/** Makes the atom of each small base once. */
+const byBase = (make) => {
+  const made = new Array(SMALL_PRIME_LIMIT).fill(undefined);
+  return (base) =>
+    base < SMALL_PRIME_LIMIT ? (made[base] ??= make(base)) : make(base);
+};
+
+export const radicalAtom = byBase((base) =>
   atomOf("radical", `#${toText(base)}`, undefined, {
     base,
     isPositive: true,
     isAlgebraic: true,
-  });
+  }),
+);
 
-export const integerLogAtom = (base) =>
+export const integerLogAtom = byBase((base) =>
   atomOf("ln", `ln${toText(base)}`, fromInteger(base), {
     base,
     isPositive: true,
-  });
+  }),
+);
 
 export const functionAtom = (type, argument, isPositive) =>
   atomOf(type, `${type}(${keyOf(argument)})`, argument, {

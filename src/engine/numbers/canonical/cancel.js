@@ -15,13 +15,14 @@ const { addAll, findFactor, fromInteger, invertFactors, mergeFactors } = Terms;
 const hasLargeBase = ({ atom }) => atom.base > SMALL_PRIME_LIMIT;
 
 /** A base under a root or a logarithm, and a proper divisor that another base reveals. */
-const findSplit = (value) => {
+const findSplit = (value, hints) => {
   const found = value.flatMap(({ factors }) => factors.filter(hasLargeBase));
   const bases = [...new Set(found.map(({ atom }) => atom.base))];
+  const others = bases.concat(hints);
   for (const base of bases) {
     if (base < SMALL_PRIME_LIMIT ** 2) continue;
-    spend(2 * bases.length);
-    for (const other of bases) {
+    spend(2 * others.length);
+    for (const other of others) {
       const divisor = other === base ? 1 : Integer.gcd(base, other);
       if (divisor !== 1 && divisor !== base) return { base, divisor };
     }
@@ -29,9 +30,12 @@ const findSplit = (value) => {
   return undefined;
 };
 
-/** Makes the bases coprime, so that √(pq) and √p·√q look equal without factoring. */
-export const separateBases = (value) => {
-  const split = findFactor(value, hasLargeBase) && findSplit(value);
+/**
+ * Makes the bases coprime, so that √(pq) and √p·√q look equal without factoring.
+ * `hints` are more Integers that may share a factor with a base.
+ */
+export const separateBases = (value, hints = []) => {
+  const split = findFactor(value, hasLargeBase) && findSplit(value, hints);
   if (!split) return value;
   const { base, divisor } = split;
   const [p, q] = [divisor, Integer.quotient(base, divisor)].map(fromInteger);
@@ -41,7 +45,7 @@ export const separateBases = (value) => {
       return multiply(rationalPower(p, exponent), rationalPower(q, exponent));
     return rationalPower(Terms.add(logarithm(p), logarithm(q)), exponent);
   });
-  return separateBases(separated);
+  return separateBases(separated, hints);
 };
 
 const ratioOf = (a, b) => mergeFactors(a.factors, invertFactors(b.factors));

@@ -93,6 +93,7 @@ const isPositive = ({ atom }) => atom.isPositive;
 const evidentSign = (value) => {
   if (value.length === 0) return 0;
   const isAbove = value[0].coefficient.numerator > 0;
+  if (value.length === 1 && value[0].key === "") return isAbove ? 1 : -1;
   for (let i = 1; i < value.length; i++)
     if (value[i].coefficient.numerator > 0 !== isAbove) return undefined;
   if (!hasOnly(value, isPositive)) return undefined;

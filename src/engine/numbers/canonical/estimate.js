@@ -12,7 +12,8 @@ const computeAtom = ({ type, base, argument }) => {
 
 export const estimateTerm = ({ coefficient, factors }) => {
   let product = Rational.toNumber(coefficient);
-  for (const { atom, exponent } of factors) {
+  for (let i = 0; i < factors.length; i++) {
+    const { atom, exponent } = factors[i];
     atom.estimate ??= computeAtom(atom);
     product *= atom.estimate ** Rational.toNumber(exponent);
   }
@@ -21,7 +22,7 @@ export const estimateTerm = ({ coefficient, factors }) => {
 
 export const estimate = (value) => {
   let total = 0;
-  for (const term of value) total += estimateTerm(term);
+  for (let i = 0; i < value.length; i++) total += estimateTerm(value[i]);
   return total;
 };
 

@@ -14,14 +14,17 @@ const logOfAtom = (atom) => {
   return fromAtom(functionAtom("ln", argument, atom.type === "pi"));
 };
 
-const logOfRational = (ratio) =>
-  splitRational(ratio)
-    .map(({ base, count }) =>
-      Terms.termOf(Rational.of(count), [
-        { atom: integerLogAtom(base), exponent: Rational.ONE },
-      ]),
-    )
-    .sort((a, b) => (a.key < b.key ? -1 : 1));
+const byKey = (a, b) => (a.key < b.key ? -1 : 1);
+
+export const logOfRational = (ratio) => {
+  const terms = splitRational(ratio);
+  for (let i = 0; i < terms.length; i++) {
+    const { base, count } = terms[i];
+    const factor = { atom: integerLogAtom(base), exponent: Rational.ONE };
+    terms[i] = Terms.termOf(Rational.of(count), [factor]);
+  }
+  return terms.length > 1 ? terms.sort(byKey) : terms;
+};
 
 /** The natural logarithm of a positive value, split over its factors. */
 export const logarithm = (value) => {

@@ -1,5 +1,5 @@
 import * as Integer from "../integer.js";
-import { splitInteger } from "../primes.js";
+import { EVERY_SQUARE, splitInteger } from "../primes.js";
 import * as Rational from "../rational.js";
 import { isRadical, radicalAtom } from "./atoms.js";
 import { nonZeroSign } from "./enclose.js";
@@ -13,38 +13,40 @@ const { add, asRational, exponentIn, hasOnly, scale, subtract } = Terms;
 const MAX_DENESTED_INDEX = 15;
 
 /** A positive Rational as [{ base, count }], with negative counts for its denominator. */
-export const splitRational = ({ numerator, denominator }) => {
-  const above = numerator === 1 ? [] : splitInteger(numerator);
-  if (denominator === 1) return above;
-  const below = splitInteger(denominator);
-  return [
-    ...above,
-    ...below.map(({ base, count }) => ({ base, count: -count })),
-  ];
+export const splitRational = ({ numerator, denominator }, reach) => {
+  const powers = numerator === 1 ? [] : splitInteger(numerator, reach);
+  if (denominator === 1) return powers;
+  const below = splitInteger(denominator, reach);
+  for (let i = 0; i < below.length; i++)
+    powers.push({ base: below[i].base, count: -below[i].count });
+  return powers;
 };
 
 const byAtom = (a, b) => (a.atom.key < b.atom.key ? -1 : 1);
 
 /** A positive Rational to a power. Only primes that stay under the root become atoms. */
 export const powerOfRational = (ratio, exponent) => {
-  const powers = splitRational(ratio);
+  const powers = splitRational(ratio, EVERY_SQUARE);
+  const { numerator, denominator } = exponent;
   const factors = [];
   let coefficient = Rational.ONE;
   for (let i = 0; i < powers.length; i++) {
     const { base, count } = powers[i];
-    const { denominator } = exponent;
-    const total = Integer.multiply(count, exponent.numerator);
-    const whole = Integer.floorQuotient(total, denominator);
-    const left = Integer.subtract(total, Integer.multiply(whole, denominator));
-    if (whole !== 0)
-      coefficient = Rational.multiply(
-        coefficient,
-        Rational.power({ numerator: base, denominator: 1 }, whole),
+    const total = Integer.multiply(count, numerator);
+    const left = Integer.modulo(total, denominator);
+    if (left !== total) {
+      const whole = Integer.floorQuotient(total, denominator);
+      const outside = Rational.power(
+        { numerator: base, denominator: 1 },
+        whole,
       );
+      coefficient = i === 0 ? outside : Rational.multiply(coefficient, outside);
+    }
     if (left !== 0)
       factors.push({
         atom: radicalAtom(base),
-        exponent: Rational.of(left, denominator),
+        exponent:
+          left === numerator ? exponent : Rational.of(left, denominator),
       });
   }
   if (factors.length > 1) factors.sort(byAtom);
@@ -82,23 +84,20 @@ const denestSquareRoot = (value) => {
   return nonZeroSign(b) > 0 ? add(larger, smaller) : subtract(larger, smaller);
 };
 
-/** An odd root of a + b√c as u + v√c: floats suggest u and v, the power proves them. */
+/** An odd root of a√c + b√d as u√c + v√d: floats suggest u and v, the power proves them. */
 const denestOddRoot = (value, index) => {
-  if (value.length !== 2 || value[0].key !== "") return undefined;
+  if (value.length !== 2) return undefined;
   const [a, b] = value.map(estimateTerm);
   const realRoot = (x) => Math.sign(x) * Math.abs(x) ** (1 / index);
   const [root, conjugate] = [realRoot(a + b), realRoot(a - b)];
-  const unit = Terms.withCoefficient(value[1], Rational.ONE);
   const parts = Integer.multiply(2, rationalContent(value).denominator);
-  const [u, v] = [
-    root + conjugate,
-    (root - conjugate) / estimateTerm(unit),
-  ].map((twice) => Math.round((twice * Number(parts)) / 2));
-  if (!Number.isSafeInteger(u) || !Number.isSafeInteger(v)) return undefined;
-  const guess = add(
-    Terms.fromRational(Rational.of(u, parts)),
-    scale([unit], Rational.of(v, parts)),
-  );
+  let guess = Terms.ZERO;
+  for (const [i, twice] of [root + conjugate, root - conjugate].entries()) {
+    const unit = Terms.withCoefficient(value[i], Rational.ONE);
+    const times = Math.round((twice * Number(parts)) / 2 / estimateTerm(unit));
+    if (!Number.isSafeInteger(times)) return undefined;
+    guess = add(guess, scale([unit], Rational.of(times, parts)));
+  }
   return subtract(expandPower(guess, index), value).length === 0
     ? guess
     : undefined;

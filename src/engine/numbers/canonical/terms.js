@@ -5,6 +5,7 @@ import { toText } from "../integer.js";
 import * as Rational from "../rational.js";
 
 const NO_FACTORS = [];
+const MINUS_ONE = Rational.of(-1);
 
 export const ZERO = [];
 
@@ -30,11 +31,19 @@ export const rationalKey = ({ numerator, denominator }) =>
     ? toText(numerator)
     : `${toText(numerator)}/${toText(denominator)}`;
 
+const exponentKey = (exponent) => {
+  if (exponent.numerator === 1 && exponent.denominator <= 2)
+    return exponent.denominator === 1 ? "^1 " : "^1/2 ";
+  return `^${rationalKey(exponent)} `;
+};
+
 export const termOf = (coefficient, factors) => {
   let key = "";
-  for (let i = 0; i < factors.length; i++)
-    key += `${factors[i].atom.key}^${rationalKey(factors[i].exponent)} `;
-  spend(2 + 3 * factors.length + key.length / 200);
+  for (let i = 0; i < factors.length; i++) {
+    const { atom, exponent } = factors[i];
+    key += atom.key + exponentKey(exponent);
+  }
+  spend(2 + 3 * factors.length + (key.length >> 8));
   return { coefficient, factors, key };
 };
 
@@ -73,6 +82,7 @@ export const withCoefficient = ({ factors, key }, coefficient) => ({
 
 export const scale = (value, ratio) => {
   if (ratio.numerator === 0) return ZERO;
+  if (ratio.numerator === ratio.denominator) return value;
   spend(value.length);
   const scaled = new Array(value.length);
   for (let i = 0; i < value.length; i++) {
@@ -86,12 +96,15 @@ export const scale = (value, ratio) => {
   return scaled;
 };
 
+const negateTerm = (term) =>
+  withCoefficient(term, Rational.negate(term.coefficient));
+
 export const negate = (value) =>
-  value.map((term) => withCoefficient(term, Rational.negate(term.coefficient)));
+  value.length === 1 ? [negateTerm(value[0])] : value.map(negateTerm);
 
 export const add = (a, b) => {
   if (a.length === 0) return b;
-  spend(1 + (a.length + b.length) / 2);
+  spend(1 + ((a.length + b.length) >> 1));
   const terms = [];
   let i = 0;
   let j = 0;
@@ -144,8 +157,7 @@ export const raiseFactors = (factors, times) =>
     exponent: Rational.multiply(exponent, times),
   }));
 
-export const invertFactors = (factors) =>
-  raiseFactors(factors, Rational.of(-1));
+export const invertFactors = (factors) => raiseFactors(factors, MINUS_ONE);
 
 export const exponentIn = ({ factors }, { key }) =>
   factors.find(({ atom }) => atom.key === key)?.exponent ?? Rational.ZERO;

@@ -38,22 +38,23 @@ const SINES = new Map([
 
 const TANGENTS = new Map([
   [0, ZERO],
+  [7.5, surd(1, [1, 6], [-1, 3], [1, 2], [-2, 1])],
   [15, surd(1, [2, 1], [-1, 3])],
   [22.5, surd(1, [1, 2], [-1, 1])],
   [30, surd(3, [1, 3])],
+  [37.5, surd(1, [1, 6], [1, 3], [-1, 2], [-2, 1])],
   [45, ONE],
+  [52.5, surd(1, [1, 6], [-1, 3], [-1, 2], [2, 1])],
   [60, surd(1, [1, 3])],
   [67.5, surd(1, [1, 2], [1, 1])],
   [75, surd(1, [2, 1], [1, 3])],
+  [82.5, surd(1, [1, 6], [1, 3], [1, 2], [2, 1])],
 ]);
 
 /** From 0 up to 360, for the angles that the tables may hold; NaN for others. */
 const inTableDegrees = ({ numerator, denominator }) => {
-  if (denominator > 12) return NaN;
-  const turn = 2 * denominator;
-  return (
-    (180 * ((Integer.remainder(numerator, turn) + turn) % turn)) / denominator
-  );
+  if (denominator > 24) return NaN;
+  return (180 * Integer.modulo(numerator, 2 * denominator)) / denominator;
 };
 
 /** An angle as `multiple`·π + `rest`. */
@@ -72,7 +73,7 @@ const splitQuadrant = (multiple) => {
   const twice = Integer.multiply(2, multiple.numerator);
   const quarters = Integer.floorQuotient(twice, multiple.denominator);
   return {
-    quadrant: (Integer.remainder(quarters, 4) + 4) % 4,
+    quadrant: Integer.modulo(quarters, 4),
     left: Rational.subtract(multiple, Rational.of(quarters, 2)),
   };
 };
@@ -92,6 +93,16 @@ const sineOfMultiple = (multiple, type) => {
     acuteAtom(type, type === "sin" ? acute : complement(acute)),
   );
   return quadrant < 2 ? size : negate(size);
+};
+
+const tangentOfMultiple = (multiple) => {
+  const degrees = inTableDegrees(multiple) % 180;
+  const known = TANGENTS.get(degrees > 90 ? 180 - degrees : degrees);
+  if (known) return degrees > 90 ? negate(known) : known;
+  const { quadrant, left } = splitQuadrant(multiple);
+  return quadrant % 2
+    ? negate(fromAtom(acuteAtom("tan", complement(left))))
+    : fromAtom(acuteAtom("tan", left));
 };
 
 const isOfInverses = (rest) =>
@@ -141,32 +152,31 @@ const pointOfInverses = (multiple, rest) => {
   return point;
 };
 
-const sineAs = (angle, type) => {
-  const { multiple, rest } = splitAngle(angle);
+const sineAs = (multiple, rest, type) => {
   if (rest.length === 0) return sineOfMultiple(multiple, type);
   if (isOfInverses(rest)) return pointOfInverses(multiple, rest).sin;
   if (rest[0].coefficient.numerator < 0)
-    return negate(sineAs(negate(angle), type));
+    return negate(sineAs(Rational.negate(multiple), negate(rest), type));
   const { quadrant, left } = splitQuadrant(multiple);
   const reduced = add(rest, scale(PI, left));
   const size = fromAtom(functionAtom(quadrant % 2 ? "cos" : "sin", reduced));
   return quadrant < 2 ? size : negate(size);
 };
 
-export const sine = (angle) => sineAs(angle, "sin");
+export const sine = (angle) => {
+  const { multiple, rest } = splitAngle(angle);
+  return sineAs(multiple, rest, "sin");
+};
 
-export const cosine = (angle) => sineAs(add(angle, RIGHT_ANGLE), "cos");
+export const cosine = (angle) => {
+  const { multiple, rest } = splitAngle(angle);
+  return sineAs(Rational.add(multiple, Rational.HALF), rest, "cos");
+};
 
 /** For an angle whose cosine is not zero. */
 export const tangent = (angle) => {
   const { multiple, rest } = splitAngle(angle);
-  if (rest.length === 0) {
-    const { quadrant, left } = splitQuadrant(multiple);
-    const acute = quadrant % 2 ? complement(left) : left;
-    const size =
-      TANGENTS.get(inTableDegrees(acute)) ?? fromAtom(acuteAtom("tan", acute));
-    return quadrant % 2 ? negate(size) : size;
-  }
+  if (rest.length === 0) return tangentOfMultiple(multiple);
   const lone = angle.length === 1 && Terms.loneAtom(angle[0]);
   if (
     lone?.type === "atan" &&

@@ -7,6 +7,7 @@ import {
   RIGHT_ANGLE,
   cosine,
   sine,
+  splitAngle,
   tangent,
 } from "../canonical/trigonometry.js";
 import * as Integer from "../integer.js";
@@ -19,21 +20,32 @@ import { floor } from "./wholeNumbers.js";
 const { ONE, add, fromAtom, negate, scale, subtract } = Terms;
 
 export const DEGREE = scale(PI, Rational.of(1, 180));
+const HALF_TURN = Terms.fromInteger(180);
 const PER_PI = invert(PI);
 const PER_DEGREE = invert(DEGREE);
 // Inverse functions look for their value among the multiples of half a degree.
 const STEPS_IN_PI = 360;
 
 export const degrees = (value) => multiply(value, DEGREE);
-export const inDegrees = (value) => multiply(value, PER_DEGREE);
+export const inDegrees = (value) => {
+  const { multiple, rest } = splitAngle(value);
+  return rest.length === 0
+    ? scale(HALF_TURN, multiple)
+    : multiply(value, PER_DEGREE);
+};
 
 export const sin = (angle) => tidy(sine(angle));
 export const cos = (angle) => tidy(cosine(angle));
 
+const isPole = (angle) => {
+  const { multiple, rest } = splitAngle(angle);
+  return rest.length === 0
+    ? multiple.denominator === 2
+    : signOrGiveUp(cosine(angle)) === 0;
+};
+
 export const tan = (angle) =>
-  signOrGiveUp(cosine(angle)) === 0
-    ? outsideDomain("tangentPole")
-    : tidy(tangent(angle));
+  isPole(angle) ? outsideDomain("tangentPole") : tidy(tangent(angle));
 
 /** The angle θ, if the value is written as ±`type`(θ) or, for sin, as ±cos θ. */
 const angleInside = (value, type) => {
@@ -62,7 +74,9 @@ const knownAngle = (value, type) => {
   const inside = angleInside(value, type);
   if (inside) return principal(inside, type);
   if (!Terms.hasOnly(value, isAlgebraic)) return undefined;
-  const steps = (Math[`a${type}`](estimate(value)) / Math.PI) * STEPS_IN_PI;
+  const steps =
+    ((type === "sin" ? Math.asin : Math.atan)(estimate(value)) / Math.PI) *
+    STEPS_IN_PI;
   const nearest = Math.round(steps);
   if (!(Math.abs(steps - nearest) < 1e-6)) return undefined;
   if (type === "tan" && Math.abs(nearest) === STEPS_IN_PI / 2) return undefined;

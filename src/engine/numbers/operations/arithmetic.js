@@ -1,6 +1,5 @@
 // Operations on any values: they check the domain and tidy the result.
 import { fail, giveUp } from "../../outcome.js";
-import { mayHide } from "../canonical/atoms.js";
 import { divideExactly } from "../canonical/cancel.js";
 import { encloseAt, FIRST_BITS } from "../canonical/enclose.js";
 import { exponential, logarithm } from "../canonical/logarithms.js";
@@ -10,6 +9,7 @@ import { rationalPower } from "../canonical/roots.js";
 import * as Terms from "../canonical/terms.js";
 import * as Integer from "../integer.js";
 import { SMALL_PRIME_LIMIT } from "../primes.js";
+import { isIrrational } from "../proofs/irrational.js";
 import { tidy } from "../proofs/tidy.js";
 import { decideSign } from "../proofs/zero.js";
 import * as Rational from "../rational.js";
@@ -86,11 +86,6 @@ const powerOfZero = (exponent) => {
   if (sign === 0) outsideDomain("zeroToZero");
   return sign > 0 ? ZERO : fail("divisionByZero");
 };
-
-/** Whether the form of a value that is no plain fraction shows it to be irrational. */
-const isIrrational = (value) =>
-  !Terms.findFactor(value, mayHide) ||
-  (value.length === 1 && Terms.loneAtom(value[0])?.multiple !== undefined);
 
 const powerOfNegative = (base, exponent) => {
   const ratio = asRational(exponent);

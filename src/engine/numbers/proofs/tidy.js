@@ -9,7 +9,7 @@ import { squareRoot } from "../canonical/roots.js";
 import * as Terms from "../canonical/terms.js";
 import { SMALL_PRIME_LIMIT } from "../primes.js";
 import * as Rational from "../rational.js";
-import { joinSquares } from "./trigIdentities.js";
+import { joinSquares, withKnownSquares } from "./trigIdentities.js";
 import { isProvenZero } from "./zero.js";
 
 const FLOAT_ERROR = 1e-13;
@@ -56,7 +56,7 @@ const needsCare = ({ atom }) => atom.mayHide || atom.base > SMALL_PRIME_LIMIT;
 export const tidy = (value) => {
   if (!Terms.findFactor(value, needsCare)) return value;
   const separated = separateBases(value);
-  return Terms.findFactor(separated, mayHide)
-    ? recognise(cancelDivisors(joinSquares(joinNestedRoots(separated))))
-    : separated;
+  if (!Terms.findFactor(separated, mayHide)) return separated;
+  const joined = joinSquares(withKnownSquares(joinNestedRoots(separated)));
+  return recognise(cancelDivisors(joined));
 };

@@ -1,4 +1,4 @@
-import { PI } from "../canonical/atoms.js";
+import { PI, isRadical } from "../canonical/atoms.js";
 import { expandPower, multiply, rewrite } from "../canonical/product.js";
 import { divide, wholePower } from "../canonical/quotient.js";
 import * as Terms from "../canonical/terms.js";
@@ -46,6 +46,31 @@ export const joinSquares = (value) => {
   }
   return value;
 };
+
+const isEvenPowerOfAngle = ({ atom, exponent }) =>
+  atom.multiple !== undefined &&
+  exponent.denominator === 1 &&
+  typeof exponent.numerator === "number" &&
+  exponent.numerator % 2 === 0 &&
+  Math.abs(exponent.numerator) <= MAX_SQUARES;
+
+/** The square of a sine, cosine or tangent, if the double angle is a school angle. */
+const knownSquare = ({ type, argument }) => {
+  const double = cosine(add(argument, argument));
+  if (!Terms.hasOnly(double, isRadical)) return undefined;
+  const [above, below] = [subtract(Terms.ONE, double), add(Terms.ONE, double)];
+  if (type === "tan") return divide(above, below);
+  return scale(type === "sin" ? above : below, Rational.HALF);
+};
+
+/** sin² 22.5° is (2 − √2)/4. */
+export const withKnownSquares = (value) =>
+  Terms.findFactor(value, isEvenPowerOfAngle)
+    ? rewrite(value, (factor) => {
+        const square = isEvenPowerOfAngle(factor) && knownSquare(factor.atom);
+        return square && wholePower(square, factor.exponent.numerator / 2);
+      })
+    : value;
 
 export const withoutTangents = (value) =>
   rewrite(value, (factor) => {

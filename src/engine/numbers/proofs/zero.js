@@ -121,6 +121,7 @@ const proveZero = (value, depth) => {
 };
 
 export const isProvenZero = (value) =>
+  value.length === 0 ||
   attempt(() => proveZero(value, PROOF_DEPTH), PROOF_STEPS) === true;
 
 /** −1, 0 or 1; undefined if neither an interval nor a proof settles it. */

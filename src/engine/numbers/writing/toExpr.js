@@ -22,7 +22,7 @@ import {
 
 const ANGLE_DIGITS = 12;
 
-const wholeExpr = (whole) => Expr.number(Integer.toText(whole));
+const wholeExpr = Integer.toExpr;
 
 /** 22.5° reads better than (45/2)°. */
 const writeDegrees = (value, angle) => {
@@ -79,14 +79,25 @@ const isExponential = ({ atom }) => atom.type === "exp";
 const withSign = (coefficient, size) =>
   coefficient.numerator < 0 ? Expr.negate(size) : size;
 
+const NONE = [];
+
+const timesWhole = (whole, trees) => {
+  if (whole === 1) return Expr.product(trees);
+  const first = wholeExpr(whole);
+  if (trees.length === 0) return first;
+  return Expr.product(
+    trees.length === 1 ? [first, trees[0]] : [first, ...trees],
+  );
+};
+
 /** The coefficient's size times the trees `above`, over the trees `below`. */
 const fractionOf = ({ numerator, denominator }, above, below) => {
   spend(10);
-  if (numerator !== 1 && numerator !== -1)
-    above.unshift(wholeExpr(Integer.abs(numerator)));
-  if (denominator !== 1) below.unshift(wholeExpr(denominator));
-  const top = Expr.product(above);
-  return below.length === 0 ? top : Expr.quotient(top, Expr.product(below));
+  const size = numerator < 0 ? -numerator : numerator;
+  const top = timesWhole(size, above);
+  return denominator === 1 && below.length === 0
+    ? top
+    : Expr.quotient(top, timesWhole(denominator, below));
 };
 
 /** The term's size times the trees in `extras`, as one fraction. */
@@ -153,11 +164,15 @@ const sumOf = (trees) => {
   return Expr.sum(trees);
 };
 
-const inOrder = (items, rank) =>
-  items
+const inOrder = (items, rank) => {
+  if (items.length === 2)
+    return rank(items[0]) > rank(items[1]) ? [items[1], items[0]] : items;
+  // Hermes does not keep equal items in order.
+  return items
     .map((item, at) => ({ item, at, rank: rank(item) }))
     .sort((a, b) => a.rank - b.rank || a.at - b.at)
     .map(({ item }) => item);
+};
 
 const writeParts = (parts, angle) =>
   inOrder(parts, (it) =>
@@ -169,11 +184,14 @@ const writeRootTerm = (term) => {
   const radicand = squareRadicand(term.factors);
   if (radicand) {
     const root = Expr.root(wholeExpr(radicand));
-    return withSign(term.coefficient, fractionOf(term.coefficient, [root], []));
+    return withSign(
+      term.coefficient,
+      fractionOf(term.coefficient, [root], NONE),
+    );
   }
   const { coefficient, factors } = withShortRadicand(term);
   const roots = radicalPowers(factors).map((it) => writePower(it));
-  return withSign(coefficient, fractionOf(coefficient, roots, []));
+  return withSign(coefficient, fractionOf(coefficient, roots, NONE));
 };
 
 /** (1 + √5)/2 has one bar; 1 + √10/2 has no need of it. */
@@ -201,11 +219,24 @@ const writeOverDivisor = ({ shared, rest }, angle) => {
   return [writeFraction(bar, [above], angle)];
 };
 
+/** Multiples of one power, such as 5π/6 and 3sin 20°, are the common case. */
+const writeTerm = (value, angle) => {
+  const { coefficient, factors } = value[0];
+  const { atom, exponent } = factors[0];
+  const isSimple =
+    factors.length === 1 &&
+    exponent.numerator > 0 &&
+    (atom.type === "pi" || atom.multiple || atom.key === E_ATOM.key);
+  if (!isSimple) return writePart(gatherLogs(value)[0], angle);
+  const power = writePower(factors[0], angle);
+  return withSign(coefficient, fractionOf(coefficient, [power], NONE));
+};
+
 const write = (value, angle) => {
   const ratio = Terms.asRational(value);
   if (ratio) return Rational.toExpr(ratio);
   if (Terms.hasOnly(value, isRadical)) return writeSurd(value);
-  if (value.length === 1) return writePart(gatherLogs(value)[0], angle);
+  if (value.length === 1) return writeTerm(value, angle);
   const fractions = Terms.groupBy(value, Terms.factorsWhere(isDivisor));
   return sumOf(fractions.flatMap((it) => writeOverDivisor(it, angle)));
 };
