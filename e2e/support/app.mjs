@@ -79,7 +79,7 @@ export const openApp = async ({
   const records = [
     ...Object.entries(isFirstRun ? {} : { settings, ...stored }),
     ...draftRecords(drafts),
-  ].map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+  ].map(([name, value]) => [name, JSON.stringify(value)]);
 
   const context = await browser.newContext({
     baseURL: origin,
@@ -87,11 +87,15 @@ export const openApp = async ({
     locale: language,
     permissions: ["clipboard-read", "clipboard-write"],
     serviceWorkers: "block",
-    storageState: { cookies: [], origins: [{ origin, localStorage: records }] },
     ...options,
   });
   context.setDefaultTimeout(15_000);
   const page = await context.newPage();
+  // In the page itself: what another page stores may arrive after the app has read it.
+  await page.goto("/icon-192.png");
+  await page.evaluate((entries) => {
+    for (const entry of entries) localStorage.setItem(...entry);
+  }, records);
   const errors = [];
   page.on("pageerror", (error) => errors.push(error.message));
   page.on("console", (message) => {
