@@ -44,6 +44,7 @@ const Topics = memo(function Topics({ topic, setWork }) {
       options={TOPICS.map((value) => ({
         value,
         label: t(`solids.topics.${value}`),
+        command: `solids.topics.${value}`,
       }))}
       onChange={(value) => setWork({ topic: value })}
     />
