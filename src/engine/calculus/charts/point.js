@@ -49,7 +49,9 @@ const shareKnowledge = (a, b) => {
   const sources = [...new Set([a, b].flatMap((it) => it.sources ?? []))];
   const root = a.root ?? b.root;
   const { compute } = Real.exactOf(a) ? a : b;
-  for (const point of [a, b]) Object.assign(point, { sources, root, compute });
+  // Each keeps its own root, whose multiplicity belongs to its own polynomial.
+  for (const point of [a, b])
+    Object.assign(point, { sources, root: point.root ?? root, compute });
 };
 
 /** −1, 0 or 1. Points found to be equal learn what is known of the other. */
