@@ -2,9 +2,9 @@ import { root, signOrGiveUp } from "../numbers/operations/arithmetic.js";
 import * as Value from "../numbers/value.js";
 import { spend } from "../outcome.js";
 import { strideOf } from "./integer/polynomial.js";
-import { isZero, ratioValue } from "./values.js";
+import { compareValues, isZero, ratioValue } from "./values.js";
 
-const { add, divide, multiply, negate } = Value;
+const { ONE, add, divide, multiply, negate, subtract } = Value;
 
 /** The coefficients of p(x + offset). */
 const shift = (coefficients, offset) => {
@@ -32,10 +32,21 @@ const rootsInPowers = (coefficients) => {
   return powers && rootsOfPowers(powers, stride);
 };
 
+/** Over x², ax⁴ + bx³ + cx² + bx + a is a quadratic in x + 1/x. */
+const rootsOfPalindrome = (coefficients) => {
+  const [a, b, c] = coefficients;
+  const isMirrored = (it, i) => compareValues(it, coefficients[4 - i]) === 0;
+  if (coefficients.length !== 5 || !coefficients.every(isMirrored))
+    return undefined;
+  return closedRoots([subtract(c, add(a, a)), b, a])
+    .flatMap((sum) => closedRoots([ONE, negate(sum), ONE]))
+    .sort(compareValues);
+};
+
 /**
  * The real roots in ascending order, if they follow from shifting x to the
- * roots' mean and taking powers of it as the unknown. For a quadratic that is
- * completing the square. The coefficients are Values, lowest degree first.
+ * roots' mean and taking powers of it, or x + 1/x, as the unknown. For a quadratic
+ * that is completing the square. The coefficients are Values, lowest degree first.
  */
 export const closedRoots = (coefficients) => {
   const degree = coefficients.length - 1;
@@ -43,7 +54,10 @@ export const closedRoots = (coefficients) => {
   const mean = divide(next, multiply(lead, ratioValue(-degree)));
   if (degree === 1) return [mean];
   if (isZero(mean)) return rootsInPowers(coefficients);
-  return rootsInPowers(shift(coefficients, mean))?.map((it) => add(it, mean));
+  return (
+    rootsInPowers(shift(coefficients, mean))?.map((it) => add(it, mean)) ??
+    rootsOfPalindrome(coefficients)
+  );
 };
 
 const knownForms = new WeakMap();

@@ -2,7 +2,8 @@ import { isConstant } from "../calculus/guards.js";
 import * as Expr from "../expr.js";
 import { isDecimal } from "../numbers/fromExpr.js";
 import * as Value from "../numbers/value.js";
-import { attempt, fail } from "../outcome.js";
+import { fail } from "../outcome.js";
+import { attemptBriefly } from "./budget.js";
 import { haveSameDemands } from "./comparing/domains.js";
 import { trim } from "./integer/polynomial.js";
 import { lettersOf, readChecked } from "./readInputs.js";
@@ -104,7 +105,7 @@ export const mayBeWider = (input, result) =>
   !haveSameDemands([input, result], lettersOf([input]));
 
 export const expand = (input, options) =>
-  attempt(() => {
+  attemptBriefly(() => {
     const expr = readChecked(input, options);
     const exact = expandTree(expr, options);
     return { exact, mayBeWider: mayBeWider(expr, exact) };

@@ -2,7 +2,8 @@ import { isConstant } from "../calculus/guards.js";
 import * as Expr from "../expr.js";
 import { isDecimal } from "../numbers/fromExpr.js";
 import * as Value from "../numbers/value.js";
-import { attempt, giveUp } from "../outcome.js";
+import { giveUp } from "../outcome.js";
+import { attemptBriefly } from "./budget.js";
 import { mayBeWider } from "./expand.js";
 import { lettersOf, readChecked } from "./readInputs.js";
 import { factorSparse, mergeFactors } from "./symbolic/factorSparse.js";
@@ -125,7 +126,7 @@ const factorTree = (expr, options) => {
  * irreducible, and `isIrreducible` that there is just one, a number aside.
  */
 export const factor = (input, options) =>
-  attempt(() => {
+  attemptBriefly(() => {
     const expr = readChecked(input, options);
     if (isConstant(expr))
       return {

@@ -2,7 +2,8 @@ import * as Expr from "../expr.js";
 import { readInput } from "../notation/readInput.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
-import { attempt, giveUp } from "../outcome.js";
+import { giveUp } from "../outcome.js";
+import { attemptBriefly } from "./budget.js";
 import { canonicalRing } from "./symbolic/canonical.js";
 import { factorSparse } from "./symbolic/factorSparse.js";
 import * as Fraction from "./symbolic/fraction.js";
@@ -103,7 +104,7 @@ const primitiveAroundPole = (expr, ring, bottom) => {
  * linear arguments. The caller has proven `input` defined between the bounds.
  */
 export const integratePolynomial = (input, from, to, options) =>
-  attempt(() => {
+  attemptBriefly(() => {
     const expr = readInput(input, { ...options, variables: [X.name] });
     const primitive = primitiveOf(expr);
     const [start, end] = [from, to].map((bound) =>

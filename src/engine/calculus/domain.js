@@ -1,4 +1,15 @@
+import { attempt, giveUp } from "../outcome.js";
 import { guardsOf, isConstant } from "./guards.js";
+
+const UNDEFINED = ["doesNotExist", "domain", "divisionByZero"];
+
+export const isUndefined = (outcome) => UNDEFINED.includes(outcome.error);
+
+/** What `work` returns, or undefined if it meets something that has no value. */
+export const ifDefined = (work) => {
+  const outcome = attempt(() => ({ result: work() }));
+  return isUndefined(outcome) ? undefined : (outcome.result ?? giveUp());
+};
 
 const isAlwaysDefined = ({ type, args }) =>
   type === "ceil" || (type === "round" && args.length === 1);

@@ -1,8 +1,8 @@
 import { ONE, PI, contains, difference, node, product, sum } from "../expr.js";
+import * as Integer from "../numbers/integer.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
 import { giveUp, spend } from "../outcome.js";
-import * as Integer from "../numbers/integer.js";
 
 const isUnknown = ({ type }) =>
   type === "variable" || type === "parameter" || type === "derivative";
@@ -11,6 +11,8 @@ export const isConstant = (expr) => {
   spend();
   return expr.args ? !contains(expr, isUnknown) : !isUnknown(expr);
 };
+
+export const isWave = ({ type }) => type === "sin" || type === "cos";
 
 const guard = (relation) => (expr) => ({ expr, relation });
 const nonZero = guard("nonZero");
@@ -29,12 +31,16 @@ const ofConstantPower = (base, exponent) => {
 
 export const isCount = ({ text }) => /^[1-9]\d*$/.test(text);
 
+const isAlwaysPositive = (expr) =>
+  isConstant(expr)
+    ? Value.decideSign(Value.fromExpr(expr)) > 0
+    : expr.type === "power" && isAlwaysPositive(expr.args[0]);
+
 const ofPower = (base, exponent) => {
   if (isCount(exponent)) return [];
   if (isConstant(exponent))
     return ofConstantPower(base, Value.fromExpr(exponent));
-  const isSafe = isConstant(base) && Value.decideSign(Value.fromExpr(base)) > 0;
-  return isSafe ? [] : [{ ...positive(base), isPartial: true }];
+  return isAlwaysPositive(base) ? [] : [{ ...positive(base), isPartial: true }];
 };
 
 const withinOne = (u) => [difference(ONE, u), sum([ONE, u])].map(nonNegative);

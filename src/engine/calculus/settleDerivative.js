@@ -1,6 +1,6 @@
 import { variablesOf } from "../expr.js";
 import { attempt, fail, giveUp } from "../outcome.js";
-import { isUndefined } from "./local/atPoint.js";
+import { isUndefined } from "./domain.js";
 import { prepare } from "./prepare.js";
 import * as Real from "./reals/real.js";
 

@@ -1,6 +1,8 @@
+import { domainConditions } from "../../calculus/domain.js";
 import { difference } from "../../expr.js";
 import * as Value from "../../numbers/value.js";
 import { attempt, giveUp } from "../../outcome.js";
+import { attemptBriefly } from "../budget.js";
 import { lettersOf, readChecked, readEach } from "../readInputs.js";
 import { compareValues } from "../values.js";
 import { describeSet } from "../zeros/describe.js";
@@ -9,7 +11,8 @@ import { compareDomains, haveSameDemands } from "./domains.js";
 import { isIdentity } from "./identity.js";
 import { cutsOf, pointsAlongAxes, samplePoints, survey } from "./samples.js";
 
-const IDENTITY_STEPS = 500_000;
+const IDENTITY_STEPS = 150_000;
+const AXES_STEPS = 100_000;
 const STEPS_PER_POINT = 20_000;
 
 /** { point, values, kind }; the kind is missing if nothing could be decided. */
@@ -23,9 +26,15 @@ const tryPoint = (sides, point) =>
 
 /** Returns a search for the first point of a kind, which tries each point once. */
 const pointFinder = (sides, names) => {
+  const cuts = () => sides.flatMap(cutsOf);
   const sources = [
     () => samplePoints(names),
-    () => attempt(() => pointsAlongAxes(sides.flatMap(cutsOf), names)),
+    () =>
+      attempt(
+        () => cuts().flatMap((it) => pointsAlongAxes([it], names, 1)),
+        AXES_STEPS,
+      ),
+    () => attempt(() => pointsAlongAxes(cuts(), names, 2), AXES_STEPS),
   ];
   const tried = [];
   const waiting = [];
@@ -50,7 +59,11 @@ const counterexampleInCells = (sides, name) => {
     sample.value ? tryPoint(sides, { [name]: sample.value }) : {},
   );
   const found = tried.find(({ kind }) => kind === "apart");
-  const isSettled = isExhaustive && tried.every(({ kind }) => kind);
+  const isScattered = sides
+    .flatMap(domainConditions)
+    .some((it) => it.isPartial);
+  const isSettled =
+    isExhaustive && !isScattered && tried.every(({ kind }) => kind);
   return found || isSettled ? found : giveUp();
 };
 
@@ -103,7 +116,7 @@ const judge = (sides, names, options) => {
  * { name, points, intervals }, or else with an example if there is one.
  */
 export const compare = (left, right, options) =>
-  attempt(() => {
+  attemptBriefly(() => {
     const sides = readEach([left, right], (input) =>
       readChecked(input, options),
     );

@@ -13,11 +13,11 @@ import {
   isPlainlyNonZero,
   termwiseSign,
 } from "../symbolic/signs.js";
+import { joinCells } from "../zeros/cells.js";
 import { holdsAt } from "../zeros/points.js";
-import { joinCells } from "../zeros/zeroSet.js";
 import { survey } from "./samples.js";
 
-const DEMAND_STEPS = 200_000;
+const DEMAND_STEPS = 50_000;
 
 /** One condition as plain demands { isSign, fraction }: not negative, or else not zero. */
 const demandsOf = (ring, { expr, relation }) => {

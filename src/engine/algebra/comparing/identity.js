@@ -1,11 +1,12 @@
 import { domainConditions } from "../../calculus/domain.js";
 import { signOrGiveUp } from "../../numbers/operations/arithmetic.js";
 import { canonicalRing } from "../symbolic/canonical.js";
+import { fromPolynomial } from "../symbolic/fraction.js";
 import { splitFraction } from "../symbolic/functions.js";
+import { mergePowers } from "../symbolic/powers.js";
 import { applyRules, simplify } from "../symbolic/relations.js";
 import { toFraction } from "../symbolic/ring.js";
 import { proven } from "../symbolic/sparse.js";
-import { fromPolynomial } from "../symbolic/fraction.js";
 import { linearise, splitPhases } from "../symbolic/waves.js";
 
 /** Where √x or ln x is defined, |x| is x. */
@@ -23,6 +24,6 @@ export const isIdentity = (expr, names) => {
   const ring = canonicalRing(names, { splitsRoots: true });
   for (const condition of domainConditions(expr)) learnSign(ring, condition);
   const { top } = simplify(ring, fromPolynomial(toFraction(ring, expr).top));
-  const rules = [linearise, splitPhases];
+  const rules = [mergePowers, linearise, splitPhases];
   return proven(applyRules(ring, fromPolynomial(top), rules).top).length === 0;
 };

@@ -7,7 +7,7 @@ import { ratioValue } from "../values.js";
 import { periodOf } from "../zeros/periods.js";
 import { cellsOf, NEAR_ZERO } from "../zeros/zeroSet.js";
 
-const SURVEY_STEPS = 100_000;
+const SURVEY_STEPS = 50_000;
 
 // The ones that a pupil would try come first.
 const NUMBERS = [
@@ -52,12 +52,12 @@ export const survey = (exprs, name) => {
   };
 };
 
-/** A point in every cell of `exprs` along one letter at a time, the others being fixed. */
-export const pointsAlongAxes = (exprs, names) =>
+/** A point in every cell of `exprs` along one letter at a time, the others counting up from `firstFixed`. */
+export const pointsAlongAxes = (exprs, names, firstFixed) =>
   names.flatMap((name) => {
     const others = names.filter((other) => other !== name);
-    const fixed = pointFrom(others, (i) => ratioValue(i + 2));
-    const trees = pointFrom(others, (i) => Expr.integer(i + 2));
+    const fixed = pointFrom(others, (i) => ratioValue(firstFixed + i));
+    const trees = pointFrom(others, (i) => Expr.integer(firstFixed + i));
     return survey(
       exprs.map((expr) => Expr.substitute(expr, trees)),
       name,

@@ -1,6 +1,7 @@
 // Factors modulo a small prime, lifts the factors to a modulus that exceeds
 // every possible coefficient, and multiplies them back into whole factors.
 import * as Integer from "../../numbers/integer.js";
+import { primesUpTo } from "../../numbers/primes.js";
 import { giveUp, spend } from "../../outcome.js";
 import { recombine } from "../recombine.js";
 import * as Modular from "./modular.js";
@@ -11,13 +12,7 @@ const { add, degree, lead, multiply, subtract } = Polynomial;
 const MAX_DEGREE = 72;
 const PRIMES_COMPARED = 3;
 const FEW_FACTORS = 4;
-
-const nextPrime = (after) => {
-  const candidate = after + 2;
-  for (let divisor = 3; divisor * divisor <= candidate; divisor += 2)
-    if (candidate % divisor === 0) return nextPrime(candidate);
-  return candidate;
-};
+const ODD_PRIMES = primesUpTo(1000).slice(1);
 
 /** The factors of `p` modulo `prime`, unless it loses its degree or gains a square there. */
 const imageModulo = (p, prime) => {
@@ -33,12 +28,14 @@ const imageModulo = (p, prime) => {
 
 const bestImage = (p) => {
   let best;
-  for (let prime = 3, tried = 0; ; prime = nextPrime(prime)) {
+  let tried = 0;
+  for (const prime of ODD_PRIMES) {
     const image = imageModulo(p, prime);
     if (!image) continue;
     if (!best || image.count < best.count) best = image;
-    if (best.count <= FEW_FACTORS || ++tried === PRIMES_COMPARED) return best;
+    if (best.count <= FEW_FACTORS || ++tried === PRIMES_COMPARED) break;
   }
+  return best ?? giveUp();
 };
 
 /** Hensel's step: from p = gh and sg + th = 1 to the same modulo the square. */

@@ -1,5 +1,6 @@
 // Brings a system down to chains of assignments [{ name, value }], in which each
 // value is a tree in the unknowns that come later or stay free.
+import { ifDefined } from "../../calculus/domain.js";
 import * as Expr from "../../expr.js";
 import * as Value from "../../numbers/value.js";
 import { giveUp } from "../../outcome.js";
@@ -11,7 +12,6 @@ import { isPlainlyNonZero } from "../symbolic/signs.js";
 import * as Sparse from "../symbolic/sparse.js";
 import { writePolynomial } from "../symbolic/write.js";
 import { isZero } from "../values.js";
-import { ifDefined } from "../zeros/points.js";
 import * as Steps from "./steps.js";
 
 const FIELD = { ...Value, isZero };

@@ -21,7 +21,8 @@ const isMember = ({ value }, { offset, period }) =>
     ?.denominator === 1;
 
 const describe = (found, name, options) => {
-  if (!found.isComplete || found.families.some(({ tails }) => tails)) giveUp();
+  if (!found.isComplete || found.families.some(({ limits }) => limits))
+    giveUp();
   const families = found.families.length ? mergeFamilies(found.families) : [];
   const lone = found.points.filter(
     (point) => !families.some((family) => isMember(point, family)),

@@ -1,6 +1,7 @@
 import { contains, difference } from "../../expr.js";
 import { isDecimal } from "../../numbers/fromExpr.js";
-import { attempt, fail } from "../../outcome.js";
+import { fail } from "../../outcome.js";
+import { attemptBriefly } from "../budget.js";
 import { lettersOf, readChecked, readEach } from "../readInputs.js";
 import { solveSingle } from "./single.js";
 import { solveSystem } from "./system.js";
@@ -21,7 +22,7 @@ const readEquation = (input, options) => {
  * many that cannot all be described, the three lists are empty.
  */
 export const solve = (inputs, options) =>
-  attempt(() => {
+  attemptBriefly(() => {
     const exprs = readEach(inputs, (input) => readEquation(input, options));
     const names = lettersOf(exprs);
     if (names.length === 0) fail("syntax", { reason: "needsUnknown" });

@@ -1,3 +1,4 @@
+import { spentSoFar } from "../../outcome.js";
 import { RADIANS, solved } from "../testing/answers.js";
 import { solve } from "./solve.js";
 
@@ -15,6 +16,12 @@ describe("polynomials", () =>
     ["x^3-3x^2+3x=3", "x=1+∛2"],
     ["x^2-(π+1)x+π=0", "x=1 or x=π"],
     ["x^3-√2*x^2-x+√2=0", "x=-1 or x=1 or x=√2"],
+    ["x^3+x=3√2", "x=√2"],
+    ["x^3-3x=√2", "x=-√2 or x=(√2-√6)/2 or x=(√2+√6)/2"],
+    [
+      "x^4-3x^3+x^2-3x+1=0",
+      "x=3/4+√13/4-√(6+6√13)/4 or x=3/4+√13/4+√(6+6√13)/4",
+    ],
     ["x^500+x^250=2", "x=-1 or x=1"],
     ["0x=0", "many (..)"],
   ]));
@@ -33,6 +40,8 @@ describe("roots and absolute values", () =>
     ["√(x+1)+√(x+6)=√(4x+13)", "x=3"],
     ["√(x+√x)=2", "x=(9-√17)/2"],
     ["√x=2-x^2", "x=1"],
+    ["√x=x^3-62", "x=4"],
+    ["√(x+1)+√(x+6)+√(x+13)=9", "x=3"],
     ["√x+∛x=2", "x=1"],
     ["∛(x+7)-∛x=1", "x=-8 or x=1"],
     ["x^1.5=-8", "none"],
@@ -40,6 +49,9 @@ describe("roots and absolute values", () =>
     ["√(x^2)=x", "many [0..)"],
     ["√(x+3-4√(x-1))+√(x+8-6√(x-1))=1", "many [5..10]"],
     ["|x-1|+|x+1|=2", "many [-1..1]"],
+    ["|x-1|+|x-2|+|x-3|=|x-10|", "x=-2 or x=4"],
+    ["|x^2-2|+|x^3-x-1|=x^3+x^2-x-3", "many [√2..)"],
+    ["|x|+|x-x|=1", "x=-1 or x=1"],
     ["|x-1|=|2x+3|", "x=-4 or x=-2/3"],
   ]));
 
@@ -54,9 +66,20 @@ describe("exponentials and logarithms", () =>
     ["log(x,2)+log(2,x)=5/2", "x=√2 or x=4"],
     ["log(x+2,x)=2", "x=2"],
     ["log(9-2^x,2)=3-x", "x=0 or x=3"],
-    ["x^(ln(x))=e^4", "x=1/e^2 or x=e^2"],
     ["ln(x)=ln(-x)", "none"],
     ["ln(x^2)=2ln(x)", "many (0..)"],
+  ]));
+
+describe("the unknown in the base and the exponent", () =>
+  table([
+    ["x^(ln(x))=e^4", "x=1/e^2 or x=e^2"],
+    ["x^(log(x))=100x", "x=1/10 or x=100"],
+    ["2^(ln(x))=x^2", "x=1"],
+    ["x^√2=x", "x=0 or x=1"],
+    ["x^(√x)=(√x)^x", "x=1 or x=4"],
+    ["x^x=x", "x=-1 or x=1"],
+    ["x^x=-x", "none"],
+    ["(x^2-5x+5)^(x^2-9x+20)=1", "x=1 or x=2 or x=3 or x=4 or x=5"],
   ]));
 
 describe("waves", () => {
@@ -70,6 +93,11 @@ describe("waves", () => {
     ["tan(x)*cos(x)=1", "none"],
     ["sin(x)+cos(x)=2", "none"],
     ["atan(x)=2", "none"],
+    ["asin(x)=acos(x)", "x=√2/2"],
+    ["sin(cos(x))=0", "many x=π/2+πk"],
+    ["cos(sin(x))=0", "none"],
+    ["sin(x)/√(4-x^2)=0", "x=0"],
+    ["√(x-1)*√(10-x)*sin(x)=0", "x=1 or x=π or x=2π or x=3π or x=10"],
     ["sin(x)/x=0", "many"],
     ["|sin(x)|=sin(x)", "many"],
   ]);
@@ -108,10 +136,27 @@ describe("a list that may be incomplete is not given", () =>
       "x*(x-cos(x))=0",
       "y=x^3 & y=x+1",
       "x!=6",
+      "x^x=4",
+      "(x/|x|)^x=1",
       "x^2+y^2=0",
       "x^3+y^3=4 & x^2+y^2=3",
     ].map((text) => [text, "unknown"]),
   ));
+
+test("a sum of many absolute values is solved stretch by stretch", () => {
+  const terms = Array.from({ length: 30 }, (_, i) => `abs(x-${i})`);
+  expect(solved(`${terms.join("+")}=225`)).toBe("many [14..15]");
+  expect(solved(`${terms.join("+")}=495`)).toBe("x=-2 or x=31");
+});
+
+test.each(["sin(500x)=cos(3x)+1/2", "(x+1)^60=x+3"])(
+  "%s is given up on within a key press's budget",
+  (text) => {
+    const before = spentSoFar();
+    expect(solved(text)).toBe("unknown");
+    expect(spentSoFar() - before).toBeLessThan(310_000);
+  },
+);
 
 describe("huge input ends", () =>
   table([

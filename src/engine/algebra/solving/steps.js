@@ -5,15 +5,15 @@ import * as Expr from "../../expr.js";
 import * as Value from "../../numbers/value.js";
 import { attempt } from "../../outcome.js";
 import { lettersOf } from "../readInputs.js";
+import { replaceTrees } from "../replaceTrees.js";
 import { factorSparse } from "../symbolic/factorSparse.js";
 import * as Fraction from "../symbolic/fraction.js";
 import { kernelsOf } from "../symbolic/ring.js";
 import * as Sparse from "../symbolic/sparse.js";
 import { writeFraction, writePolynomial } from "../symbolic/write.js";
 import { exactZeros } from "../zeros/exactZeros.js";
-import { replaceTree } from "../zeros/search.js";
 
-const STEPS_PER_TRY = 200_000;
+const STEPS_PER_TRY = 100_000;
 
 const lettersIn = (ring, p) =>
   lettersOf(kernelsOf(ring, p).map(({ expr }) => expr));
@@ -74,11 +74,9 @@ export const undoFunction = (ring, row) => {
   if (!argument || others.length) return undefined;
   const inner = writeFraction(ring, argument);
   const [name] = lettersOf([expr]);
-  const outer = replaceTree(
-    writePolynomial(ring, row),
-    inner,
-    Expr.variable(name),
-  );
+  const outer = replaceTrees(writePolynomial(ring, row), [
+    [inner, Expr.variable(name)],
+  ]);
   return allZeros(outer, name)?.map((zero) => ({
     equations: [Expr.difference(inner, zero)],
   }));

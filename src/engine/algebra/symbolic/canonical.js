@@ -1,29 +1,15 @@
 // The ring that knows the laws of roots, logarithms, powers and angles.
 import { isConstant } from "../../calculus/guards.js";
 import * as Expr from "../../expr.js";
-import { ln, signOrGiveUp } from "../../numbers/operations/arithmetic.js";
 import * as Value from "../../numbers/value.js";
+import { QUARTER_TURN } from "../values.js";
 import * as Fraction from "./fraction.js";
-import {
-  absOf,
-  exponentialOf,
-  lnOfSize,
-  rationalPowerOf,
-} from "./functions.js";
+import { absOf, lnOfSize } from "./functions.js";
+import { powerOf } from "./powers.js";
 import { simplify } from "./relations.js";
 import { createRing, opaque, toFraction } from "./ring.js";
-import { waveOf } from "./waves.js";
+import { inverseWaveOf, waveOf } from "./waves.js";
 import { writeFraction } from "./write.js";
-
-const powerOf = (ring, base, exponent) => {
-  const times = Fraction.asConstant(exponent);
-  const ratio = times && Value.asRational(times);
-  if (ratio) return rationalPowerOf(ring, base, ratio);
-  const fixed = Fraction.asConstant(base);
-  return fixed && signOrGiveUp(fixed) > 0
-    ? exponentialOf(ring, Fraction.scale(exponent, ln(fixed)))
-    : undefined;
-};
 
 const RULES = {
   abs: absOf,
@@ -37,6 +23,13 @@ const RULES = {
   cos: (ring, angle) => waveOf(ring, "cos", angle),
   tan: (ring, angle) =>
     Fraction.divide(waveOf(ring, "sin", angle), waveOf(ring, "cos", angle)),
+  asin: (ring, u) => inverseWaveOf(ring, "asin", u),
+  acos: (ring, u) =>
+    Fraction.subtract(
+      Fraction.constant(QUARTER_TURN),
+      inverseWaveOf(ring, "asin", u),
+    ),
+  atan: (ring, u) => inverseWaveOf(ring, "atan", u),
 };
 
 const convert = (ring, expr) => {

@@ -117,19 +117,23 @@ export const rationalPowerOf = (ring, f, { numerator, denominator }) => {
   return scale(Fraction.product(roots), index % 2 ? constant : size);
 };
 
-/** The kernels' logarithms share the base `ring.logBase`, a tree. */
-const lnOfBase = (ring) => Arithmetic.ln(Value.fromExpr(ring.logBase));
+/** The kernels' logarithms share one base, a tree: that of the first one met. */
+const logBaseOf = (ring) => (ring.logBase ??= Expr.E);
+
+const lnOfBase = (ring) => Arithmetic.ln(Value.fromExpr(logBaseOf(ring)));
 
 const lnOfFactor = (ring, p) => {
   const inner = loneKernel(ring, p);
   if (inner?.type === "exponential") return inner.argument;
+  if (inner?.type === "power")
+    return Fraction.multiply(inner.exponent, lnOfSize(ring, inner.base));
   if (inner?.type === "abs" || inner?.type === "root")
     return Fraction.scale(
       lnOfSize(ring, inner.argument),
       ratioValue(1, inner.index),
     );
   const kernel = { type: "log", argument: fromPolynomial(p) };
-  const write = (u) => Expr.node("log", Expr.node("abs", u), ring.logBase);
+  const write = (u) => Expr.node("log", Expr.node("abs", u), logBaseOf(ring));
   return Fraction.scale(
     fromKernel(functionKernel(ring, kernel, write)),
     lnOfBase(ring),

@@ -6,7 +6,7 @@ import * as Sparse from "./sparse.js";
 
 const MAX_SEARCHED_DEGREE = 12;
 
-const isNeverNegative = ({ type, index }) =>
+export const isNeverNegative = ({ type, index }) =>
   type === "exponential" ||
   type === "abs" ||
   (type === "root" && index % 2 === 0);

@@ -69,7 +69,7 @@ export const byDescendingPowers = (a, b) => {
 
 /** From terms in any order, with like terms still apart. */
 export const collect = (terms) => {
-  spend(terms.length);
+  spend(2 * terms.length);
   const totals = new Map();
   for (const term of terms) {
     const { powers } = term;

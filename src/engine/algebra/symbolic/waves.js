@@ -1,12 +1,13 @@
 // Polynomials in sines and cosines.
 import * as Expr from "../../expr.js";
 import { cos, sin } from "../../numbers/operations/angles.js";
+import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
 import { ratioValue } from "../values.js";
 import * as Fraction from "./fraction.js";
-import { functionKernel } from "./functions.js";
+import { functionKernel, rationalPowerOf } from "./functions.js";
 import { indexesOfType, termWithout } from "./relations.js";
-import { fromKernel } from "./ring.js";
+import { fromKernel, loneKernel } from "./ring.js";
 import * as Sparse from "./sparse.js";
 
 const HALF = ratioValue(1, 2);
@@ -16,13 +17,36 @@ export const wavesIn = (ring, p) => indexesOfType(ring, p, "sin", "cos");
 export const waveKernel = (ring, type, argument) =>
   functionKernel(ring, { type, argument }, (u) => Expr.node(type, u));
 
+/** `type` is "asin" or "atan", and `u` is not constant. */
+export const inverseWaveOf = (ring, type, u) =>
+  Fraction.leadSign(u) > 0
+    ? fromKernel(waveKernel(ring, type, u))
+    : Fraction.negate(inverseWaveOf(ring, type, Fraction.negate(u)));
+
+/** From the sides of the right-angled triangle that has this angle. */
+const waveOfInverse = (ring, type, { type: inverse, argument }) => {
+  const rootOf = (combine) =>
+    rationalPowerOf(
+      ring,
+      combine(Fraction.ONE, Fraction.power(argument, 2)),
+      Rational.HALF,
+    );
+  if (inverse === "asin")
+    return type === "sin" ? argument : rootOf(Fraction.subtract);
+  const side = type === "sin" ? argument : Fraction.ONE;
+  return Fraction.divide(side, rootOf(Fraction.add));
+};
+
 /** The sine or cosine of a fraction, by its `type`. */
 export const waveOf = (ring, type, angle) => {
   const fixed = Fraction.asConstant(angle);
   if (fixed) return Fraction.constant((type === "sin" ? sin : cos)(fixed));
   const isForward = Fraction.leadSign(angle) > 0;
   const forward = isForward ? angle : Fraction.negate(angle);
-  const wave = fromKernel(waveKernel(ring, type, forward));
+  const inner = Fraction.isPolynomial(forward) && loneKernel(ring, forward.top);
+  const wave = ["asin", "atan"].includes(inner?.type)
+    ? waveOfInverse(ring, type, inner)
+    : fromKernel(waveKernel(ring, type, forward));
   return isForward || type === "cos" ? wave : Fraction.negate(wave);
 };
 

@@ -1,8 +1,10 @@
+import { isWave } from "../../calculus/guards.js";
 import * as Integer from "../../numbers/integer.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
 import { compareRootTo } from "../integer/root.js";
 import { trim } from "../integer/polynomial.js";
+import { isNeverNegative } from "../symbolic/signs.js";
 import * as Sparse from "../symbolic/sparse.js";
 import { raised, writePolynomial } from "../symbolic/write.js";
 import { UNKNOWN } from "./pieces.js";
@@ -13,13 +15,10 @@ export const zerosOfPolynomial = (search, ring, p) =>
   search.preimage(writePolynomial(ring, p), Value.ZERO);
 
 /** Whether kernel^stride never takes the value of this irrational root. */
-const isOutOfReach = ({ type, index }, stride, root) => {
+const isOutOfReach = (kernel, stride, root) => {
   const isBelow = (whole) => compareRootTo(root, Rational.of(whole)) < 0;
-  const isWave = type === "sin" || type === "cos";
-  if (isWave && (isBelow(-1) || !isBelow(1))) return true;
-  const isNeverNegative =
-    stride % 2 === 0 || type === "exponential" || index % 2 === 0;
-  return isNeverNegative && isBelow(0);
+  if (isWave(kernel) && (isBelow(-1) || !isBelow(1))) return true;
+  return (stride % 2 === 0 || isNeverNegative(kernel)) && isBelow(0);
 };
 
 /** The zeros of a polynomial in one kernel, in which that kernel is the unknown. */

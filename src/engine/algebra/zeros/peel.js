@@ -1,18 +1,12 @@
 // Undoes the outermost operation: sin u = 1/2 becomes u = π/6 + 2kπ, and so on.
 // A rule gives pieces, or nothing if the unknown occurs in several operands.
-import { domainConditions } from "../../calculus/domain.js";
 import { prepare } from "../../calculus/prepare.js";
 import { around } from "../../calculus/reals/interval.js";
 import { compileRange } from "../../calculus/reals/range.js";
 import * as Expr from "../../expr.js";
 import * as Integer from "../../numbers/integer.js";
 import * as Angles from "../../numbers/operations/angles.js";
-import {
-  abs,
-  ln,
-  log,
-  signOrGiveUp,
-} from "../../numbers/operations/arithmetic.js";
+import { abs, log, signOrGiveUp } from "../../numbers/operations/arithmetic.js";
 import * as Value from "../../numbers/value.js";
 import { asLinear, scaleOf } from "../symbolic/ring.js";
 import {
@@ -23,6 +17,7 @@ import {
   QUARTER_TURN,
   ratioValue,
 } from "../values.js";
+import { zerosByLogarithms } from "./exponentials.js";
 import { membersWithin } from "./periods.js";
 import { at, EVERYWHERE, UNKNOWN } from "./pieces.js";
 
@@ -85,26 +80,16 @@ const ofFixedPower = (search, base, exponent, target) => {
   ]);
 };
 
-/** In x^(log x) the exponent keeps the base positive, so logarithms may be taken. */
-const ofTower = (search, base, exponent, target) => {
-  const isPositive = domainConditions(exponent).some(
-    ({ expr, relation, isPartial }) =>
-      relation === "positive" && !isPartial && Expr.isSameTree(expr, base),
-  );
-  if (!isPositive) return [UNKNOWN];
-  return signOrGiveUp(target) > 0
-    ? search.preimage(
-        Expr.product([exponent, Expr.node("ln", base)]),
-        ln(target),
-      )
-    : [];
-};
-
 const ofPower = (search, [base, exponent], target) => {
   if (!varies(search, exponent))
     return ofFixedPower(search, base, fromExpr(exponent), target);
   if (isZero(target)) return search.preimage(base, ZERO);
-  if (varies(search, base)) return ofTower(search, base, exponent, target);
+  if (varies(search, base))
+    return zerosByLogarithms(
+      search,
+      Expr.power(base, exponent),
+      Value.toExpr(target),
+    );
   const below = fromExpr(base);
   if (signOrGiveUp(below) <= 0) return [UNKNOWN];
   if (compareValues(below, ONE) === 0) return whenEqual(target, ONE);
@@ -125,12 +110,15 @@ const ofLog = (search, [operand, base], target) => {
   return isZero(target) ? search.preimage(operand, ONE) : undefined;
 };
 
-/** In a window, an angle such as x² passes only so many members of `family`. */
+const WHOLE_LINE = around(-Infinity, Infinity);
+
+/** A bounded angle, such as cos x or x² in a window, passes only so many members of `family`. */
 const ofCurvedAngle = (search, angle, family) => {
-  if (!search.window) return [UNKNOWN];
-  const { from, to } = search.window;
+  const { window } = search;
   const { low, high } = compileRange(prepare(angle))(
-    around(Value.toNumber(from), Value.toNumber(to)),
+    window
+      ? around(Value.toNumber(window.from), Value.toNumber(window.to))
+      : WHOLE_LINE,
   );
   if (!(high - low < MAX_SWEEP)) return [UNKNOWN];
   const ends = [Math.floor(low), Math.ceil(high)].map((end) => ratioValue(end));

@@ -1,19 +1,20 @@
 // Solutions are gathered as a list of pieces, each one of:
 //   { point }            see points.js
-//   { offset, period }   offset + k·period for every whole k; with `tails`, only
-//                        known to hold far enough out on those sides (−1, 1)
+//   { offset, period }   offset + k·period for every whole k; with `limits`, only
+//                        the infinitely many that meet those conditions
 //   { conditions }       every x that meets them all
 //   UNKNOWN              there may be more
 // Pieces may reach outside the domain, which is applied last.
 import { allows } from "../../calculus/guards.js";
 import { dependsOn } from "../../expr.js";
 import * as Integer from "../../numbers/integer.js";
+import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
 import { attempt } from "../../outcome.js";
 import { degree, lead } from "../integer/polynomial.js";
 import { toRationalFunction } from "../rationalFunction.js";
 import { commonPeriod, membersWithin, periodOf } from "./periods.js";
-import { holdsAt } from "./points.js";
+import { boundsOf, holdsAt, rootPoints } from "./points.js";
 
 export const UNKNOWN = {};
 export const EVERYWHERE = { conditions: [] };
@@ -33,13 +34,31 @@ const signFarOut = ({ numerator, denominator }, side) =>
     : Integer.sign(lead(numerator)) *
       side ** (degree(numerator) + degree(denominator));
 
-const restrictTails = (family, condition, name) => {
+/** The members that meet all `limits`, which change sign only near zero and fail far out. */
+const membersMeeting = (family, limits, name) => {
+  const ends = limits
+    .flatMap(({ ratio }) => [ratio.numerator, ...ratio.excluded])
+    .flatMap(rootPoints)
+    .flatMap((point) => boundsOf(point))
+    .sort(Rational.compare)
+    .map(Value.fromRational);
+  if (ends.length === 0) return [];
+  return membersWithin(family, ends[0], ends[ends.length - 1])
+    .filter((value) => limits.every((it) => holdsAt(it, name, { value })))
+    .map(at);
+};
+
+const restrictByRatio = (family, condition, name) => {
   const ratio = toRationalFunction(condition.expr, name);
   if (!ratio || ratio.excluded.some((p) => p.length === 0)) return [UNKNOWN];
-  const tails = (family.tails ?? [-1, 1]).filter((side) =>
-    allows(condition, signFarOut(ratio, side)),
+  const limits = [...(family.limits ?? []), { ...condition, ratio }];
+  const isEndless = [-1, 1].some((side) =>
+    limits.every((it) => allows(it, signFarOut(it.ratio, side))),
   );
-  return [tails.length ? { ...family, tails } : UNKNOWN];
+  if (isEndless) return [{ ...family, limits }];
+  return limits.some(({ isPartial }) => isPartial)
+    ? [UNKNOWN]
+    : membersMeeting(family, limits, name);
 };
 
 const restrictFamily = (family, condition, name) => {
@@ -47,7 +66,7 @@ const restrictFamily = (family, condition, name) => {
     ? periodOf(condition.expr, name)
     : family.period;
   const period = own && commonPeriod([family.period, own]);
-  if (!period) return restrictTails(family, condition, name);
+  if (!period) return restrictByRatio(family, condition, name);
   return membersWithin(family, Value.ZERO, period, { isHalfOpen: true })
     .filter((value) => holdsAt(condition, name, { value }))
     .map((offset) => ({ ...family, offset, period }));

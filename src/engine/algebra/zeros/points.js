@@ -1,14 +1,24 @@
 // A point on the number line is { value, root }: a Value if it has a closed
 // form, a root from `realRoots` if it came from a polynomial, or both.
+import { ifDefined } from "../../calculus/domain.js";
 import { allows } from "../../calculus/guards.js";
+import { valueAt } from "../../calculus/local/atPoint.js";
+import { prepare } from "../../calculus/prepare.js";
+import { around } from "../../calculus/reals/interval.js";
+import * as Real from "../../calculus/reals/real.js";
 import { signOrGiveUp } from "../../numbers/operations/arithmetic.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
-import { attempt, giveUp } from "../../outcome.js";
+import { giveUp } from "../../outcome.js";
 import { closedForm, closedRoots } from "../closedForm.js";
 import { fromRationals } from "../integer/polynomial.js";
 import { realRoots } from "../integer/realRoots.js";
-import { compareRoots, rootBounds, signAtRoot } from "../integer/root.js";
+import {
+  compareRoots,
+  rootBounds,
+  rootToNumber,
+  signAtRoot,
+} from "../integer/root.js";
 import { toRationalFunction } from "../rationalFunction.js";
 import { compareValues, rationalRatio } from "../values.js";
 
@@ -25,14 +35,15 @@ export const polynomialPoints = (coefficients) => {
   return (closedRoots(coefficients) ?? giveUp()).map((value) => ({ value }));
 };
 
-const boundsOf = ({ value, root }, bits) => {
+/** Rationals [low, high] around a point. */
+export const boundsOf = ({ value, root }, bits = PRECISIONS[0]) => {
   if (root) return rootBounds(root, bits);
   const { low, high } = Value.enclose(value, bits);
   return [low, high];
 };
 
 /** { order, gap }: how two unequal points lie, and Rationals [low, high] between them. */
-const separate = (a, b) => {
+export const separate = (a, b) => {
   for (const bits of PRECISIONS) {
     const [[aLow, aHigh], [bLow, bHigh]] = [a, b].map((it) =>
       boundsOf(it, bits),
@@ -58,47 +69,23 @@ export const inOrder = (points) =>
     .sort(comparePoints)
     .filter((point, i, all) => i === 0 || comparePoints(all[i - 1], point));
 
-const wholeAbove = (ratio) => Rational.add(Rational.floor(ratio), Rational.ONE);
-
-const wholeBelow = (ratio) =>
-  Rational.negate(wholeAbove(Rational.negate(ratio)));
-
-const rationalBetween = (left, right) => {
-  if (!left)
-    return right ? wholeBelow(boundsOf(right, PRECISIONS[0])[0]) : Rational.ONE;
-  if (!right) return wholeAbove(boundsOf(left, PRECISIONS[0])[1]);
-  const [low, high] = separate(left, right).gap;
-  for (let grid = Rational.ONE; ; grid = Rational.add(grid, grid)) {
-    const next = Rational.divide(
-      wholeAbove(Rational.multiply(low, grid)),
-      grid,
-    );
-    if (Rational.compare(next, high) < 0) return next;
-  }
-};
-
-/** A simple point strictly between two others; a missing one is infinitely far. */
-export const pointBetween = (left, right) => ({
-  value: Value.fromRational(rationalBetween(left, right)),
-});
-
-/** What `work` returns, or undefined if it meets something that has no value. */
-export const ifDefined = (work) => {
-  const outcome = attempt(() => ({ result: work() }));
-  const isUndefined = ["domain", "divisionByZero"].includes(outcome.error);
-  return isUndefined ? undefined : (outcome.result ?? giveUp());
-};
-
 export const valueIfDefined = (expr, values) =>
   ifDefined(() => Value.fromExpr(expr, values));
+
+const signByInterval = (expr, root) => {
+  const x = Real.fromInterval(around(rootToNumber(root)));
+  const height = valueAt(prepare(expr), x);
+  return height ? height.sign || giveUp() : undefined;
+};
 
 const signAt = (expr, name, { value, root }) => {
   if (value) {
     const result = valueIfDefined(expr, { [name]: value });
     return result && signOrGiveUp(result);
   }
-  const { numerator, denominator, excluded } =
-    toRationalFunction(expr, name) ?? giveUp();
+  const fraction = toRationalFunction(expr, name);
+  if (!fraction) return signByInterval(expr, root);
+  const { numerator, denominator, excluded } = fraction;
   if (excluded.some((p) => signAtRoot(p, root) === 0)) return undefined;
   return signAtRoot(numerator, root) * signAtRoot(denominator, root);
 };

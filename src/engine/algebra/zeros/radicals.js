@@ -49,7 +49,9 @@ const inTermsOfRoot = (search, ring, p) => {
 
 export const zerosWithRoots = (search, ring, p) => {
   const substituted = inTermsOfRoot(search, ring, p);
-  if (substituted) return search.zerosIn(ring, substituted);
+  const pieces = substituted && search.zerosIn(ring, substituted);
+  // A root without a closed form can be ruled out only as a value of x itself.
+  if (pieces && !pieces.includes(UNKNOWN)) return pieces;
   const reduced = reducePowers(ring, p).top;
   if (reduced !== p) return search.zerosIn(ring, reduced);
 

@@ -14,44 +14,35 @@ import {
   mergeExponentials,
   unifyRoots,
 } from "../symbolic/relations.js";
-import { createRing, kernelsOf, opaque, toFraction } from "../symbolic/ring.js";
+import { kernelsOf, toFraction } from "../symbolic/ring.js";
 import { isPlainlyNonZero } from "../symbolic/signs.js";
 import * as Sparse from "../symbolic/sparse.js";
 import { writePolynomial } from "../symbolic/write.js";
-import { zerosWithExponentials, zerosWithLogarithms } from "./exponentials.js";
+import { zerosWithBars } from "./bars.js";
+import {
+  zerosByLogarithms,
+  zerosWithExponentials,
+  zerosWithLogarithms,
+} from "./exponentials.js";
+import { zerosWithIrrationals } from "./irrationals.js";
 import { zerosInOneKernel, zerosOfPolynomial } from "./oneKernel.js";
 import { peel } from "./peel.js";
-import { EVERYWHERE, orUnknown, restrict, UNKNOWN } from "./pieces.js";
+import { EVERYWHERE, orUnknown, UNKNOWN } from "./pieces.js";
 import { rootPoints } from "./points.js";
 import { zerosWithRoots } from "./radicals.js";
 import { zerosWithWaves } from "./waves.js";
 
 // Past this degree it pays to look for a polynomial in a power of x first.
 const MAX_DIRECT_DEGREE = 24;
-const FACTOR_STEPS = 100_000;
+const FACTOR_STEPS = 50_000;
 const STEPS_PER_TREE = 30;
+const STEPS_PER_NODE = 3;
 
-const innermostAbs = (expr, name) => {
-  for (const arg of expr.args ?? []) {
-    const inner = innermostAbs(arg, name);
-    if (inner) return inner;
-  }
-  return expr.type === "abs" && Expr.dependsOn(expr, name) ? expr : undefined;
-};
-
-export const replaceTree = (expr, part, replacement) =>
-  Expr.isSameTree(expr, part)
-    ? replacement
-    : Expr.mapArgs(expr, (arg) => replaceTree(arg, part, replacement));
-
-const zerosBySign = (search, expr, bars) =>
-  [bars.args[0], Expr.negate(bars.args[0])].flatMap((size) =>
-    restrict(
-      search.preimage(replaceTree(expr, bars, size), Value.ZERO),
-      { expr: size, relation: "nonNegative" },
-      search.name,
-    ),
-  );
+/** x^x and 2^(ln x) are; eˣ beside x is not. */
+const isUndoneByLogarithm = (ring, { type, argument }) =>
+  type === "power" ||
+  (type === "exponential" &&
+    indexesOfType(ring, argument.top, "log").length > 0);
 
 /** `p` is irreducible as far as is known, and has several kernels. */
 const zerosByKind = (search, ring, p) => {
@@ -62,6 +53,10 @@ const zerosByKind = (search, ring, p) => {
     indexesOfType(ring, argument.top, "exponential").length > 0;
   const areAll = (wanted) => types.every((type) => type === wanted);
   if (types.includes("abs")) return zerosOfPolynomial(search, ring, p);
+  if (p.length === 2 && kernels.some((it) => isUndoneByLogarithm(ring, it))) {
+    const [left, right] = p.map((term) => writePolynomial(ring, [term]));
+    return zerosByLogarithms(search, left, Expr.negate(right));
+  }
   if (types.includes("root")) return zerosWithRoots(search, ring, p);
   if (areAll("exponential")) return zerosWithExponentials(search, ring, p);
   if (areAll("log") || kernels.some(isLogOfExponential))
@@ -91,39 +86,21 @@ const zerosIn = (search, ring, polynomial) => {
   );
 };
 
-/** x³ − √2x² − x + √2 factors once √2 is taken for a letter. */
-const zerosByGrouping = (search, source, p) => {
-  const ring = createRing([search.name], opaque, { keepsIrrationals: true });
-  const { top } = toFraction(ring, writePolynomial(source, p));
-  const factors = factorSparse(top, FACTOR_STEPS).factors.filter(
-    ({ polynomial }) =>
-      kernelsOf(ring, polynomial).some(({ expr }) =>
-        Expr.dependsOn(expr, search.name),
-      ),
-  );
-  return (
-    factors.length > 1 &&
-    factors.flatMap(({ polynomial }) =>
-      zerosOfPolynomial(search, ring, polynomial),
-    )
-  );
-};
-
 const zerosOfMixture = (search, expr) => {
   const { name } = search;
   const numerator = toRationalFunction(expr, name)?.numerator;
   if (numerator?.length === 0) return [EVERYWHERE];
   if (numerator && degree(numerator) <= MAX_DIRECT_DEGREE)
     return rootPoints(numerator).map((point) => ({ point }));
-  const bars = innermostAbs(expr, name);
-  if (bars) return zerosBySign(search, expr, bars);
+  const bySign = zerosWithBars(search, expr);
+  if (bySign) return bySign;
   const ring = canonicalRing([name]);
   const { top } = toFraction(ring, expr);
   const pieces = zerosIn(search, ring, top);
   const mayHideFactors =
     pieces.includes(UNKNOWN) &&
     top.some(({ coefficient }) => !Value.asRational(coefficient));
-  return (mayHideFactors && zerosByGrouping(search, ring, top)) || pieces;
+  return (mayHideFactors && zerosWithIrrationals(search, ring, top)) || pieces;
 };
 
 /**
@@ -137,7 +114,7 @@ export const searchZeros = (expr, name, window) => {
     zerosIn: (ring, p) => zerosIn(search, ring, p),
     preimage: (part, target) =>
       orUnknown(() => {
-        spend(STEPS_PER_TREE);
+        spend(STEPS_PER_TREE + STEPS_PER_NODE * Expr.sizeOf(part));
         return (
           peel(search, part, target) ??
           zerosOfMixture(search, Expr.difference(part, Value.toExpr(target)))

@@ -4,14 +4,9 @@ import { dependsOn } from "../../expr.js";
 import { quickSign } from "../../numbers/canonical/enclose.js";
 import { attempt, giveUp } from "../../outcome.js";
 import { ratioValue } from "../values.js";
+import { cellsAround, joinCells } from "./cells.js";
 import { orUnknown, restrict, UNKNOWN } from "./pieces.js";
-import {
-  comparePoints,
-  holdsAt,
-  inOrder,
-  pointBetween,
-  valueIfDefined,
-} from "./points.js";
+import { comparePoints, holdsAt, inOrder, valueIfDefined } from "./points.js";
 import { searchZeros } from "./search.js";
 
 export const NEAR_ZERO = { from: ratioValue(-10), to: ratioValue(10) };
@@ -42,16 +37,6 @@ const withinDomain = (piece, expr, name) => {
   );
 };
 
-/** Alternately an open gap { from, to } and a { point }, each with a `sample` in it. */
-const cellsAround = (points, window) => {
-  const gap = (from, to) => ({ from, to, sample: pointBetween(from, to) });
-  const cells = points.flatMap((point, i) => [
-    ...(i > 0 || !window ? [gap(points[i - 1], point)] : []),
-    { point, sample: point },
-  ]);
-  return window ? cells : [...cells, gap(points[points.length - 1], undefined)];
-};
-
 /**
  * Cuts the line, or the window, into cells on which each of `exprs` keeps its
  * sign or stays undefined. They must include each other's domain conditions.
@@ -73,32 +58,6 @@ export const cellsOf = (exprs, name, window, extraPoints = []) => {
     inOrder([...cuts, ...extraPoints, ...endsOf(window)]),
     window,
   );
-};
-
-/** The cells that pass `test`, as lone points and stretches { from, to, hasFrom, hasTo }. */
-export const joinCells = (cells, test) => {
-  const runs = [];
-  let wasTaken = false;
-  for (const cell of cells) {
-    const isTaken = test(cell);
-    if (isTaken && wasTaken) runs[runs.length - 1].push(cell);
-    else if (isTaken) runs.push([cell]);
-    wasTaken = isTaken;
-  }
-  const isLone = (run) => run.length === 1 && run[0].point;
-  const toStretch = (run) => {
-    const [first, last] = [run[0], run[run.length - 1]];
-    return {
-      from: first.point ?? first.from,
-      to: last.point ?? last.to,
-      hasFrom: Boolean(first.point),
-      hasTo: Boolean(last.point),
-    };
-  };
-  return {
-    points: runs.filter(isLone).map(([{ point }]) => point),
-    stretches: runs.filter((run) => !isLone(run)).map(toStretch),
-  };
 };
 
 const resolveRegions = (regions, points, name, window) => {

@@ -8,6 +8,7 @@ import * as Value from "../../numbers/value.js";
 import { attempt, giveUp } from "../../outcome.js";
 import { X, minus, times } from "../build.js";
 import { differentiate } from "../differentiate.js";
+import { isWave } from "../guards.js";
 import { simplifyingDivisor } from "../products/divisor.js";
 import { factorise, isEvenRoot, withSameSign } from "../products/factorise.js";
 import * as Real from "../reals/real.js";
@@ -36,8 +37,6 @@ const rootsOfBase = (base, search) => {
   const isPolynomial = numerator?.length > 0 && excluded.length === 0;
   return isPolynomial ? rootsOf(numerator, search) : undefined;
 };
-
-export const isWave = ({ type }) => type === "sin" || type === "cos";
 
 const familyOf = ({ expr, inner }) => {
   if (inner || expr.type === "variable" || expr.type === "sum")

@@ -7,9 +7,9 @@ import { narrow } from "./narrow.js";
 import * as Point from "./point.js";
 
 const MAX_ROUNDS = 250;
-const GOOD_ENOUGH = 2 ** -40;
+const GOOD_ENOUGH = 2 ** -37;
 const EXACT_BITS = 52;
-const NARROWING_STEPS = 80_000;
+const NARROWING_STEPS = 50_000;
 const PROOF_STEPS = 20_000;
 
 /** Halves the number of floats in between, so that a zero at 1E-200 is found as fast as any. */

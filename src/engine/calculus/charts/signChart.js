@@ -16,7 +16,7 @@ const LEVELS_PER_DERIVATIVE = 3;
 const MANY_ZEROS = 200;
 // Once a search is too detailed to be complete, more zeros tell little.
 const FEW_ZEROS = 20;
-const STEPS_PER_CHART = 200_000;
+const STEPS_PER_CHART = 300_000;
 // Far from round, because zeros tend to lie at round numbers.
 const CUTS = [0.4721359549995794, 0.5857864376269049, 0.3678794411714423];
 

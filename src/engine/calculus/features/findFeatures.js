@@ -14,7 +14,7 @@ import {
   yInterceptOf,
 } from "./report.js";
 
-const STEPS_PER_STAGE = 250_000;
+const STEPS_PER_STAGE = 350_000;
 const STEPS_TO_REPORT = 500_000;
 const MAX_FEATURES = 1000;
 

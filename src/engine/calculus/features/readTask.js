@@ -3,7 +3,7 @@ import { readInput } from "../../notation/readInput.js";
 import * as Rational from "../../numbers/rational.js";
 import { attempt, fail } from "../../outcome.js";
 import { X } from "../build.js";
-import { isUndefined } from "../local/atPoint.js";
+import { isUndefined } from "../domain.js";
 import { prepare } from "../prepare.js";
 import * as Real from "../reals/real.js";
 

@@ -5,6 +5,7 @@ import * as Value from "../../numbers/value.js";
 import { attempt, fail, giveUp, spend } from "../../outcome.js";
 import { X } from "../build.js";
 import { atParameter, differentiate } from "../differentiate.js";
+import { ifDefined, isUndefined } from "../domain.js";
 import { allows, guardsOf, isConstant } from "../guards.js";
 import * as Real from "../reals/real.js";
 import { expandAt } from "./expand.js";
@@ -13,18 +14,9 @@ import * as Series from "./series.js";
 
 const STEPS_PER_NODE = 5;
 const SERIES_LENGTHS = [2, 4, 7, 12];
-const UNDEFINED = ["doesNotExist", "domain", "divisionByZero"];
 
 export const UP = { infinity: 1 };
 export const DOWN = { infinity: -1 };
-
-export const isUndefined = (outcome) => UNDEFINED.includes(outcome.error);
-
-/** What `work` returns, or null if it proves that there is no such thing. */
-const orNull = (work) => {
-  const outcome = attempt(() => ({ result: work() }));
-  return outcome.result ?? (isUndefined(outcome) ? null : giveUp());
-};
 
 const exactPower = (...reals) =>
   Real.fromValue(
@@ -105,7 +97,7 @@ const evaluate = (expr, point) => {
 export const inspect = (expr, point) => {
   // Each joint is asked about twice: for its zero and for its kind.
   if (point.inspected?.expr === expr) return point.inspected.result;
-  const result = orNull(() => evaluate(expr, point));
+  const result = ifDefined(() => evaluate(expr, point)) ?? null;
   if (!result || result.value.sign) point.inspected = { expr, result };
   return result;
 };

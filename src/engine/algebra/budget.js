@@ -1,0 +1,7 @@
+import { attempt } from "../outcome.js";
+
+// A third of a second on Hermes at most.
+const STEPS_PER_KEY_PRESS = 300_000;
+
+/** `attempt` for the calls that a screen makes at every key press. */
+export const attemptBriefly = (work) => attempt(work, STEPS_PER_KEY_PRESS);
