@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import * as v from "valibot";
 import {
   Heading,
   Icon,
@@ -15,13 +14,7 @@ import { useColours } from "../../theme.js";
 import { styles, THUMBNAIL_HEIGHT } from "./Formulas.style.js";
 import { FLAT_SHAPES, MODELS, SHAPES, SOLIDS } from "./shapes.js";
 import { Sheet } from "./Sheet.js";
-
-const schema = v.object({
-  shape: v.nullable(v.picklist(Object.keys(SHAPES))),
-  notation: v.picklist(["inLetters", "inWords"]),
-});
-
-const initialWork = { shape: null, notation: "inLetters" };
+import { initialWork, schema } from "./work.js";
 
 export const Formulas = () => (
   <ToolFrame

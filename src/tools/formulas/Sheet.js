@@ -18,6 +18,7 @@ import { useColours } from "../../theme.js";
 import { inWords } from "./inWords.js";
 import { equationOf, MODELS, SHAPES } from "./shapes.js";
 import { styles } from "./Sheet.style.js";
+import { NOTATIONS } from "./work.js";
 
 /** A letter's meaning, and its spoken name, which tells R from r. */
 const useWording = (shape) => {
@@ -95,7 +96,7 @@ export const Sheet = ({ shape, notation, onNotation, onClose }) => {
         hideLabel
         label={t("formulas.notation")}
         value={notation}
-        options={["inLetters", "inWords"].map((value) => ({
+        options={NOTATIONS.map((value) => ({
           value,
           label: t(`formulas.${value}`),
         }))}

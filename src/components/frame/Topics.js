@@ -1,0 +1,20 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { Choice } from "../controls/index.js";
+
+/** Sets `work.topic`. The tool's strings need `topic` and `topics.NAME`, which is also the command. */
+export const Topics = memo(function Topics({ toolId, topics, topic, setWork }) {
+  const { t } = useTranslation();
+  return (
+    <Choice
+      hideLabel
+      label={t(`${toolId}.topic`)}
+      value={topic}
+      options={topics.map((value) => {
+        const command = `${toolId}.topics.${value}`;
+        return { value, command, label: t(command) };
+      })}
+      onChange={(value) => setWork({ topic: value })}
+    />
+  );
+});
