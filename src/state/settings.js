@@ -22,7 +22,8 @@ const schema = v.object({
   preferences: v.fallback(v.record(v.string(), v.unknown()), {}),
 });
 
-export const useSettings = create(() => v.getFallbacks(schema));
+// Asking for the device's language is slow, and only a first launch needs it.
+export const useSettings = create(() => v.parse(schema, { language: "en" }));
 
 const apply = (settings) => {
   useSettings.setState(settings);
@@ -31,7 +32,7 @@ const apply = (settings) => {
 };
 
 export const loadSettings = async () =>
-  apply((await read("settings", schema)) ?? {});
+  apply((await read("settings", schema)) ?? v.getFallbacks(schema));
 
 export const changeSettings = (changes) => {
   apply(changes);

@@ -33,7 +33,13 @@ export const Button = ({ icon, primary, style, ...props }) => {
   );
 };
 
-export const IconButton = ({ icon, primary, style, ...props }) => {
+export const IconButton = ({
+  icon,
+  primary,
+  colour = primary ? "onBrand" : "text",
+  style,
+  ...props
+}) => {
   const label = useLabel(props);
   const { brand } = useColours();
 
@@ -43,7 +49,7 @@ export const IconButton = ({ icon, primary, style, ...props }) => {
       label={label}
       style={[styles.iconButton, primary && { backgroundColor: brand }, style]}
     >
-      <Icon name={icon} colour={primary ? "onBrand" : "text"} />
+      <Icon name={icon} colour={colour} />
     </Touchable>
   );
 };

@@ -75,7 +75,7 @@ export const Dialog = ({ title, onClose, children, ...props }) => {
                 ]}
               >
                 <View style={styles.dialogHeader}>
-                  <Heading style={styles.grow}>{title}</Heading>
+                  <Heading style={styles.dialogTitle}>{title}</Heading>
                   <IconButton
                     icon="close"
                     label={t("controls.close")}

@@ -5,7 +5,7 @@ import { ToastProvider, useToast } from "react-native-toast-notifications";
 import { announce } from "../../device/announce";
 import { copyText } from "../../device/clipboard.js";
 import { useColours } from "../../theme.js";
-import { Button } from "./Button.js";
+import { Button, IconButton } from "./Button.js";
 import { styles } from "./controls.style.js";
 import { Text } from "./Text.js";
 
@@ -103,22 +103,28 @@ const Toast = ({ text, data, onHide }) => {
     <View
       role="region"
       aria-label={t("controls.message")}
-      style={[styles.toast, look]}
+      style={[styles.toast, undo && styles.undoToast, look]}
     >
-      <Text colour="page" style={styles.shrink}>
+      <Text colour="page" style={undo ? styles.toastText : styles.shrink}>
         {text}
       </Text>
       {undo && (
-        <>
+        <View style={styles.toastButtons}>
           <Button
             command="frame.undo"
+            style={styles.shrink}
             onPress={() => {
               onHide();
               undo();
             }}
           />
-          <Button command="controls.close" onPress={onHide} />
-        </>
+          <IconButton
+            icon="close"
+            colour="page"
+            command="controls.close"
+            onPress={onHide}
+          />
+        </View>
       )}
     </View>
   );

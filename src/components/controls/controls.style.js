@@ -69,6 +69,7 @@ export const styles = StyleSheet.create({
   dialogRoom: { flex: 1, justifyContent: "center", alignItems: "center" },
   dialog: { ...box, width: "92%", maxWidth: COLUMN_WIDTH, maxHeight: "92%" },
   dialogHeader: { ...line, paddingLeft: GAP, paddingRight: 4, paddingTop: 4 },
+  dialogTitle: { flex: 1, paddingVertical: 8 },
   dialogContent: { gap: GAP, padding: GAP, paddingTop: 8 },
 
   toast: {
@@ -79,4 +80,13 @@ export const styles = StyleSheet.create({
     maxWidth: "90%",
     padding: 12,
   },
+  undoToast: {
+    width: 420,
+    maxWidth: "94%",
+    paddingVertical: 6,
+    paddingRight: 0,
+  },
+  // The buttons stand beside the text, unless large text leaves it less than this.
+  toastText: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  toastButtons: { ...line, maxWidth: "100%", marginLeft: "auto" },
 });

@@ -2,7 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { useCallback, useEffect, useMemo } from "react";
 import { I18nextProvider, useTranslation } from "react-i18next";
 import { useColorScheme, View } from "react-native";
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from "react-native-paper";
+import { ThemeProvider, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyListener } from "../../device/KeyListener";
 import { dressPage } from "../../device/page";
@@ -17,23 +17,21 @@ import { handleKey } from "../shortcuts/scopes.js";
 import { Banners } from "./Banners.js";
 import { styles } from "./frame.style.js";
 
-const toPaperTheme = (colours) => {
-  const base = colours.isDark ? MD3DarkTheme : MD3LightTheme;
-  return {
-    ...base,
-    roundness: RADIUS,
-    animation: { scale: 0 },
-    fonts: { ...base.fonts, default: { fontFamily: "System" } },
-    colors: {
-      ...base.colors,
-      primary: colours.brand,
-      background: colours.page,
-      onSurface: colours.text,
-      outlineVariant: colours.grid,
-      error: colours.error,
-    },
-  };
-};
+const toPaperTheme = (base, colours) => ({
+  ...base,
+  dark: colours.isDark,
+  roundness: RADIUS,
+  animation: { scale: 0 },
+  fonts: { ...base.fonts, default: { fontFamily: "System" } },
+  colors: {
+    ...base.colors,
+    primary: colours.brand,
+    background: colours.page,
+    onSurface: colours.text,
+    outlineVariant: colours.grid,
+    error: colours.error,
+  },
+});
 
 const usePalette = () => {
   const theme = useSettings((settings) => settings.theme);
@@ -45,7 +43,12 @@ const usePalette = () => {
 export const AppFrame = ({ children }) => {
   const colours = usePalette();
   const language = useSettings((settings) => settings.language);
-  const paperTheme = useMemo(() => toPaperTheme(colours), [colours]);
+  // Paper's default. Importing a theme by name would bundle all of its components.
+  const base = useTheme();
+  const paperTheme = useMemo(
+    () => toPaperTheme(base, colours),
+    [base, colours],
+  );
 
   useEffect(() => dressPage({ language, colours }), [language, colours]);
 
