@@ -44,3 +44,14 @@ jest.mock("@exodus/bytes/encoding-lite.js", () => {
   global.Buffer = Buffer;
   return library;
 });
+// The toast library uses React Native's deprecated SafeAreaView.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => {
+  const { default: warnOnce } = jest.requireActual(
+    "react-native/Libraries/Utilities/warnOnce",
+  );
+  return {
+    __esModule: true,
+    default: (key, message) =>
+      key === "safe-area-view-deprecated" || warnOnce(key, message),
+  };
+});

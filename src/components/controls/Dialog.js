@@ -37,8 +37,22 @@ export const useCloseFirst = (onClose) => {
   };
 };
 
+// In development, strict mode's trial run of effects removes the element that a
+// browser's Modal draws into. One more render makes a new one.
+const useIsModalReady = () => {
+  const [isReady, setReady] = useState(!(__DEV__ && Platform.OS === "web"));
+  useEffect(() => setReady(true), []);
+  return isReady;
+};
+
 /** Shown while mounted. Modal, unlike Paper's dialog, traps the focus. */
-export const Dialog = ({ title, onClose, children, ...props }) => {
+export const Dialog = ({
+  title,
+  visible = true,
+  onClose,
+  onDismiss,
+  children,
+}) => {
   const { t } = useTranslation();
   const { page, border } = useColours();
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -48,6 +62,7 @@ export const Dialog = ({ title, onClose, children, ...props }) => {
     marginBottom: bottom,
     marginLeft: left,
   };
+  const isReady = useIsModalReady();
   const [scope] = useState(createScope);
 
   useEffect(() => {
@@ -58,10 +73,11 @@ export const Dialog = ({ title, onClose, children, ...props }) => {
   return (
     <Modal
       transparent
+      visible={isReady && visible}
       aria-label={title}
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
-      {...props}
+      onDismiss={onDismiss}
     >
       <ScopeContext value={scope}>
         <KeyListener onPress={handleKey}>

@@ -173,6 +173,16 @@ test("the log is rewritten only when it changes", async () => {
   expect(app.phone.beforeWrite.mock.calls).toEqual([["lastSeenAt"]]);
 });
 
+test("a tool is logged for each visit, and not for a remount", async () => {
+  const app = await started();
+  for (const awayMs of [0, 1000, 0]) {
+    await app.logToolOpened("graph");
+    await app.logToolClosed("graph");
+    wait(awayMs);
+  }
+  expect(await entriesOf(app)).toHaveLength(2);
+});
+
 test("closing one tool leaves the tool that replaced it open", async () => {
   const app = await started();
   for (const toolId of ["graph", "algebra"]) await app.logToolOpened(toolId);

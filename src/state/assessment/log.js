@@ -5,6 +5,7 @@ import { keep, now, read, timestamp } from "../records.js";
 import { activeSession } from "./sessions.js";
 
 const LAST_SEEN_KEY = "lastSeenAt";
+const REMOUNT_MS = 100;
 
 const entrySchema = v.pipe(
   v.object({
@@ -80,8 +81,15 @@ export const resumeLog = async (session) => {
   ]);
 };
 
+/** A tool that is mounted again at once, as in strict mode, was never left. */
 export const logToolOpened = (toolId) =>
-  change((list) => [...list, opened("tool", { toolId })]);
+  change((list) => {
+    const last = list.at(-1);
+    const awayMs = Date.now() - Date.parse(last?.closedAt);
+    return last?.toolId === toolId && Math.abs(awayMs) < REMOUNT_MS
+      ? [...list.slice(0, -1), { ...last, closedAt: null }]
+      : [...list, opened("tool", { toolId })];
+  });
 
 export const logToolClosed = (toolId) =>
   change((list) =>
