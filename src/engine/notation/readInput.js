@@ -15,6 +15,8 @@ import { treeOf } from "./parse.js";
 import { beginsWord } from "./words.js";
 
 const MAX_NODES = 50_000;
+// JSON on Hermes throws at a tree 256 deep. The rest is room for the result and its record.
+const MAX_STORED_DEPTH = 230;
 
 /** Functions that use each other twice over grow exponentially when written out. */
 const checkSize = (expr) => {
@@ -116,6 +118,9 @@ const settleDerivatives = (expr) =>
     ? settleDerivative(expr)
     : mapArgs(expr, settleDerivatives);
 
+const needsInlining = ({ type }) =>
+  type === "variable" || type === "apply" || type === "derivative";
+
 /**
  * The tree of `input` with the values and functions of `options.scope` written
  * out. If `options.variables` is given, any other letter is an error. `places`
@@ -124,11 +129,23 @@ const settleDerivatives = (expr) =>
 export const readInput = (input, options = {}, places) => {
   const tree = treeOf(input, options, places);
   const isPlain =
-    typeof input === "string" && !options.scope && !options.variables;
+    (typeof input === "string" && !options.scope && !options.variables) ||
+    !contains(tree, needsInlining);
   return isPlain ? tree : inlineScope(tree, input, options, places);
 };
 
+const isDeeperThan = (depth, { args }) => {
+  if (!args) return false;
+  for (const arg of args)
+    if (depth === 0 || isDeeperThan(depth - 1, arg)) return true;
+  return false;
+};
+
+/** As `readInput`, for a tree that the app keeps. */
 export const resolve = (input, options) =>
-  attempt(() => ({
-    exact: readInput(input, options, options?.variables && new Map()),
-  }));
+  attempt(() => {
+    const tree = readInput(input, options, options?.variables && new Map());
+    if (isDeeperThan(MAX_STORED_DEPTH, tree))
+      fail("tooLarge", { reason: "tooDeep" });
+    return { exact: tree };
+  });

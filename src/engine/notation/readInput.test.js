@@ -52,3 +52,13 @@ test("a letter without a value is an error, unless a name is being typed", () =>
   });
   expect(read("x+co").isUnfinished).toBe(true);
 });
+
+test("a tree too deep for JSON on a phone is refused, however it was built", () => {
+  const options = { angle: "deg" };
+  const cosineOf = (a) => resolve("cos(a)", { ...options, scope: { a } });
+  const deep = resolve(`${"cos(".repeat(100)}1`, options).exact;
+  let outcome = cosineOf(deep);
+  expect(outcome.exact.type).toBe("cos");
+  for (let i = 0; i < 20 && outcome.exact; i++) outcome = cosineOf(outcome.exact);
+  expect(outcome).toEqual({ error: "tooLarge", reason: "tooDeep" });
+});

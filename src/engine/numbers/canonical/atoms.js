@@ -8,6 +8,7 @@
 //
 // `mayHide` marks atoms that can combine into something simpler unnoticed, as
 // in sin²1 + cos²1.
+import { isInverse } from "../../notation/functions.js";
 import { toText } from "../integer.js";
 import { SMALL_PRIME_LIMIT } from "../primes.js";
 import * as Rational from "../rational.js";
@@ -39,8 +40,7 @@ const atomOf = (type, key, argument, traits) => ({
 export const isRadical = ({ atom }) => atom.type === "radical";
 export const isAlgebraic = ({ atom }) => atom.isAlgebraic;
 export const mayHide = ({ atom }) => atom.mayHide;
-export const isInverseTrig = (atom) =>
-  atom?.type === "asin" || atom?.type === "acos" || atom?.type === "atan";
+export const isInverseTrig = (atom) => isInverse(atom?.type);
 
 /** Makes the atom of each small base once. */
 const byBase = (make) => {
