@@ -59,6 +59,7 @@ test("a tree too deep for JSON on a phone is refused, however it was built", () 
   const deep = resolve(`${"cos(".repeat(100)}1`, options).exact;
   let outcome = cosineOf(deep);
   expect(outcome.exact.type).toBe("cos");
-  for (let i = 0; i < 20 && outcome.exact; i++) outcome = cosineOf(outcome.exact);
+  for (let i = 0; i < 20 && outcome.exact; i++)
+    outcome = cosineOf(outcome.exact);
   expect(outcome).toEqual({ error: "tooLarge", reason: "tooDeep" });
 });

@@ -7,6 +7,7 @@ import { bitLength, checkBits } from "./bits.js";
 const LIMIT = Number.MAX_SAFE_INTEGER;
 const BIG_LIMIT = BigInt(LIMIT);
 const NEGATIVE_BIG_LIMIT = -BIG_LIMIT;
+const SAFE_BITS = 52;
 const LEADING_BITS = 48;
 const SHORT_BITS = 256;
 const SHORT = 1n << BigInt(SHORT_BITS);
@@ -110,30 +111,22 @@ export const floorQuotient = (a, b) => {
   return a < 0 ? add(quotient(add(a, 1), b), -1) : quotient(a, b);
 };
 
+/** Not `**`: on floats that need not be exact, and on bigints Hermes is slow to start it. */
+const raise = (base, exponent) => {
+  if (exponent === 1) return base;
+  const isEven = exponent % 2 === 0;
+  const half = raise(base, (isEven ? exponent : exponent - 1) / 2);
+  return isEven ? half * half : half * half * base;
+};
+
 /** `exponent` is a number of at least 0. */
 export const power = (base, exponent) => {
-  if (exponent === 0) return 1;
-  if (exponent === 1) return base;
-  if (typeof base === "number") {
-    let product = base;
-    let done = 1;
-    for (; done < exponent && done < 53; done++) {
-      const next = product * base;
-      if (next > LIMIT || next < -LIMIT) break;
-      product = next;
-    }
-    if (done === exponent) return product;
-    // A safe power of the base saves most of the BigInt steps.
-    if (done > 1 && done < 53)
-      return multiply(
-        power(product, Math.floor(exponent / done)),
-        power(base, exponent % done),
-      );
-  }
-  checkBits((bitLength(base) - 1) * exponent);
-  const half = power(base, Math.floor(exponent / 2));
-  const square = multiply(half, half);
-  return exponent % 2 ? multiply(square, base) : square;
+  if (exponent <= 1) return exponent === 1 ? base : 1;
+  const bits = exponent * log2(base < 0 ? -base : base);
+  if (bits < SAFE_BITS) return raise(base, exponent);
+  checkBits(bits);
+  spend(5 + (bits * bits) / 3e6);
+  return of(raise(BigInt(base), exponent));
 };
 
 /** Lehmer's step: a run of Euclid's steps, worked out on the leading bits alone. */

@@ -114,6 +114,7 @@ export const multiply = (a, b) => {
   const bRatio = asRational(b);
   if (bRatio) return scale(a, bRatio);
   spend(6 * a.length * b.length);
+  if (a.length === 1 && b.length === 1) return multiplyTerms(a[0], b[0]);
   const parts = [];
   for (let i = 0; i < a.length; i++)
     for (let j = 0; j < b.length; j++) parts.push(multiplyTerms(a[i], b[j]));

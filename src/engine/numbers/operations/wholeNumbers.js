@@ -10,6 +10,8 @@ import { outsideDomain, signOrGiveUp } from "./arithmetic.js";
 
 const { asRational, fromInteger, negate, scale } = Terms;
 
+const TEN = Rational.of(10);
+
 /** A whole number less than 1 away from all of a narrow interval. */
 const wholeNear = (interval) => {
   const size = Interval.magnitude(interval);
@@ -46,10 +48,7 @@ const asCount = (value, reason) => {
 
 /** Halves go away from zero. */
 export const round = (value, places = Terms.ZERO) => {
-  const unit = Rational.power(
-    Rational.of(10),
-    asInteger(places, "roundPlaces"),
-  );
+  const unit = Rational.power(TEN, asInteger(places, "roundPlaces"));
   const scaled = scale(value, unit);
   const upwards = floor(Terms.add(scaled, Terms.HALF));
   const rounded =
