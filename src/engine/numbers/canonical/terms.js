@@ -82,8 +82,8 @@ export const withCoefficient = ({ factors, key }, coefficient) => ({
 
 export const scale = (value, ratio) => {
   if (ratio.numerator === 0) return ZERO;
-  if (ratio.numerator === ratio.denominator) return value;
   spend(value.length);
+  if (ratio.numerator === ratio.denominator) return value;
   const scaled = new Array(value.length);
   for (let i = 0; i < value.length; i++) {
     const { coefficient, factors, key } = value[i];
