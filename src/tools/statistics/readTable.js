@@ -7,6 +7,7 @@ import { unescapeName } from "./reading/escapeName.js";
 import { findLayout } from "./reading/findLayout.js";
 import { readColumns } from "./reading/readColumns.js";
 import { splitRows } from "./reading/splitRows.js";
+import { tellingBytes } from "./reading/tellingBytes.js";
 import { decimalSignOf } from "./storedNumber.js";
 
 const ENCODINGS = /^(ASCII|UTF-8|UTF-16[BL]E|ISO-8859-1|windows-1252)$/;
@@ -65,7 +66,7 @@ const toListColumn = ({ cells, width }) => {
 export const readTableText = (source, { language, separator, decimal }) => {
   if (source.length > MAX_BYTES) return { error: "tooLarge" };
   if (source.includes("\0")) return { error: "notText" };
-  const whole = source.replace(INVISIBLE, "").replace(/\r{0,2}\n|\r/g, "\n");
+  const whole = source.replace(INVISIBLE, "").replace(/\r(?:\r?\n)?/g, "\n");
   const text = whole.replace(SEPARATOR_LINE, "");
   const ownDecimalSign = decimalSignOf(language);
 
@@ -113,7 +114,7 @@ export const readTableText = (source, { language, separator, decimal }) => {
 export const readTable = (bytes, options) => {
   if (bytes.length > MAX_BYTES) return { error: "tooLarge" };
   const encoding = chardet
-    .analyse(bytes)
+    .analyse(tellingBytes(bytes))
     .find(({ name }) => ENCODINGS.test(name));
   return readTableText(new TextDecoder(encoding?.name).decode(bytes), options);
 };

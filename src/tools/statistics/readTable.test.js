@@ -32,6 +32,10 @@ const SAME_TABLE = [
   ["standard form", "nl", "t;x\n1,00E+00;25·10⁻¹\n+2;-0,4×10^1"],
   ["accounts", "en", "t,x\n1,£2.50\n2,(£4.00)"],
   ["whole euros", "nl", "t;x\n1;€ 2,50\n2;€ -4,-"],
+  ["trailing minus signs", "nl", "t;x\n1;2,50\n2;4,00-"],
+  ["full-width digits", "en", "t,x\n１,２．５\n2,-4"],
+  ["singular and plural units", "en", "t,x\n1 hour,2.5 ml\n2 hours,-4 mL"],
+  ["unit signs and powers", "en", "t,x\n1 ℃,2.5 m s⁻¹\n2 ℃,-4 m s⁻¹"],
   ["units", "nl", "t;x\n1s;2,5 °C\n2s;-4 °C"],
 ];
 
@@ -74,6 +78,12 @@ test.each([
   ["en", "Name,Mark\nAnn,forgot it\nBo,7\nCy,8", [[null, null, null], [null, 7, 8]]],
   ["en", "When,n\n10 March 2025 8:00,7\n11 March 2025 9:00,8", [[null, null], [7, 8]]],
   ["nl", "Klas;Dag;n\n4H;3 mei;1\n4H;4 mei;2", [[null, null], [null, null], [1, 2]]],
+  ["nl", "Klas;n\n4H;1\n4V;2\n5V;3", [[null, null, null], [1, 2, 3]]],
+  ["en", "１,2.5\n2,4", [[1, 2], [2.5, 4]]],
+  ["nl", "6½\n3\n6", [[null, 3, 6]]],
+  ["nl", "5-;2\n3;4\n6;7", [[null, 3, 6], [2, 4, 7]]],
+  ["en", "lost,2.5\n3,4\n5,6", [[null, 3, 5], [2.5, 4, 6]]],
+  ["en", "2000,1950\n4000,3900.5\n6000,5800", [[2000, 4000, 6000], [1950, 3900.5, 5800]]],
   ["nl", "m;n\n250 g;1\n1 kg;2", [[null, null], [1, 2]]],
   ["nl", "a;b\n7-;1\n6½;2\n1/2;3\n10.03.2025;4\n5;5", [[null, null, null, null, 5], [1, 2, 3, 4, 5]]],
 ])("in %s reads %j", (language, text, values) => {
@@ -84,6 +94,9 @@ test.each([
   ["Land;2023;2024\nNL;1,5;2\nBE;3;4", ["Land", "2023", "2024"]],
   ["100 m;200 m\n12,5;25\n13;27", ["100 m", "200 m"]],
   ["t;x;n\ns;(m);-\n1;2;3\n2;3;4", ["t (s)", "x (m)", "n"]],
+  ["Dag;Regen\nma;5\ndi;6\nwo;\ndo;\nvr;\nza;", ["Dag", "Regen"]],
+  ["Uitslag, klas vier\nNaam,Cijfer\nAn,7\nBo,8", ["Naam", "Cijfer"]],
+  ["Veer, klas vier\nm,L\n1,2\n3,4.5", ["m", "L"]],
   [";x\n0;1,5\n1;2", ["", "x"]],
   ['"Hoe lang;\nin uren?";x\n1;2', ["Hoe lang; in uren?", "x"]],
 ])("finds the names in %j", (text, names) => {
@@ -153,6 +166,7 @@ test.each([
   ["tooManyRows", `x\n${lines(10_001, "1")}`],
   ["tooManyRows", `x\n${lines(500_000, "1")}`],
   ["tooManyCells", lines(7_000, "1;".repeat(30))],
+  ["tooManyColumns", "1;".repeat(300_000)],
   ["tooManyColumns", lines(2, "1;".repeat(1_001))],
 ])("refuses with %s", (error, text) => {
   expect(read(text, "en").error).toBe(error);
@@ -176,6 +190,20 @@ test.each([
   const table = readTable(new Uint8Array(bytes), { language: "nl" });
   expect(namesOf(table)).toEqual(["Café", "T (°C)"]);
 });
+
+test.each(["utf8", "latin1"])(
+  "finds one accent among words, or far down, in %s",
+  (encoding) => {
+    const readBytes = (text) =>
+      readTable(new Uint8Array(Buffer.from(text, encoding)), {
+        language: "en",
+      });
+    const name = "What is the temperature in the morning (°C)";
+    expect(namesOf(readBytes(`${name};b\n1;2`))).toEqual([name, "b"]);
+    const { skipped } = readBytes(`a;b\n${lines(5_000, "1;2")}3;privé\n`);
+    expect(skipped).toMatchObject([{ row: 5_000, text: "privé" }]);
+  },
+);
 
 test("refuses a file past the size limit", () => {
   const bytes = new Uint8Array(MAX_BYTES + 1);

@@ -1,9 +1,15 @@
-import { greatest, rollup } from "d3-array";
-import { readNumeral } from "./readNumeral.js";
-import { KNOWN_UNIT, MISSING_VALUE, SUMMARY_LABEL } from "./vocabulary.js";
+import { greatest, pairs, rollup } from "d3-array";
+import { isSameUnit, readNumeral } from "./readNumeral.js";
+import {
+  KNOWN_UNIT,
+  MISSING_VALUE,
+  SPOILT_NUMBER,
+  SUMMARY_LABEL,
+} from "./vocabulary.js";
 
 const ROWS_LOOKED_AT = 100;
 const YEAR = /^(19|20)\d\d$/;
+const LONGEST_YEAR_STEP = 25;
 const NEARLY_A_VALUE = /^([<>~±≈]|about|ca\.?|ongeveer) ?\d|^\d[\d.,]*[?*+-]$/i;
 const REMARK = /^(#|\/\/)\s|[:=]$|: /;
 
@@ -13,9 +19,10 @@ const followsGap = (rows, index) =>
   index > 0 && rows[index].line > rows[index - 1].line + 1;
 const withoutBrackets = (cell) => cell.replace(/^[([](.*)[)\]]$/, "$1");
 
-/** What the lower half of the rows, which is below any title, holds. */
+/** What the lower half of the rows with numbers, which is below any title, holds. */
 const profileColumns = (rows) => {
-  const lower = rows.slice(Math.floor(rows.length / 2));
+  const end = rows.findLastIndex(hasNumber) + 1 || rows.length;
+  const lower = rows.slice(Math.floor(end / 2), end);
   const width = greatest(lower.map((row) => row.width));
   return Array.from({ length: width }, (_, index) => {
     const cells = lower.map((row) => row.cells[index]).filter(Boolean);
@@ -40,14 +47,17 @@ const profileColumns = (rows) => {
 
 /** Counts a row's values and its possible names, in the columns of numbers. */
 const classify = (row, numeric) => {
-  const counts = { values: 0, names: 0, years: 0 };
+  const counts = { values: 0, names: 0, decimals: 0, years: [] };
   for (const { index, unit, looksLikeYears } of numeric) {
     const cell = row.cells[index];
     if (!cell || MISSING_VALUE.test(cell)) continue;
     const numeral = readNumeral(cell);
-    const isValue = numeral && (numeral.unit === "" || numeral.unit === unit);
+    const isValue = numeral
+      ? numeral.unit === "" || isSameUnit(numeral.unit, unit)
+      : SPOILT_NUMBER.test(cell);
     counts[isValue ? "values" : "names"] += 1;
-    if (YEAR.test(cell) && !looksLikeYears) counts.years += 1;
+    if (isValue && /[.,]/.test(cell)) counts.decimals += 1;
+    if (YEAR.test(cell) && !looksLikeYears) counts.years.push(Number(cell));
   }
   return counts;
 };
@@ -73,7 +83,12 @@ const endOfSettings = (rows, kinds) => {
   return areSettings ? end : 0;
 };
 
-const hasYearNames = ({ years, values }) => years > 1 && years === values;
+const hasYearNames = ({ years, values }) =>
+  years.length > 1 &&
+  years.length === values &&
+  pairs(years).every(
+    ([one, next]) => one !== next && Math.abs(next - one) <= LONGEST_YEAR_STEP,
+  );
 
 const findFirstData = (rows, kinds, numericCount) => {
   const from = endOfSettings(rows, kinds);
@@ -94,7 +109,11 @@ const findNames = (rows, kinds, numericCount) => {
   const signs = [
     (row, kind) => kind.names > 0 && kind.values === 0 && isWide(row),
     (row, kind) => hasYearNames(kind) && isWide(row),
-    (row, kind) => kind.names > 0 && !readNumeral(row.cells[0]) && isWide(row),
+    (row, kind) =>
+      kind.names > 0 &&
+      kind.decimals === 0 &&
+      !readNumeral(row.cells[0]) &&
+      isWide(row),
     (row, kind) => kind.names > 0 && kind.values === 0 && row.width > 1,
   ];
   return signs
@@ -125,6 +144,7 @@ const findHead = (rows) => {
     !REMARK.test(rows[i - 1].cells[0]);
   const isUnderFullRow = (i) =>
     isUnderText(i) &&
+    (rows[i].isSpaced || !rows[i - 1].isSpaced) &&
     filledCells(rows[i - 1]).length >= Math.max(filledCells(rows[i]).length, 2);
   if (isUnderFullRow(names) && isUnitRow(rows[names])) {
     return { names: names - 1, units: names, start: names + 1 };

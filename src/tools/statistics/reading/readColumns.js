@@ -1,5 +1,6 @@
 import { toStored } from "../storedNumber.js";
-import { readNumeral } from "./readNumeral.js";
+import { isSameUnit, readNumeral } from "./readNumeral.js";
+import { CLASS_CODE } from "./vocabulary.js";
 
 const SIGNS = [".", ","];
 
@@ -8,11 +9,12 @@ const hasTwoReadings = (numeral) =>
 
 /** The unit that every number of the column has, or "" if there is none. */
 const sharedUnit = (cells, numerals) => {
+  const unit = numerals.find(Boolean)?.unit;
+  if (!unit) return "";
   const found = numerals.filter(Boolean);
-  const unit = found[0]?.unit;
   const isShared =
-    unit &&
-    found.every((numeral) => numeral.unit === unit) &&
+    found.every((numeral) => isSameUnit(numeral.unit, unit)) &&
+    !cells.some((cell, row) => !numerals[row] && CLASS_CODE.test(cell)) &&
     found.length * 2 >= cells.filter(Boolean).length;
   return isShared ? unit : "";
 };
@@ -20,7 +22,7 @@ const sharedUnit = (cells, numerals) => {
 const survey = (cells) => {
   const all = cells.map((cell) => (cell ? readNumeral(cell) : undefined));
   const unit = sharedUnit(cells, all);
-  const numerals = all.map((one) => (one?.unit === unit ? one : undefined));
+  const numerals = unit ? all : all.map((one) => (one?.unit ? undefined : one));
   const provenSigns = SIGNS.filter((_, index) =>
     numerals.some((numeral) => numeral && !numeral[SIGNS[1 - index]]),
   );

@@ -5,13 +5,16 @@ const WHOLE = /^-?\d+$/;
 // Too few or too many digits around the mark for it to separate thousands.
 const PLAIN_DECIMAL = /^-?\d+[.,](?:\d{1,2}|\d{4,})$/;
 
-const CURRENCY = String.raw`[€$£¥]|EUR|USD|GBP`;
+const CURRENCY = String.raw`[€$£¥]|US\$|EUR|USD|GBP`;
 const DIGITS = String.raw`[.,]?\d(?:[\d.,']| (?=\d))*`;
 const EXPONENT = String.raw`(?:[eE]| ?[×x·*] ?10\^)([+-]?\d+)`;
-const UNIT = String.raw`[%‰€$£¥]|° ?[CF]|[°ºa-zA-ZµμΩ][a-zA-ZÀ-ÿµμΩ°/·.²³]*[23]?`;
+const UNIT = String.raw`[%‰€$£¥]|° ?[CF]|[°ºa-zA-ZµμΩ][a-zA-ZÀ-ÿµμΩ°/·.⁻¹²³]*[23]?(?: [a-z]+⁻[¹²³])*`;
 const NUMERAL = new RegExp(
   `^([+-]?) ?(${CURRENCY})? ?([+-]?)(${DIGITS})(?:${EXPONENT})?( ?)(${UNIT})?$`,
 );
+
+// Accounts write "12,50-", but a bare "7-" is a mark just under 7.
+const TRAILING_MINUS = /^((?=.*[.,€$£¥])[€$£¥]? ?[\d.,]*\d)-$/;
 
 const formWith = (decimal, thousands) =>
   new RegExp(
@@ -25,17 +28,26 @@ const lowered = (superscript) =>
 
 const tidy = (cell) =>
   cell
+    .replace(/[！-～℃℉\u2126]/g, (wide) => wide.normalize("NFKC"))
     .replace(/^="(.*)"$/, "$1")
     .replace(/\s+/g, " ")
     .replace(/[−–‐‑]/g, "-")
     .replace(/’/g, "'")
     .replace(/10([⁰¹²³⁴-⁹⁻]+)/, (_, power) => `10^${lowered(power).join("")}`)
     .replace(/(\d),-{1,2}$/, "$1,00")
+    .replace(TRAILING_MINUS, "-$1")
     .replace(/^([€$£¥]?) ?\((.+)\)$/, "-$1$2");
 
 // "4H" is a class and "3 May" a date; "4 eggs" and "4kg" are amounts.
 const isUnit = (word, isSpaced) =>
   KNOWN_UNIT.test(word) || (isSpaced && !DATE_WORD.test(word));
+
+const stemOf = (unit) =>
+  unit.replace(/^([a-z]{3,}?)(s|en)$/i, "$1").replace(/^([mcd]?)L$/, "$1l");
+
+/** "hour" is "hours" and "ml" is "mL", but "m" is not "ms". */
+export const isSameUnit = (left, right) =>
+  left === right || stemOf(left) === stemOf(right);
 
 /**
  * Reads a trimmed cell as a number, or gives undefined. `"."` and `","` hold
@@ -48,7 +60,8 @@ export const readNumeral = (cell) => {
       ? { ".": cell, ",": undefined, unit: "" }
       : { ".": undefined, ",": cell.replace(",", "."), unit: "" };
   }
-  if (cell.length > LONGEST_NUMERAL || !/\d/.test(cell)) return undefined;
+  if (cell.length > LONGEST_NUMERAL || !/[\d０-９]/.test(cell))
+    return undefined;
 
   const match = NUMERAL.exec(tidy(cell));
   if (!match) return undefined;

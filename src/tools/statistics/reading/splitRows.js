@@ -16,7 +16,8 @@ const filledWidth = (cells) => {
 /**
  * Gives `{ rows }`, with an `error` if it had to stop early. Empty rows are
  * left out: each row has its `line` as a spreadsheet numbers it, and counts
- * the `blanksAbove` it that consist of separators only.
+ * the `blanksAbove` it that consist of separators only. It `isSpaced` if a
+ * space follows its first comma, as in a sentence.
  */
 export const splitRows = (text, separator) => {
   const rows = [];
@@ -30,6 +31,10 @@ export const splitRows = (text, separator) => {
     if (errors.length > 0 && data.some((cell) => cell.includes("\n"))) {
       failure = { error: "openQuote", line };
     }
+    if (data.length > MAX_CELLS) {
+      failure = { error: "tooManyColumns" };
+      return;
+    }
     const fields = separator === " " ? data.filter(Boolean) : data;
     const cells = fields.map((cell) => cell.trim());
     const width = filledWidth(cells);
@@ -38,7 +43,8 @@ export const splitRows = (text, separator) => {
       return;
     }
     if (cells.every((cell) => cell === "" || DECORATION.test(cell))) return;
-    rows.push({ line, cells, width, blanksAbove });
+    const isSpaced = separator === "," && /^ \S/.test(data[1] ?? "");
+    rows.push({ line, cells, width, blanksAbove, isSpaced });
     blanksAbove = 0;
     cellCount += width;
     const isFarTooLarge =
