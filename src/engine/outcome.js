@@ -46,6 +46,7 @@ export const attempt = (work, steps = STEPS_PER_CALL) => {
     if (thrown instanceof RangeError) return { error: "tooLarge" };
     throw thrown;
   } finally {
-    stepsLeft = outerSteps - (allowed - stepsLeft);
+    // Work that was refused never ran, so the attempt around it pays no more.
+    stepsLeft = outerSteps - (allowed - Math.max(stepsLeft, -1));
   }
 };

@@ -37,7 +37,7 @@ export const maths = {
     noInverse: "Only sin, cos and tan have an inverse written this way",
     derivativeOrder: "Only first and second derivatives are available",
     tooLong: "This is too long",
-    tooDeep: "This is nested more than 100 levels deep",
+    tooDeep: "This is nested too deeply",
 
     thousands: "Is this a number of thousands?",
     smallE: "Is e a power of ten here, or the number e?",

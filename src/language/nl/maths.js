@@ -37,7 +37,7 @@ export const maths = {
     noInverse: "Alleen van sin, cos en tan schrijf je de inverse zo",
     derivativeOrder: "Alleen de eerste en de tweede afgeleide zijn beschikbaar",
     tooLong: "Dit is te lang",
-    tooDeep: "Dit is meer dan 100 niveaus diep",
+    tooDeep: "Dit is te diep genest",
 
     thousands: "Gaat het om duizendtallen?",
     smallE: "Is e hier een macht van tien, of het getal e?",
