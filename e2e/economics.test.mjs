@@ -85,3 +85,15 @@ inBothLanguages(
     await see(page, t("economics.verdicts.alwaysLoss"));
   },
 );
+
+inBothLanguages(
+  "an upright line is said to be missing from the features",
+  async ({ open, t }) => {
+    const page = await open({ path: "/economics" });
+    await fillIn(page, t, "market", { supplySlope: "0", supplyBase: "40" });
+    await seeResult(page, t, "price", 40);
+    await page.keyboard.press("Alt+r");
+    const name = t("economics.lines.supply");
+    await hear(page, t("audio.leftOut.upright", { name }));
+  },
+);

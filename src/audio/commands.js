@@ -9,7 +9,12 @@ import { DURATIONS, LEAD_IN_MS, planNote } from "./plan.js";
 import { planSweep } from "./planSweep.js";
 import { cueOf } from "./points.js";
 import { partsOf, sentenceOf, sentences } from "./sentences.js";
-import { isUndefinedThroughout, notesOf, summaryOf } from "./summary.js";
+import {
+  isUndefinedThroughout,
+  notesOf,
+  sayLeftOut,
+  summaryOf,
+} from "./summary.js";
 import { roundNumber } from "./voice.js";
 
 const STEPS_ACROSS = 20;
@@ -198,5 +203,8 @@ const COMMANDS = {
 
 export const respond = (command, situation, argument) => {
   if (situation.curve) return COMMANDS[command](situation, argument);
-  return saying(situation.hasInvalidFormula ? "invalidFormula" : "noFunction");
+  return {
+    report: (voice) =>
+      sentences(sayLeftOut(situation, voice)) || voice.t("noFunction"),
+  };
 };

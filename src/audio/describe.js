@@ -2,7 +2,7 @@ import { extent, nice, quantile } from "d3-array";
 import { samplesOf } from "./planSweep.js";
 import { areComparable, findType } from "./points.js";
 import { directionOf, sentences } from "./sentences.js";
-import { isUndefinedThroughout } from "./summary.js";
+import { isUndefinedThroughout, sayLeftOut } from "./summary.js";
 import { edgeNumber, resolutionOf } from "./voice.js";
 
 const MOST_STRETCHES = 8;
@@ -99,14 +99,18 @@ const sayComparisons = ({ analysis, curves, curve, window }, voice) =>
     return firstFew(stretches, say, voice);
   });
 
+const hasAsymptote = ({ points }) =>
+  points.some((point) => findType(point, "asymptote"));
+
 /** The lowest and highest y in view, without the tails near an asymptote. */
-const heightsOf = ({ curve, survey: { points }, window }) => {
+const heightsOf = ({ curve, survey, window }) => {
+  const { points } = survey;
   const edges = { from: window.xMin, to: window.xMax };
   const ys = samplesOf({ curve, points, window, ...edges })
     .map(({ y }) => y)
     .filter(Number.isFinite);
   if (ys.length === 0) return undefined;
-  if (!points.some((point) => findType(point, "asymptote"))) return extent(ys);
+  if (!hasAsymptote(survey)) return extent(ys);
   const turns = points.map(({ y }) => y?.value).filter(Number.isFinite);
   return extent([quantile(ys, 0.1), quantile(ys, 0.9), ...turns]);
 };
@@ -125,6 +129,7 @@ export const fittedWindow = (situation) => {
 };
 
 const needsFitting = (situation) => {
+  if (hasAsymptote(situation.survey)) return false;
   const { yMin, yMax } = situation.window;
   const [low, high] = heightsOf(situation) ?? [];
   const visible = Math.min(high, yMax) - Math.max(low, yMin);
@@ -151,6 +156,7 @@ export const describe = (situation, voice) => {
     ),
     ...sayComparisons(situation, voice),
     !survey.isComplete && voice.t("mayBeMore"),
+    ...sayLeftOut(situation, voice),
     needsFitting(situation) && voice.t("tryFit"),
   ]);
 };

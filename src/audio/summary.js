@@ -70,8 +70,11 @@ const hintOf = ({ curve, survey, window }, voice) => {
 const isTooDetailed = (survey) =>
   survey.isTooDetailed || survey.points.length > MOST_PLAYABLE;
 
-/** What the list of features leaves unsaid: why it is empty, or that it may be short. */
-export const notesOf = (situation, voice) => {
+/** The lines that have no tone, so that nobody waits for their intersections. */
+export const sayLeftOut = ({ leftOut = [] }, voice) =>
+  leftOut.map(({ name, reason }) => voice.t(`leftOut.${reason}`, { name }));
+
+const sayLimits = (situation, voice) => {
   const { survey } = situation;
   if (isUndefinedThroughout(survey)) return voice.t("undefinedThroughout");
   const isEmpty = survey.points.length === 0;
@@ -83,6 +86,10 @@ export const notesOf = (situation, voice) => {
     !survey.isComplete && voice.t("mayBeMore"),
   ]);
 };
+
+/** What the list of features leaves unsaid: why it is empty, or that it may be short. */
+export const notesOf = (situation, voice) =>
+  sentences([sayLimits(situation, voice), ...sayLeftOut(situation, voice)]);
 
 const sayPoints = ({ curve, survey }, voice) => {
   const { points, isComplete } = survey;

@@ -166,8 +166,21 @@ describe("after a sweep", () => {
     expect(respond("play", empty).plan).toBeUndefined();
     expect(respond("play", situationOf({ f: "√(x-20)" })).plan).toBeUndefined();
     expect(said("play", empty)).toBe("Type a function first.");
-    expect(said("play", { ...empty, hasInvalidFormula: true })).toBe(
-      "The formula has an error.",
+    const leftOut = [{ name: "f", reason: "hidden" }];
+    expect(said("play", { ...empty, leftOut })).toBe("f is hidden.");
+  });
+
+  test("a line that is left out is named after the features", () => {
+    const leftOut = [{ name: "g", reason: "faulty" }];
+    const situation = { ...situationOf({ f: "3" }), leftOut };
+    expect(said("play", situation)).toBe(
+      "f. No features in view. Constant at 3. g is left out: its formula has an error.",
     );
+    expect(said("describe", situation, "nl")).toMatch(/g doet niet mee/);
+  });
+
+  test("a curve that runs off along an asymptote needs no fitting", () => {
+    expect(said("describe", situationOf({ f: "1/(x-2)" }))).not.toMatch(/Fit/);
+    expect(said("describe", situationOf({ f: "x/20" }))).toMatch(/Fit y/);
   });
 });

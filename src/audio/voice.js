@@ -9,7 +9,8 @@ const LARGEST_NAMED_DENOMINATOR = 10;
 // A proven feature's float is good to 1e-9, so later digits could be wrong.
 const PROVEN_DIGITS = 8;
 const FLOAT_DIGITS = 15;
-const PRIMES = ["", "′", "″"];
+
+export const PRIMES = ["", "′", "″"];
 
 const unsigned = (expr) => (expr.type === "negate" ? expr.args[0] : expr);
 

@@ -1,6 +1,6 @@
-import { useState } from "react";
+import isEqual from "lodash.isequal";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import {
   Button,
   Choice,
@@ -9,7 +9,7 @@ import {
   Row,
   Stack,
 } from "../controls/index.js";
-import { useCommand } from "../shortcuts/useCommand.js";
+import { Shortcut, useCommand } from "../shortcuts/useCommand.js";
 import { styles } from "./AudioGraph.style.js";
 import { Explore, Readout } from "./Explore.js";
 import { FeatureList } from "./FeatureList.js";
@@ -17,10 +17,14 @@ import { GoToDialog } from "./GoToDialog.js";
 import { LessonsDialog } from "./LessonsDialog.js";
 
 /** Play keeps its name and the focus, so Stop is a button of its own. */
-export const PlayAudioGraph = ({ audio: { run, player }, style }) => {
+export const PlayAudioGraph = ({ audio: { run, player } }) => (
+  <PlayRow run={run} hasFailed={player.hasFailed} />
+);
+
+const PlayRow = memo(function PlayRow({ run, hasFailed }) {
   const { t } = useTranslation();
   return (
-    <Stack style={style} onMagicTap={() => run("stop")}>
+    <Stack onMagicTap={() => run("stop")}>
       <Row style={styles.playRow}>
         <Button
           primary
@@ -35,10 +39,10 @@ export const PlayAudioGraph = ({ audio: { run, player }, style }) => {
           onPress={() => run("stop")}
         />
       </Row>
-      {player.hasFailed && <Notice>{t("audio.noSound")}</Notice>}
+      {hasFailed && <Notice>{t("audio.noSound")}</Notice>}
     </Stack>
   );
-};
+});
 
 /** The features of the selected curve, and the ways to explore it by ear. */
 export const AudioGraph = ({ audio }) => {
@@ -50,19 +54,10 @@ export const AudioGraph = ({ audio }) => {
 
   return (
     <Stack onMagicTap={() => run("stop")}>
-      {audio.actions.map((action) => (
-        <Key key={action.name} {...action} run={run} />
-      ))}
+      <Keys actions={audio.actions} run={run} />
       {situation.curves.length > 1 && <CurveChoice audio={audio} />}
       {situation.curve && <FeatureList audio={audio} />}
-      <View style={styles.start}>
-        <Button
-          icon={isExploring ? "chevron-up" : "chevron-down"}
-          command="audio.explore"
-          aria-expanded={isExploring}
-          onPress={() => setExploring(!isExploring)}
-        />
-      </View>
+      <ExploreButton isOpen={isExploring} onChange={setExploring} />
       {isExploring ? (
         <Explore audio={audio} onLearn={learn} />
       ) : (
@@ -75,16 +70,36 @@ export const AudioGraph = ({ audio }) => {
 };
 
 /** Keys work with the buttons folded away too. */
-const Key = ({ name, label, run }) => {
-  useCommand(`audio.${name}`, () => run(name), label);
-  return null;
-};
+const Keys = memo(function Keys({ actions, run }) {
+  return actions.map(({ name, label }) => (
+    <Shortcut
+      key={name}
+      command={`audio.${name}`}
+      label={label}
+      run={() => run(name)}
+    />
+  ));
+});
+
+const ExploreButton = memo(function ExploreButton({ isOpen, onChange }) {
+  return (
+    <Button
+      icon={isOpen ? "chevron-up" : "chevron-down"}
+      command="audio.explore"
+      aria-expanded={isOpen}
+      style={styles.start}
+      onPress={() => onChange(!isOpen)}
+    />
+  );
+});
+
+const SteadyChoice = memo(Choice, isEqual);
 
 const CurveChoice = ({ audio: { situation, voiceOf, onSelect } }) => {
   const { t } = useTranslation();
   const [written, spoken] = [voiceOf({ isWritten: true }), voiceOf()];
   return (
-    <Choice
+    <SteadyChoice
       hideLabel
       label={t("audio.curve")}
       value={situation.curve.key}

@@ -45,6 +45,11 @@ const spoken = () =>
   AccessibilityInfo.announceForAccessibility.mock.calls.flat();
 const loaded = () => speaker.sounds.filter(({ isLoaded }) => isLoaded);
 
+const leaveApp = () =>
+  AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+    listener("background"),
+  );
+
 const show = async (element, options) => {
   renderInApp(element, options);
   await wait(0);
@@ -112,6 +117,15 @@ test("Play waits for a search that is still running", async () => {
   expect(speaker.sounds[0].hasPlayed).toBe(true);
 });
 
+test("Play that waits for a search is forgotten on leaving the app", async () => {
+  const graph = parabola();
+  await play(200, { ...graph, analysis: undefined });
+  act(leaveApp);
+  screen.rerender(<Tool {...graph} />);
+  await wait(WHOLE_MS);
+  expect([speaker.sounds, spoken()]).toEqual([[], []]);
+});
+
 describe("without sound", () => {
   test.each(["write", "load", "play", "start"])(
     "when the phone cannot %s, it says so and speaks the features",
@@ -149,11 +163,6 @@ describe.each([
   ["during the sweep", 2000],
   ["just before the speech", 5700],
 ])("%s", (_, ms) => {
-  const leaveApp = () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener("background"),
-    );
-
   test.each([
     ["Stop", () => press("Stop")],
     ["a magic tap", () => fireEvent(screen.getByTestId("plot"), "magicTap")],
@@ -230,6 +239,13 @@ test("after a slider has moved, Play reports the change", async () => {
     /^f\. Now 1 zero, was 2\. Zero and minimum/,
   );
   expect(await command("play", WHOLE_MS)).toMatch(/^f\. Zero and minimum/);
+});
+
+test("Repeat never gives a formula that has been replaced", async () => {
+  await show(<Tool {...graphOf({ f: "x+a" }, { sliders: { a: "1" } })} />);
+  expect(await command("describe")).toMatch(/x plus a/);
+  screen.rerender(<Tool {...graphOf({ f: "x+1" })} />);
+  expect(await command("repeat")).toBe("f. Zero at x equals negative 1.");
 });
 
 test("swiping the cursor changes its value and announces nothing", async () => {

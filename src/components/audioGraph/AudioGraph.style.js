@@ -4,7 +4,7 @@ import { GAP, RADIUS } from "../../theme.js";
 export const styles = StyleSheet.create({
   playRow: { flexWrap: "nowrap" },
   play: { flexGrow: 1, flexShrink: 1 },
-  start: { alignItems: "flex-start" },
+  start: { alignSelf: "flex-start" },
   half: { flexGrow: 1, flexBasis: 140 },
   commands: { alignItems: "stretch" },
   readout: { padding: 12, borderRadius: RADIUS },

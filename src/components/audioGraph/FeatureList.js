@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useRef, useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { capitalised, partsOf, sentenceOf } from "../../audio/sentences.js";
@@ -32,14 +32,6 @@ export const FeatureList = ({ audio }) => {
   const { situation, voiceOf, angle, run } = audio;
   const { curve, survey, cursor } = situation;
   const { written, named } = voicesOf(voiceOf, isLinear);
-  const latestRun = useRef(run);
-  useEffect(() => {
-    latestRun.current = run;
-  });
-  const pick = useCallback(
-    (index) => latestRun.current("pickFeature", index),
-    [],
-  );
   const points = survey?.points ?? [];
   const shown = showsAll ? points : points.slice(0, ROWS_AT_FIRST);
   const notes = (voice) =>
@@ -56,9 +48,8 @@ export const FeatureList = ({ audio }) => {
       {shown.map((point, index) => (
         <FeatureRow
           key={index}
-          {...{ point, index, curve, angle, voiceOf, isLinear }}
+          {...{ point, index, curve, angle, voiceOf, isLinear, run }}
           isCurrent={cursor?.index === index}
-          onPick={pick}
         />
       ))}
       {shown.length < points.length && (
@@ -86,7 +77,7 @@ const FeatureRow = memo(function FeatureRow({
   voiceOf,
   isLinear,
   isCurrent,
-  onPick,
+  run,
 }) {
   const { written: voice, named } = voicesOf(voiceOf, isLinear);
   const parts = partsOf(point, curve, voice);
@@ -105,7 +96,7 @@ const FeatureRow = memo(function FeatureRow({
   return (
     <Touchable
       label={sentenceOf(point, curve, named)}
-      onPress={() => onPick(index)}
+      onPress={() => run("pickFeature", index)}
       isSymbolic
       aria-current={isCurrent}
       style={[styles.feature, look]}

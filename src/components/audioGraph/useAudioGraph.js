@@ -6,6 +6,8 @@ import { surveyOf } from "../../audio/points.js";
 import { countsOf } from "../../audio/summary.js";
 import { usePlayer, useSeconds } from "../../audio/usePlayer.js";
 import { createVoice, resolutionOf } from "../../audio/voice.js";
+import { watchPresence } from "../../device/presence";
+import { useSteady } from "../useSteady.js";
 import { playheadOf } from "./playhead.js";
 
 /** In the order in which a screen reader offers them. */
@@ -39,6 +41,7 @@ const currentOf = (session, subject, curve) => {
  *
  * - `curves`: `{ key, name, order, formula, expr, valueAt }`, in the order in
  *   which `analysis` (the engine's features, undefined while it searches) has them.
+ * - `leftOut`: `{ name, reason }` for each line that is not among them.
  * - `selected` is the key of the curve that plays.
  */
 export const useAudioGraph = ({
@@ -47,7 +50,7 @@ export const useAudioGraph = ({
   window,
   angle,
   axisNames,
-  hasInvalidFormula,
+  leftOut,
   selected,
   onSelect,
   onWindowChange,
@@ -60,8 +63,17 @@ export const useAudioGraph = ({
   );
   const curve = curves[index];
   const curvesKey = useMemo(
-    () => JSON.stringify(curves.map(({ key, expr }) => [key, expr])),
-    [curves],
+    () =>
+      JSON.stringify([
+        curves.map(({ key, name, formula, expr }) => [
+          key,
+          name,
+          formula,
+          expr,
+        ]),
+        leftOut,
+      ]),
+    [curves, leftOut],
   );
   const subject = curvesKey + windowKey(window);
   const player = usePlayer(subject + curve?.key);
@@ -88,7 +100,7 @@ export const useAudioGraph = ({
     seconds,
     cursor,
     lastResponse,
-    hasInvalidFormula,
+    leftOut,
   };
 
   const { language } = i18n;
@@ -156,14 +168,14 @@ export const useAudioGraph = ({
     });
   };
 
-  const run = (command, argument) => {
+  const run = useSteady((command, argument) => {
     if (command === "stop") return stop();
     if (command === "goTo" && !argument && curve) return setAskingX(true);
     if (survey || !curve) return answer(command, argument);
     player.stop();
     waiting.current = { subject, command, argument, since: Date.now() };
     return undefined;
-  };
+  });
 
   /** For the adjustable cursor, whose own value the screen reader speaks. */
   const moveQuietly = (command) => {
@@ -180,6 +192,11 @@ export const useAudioGraph = ({
       answer(asked.command, asked.argument, Date.now() - asked.since);
     }
   });
+
+  useEffect(
+    () => watchPresence((isPresent) => isPresent || (waiting.current = null)),
+    [],
+  );
 
   return {
     situation,

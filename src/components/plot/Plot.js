@@ -1,11 +1,13 @@
-import { memo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import Svg, { Circle, G, Path, Text } from "react-native-svg";
+import Svg, { Circle, Path } from "react-native-svg";
 import { useColours } from "../../theme.js";
+import { labelDots } from "./labels.js";
 import { layOutPlot } from "./layOutPlot.js";
 import { boxPath, linesPath, segmentPath } from "./paths.js";
-import { FONT_FAMILY, styles } from "./Plot.style.js";
+import { PlotLabels } from "./PlotLabels.js";
+import { styles } from "./Plot.style.js";
 import { colourOf, strokeOf } from "./strokeOf.js";
 import { traceCurve } from "./traceCurve.js";
 
@@ -45,47 +47,65 @@ export const Plot = ({ label, height, onSize, viewProps, ...drawing }) => {
   );
 };
 
+const usePlot = ({ window, axisNames = {}, ...options }) => {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  // As text, so that the axes stay as they are while only the curves change.
+  const asked = JSON.stringify({
+    ...options,
+    window,
+    axisNames,
+    fontSize: FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE),
+    decimalSign: t("plot.decimalSign"),
+  });
+  return useMemo(() => layOutPlot(JSON.parse(asked)), [asked]);
+};
+
 const Drawing = ({
   curves = [],
   marks = [],
-  axisNames = {},
   axes = "origin",
   children,
   ...options
 }) => {
-  const { t } = useTranslation();
   const colours = useColours();
-  const { fontScale } = useWindowDimensions();
-  const plot = layOutPlot({
-    ...options,
-    marks,
-    axisNames,
-    axes,
-    fontSize: FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE),
-    decimalSign: t("plot.decimalSign"),
-  });
+  const plot = usePlot({ ...options, axes });
+  const toPixels = ({ x, y }) => ({ px: plot.toX(x), py: plot.toY(y) });
+  const traces = curves.map((curve) => ({
+    isThin: curve.isThin,
+    lines: curve.points
+      ? [curve.points.map(toPixels)]
+      : traceCurve(curve, plot),
+  }));
+  const dots = marks
+    .filter((mark) => isInside(mark, plot.window))
+    .map((mark) => ({ ...mark, ...toPixels(mark) }));
+
   return (
     <View aria-hidden style={styles.drawing}>
-      <Svg width={options.width} height={options.height}>
-        <Path d={gridPath(plot)} stroke={colours.grid} />
-        <Path
-          d={axesPath(plot, axes)}
-          stroke={colours.border}
-          strokeWidth={1.5}
-        />
-        <Path d={plot.labels.map(boxPath).join("")} fill={colours.page} />
+      <Svg width={plot.width} height={plot.height}>
+        <Axes plot={plot} axes={axes} />
         {children?.(plot)}
         {curves.map((curve, index) => (
           <Path
             key={index}
             testID="curve"
-            d={curvePath(curve, plot)}
+            d={linesPath(traces[index].lines, plot)}
             {...strokeOf(curve, colours)}
           />
         ))}
-        <Labels plot={plot} colours={colours} />
-        {plot.marks.map(({ px, py, colour, isOpen }, index) => (
-          <Circle
+        <PlotLabels
+          labels={plot.labels}
+          fontSize={plot.fontSize}
+          hasHalo={axes === "origin"}
+        />
+        <PlotLabels
+          labels={labelDots(dots, traces, plot)}
+          fontSize={plot.fontSize}
+          hasHalo
+        />
+        {dots.map(({ px, py, colour, isOpen }, index) => (
+          <Dot
             key={index}
             testID={isOpen ? "open-mark" : "mark"}
             cx={px}
@@ -101,27 +121,21 @@ const Drawing = ({
   );
 };
 
-const anchorX = ({ anchor, left, right }) =>
-  ({ start: left, middle: (left + right) / 2, end: right })[anchor];
+const isInside = ({ x, y }, { xMin, xMax, yMin, yMax }) =>
+  x >= xMin && x <= xMax && y >= yMin && y <= yMax;
 
-const Labels = ({ plot: { labels, fontSize }, colours }) => (
-  <G fontFamily={FONT_FAMILY} fontSize={fontSize}>
-    {labels.map((label, index) => (
-      <Label
-        key={index}
-        x={anchorX(label)}
-        y={label.bottom - fontSize * 0.15}
-        textAnchor={label.anchor}
-        fontWeight={label.isName ? "bold" : "normal"}
-        fill={label.isName ? colours.text : colours.muted}
-      >
-        {label.text}
-      </Label>
-    ))}
-  </G>
-);
+const Dot = memo(Circle);
 
-const Label = memo(Text);
+const Axes = memo(function Axes({ plot, axes }) {
+  const { grid, border, page } = useColours();
+  return (
+    <>
+      <Path d={gridPath(plot)} stroke={grid} />
+      <Path d={axesPath(plot, axes)} stroke={border} strokeWidth={1.5} />
+      <Path d={plot.labels.map(boxPath).join("")} fill={page} />
+    </>
+  );
+});
 
 const gridPath = ({ xTicks, yTicks, toX, toY, left, right, top, bottom }) =>
   [
@@ -141,12 +155,4 @@ const axesPath = ({ toX, toY, yTicks, left, right, top, bottom }, axes) => {
   if (axes === "origin") return across(toY(0)) + upright(toX(0));
   if (yTicks.length === 0) return across(bottom);
   return across(bottom) + upright(left) + across(toY(0));
-};
-
-const curvePath = (curve, plot) => {
-  const toPixels = ({ x, y }) => ({ px: plot.toX(x), py: plot.toY(y) });
-  const lines = curve.points
-    ? [curve.points.map(toPixels)]
-    : traceCurve(curve, plot);
-  return linesPath(lines, plot);
 };

@@ -1,6 +1,7 @@
+import { cueOf, surveyOf } from "../../audio/points.js";
+
 const BREAKS = ["asymptote", "jump"];
 const FILLED = ["jump", "endpoint", "isolatedPoint"];
-const POINTS = ["zero", "minimum", "maximum", "intersection"];
 
 const featuresOf = (features, index) =>
   features.filter(({ functions }) => functions.includes(index));
@@ -30,8 +31,8 @@ export const endMarks = (features, index) =>
     ],
   );
 
-/** Dots on the zeros, extrema and intersections of curve `index`. */
-export const pointMarks = (features, index) =>
-  featuresOf(features, index)
-    .filter(({ type }) => POINTS.includes(type))
+/** Dots on the listed zeros, extrema and intersections of curve `index`. */
+export const pointMarks = (features, curves, index) =>
+  surveyOf({ features }, curves, index)
+    .points.filter(cueOf)
     .map(({ x, y }) => ({ x: x.value, y: y.value }));

@@ -8,7 +8,6 @@ const BASE = {
   fontSize: 13,
   decimalSign: ",",
   axisNames: { x: "x", y: "y" },
-  marks: [],
 };
 
 test.each([

@@ -42,7 +42,12 @@ export const audio = {
 
   noSound: "Sound is not available",
   noFunction: "Type a function first.",
-  invalidFormula: "The formula has an error.",
+  leftOut: {
+    faulty: "{{name}} is left out: its formula has an error",
+    hidden: "{{name}} is hidden",
+    upright:
+      "{{name}} is an upright line, so it has no tone and its intersections are not listed",
+  },
   undefinedThroughout: "Undefined everywhere in view.",
   noFeatures: "No features in view",
   noneFound: "No features found",
@@ -166,7 +171,7 @@ export const audio = {
   above: "Above {{name}}",
   below: "Below {{name}}",
   over: "{{what}} from {{from}} to {{to}}",
-  andSoOn: "and further stretches",
+  andSoOn: "Further stretches follow",
   tryFit: "The curve uses little of the window's height; try Fit y",
   fitted: "The window now shows {{heights}}.",
   nothingToFit: "The curve has no values to fit the window to.",

@@ -42,7 +42,12 @@ export const audio = {
 
   noSound: "Geluid is niet beschikbaar",
   noFunction: "Typ eerst een functie.",
-  invalidFormula: "Er zit een fout in de formule.",
+  leftOut: {
+    faulty: "{{name}} doet niet mee: er zit een fout in de formule",
+    hidden: "{{name}} is verborgen",
+    upright:
+      "{{name}} is een verticale lijn, dus zonder toon, en de snijpunten ermee staan niet in de lijst",
+  },
   undefinedThroughout: "Nergens in beeld gedefinieerd.",
   noFeatures: "Geen bijzondere punten in beeld",
   noneFound: "Geen bijzondere punten gevonden",
@@ -169,7 +174,7 @@ export const audio = {
   above: "Boven {{name}}",
   below: "Onder {{name}}",
   over: "{{what}} van {{from}} tot {{to}}",
-  andSoOn: "en nog meer stukken",
+  andSoOn: "Er volgen nog meer stukken",
   tryFit: "De grafiek gebruikt weinig van de hoogte; probeer y passend maken",
   fitted: "Het venster toont nu {{heights}}.",
   nothingToFit:

@@ -1,9 +1,14 @@
+import isEqual from "lodash.isequal";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Heading, Notice } from "../../components/controls/index.js";
 import { Result } from "../../components/maths/Result.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { styles } from "./Economics.style.js";
+
+// A change leaves many results as they were.
+const SteadyResult = memo(Result, isEqual);
 
 /** One group of results, and the `verdict` that explains or replaces them. */
 export const Answer = ({
@@ -25,7 +30,7 @@ export const Answer = ({
         {t(`economics.groups.${name}`)}
       </Heading>
       {results.map(({ key, outcome }, index) => (
-        <Result
+        <SteadyResult
           key={index}
           label={t(`economics.results.${key}`)}
           outcome={outcome}

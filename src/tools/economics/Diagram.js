@@ -1,4 +1,5 @@
-import { useMemo, useState } from "react";
+import isEqual from "lodash.isequal";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -15,7 +16,7 @@ import { useFeatures } from "../../components/plot/useFeatures.js";
 import { compile } from "../../engine/index.js";
 import { styles } from "./Economics.style.js";
 
-const HEIGHT = 240;
+const HEIGHT = 280;
 
 /** The picture of a topic, its results as `children`, then its audio graph. */
 export const Diagram = ({ topic, scene, children }) => {
@@ -23,7 +24,6 @@ export const Diagram = ({ topic, scene, children }) => {
   const [selected, setSelected] = useState();
   const [fitted, setFitted] = useState();
   const window = fitted?.scene === scene ? fitted.window : scene.window;
-  const nameOf = (key) => t(`economics.lines.${key}`);
   const axisNames = useMemo(
     () => t(`economics.axes.${topic}`, { returnObjects: true }),
     [t, topic],
@@ -42,6 +42,16 @@ export const Diagram = ({ topic, scene, children }) => {
         })),
     [scene, t],
   );
+  const leftOut = useMemo(
+    () =>
+      scene.lines
+        .filter(({ expr }) => !expr)
+        .map(({ key }) => ({
+          name: t(`economics.lines.${key}`),
+          reason: "upright",
+        })),
+    [scene, t],
+  );
   const { outcome, known } = useFeatures(
     curves.map(({ expr }) => expr),
     { from: window.xMin, to: window.xMax },
@@ -55,6 +65,7 @@ export const Diagram = ({ topic, scene, children }) => {
   );
   const audio = useAudioGraph({
     curves,
+    leftOut,
     analysis,
     window,
     angle: "rad",
@@ -64,6 +75,10 @@ export const Diagram = ({ topic, scene, children }) => {
     onWindowChange: (next) => setFitted({ scene, window: next }),
   });
   const { label, ...actions } = audio.plotProps;
+  const picture = t("economics.picture", {
+    lines: scene.lines.map(({ key }) => t(`economics.lines.${key}`)).join(", "),
+    ...axisNames,
+  });
 
   const drawn = [
     ...scene.marks.filter(({ hasGuides }) => hasGuides).map(guidesOf),
@@ -84,14 +99,7 @@ export const Diagram = ({ topic, scene, children }) => {
           axes="edges"
           height={HEIGHT}
           window={window}
-          label={
-            t("economics.picture", {
-              lines: scene.lines.map(({ key }) => nameOf(key)).join(", "),
-              ...axisNames,
-            }) +
-            " " +
-            label
-          }
+          label={`${picture} ${label}`}
           viewProps={actions}
           axisNames={axisNames}
           curves={drawn}
@@ -99,14 +107,7 @@ export const Diagram = ({ topic, scene, children }) => {
         >
           {({ toX, toY }) => <AudioMarker audio={audio} toX={toX} toY={toY} />}
         </Plot>
-        <Row style={styles.legend}>
-          {scene.lines.map(({ key, look }) => (
-            <View key={key} style={styles.legendItem}>
-              <LineSample {...look} />
-              <Text variant="small">{nameOf(key)}</Text>
-            </View>
-          ))}
-        </Row>
+        <Legend lines={scene.lines.map(({ key, look }) => ({ key, look }))} />
       </Stack>
       {children}
       <PlayAudioGraph audio={audio} />
@@ -114,6 +115,20 @@ export const Diagram = ({ topic, scene, children }) => {
     </>
   );
 };
+
+const Legend = memo(function Legend({ lines }) {
+  const { t } = useTranslation();
+  return (
+    <Row style={styles.legend}>
+      {lines.map(({ key, look }) => (
+        <View key={key} style={styles.legendItem}>
+          <LineSample {...look} />
+          <Text variant="small">{t(`economics.lines.${key}`)}</Text>
+        </View>
+      ))}
+    </Row>
+  );
+}, isEqual);
 
 const guidesOf = ({ x, y }) => ({
   points: [

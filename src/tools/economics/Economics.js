@@ -2,7 +2,6 @@ import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
-  Choice,
   Heading,
   Notice,
   Stack,
@@ -12,6 +11,7 @@ import { isUnfinished } from "../../components/field/editing.js";
 import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathField } from "../../components/field/MathField.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
+import { Topics } from "../../components/frame/Topics.js";
 import { Answer } from "./Answer.js";
 import { analyseBudget } from "./budget.js";
 import { analyseCosts } from "./costs.js";
@@ -70,7 +70,12 @@ const Body = ({ work, setWork }) => {
 
   return (
     <>
-      <Topics topic={topic} setWork={setWork} />
+      <Topics
+        toolId="economics"
+        topics={TOPICS}
+        topic={topic}
+        setWork={setWork}
+      />
       {Object.entries(lines).map(([name, keys]) => (
         <Stack key={name}>
           <Heading level={2} variant="heading3">
@@ -119,23 +124,6 @@ const Body = ({ work, setWork }) => {
     </>
   );
 };
-
-const Topics = memo(function Topics({ topic, setWork }) {
-  const { t } = useTranslation();
-  return (
-    <Choice
-      hideLabel
-      label={t("economics.topic")}
-      value={topic}
-      options={TOPICS.map((value) => ({
-        value,
-        label: t(`economics.topics.${value}`),
-        command: `economics.topics.${value}`,
-      }))}
-      onChange={(value) => setWork({ topic: value })}
-    />
-  );
-});
 
 const Field = memo(function Field({
   as: Part = MathField,

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AudioMarker } from "../../components/audioGraph/index.js";
 import { IconButton, Text } from "../../components/controls/index.js";
-import { useCommand } from "../../components/shortcuts/useCommand.js";
+import { Shortcut } from "../../components/shortcuts/useCommand.js";
+import { usesAngles } from "../../components/solutions/AngleChoice.js";
 import {
   endMarks,
   pointMarks,
@@ -20,14 +21,19 @@ import { withItem } from "./work.js";
 
 const AXIS_NAMES = { x: "x", y: "y" };
 const ZOOM_ICONS = { zoomOut: "minus", zoomIn: "plus" };
+// These keys work while the tab with their buttons is closed.
 const KEYS_ONLY = [...Object.keys(MOVES), "resetWindow"].filter(
   (command) => !ZOOM_ICONS[command],
 );
 
+/** The angle mode, where it matters to a line. */
+const angleOf = ({ read: { lines, options } }) =>
+  usesAngles(lines.map(({ entry }) => entry.expr)) && options.angle;
+
 export const Canvas = ({ control, ...props }) => (
   <>
     <DraggedPlot {...props} onDrop={control.show} />
-    <Overlay angle={props.graph.options.angle} run={control.run} />
+    <Overlay angle={angleOf(props.graph)} run={control.run} />
   </>
 );
 
@@ -37,9 +43,11 @@ const Overlay = memo(function Overlay({ angle, run }) {
   const ground = { backgroundColor: page, borderColor: border };
   return (
     <>
-      <Text variant="small" style={[styles.angle, { backgroundColor: page }]}>
-        {t(`graph.angles.${angle}`)}
-      </Text>
+      {angle && (
+        <Text variant="small" style={[styles.angle, { backgroundColor: page }]}>
+          {t(`graph.angles.${angle}`)}
+        </Text>
+      )}
       <View style={styles.zoom}>
         {Object.entries(ZOOM_ICONS).map(([command, icon]) => (
           <IconButton
@@ -52,22 +60,20 @@ const Overlay = memo(function Overlay({ angle, run }) {
         ))}
       </View>
       {KEYS_ONLY.map((command) => (
-        <Shortcut key={command} command={command} run={run} />
+        <Shortcut
+          key={command}
+          command={`graph.${command}`}
+          run={() => run(command)}
+        />
       ))}
     </>
   );
 });
 
-/** Keeps a key working while its button's tab is closed. */
-const Shortcut = ({ command, run }) => {
-  useCommand(`graph.${command}`, () => run(command));
-  return null;
-};
-
 const marksOf = ({ curves, features, points }, investigated) => [
   ...curves.flatMap(({ key, look: { colour } }, index) =>
     [
-      ...(key === investigated ? pointMarks(features, index) : []),
+      ...(key === investigated ? pointMarks(features, curves, index) : []),
       ...endMarks(features, index),
     ].map((mark) => ({ ...mark, colour })),
   ),

@@ -46,7 +46,7 @@ const Body = ({ work, setWork }) => {
     selected,
     onSelect: setSelected,
     onWindowChange: control.show,
-    hasInvalidFormula: graph.rows.some(({ failure }) => failure),
+    leftOut: graph.leftOut,
   });
 
   const investigate = useCallback((key) => {

@@ -49,7 +49,7 @@ export const styles = StyleSheet.create({
   },
   legendName: { alignItems: "center" },
   underField: { paddingLeft: LEGEND_WIDTH + 4 },
-  derivative: { ...across, gap: 12, paddingLeft: 24 },
+  derivative: { ...across, gap: 12, paddingLeft: 24, paddingVertical: 4 },
 
   slider: { ...across, flexWrap: "wrap" },
   sliderValue: { minWidth: LEGEND_WIDTH + HALF },

@@ -1,9 +1,10 @@
 import Slider from "@react-native-community/slider";
-import { memo, useCallback, useEffect, useRef, useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton, Stack, Text } from "../../components/controls/index.js";
 import { useMaths } from "../../components/maths/useMaths.js";
+import { useSteady } from "../../components/useSteady.js";
 import { announce } from "../../device/announce";
 import { Expr } from "../../engine/index.js";
 import { useColours } from "../../theme.js";
@@ -37,7 +38,6 @@ const SliderRow = memo(function SliderRow({ setWork, ...stored }) {
   const { brand, border } = useColours();
   const { decimal, speak } = useMaths();
   const [isSetting, setSetting] = useState(false);
-  const latest = useRef();
   const { name } = slider;
   const value = decimal(exactValueOf(slider), ALL_DIGITS);
   const spoken = speak(value.expr);
@@ -45,16 +45,14 @@ const SliderRow = memo(function SliderRow({ setWork, ...stored }) {
     setWork(({ sliders }) => ({ sliders: withItem(sliders, next) }));
   const thumb = useThumb(store);
 
-  useEffect(() => {
-    latest.current = (steps) => {
-      const next = slideTo(slider, positionOf(slider) + steps);
-      const { expr } = decimal(exactValueOf(next), ALL_DIGITS);
-      store(next);
-      announce(speak(Expr.node("equation", Expr.variable(name), expr)));
-    };
-  });
-  const decrease = useCallback(() => latest.current(-1), []);
-  const increase = useCallback(() => latest.current(1), []);
+  const step = (steps) => {
+    const next = slideTo(slider, positionOf(slider) + steps);
+    const { expr } = decimal(exactValueOf(next), ALL_DIGITS);
+    store(next);
+    announce(speak(Expr.node("equation", Expr.variable(name), expr)));
+  };
+  const decrease = useSteady(() => step(-1));
+  const increase = useSteady(() => step(1));
   const toggleSetting = useCallback(() => setSetting((now) => !now), []);
 
   return (

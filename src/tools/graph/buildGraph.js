@@ -1,3 +1,4 @@
+import { PRIMES } from "../../audio/voice.js";
 import {
   compile,
   evaluate,
@@ -13,8 +14,6 @@ const X = Expr.variable("x");
 const MAX_NODES = 3000;
 const [SOLID, ...BROKEN] = Object.keys(DASHES);
 const DERIVATIVE_DASHES = [...BROKEN, SOLID];
-
-export const PRIMES = ["", "′", "″"];
 
 export const applied = (name, order) => ({
   type: "apply",
@@ -39,7 +38,6 @@ const curveOf = ({ entry, name, written }, order, options) => {
   if (!valueAt) return { failure: { error: "tooLarge", reason: "cannotDraw" } };
   return {
     key: entry.name + PRIMES[order],
-    title: `${name}${PRIMES[order]}(x)`,
     name,
     order,
     ...(order === 0 && { formula: written, ...typedDerivative(written) }),
@@ -81,6 +79,11 @@ const showPoint = ({ entry, x, y }, options) => {
   return { entry, x: across, y: up, mark };
 };
 
+const leftOutOf = ({ line: { name, entry }, curve, failure }) => {
+  if (failure) return [{ name, reason: "faulty" }];
+  return curve && !entry.visible ? [{ name, reason: "hidden" }] : [];
+};
+
 /** Puts the sliders' values into what `readLines` read. */
 export const buildGraph = (read, sliders) => {
   const values = sliders.map((slider) => [slider.name, exactValueOf(slider)]);
@@ -99,6 +102,7 @@ export const buildGraph = (read, sliders) => {
       .filter(({ line, curve }) => curve && line.entry.visible)
       .flatMap(({ curve, derivatives = [] }) => [curve, ...derivatives])
       .filter(({ failure }) => !failure),
+    leftOut: rows.flatMap(leftOutOf),
     points: read.points.map((point) => showPoint(point, options)),
     options,
   };

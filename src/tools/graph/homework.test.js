@@ -1,5 +1,6 @@
 import {
   endMarks,
+  pointMarks,
   tracingHints,
 } from "../../components/plot/featureDrawing.js";
 import { findFeatures, fromNeutral, toText } from "../../engine/index.js";
@@ -84,4 +85,10 @@ describe.each(LANGUAGES)("typed in %s", (language) => {
       "intersection (1+√5)/2 (3+√5)/2",
     ]);
   });
+});
+
+test("only listed points get a dot, so none where f meets its derivative", () => {
+  const graph = graphOf([{ expr: "x²−4", showD1: true }]);
+  const dots = pointMarks(featuresOf(graph), graph.curves, 0);
+  expect(dots.map(({ x }) => x)).toEqual([-2, 0, 2]);
 });
