@@ -1,6 +1,6 @@
 import { attempt } from "../outcome.js";
 
-// A third of a second on Hermes at most.
+// A step is about a microsecond on Hermes.
 const STEPS_PER_KEY_PRESS = 300_000;
 
 /** `attempt` for the calls that a screen makes at every key press. */

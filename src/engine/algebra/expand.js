@@ -1,10 +1,10 @@
-import { isConstant } from "../calculus/guards.js";
+import { isConstant } from "../calculus/shapes.js";
 import * as Expr from "../expr.js";
 import { isDecimal } from "../numbers/fromExpr.js";
 import * as Value from "../numbers/value.js";
 import { fail } from "../outcome.js";
 import { attemptBriefly } from "./budget.js";
-import { haveSameDemands } from "./comparing/domains.js";
+import { mayBeWider } from "./comparing/domains.js";
 import { trim } from "./integer/polynomial.js";
 import { lettersOf, readChecked } from "./readInputs.js";
 import * as Fraction from "./symbolic/fraction.js";
@@ -99,10 +99,6 @@ export const expandTree = (expr, options) => {
     ...fractions.map((f) => writeSigned(ring, f)),
   ]);
 };
-
-/** Whether `result` may be defined where `input` is not, as 1 is and x/x is not. */
-export const mayBeWider = (input, result) =>
-  !haveSameDemands([input, result], lettersOf([input]));
 
 export const expand = (input, options) =>
   attemptBriefly(() => {

@@ -1,10 +1,10 @@
-import { isConstant } from "../calculus/guards.js";
+import { isConstant } from "../calculus/shapes.js";
 import * as Expr from "../expr.js";
 import { isDecimal } from "../numbers/fromExpr.js";
 import * as Value from "../numbers/value.js";
 import { giveUp } from "../outcome.js";
 import { attemptBriefly } from "./budget.js";
-import { mayBeWider } from "./expand.js";
+import { mayBeWider } from "./comparing/domains.js";
 import { lettersOf, readChecked } from "./readInputs.js";
 import { factorSparse, mergeFactors } from "./symbolic/factorSparse.js";
 import { createRing, kernelsOf, opaque, toFraction } from "./symbolic/ring.js";

@@ -1,3 +1,4 @@
+import { X } from "../calculus/build.js";
 import * as Expr from "../expr.js";
 import { readInput } from "../notation/readInput.js";
 import * as Rational from "../numbers/rational.js";
@@ -13,7 +14,6 @@ import * as Sparse from "./symbolic/sparse.js";
 import { linearise } from "./symbolic/waves.js";
 import { writeFraction, writePolynomial } from "./symbolic/write.js";
 
-const X = Expr.variable("x");
 const WAVES = {
   sin: (u) => Expr.negate(Expr.node("cos", u)),
   cos: (u) => Expr.node("sin", u),

@@ -1,4 +1,4 @@
-import { isConstant } from "../calculus/guards.js";
+import { isConstant } from "../calculus/shapes.js";
 import { variablesOf } from "../expr.js";
 import { readInput } from "../notation/readInput.js";
 import * as Value from "../numbers/value.js";

@@ -5,13 +5,13 @@ import * as Rational from "../numbers/rational.js";
 import { attempt, fail } from "../outcome.js";
 import { X, raised } from "./build.js";
 import { derivativeNode, differentiate } from "./differentiate.js";
-import { isConstant } from "./guards.js";
 import { DEGREE, prepare } from "./prepare.js";
 import { collect, multiplyOut } from "./products/addProducts.js";
 import { factorise } from "./products/factorise.js";
 import { writeProduct, writeTerms } from "./products/write.js";
 import * as Real from "./reals/real.js";
 import { settleDerivative } from "./settleDerivative.js";
+import { isConstant } from "./shapes.js";
 
 const readFunction = (input, options) => {
   if (options.allowDerivatives === false) fail("notAllowed");

@@ -1,5 +1,6 @@
 import { attempt, giveUp } from "../outcome.js";
-import { guardsOf, isConstant } from "./guards.js";
+import { guardsOf } from "./guards.js";
+import { isConstant } from "./shapes.js";
 
 const UNDEFINED = ["doesNotExist", "domain", "divisionByZero"];
 

@@ -1,18 +1,10 @@
-import { ONE, PI, contains, difference, node, product, sum } from "../expr.js";
+import { ONE, PI, difference, node, product, sum } from "../expr.js";
 import * as Integer from "../numbers/integer.js";
+import { signOrGiveUp } from "../numbers/operations/arithmetic.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
-import { giveUp, spend } from "../outcome.js";
-
-const isUnknown = ({ type }) =>
-  type === "variable" || type === "parameter" || type === "derivative";
-
-export const isConstant = (expr) => {
-  spend();
-  return expr.args ? !contains(expr, isUnknown) : !isUnknown(expr);
-};
-
-export const isWave = ({ type }) => type === "sin" || type === "cos";
+import { giveUp } from "../outcome.js";
+import { isConstant, isCount } from "./shapes.js";
 
 const guard = (relation) => (expr) => ({ expr, relation });
 const nonZero = guard("nonZero");
@@ -22,14 +14,12 @@ const anySign = guard("anySign");
 
 const ofConstantPower = (base, exponent) => {
   const rational = Value.asRational(exponent);
-  const isRaising = (Value.decideSign(exponent) ?? giveUp()) > 0;
+  const isRaising = signOrGiveUp(exponent) > 0;
   if (!rational || !Integer.isOdd(rational.denominator))
     return [isRaising ? nonNegative(base) : positive(base)];
   if (!isRaising) return [nonZero(base)];
   return Rational.isInteger(rational) ? [] : [anySign(base)];
 };
-
-export const isCount = ({ text }) => /^[1-9]\d*$/.test(text);
 
 const isAlwaysPositive = (expr) =>
   isConstant(expr)

@@ -17,9 +17,9 @@ import {
 import * as Value from "../numbers/value.js";
 import { giveUp } from "../outcome.js";
 import { X } from "./build.js";
-import { isConstant, isCount } from "./guards.js";
 import { constantAt } from "./local/atPoint.js";
 import * as Real from "./reals/real.js";
+import { isConstant, isCount } from "./shapes.js";
 
 const HALF_TURN = number("180");
 

@@ -3,6 +3,7 @@ import { isSameTree } from "../../expr.js";
 import { abs } from "../../numbers/operations/arithmetic.js";
 import * as Value from "../../numbers/value.js";
 import { attempt } from "../../outcome.js";
+import { lettersOf } from "../readInputs.js";
 import { canonicalRing } from "../symbolic/canonical.js";
 import * as Fraction from "../symbolic/fraction.js";
 import { splitFraction } from "../symbolic/functions.js";
@@ -79,3 +80,7 @@ export const compareDomains = (sides, name) => {
     isPeriodic,
   };
 };
+
+/** Whether `result` may be defined where `input` is not, as 1 is and x/x is not. */
+export const mayBeWider = (input, result) =>
+  !haveSameDemands([input, result], lettersOf([input]));

@@ -1,5 +1,6 @@
 // Points at which to try an expression, each { letter: Value }.
-import { guardsOf, isConstant } from "../../calculus/guards.js";
+import { guardsOf } from "../../calculus/guards.js";
+import { isConstant } from "../../calculus/shapes.js";
 import * as Expr from "../../expr.js";
 import * as Value from "../../numbers/value.js";
 import { attempt } from "../../outcome.js";

@@ -3,21 +3,17 @@ import * as Integer from "../../numbers/integer.js";
 import * as Polynomial from "./polynomial.js";
 
 const { degree, lead, trim } = Polynomial;
+const { modulo } = Integer;
 const X = [0, 1];
-
-const residue = (value, modulus) => {
-  const rest = Integer.remainder(value, modulus);
-  return rest < 0 ? Integer.add(rest, modulus) : rest;
-};
 
 /** The residue that is nearest to zero. */
 export const balancedResidue = (value, modulus) => {
-  const rest = residue(value, modulus);
+  const rest = modulo(value, modulus);
   const below = Integer.subtract(rest, modulus);
   return -below < rest ? below : rest;
 };
 
-export const reduce = (p, modulus) => trim(p.map((c) => residue(c, modulus)));
+export const reduce = (p, modulus) => trim(p.map((c) => modulo(c, modulus)));
 
 export const multiply = (p, q, modulus) =>
   reduce(Polynomial.multiply(p, q), modulus);
@@ -26,13 +22,13 @@ export const subtract = (p, q, modulus) =>
   reduce(Polynomial.subtract(p, q), modulus);
 
 const invert = (value, modulus) => {
-  let [a, b, x, y] = [residue(value, modulus), modulus, 1, 0];
+  let [a, b, x, y] = [modulo(value, modulus), modulus, 1, 0];
   while (b !== 0) {
     const times = Integer.quotient(a, b);
     [a, b] = [b, Integer.remainder(a, b)];
     [x, y] = [y, Integer.subtract(x, Integer.multiply(times, y))];
   }
-  return residue(x, modulus);
+  return modulo(x, modulus);
 };
 
 const divideByConstant = (p, constant, modulus) =>
@@ -47,7 +43,7 @@ export const divide = (p, q, modulus) => {
   const inverse = q[top] === 1 ? 1 : invert(q[top], modulus);
   const quotient = new Array(Math.max(p.length - top, 0));
   for (let i = quotient.length - 1; i >= 0; i--) {
-    quotient[i] = residue(Integer.multiply(rest[i + top], inverse), modulus);
+    quotient[i] = modulo(Integer.multiply(rest[i + top], inverse), modulus);
     Polynomial.accumulate(rest, q, Integer.negate(quotient[i]), i);
   }
   return [quotient, reduce(rest.slice(0, top), modulus)];

@@ -1,5 +1,5 @@
 import { domainConditions } from "../../calculus/domain.js";
-import { isConstant } from "../../calculus/guards.js";
+import { isConstant } from "../../calculus/shapes.js";
 import * as Value from "../../numbers/value.js";
 import { samplePoints } from "../comparing/samples.js";
 import * as Fraction from "../symbolic/fraction.js";

@@ -1,5 +1,5 @@
 // The ring that knows the laws of roots, logarithms, powers and angles.
-import { isConstant } from "../../calculus/guards.js";
+import { isConstant } from "../../calculus/shapes.js";
 import * as Expr from "../../expr.js";
 import * as Value from "../../numbers/value.js";
 import { QUARTER_TURN } from "../values.js";

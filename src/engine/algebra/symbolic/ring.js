@@ -1,7 +1,7 @@
 // A ring turns trees into fractions of polynomials in its kernels: the letters,
 // and the function values that arithmetic cannot take apart. Each kernel has a
 // `type` and the `expr` that it stands for.
-import { isConstant } from "../../calculus/guards.js";
+import { isConstant } from "../../calculus/shapes.js";
 import { isSameTree, variable } from "../../expr.js";
 import * as Value from "../../numbers/value.js";
 import { fail, spend } from "../../outcome.js";

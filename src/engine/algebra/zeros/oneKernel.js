@@ -1,4 +1,4 @@
-import { isWave } from "../../calculus/guards.js";
+import { isWave } from "../../calculus/shapes.js";
 import * as Integer from "../../numbers/integer.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";

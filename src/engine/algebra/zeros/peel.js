@@ -17,7 +17,7 @@ import {
   QUARTER_TURN,
   ratioValue,
 } from "../values.js";
-import { zerosByLogarithms } from "./exponentials.js";
+import { zerosByLogarithms } from "./logarithms.js";
 import { membersWithin } from "./periods.js";
 import { at, EVERYWHERE, UNKNOWN } from "./pieces.js";
 

@@ -19,12 +19,9 @@ import { isPlainlyNonZero } from "../symbolic/signs.js";
 import * as Sparse from "../symbolic/sparse.js";
 import { writePolynomial } from "../symbolic/write.js";
 import { zerosWithBars } from "./bars.js";
-import {
-  zerosByLogarithms,
-  zerosWithExponentials,
-  zerosWithLogarithms,
-} from "./exponentials.js";
+import { zerosWithExponentials } from "./exponentials.js";
 import { zerosWithIrrationals } from "./irrationals.js";
+import { zerosByLogarithms, zerosWithLogarithms } from "./logarithms.js";
 import { zerosInOneKernel, zerosOfPolynomial } from "./oneKernel.js";
 import { peel } from "./peel.js";
 import { EVERYWHERE, orUnknown, UNKNOWN } from "./pieces.js";

@@ -3,15 +3,15 @@
 import { toRationalFunction } from "../../algebra/rationalFunction.js";
 import { exactZeros } from "../../algebra/zeros/exactZeros.js";
 import * as Integer from "../../numbers/integer.js";
+import { signOrGiveUp } from "../../numbers/operations/arithmetic.js";
 import * as Rational from "../../numbers/rational.js";
-import * as Value from "../../numbers/value.js";
-import { attempt, giveUp } from "../../outcome.js";
+import { attempt } from "../../outcome.js";
 import { X, minus, times } from "../build.js";
 import { differentiate } from "../differentiate.js";
-import { isWave } from "../guards.js";
 import { simplifyingDivisor } from "../products/divisor.js";
 import { factorise, isEvenRoot, withSameSign } from "../products/factorise.js";
 import * as Real from "../reals/real.js";
+import { isWave } from "../shapes.js";
 import { rootsOf } from "./polynomials.js";
 
 const ROOT_STEPS = 80_000;
@@ -105,7 +105,7 @@ export const signedFactorsOf = (formula, search) => {
   const parts = [];
   let sign = 1;
   const gather = ({ coefficient, powers }, outer) => {
-    const ownSign = Value.decideSign(coefficient) ?? giveUp();
+    const ownSign = signOrGiveUp(coefficient);
     sign = sign * (outer.isSquared ? Math.abs(ownSign) : ownSign) || 0;
     for (const { base, exponent } of powers) {
       if (isEvenRoot(exponent) || base.expr.type === "power") continue;

@@ -4,8 +4,9 @@
 // that `isScattered` may be defined at single points, as x^x is left of 0.
 import { contains, negate, node } from "../../expr.js";
 import { atParameter, slopeFormula } from "../differentiate.js";
-import { allows, guardsOf, isConstant, isCount } from "../guards.js";
+import { allows, guardsOf } from "../guards.js";
 import { constantAt, valueAt } from "../local/atPoint.js";
+import { isConstant, isCount } from "../shapes.js";
 import * as Point from "./point.js";
 import { signChart } from "./signChart.js";
 import { joinSpans, overlay, uniform } from "./spans.js";

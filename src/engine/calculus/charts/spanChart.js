@@ -3,11 +3,11 @@
 // function returns undefined when that is not enough.
 import { contains } from "../../expr.js";
 import { giveUp } from "../../outcome.js";
-import { isWave } from "../guards.js";
 import { limitAt, signBeside, valueAt } from "../local/atPoint.js";
 import { VARIABLE } from "../products/product.js";
 import * as Interval from "../reals/interval.js";
 import * as Real from "../reals/real.js";
+import { isWave } from "../shapes.js";
 import { locateZero } from "./locate.js";
 import * as Point from "./point.js";
 import { chartOfRoots } from "./polynomials.js";

@@ -1,7 +1,6 @@
 // A joint is a point where two pieces of a curve meet, or an edge of the window.
 import { contains, difference, isSameTree } from "../../expr.js";
 import { attempt, giveUp } from "../../outcome.js";
-import { isConstant } from "../guards.js";
 import {
   inspect,
   limitAt,
@@ -10,6 +9,7 @@ import {
   valueAt,
 } from "../local/atPoint.js";
 import * as Real from "../reals/real.js";
+import { isConstant } from "../shapes.js";
 
 /** Without these parts, a finite limit is the same from both sides. */
 const mayHaveTwoLimits = (formula) =>

@@ -10,8 +10,8 @@ import {
 import { attempt, fail, giveUp } from "../../outcome.js";
 import { squareRoot } from "../build.js";
 import { atParameter, expandDerivatives } from "../differentiate.js";
-import { isConstant } from "../guards.js";
 import * as Real from "../reals/real.js";
+import { isConstant } from "../shapes.js";
 import * as Series from "./series.js";
 import * as Functions from "./seriesFunctions.js";
 

@@ -1,8 +1,9 @@
 import { scale } from "../../numbers/canonical/terms.js";
 import * as Integer from "../../numbers/integer.js";
+import { signOrGiveUp } from "../../numbers/operations/arithmetic.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
-import { giveUp, spend } from "../../outcome.js";
+import { spend } from "../../outcome.js";
 import * as Product from "./product.js";
 import { writeGrouped } from "./write.js";
 
@@ -18,10 +19,17 @@ export const collect = (products) => {
     const key = Product.keyOfPowers(powers);
     const earlier = terms.get(key)?.coefficient;
     const total = earlier ? Value.add(earlier, coefficient) : coefficient;
-    terms.set(key, { coefficient: total, powers, key });
+    terms.set(key, {
+      coefficient: total,
+      powers,
+      key,
+      isSum: Boolean(earlier),
+    });
   }
   return [...terms.values()]
-    .filter(({ coefficient }) => Value.decideSign(coefficient) !== 0)
+    .filter(({ coefficient, isSum }) =>
+      isSum ? Value.decideSign(coefficient) !== 0 : !Value.isZero(coefficient),
+    )
     .sort(
       (a, b) =>
         Rational.compare(Product.degreeOf(b), Product.degreeOf(a)) ||
@@ -67,7 +75,7 @@ const rationalsIn = (terms) =>
 /** What to divide by so that multiples of one sum get the same terms. */
 const contentOf = (terms) => {
   const first = terms[0].coefficient;
-  const sign = Value.decideSign(first) ?? giveUp();
+  const sign = signOrGiveUp(first);
   const ratios = Value.asRational(first)
     ? []
     : rationalsIn(divideTerms(terms, first));

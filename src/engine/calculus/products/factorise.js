@@ -4,16 +4,20 @@ import * as Integer from "../../numbers/integer.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
 import { giveUp, spend } from "../../outcome.js";
-import { isConstant } from "../guards.js";
 import * as Real from "../reals/real.js";
+import { isConstant } from "../shapes.js";
 import { addProducts } from "./addProducts.js";
 import * as Product from "./product.js";
 import { writeProduct } from "./write.js";
 
 const MINUS_ONE = Rational.of(-1);
 
-const valueOf = (constant) =>
-  Real.exactOf(Real.fromConstant(constant)) ?? giveUp();
+const valueOf = (constant) => {
+  const real = Real.fromConstant(constant);
+  return Real.signOf(real) === 0
+    ? Value.ZERO
+    : (Real.exactOf(real) ?? giveUp());
+};
 
 export const isEvenRoot = (exponent) => !Integer.isOdd(exponent.denominator);
 
