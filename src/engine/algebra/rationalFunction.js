@@ -1,10 +1,12 @@
-import * as Rational from "../numbers/rational.js";
 import * as Integer from "../numbers/integer.js";
+import * as Rational from "../numbers/rational.js";
+import { spend } from "../outcome.js";
 import * as Polynomial from "./integer/polynomial.js";
 
 const { degree, divideExactly, multiply } = Polynomial;
 const MAX_DEGREE = 2000;
 const MAX_POWER_OF_SUM = 200;
+const STEPS_PER_NODE = 4;
 const ONE = [1];
 
 const constant = ({ numerator, denominator }) => [
@@ -78,6 +80,7 @@ export const toRationalFunction = (expr, name) => {
   };
 
   const convert = (part) => {
+    spend(STEPS_PER_NODE);
     if (part.type === "number")
       return constant(Rational.fromDecimal(part.text));
     if (part.type === "variable")

@@ -17,11 +17,16 @@ export const X = variable("x");
 export const isZero = (expr) => expr.text === "0";
 export const isOne = (expr) => expr.text === "1";
 
-const flatten = (type, parts) =>
-  parts.flatMap((part) => (part.type === type ? part.args : [part]));
+/** The operands of `parts` joined by `type`, without those that change nothing. */
+const flatten = (type, parts, isNeutral) => {
+  const operands = [];
+  for (const part of parts)
+    for (const operand of part.type === type ? part.args : [part])
+      if (!isNeutral(operand)) operands.push(operand);
+  return operands;
+};
 
-export const plus = (...terms) =>
-  sum(flatten("sum", terms).filter((term) => !isZero(term)));
+export const plus = (...terms) => sum(flatten("sum", terms, isZero));
 
 export const opposite = (expr) => {
   if (isZero(expr)) return expr;
@@ -31,9 +36,7 @@ export const opposite = (expr) => {
 export const minus = (left, right) => plus(left, opposite(right));
 
 export const times = (...factors) =>
-  factors.some(isZero)
-    ? ZERO
-    : product(flatten("product", factors).filter((factor) => !isOne(factor)));
+  factors.some(isZero) ? ZERO : product(flatten("product", factors, isOne));
 
 export const over = (top, bottom) =>
   isZero(top) || isOne(bottom) ? top : quotient(top, bottom);

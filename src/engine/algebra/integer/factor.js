@@ -90,6 +90,7 @@ const squareFreeParts = (p) => {
  */
 export const factorPolynomial = (p) => {
   if (degree(p) < 1) return [];
+  if (degree(p) === 1) return [{ polynomial: primitive(p), multiplicity: 1 }];
   const lowest = p.findIndex((c) => c !== 0);
   if (degree(p) - lowest > MAX_DEGREE) giveUp();
   const factors = squareFreeParts(primitive(p.slice(lowest))).flatMap(

@@ -50,6 +50,7 @@ export const multiply = (p, q) => {
 
 export const power = (p, exponent) => {
   if (exponent <= 1) return exponent ? p : [1];
+  if (p.length === 1 && p[0] === 1) return p;
   const half = power(p, exponent >> 1);
   const square = multiply(half, half);
   return exponent % 2 ? multiply(square, p) : square;

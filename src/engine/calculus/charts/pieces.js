@@ -3,6 +3,7 @@
 // the tree is undefined, and missing where neither could be proven. A piece
 // that `isScattered` may be defined at single points, as x^x is left of 0.
 import { contains, negate, node } from "../../expr.js";
+import { spend } from "../../outcome.js";
 import { atParameter, slopeFormula } from "../differentiate.js";
 import { allows, guardsOf } from "../guards.js";
 import { constantAt, valueAt } from "../local/atPoint.js";
@@ -94,6 +95,7 @@ const withArg = ({ formula, isScattered }, part) => {
   if (!formula) return { formula, isScattered };
   if (!part.formula)
     return { formula: part.formula, isScattered: part.isScattered };
+  spend(1 + formula.args.length / 50);
   return {
     formula: { type: formula.type, args: formula.args.concat(part.formula) },
   };

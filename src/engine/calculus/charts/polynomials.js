@@ -13,7 +13,7 @@ import * as Real from "../reals/real.js";
 import * as Point from "./point.js";
 import { cutAt, uniform } from "./spans.js";
 
-const STEPS_TO_MULTIPLY_OUT = 600;
+const STEPS_TO_MULTIPLY_OUT = 1500;
 // Past these, it is cheaper to keep the factors as they were typed.
 const MAX_DEGREE = 6;
 const MAX_COEFFICIENT = 1000;
