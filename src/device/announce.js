@@ -8,6 +8,7 @@ const RESEND_WINDOW_MS = 300;
 let last = { text: null, sentAt: 0 };
 let timer;
 let subscription;
+let count = 0;
 
 export const cancelAnnouncement = () => {
   clearTimeout(timer);
@@ -33,11 +34,18 @@ const send = (text) => {
   AccessibilityInfo.announceForAccessibility(text);
 };
 
-/** Has the screen reader speak `text`, in place of anything not yet sent. */
+/**
+ * Has the screen reader speak `text`, in place of anything not yet sent. Returns
+ * a function that withdraws it, unless a newer one has taken its place.
+ */
 export const announce = (text) => {
   cancelAnnouncement();
   const hold = last.sentAt + REPEAT_HOLD_MS - Date.now();
   if (Platform.OS === "android" && text === last.text && hold > 0)
     timer = setTimeout(() => send(text), hold);
   else send(text);
+  const turn = ++count;
+  return () => {
+    if (turn === count) cancelAnnouncement();
+  };
 };

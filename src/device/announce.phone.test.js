@@ -48,3 +48,15 @@ test("TalkBack gets the same text only after a second, unless it is cancelled", 
   jest.advanceTimersByTime(1000);
   expect(spoken).toHaveLength(2);
 });
+
+test("a held announcement can be withdrawn, but not a newer one", () => {
+  Platform.OS = "android";
+  const withdrawOlder = announce("Zero");
+  announce("Zero")();
+  jest.runOnlyPendingTimers();
+  expect(spoken).toEqual(["Zero"]);
+  announce("Zero");
+  withdrawOlder();
+  jest.runOnlyPendingTimers();
+  expect(spoken).toEqual(["Zero", "Zero"]);
+});

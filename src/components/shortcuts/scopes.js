@@ -24,11 +24,12 @@ export const runCommand = (wanted) =>
 const runShortcut = (key) => {
   const actions = availableActions(activeScope());
   // A capital falls back to its small letter, for Caps Lock.
-  const [action] = [key, key.toLowerCase()].flatMap((typed) =>
+  const bound = [key, key.toLowerCase()].flatMap((typed) =>
     actions.filter(({ command }) => SHORTCUTS[command]?.includes(typed)),
   );
-  action?.run();
-  return Boolean(action);
+  // Escape ends everything that it can: sound and the key pad alike.
+  for (const { run } of key === "Escape" ? bound : bound.slice(0, 1)) run();
+  return bound.length > 0;
 };
 
 /** Returns whether the press was used. `field` is the focused field, if any. */
