@@ -25,3 +25,9 @@ export const formatTime = formatWith({
   ...HOURS_AND_MINUTES,
   second: "2-digit",
 });
+
+const dayOf = (moment) => new Date(moment).toDateString();
+
+/** The time of `moment`, with its date if that is not the day of `start`. */
+export const formatTimeSince = (start, moment) =>
+  (dayOf(moment) === dayOf(start) ? formatTime : formatMoment)(moment);

@@ -1,4 +1,4 @@
-import { formatMoment, formatTime } from "./dates.js";
+import { formatMoment, formatTime, formatTimeSince } from "./dates.js";
 import { i18n } from "./i18n.js";
 
 const AFTERNOON = new Date(2027, 2, 6, 14, 5, 9);
@@ -10,4 +10,12 @@ test.each([
   i18n.changeLanguage(language);
   expect(formatMoment(AFTERNOON.toISOString())).toBe(text);
   expect(formatTime(AFTERNOON.getTime())).toBe("14:05:09");
+});
+
+test("a time on a later day has its date", () => {
+  i18n.changeLanguage("en");
+  expect(formatTimeSince(new Date(2027, 2, 6), AFTERNOON)).toBe("14:05:09");
+  expect(formatTimeSince(new Date(2027, 2, 5), AFTERNOON)).toBe(
+    "6 Mar 2027, 14:05",
+  );
 });

@@ -10,7 +10,7 @@ import {
 } from "../../components/controls/index.js";
 import { ReadFailure } from "../../components/frame/ReadFailure.js";
 import { useLoading } from "../../components/frame/useLoading.js";
-import { formatMoment, formatTime } from "../../language/dates.js";
+import { formatMoment, formatTimeSince } from "../../language/dates.js";
 import { readLog } from "../../state/assessment/log.js";
 import { sessionTitle } from "../../state/assessment/sessions.js";
 import { useColours } from "../../theme.js";
@@ -50,6 +50,7 @@ export const Log = ({ session }) => {
             <Entry
               key={index}
               {...entry}
+              start={session.startedAt}
               closedAt={entry.closedAt ?? endedAt}
             />
           ))}
@@ -59,11 +60,13 @@ export const Log = ({ session }) => {
   );
 };
 
-const Entry = ({ type, toolId, openedAt, closedAt }) => {
+const Entry = ({ type, toolId, start, openedAt, closedAt }) => {
   const { t } = useTranslation();
   const { grid } = useColours();
   const isTool = type === "tool";
-  const [opened, closed] = [openedAt, closedAt].map(formatTime);
+  const [opened, closed] = [openedAt, closedAt].map((moment) =>
+    formatTimeSince(start, moment),
+  );
 
   return (
     <Row
@@ -75,7 +78,7 @@ const Entry = ({ type, toolId, openedAt, closedAt }) => {
       <Text colour={isTool ? "text" : "error"} style={styles.what}>
         {t(isTool ? `tools.${toolId}` : `assessment.log.${type}`)}
       </Text>
-      <Text variant="small">
+      <Text variant="small" style={styles.when}>
         {openedAt === closedAt
           ? opened
           : t("assessment.log.times", { opened, closed })}

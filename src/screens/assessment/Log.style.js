@@ -2,5 +2,6 @@ import { StyleSheet } from "react-native";
 
 export const styles = StyleSheet.create({
   entry: { paddingVertical: 6, borderBottomWidth: 1 },
+  when: { flexShrink: 1 },
   what: { flexGrow: 1, flexShrink: 1 },
 });
