@@ -70,6 +70,11 @@ export const Dialog = ({
     return () => dialogScopes.delete(scope);
   }, [scope]);
 
+  // Elsewhere Modal answers Escape itself.
+  const pressKey = (press) =>
+    handleKey(press) ||
+    (Platform.OS === "ios" && press.key === "Escape" && onClose());
+
   return (
     <Modal
       transparent
@@ -80,7 +85,7 @@ export const Dialog = ({
       onDismiss={onDismiss}
     >
       <ScopeContext value={scope}>
-        <KeyListener onPress={handleKey}>
+        <KeyListener onPress={pressKey}>
           <AboveKeyboard style={styles.backdrop}>
             <View style={[styles.dialogRoom, insets]}>
               <View

@@ -1,10 +1,10 @@
 import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { ToastProvider, useToast } from "react-native-toast-notifications";
 import { announce } from "../../device/announce";
 import { copyText } from "../../device/clipboard.js";
-import { useColours } from "../../theme.js";
+import { COLUMN_WIDTH, useColours } from "../../theme.js";
 import { Button, IconButton } from "./Button.js";
 import { styles } from "./controls.style.js";
 import { Text } from "./Text.js";
@@ -14,39 +14,45 @@ const UNDO_ID = "undo";
 const SHOWN_MS = 2500;
 // Long enough to hear the message and find the button without sight.
 const SHOWN_WITH_UNDO_MS = 15_000;
-// A browser measures from the top of the window, above any banner.
-const BELOW_HEADER = Platform.OS === "web" ? 84 : 52;
+const BELOW_HEADER = 52;
+// The library takes 0 for no value.
+const OVER_TITLE = 1;
 const ABOVE_TAB_BAR = 68;
+// The widest text that reads well beside the buttons, in characters.
+const SHORT_TEXT = 32;
 
+/** Sideways a key pad reaches up to the header, which then has room to spare. */
 export const Toasts = ({ children }) => (
-  <ToastProvider
-    offsetTop={BELOW_HEADER}
-    offsetBottom={ABOVE_TAB_BAR}
-    duration={0}
-    animationDuration={0}
-    swipeEnabled={false}
-    renderToast={({ message, data, onHide }) => (
-      <Toast text={message} data={data} onHide={onHide} />
-    )}
-  >
-    {children}
-  </ToastProvider>
+  <View style={styles.toastRoom}>
+    <ToastProvider
+      offsetTop={
+        useWindowDimensions().width > COLUMN_WIDTH ? OVER_TITLE : BELOW_HEADER
+      }
+      offsetBottom={ABOVE_TAB_BAR}
+      duration={0}
+      animationDuration={0}
+      swipeEnabled={false}
+      renderToast={({ message, data, onHide }) => (
+        <Toast text={message} data={data} onHide={onHide} />
+      )}
+    >
+      {children}
+    </ToastProvider>
+  </View>
 );
 
-/** Returns `notify(text, { undo })`, which shows and speaks a passing message. */
+/**
+ * Returns `notify(text, { undo })`, which shows and speaks a passing message. An
+ * undo takes taps, so it stays clear of a key pad unless given a `placement`.
+ */
 export const useNotify = () => {
   const toast = useToast();
   const { t } = useTranslation();
 
   return useCallback(
-    (text, { undo } = {}) => {
+    (text, { undo, placement = undo ? "top" : "bottom" } = {}) => {
       const [id, otherId] = undo ? [UNDO_ID, PLAIN_ID] : [PLAIN_ID, UNDO_ID];
-      const options = {
-        id,
-        data: { undo },
-        // One that stays and takes taps must not lie over a key pad.
-        placement: undo ? "top" : "bottom",
-      };
+      const options = { id, data: { undo }, placement };
       // A new message takes the place of the one that is showing.
       if (toast.isOpen(otherId)) toast.hide(otherId);
       if (toast.isOpen(id)) toast.update(id, text, options);
@@ -105,7 +111,13 @@ const Toast = ({ text, data, onHide }) => {
       aria-label={t("controls.message")}
       style={[styles.toast, undo && styles.undoToast, look]}
     >
-      <Text colour="page" style={undo ? styles.toastText : styles.shrink}>
+      <Text
+        colour="page"
+        style={[
+          styles.toastText,
+          undo && text.length <= SHORT_TEXT && styles.besideButtons,
+        ]}
+      >
         {text}
       </Text>
       {undo && (

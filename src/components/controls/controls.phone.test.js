@@ -11,7 +11,7 @@ import {
   startAssessment,
 } from "../../state/assessment/lifecycle.js";
 import { newProfile } from "../../state/assessment/profiles.js";
-import { Menu, Text, TextField } from "./index.js";
+import { Dialog, Menu, Text, TextField } from "./index.js";
 
 jest.useFakeTimers();
 
@@ -35,6 +35,15 @@ test("on iOS a menu's item runs only once the menu has gone", async () => {
   fireEvent(screen.UNSAFE_getByType(Modal), "dismiss");
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test("on iOS a hardware keyboard's Escape closes a dialog", async () => {
+  const onClose = jest.fn();
+  await show(<Dialog title="Rename" onClose={onClose} />);
+  fireEvent(screen.getByText("Rename"), "keyDownPress", {
+    nativeEvent: { keyCode: 41 },
+  });
+  expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 test("hidden text is hidden in the way that phones know", async () => {

@@ -59,13 +59,10 @@ export const AppFrame = ({ children }) => {
           <KeyListener onPress={handleKey}>
             <SafeArea backgroundColor={colours.page}>
               <Banners />
-              {/* A phone places toasts against this view's edges. */}
-              <View style={styles.fill}>
-                <Toasts>
-                  <PasteGuard />
-                  {children}
-                </Toasts>
-              </View>
+              <Toasts>
+                <PasteGuard />
+                {children}
+              </Toasts>
             </SafeArea>
           </KeyListener>
         </ThemeProvider>

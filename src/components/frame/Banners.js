@@ -41,7 +41,12 @@ const Banner = ({ icon, ground, children, ...props }) => (
     {...props}
   >
     <Icon name={icon} size={16} colour="page" />
-    <Text variant="label" colour="page" style={styles.bannerText}>
+    <Text
+      variant="label"
+      maxFontSizeMultiplier={1.3}
+      colour="page"
+      style={styles.bannerText}
+    >
       {children}
     </Text>
   </View>

@@ -82,6 +82,7 @@ const ProfilePicker = ({ profiles }) => {
   const remove = () => {
     removeProfile(chosen);
     notify(t("assessment.profileDeleted", { name: profileName(chosen) }), {
+      placement: "bottom",
       undo: () => putProfile(chosen),
     });
   };

@@ -53,9 +53,11 @@ export const DocumentRow = memo(function DocumentRow({ document }) {
   const remove = async () => {
     const restore = await deleteDocument(document);
     // The content is only in memory now, so a failed undo is offered again.
-    const undo = () =>
-      restore().catch(() => notify(t("saved.notRestored"), { undo }));
-    notify(t("saved.deleted", { title }), { undo });
+    const offer = {
+      placement: "bottom",
+      undo: () => restore().catch(() => notify(t("saved.notRestored"), offer)),
+    };
+    notify(t("saved.deleted", { title }), offer);
   };
 
   const items = [
