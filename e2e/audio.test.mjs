@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
-import { button, field, hear, see } from "./support/find.mjs";
+import { blankFunction, initialWork } from "../src/tools/graph/work.js";
+import { button, field, hear, see, tab, toggle } from "./support/find.mjs";
 import { playedSound, recordSounds } from "./support/sound.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
@@ -105,5 +106,65 @@ appTest(
       await page.locator(":focus").getAttribute("aria-label"),
       t("audio.play"),
     );
+  },
+);
+
+inBothLanguages(
+  "a curve that is hidden or faulty is named as such",
+  async ({ open, t }) => {
+    const page = await openGraph(open, "x^2-4");
+    await toggle(page, t("graph.draw", { name: "f" })).press("Space");
+    await page.keyboard.press("h");
+    await hear(page, t("audio.leftOut.hidden", { name: "f" }));
+
+    await page.keyboard.press("Space");
+    await page.keyboard.press("a");
+    await field(page, "g(x)").fill("x+");
+    await page.keyboard.press("Alt+r");
+    assert.match(
+      await hear(page, t("audio.leftOut.faulty", { name: "g" })),
+      /^f\. (Zero|Nulpunt) /,
+    );
+  },
+);
+
+appTest(
+  "with derivatives off, stored work gives none in sound or speech",
+  async ({ open, t }) => {
+    const page = await open({ path: "/assessment", prepare: recordSounds });
+    await button(page, t("assessment.practise")).click();
+    await page.waitForFunction(() => localStorage.sessions?.includes("active"));
+    const functions = [
+      { ...blankFunction([]), expr: "x^2-4", showD1: true, showD2: true },
+      { ...blankFunction(["f"]), expr: "f'(x)" },
+    ];
+    await page.evaluate(
+      (content) => {
+        const [{ id }] = JSON.parse(localStorage.getItem("sessions"));
+        const draft = { content, documentId: null, isChanged: true };
+        localStorage.setItem(
+          `session:${id}:draft:graph`,
+          JSON.stringify(draft),
+        );
+      },
+      { ...initialWork, functions },
+    );
+    await tab(page, t("tabs.home")).click();
+    await page.getByText(t("tools.graph"), { exact: true }).click();
+    await button(page, FEATURES.en[1]).waitFor();
+
+    await page.keyboard.press("c");
+    await hear(page, "Graph of f. f of x equals x squared minus 4.");
+    await page.keyboard.press("d");
+    assert.doesNotMatch(await hear(page, "Window"), /prime|slope|derivative/i);
+    await page.keyboard.press("h");
+    const heard = (await playedSound(page)).pitchAt((3 + 10) / 4);
+    assert.ok(Math.abs(heard / (220 * 8 ** 0.75) - 1) < 0.03, `${heard} Hz`);
+    assert.equal(
+      await hear(page, "Zero"),
+      `f. ${FEATURES.en.join(" ")} g is left out: its formula has an error.`,
+    );
+    assert.equal(await page.getByTestId("curve").count(), 1);
+    assert.equal(await page.getByLabel(/prime of/).count(), 0);
   },
 );

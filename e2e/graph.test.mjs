@@ -74,6 +74,16 @@ inBothLanguages(
   },
 );
 
+appTest("the table marks a rounded value as rounded", async ({ open, t }) => {
+  const page = await open({ path: "/graph" });
+  await field(page, "f(x)").fill("sin(x)+0.5");
+  await tab(page, t("graph.tabs.table")).click();
+  const valueIn = (row) =>
+    page.getByRole("row").nth(row).getByRole("cell").last().textContent();
+  assert.equal(await valueIn(3), "0.5");
+  assert.match(await valueIn(4), /^≈\s*1\.341470985$/);
+});
+
 inBothLanguages(
   "a slider steps exactly and moves a point",
   async ({ open, t, language }) => {

@@ -12,26 +12,31 @@ import { NumberFields } from "./NumberFields.js";
 import { tabulate } from "./tabulate.js";
 
 const X = Expr.variable("x");
-const COLUMN_WIDTHS = { number: 52, words: 96, decimal: 116 };
+const COLUMN_WIDTHS = { number: 52, words: 96, decimal: 124 };
 const UNDEFINED = ["domain", "divisionByZero"];
 
 const isShort = (expr) => toText(expr).length <= 4;
 
-const widthOf = ({ forms: [main, decimal] }) => {
-  if (!main) return COLUMN_WIDTHS.words;
-  const isNarrow = isShort(main.expr) && decimal?.prefix !== "≈";
+const isRounded = ({ prefix }) => prefix === "≈";
+
+const widthOf = ({ forms }) => {
+  if (forms.length === 0) return COLUMN_WIDTHS.words;
+  const isNarrow = isShort(forms[0].expr) && !forms.some(isRounded);
   return isNarrow ? COLUMN_WIDTHS.number : COLUMN_WIDTHS.decimal;
 };
 
 /** The table's cells, each an `outcome` with the `forms` to show it in. */
-const cellsOf = ({ rows, prefersDecimal }) =>
+const cellsOf = ({ rows, prefersDecimal }, exactly) =>
   rows.map(({ x, values }) =>
     [x, ...values].map((outcome) => ({
       outcome,
-      forms: formsOf({
-        ...outcome,
-        prefersDecimal: prefersDecimal || outcome.prefersDecimal,
-      }),
+      forms: formsOf(
+        {
+          ...outcome,
+          prefersDecimal: prefersDecimal || outcome.prefersDecimal,
+        },
+        exactly,
+      ),
     })),
   );
 
@@ -42,8 +47,8 @@ export const ValueTable = ({ graph: { curves, options }, table, setWork }) => {
   const { fontScale } = useWindowDimensions();
   const { rows, start, step } = useMemo(() => {
     const values = tabulate({ curves, options }, table, page);
-    return { ...values, rows: cellsOf(values) };
-  }, [curves, options, table, page]);
+    return { ...values, rows: cellsOf(values, t("maths.exactly")) };
+  }, [curves, options, table, page, t]);
   const headings = [X, ...curves.map(({ input }) => input)];
   const rowStyle = [styles.tableRow, { borderColor: grid }];
   const cellStyles = headings.map((_, column) => {
@@ -140,11 +145,19 @@ const Cell = ({ heading, outcome, forms: [main, decimal], angle, style }) => {
       style={style}
     >
       {main ? (
-        <Maths expr={main.expr} angle={angle} size={16} isSilent />
+        <Maths
+          expr={main.expr}
+          prefix={isRounded(main) ? main.prefix : undefined}
+          angle={angle}
+          size={16}
+          isSilent
+        />
       ) : (
         <Text variant="small">{spoken}</Text>
       )}
-      {decimal?.prefix === "≈" && <Maths {...decimal} size={13} isSilent />}
+      {decimal && isRounded(decimal) && (
+        <Maths {...decimal} size={13} isSilent />
+      )}
     </View>
   );
 };
