@@ -17,7 +17,7 @@ export const styles = StyleSheet.create({
   },
   fraction: { ...fits, alignItems: "center" },
   radical: { ...fits, flexDirection: "row", alignItems: "flex-start" },
-  bar: { alignSelf: "stretch" },
+  bar: { alignSelf: "stretch", alignItems: "center", textAlign: "center" },
   unwrapped: { flexWrap: "nowrap" },
   rigid: { flexShrink: 0 },
   text: { ...fits, includeFontPadding: false },

@@ -36,7 +36,14 @@ export const Result = ({ label, name, outcome, angle, size = 24 }) => {
     );
 
   const letter = name && Expr.variable(name);
-  const spoken = forms.map(({ expr, prefix }) => maths.speak(expr, prefix));
+  const spoken = forms.map(({ expr, prefix }, i) =>
+    maths.speak(
+      expr,
+      letter && i === 0 && prefix === "≈"
+        ? t("speech.isApproximately")
+        : prefix,
+    ),
+  );
   return (
     <Touchable
       label={[label, letter && maths.speak(letter), spoken.join(", ")]

@@ -8,5 +8,7 @@ export const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: GAP / 2,
   },
+  outcome: { gap: GAP },
+  pending: { opacity: 0.3, pointerEvents: "none" },
   label: { flexShrink: 1 },
 });

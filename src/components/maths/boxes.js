@@ -46,11 +46,20 @@ export const row = (boxes) => {
 
 const heightOf = (box) => box.above + box.below;
 
+/** Whether `box` is a fraction with at most a sign, and so as wide as its bar. */
+const isFraction = ({ kind, items }) =>
+  kind === "fraction" ||
+  (items?.length === 2 &&
+    items[0].spans?.[0].value.length === 1 &&
+    isFraction(items[1]));
+
 export const fraction = (top, bottom, size) => ({
   kind: "fraction",
   top,
   bottom,
   size,
+  // Only the length of the bars tells (2/3)/4 from 2/(3/4).
+  overhang: size * (isFraction(top) || isFraction(bottom) ? 0.4 : 0.1),
   above: heightOf(top) + ruleWidth(size) / 2,
   below: heightOf(bottom) + ruleWidth(size) / 2,
 });
@@ -81,3 +90,11 @@ export const fenced = (inner, [opening, closing], size) => {
   const fence = (sign) => ({ kind: "fence", sign, size, above, below });
   return [fence(opening), ...parts, fence(closing)];
 };
+
+/**
+ * A line has its axis halfway, so that it lines up with its neighbours. This is
+ * how far it departs from that, where it would leave a large gap on one side.
+ */
+export const skewOf = ({ above, below }, size) =>
+  Math.sign(above - below) *
+    Math.max(0, Math.abs(above - below) - 1.5 * size) || 0;

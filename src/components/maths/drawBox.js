@@ -31,11 +31,12 @@ const drawText = ({ spans, size }, pen, key, place) => (
   </Text>
 );
 
-/** Margins that put the axis of `box` halfway, where a centred row has it. */
-export const centredOnAxis = ({ above, below }) =>
-  above > below
-    ? { marginBottom: above - below }
-    : { marginTop: below - above };
+/** Margins that put the axis of `box` halfway, where a centred row has it, but for `skew`. */
+export const centredOnAxis = ({ above, below }, skew) => {
+  const excess = above - below - skew;
+  if (excess === 0) return undefined;
+  return excess > 0 ? { marginBottom: excess } : { marginTop: -excess };
+};
 
 const drawRow = (box, pen, key, place) => (
   <View key={key} style={[styles.row, place]}>
@@ -45,18 +46,21 @@ const drawRow = (box, pen, key, place) => (
   </View>
 );
 
-const drawFraction = ({ top, bottom, size }, pen, key, place) => {
-  const part = { marginHorizontal: size * 0.1 };
+const drawFraction = ({ top, bottom, size, overhang }, pen, key, place) => {
+  const part = { paddingHorizontal: overhang };
+  const bar = { borderTopWidth: ruleWidth(size), borderColor: pen.colour };
   return (
-    <View key={key} style={[styles.fraction, part, place]}>
-      {drawBox(top, pen, "top", part)}
-      <View
-        style={[
-          styles.bar,
-          { borderTopWidth: ruleWidth(size), borderColor: pen.colour },
-        ]}
-      />
-      {drawBox(bottom, pen, "bottom", part)}
+    <View
+      key={key}
+      style={[styles.fraction, { marginHorizontal: size * 0.1 }, place]}
+    >
+      {drawBox(top, pen, "top", { marginHorizontal: overhang })}
+      {bottom.kind === "text" ? (
+        // A text can carry the bar itself, which saves a view in most fractions.
+        drawText(bottom, pen, "bottom", [styles.bar, bar, part])
+      ) : (
+        <View style={[styles.bar, bar, part]}>{drawBox(bottom, pen)}</View>
+      )}
     </View>
   );
 };

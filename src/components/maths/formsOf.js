@@ -9,27 +9,33 @@ const isPlainNumber = (expr) =>
     ? isPlainNumber(expr.args[0])
     : expr.type === "number" && expr.text.length <= 15;
 
-/** What a result shows, the main form first: `[{ expr, prefix }]`. `exactly` is that word. */
+// A form is `{ expr, prefix }`, where the prefix is "=" or "≈".
+
+export const exactForm = (exact) => ({ expr: exact, prefix: "=" });
+
+/** Undefined if the digits cannot be certified. */
+export const decimalForm = (exact, digits = USUAL_DIGITS) => {
+  const decimal = decimalOf(exact, digits);
+  if (!decimal) return undefined;
+  return { expr: decimal.expr, prefix: decimal.isExact ? "=" : "≈" };
+};
+
+/** What a result shows, the main form first. `exactly` is that word. */
 export const formsOf = (outcome, exactly) => {
   const { exact, prefersDecimal, decimalOnly, approximately } = outcome;
   if (approximately !== undefined)
     return [{ expr: roundedFloat(approximately, FLOAT_DIGITS), prefix: "≈" }];
   if (!exact) return [];
   if (exact.type === "equation") return [{ expr: exact }];
-  const exactForm = { expr: exact, prefix: "=" };
   const needsNoDecimal =
     isPlainNumber(exact) || Expr.variablesOf(exact).length > 0;
-  const decimal = !needsNoDecimal && decimalOf(exact, USUAL_DIGITS);
-  if (!decimal) return [exactForm];
-  const decimalForm = {
-    expr: decimal.expr,
-    prefix: decimal.isExact ? "=" : "≈",
-  };
-  if (decimalOnly) return [decimalForm];
-  if (!prefersDecimal) return [exactForm, decimalForm];
+  const decimal = !needsNoDecimal && decimalForm(exact);
+  if (!decimal) return [exactForm(exact)];
+  if (decimalOnly) return [decimal];
+  if (!prefersDecimal) return [exactForm(exact), decimal];
   // An equals sign after a rounded value would be false.
   return [
-    decimalForm,
-    decimal.isExact ? exactForm : { expr: exact, prefix: exactly },
+    decimal,
+    { expr: exact, prefix: decimal.prefix === "=" ? "=" : exactly },
   ];
 };

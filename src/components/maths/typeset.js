@@ -1,5 +1,6 @@
 import { asWritten, marksOf, toText } from "../../engine/index.js";
 import { inStandardForm } from "../../language/decimals.js";
+import { loweredDigits, raisedDigits } from "../../language/scripts.js";
 import {
   fenced,
   fraction,
@@ -22,11 +23,6 @@ const LONGEST_UNBROKEN = 18;
 const SUFFIXES = { factorial: "!", percent: "%", degrees: "°" };
 const NAMES = { asin: "sin⁻¹", acos: "cos⁻¹", atan: "tan⁻¹" };
 const PRIMES = ["", "′", "″"];
-
-const inScript = (digits, characters) =>
-  digits.replace(/\d/g, (digit) => characters[digit]);
-const raisedDigits = (digits) => inScript(digits, "⁰¹²³⁴⁵⁶⁷⁸⁹");
-const loweredDigits = (digits) => inScript(digits, "₀₁₂₃₄₅₆₇₈₉");
 
 const isShortWhole = (expr) => /^\d{1,6}$/.test(expr.text);
 
@@ -65,8 +61,9 @@ const needsTimes = (left, right) => {
   if (SUFFIXES[left.type] || left.text?.includes("E")) return true;
   if (isLongName(left) || isLongName(start)) return true;
   if (start.type === "brackets") return start.args[0].type === "negate";
+  // An exponent before a root sign would pass for its index.
   if (start.type === "root")
-    return left.type === "root" || start.args[1].text !== "2";
+    return ["root", "power"].includes(left.type) || start.args[1].text !== "2";
   return false;
 };
 

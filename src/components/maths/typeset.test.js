@@ -1,4 +1,5 @@
 import { evaluate, parse, toText } from "../../engine/index.js";
+import { skewOf } from "./boxes.js";
 import { formsOf } from "./formsOf.js";
 import { typeset } from "./typeset.js";
 
@@ -26,6 +27,8 @@ test.each([
   ["2 1/3", "2{1}/{3}"],
   ["2*-3", "2 × (−3)"],
   ["2∛3", "2 × 3√{3}"],
+  ["2^3*√5", "2³ × √{5}"],
+  ["-x^3*√5", "−x³ × √{5}"],
   ["(2/3)^2", "tall({2}/{3}tall)^{2}"],
   ["e^(2x)", "e^{2x}"],
   ["6.02E-23", "6.02 × 10⁻²³"],
@@ -41,6 +44,18 @@ test("Dutch has its own comma, dot and logarithm", () =>
 
 test("an expression without stacked parts is one text", () =>
   expect(boxOf("3x^2-2(x+1)^3+sin(x)").kind).toBe("text"));
+
+test("the main bar of a fraction of fractions is clearly the longest", () => {
+  const plain = boxOf("2/3").overhang;
+  for (const input of ["(2/3)/4", "2/(3/4)", "(-2/3)/(4/9)"])
+    expect(boxOf(input).overhang).toBeGreaterThan(3 * plain);
+});
+
+test("only a lopsided expression leaves the middle of its line", () => {
+  expect(skewOf(boxOf("(1/2)/3+2^x"), 20)).toBe(0);
+  const deep = boxOf("1/(1+1/(2+1/(3+1/(4+1/5))))");
+  expect(deep.above - deep.below - skewOf(deep, 20)).toBe(-30);
+});
 
 test("very deep input is set on one line", () =>
   expect(boxOf(`${"1/(1+".repeat(90)}1`).kind).toBe("text"));

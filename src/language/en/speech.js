@@ -9,6 +9,7 @@ export const speech = {
   of: "of",
   equals: "equals",
   approximately: "approximately",
+  isApproximately: "is approximately",
   openBracket: "open bracket",
   closeBracket: "close bracket",
   fraction: "the fraction",

@@ -9,6 +9,7 @@ export const speech = {
   of: "van",
   equals: "is",
   approximately: "ongeveer",
+  isApproximately: "is ongeveer",
   openBracket: "haakje openen",
   closeBracket: "haakje sluiten",
   fraction: "de breuk",
