@@ -1,7 +1,16 @@
 import assert from "node:assert/strict";
+import { translator } from "../src/language/i18n.js";
 import { PHONE, PHONE_SIDEWAYS } from "./support/app.mjs";
 import { openCalculator, rollOf } from "./support/calculator.mjs";
-import { button, hear, radio, see, toggle } from "./support/find.mjs";
+import {
+  button,
+  field,
+  hear,
+  radio,
+  see,
+  tab,
+  toggle,
+} from "./support/find.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
 const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
@@ -227,5 +236,49 @@ appTest(
     await shows("42");
     assert.equal(await button(page, "sine").count(), 0);
     assert.equal(await toggle(page, "Scientific").count(), 0);
+  },
+);
+
+appTest("the result of a tall line stays in sight", async (test) => {
+  const { page, type } = await openCalculator(test, {
+    viewport: PHONE_SIDEWAYS,
+  });
+  await type("1.5+1/(1+1/(2+1/(3+1/(4+1/(5+1/(6+1/(7+1/(8+1/(9+1/10");
+  await page.waitForTimeout(300);
+  const result = await page
+    .getByRole("button", { name: /^Result: / })
+    .boundingBox();
+  const modes = await toggle(page, "Decimal").boundingBox();
+  assert.ok(result.y + result.height <= modes.y + 1);
+});
+
+inBothLanguages(
+  "the caret stays after a semicolon typed mid-line",
+  async (test) => {
+    const { input, type, shows } = await openCalculator(test);
+    await type("gcd(12)");
+    await input.press("ArrowLeft");
+    await type(";18");
+    await shows("6");
+  },
+);
+
+appTest(
+  "a half-typed line and the roll keep their values in the other language",
+  async (test) => {
+    const { page, type } = await openCalculator(test);
+    await type("1.25\n1.125+gcd(4,");
+    await button(page, test.t("frame.back")).click();
+    await tab(page, test.t("tabs.settings")).click();
+    await radio(page, "Nederlands").click();
+    const t = translator("nl");
+    await tab(page, t("tabs.home")).click();
+    await page.getByLabel(t("tools.calculator")).first().click();
+    const input = field(page, t("calculator.expression"));
+    assert.equal(await input.inputValue(), "1,125+gcd(4;");
+    await input.press("End");
+    await type("6)-");
+    await button(page, "is 1 komma 2 5").click();
+    await button(page, "Uitkomst: is 1 komma 8 7 5").waitFor();
   },
 );

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Touchable, useCopy } from "../../components/controls/index.js";
@@ -14,6 +15,7 @@ import { useSpeech } from "./useSpeech.js";
 export const CurrentLine = ({ inputRef, text, line, actions, ...view }) => {
   const { t } = useTranslation();
   const speech = useSpeech(view.angle);
+  const preview = useRef(null);
   const { failure } = line;
 
   return (
@@ -30,6 +32,11 @@ export const CurrentLine = ({ inputRef, text, line, actions, ...view }) => {
         onSubmit={actions.submit}
       />
       <ScrollView
+        ref={preview}
+        // The result is last, and matters more than the top of a tall reading.
+        onContentSizeChange={() =>
+          preview.current?.scrollToEnd({ animated: false })
+        }
         keyboardShouldPersistTaps="always"
         style={styles.preview}
         contentContainerStyle={styles.previewContent}

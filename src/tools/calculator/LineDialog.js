@@ -12,11 +12,15 @@ import {
   Touchable,
   useCopy,
 } from "../../components/controls/index.js";
-import { USUAL_DIGITS } from "../../components/maths/formsOf.js";
+import {
+  decimalForm,
+  exactForm,
+  USUAL_DIGITS,
+} from "../../components/maths/formsOf.js";
 import { Maths } from "../../components/maths/Maths.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { styles } from "./Calculator.style.js";
-import { decimalForm, DIGIT_CHOICES, exactForm, mixedForm } from "./forms.js";
+import { DIGIT_CHOICES, mixedForm } from "./forms.js";
 import { CURRENT } from "./useCalculator.js";
 
 /** A line in full and in every form; a tap on one copies it. */

@@ -1,11 +1,10 @@
-import { USUAL_DIGITS } from "../../components/maths/formsOf.js";
+import { decimalForm, exactForm } from "../../components/maths/formsOf.js";
 import {
   evaluateRational,
   Expr,
   Rational,
   toText,
 } from "../../engine/index.js";
-import { decimalOf } from "../../language/decimals.js";
 
 export const DIGIT_CHOICES = [3, 6, 10, 20, 50, 100];
 
@@ -25,17 +24,6 @@ export const startsAsDecimal = (expression, { exact, prefersDecimal }) =>
   isLong(exact) ||
   (Expr.isSameTree(expression, exact) &&
     Expr.contains(exact, ({ type }) => !FRACTION_PARTS.includes(type)));
-
-// A form is `{ expr, prefix }`, where the prefix is "=" or "≈".
-
-export const exactForm = (exact) => ({ expr: exact, prefix: "=" });
-
-/** Undefined if the digits cannot be certified. */
-export const decimalForm = (exact, digits = USUAL_DIGITS) => {
-  const decimal = decimalOf(exact, digits);
-  if (!decimal) return undefined;
-  return { expr: decimal.expr, prefix: decimal.isExact ? "=" : "≈" };
-};
 
 /** Undefined unless `exact` is an improper fraction. */
 export const mixedForm = (exact) => {
@@ -63,9 +51,18 @@ export const reusableValue = (result) => {
 
 const LONGEST_IN_FULL = 110;
 const KEPT_AT_EACH_END = 12;
+const KEPT_DIGITS = 6;
 
-/** The two ends of a text that is too long for the roll, or else undefined. */
-export const abridge = (text) =>
-  text.length > LONGEST_IN_FULL
-    ? `${text.slice(0, KEPT_AT_EACH_END)}…${text.slice(-KEPT_AT_EACH_END)}`
-    : undefined;
+const endsOf = (text, kept) => `${text.slice(0, kept)}…${text.slice(-kept)}`;
+
+/** A short view of a text that is too long for the roll, or else undefined. */
+export const abridge = (text) => {
+  if (text.length <= LONGEST_IN_FULL) return undefined;
+  // The signs between long numbers stay, or a fraction would pass for a whole number.
+  const shorter = text.replace(/\d{20,}/g, (digits) =>
+    endsOf(digits, KEPT_DIGITS),
+  );
+  return shorter.length > LONGEST_IN_FULL
+    ? endsOf(text, KEPT_AT_EACH_END)
+    : shorter;
+};

@@ -1,11 +1,14 @@
 import { insert } from "../../components/field/editing.js";
 import { Expr, parse, toText } from "../../engine/index.js";
+import { loweredDigits } from "../../language/scripts.js";
 
 const LONGEST_TEXT = 80;
-const SUBSCRIPTS = "₀₁₂₃₄₅₆₇₈₉";
 
 const OPENS = /(^|[-−+*×·/÷:^(;])\s*$/;
 const CLOSES = /^\s*($|[-−+*×·/÷:^²³!%°);])/;
+// After 2E- a number would be the power of ten; before ²log or ³√ it would take the raised digit.
+const ENDS_IN_E = /\de[-−+]$/i;
+const STARTS_WITH_INDEX = /^[⁰¹²³⁴-⁹]+\s*[l√]/i;
 const STARTS_NUMBER = /^\s*[\d.,]/;
 
 const read = (text, angle) => parse(text, { language: "neutral", angle }).exact;
@@ -21,8 +24,7 @@ const textOf = (tree, angle) => {
     : toText(tree, { language: "neutral", angle });
 };
 
-const nameAt = (number) =>
-  `R${String(number).replace(/\d/g, (digit) => SUBSCRIPTS[digit])}`;
+const nameAt = (number) => `R${loweredDigits(number)}`;
 
 const giveName = (tree, values, text) => {
   const used = Object.entries(values).filter(([name]) => text.includes(name));
@@ -48,14 +50,15 @@ export const insertUnit = ({ line, tree, angle, values }) => {
   const standsAlone =
     (named || HOLDS_TOGETHER.test(text)) &&
     OPENS.test(before) &&
-    CLOSES.test(after);
+    CLOSES.test(after) &&
+    !ENDS_IN_E.test(before);
   const unit = named ? named.name : text;
 
   return {
     line: insert(
       line,
       standsAlone ? unit : `(${unit})`,
-      STARTS_NUMBER.test(after) ? "×" : "",
+      STARTS_NUMBER.test(after) || STARTS_WITH_INDEX.test(after) ? "×" : "",
     ),
     values: named ? named.values : values,
   };

@@ -18,6 +18,9 @@ test.each([
   ["5", "2‸", "2(5)"],
   ["5", "‸2", "(5)×2"],
   ["5", "1.‸", "1.(5)"],
+  ["5", "2e-‸", "2e-(5)"],
+  ["5", "‸³√8", "5×³√8"],
+  ["-5", "‸²log(8)", "(-5)×²log(8)"],
   ["√8", "1÷‸", "1÷(2√2)"],
 ])("the result of %s at %s gives %s", (typed, frame, expected) => {
   expect(tap(lineOf(typed).exact, frame).text).toBe(expected);

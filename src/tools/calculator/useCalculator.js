@@ -1,17 +1,18 @@
-import { useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useNotify } from "../../components/controls/index.js";
 import { insert, isUnfinished } from "../../components/field/editing.js";
 import { KEYS } from "../../components/field/keys.js";
 import {
   useCommand,
   useTyping,
 } from "../../components/shortcuts/useCommand.js";
+import { useSteady } from "../../components/useSteady.js";
 import { announce } from "../../device/announce";
 import { newId } from "../../device/random.js";
 import { toNeutral } from "../../engine/index.js";
 import { insertUnit } from "./insertUnit.js";
 import { addEntries, fromEntry, lastResultOf, toEntry } from "./roll.js";
+import { useRollActions } from "./useRollActions.js";
 import { useSpeech } from "./useSpeech.js";
 import { EMPTY_LINE } from "./work.js";
 import { continuesAnswer, workOut } from "./workOut.js";
@@ -20,45 +21,17 @@ import { continuesAnswer, workOut } from "./workOut.js";
 export const CURRENT = "current";
 
 /** The same functions on every render, so that a key redraws neither pad nor roll. */
-const useSteady = (actions) => {
-  const latest = useRef(actions);
-  useLayoutEffect(() => {
-    latest.current = actions;
-  });
+const useSteadyActions = (actions) => {
+  const run = useSteady((name, ...args) => actions[name](...args));
   const [steady] = useState(() =>
     Object.fromEntries(
       Object.keys(actions).map((name) => [
         name,
-        (...args) => latest.current[name](...args),
+        (...args) => run(name, ...args),
       ]),
     ),
   );
   return steady;
-};
-
-const useRollActions = (roll, setWork) => {
-  const { t } = useTranslation();
-  const notify = useNotify();
-  const change = (update) => setWork((work) => ({ roll: update(work.roll) }));
-
-  const takeOut = (from, to, message) => {
-    change((now) => [...now.slice(0, from), ...now.slice(to)]);
-    const undo = () =>
-      change((now) => addEntries(now, roll.slice(from, to), from));
-    notify(message, { undo });
-  };
-
-  return {
-    clearRoll: () => takeOut(0, roll.length, t("calculator.rollCleared")),
-    remove: (id) => {
-      const at = roll.findIndex((entry) => entry.id === id);
-      takeOut(at, at + 1, t("calculator.lineDeleted"));
-    },
-    setEntryDecimal: (id, isDecimal) =>
-      change((now) =>
-        now.map((entry) => (entry.id === id ? { ...entry, isDecimal } : entry)),
-      ),
-  };
 };
 
 /** What the calculator shows for `work`, and everything that its buttons do. */
@@ -86,7 +59,7 @@ export const useCalculator = ({ work, setWork, inputRef }) => {
 
   const focus = () => inputRef.current.focus();
 
-  const actions = useSteady({
+  const actions = useSteadyActions({
     ...rollActions,
     focus,
     open: setOpenedId,

@@ -3,9 +3,10 @@ import { reusableValue, startsAsDecimal } from "./forms.js";
 
 const ANSWER = "Ans";
 
-// A typed minus starts a negative number, and ²log is a Dutch logarithm.
-const CONTINUES = /^\s*([+*×·/÷:^ˆ!%]|[⁻⁰¹²³⁴-⁹]+(?![⁰¹²³⁴-⁹]|\s*l))/i;
-const USES_ANSWER = /ans/i;
+// A typed minus starts a negative number, ²log is a Dutch logarithm and ³√ a root.
+const CONTINUES = /^\s*([+*×·/÷:^ˆ!%]|[⁻⁰¹²³⁴-⁹]+(?![⁰¹²³⁴-⁹]|\s*[l√]))/i;
+const ANSWERS = /ans/gi;
+const LONE_ANSWER = /(^|[^a-z])ans/i;
 
 /** Whether a key on an empty line goes on from the last result. The pad has (−) for a sign. */
 export const continuesAnswer = ({ id, text = "" }) =>
@@ -24,9 +25,11 @@ const shift = ({ start, end }, by) => ({
 export const workOut = ({ text, angle, values, last }) => {
   const lead = last && CONTINUES.test(text) ? ANSWER : "";
   const input = lead + text.replace(/=\s*$/, "");
-  const usesAnswer = USES_ANSWER.test(input);
+  const spellings = input.match(ANSWERS) ?? [];
+  const usesAnswer = spellings.length > 0;
   const answer = last && usesAnswer && reusableValue(last);
-  const answers = answer && { Ans: answer, ans: answer };
+  const answers =
+    answer && Object.fromEntries(spellings.map((name) => [name, answer]));
   const options = {
     language: "neutral",
     angle,
@@ -38,10 +41,10 @@ export const workOut = ({ text, angle, values, last }) => {
   const outcome = expression ? evaluate(input, options) : read;
   if (outcome.exact) {
     const isDecimal =
-      (usesAnswer && last.isDecimal) || startsAsDecimal(expression, outcome);
+      (usesAnswer && last?.isDecimal) || startsAsDecimal(expression, outcome);
     return { expression, exact: outcome.exact, isDecimal };
   }
-  if (!last && usesAnswer)
+  if (!last && LONE_ANSWER.test(input))
     return { failure: { error: "domain", reason: "noAnswerYet" } };
   const position = outcome.position && shift(outcome.position, lead.length);
   return { expression, failure: { ...outcome, position } };

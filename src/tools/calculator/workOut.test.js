@@ -1,5 +1,6 @@
+import { decimalForm } from "../../components/maths/formsOf.js";
 import { toNeutral, toText } from "../../engine/index.js";
-import { decimalForm } from "./forms.js";
+import { abridge } from "./forms.js";
 import { lineOf, shown } from "./testing/lines.js";
 
 test.each([
@@ -16,6 +17,7 @@ test.each([
   ["2^100", "= 1267650600228229401496703205376"],
   ["100!", "≈ 9.332621544E157"],
   ["1+2=", "= 3"],
+  ["tansin(0)", "= 0"],
   ["1/0", "divisionByZero"],
 ])("%s shows %s", (text, expected) => {
   expect(shown(lineOf(text))).toBe(expected);
@@ -39,6 +41,9 @@ test.each([
   ["10", "-3", "= -3"],
   ["10", "Ans−3", "= 7"],
   ["8", "¹⁰log(100)", "= 2"],
+  ["5", "³√8", "= 2"],
+  ["5", "⁴√(81)", "= 3"],
+  ["5", "ANS+ans", "= 10"],
   ["1.5/7", "*2", "≈ 0.4285714286"],
   ["1.5/7", "*7", "= 1.5"],
 ])("after %s, %s shows %s", (before, text, expected) => {
@@ -59,6 +64,7 @@ test("both readings of a continued line can be worked out", () => {
 
 test("Ans without an earlier result says so", () => {
   expect(lineOf("Ans+1").failure.reason).toBe("noAnswerYet");
+  expect(lineOf("tans").failure.reason).toBe("unknownName");
 });
 
 test.each([
@@ -75,4 +81,12 @@ test("a decimal is rounded only while it has too few digits", () => {
   const { exact } = lineOf("1/2^30");
   expect(decimalForm(exact, 20).prefix).toBe("≈");
   expect(decimalForm(exact, 50).prefix).toBe("=");
+});
+
+test.each([
+  ["1/7", undefined],
+  [`${"12".repeat(40)}/${"34".repeat(40)}`, "121212…121212/343434…343434"],
+  [`${"1+".repeat(60)}2`, "1+1+1+1+1+1+…+1+1+1+1+1+2"],
+])("a long text is abridged without hiding its form (%#)", (text, expected) => {
+  expect(abridge(text)).toBe(expected);
 });
