@@ -45,6 +45,8 @@ inBothLanguages("decimals follow the language", async (test) => {
   const mark = test.language === "nl" ? "," : ".";
   await line(1).fill(`2x=0${mark}5`);
   await see(page, `0${mark}25`);
+  await line(1).fill(`3x=0${mark}5`);
+  await see(page, /^x is (approximately 0 point|ongeveer 0 komma) 1 6/);
 });
 
 appTest("the angle mode appears when it matters", async (test) => {
@@ -64,10 +66,12 @@ appTest("an error shows at its own line, and no result", async (test) => {
   assert.equal(await page.getByText("solution").count(), 0);
 });
 
-appTest("a removed equation can be brought back", async (test) => {
+appTest("a removed equation comes back beside newer typing", async (test) => {
   const { page, line, value } = await openEquations(test, ["x+y=3", "x=2"]);
   await button(page, "Remove equation 1").click();
   assert.equal(await line(1).inputValue(), "x=2");
+  await line(1).fill("x=1");
   await button(page, "Undo").click();
-  await value("y", "1").waitFor();
+  assert.equal(await line(2).inputValue(), "x=1");
+  await value("y", "2").waitFor();
 });

@@ -100,3 +100,14 @@ appTest("a 6 × 6 matrix fits a small phone", async (test) => {
   );
   assert.equal(await page.evaluate(() => document.body.scrollWidth), 360);
 });
+
+appTest("an unfinished cell says so once it is left", async (test) => {
+  const { page, cell } = await openMatrices(test, {
+    operation: "determinant",
+    A: "1 2; 3 4",
+  });
+  await cell("A", 2, 2).fill("4/");
+  assert.equal(await page.getByRole("note").count(), 0);
+  await page.keyboard.press("Enter");
+  await see(page, "A, row 2, column 2: Something is missing at the end");
+});

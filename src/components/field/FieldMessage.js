@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { fromNeutral } from "../../engine/index.js";
+import { shorten } from "../../language/shorten.js";
 import { useColours } from "../../theme.js";
 import { Icon, Row, Text, Touchable } from "../controls/index.js";
 import { useMaths } from "../maths/useMaths.js";
@@ -11,9 +12,6 @@ import { useSpokenAfterPause } from "./useSpokenAfterPause.js";
 const CONTEXT = 12;
 const LONGEST_MARK = 24;
 const LONGEST_READING = 60;
-
-const head = (text, length) =>
-  text.length > length ? `${text.slice(0, length)}…` : text;
 
 const tail = (text, length) =>
   text.length > length ? `…${text.slice(-length)}` : text;
@@ -72,9 +70,9 @@ const Place = ({ value, start, end }) => {
     <Text aria-hidden>
       {tail(text.slice(0, start), CONTEXT)}
       <Text colour="page" style={[styles.mark, { backgroundColor: error }]}>
-        {head(text.slice(start, end), LONGEST_MARK) || "\u00a0?\u00a0"}
+        {shorten(text.slice(start, end), LONGEST_MARK) || "\u00a0?\u00a0"}
       </Text>
-      {head(text.slice(end), CONTEXT)}
+      {shorten(text.slice(end), CONTEXT)}
     </Text>
   );
 };
@@ -82,7 +80,10 @@ const Place = ({ value, start, end }) => {
 const Reading = ({ reading, from, onPress }) => {
   const { t, i18n } = useTranslation();
   const { brand, tint } = useColours();
-  const part = head((from ? "…" : "") + reading.slice(from), LONGEST_READING);
+  const part = shorten(
+    (from ? "…" : "") + reading.slice(from),
+    LONGEST_READING,
+  );
 
   return (
     <Touchable

@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
+import { Pending } from "../maths/Pending.js";
 import { FieldMessage } from "./FieldMessage.js";
 import { endsTyping } from "./caret";
 import { useDock } from "./dock.js";
@@ -17,7 +18,9 @@ const TAP_MS = 250;
  * - `value` and `onChange` carry neutral text.
  * - `keys` is "number" or "formula"; `letters` are the formula's variables.
  * - `failure` is the engine's outcome for the text, or `{ message }`.
- * - `hideMessage` only marks the field; a grid shows one FieldMessage below it.
+ * - `isPending` says that `failure` is still that of an earlier text.
+ * - `hideMessage` only marks the field; a grid shows one FieldMessage below it,
+ *   and hears from `onTyping(isTyping)` when an unfinished text is no fault yet.
  * - Without `onSubmit`, Enter closes the key pad.
  */
 export const MathField = ({
@@ -25,12 +28,12 @@ export const MathField = ({
   value,
   onChange,
   failure,
+  isPending,
   hideMessage,
   keys = "number",
   letters = "xy",
   onSubmit,
-  onFocus,
-  onBlur,
+  onTyping,
   style,
   ...props
 }) => {
@@ -39,7 +42,12 @@ export const MathField = ({
   const input = useRef(null);
   const field = useRef(null);
   const leaving = useRef(null);
-  const [isTyping, setTyping] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
+
+  const setTyping = (isNow) => {
+    setIsTyping(isNow);
+    onTyping?.(isNow);
+  };
 
   useImperativeHandle(ref, () => ({ focus: () => input.current.enter() }), []);
   useImperativeHandle(field, () => ({
@@ -68,7 +76,6 @@ export const MathField = ({
       setTyping(false);
       if (closesPad) dock.hide(field);
     }, TAP_MS);
-    onBlur?.();
   };
 
   const isWaiting = isUnfinished(value, failure) && (isTyping || !value.trim());
@@ -78,7 +85,8 @@ export const MathField = ({
     <View
       ref={view}
       style={[styles.field, style]}
-      onLayout={() => isTyping && dock.keepInView()}
+      // Only a message changes the height.
+      onLayout={hideMessage ? undefined : () => isTyping && dock.keepInView()}
     >
       <MathInput
         {...props}
@@ -95,15 +103,14 @@ export const MathField = ({
           if (onSubmit) onSubmit();
           else dock.hide(field);
         }}
-        onFocus={() => {
-          showPad();
-          onFocus?.();
-        }}
+        onFocus={showPad}
         onTap={showPad}
         onBlur={leave}
       />
       {isInvalid && !hideMessage && (
-        <FieldMessage value={value} failure={failure} onChange={onChange} />
+        <Pending isPending={isPending}>
+          <FieldMessage value={value} failure={failure} onChange={onChange} />
+        </Pending>
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import { lineAt } from "./editing.js";
+import { caretAfterChange, lineAt } from "./editing.js";
 
 // On many layouts ^ and ' are dead keys, which the system merges with the next
 // key: ^ e gives ê, and ^ 1 0 gives ¹0. This undoes the merging.
@@ -28,21 +28,10 @@ const mendEnd = (text) => {
   );
 };
 
-/** How many characters at the end of `before` are behind the change. */
-const countKept = (before, after) => {
-  const shorter = Math.min(before.length, after.length);
-  let same = 0;
-  while (same < shorter && before[same] === after[same]) same += 1;
-  let kept = 0;
-  while (same + kept < shorter && before.at(-kept - 1) === after.at(-kept - 1))
-    kept += 1;
-  return kept;
-};
-
 /** The line with what was just typed mended, or undefined if that is fine. */
 export const mendDeadKeys = (before, after) => {
   if (after.length < before.length) return undefined;
-  const typed = after.slice(0, after.length - countKept(before, after));
+  const typed = after.slice(0, caretAfterChange(before, after));
   const mended = mendEnd(typed);
   if (mended === typed) return undefined;
   return lineAt(mended + after.slice(typed.length), mended.length);

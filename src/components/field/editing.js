@@ -8,6 +8,17 @@ export const lineAt = (text, caret = text.length) => ({
   end: caret,
 });
 
+/** Where the part of `after` that differs from `before` ends. */
+export const caretAfterChange = (before, after) => {
+  const shorter = Math.min(before.length, after.length);
+  let same = 0;
+  while (same < shorter && before[same] === after[same]) same += 1;
+  let kept = 0;
+  while (same + kept < shorter && before.at(-kept - 1) === after.at(-kept - 1))
+    kept += 1;
+  return after.length - kept;
+};
+
 // What one key types, the arrows and backspace treat as one piece.
 const pieceBefore = ({ text, start }) =>
   WORDS.find((word) => text.endsWith(word, start)) ?? text.charAt(start - 1);

@@ -4,7 +4,7 @@ import { announce } from "../../device/announce";
 import { fromNeutral, toNeutral } from "../../engine/index.js";
 import { placeCaret, readSelection } from "./caret";
 import { mendDeadKeys } from "./deadKeys.js";
-import { applyKey, lineAt } from "./editing.js";
+import { applyKey, caretAfterChange, lineAt } from "./editing.js";
 import { KEYS, nameOfKey, speakKeys } from "./keys.js";
 
 const describe = (key, piece, t) => {
@@ -60,7 +60,10 @@ export const useLine = ({ inputRef, value, onChange }) => {
     onChangeText: (typed) => {
       const text = toNeutral(typed, i18n.language);
       const mended = mendDeadKeys(value, text);
-      return mended ? write(mended) : onChange(text);
+      if (mended) return write(mended);
+      if (fromNeutral(text, i18n.language) === typed) return onChange(text);
+      // English shows a typed ; as a comma, which would send the caret to the end.
+      return write(lineAt(text, caretAfterChange(value, text)));
     },
     onSelectionChange: ({ nativeEvent }) => {
       reported.current = nativeEvent.selection;

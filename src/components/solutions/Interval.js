@@ -3,8 +3,8 @@ import { Expr } from "../../engine/index.js";
 import { intervalParts, speakInterval } from "../../language/intervals.js";
 import { Row, Text, Touchable, useCopy } from "../controls/index.js";
 import { Maths } from "../maths/Maths.js";
-import { styles } from "./Interval.style.js";
 import { useMaths } from "../maths/useMaths.js";
+import { styles } from "./solutions.style.js";
 
 const isText = (part) => typeof part === "string";
 
@@ -27,7 +27,7 @@ export const Interval = ({ name, interval, angle }) => {
       <Row>
         {parts.map((part, i) =>
           isText(part) ? (
-            <Text key={i} style={styles.relation}>
+            <Text key={i} style={styles.large}>
               {part}
             </Text>
           ) : (

@@ -13,6 +13,7 @@ import {
   AngleChoice,
   usesAngles,
 } from "../../components/solutions/AngleChoice.js";
+import { Pending } from "../../components/maths/Pending.js";
 import { Result } from "../../components/maths/Result.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { Comparison } from "./Comparison.js";
@@ -44,6 +45,7 @@ const Body = ({ work, setWork }) => {
     () => workOut(settled),
     [settled],
   );
+  const isPending = settled !== work;
   const fields = fieldsOf(operation);
   const last = fields[fields.length - 1];
 
@@ -73,6 +75,7 @@ const Body = ({ work, setWork }) => {
             keys="formula"
             value={work[name]}
             failure={name === field ? failure : undefined}
+            isPending={isPending}
             onChange={(text) => setWork({ [name]: text })}
             onSubmit={
               name === last ? undefined : () => lastField.current.focus()
@@ -88,11 +91,13 @@ const Body = ({ work, setWork }) => {
         )}
       </Stack>
       {!failure && (
-        <Outcome
-          outcome={outcome}
-          operation={settled.operation}
-          angle={settled.angle}
-        />
+        <Pending isPending={isPending}>
+          <Outcome
+            outcome={outcome}
+            operation={settled.operation}
+            angle={settled.angle}
+          />
+        </Pending>
       )}
     </>
   );

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Row, Text } from "../../components/controls/index.js";
 import { useSpokenAfterPause } from "../../components/field/useSpokenAfterPause.js";
 import { Interval } from "../../components/solutions/Interval.js";
+import { Verdict } from "../../components/solutions/Verdict.js";
 import { Result } from "../../components/maths/Result.js";
 import { styles } from "./Algebra.style.js";
 
@@ -16,7 +17,7 @@ export const Comparison = ({
 
   return (
     <View style={styles.comparison}>
-      <Text style={styles.verdict}>{verdict}</Text>
+      <Verdict>{verdict}</Verdict>
       {excluded && <Excluded {...excluded} angle={angle} />}
       {example && <Example {...example} angle={angle} />}
     </View>

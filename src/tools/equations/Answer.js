@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Row, Text } from "../../components/controls/index.js";
 import { useSpokenAfterPause } from "../../components/field/useSpokenAfterPause.js";
 import { Interval } from "../../components/solutions/Interval.js";
+import { Verdict } from "../../components/solutions/Verdict.js";
 import { Result } from "../../components/maths/Result.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import {
@@ -24,7 +25,7 @@ export const Answer = ({ answer, angle }) => {
   if (alternatives.length === 0)
     return (
       <View style={styles.answer}>
-        <Text style={styles.verdict}>{headingOf(answer, t)}</Text>
+        <Verdict>{headingOf(answer, t)}</Verdict>
         <Text variant="small">{t(`equations.notes.${verdict}`)}</Text>
       </View>
     );

@@ -15,6 +15,7 @@ import {
   AngleChoice,
   usesAngles,
 } from "../../components/solutions/AngleChoice.js";
+import { Pending } from "../../components/maths/Pending.js";
 import { Result } from "../../components/maths/Result.js";
 import { Answer } from "./Answer.js";
 import { styles } from "./Equations.style.js";
@@ -39,6 +40,7 @@ const Body = ({ work, setWork }) => {
   // The key shows first; its answer follows in a render that the next key may cut short.
   const settled = useDeferredValue(work);
   const answer = useMemo(() => solveLines(settled), [settled]);
+  const isPending = settled !== work;
   const isSystem = equations.length > 1;
 
   const change = (line, text) =>
@@ -54,8 +56,15 @@ const Body = ({ work, setWork }) => {
   const remove = (line) => {
     setAddedLine(undefined);
     setWork({ equations: equations.filter((_, i) => i !== line) });
+    // Undoing keeps what was typed since, unless new lines have taken the room.
+    const restore = ({ equations: now }) => ({
+      equations:
+        now.length < MOST_EQUATIONS
+          ? [...now.slice(0, line), equations[line], ...now.slice(line)]
+          : equations,
+    });
     if (equations[line].trim())
-      notify(t("equations.removed"), { undo: () => setWork({ equations }) });
+      notify(t("equations.removed"), { undo: () => setWork(restore) });
   };
 
   return (
@@ -73,6 +82,7 @@ const Body = ({ work, setWork }) => {
               style={styles.field}
               value={text}
               failure={line === answer.line ? answer.failure : undefined}
+              isPending={isPending}
               onChange={(typed) => change(line, typed)}
               onSubmit={
                 line + 1 < equations.length
@@ -102,7 +112,9 @@ const Body = ({ work, setWork }) => {
           )}
         </Row>
       </Stack>
-      <Outcome answer={answer} angle={settled.angle} />
+      <Pending isPending={isPending}>
+        <Outcome answer={answer} angle={settled.angle} />
+      </Pending>
     </>
   );
 };

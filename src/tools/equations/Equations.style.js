@@ -5,7 +5,6 @@ export const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "flex-start", gap: 4 },
   field: { flex: 1 },
   answer: { gap: 4 },
-  verdict: { fontSize: 24, fontWeight: "bold" },
   solution: { columnGap: 1.5 * GAP, rowGap: 0 },
   value: { maxWidth: "100%" },
 });

@@ -2,6 +2,7 @@ import { memo, useCallback, useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Choice } from "../../components/controls/index.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
+import { Pending } from "../../components/maths/Pending.js";
 import { readMatrix } from "./cells.js";
 import { MatrixEditor } from "./MatrixEditor.js";
 import { MatrixResult } from "./MatrixResult.js";
@@ -25,6 +26,9 @@ const Body = ({ work, setWork }) => {
   // Setting 36 fractions must not hold up the next key.
   const valuesOfA = useDeferredValue(A.values);
   const valuesOfB = useDeferredValue(B.values);
+  const answered = useDeferredValue(operation);
+  const isPending =
+    valuesOfA !== A.values || valuesOfB !== B.values || answered !== operation;
 
   const changeMatrix = useCallback(
     (name, change) => setWork((now) => ({ [name]: change(now[name]) })),
@@ -51,13 +55,18 @@ const Body = ({ work, setWork }) => {
       {operation === "rows" ? (
         <RowPanel
           values={valuesOfA}
+          isPending={isPending}
           rowCount={work.A.rows}
           steps={work.steps}
           nextStep={work.nextStep}
           setWork={setWork}
         />
       ) : (
-        <Answer operation={operation} A={valuesOfA} B={valuesOfB} />
+        <Pending isPending={isPending}>
+          {answered !== "rows" && (
+            <Answer operation={answered} A={valuesOfA} B={valuesOfB} />
+          )}
+        </Pending>
       )}
     </>
   );

@@ -20,5 +20,5 @@ export const styles = StyleSheet.create({
   opening: { borderLeftWidth: STROKE },
   closing: { borderRightWidth: STROKE },
   resultRow: { flexDirection: "row", alignItems: "center", paddingVertical: 4 },
-  resultCell: { flexShrink: 1, alignItems: "center" },
+  resultCell: { justifyContent: "center" },
 });

@@ -26,7 +26,7 @@ export const MatrixEditor = memo(function MatrixEditor({
   const { t } = useTranslation();
   const { rows, cols, cells } = matrix;
   const fields = useRef([]);
-  const [focused, setFocused] = useState(null);
+  const [typedIn, setTypedIn] = useState(null);
 
   const setCell = useCallback(
     (row, col, text) => onChange(name, (now) => withCell(now, row, col, text)),
@@ -36,6 +36,12 @@ export const MatrixEditor = memo(function MatrixEditor({
     fields.current[index] = field;
   }, []);
   const focusCell = useCallback((index) => fields.current[index].focus(), []);
+  // A cell reports its end late, when the next one may have begun.
+  const noteTyping = useCallback(
+    (index, isTyping) =>
+      setTypedIn((now) => (isTyping ? index : now === index ? null : now)),
+    [],
+  );
 
   const fault = outcomes
     .flat()
@@ -45,7 +51,7 @@ export const MatrixEditor = memo(function MatrixEditor({
     })
     .find(
       ({ failure, index, text }) =>
-        !failure.exact && !(index === focused && isUnfinished(text, failure)),
+        !failure.exact && !(index === typedIn && isUnfinished(text, failure)),
     );
 
   return (
@@ -69,7 +75,7 @@ export const MatrixEditor = memo(function MatrixEditor({
                 }}
                 text={cells[row][col]}
                 failure={outcome.exact ? undefined : outcome}
-                onFocus={setFocused}
+                onTyping={noteTyping}
               />
             ))}
           </View>
@@ -120,7 +126,7 @@ const Cell = memo(function Cell({
   setCell,
   register,
   focusCell,
-  onFocus,
+  onTyping,
 }) {
   const { t } = useTranslation();
   const index = row * cols + col;
@@ -139,7 +145,7 @@ const Cell = memo(function Cell({
       style={styles.cell}
       inputStyle={styles.cellInput}
       onChange={(typed) => setCell(row, col, typed)}
-      onFocus={() => onFocus(index)}
+      onTyping={(isTyping) => onTyping(index, isTyping)}
       onSubmit={isLast ? undefined : () => focusCell(index + 1)}
     />
   );

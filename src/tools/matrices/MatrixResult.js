@@ -1,3 +1,4 @@
+import isEqual from "lodash.isequal";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
@@ -9,9 +10,10 @@ import {
   Touchable,
   useCopy,
 } from "../../components/controls/index.js";
-import { Maths } from "../../components/maths/Maths.js";
 import { Result } from "../../components/maths/Result.js";
+import { useDrawMaths } from "../../components/maths/useDrawMaths.js";
 import { useMaths } from "../../components/maths/useMaths.js";
+import { useSteady } from "../../components/useSteady.js";
 import { Rational } from "../../engine/index.js";
 import { COLUMN_WIDTH, useColours } from "../../theme.js";
 import { splitColumns } from "./columns.js";
@@ -61,8 +63,9 @@ const Matrix = ({ values }) => {
     room: room - BRACKETS,
     size: SIZE * fontScale,
   });
-  const copyAll = () =>
-    copy(rows.map((row) => row.map(print).join("\t")).join("\n"));
+  const copyAll = useSteady(() =>
+    copy(rows.map((row) => row.map(print).join("\t")).join("\n")),
+  );
 
   return (
     <Stack onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
@@ -93,10 +96,8 @@ const Matrix = ({ values }) => {
   );
 };
 
-const Part = ({ rows, widths, isFirst, isLast, onPress }) => {
-  const { t } = useTranslation();
+const Part = ({ rows, isFirst, isLast, ...rowProps }) => {
   const { text: borderColor } = useColours();
-  const { speak } = useMaths();
 
   return (
     <View style={styles.part}>
@@ -104,27 +105,8 @@ const Part = ({ rows, widths, isFirst, isLast, onPress }) => {
         <View style={[styles.bracket, styles.opening, { borderColor }]} />
       )}
       <View style={styles.rows}>
-        {rows.map((row, i) => (
-          <Touchable
-            isSymbolic
-            key={i}
-            label={t("matrices.spokenRow", {
-              row: i + 1,
-              cells: row.map((cell) => speak(cell)).join("; "),
-            })}
-            accessibilityHint={t("maths.copy")}
-            style={styles.resultRow}
-            onPress={onPress}
-          >
-            {row.map((cell, j) => (
-              <View
-                key={j}
-                style={[styles.resultCell, { minWidth: widths[j] }]}
-              >
-                <Maths isSilent bold expr={cell} size={SIZE} />
-              </View>
-            ))}
-          </Touchable>
+        {rows.map((cells, i) => (
+          <MatrixRow key={i} number={i + 1} cells={cells} {...rowProps} />
         ))}
       </View>
       {isLast && (
@@ -133,3 +115,34 @@ const Part = ({ rows, widths, isFirst, isLast, onPress }) => {
     </View>
   );
 };
+
+// Compared by value: most keys and steps change only one row.
+const MatrixRow = memo(function MatrixRow({ number, cells, widths, onPress }) {
+  const { t } = useTranslation();
+  const { speak } = useMaths();
+  const draw = useDrawMaths();
+  const spoken = cells.map((cell) => speak(cell)).join("; ");
+
+  return (
+    <Touchable
+      isSymbolic
+      label={t("matrices.spokenRow", { row: number, cells: spoken })}
+      accessibilityHint={t("maths.copy")}
+      style={styles.resultRow}
+      onPress={onPress}
+    >
+      {cells.map((expr, j) =>
+        draw(
+          {
+            expr,
+            size: SIZE,
+            bold: true,
+            isSilent: true,
+            style: [styles.resultCell, { minWidth: widths[j] }],
+          },
+          j,
+        ),
+      )}
+    </Touchable>
+  );
+}, isEqual);

@@ -1,32 +1,27 @@
-import { memo, useMemo, useState } from "react";
+import { memo, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Button,
-  Choice,
   Heading,
   Notice,
   Row,
   Stack,
   Text,
 } from "../../components/controls/index.js";
-import { MathField } from "../../components/field/MathField.js";
+import { Pending } from "../../components/maths/Pending.js";
 import { useMaths } from "../../components/maths/useMaths.js";
+import { useSteady } from "../../components/useSteady.js";
 import { announce } from "../../device/announce";
-import { readNumber } from "./cells.js";
 import { describeStep } from "./describeStep.js";
 import { MatrixResult, useRefusal } from "./MatrixResult.js";
-import {
-  applyStep,
-  applySteps,
-  MOST_STEPS,
-  STEP_KINDS,
-} from "./rowOperations.js";
-import { styles } from "./Matrices.style.js";
+import { applyStep, applySteps, MOST_STEPS } from "./rowOperations.js";
+import { StepForm } from "./StepForm.js";
 
 /** Row operations on A, whose `values` are missing while a cell is faulty. */
 export const RowPanel = memo(function RowPanel({
   values,
+  isPending,
   rowCount,
   steps,
   nextStep,
@@ -44,7 +39,13 @@ export const RowPanel = memo(function RowPanel({
   const isRefused =
     refused?.nextStep === nextStep && refused.before === outcome;
 
-  const apply = () => {
+  const changeStep = useCallback(
+    (change) =>
+      setWork((now) => ({ nextStep: { ...now.nextStep, ...change } })),
+    [setWork],
+  );
+
+  const apply = useSteady(() => {
     const next =
       steps.length < MOST_STEPS
         ? applyStep(outcome.exact, nextStep)
@@ -52,7 +53,7 @@ export const RowPanel = memo(function RowPanel({
     if (!next.exact) return setRefused({ ...next, before: outcome, nextStep });
     setWork({ steps: [...steps, nextStep] });
     return announce(describeStep(nextStep, t, maths).spoken);
-  };
+  });
 
   const undo = () => {
     setWork({ steps: steps.slice(0, -1) });
@@ -65,9 +66,7 @@ export const RowPanel = memo(function RowPanel({
       <StepForm
         step={nextStep}
         rowCount={rowCount}
-        onChange={(change) =>
-          setWork((now) => ({ nextStep: { ...now.nextStep, ...change } }))
-        }
+        onChange={changeStep}
         onSubmit={outcome?.exact && apply}
       />
       <Row>
@@ -86,67 +85,22 @@ export const RowPanel = memo(function RowPanel({
       </Row>
       {isRefused && <Notice kind="error">{explain(refused)}</Notice>}
       {outcome && (
-        <MatrixResult
-          title={t(
-            steps.length ? "matrices.afterSteps" : "matrices.beforeSteps",
-            { count: steps.length },
-          )}
-          outcome={outcome}
-        />
+        <Pending isPending={isPending}>
+          <MatrixResult
+            title={t(
+              steps.length ? "matrices.afterSteps" : "matrices.beforeSteps",
+              { count: steps.length },
+            )}
+            outcome={outcome}
+          />
+        </Pending>
       )}
       {steps.length > 0 && <Steps steps={steps} />}
     </>
   );
 });
 
-const StepForm = ({ step, rowCount, onChange, onSubmit }) => {
-  const { t } = useTranslation();
-  const { kind, factor } = step;
-  const rows = Array.from({ length: rowCount }, (_, row) => ({
-    value: row,
-    label: `${row + 1}`,
-    name: t("matrices.row", { row: row + 1 }),
-  }));
-  const chooseRow = (field) => (
-    <Choice
-      label={t(`matrices.fields.${kind}.${field}`)}
-      value={step[field]}
-      options={rows}
-      style={styles.rowChoice}
-      onChange={(row) => onChange({ [field]: row })}
-    />
-  );
-
-  return (
-    <Stack>
-      <Choice
-        label={t("matrices.rowOperation")}
-        value={kind}
-        options={STEP_KINDS.map((value) => ({
-          value,
-          command: `matrices.kinds.${value}`,
-          label: t(`matrices.kinds.${value}`),
-        }))}
-        onChange={(chosen) => onChange({ kind: chosen })}
-      />
-      <Row style={styles.rowChoices}>
-        {chooseRow("row")}
-        {kind !== "scale" && chooseRow("other")}
-      </Row>
-      {kind !== "swap" && (
-        <MathField
-          label={t(`matrices.fields.${kind}.factor`)}
-          value={factor}
-          failure={readNumber(factor)}
-          onChange={(text) => onChange({ factor: text })}
-          onSubmit={onSubmit}
-        />
-      )}
-    </Stack>
-  );
-};
-
-const Steps = ({ steps }) => {
+const Steps = memo(function Steps({ steps }) {
   const { t } = useTranslation();
 
   return (
@@ -159,7 +113,7 @@ const Steps = ({ steps }) => {
       </Stack>
     </Stack>
   );
-};
+});
 
 const Step = memo(function Step({ number, step }) {
   const { t } = useTranslation();

@@ -1,7 +1,8 @@
 import { Rational } from "../../engine/index.js";
+import { loweredDigits } from "../../language/scripts.js";
 import { readNumber } from "./cells.js";
 
-const nameOfRow = (row) => `R${"₁₂₃₄₅₆"[row]}`;
+const nameOfRow = (row) => `R${loweredDigits(row + 1)}`;
 
 const multiple = (value, row, print) => {
   const size = Rational.abs(value);

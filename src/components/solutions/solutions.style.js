@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
 
 export const styles = StyleSheet.create({
-  relation: { fontSize: 24, fontWeight: "bold" },
+  large: { fontSize: 24, fontWeight: "bold" },
 });

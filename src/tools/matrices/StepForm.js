@@ -1,0 +1,60 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { Choice, Row, Stack } from "../../components/controls/index.js";
+import { MathField } from "../../components/field/MathField.js";
+import { readNumber } from "./cells.js";
+import { styles } from "./Matrices.style.js";
+import { STEP_KINDS } from "./rowOperations.js";
+
+/** The choices that make up the next row operation. */
+export const StepForm = memo(function StepForm({
+  step,
+  rowCount,
+  onChange,
+  onSubmit,
+}) {
+  const { t } = useTranslation();
+  const { kind, factor } = step;
+  const rows = Array.from({ length: rowCount }, (_, row) => ({
+    value: row,
+    label: `${row + 1}`,
+    name: t("matrices.row", { row: row + 1 }),
+  }));
+  const chooseRow = (field) => (
+    <Choice
+      label={t(`matrices.fields.${kind}.${field}`)}
+      value={step[field]}
+      options={rows}
+      style={styles.rowChoice}
+      onChange={(row) => onChange({ [field]: row })}
+    />
+  );
+
+  return (
+    <Stack>
+      <Choice
+        label={t("matrices.rowOperation")}
+        value={kind}
+        options={STEP_KINDS.map((value) => ({
+          value,
+          command: `matrices.kinds.${value}`,
+          label: t(`matrices.kinds.${value}`),
+        }))}
+        onChange={(chosen) => onChange({ kind: chosen })}
+      />
+      <Row style={styles.rowChoices}>
+        {chooseRow("row")}
+        {kind !== "scale" && chooseRow("other")}
+      </Row>
+      {kind !== "swap" && (
+        <MathField
+          label={t(`matrices.fields.${kind}.factor`)}
+          value={factor}
+          failure={readNumber(factor)}
+          onChange={(text) => onChange({ factor: text })}
+          onSubmit={onSubmit}
+        />
+      )}
+    </Stack>
+  );
+});
