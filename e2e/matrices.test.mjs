@@ -8,7 +8,7 @@ const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 const openMatrices = async ({ open, t }, work) => {
   const page = await open(matricesWith(work));
   const row = (number, cells) =>
-    button(page, t("matrices.spokenRow", { row: number, cells })).waitFor();
+    button(page, `${t("matrices.row", { row: number })}: ${cells}`).waitFor();
   const choose = (group, name) =>
     radio(
       page.getByRole("radiogroup", { name: t(group), exact: true }),

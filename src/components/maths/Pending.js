@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { styles } from "./Result.style.js";
 
-/** Greys out and disables what was worked out for older input, until its successor is ready. */
+/** Greys out what was worked out for older input, until its successor is ready. */
 export const Pending = ({ isPending, children }) => (
   <View
     aria-busy={Boolean(isPending)}

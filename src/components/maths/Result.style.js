@@ -9,6 +9,6 @@ export const styles = StyleSheet.create({
     columnGap: GAP / 2,
   },
   outcome: { gap: GAP },
-  pending: { opacity: 0.3, pointerEvents: "none" },
+  pending: { opacity: 0.3 },
   label: { flexShrink: 1 },
 });

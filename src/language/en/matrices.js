@@ -15,7 +15,6 @@ export const matrices = {
   row: "Row {{row}}",
   columns_one: "Column {{from}}",
   columns_other: "Columns {{from}} to {{to}}",
-  spokenRow: "Row {{row}}: {{cells}}",
 
   rowOperation: "Next step",
   kinds: { swap: "Swap", scale: "Scale", add: "Add multiple" },

@@ -15,7 +15,6 @@ export const matrices = {
   row: "Rij {{row}}",
   columns_one: "Kolom {{from}}",
   columns_other: "Kolommen {{from}} tot en met {{to}}",
-  spokenRow: "Rij {{row}}: {{cells}}",
 
   rowOperation: "Volgende stap",
   kinds: {

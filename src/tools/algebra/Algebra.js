@@ -51,17 +51,7 @@ const Body = ({ work, setWork }) => {
 
   return (
     <>
-      <Choice
-        label={t("algebra.operation")}
-        hideLabel
-        value={operation}
-        options={OPERATIONS.map((value) => ({
-          value,
-          command: `algebra.${value}`,
-          label: t(`algebra.${value}`),
-        }))}
-        onChange={(chosen) => setWork({ operation: chosen })}
-      />
+      <OperationChoice operation={operation} setWork={setWork} />
       <Stack>
         {fields.map((name) => (
           <MathField
@@ -102,6 +92,24 @@ const Body = ({ work, setWork }) => {
     </>
   );
 };
+
+const OperationChoice = memo(function OperationChoice({ operation, setWork }) {
+  const { t } = useTranslation();
+
+  return (
+    <Choice
+      label={t("algebra.operation")}
+      hideLabel
+      value={operation}
+      options={OPERATIONS.map((value) => ({
+        value,
+        command: `algebra.${value}`,
+        label: t(`algebra.${value}`),
+      }))}
+      onChange={(chosen) => setWork({ operation: chosen })}
+    />
+  );
+});
 
 const Outcome = memo(function Outcome({ operation, outcome, angle }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import isEqual from "lodash.isequal";
-import { memo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import {
@@ -58,13 +58,16 @@ const Matrix = ({ values }) => {
   const [room, setRoom] = useState(Math.min(0.9 * width, COLUMN_WIDTH));
   const { print } = useMaths();
   const copy = useCopy();
-  const rows = values.map((row) => row.map(Rational.toExpr));
   const parts = splitColumns(values, {
     room: room - BRACKETS,
     size: SIZE * fontScale,
   });
   const copyAll = useSteady(() =>
-    copy(rows.map((row) => row.map(print).join("\t")).join("\n")),
+    copy(
+      values
+        .map((row) => row.map(Rational.toExpr).map(print).join("\t"))
+        .join("\n"),
+    ),
   );
 
   return (
@@ -83,10 +86,10 @@ const Matrix = ({ values }) => {
               </Text>
             )}
             <Part
-              rows={rows.map((row) => row.slice(from, to))}
+              rows={values.map((row) => row.slice(from, to))}
               widths={widths}
               isFirst={from === 0}
-              isLast={to === rows[0].length}
+              isLast={to === values[0].length}
               onPress={copyAll}
             />
           </Stack>
@@ -121,17 +124,19 @@ const MatrixRow = memo(function MatrixRow({ number, cells, widths, onPress }) {
   const { t } = useTranslation();
   const { speak } = useMaths();
   const draw = useDrawMaths();
-  const spoken = cells.map((cell) => speak(cell)).join("; ");
+  const name = useMemo(() => t("matrices.row", { row: number }), [t, number]);
+  const exprs = cells.map(Rational.toExpr);
+  const spoken = exprs.map((expr) => speak(expr)).join("; ");
 
   return (
     <Touchable
       isSymbolic
-      label={t("matrices.spokenRow", { row: number, cells: spoken })}
+      label={`${name}: ${spoken}`}
       accessibilityHint={t("maths.copy")}
       style={styles.resultRow}
       onPress={onPress}
     >
-      {cells.map((expr, j) =>
+      {exprs.map((expr, j) =>
         draw(
           {
             expr,
