@@ -3,3 +3,6 @@ const inScript = (characters) => (text) =>
 
 export const raisedDigits = inScript("⁰¹²³⁴⁵⁶⁷⁸⁹");
 export const loweredDigits = inScript("₀₁₂₃₄₅₆₇₈₉");
+
+/** What follows the name of a function, by the order of its derivative. */
+export const PRIMES = ["", "′", "″"];

@@ -23,13 +23,16 @@ export const keepCaretProps = () => ({});
 /** Here only another input, or a tap on the bare page, takes the focus. */
 export const endsTyping = () => true;
 
-/** Scrolls `view` up if the key pad has pushed it out of `scroller`. */
+/** Scrolls `view` back if it lies partly above or below `scroller`. */
 export const reveal = (view, scroller) =>
   scroller?.getNativeScrollRef().measureInWindow((_x, roomTop, _width, room) =>
     view.measureInWindow((_left, top, _wide, height) => {
-      if (top + height <= roomTop + room) return;
-      view.measureLayout(scroller.getInnerViewRef(), (_across, y) =>
-        scroller.scrollTo({ y: y + height + GAP / 2 - room, animated: false }),
-      );
+      if (top >= roomTop && top + height <= roomTop + room) return;
+      view.measureLayout(scroller.getInnerViewRef(), (_across, y) => {
+        const [atTop, atBottom] = [y - GAP / 2, y + height + GAP / 2 - room];
+        // Of a view taller than the room, the input at its top matters most.
+        const offset = top < roomTop ? atTop : Math.min(atTop, atBottom);
+        scroller.scrollTo({ y: Math.max(0, offset), animated: false });
+      });
     }),
   );

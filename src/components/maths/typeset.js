@@ -1,6 +1,6 @@
 import { asWritten, marksOf, toText } from "../../engine/index.js";
 import { inStandardForm } from "../../language/decimals.js";
-import { loweredDigits, raisedDigits } from "../../language/scripts.js";
+import { loweredDigits, PRIMES, raisedDigits } from "../../language/scripts.js";
 import {
   fenced,
   fraction,
@@ -22,7 +22,6 @@ const LONGEST_UNBROKEN = 18;
 
 const SUFFIXES = { factorial: "!", percent: "%", degrees: "°" };
 const NAMES = { asin: "sin⁻¹", acos: "cos⁻¹", atan: "tan⁻¹" };
-const PRIMES = ["", "′", "″"];
 
 const isShortWhole = (expr) => /^\d{1,6}$/.test(expr.text);
 

@@ -7,11 +7,12 @@ export const ANGLES = ["rad", "deg"];
 export const usesAngles = (texts) =>
   texts.some((text) => /sin|cos|tan|°/i.test(text));
 
-export const AngleChoice = (props) => {
+/** Without `hasKeys` it leaves its shortcut keys to the tool. */
+export const AngleChoice = ({ hasKeys = true, ...props }) => {
   const { t } = useTranslation();
   const options = ANGLES.map((value) => ({
     value,
-    command: `equations.angles.${value}`,
+    command: hasKeys ? `equations.angles.${value}` : undefined,
     label: t(`equations.angles.${value}`),
   }));
   return <Choice {...props} label={t("equations.angle")} options={options} />;
