@@ -1,6 +1,14 @@
 import assert from "node:assert/strict";
 import { blankFunction, initialWork } from "../src/tools/graph/work.js";
-import { button, field, hear, see, tab, toggle } from "./support/find.mjs";
+import {
+  button,
+  field,
+  hear,
+  radio,
+  see,
+  tab,
+  toggle,
+} from "./support/find.mjs";
 import { playedSound, recordSounds } from "./support/sound.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
@@ -168,3 +176,28 @@ appTest(
     assert.equal(await page.getByLabel(/prime of/).count(), 0);
   },
 );
+
+appTest(
+  "an edit empties the live region, but a slider is heard",
+  async ({ open, t }) => {
+    const page = await openGraph(open, "x-a");
+    await page.keyboard.press("r");
+    await hear(page, "Zero at x equals 1.");
+    await button(page, t("graph.increase", { name: "a" })).press("Enter");
+    await hear(page, "a equals 1 point 1");
+    await page.keyboard.press("r");
+    await hear(page, "Zero at x equals");
+    await field(page, "f(x)").fill("x-3");
+    await hear(page, /^$/);
+  },
+);
+
+appTest("in degrees, heights are spoken in degrees", async ({ open }) => {
+  const page = await openGraph(open, "|x-9|+sin(x)");
+  await page.keyboard.press("4");
+  await radio(page, "Degrees").press("Space");
+  await page.keyboard.press("n");
+  await hear(page, "x equals 9, y equals sine of 9 degrees");
+  await page.keyboard.press("l");
+  await hear(page, /^x equals 10, y equals .*sine of 10 degrees/);
+});

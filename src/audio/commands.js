@@ -75,9 +75,9 @@ const moveToFeature = (situation, by) => {
   return saying(`${by > 0 ? "right" : "left"}.${end}`);
 };
 
-const heightAt = ({ expr }, x) => {
+const heightAt = ({ curve: { expr }, angle }, x) => {
   const [name = "x"] = Expr.variablesOf(expr);
-  const outcome = evaluate(expr, { scope: { [name]: x.exact } });
+  const outcome = evaluate(expr, { angle, scope: { [name]: x.exact } });
   const { exact } = outcome;
   return { ...outcome, y: exact && { exact, value: toFloat(exact) } };
 };
@@ -95,7 +95,7 @@ const sayHeight = ({ y, error }, { window, curve }, voice) => {
 /** One short tone, then x and y. `x` is exact. */
 const goTo = (situation, x) => {
   const { curve, window, survey } = situation;
-  const height = heightAt(curve, x);
+  const height = heightAt(situation, x);
   const y = height.y?.value ?? (height.error ? NaN : curve.valueAt(x.value));
   const index = survey.points.findIndex(
     (each) => !each.stretch && each.x.value === x.value,

@@ -12,7 +12,7 @@ let cancelCurrent = () => {};
  * Plays `plan` after `leadIn` ms and then speaks `speech`, or `speechIfSilent`
  * if there is no sound. It ends whatever came before it, and calls `onStart`
  * when the sound begins and `onEnd("finished" | "failed" | "cancelled")` once.
- * Returns a function that cancels it.
+ * Returns a function that cancels it and withdraws its speech.
  */
 export const perform = ({
   plan,
@@ -25,17 +25,16 @@ export const perform = ({
 }) => {
   cancelCurrent();
   cancelAnnouncement();
-  if (!plan) {
-    announce(speech);
-    return () => {};
-  }
+  if (!plan) return announce(speech);
 
   let stage = "loading";
-  let sound, leadInTimer, timer;
+  let sound, leadInTimer, timer, withdraw;
   const after = (ms, action) => {
     clearTimeout(timer);
     timer = setTimeout(action, ms);
   };
+
+  const say = (text) => (withdraw = announce(text));
 
   // A sound that cannot be unloaded is of no further use either way.
   const unload = (loaded) => loaded?.unload().catch(() => {});
@@ -47,11 +46,14 @@ export const perform = ({
     stage = "over";
     unload(sound);
     onEnd(outcome);
-    if (outcome === "failed") announce(speechIfSilent);
+    if (outcome === "failed") say(speechIfSilent);
     if (outcome === "finished" && speech)
-      after(PAUSE_BEFORE_SPEECH_MS, () => announce(speech));
+      after(PAUSE_BEFORE_SPEECH_MS, () => say(speech));
   };
-  const cancel = () => end("cancelled");
+  const cancel = () => {
+    withdraw?.();
+    end("cancelled");
+  };
   const endWith = (outcome) => () => stage === "over" || end(outcome);
 
   const events = {

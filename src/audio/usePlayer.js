@@ -20,19 +20,20 @@ export const useVolume = () => {
 };
 
 /**
- * Plays and speaks. Leaving the screen or the app cancels the sound, and so does
- * a change of `subject`. `playing` is `{ plan, isSweep, startedAt }` meanwhile.
+ * Plays and speaks. Leaving the screen or the app cancels both, and so does a
+ * change of `subject`, unless they are `about` the new one. `playing` is
+ * `{ plan, isSweep, startedAt }` meanwhile.
  */
 export const usePlayer = (subject) => {
   const { t } = useTranslation();
   const [volume] = useVolume();
   const [playing, setPlaying] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
-  const cancel = useRef(() => {});
+  const current = useRef();
 
   const play = useCallback(
-    ({ plan, speech, leadIn, isSweep }) => {
-      cancel.current = perform({
+    ({ plan, speech, leadIn, isSweep, about }) => {
+      const cancel = perform({
         plan,
         volume,
         leadIn,
@@ -47,16 +48,21 @@ export const usePlayer = (subject) => {
           if (outcome === "failed") setHasFailed(true);
         },
       });
+      current.current = { cancel, about };
     },
     [t, volume],
   );
 
   const stop = useCallback(() => {
-    cancel.current();
+    current.current?.cancel();
     cancelAnnouncement();
   }, []);
 
-  useEffect(() => () => cancel.current(), [subject]);
+  useEffect(() => {
+    const { cancel, about } = current.current ?? {};
+    if (about !== subject) cancel?.();
+  }, [subject]);
+  useEffect(() => () => current.current?.cancel(), []);
   useEffect(() => watchPresence((isPresent) => isPresent || stop()), [stop]);
 
   return { play, stop, playing, hasFailed };

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useState } from "react";
-import { AccessibilityInfo, AppState, View } from "react-native";
+import { AccessibilityInfo, AppState, Platform, View } from "react-native";
 import { renderInApp } from "../../../test/renderInApp.js";
 import { listenTo } from "../../audio/testing/listen.js";
 import { WINDOW, graphOf } from "../../audio/testing/situationOf.js";
@@ -239,6 +239,17 @@ test("after a slider has moved, Play reports the change", async () => {
     /^f\. Now 1 zero, was 2\. Zero and minimum/,
   );
   expect(await command("play", WHOLE_MS)).toMatch(/^f\. Zero and minimum/);
+});
+
+test("a Repeat that is held for TalkBack does not outlive an edit", async () => {
+  const platform = jest.replaceProperty(Platform, "OS", "android");
+  await show(<Tool {...graphOf({ f: "x-7" })} />);
+  await command("repeat", 100);
+  await command("repeat", 100);
+  screen.rerender(<Tool {...parabola()} />);
+  await wait(WHOLE_MS);
+  platform.restore();
+  expect(spoken()).toEqual(["f. Zero at x equals 7."]);
 });
 
 test("Repeat never gives a formula that has been replaced", async () => {

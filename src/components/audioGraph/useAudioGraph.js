@@ -97,6 +97,7 @@ export const useAudioGraph = ({
     analysis,
     survey,
     window,
+    angle,
     seconds,
     cursor,
     lastResponse,
@@ -128,10 +129,14 @@ export const useAudioGraph = ({
       curve?.key,
     ]) + windowKey(window);
 
+  const stateAfter = (response) => ({
+    subject: curvesKey + windowKey(response.window ?? window),
+    key: response.selected ?? curve?.key,
+  });
+
   const remember = (response) =>
     setSession({
-      subject: curvesKey + windowKey(response.window ?? window),
-      key: response.selected ?? curve?.key,
+      ...stateAfter(response),
       cursor: response.cursor === undefined ? cursor : response.cursor,
       lastResponse: response.report
         ? { report: response.report, isSweep: response.isSweep }
@@ -161,8 +166,10 @@ export const useAudioGraph = ({
     if (response.seconds) setSeconds(response.seconds);
     if (response.window) onWindowChange(response.window);
     if (response.selected !== undefined) onSelect(response.selected);
+    const after = stateAfter(response);
     player.play({
       ...response,
+      about: after.subject + after.key,
       leadIn: Math.max(0, (response.leadIn ?? 0) - waited),
       speech: response.report(voiceOf({ isDetailed: !response.isSweep })),
     });

@@ -3,7 +3,7 @@ import { G, Text } from "react-native-svg";
 import { useColours } from "../../theme.js";
 import { FONT_FAMILY } from "./Plot.style.js";
 
-const HALO_WIDTH = 4;
+const HALO_WIDTH = 3;
 
 const Label = memo(Text);
 

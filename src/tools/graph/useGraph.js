@@ -20,7 +20,7 @@ export const useGraph = ({ functions, points, sliders, edges, angle }) => {
   const { window, from, to } = useMemo(() => readWindow(edges), [edges]);
   const { outcome, known } = useFeatures(
     graph.curves.map(({ expr }) => expr),
-    { from, to },
+    { from, to, angle },
   );
   return { ...graph, window, analysis: outcome, features: known };
 };
