@@ -1,16 +1,11 @@
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { announce } from "../../device/announce";
 import { IconButton } from "../controls/index.js";
-import { Drawing } from "./Drawing.js";
-import { layOut } from "./layOut.js";
+import { Figure } from "./Figure.js";
 import { MAX_TILT, START_VIEW, TILT_STEP, TURN_STEP } from "./view.js";
 import { styles } from "./Wireframe.style.js";
-
-const FONT_SIZE = 17;
-const MAX_FONT_SCALE = 1.4;
-const HEIGHT = 280;
 
 /** A solid with buttons to rotate it, or a flat figure. `label` describes it. */
 export const Wireframe = ({ model, ...options }) => {
@@ -84,40 +79,3 @@ const RotationButtons = memo(function RotationButtons({
     </View>
   );
 });
-
-/** The drawing alone. Without a `label`, screen readers skip it. */
-export const Figure = ({
-  model,
-  view = START_VIEW,
-  label,
-  highlight,
-  height = HEIGHT,
-  margin,
-}) => {
-  const [width, setWidth] = useState(0);
-  const { fontScale } = useWindowDimensions();
-  const fontSize = FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
-  const picture =
-    width > 0 &&
-    layOut({
-      model,
-      view,
-      highlight,
-      frame: { width, height },
-      fontSize,
-      margin,
-    });
-  return (
-    <View
-      {...(label && { accessible: true, role: "img", "aria-label": label })}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[styles.figure, { height: picture ? picture.height : height }]}
-    >
-      {picture && (
-        <View aria-hidden style={styles.drawing}>
-          <Drawing picture={picture} width={width} fontSize={fontSize} />
-        </View>
-      )}
-    </View>
-  );
-};

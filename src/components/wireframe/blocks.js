@@ -43,6 +43,7 @@ export const blocks = (cubes) => {
           facing
             .filter(({ normal }) => !taken.has(String(plus(cube, normal))))
             .map(({ tone, corners }) => ({
+              id: `${cube} ${tone}`,
               tone,
               points: corners.map((corner) => plus(cube, corner)),
             })),

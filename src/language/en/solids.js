@@ -10,7 +10,7 @@ export const solids = {
   surfaceArea: "Surface area",
   volume: "Volume",
   problems: {
-    incomplete: "Complete every field to see the result.",
+    incomplete: "Complete or correct the fields above to see the result.",
     notPositive: "A length must be greater than 0.",
     outOfRange: "This number is too large or too small to draw.",
     samePoint:
@@ -28,7 +28,8 @@ export const solids = {
     emptyInterval:
       "The interval needs an end b that is greater than its start a.",
     notDrawable: "This solid is too large or too finely ribbed to draw.",
-    undefinedSomewhere: "No volume: f(x) is not defined on the whole interval.",
+    undefinedSomewhere:
+      "No volume: f(x) is undefined somewhere on the interval.",
   },
 
   tapAction: "Tapping a square",

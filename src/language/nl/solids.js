@@ -10,7 +10,8 @@ export const solids = {
   surfaceArea: "Totale oppervlakte",
   volume: "Inhoud",
   problems: {
-    incomplete: "Vul alle velden in om de uitkomst te zien.",
+    incomplete:
+      "Vul de velden hierboven in of verbeter ze om de uitkomst te zien.",
     notPositive: "Een lengte moet groter zijn dan 0.",
     outOfRange: "Dit getal is te groot of te klein om te tekenen.",
     samePoint:
@@ -27,7 +28,8 @@ export const solids = {
       "De zijden a, b en c vormen geen driehoek: elke zijde moet korter zijn dan de andere twee samen.",
     emptyInterval: "De rechtergrens b moet groter zijn dan de linkergrens a.",
     notDrawable: "Dit lichaam is te groot of te fijn geribbeld om te tekenen.",
-    undefinedSomewhere: "Geen inhoud: f(x) bestaat niet op het hele interval.",
+    undefinedSomewhere:
+      "Geen inhoud: f(x) bestaat niet overal op het interval.",
   },
 
   tapAction: "Tikken op een vakje",

@@ -8,11 +8,11 @@ import {
 } from "../../components/controls/index.js";
 import { useDock } from "../../components/field/dock.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
-import { Figure } from "../../components/wireframe/Wireframe.js";
+import { Thumbnail } from "../../components/wireframe/Figure.js";
 import { announce } from "../../device/announce";
 import { useColours } from "../../theme.js";
-import { styles, THUMBNAIL_HEIGHT } from "./Formulas.style.js";
-import { FLAT_SHAPES, MODELS, SHAPES, SOLIDS } from "./shapes.js";
+import { styles, THUMBNAIL_SIZE } from "./Formulas.style.js";
+import { FLAT_SHAPES, MODELS, SOLIDS } from "./shapes.js";
 import { Sheet } from "./Sheet.js";
 import { initialWork, schema } from "./work.js";
 
@@ -73,13 +73,7 @@ const ShapeList = ({ title, shapes, onPick }) => {
           onPress={() => onPick(shape)}
           style={[styles.shape, { borderColor: grid }]}
         >
-          <View style={styles.thumbnail}>
-            <Figure
-              model={outlineOf(MODELS[shape])}
-              height={THUMBNAIL_HEIGHT}
-              margin={5}
-            />
-          </View>
+          <Thumbnail model={outlineOf(MODELS[shape])} {...THUMBNAIL_SIZE} />
           <Text style={styles.name}>{t(`formulas.shapes.${shape}`)}</Text>
           <Icon name="chevron-right" colour="muted" />
         </Touchable>

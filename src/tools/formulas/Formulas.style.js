@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { GAP } from "../../theme.js";
 
-export const THUMBNAIL_HEIGHT = 52;
+export const THUMBNAIL_SIZE = { width: 64, height: 48 };
 
 export const styles = StyleSheet.create({
   title: { marginBottom: GAP / 2 },
@@ -9,10 +9,9 @@ export const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: GAP,
-    paddingVertical: 4,
+    paddingVertical: 6,
     borderBottomWidth: 1,
     borderRadius: 0,
   },
-  thumbnail: { width: 68, height: THUMBNAIL_HEIGHT, justifyContent: "center" },
   name: { flex: 1, fontSize: 18 },
 });

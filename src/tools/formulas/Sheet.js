@@ -1,4 +1,3 @@
-import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -8,45 +7,19 @@ import {
   Row,
   Stack,
   Text,
-  Touchable,
 } from "../../components/controls/index.js";
 import { Maths } from "../../components/maths/Maths.js";
 import { useMaths } from "../../components/maths/useMaths.js";
-import { Wireframe } from "../../components/wireframe/Wireframe.js";
 import { Expr } from "../../engine/index.js";
-import { useColours } from "../../theme.js";
 import { inWords } from "./inWords.js";
-import { equationOf, MODELS, SHAPES } from "./shapes.js";
+import { LetteredFigure } from "./LetteredFigure.js";
+import { equationOf, SHAPES } from "./shapes.js";
 import { styles } from "./Sheet.style.js";
+import { useWording } from "./useWording.js";
 import { NOTATIONS } from "./work.js";
-
-/** A letter's meaning, and its spoken name, which tells R from r. */
-const useWording = (shape) => {
-  const { t } = useTranslation();
-  const { letters } = SHAPES[shape];
-  const hasSmallTwin = (letter) =>
-    letter !== letter.toLowerCase() && letter.toLowerCase() in letters;
-  return {
-    meaningOf: (letter) =>
-      t(`formulas.meanings.${letters[letter]}`, { letter }),
-    nameOf: (letter) =>
-      hasSmallTwin(letter) ? t("formulas.capital", { letter }) : letter,
-  };
-};
 
 export const Sheet = ({ shape, notation, onNotation, onClose }) => {
   const { t } = useTranslation();
-  const [chosen, setChosen] = useState();
-  const { meaningOf, nameOf } = useWording(shape);
-  const { letters, rules } = SHAPES[shape];
-  const description = [
-    t(`formulas.drawings.${shape}`),
-    chosen &&
-      t("formulas.highlighted", {
-        letter: nameOf(chosen),
-        meaning: meaningOf(chosen),
-      }),
-  ];
 
   return (
     <>
@@ -58,40 +31,7 @@ export const Sheet = ({ shape, notation, onNotation, onClose }) => {
           onPress={onClose}
         />
       </Row>
-      <Stack>
-        <Wireframe
-          model={MODELS[shape]}
-          highlight={chosen}
-          height={224}
-          label={description.filter(Boolean).join(" ")}
-        />
-        <Row style={styles.letters}>
-          {Object.keys(letters).map((letter) => (
-            <Letter
-              key={letter}
-              letter={letter}
-              label={t("formulas.letter", {
-                letter: nameOf(letter),
-                meaning: meaningOf(letter),
-              })}
-              isChosen={letter === chosen}
-              onPress={() => setChosen(letter === chosen ? undefined : letter)}
-            />
-          ))}
-        </Row>
-        <Text
-          variant={chosen ? "strong" : "body"}
-          colour={chosen ? "brand" : "muted"}
-          style={styles.meaning}
-        >
-          {chosen
-            ? t("formulas.letter", {
-                letter: chosen,
-                meaning: meaningOf(chosen),
-              })
-            : t("formulas.tapALetter")}
-        </Text>
-      </Stack>
+      <LetteredFigure shape={shape} />
       <Choice
         hideLabel
         label={t("formulas.notation")}
@@ -102,7 +42,7 @@ export const Sheet = ({ shape, notation, onNotation, onClose }) => {
         }))}
         onChange={onNotation}
       />
-      {Object.entries(rules).map(([caption, formulas]) => (
+      {Object.entries(SHAPES[shape].rules).map(([caption, formulas]) => (
         <Stack key={caption}>
           <Text variant="small">{t(`formulas.rules.${caption}`)}</Text>
           {formulas.map((formula) => (
@@ -119,29 +59,7 @@ export const Sheet = ({ shape, notation, onNotation, onClose }) => {
   );
 };
 
-const Letter = ({ letter, isChosen, ...props }) => {
-  const { border, brand } = useColours();
-  const look = isChosen
-    ? { backgroundColor: brand, borderColor: brand }
-    : { borderColor: border };
-  return (
-    <Touchable
-      {...props}
-      role="checkbox"
-      aria-checked={isChosen}
-      style={[styles.letter, look]}
-    >
-      <Text
-        colour={isChosen ? "onBrand" : "text"}
-        style={[styles.letterText, isChosen && styles.chosenLetterText]}
-      >
-        {letter}
-      </Text>
-    </Touchable>
-  );
-};
-
-const Formula = memo(function Formula({ shape, formula, isInWords }) {
+const Formula = ({ shape, formula, isInWords }) => {
   const { t } = useTranslation();
   const { speak } = useMaths("rad");
   const { meaningOf, nameOf } = useWording(shape);
@@ -167,4 +85,4 @@ const Formula = memo(function Formula({ shape, formula, isInWords }) {
       )}
     </View>
   );
-});
+};

@@ -1,21 +1,26 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Text } from "../../components/controls/index.js";
 import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathField } from "../../components/field/MathField.js";
+import { useSteady } from "../../components/useSteady.js";
 import { LABEL_WIDTH, styles } from "./NumberRow.style.js";
 
 /**
- * Number `fields` side by side, each `{ label, value, outcome, onChange }`, with
- * their messages below at full width. A `title` stands in for the labels.
+ * Number `fields` side by side, each `{ name, label, value, outcome }`, with their
+ * messages below at full width. A change calls `onChange(name, text)`. A `title`
+ * stands in for the labels.
  */
-export const NumberRow = ({ title, fields }) => {
+export const NumberRow = ({ title, fields, onChange }) => {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const failureOf = (outcome) =>
-    outcome.problem
+  const change = useSteady(onChange);
+  const failureOf = (outcome) => {
+    if (outcome.exact) return undefined;
+    return outcome.problem
       ? { message: t(`solids.problems.${outcome.problem}`) }
       : outcome;
+  };
   return (
     <View style={styles.group}>
       <View style={styles.row}>
@@ -25,16 +30,12 @@ export const NumberRow = ({ title, fields }) => {
           </Text>
         )}
         {fields.map(({ outcome, ...field }) => (
-          <MathField
-            key={field.label}
+          <Field
+            key={field.name}
             {...field}
             failure={failureOf(outcome)}
             hideLabel={Boolean(title)}
-            hideMessage
-            style={[
-              styles.field,
-              !title && { minWidth: LABEL_WIDTH * fontScale },
-            ]}
+            onChange={change}
           />
         ))}
       </View>
@@ -43,13 +44,29 @@ export const NumberRow = ({ title, fields }) => {
           ({ outcome, value }) =>
             !outcome.exact && !outcome.isUnfinished && value.trim(),
         )
-        .map(({ outcome, ...field }) => (
+        .map(({ name, outcome, ...field }) => (
           <FieldMessage
-            key={field.label}
+            key={name}
             {...field}
             failure={failureOf(outcome)}
+            onChange={(text) => change(name, text)}
           />
         ))}
     </View>
   );
 };
+
+const Field = memo(function Field({ name, onChange, ...props }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <MathField
+      {...props}
+      hideMessage
+      onChange={(text) => onChange(name, text)}
+      style={[
+        styles.field,
+        !props.hideLabel && { minWidth: LABEL_WIDTH * fontScale },
+      ]}
+    />
+  );
+});

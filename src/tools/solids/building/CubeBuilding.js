@@ -6,12 +6,12 @@ import {
   Heading,
   IconButton,
   Row,
-  Stack,
   Text,
   Touchable,
   useNotify,
 } from "../../../components/controls/index.js";
-import { Figure, Wireframe } from "../../../components/wireframe/Wireframe.js";
+import { SideBySide } from "../../../components/wireframe/SideBySide.js";
+import { Wireframe } from "../../../components/wireframe/Wireframe.js";
 import { announce } from "../../../device/announce";
 import { useColours } from "../../../theme.js";
 import {
@@ -19,13 +19,10 @@ import {
   countCubes,
   EMPTY_PLAN,
   MAX_HEIGHT,
-  sideViewModel,
-  topViewModel,
-  viewsOf,
   withHeight,
-  withoutEmptyEnds,
 } from "./building.js";
-import { styles, VIEW_SIZE } from "./CubeBuilding.style.js";
+import { styles } from "./CubeBuilding.style.js";
+import { Views } from "./Views.js";
 
 const STEPS = { add: 1, remove: -1 };
 
@@ -43,36 +40,38 @@ export const CubeBuilding = ({ heights, setWork }) => {
 
   return (
     <>
-      <Stack>
-        <Row>
-          <Choice
-            hideLabel
-            label={t("solids.tapAction")}
-            value={action}
-            options={Object.keys(STEPS).map((value) => ({
-              value,
-              label: t(`solids.${value}`),
-            }))}
-            onChange={setAction}
-            style={styles.actions}
-          />
-          <IconButton
-            command="solids.clear"
-            icon="delete-outline"
-            disabled={count === 0}
-            onPress={clear}
-          />
-        </Row>
-        <Plan heights={heights} step={STEPS[action]} setWork={setWork} />
-      </Stack>
-      <Wireframe
-        model={buildingModel(heights, t("solids.front"))}
-        height={240}
-        label={t("solids.buildingDrawing", {
-          cubes: t("solids.cubes", { count }),
-          highest: Math.max(...heights.flat()),
-        })}
-      />
+      <SideBySide>
+        <>
+          <Row>
+            <Choice
+              hideLabel
+              label={t("solids.tapAction")}
+              value={action}
+              options={Object.keys(STEPS).map((value) => ({
+                value,
+                label: t(`solids.${value}`),
+              }))}
+              onChange={setAction}
+              style={styles.actions}
+            />
+            <IconButton
+              command="solids.clear"
+              icon="delete-outline"
+              disabled={count === 0}
+              onPress={clear}
+            />
+          </Row>
+          <Plan heights={heights} step={STEPS[action]} setWork={setWork} />
+        </>
+        <Wireframe
+          model={buildingModel(heights, t("solids.front"))}
+          height={240}
+          label={t("solids.buildingDrawing", {
+            cubes: t("solids.cubes", { count }),
+            highest: Math.max(...heights.flat()),
+          })}
+        />
+      </SideBySide>
       <Heading>{t("solids.cubes", { count })}</Heading>
       {count > 0 && <Views heights={heights} />}
     </>
@@ -140,53 +139,3 @@ const Square = memo(function Square({ row, column, height, step, setWork }) {
     </Touchable>
   );
 });
-
-const Views = ({ heights }) => {
-  const { t } = useTranslation();
-  const covered = heights.map((stacks) =>
-    stacks.flatMap((height, column) => (height > 0 ? [column + 1] : [])),
-  );
-  const squares = t("solids.squares", { count: covered.flat().length });
-  const rows = covered.flatMap((columns, row) =>
-    columns.length > 0
-      ? [t("solids.topRow", { row: row + 1, columns: columns.join(", ") })]
-      : [],
-  );
-  const sideViews = Object.entries(viewsOf(heights)).map(([side, columns]) => {
-    const summary = withoutEmptyEnds(columns).join(", ");
-    return {
-      side,
-      summary,
-      model: sideViewModel(columns),
-      spoken: t("solids.heights", { heights: summary }),
-    };
-  });
-  const topView = {
-    side: "top",
-    summary: squares,
-    model: topViewModel(heights),
-    spoken: [squares, ...rows].join(". "),
-  };
-
-  return (
-    <View style={styles.views}>
-      {[sideViews[0], topView, ...sideViews.slice(1)].map(
-        ({ side, summary, model, spoken }) => (
-          <View
-            key={side}
-            accessible
-            role="img"
-            aria-label={`${t(`solids.views.${side}`)}: ${spoken}`}
-            style={styles.view}
-          >
-            <Text variant="label">{t(`solids.views.${side}`)}</Text>
-            <View style={styles.viewFigure}>
-              <Figure model={model} height={VIEW_SIZE} margin={2} />
-            </View>
-            <Text variant="strong">{summary}</Text>
-          </View>
-        ),
-      )}
-    </View>
-  );
-};

@@ -18,5 +18,4 @@ export const styles = StyleSheet.create({
     alignItems: "center",
     gap: 4,
   },
-  viewFigure: { width: VIEW_SIZE },
 });

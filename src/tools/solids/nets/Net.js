@@ -1,10 +1,10 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Choice, Heading } from "../../../components/controls/index.js";
-import { Result } from "../../../components/maths/Result.js";
+import { Choice, Heading, Stack } from "../../../components/controls/index.js";
 import { Wireframe } from "../../../components/wireframe/Wireframe.js";
 import { toFloat } from "../../../engine/index.js";
 import { areAllRead, hasDecimals, readLength } from "../exactly.js";
+import { Measure } from "../Measure.js";
 import { NumberRow } from "../NumberRow.js";
 import { Obstacle } from "../Obstacle.js";
 import { netModels } from "./netModels.js";
@@ -27,23 +27,17 @@ export const Net = ({ solid, lengths, setWork }) => {
 
   return (
     <>
-      <Choice
-        label={t("solids.solid")}
-        value={solid}
-        options={Object.keys(NETS).map((value) => ({
-          value,
-          label: t(`solids.nets.${value}.name`),
-        }))}
-        onChange={(value) => setWork({ solid: value })}
-      />
+      <SolidChoice solid={solid} setWork={setWork} />
       <NumberRow
         fields={letters.map((letter, i) => ({
+          name: letter,
           label: t(`solids.nets.${solid}.${letter}`),
           value: lengths[letter],
           outcome: outcomes[i],
-          onChange: (text) =>
-            setWork({ lengths: { ...lengths, [letter]: text } }),
         }))}
+        onChange={(letter, text) =>
+          setWork({ lengths: { ...lengths, [letter]: text } })
+        }
       />
       <Obstacle {...net} />
       {net.area && (
@@ -58,6 +52,21 @@ export const Net = ({ solid, lengths, setWork }) => {
   );
 };
 
+const SolidChoice = memo(function SolidChoice({ solid, setWork }) {
+  const { t } = useTranslation();
+  return (
+    <Choice
+      label={t("solids.solid")}
+      value={solid}
+      options={Object.keys(NETS).map((value) => ({
+        value,
+        label: t(`solids.nets.${value}.name`),
+      }))}
+      onChange={(value) => setWork({ solid: value })}
+    />
+  );
+});
+
 const Unfolded = ({
   solid,
   models,
@@ -70,27 +79,29 @@ const Unfolded = ({
   return (
     <>
       <Wireframe model={models.net} label={t(`solids.nets.${solid}.net`)} />
-      <View>
-        <Result
+      <Stack>
+        <Measure
           label={t("solids.surfaceArea")}
-          outcome={{ exact: area, prefersDecimal }}
+          exact={area}
+          prefersDecimal={prefersDecimal}
         />
         {Object.entries(measures).map(([name, exact]) => (
-          <Result
+          <Measure
             key={name}
             label={t(`solids.measures.${name}`)}
-            outcome={{ exact, prefersDecimal }}
+            exact={exact}
+            prefersDecimal={prefersDecimal}
           />
         ))}
-      </View>
-      <View>
+      </Stack>
+      <Stack>
         <Heading variant="heading3">{t("solids.pieceAreas")}</Heading>
         {pieces.map(
           (
             { count, shape, letters: [first, second, third], area: exact },
             i,
           ) => (
-            <Result
+            <Measure
               key={i}
               size={20}
               label={t(`solids.pieces.${shape}`, {
@@ -99,11 +110,12 @@ const Unfolded = ({
                 second,
                 third,
               })}
-              outcome={{ exact, prefersDecimal }}
+              exact={exact}
+              prefersDecimal={prefersDecimal}
             />
           ),
         )}
-      </View>
+      </Stack>
       <Wireframe
         key={solid}
         model={models.solid}

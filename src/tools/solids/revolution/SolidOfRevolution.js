@@ -20,9 +20,9 @@ export const SolidOfRevolution = ({ revolution, setWork }) => {
   const field = (name) => ({
     label: t(`solids.${name}`),
     value: revolution[name],
-    onChange: (text) =>
-      setWork({ revolution: { ...revolution, [name]: text } }),
   });
+  const change = (name, text) =>
+    setWork({ revolution: { ...revolution, [name]: text } });
 
   return (
     <>
@@ -31,12 +31,15 @@ export const SolidOfRevolution = ({ revolution, setWork }) => {
         keys="formula"
         letters="x"
         failure={outcomes.formula}
+        onChange={(text) => change("formula", text)}
       />
       <NumberRow
         fields={["from", "to"].map((name) => ({
           ...field(name),
+          name,
           outcome: outcomes[name],
         }))}
+        onChange={change}
       />
       {areAllRead(Object.values(outcomes)) ? (
         <Solid
