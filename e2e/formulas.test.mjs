@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { PHONE_SIDEWAYS } from "./support/app.mjs";
 import { button, radio, see } from "./support/find.mjs";
 import { inBothLanguages } from "./support/tests.mjs";
 
@@ -36,5 +37,20 @@ inBothLanguages(
     await button(page, t("formulas.shapes.cylinder")).click();
     await radio(page, t("formulas.inWords")).click();
     await see(page, CYLINDER_IN_WORDS[language]);
+  },
+);
+
+inBothLanguages(
+  "sideways, a letter and its drawing are in view together",
+  async ({ open, t }) => {
+    const page = await open({ path: "/formulas", viewport: PHONE_SIDEWAYS });
+    await button(page, t("formulas.shapes.frustum")).click();
+    for (const part of [
+      page.getByRole("img", { name: t("formulas.drawings.frustum") }),
+      page.getByRole("checkbox").last(),
+    ]) {
+      const { y, height } = await part.boundingBox();
+      assert.ok(y >= 0 && y + height <= PHONE_SIDEWAYS.height);
+    }
   },
 );

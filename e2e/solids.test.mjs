@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { PHONE_SIDEWAYS } from "./support/app.mjs";
 import { button, field, hear, radio, see } from "./support/find.mjs";
 import { inBothLanguages } from "./support/tests.mjs";
 
@@ -6,6 +7,13 @@ const openTopic = async ({ open, t }, topic) => {
   const page = await open({ path: "/solids" });
   await radio(page, t(`solids.topics.${topic}`)).click();
   return page;
+};
+
+const placePoint = async (page, t, name, position) => {
+  for (const [i, axis] of ["x", "y", "z"].entries())
+    await field(page, t("solids.coordinate", { name, axis })).fill(
+      String(position[i]),
+    );
 };
 
 /** Waits for the result with this label, and checks what it shows. */
@@ -58,13 +66,12 @@ inBothLanguages(
   async (app) => {
     const { t } = app;
     const page = await openTopic(app, "section");
-    const place = async (name, position) => {
-      for (const [i, axis] of ["x", "y", "z"].entries())
-        await field(page, t("solids.coordinate", { name, axis })).fill(
-          String(position[i]),
-        );
-    };
+    const place = (name, position) => placePoint(page, t, name, position);
     await see(page, `${t("solids.shapes.regularHexagon")} PQRSTU`);
+    await seeResult(page, t("solids.area"), /20[.,]78460969/);
+    await seeResult(page, "PQ = QR = RS = ST = TU = UP", /2[.,]828427125/);
+    for (const corner of [/0. 2. 4/, /2. 0. 4/, /4. 0. 2/])
+      await see(page, corner);
 
     await place("P", [4, "1/3", 0]);
     await place("Q", [2.5, 4, 0]);
@@ -89,6 +96,67 @@ inBothLanguages(
     await button(page, t("wireframe.turnLeft")).press("Enter");
     await hear(page, t("wireframe.fromAbove", { turn: 45, tilt: 20 }));
     assert.notEqual(await drawing.innerHTML(), before);
+  },
+);
+
+inBothLanguages(
+  "a plane without a section says why, above the drawing",
+  async (app) => {
+    const { t } = app;
+    const page = await openTopic(app, "section");
+    for (const [problem, ...points] of [
+      ["samePoint", [1, 1, 1], [1, 1, 1], [2, 3, 1]],
+      ["touchesEdge", [0, 0, 0], [0, 0, 4], [1, -1, 0]],
+      ["touchesVertex", [12, 0, 0], [0, 12, 0], [0, 0, 12]],
+      ["misses", [0, 0, 5], [1, 0, 5], [0, 1, 5]],
+    ]) {
+      for (const [i, name] of ["P", "Q", "R"].entries())
+        await placePoint(page, t, name, points[i]);
+      const message = await page
+        .getByRole("main")
+        .getByText(t(`solids.problems.${problem}`))
+        .boundingBox();
+      const drawing = await page
+        .getByRole("img", { name: t("solids.cuboidDrawing") })
+        .boundingBox();
+      assert.ok(message.y < drawing.y, problem);
+    }
+
+    await field(page, t("solids.along", { axis: "y" })).fill("-1");
+    await see(page, t("solids.problems.notPositive"));
+    await see(page, t("solids.problems.incomplete"));
+  },
+);
+
+inBothLanguages(
+  "a long exact form is left out only after typed decimals",
+  async (app) => {
+    const { t } = app;
+    const page = await openTopic(app, "section");
+    const exactArea = page
+      .getByRole("button", { name: t("solids.area") })
+      .filter({ hasText: /\+/ });
+    await placePoint(page, t, "P", [4, "√3", 0]);
+    await placePoint(page, t, "Q", ["21/10", 4, 0]);
+    await exactArea.waitFor();
+
+    await placePoint(page, t, "Q", [2.1, 4, 0]);
+    await seeResult(page, t("solids.area"), /≈\s\d+[.,]\d+$/);
+    assert.equal(await exactArea.count(), 0);
+  },
+);
+
+inBothLanguages(
+  "sideways, the building stands beside its floor plan",
+  async ({ open, t }) => {
+    const page = await open({ path: "/solids", viewport: PHONE_SIDEWAYS });
+    const plan = await page
+      .getByRole("group", { name: t("solids.plan") })
+      .boundingBox();
+    const drawing = await page
+      .getByRole("img", { name: t("solids.cubes", { count: 11 }) })
+      .boundingBox();
+    assert.ok(drawing.x >= plan.x + plan.width);
   },
 );
 
@@ -128,5 +196,10 @@ inBothLanguages(
       await page.getByRole("button", { name: t("solids.volume") }).count(),
       0,
     );
+
+    for (const to of ["-1", "-2"]) {
+      await field(page, t("solids.to")).fill(to);
+      await see(page, t("solids.problems.emptyInterval"));
+    }
   },
 );

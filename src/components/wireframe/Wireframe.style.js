@@ -12,7 +12,7 @@ export const styles = StyleSheet.create({
     alignItems: "center",
     gap: GAP / 2,
   },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 264, gap: GAP / 2 },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 280, gap: GAP / 2 },
   buttons: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -24,9 +24,9 @@ export const VIEWS = pairsOf(
   (turn, tilt) => ({ turn, tilt }),
 ).filter((_, i) => i % 7 === 0);
 
-/** What is wrong with a model's labels on the narrowest phone, at the largest text. */
+/** What is wrong with a model's labels in the narrowest frame, at the largest text. */
 export const labelFaults = (model, { view, highlight, height = 224 }) => {
-  const width = 288;
+  const width = 280;
   const picture = layOut({
     model,
     view,
