@@ -2,6 +2,7 @@
 // differs between the two. A number is `{ value, exact }`, as the engine gives it.
 import { Expr, toText } from "../engine/index.js";
 import { decimalOf, roundedFloat } from "../language/decimals.js";
+import { PRIMES } from "../language/scripts.js";
 import { speak, speakName } from "../language/speech/speak.js";
 
 const LONGEST_EXACT_TEXT = 40;
@@ -9,8 +10,6 @@ const LARGEST_NAMED_DENOMINATOR = 10;
 // A proven feature's float is good to 1e-9, so later digits could be wrong.
 const PROVEN_DIGITS = 8;
 const FLOAT_DIGITS = 15;
-
-export const PRIMES = ["", "′", "″"];
 
 const unsigned = (expr) => (expr.type === "negate" ? expr.args[0] : expr);
 

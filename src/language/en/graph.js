@@ -58,8 +58,6 @@ export const graph = {
     yMin: "Lowest y",
     yMax: "Highest y",
   },
-  angle: "Angles",
-  angles: { rad: "Radians", deg: "Degrees" },
 
   errors: {
     cannotDraw: "This is too complicated to draw",

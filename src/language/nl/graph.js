@@ -61,8 +61,6 @@ export const graph = {
     yMin: "Laagste y",
     yMax: "Hoogste y",
   },
-  angle: "Hoeken",
-  angles: { rad: "Radialen", deg: "Graden" },
 
   errors: {
     cannotDraw: "Dit is te ingewikkeld om te tekenen",

@@ -45,7 +45,7 @@ const Overlay = memo(function Overlay({ angle, run }) {
     <>
       {angle && (
         <Text variant="small" style={[styles.angle, { backgroundColor: page }]}>
-          {t(`graph.angles.${angle}`)}
+          {t(`equations.angles.${angle}`)}
         </Text>
       )}
       <View style={styles.zoom}>

@@ -1,12 +1,12 @@
 import { Fragment, memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PRIMES } from "../../audio/voice.js";
 import { Button, Stack, Text } from "../../components/controls/index.js";
 import { Maths } from "../../components/maths/Maths.js";
 import { Result } from "../../components/maths/Result.js";
 import { LineSample } from "../../components/plot/LineSample.js";
 import { derivativeOf, Expr } from "../../engine/index.js";
+import { PRIMES } from "../../language/scripts.js";
 import { applied } from "./buildGraph.js";
 import { FunctionRow } from "./FunctionRow.js";
 import { styles } from "./Graph.style.js";

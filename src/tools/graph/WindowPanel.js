@@ -2,16 +2,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
-  Choice,
   IconButton,
   Row,
   Stack,
 } from "../../components/controls/index.js";
+import { AngleChoice } from "../../components/solutions/AngleChoice.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Graph.style.js";
 import { NumberFields } from "./NumberFields.js";
 import { readWindow } from "./viewWindow.js";
-import { ANGLES } from "./work.js";
 
 const ZOOMS = ["zoomInX", "zoomOutX", "zoomInY", "zoomOutY"];
 const PAN_ICONS = {
@@ -49,13 +48,9 @@ export const WindowPanel = ({ work, setWork, control }) => {
         <Button style={styles.stretch} {...propsOf("resetWindow")} />
       </Row>
       <Edges edges={work.edges} onChange={(edges) => setWork({ edges })} />
-      <Choice
-        label={t("graph.angle")}
+      <AngleChoice
+        hasKeys={false}
         value={work.angle}
-        options={ANGLES.map((value) => ({
-          value,
-          label: t(`graph.angles.${value}`),
-        }))}
         onChange={(angle) => setWork({ angle })}
       />
     </Stack>

@@ -1,4 +1,3 @@
-import { PRIMES } from "../../audio/voice.js";
 import {
   compile,
   evaluate,
@@ -6,6 +5,7 @@ import {
   resolve,
   toFloat,
 } from "../../engine/index.js";
+import { PRIMES } from "../../language/scripts.js";
 import { DASHES } from "../../theme.js";
 import { exactValueOf } from "./sliders.js";
 

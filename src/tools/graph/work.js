@@ -3,8 +3,6 @@ import { DASHES } from "../../theme.js";
 import { isValidSlider } from "./sliders.js";
 import { readWindow, STANDARD_EDGES } from "./viewWindow.js";
 
-export const ANGLES = ["rad", "deg"];
-
 const FUNCTION_NAMES = [..."fghpqrsuvw"];
 const POINT_NAMES = [..."ABCDFGHJKLMNPQRSTUVW"];
 const DASH_STYLES = Object.keys(DASHES);
@@ -49,7 +47,7 @@ export const schema = v.object({
     v.check((edges) => Boolean(readWindow(edges).window)),
   ),
   table: v.object({ start: v.string(), step: v.string() }),
-  angle: v.picklist(ANGLES),
+  angle: v.picklist(["rad", "deg"]),
 });
 
 /** A blank line under the first name not in `taken`, if one is left. */
