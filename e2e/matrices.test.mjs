@@ -111,3 +111,12 @@ appTest("an unfinished cell says so once it is left", async (test) => {
   await page.keyboard.press("Enter");
   await see(page, "A, row 2, column 2: Something is missing at the end");
 });
+
+appTest("Enter applies a step and uncovers its result", async (test) => {
+  const { page, row, choose } = await openMatrices(test, { A: "1 2; 3 4" });
+  await choose("matrices.rowOperation", "Scale");
+  await field(page, "By").fill("5");
+  await page.keyboard.press("Enter");
+  await row(1, "5; 10");
+  assert.equal(await page.getByRole("group", { name: "Key pad" }).count(), 0);
+});

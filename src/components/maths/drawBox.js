@@ -52,7 +52,7 @@ const drawFraction = ({ top, bottom, size, overhang }, pen, key, place) => {
   return (
     <View
       key={key}
-      style={[styles.fraction, { marginHorizontal: size * 0.1 }, place]}
+      style={[styles.fraction, { marginHorizontal: size * 0.16 }, place]}
     >
       {drawBox(top, pen, "top", { marginHorizontal: overhang })}
       {bottom.kind === "text" ? (

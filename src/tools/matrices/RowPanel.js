@@ -9,6 +9,7 @@ import {
   Stack,
   Text,
 } from "../../components/controls/index.js";
+import { useDock } from "../../components/field/dock.js";
 import { Pending } from "../../components/maths/Pending.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { useSteady } from "../../components/useSteady.js";
@@ -30,6 +31,7 @@ export const RowPanel = memo(function RowPanel({
   const { t } = useTranslation();
   const maths = useMaths();
   const explain = useRefusal();
+  const dock = useDock();
   const [refused, setRefused] = useState(null);
   const outcome = useMemo(
     () => values && applySteps(values, steps),
@@ -46,6 +48,8 @@ export const RowPanel = memo(function RowPanel({
   );
 
   const apply = useSteady(() => {
+    // The key pad would cover the new matrix, or the reason why there is none.
+    dock.hide();
     const next =
       steps.length < MOST_STEPS
         ? applyStep(outcome.exact, nextStep)
