@@ -201,6 +201,24 @@ inBothLanguages(
 );
 
 appTest(
+  "a long table shows no figures of older data while typing",
+  async ({ open, t }) => {
+    const page = await open(withTable({ x: Array(1000).fill(1) }));
+    const mean = page.getByRole("button", {
+      name: t("statistics.figures.mean"),
+    });
+    await mean.waitFor();
+    await cellField(page, t, "x", 1).click();
+    await page.clock.install({ time: 0 });
+    await page.clock.pauseAt(60_000);
+    await page.keyboard.type("1001");
+    assert.equal(await mean.count(), 0);
+    await page.clock.resume();
+    assert.equal(await copyFigure(page, t, "mean"), "2");
+  },
+);
+
+appTest(
   "10,000 rows of 10 columns scroll, chart and survive a restart",
   async ({ open, t }) => {
     const page = await open({ path });

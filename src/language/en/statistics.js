@@ -71,6 +71,7 @@ export const statistics = {
 
   noData:
     "Type numbers in the table to see a chart and a summary. Enter moves to the next row.",
+  updating: "Updating the chart and figures…",
   emptyColumn: "{{name}} has no numbers. Choose another column.",
   chart: "Chart",
   charts: {

@@ -72,6 +72,7 @@ export const statistics = {
 
   noData:
     "Typ getallen in de tabel voor een diagram en een samenvatting. Met Enter ga je naar de volgende rij.",
+  updating: "Diagram en uitkomsten worden bijgewerkt…",
   emptyColumn: "In {{name}} staan geen getallen. Kies een andere kolom.",
   chart: "Diagram",
   charts: {

@@ -1,5 +1,7 @@
-/** What a field shows for a reading that has an `error` or a `problem`. */
-export const failureOf = (reading, t) => {
+/** What a field shows when `read` finds an `error` or a `problem` in its text. */
+export const failureOf = (text, read, t) => {
+  if (text.trim() === "") return undefined;
+  const reading = read(text);
   if (reading.problem)
     return { message: t(`counting.problems.${reading.problem}`) };
   return reading.error || reading.noExactAnswer ? reading : undefined;

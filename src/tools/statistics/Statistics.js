@@ -1,5 +1,6 @@
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { Analysis } from "./charts/Analysis.js";
+import { Pending } from "./charts/Pending.js";
 import { DataTable } from "./table/DataTable.js";
 import { useSettled } from "./useSettled.js";
 import { initialWork, schema } from "./work.js";
@@ -15,11 +16,13 @@ export const Statistics = () => (
 
 const Body = ({ work, setWork }) => {
   const { columns, ...choices } = work;
-  const { settled, holdWhileTyping } = useSettled(columns);
+  const { settled, isWaiting, holdWhileTyping } = useSettled(columns);
   return (
     <>
       <DataTable onType={holdWhileTyping} work={work} setWork={setWork} />
-      <Analysis columns={settled} {...choices} setWork={setWork} />
+      <Pending isWaiting={isWaiting}>
+        <Analysis columns={settled} {...choices} setWork={setWork} />
+      </Pending>
     </>
   );
 };

@@ -9,34 +9,32 @@ import {
   Row,
   Stack,
   Text,
-  TextField,
   useNotify,
 } from "../../../components/controls/index.js";
-import { FieldMessage } from "../../../components/field/FieldMessage.js";
-import { MathField } from "../../../components/field/MathField.js";
 import { useSteady } from "../../../components/useSteady.js";
-import { failureOf } from "../failureOf.js";
+import { BranchRow } from "./BranchRow.js";
 import {
   addBranch,
   brokenLimit,
   copyAcrossLevel,
   editBranch,
-  keyOf,
-  MAX_LABEL,
   pointAt,
   removeBranch,
   repeatLevel,
 } from "./editTree.js";
-import { branchName, freeLabel, pointName } from "./names.js";
-import { readProbability } from "./probabilities.js";
+import { freeLabel, pointName } from "./names.js";
 import { styles } from "./Tree.style.js";
 
 /** Edits the branches that leave from one `place` in the tree. */
-export const BranchEditor = ({ tree, place, onChange, onGoTo }) => {
+export const BranchEditor = memo(function BranchEditor({
+  tree,
+  place,
+  onChange,
+  onGoTo,
+}) {
   const { t } = useTranslation();
   const notify = useNotify();
   const { branches } = pointAt(tree, place);
-  const isStart = place.length === 0;
 
   const reshape = (next, message) => {
     const limit = brokenLimit(next);
@@ -52,45 +50,30 @@ export const BranchEditor = ({ tree, place, onChange, onGoTo }) => {
   const remove = useSteady((index) =>
     reshape(removeBranch(tree, [...place, index]), t("counting.removed")),
   );
-
-  const items = [
-    {
-      command: "counting.copyAcross",
-      label: t("counting.copyAcross"),
-      icon: "content-copy",
-      disabled: isStart,
-      onPress: () =>
-        reshape(copyAcrossLevel(tree, place), t("counting.copied")),
-    },
-    {
-      command: "counting.clear",
-      label: t("counting.clear"),
-      icon: "delete-outline",
-      disabled: tree.branches.length === 0,
-      onPress: () => reshape({ branches: [] }, t("counting.cleared")),
-    },
-  ];
+  const add = useSteady(() =>
+    reshape(addBranch(tree, place, freeLabel(branches))),
+  );
+  const repeat = useSteady(() =>
+    reshape(repeatLevel(tree, place), t("counting.repeated")),
+  );
+  const copy = useSteady(() =>
+    reshape(copyAcrossLevel(tree, place), t("counting.copied")),
+  );
+  const clear = useSteady(() =>
+    reshape({ branches: [] }, t("counting.cleared")),
+  );
+  const back = useSteady(() => onGoTo(place.slice(0, -1)));
 
   return (
     <Stack>
-      <View style={styles.line}>
-        {!isStart && (
-          <IconButton
-            command="counting.back"
-            icon="chevron-left"
-            onPress={() => onGoTo(place.slice(0, -1))}
-          />
-        )}
-        <Heading style={styles.grow}>
-          {t("counting.branchesAt", { point: pointName(tree, place, t) })}
-        </Heading>
-        <Menu
-          command="counting.treeMenu"
-          label={t("counting.treeMenu")}
-          icon="dots-horizontal"
-          items={items}
-        />
-      </View>
+      <Top
+        point={pointName(tree, place, t)}
+        isStart={place.length === 0}
+        isEmpty={tree.branches.length === 0}
+        onBack={back}
+        onCopy={copy}
+        onClear={clear}
+      />
       {branches.length === 0 ? (
         <Text colour="muted">{t("counting.noBranches")}</Text>
       ) : (
@@ -104,8 +87,8 @@ export const BranchEditor = ({ tree, place, onChange, onGoTo }) => {
         </View>
       )}
       {branches.map(({ label, probability }, index) => (
-        <Branch
-          key={keyOf([...place, index])}
+        <BranchRow
+          key={index}
           label={label}
           probability={probability}
           index={index}
@@ -114,84 +97,78 @@ export const BranchEditor = ({ tree, place, onChange, onGoTo }) => {
           onRemove={remove}
         />
       ))}
-      <Row>
-        <Button
-          command="counting.addBranch"
-          icon="plus"
-          style={styles.action}
-          onPress={() => reshape(addBranch(tree, place, freeLabel(branches)))}
-        />
-        <Button
-          command="counting.repeatLevel"
-          icon="file-tree-outline"
-          disabled={branches.length === 0}
-          style={styles.action}
-          onPress={() =>
-            reshape(repeatLevel(tree, place), t("counting.repeated"))
-          }
-        />
-      </Row>
+      <Additions
+        canRepeat={branches.length > 0}
+        onAdd={add}
+        onRepeat={repeat}
+      />
     </Stack>
   );
-};
+});
 
-const Branch = memo(function Branch({
-  label,
-  probability,
-  index,
-  onEdit,
-  onOpen,
-  onRemove,
+const Top = memo(function Top({
+  point,
+  isStart,
+  isEmpty,
+  onBack,
+  onCopy,
+  onClear,
 }) {
   const { t } = useTranslation();
-  const name = branchName({ label }, index, t);
-  const failure = probability.trim()
-    ? failureOf(readProbability(probability), t)
-    : undefined;
-  const setProbability = (text) => onEdit(index, { probability: text });
-
+  const items = [
+    {
+      command: "counting.copyAcross",
+      label: t("counting.copyAcross"),
+      icon: "content-copy",
+      disabled: isStart,
+      onPress: onCopy,
+    },
+    {
+      command: "counting.clear",
+      label: t("counting.clear"),
+      icon: "delete-outline",
+      disabled: isEmpty,
+      onPress: onClear,
+    },
+  ];
   return (
-    <>
-      <View style={styles.line}>
-        <TextField
-          label={t("counting.nameOf", { number: index + 1 })}
-          hideLabel
-          value={label}
-          maxLength={MAX_LABEL}
-          style={styles.name}
-          inputStyle={styles.nameInput}
-          onChangeText={(text) =>
-            onEdit(index, { label: text.slice(0, MAX_LABEL) })
-          }
-        />
-        <MathField
-          label={t("counting.probabilityOf", { name })}
-          hideLabel
-          hideMessage
-          compact
-          value={probability}
-          failure={failure}
-          style={styles.probability}
-          onChange={setProbability}
-        />
+    <View style={styles.line}>
+      {!isStart && (
         <IconButton
-          icon="close"
-          label={t("counting.remove", { name })}
-          onPress={() => onRemove(index)}
-        />
-        <IconButton
-          icon="chevron-right"
-          label={t("counting.open", { name })}
-          onPress={() => onOpen(index)}
-        />
-      </View>
-      {failure && !failure.isUnfinished && (
-        <FieldMessage
-          value={probability}
-          failure={failure}
-          onChange={setProbability}
+          command="counting.back"
+          icon="chevron-left"
+          onPress={onBack}
         />
       )}
-    </>
+      <Heading style={styles.grow}>
+        {t("counting.branchesAt", { point })}
+      </Heading>
+      <Menu
+        command="counting.treeMenu"
+        label={t("counting.treeMenu")}
+        icon="dots-horizontal"
+        items={items}
+      />
+    </View>
+  );
+});
+
+const Additions = memo(function Additions({ canRepeat, onAdd, onRepeat }) {
+  return (
+    <Row>
+      <Button
+        command="counting.addBranch"
+        icon="plus"
+        style={styles.action}
+        onPress={onAdd}
+      />
+      <Button
+        command="counting.repeatLevel"
+        icon="file-tree-outline"
+        disabled={!canRepeat}
+        style={styles.action}
+        onPress={onRepeat}
+      />
+    </Row>
   );
 });

@@ -2,7 +2,6 @@ import isEqual from "lodash.isequal";
 import { memo } from "react";
 import { Icon, Text, Touchable } from "../../../components/controls/index.js";
 import { Maths } from "../../../components/maths/Maths.js";
-import { useMaths } from "../../../components/maths/useMaths.js";
 import { Rational } from "../../../engine/index.js";
 import { useColours } from "../../../theme.js";
 import { styles } from "./Tree.style.js";
@@ -13,9 +12,9 @@ export const PathRow = memo(function PathRow({
   place,
   probability,
   isChosen,
+  speak,
   onChoose,
 }) {
-  const { speak } = useMaths();
   const { grid } = useColours();
   const expr = probability && Rational.toExpr(probability);
   const title = `${number}. ${name}`;
@@ -29,12 +28,22 @@ export const PathRow = memo(function PathRow({
       style={[styles.path, { borderColor: grid }]}
       onPress={() => onChoose(place, !isChosen)}
     >
-      <Icon
-        name={isChosen ? "checkbox-marked" : "checkbox-blank-outline"}
-        colour={isChosen ? "brand" : "muted"}
-      />
-      <Text style={styles.pathName}>{title}</Text>
+      <Tick isChosen={isChosen} />
+      <Title text={title} />
       {expr && <Maths expr={expr} size={18} bold isSilent />}
     </Touchable>
   );
 }, isEqual);
+
+const Tick = memo(function Tick({ isChosen }) {
+  return (
+    <Icon
+      name={isChosen ? "checkbox-marked" : "checkbox-blank-outline"}
+      colour={isChosen ? "brand" : "muted"}
+    />
+  );
+});
+
+const Title = memo(function Title({ text }) {
+  return <Text style={styles.pathName}>{text}</Text>;
+});

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -11,7 +11,8 @@ import { Result } from "../../../components/maths/Result.js";
 import { useMaths } from "../../../components/maths/useMaths.js";
 import { useSteady } from "../../../components/useSteady.js";
 import { announce } from "../../../device/announce";
-import { Expr, Rational } from "../../../engine/index.js";
+import { Rational } from "../../../engine/index.js";
+import { Count } from "../Count.js";
 import { BranchEditor } from "./BranchEditor.js";
 import {
   branchesTo,
@@ -29,41 +30,37 @@ const PATHS_PER_PAGE = 16;
 
 export const Tree = ({ tree, onChange }) => {
   const { t } = useTranslation();
-  const [wanted, setWanted] = useState({ place: [], page: 0 });
+  const { speak } = useMaths();
+  const [wantedPlace, setPlace] = useState([]);
+  const [wantedPage, setPage] = useState(0);
   const paths = useMemo(() => pathsOf(tree), [tree]);
   const { fault, probabilityOf } = useMemo(() => weighTree(tree), [tree]);
-  const place = wanted.place.slice(0, branchesTo(tree, wanted.place).length);
+  const place = useMemo(
+    () => wantedPlace.slice(0, branchesTo(tree, wantedPlace).length),
+    [tree, wantedPlace],
+  );
   const pageCount = Math.ceil(paths.length / PATHS_PER_PAGE);
-  const page = Math.max(0, Math.min(wanted.page, pageCount - 1));
+  const page = Math.max(0, Math.min(wantedPage, pageCount - 1));
   const first = page * PATHS_PER_PAGE;
   const shown = paths.slice(first, first + PATHS_PER_PAGE);
-  const chosen = paths.filter(isChosen);
 
   const choose = useSteady((end, value) =>
     onChange(editBranch(tree, end, { isChosen: value })),
   );
 
-  const goTo = (next) => {
+  const change = useSteady(onChange);
+  const goTo = useSteady((next) => {
     const index = paths.findIndex((path) =>
       next.every((step, i) => path.place[i] === step),
     );
-    setWanted({
-      place: next,
-      page: Math.floor(Math.max(0, index) / PATHS_PER_PAGE),
-    });
+    setPlace(next);
+    setPage(Math.floor(Math.max(0, index) / PATHS_PER_PAGE));
     announce(t("counting.branchesAt", { point: pointName(tree, next, t) }));
-  };
-
-  const count = (number) => ({ exact: Expr.integer(number) });
+  });
 
   return (
     <>
-      <BranchEditor
-        tree={tree}
-        place={place}
-        onChange={onChange}
-        onGoTo={goTo}
-      />
+      <BranchEditor tree={tree} place={place} onChange={change} onGoTo={goTo} />
       {fault && (
         <Fault
           tree={tree}
@@ -75,13 +72,7 @@ export const Tree = ({ tree, onChange }) => {
       {paths.length > 0 && (
         <>
           {pageCount > 1 && (
-            <Stepper
-              label={t("counting.page", { pages: pageCount })}
-              value={page + 1}
-              min={1}
-              max={pageCount}
-              onChange={(number) => setWanted({ place, page: number - 1 })}
-            />
+            <Pager page={page} pageCount={pageCount} onChange={setPage} />
           )}
           <TreeDrawing
             tree={tree}
@@ -90,10 +81,7 @@ export const Tree = ({ tree, onChange }) => {
             total={paths.length}
             place={place}
           />
-          <Result
-            label={t("counting.pathCount")}
-            outcome={count(paths.length)}
-          />
+          <Count label={t("counting.pathCount")} value={paths.length} />
           <View role="group" aria-label={t("counting.paths")}>
             {shown.map((path, index) => (
               <PathRow
@@ -103,28 +91,45 @@ export const Tree = ({ tree, onChange }) => {
                 name={routeName(tree, path.place, t)}
                 probability={probabilityOf?.(path)}
                 isChosen={isChosen(path)}
+                speak={speak}
                 onChoose={choose}
               />
             ))}
           </View>
-          {chosen.length === 0 && <Notice>{t("counting.chooseHint")}</Notice>}
-          {chosen.length > 0 && (
-            <View aria-live="polite">
-              <Result
-                label={t("counting.chosenCount")}
-                outcome={count(chosen.length)}
-              />
-              <Result
-                label={t("counting.chosenSum")}
-                outcome={probabilityOf && sumOf(chosen.map(probabilityOf))}
-              />
-            </View>
-          )}
+          <Chosen paths={paths} probabilityOf={probabilityOf} />
         </>
       )}
     </>
   );
 };
+
+const Pager = memo(function Pager({ page, pageCount, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Stepper
+      label={t("counting.page", { pages: pageCount })}
+      value={page + 1}
+      min={1}
+      max={pageCount}
+      onChange={(number) => onChange(number - 1)}
+    />
+  );
+});
+
+const Chosen = memo(function Chosen({ paths, probabilityOf }) {
+  const { t } = useTranslation();
+  const chosen = paths.filter(isChosen);
+  if (chosen.length === 0) return <Notice>{t("counting.chooseHint")}</Notice>;
+  return (
+    <View aria-live="polite">
+      <Count label={t("counting.chosenCount")} value={chosen.length} />
+      <Result
+        label={t("counting.chosenSum")}
+        outcome={probabilityOf && sumOf(chosen.map(probabilityOf))}
+      />
+    </View>
+  );
+});
 
 const Fault = ({ tree, place, sum, isInView, onShow }) => {
   const { t } = useTranslation();

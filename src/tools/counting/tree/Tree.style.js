@@ -14,7 +14,14 @@ export const styles = StyleSheet.create({
   probability: { flex: 4 },
   action: { flexGrow: 1 },
 
-  drawn: { position: "absolute", fontSize: FONT_SIZE, textAlign: "center" },
+  column: { position: "absolute", top: 0, bottom: 0 },
+  drawn: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    fontSize: FONT_SIZE,
+    textAlign: "center",
+  },
   current: { borderRadius: RADIUS, textDecorationLine: "underline" },
 
   path: {

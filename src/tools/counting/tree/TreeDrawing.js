@@ -1,5 +1,4 @@
-import { max } from "d3-array";
-import isEqual from "lodash.isequal";
+import { groups, max } from "d3-array";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
@@ -71,46 +70,54 @@ export const TreeDrawing = ({ tree, paths, first, total, place }) => {
             />
             <Circle cx={start.x} cy={start.y} r={5} fill={brand} />
           </Svg>
-          {branches.map(
-            ({ key, name, nameBox, probability, probabilityBox }, index) => (
-              <Labels
-                key={index}
-                {...{ name, nameBox, probability, probabilityBox }}
-                isCurrent={key === keyOf(place)}
-              />
-            ),
-          )}
+          {groups(branches, ({ level }) => level).map(([level, column]) => (
+            <Level key={level} branches={column} current={keyOf(place)} />
+          ))}
         </View>
       </View>
     </ScrollView>
   );
 };
 
-const Labels = memo(function Labels({
-  name,
-  nameBox,
-  probability,
-  probabilityBox,
-  isCurrent,
-}) {
+const columnOf = ({ left, width }) => [styles.column, { left, width }];
+
+/** Its texts stand in two columns, so that they stay put when a column moves. */
+const Level = ({ branches, current }) => (
+  <>
+    <View style={columnOf(branches[0].probabilityBox)}>
+      {branches.map(({ probability, probabilityBox }, index) => (
+        <Label
+          key={index}
+          variant="small"
+          text={probability}
+          top={probabilityBox.top}
+        />
+      ))}
+    </View>
+    <View style={columnOf(branches[0].nameBox)}>
+      {branches.map(({ key, name, nameBox }, index) => (
+        <Label
+          key={index}
+          variant="label"
+          text={name}
+          top={nameBox.top}
+          isCurrent={key === current}
+        />
+      ))}
+    </View>
+  </>
+);
+
+const Label = memo(function Label({ variant, text, top, isCurrent }) {
   const { tint } = useColours();
   const mark = isCurrent && [styles.current, { backgroundColor: tint }];
   return (
-    <>
-      <Text
-        variant="small"
-        numberOfLines={1}
-        style={[styles.drawn, probabilityBox]}
-      >
-        {probability}
-      </Text>
-      <Text
-        variant="label"
-        numberOfLines={1}
-        style={[styles.drawn, nameBox, mark]}
-      >
-        {name}
-      </Text>
-    </>
+    <Text
+      variant={variant}
+      numberOfLines={1}
+      style={[styles.drawn, { top }, mark]}
+    >
+      {text}
+    </Text>
   );
-}, isEqual);
+});

@@ -2,9 +2,9 @@
 // place in it is the list of branch numbers that leads there from the start.
 import { max, sum } from "d3-array";
 
-export const MAX_PATHS = 500;
-export const MAX_LEVELS = 10;
-export const MAX_BRANCHES = 30;
+const MAX_PATHS = 500;
+const MAX_LEVELS = 10;
+const MAX_BRANCHES = 30;
 export const MAX_LABEL = 20;
 
 const isEnd = (point) => point.branches.length === 0;

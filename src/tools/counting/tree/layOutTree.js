@@ -59,7 +59,8 @@ export const layOutTree = ({ paths, textsOf, fontSize, leastWidth }) => {
   const yOf = (rows) => (mean(rows) + 0.5) * rowHeight;
   const start = { x: START, y: yOf([0, paths.length - 1]) };
 
-  const place = ({ parent, level, rows, ...node }) => {
+  const place = ({ parent, rows, ...node }) => {
+    const { level } = node;
     const { left, bend, end, right: last } = edges[level];
     const y = yOf(rows);
     const fromY = level === 0 ? start.y : yOf(nodes.get(parent).rows);

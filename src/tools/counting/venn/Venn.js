@@ -1,9 +1,10 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Choice, Notice, Row } from "../../../components/controls/index.js";
 import { MathField } from "../../../components/field/MathField.js";
-import { Result } from "../../../components/maths/Result.js";
-import { Expr } from "../../../engine/index.js";
+import { useSteady } from "../../../components/useSteady.js";
+import { Count } from "../Count.js";
 import { failureOf } from "../failureOf.js";
 import { VENN_INPUTS } from "../work.js";
 import { countName, explainConflict } from "./names.js";
@@ -24,6 +25,9 @@ export const Venn = ({ sets, diagrams, setWork }) => {
   const solved = solveVenn(input, diagram[input]);
   const change = (patch) =>
     setWork({ diagrams: { ...diagrams, [sets]: { ...diagram, ...patch } } });
+  const type = useSteady((name, text) =>
+    change({ [input]: { ...diagram[input], [name]: text } }),
+  );
   // The total is given first in a task, and what is outside is found last.
   const namesIn = (kind) =>
     kind === "totals" ? ["", ...REGIONS[sets].slice(0, -1)] : REGIONS[sets];
@@ -55,19 +59,12 @@ export const Venn = ({ sets, diagrams, setWork }) => {
       </Row>
       <Row style={styles.fields}>
         {namesIn(input).map((name) => (
-          <MathField
+          <CountField
             key={`${sets}${input}${name}`}
             label={countName({ kind: input, name, sets }, t)}
-            value={diagram[input][name]}
-            failure={
-              diagram[input][name].trim()
-                ? failureOf(readCount(diagram[input][name]), t)
-                : undefined
-            }
-            style={styles.field}
-            onChange={(text) =>
-              change({ [input]: { ...diagram[input], [name]: text } })
-            }
+            name={name}
+            text={diagram[input][name]}
+            onChange={type}
           />
         ))}
       </Row>
@@ -79,20 +76,31 @@ export const Venn = ({ sets, diagrams, setWork }) => {
       {solved.regions && (
         <View>
           {namesIn(output).map((name) => (
-            <Result
+            <Count
               key={name}
               label={countName({ kind: output, name, sets }, t)}
-              outcome={{ exact: Expr.integer(solved[output][name]) }}
+              value={solved[output][name]}
             />
           ))}
-          <Result
+          <Count
             label={t("counting.union")}
-            outcome={{
-              exact: Expr.integer(solved.totals[""] - solved.regions[""]),
-            }}
+            value={solved.totals[""] - solved.regions[""]}
           />
         </View>
       )}
     </>
   );
 };
+
+const CountField = memo(function CountField({ label, name, text, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <MathField
+      label={label}
+      value={text}
+      failure={failureOf(text, readCount, t)}
+      style={styles.field}
+      onChange={(typed) => onChange(name, typed)}
+    />
+  );
+});

@@ -27,7 +27,9 @@ export const Picker = ({ label, options, value, onChange, style }) => {
         style={[styles.chooser, { borderColor: border }]}
         onPress={() => setOpen(true)}
       >
-        <Text style={styles.grow}>{name}</Text>
+        <Text numberOfLines={2} style={styles.grow}>
+          {name}
+        </Text>
         <Icon name="menu-down" />
       </Touchable>
       {isOpen && (

@@ -40,7 +40,7 @@ export const toDecimals = (values) => {
 };
 
 /** Σ left·right, or Σ left without `right`, as a Rational. */
-export const exactSum = (left, right) => {
+const exactSum = (left, right) => {
   const totals = new Map();
   let total;
   for (let i = 0; i < left.units.length; i++) {

@@ -86,10 +86,12 @@ export const DataTable = ({ work, setWork, onType }) => {
     notify(message, { undo: () => setWork(earlierWork) }),
   );
 
-  const destroy = (message, patch) => {
+  const getColumns = useSteady(() => columns);
+
+  const destroy = useSteady((message, patch) => {
     setWork(patch);
     offerUndo(message, work);
-  };
+  });
 
   const replace = useSteady((patch) => {
     setWork(patch);
@@ -103,7 +105,8 @@ export const DataTable = ({ work, setWork, onType }) => {
         <ImportButtons onReplace={replace} offerUndo={offerUndo} />
         <View style={styles.atEnd}>
           <TableMenu
-            columns={columns}
+            getColumns={getColumns}
+            rows={sizeOf(columns).rows}
             cell={cell}
             rowCount={rowCount}
             onSelect={select}

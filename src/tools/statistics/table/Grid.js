@@ -1,4 +1,5 @@
 import { range } from "d3-array";
+import isEqual from "lodash.isequal";
 import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
@@ -6,9 +7,8 @@ import { Icon, Text, Touchable } from "../../../components/controls/index.js";
 import { shorten } from "../../../language/shorten.js";
 import { TARGET, useColours } from "../../../theme.js";
 import { styles } from "./DataTable.style.js";
-import { shownValue } from "./describeCell.js";
 import { nameOf } from "./editTable.js";
-import { GridRow, marginOf } from "./GridRow.js";
+import { ColumnsContext, GridRow, marginOf } from "./GridRow.js";
 
 // Half a row shows that there are more.
 const VISIBLE_ROWS = 4.5;
@@ -22,8 +22,20 @@ const offsetShowing = ({ start, size, offset, visible }) =>
   Math.min(start, Math.max(offset, start + size - visible));
 
 /** Draws only the rows and columns in view, so its size costs nothing. */
-export const Grid = ({ columns, rowCount, cell, onSelect, onOpenColumn }) => {
-  const { t, i18n } = useTranslation();
+export const Grid = ({ columns, ...props }) => (
+  <ColumnsContext.Provider value={columns}>
+    <Scroller columns={columns.map(({ name }) => ({ name }))} {...props} />
+  </ColumnsContext.Provider>
+);
+
+const Scroller = memo(function Scroller({
+  columns,
+  rowCount,
+  cell,
+  onSelect,
+  onOpenColumn,
+}) {
+  const { t } = useTranslation();
   const colours = useColours();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
@@ -72,15 +84,18 @@ export const Grid = ({ columns, rowCount, cell, onSelect, onOpenColumn }) => {
   ]);
 
   const names = shown.map((column) => nameOf(columns, column, t));
-  const sizes = { rowHeight, numberWidth, columnWidth, firstShown: shown[0] };
+  const sizes = {
+    rowHeight,
+    numberWidth,
+    columnWidth,
+    scale,
+    firstShown: shown[0],
+  };
   const renderRow = ({ item: row }) => (
     <GridRow
       {...sizes}
       row={row}
       names={names}
-      texts={shown.map((column) =>
-        shownValue(columns[column].values[row], i18n.language),
-      )}
       selected={row === cell.row ? cell.column : undefined}
       onSelect={onSelect}
     />
@@ -142,7 +157,7 @@ export const Grid = ({ columns, rowCount, cell, onSelect, onOpenColumn }) => {
       </ScrollView>
     </View>
   );
-};
+}, isEqual);
 
 const Name = memo(function Name({ column, name, width, onOpen }) {
   const { t } = useTranslation();

@@ -1,11 +1,17 @@
 import isEqual from "lodash.isequal";
-import { memo } from "react";
+import { createContext, memo, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text, Touchable } from "../../../components/controls/index.js";
 import { useColours } from "../../../theme.js";
 import { styles } from "./DataTable.style.js";
-import { describeCell } from "./describeCell.js";
+import { describeCell, fittedValue, shownValue } from "./describeCell.js";
+
+const CELL_PADDING = 16;
+const DIGIT_WIDTH = 9;
+
+/** Rows take their values from here, so that typing does not redraw the list. */
+export const ColumnsContext = createContext([]);
 
 /** The row numbers, and the room of the columns that are out of view. */
 export const marginOf = ({ numberWidth, columnWidth, firstShown }) => ({
@@ -13,10 +19,19 @@ export const marginOf = ({ numberWidth, columnWidth, firstShown }) => ({
   marginRight: firstShown * columnWidth,
 });
 
-export const GridRow = memo(function GridRow({
+export const GridRow = (props) => {
+  const columns = useContext(ColumnsContext);
+  const { row, names, firstShown } = props;
+  const values = names.map(
+    (_, index) => columns[firstShown + index]?.values[row],
+  );
+  return <Cells {...props} values={values} />;
+};
+
+const Cells = memo(function Cells({
   row,
   names,
-  texts,
+  values,
   selected,
   onSelect,
   ...sizes
@@ -30,7 +45,7 @@ export const GridRow = memo(function GridRow({
       >
         {row + 1}
       </Text>
-      {texts.map((text, index) => {
+      {values.map((value, index) => {
         const column = sizes.firstShown + index;
         return (
           <Cell
@@ -38,7 +53,10 @@ export const GridRow = memo(function GridRow({
             row={row}
             column={column}
             name={names[index]}
-            text={text}
+            value={value}
+            room={Math.floor(
+              (sizes.columnWidth - CELL_PADDING) / (DIGIT_WIDTH * sizes.scale),
+            )}
             width={sizes.columnWidth}
             isSelected={column === selected}
             onSelect={onSelect}
@@ -53,12 +71,14 @@ const Cell = memo(function Cell({
   row,
   column,
   width,
-  text,
+  value,
+  room,
   name,
   isSelected,
   onSelect,
 }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const text = shownValue(value, i18n.language);
   const { brand, tint, grid } = useColours();
   const look = isSelected
     ? [styles.selected, { borderColor: brand, backgroundColor: tint }]
@@ -66,6 +86,7 @@ const Cell = memo(function Cell({
   return (
     <Touchable
       label={describeCell({ name, row, text }, t)}
+      isSymbolic={text.length > room}
       aria-current={isSelected}
       // The arrow buttons reach the other cells; Tab passes the table in one step.
       tabIndex={isSelected ? 0 : -1}
@@ -73,7 +94,7 @@ const Cell = memo(function Cell({
       onPress={() => onSelect({ row, column })}
     >
       <Text numberOfLines={1} style={styles.value}>
-        {text}
+        {fittedValue(value, i18n.language, room)}
       </Text>
     </Touchable>
   );

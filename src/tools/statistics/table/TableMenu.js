@@ -1,4 +1,5 @@
-import { useState } from "react";
+import isEqual from "lodash.isequal";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
@@ -11,24 +12,26 @@ import { shareCsv } from "../../../device/files";
 import { useRestrictions } from "../../../state/assessment/restrictions.js";
 import { brokenLimit } from "../limits.js";
 import { writeTable } from "../writeTable.js";
-import { EMPTY_COLUMN, nameOf, removeRow, sizeOf } from "./editTable.js";
+import { EMPTY_COLUMN, nameOf, removeRow } from "./editTable.js";
 
-export const TableMenu = ({
-  columns,
+/** `getColumns` stands in for the columns, which change with every key. */
+export const TableMenu = memo(function TableMenu({
+  getColumns,
+  rows,
   cell,
   rowCount,
   onSelect,
   onChange,
   onDestroy,
-}) => {
+}) {
   const { t, i18n } = useTranslation();
   const notify = useNotify();
   const { isRestricted } = useRestrictions();
   const [isAskingRow, setAskingRow] = useState(false);
-  const { rows } = sizeOf(columns);
   const row = cell.row + 1;
 
   const addColumn = () => {
+    const columns = getColumns();
     const limit = brokenLimit({ rows, columns: columns.length + 1 });
     if (limit) return notify(t(`statistics.problems.${limit}`));
     onChange({ columns: [...columns, EMPTY_COLUMN] });
@@ -36,6 +39,7 @@ export const TableMenu = ({
   };
 
   const exportTable = () => {
+    const columns = getColumns();
     const named = columns.map(({ values }, i) => ({
       name: nameOf(columns, i, t),
       values,
@@ -65,7 +69,7 @@ export const TableMenu = ({
       disabled: row > rows,
       onPress: () =>
         onDestroy(t("statistics.rowRemoved", { row }), {
-          columns: removeRow(columns, cell.row),
+          columns: removeRow(getColumns(), cell.row),
         }),
     },
     {
@@ -95,7 +99,7 @@ export const TableMenu = ({
       )}
     </>
   );
-};
+}, isEqual);
 
 const RowDialog = ({ rowCount, onChoose, onClose }) => {
   const { t } = useTranslation();

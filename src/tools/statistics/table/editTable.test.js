@@ -1,3 +1,4 @@
+import { fittedValue } from "./describeCell.js";
 import * as v from "valibot";
 import { initialWork, schema, workFor } from "../work.js";
 import { removeColumn, removeRow, setCell } from "./editTable.js";
@@ -55,4 +56,15 @@ test.each([
   [false, table(Array(10_001).fill(1))],
 ])("stored work is checked (%#)", (isValid, columns) => {
   expect(v.is(schema, { ...initialWork, columns })).toBe(isValid);
+});
+
+test.each([
+  [-1234.567, "−1234,567"],
+  [123456789012.125, "≈1,235E11"],
+  [1.2345678901e-7, "≈1,235E−7"],
+  [0.1 + 0.2, "≈0,3"],
+  [1.00000050001, "≈1,000001"],
+  [5e12, "5E12"],
+])("a narrow cell shows %d as %s", (value, text) => {
+  expect(fittedValue(value, "nl", 9)).toBe(text);
 });

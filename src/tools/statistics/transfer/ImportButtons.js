@@ -95,14 +95,9 @@ export const ImportButtons = memo(function ImportButtons({
 
   return (
     <>
-      <Button
-        command="statistics.importFile"
-        icon="file-import-outline"
-        onPress={importFile}
-      />
+      <Button command="statistics.importFile" onPress={importFile} />
       <Button
         command="statistics.paste"
-        icon="content-paste"
         onPress={() => setStep({ isPasting: true })}
       />
       {step && (

@@ -1,0 +1,84 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { IconButton, TextField } from "../../../components/controls/index.js";
+import { FieldMessage } from "../../../components/field/FieldMessage.js";
+import { MathField } from "../../../components/field/MathField.js";
+import { failureOf } from "../failureOf.js";
+import { MAX_LABEL } from "./editTree.js";
+import { branchName } from "./names.js";
+import { readProbability } from "./probabilities.js";
+import { styles } from "./Tree.style.js";
+
+export const BranchRow = memo(function BranchRow({
+  label,
+  probability,
+  index,
+  onEdit,
+  onOpen,
+  onRemove,
+}) {
+  const { t } = useTranslation();
+  const name = branchName({ label }, index, t);
+  const failure = failureOf(probability, readProbability, t);
+  const setProbability = (text) => onEdit(index, { probability: text });
+
+  return (
+    <>
+      <View style={styles.line}>
+        <TextField
+          label={t("counting.nameOf", { number: index + 1 })}
+          hideLabel
+          value={label}
+          maxLength={MAX_LABEL}
+          style={styles.name}
+          inputStyle={styles.nameInput}
+          onChangeText={(text) =>
+            onEdit(index, { label: text.slice(0, MAX_LABEL) })
+          }
+        />
+        <MathField
+          label={t("counting.probabilityOf", { name })}
+          hideLabel
+          hideMessage
+          compact
+          value={probability}
+          failure={failure}
+          style={styles.probability}
+          onChange={setProbability}
+        />
+        <Buttons
+          name={name}
+          index={index}
+          onOpen={onOpen}
+          onRemove={onRemove}
+        />
+      </View>
+      {failure && !failure.isUnfinished && (
+        <FieldMessage
+          value={probability}
+          failure={failure}
+          onChange={setProbability}
+        />
+      )}
+    </>
+  );
+});
+
+const Buttons = memo(function Buttons({ name, index, onOpen, onRemove }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton
+        icon="close"
+        label={t("counting.remove", { name })}
+        onPress={() => onRemove(index)}
+      />
+      <IconButton
+        icon="chevron-right"
+        label={t("counting.open", { name })}
+        onPress={() => onOpen(index)}
+      />
+    </>
+  );
+});
