@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Choice } from "../../components/controls/index.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
@@ -17,26 +18,30 @@ export const Counting = () => {
   );
 };
 
-const Body = ({ work, setWork }) => {
+const Body = ({ work, setWork }) => (
+  <>
+    <Views view={work.view} setWork={setWork} />
+    {work.view === "tree" ? (
+      <Tree tree={work.tree} onChange={(tree) => setWork({ tree })} />
+    ) : (
+      <Venn sets={work.sets} diagrams={work.diagrams} setWork={setWork} />
+    )}
+  </>
+);
+
+const Views = memo(function Views({ view, setWork }) {
   const { t } = useTranslation();
   return (
-    <>
-      <Choice
-        label={t("counting.view")}
-        hideLabel
-        value={work.view}
-        options={VIEWS.map((value) => ({
-          value,
-          label: t(`counting.views.${value}`),
-          command: `counting.views.${value}`,
-        }))}
-        onChange={(view) => setWork({ view })}
-      />
-      {work.view === "tree" ? (
-        <Tree tree={work.tree} onChange={(tree) => setWork({ tree })} />
-      ) : (
-        <Venn sets={work.sets} diagrams={work.diagrams} setWork={setWork} />
-      )}
-    </>
+    <Choice
+      label={t("counting.view")}
+      hideLabel
+      value={view}
+      options={VIEWS.map((value) => ({
+        value,
+        label: t(`counting.views.${value}`),
+        command: `counting.views.${value}`,
+      }))}
+      onChange={(value) => setWork({ view: value })}
+    />
   );
-};
+});

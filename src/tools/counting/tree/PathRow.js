@@ -11,6 +11,7 @@ export const PathRow = memo(function PathRow({
   name,
   place,
   probability,
+  isWeighted,
   isChosen,
   speak,
   onChoose,
@@ -22,7 +23,7 @@ export const PathRow = memo(function PathRow({
   return (
     <Touchable
       role="checkbox"
-      isSymbolic={Boolean(expr)}
+      isSymbolic={isWeighted}
       aria-checked={isChosen}
       label={expr ? `${title}: ${speak(expr)}` : title}
       style={[styles.path, { borderColor: grid }]}

@@ -90,6 +90,8 @@ export const Tree = ({ tree, onChange }) => {
                 number={first + index + 1}
                 name={routeName(tree, path.place, t)}
                 probability={probabilityOf?.(path)}
+                // A fault hides the probabilities for a moment; the row keeps its form.
+                isWeighted={Boolean(fault ?? probabilityOf)}
                 isChosen={isChosen(path)}
                 speak={speak}
                 onChoose={choose}

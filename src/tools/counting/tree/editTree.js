@@ -94,13 +94,18 @@ export const keyOf = (place) => place.join(".");
 
 /** Every path from the start to an end, top to bottom. */
 export const pathsOf = (tree) => {
+  const paths = [];
   const walk = (point, place, branches) =>
-    isEnd(point)
-      ? [{ place, branches }]
-      : point.branches.flatMap((branch, index) =>
-          walk(branch, [...place, index], [...branches, branch]),
-        );
-  return isEnd(tree) ? [] : walk(tree, [], []);
+    point.branches.forEach((branch, index) => {
+      const path = {
+        place: place.concat(index),
+        branches: branches.concat(branch),
+      };
+      if (isEnd(branch)) paths.push(path);
+      else walk(branch, path.place, path.branches);
+    });
+  walk(tree, [], []);
+  return paths;
 };
 
 /** A path is chosen by marking its last branch, so the choice follows edits. */
