@@ -201,7 +201,7 @@ inBothLanguages(
 );
 
 appTest(
-  "a long table shows no figures of older data while typing",
+  "a long table greys out the figures of older data while typing",
   async ({ open, t }) => {
     const page = await open(withTable({ x: Array(1000).fill(1) }));
     const mean = page.getByRole("button", {
@@ -212,8 +212,10 @@ appTest(
     await page.clock.install({ time: 0 });
     await page.clock.pauseAt(60_000);
     await page.keyboard.type("1001");
-    assert.equal(await mean.count(), 0);
+    const pending = page.locator('[aria-busy="true"]', { has: mean });
+    assert.equal(await pending.count(), 1);
     await page.clock.resume();
+    await pending.waitFor({ state: "detached" });
     assert.equal(await copyFigure(page, t, "mean"), "2");
   },
 );

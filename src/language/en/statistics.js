@@ -34,7 +34,7 @@ export const statistics = {
   questionTitle: "Which is meant?",
   failureTitle: "Nothing was imported",
   reportTitle: "Import report",
-  imported: "Imported {{rows}} and {{columns}}.",
+  imported: "Imported {{rows}} and {{columns}}",
   rows_one: "{{count}} row",
   rows_other: "{{count}} rows",
   columns_one: "{{count}} column",
@@ -71,7 +71,6 @@ export const statistics = {
 
   noData:
     "Type numbers in the table to see a chart and a summary. Enter moves to the next row.",
-  updating: "Updating the chart and figures…",
   emptyColumn: "{{name}} has no numbers. Choose another column.",
   chart: "Chart",
   charts: {

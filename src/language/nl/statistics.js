@@ -34,7 +34,7 @@ export const statistics = {
   questionTitle: "Wat is bedoeld?",
   failureTitle: "Er is niets geïmporteerd",
   reportTitle: "Importverslag",
-  imported: "{{rows}} en {{columns}} geïmporteerd.",
+  imported: "{{rows}} en {{columns}} geïmporteerd",
   rows_one: "{{count}} rij",
   rows_other: "{{count}} rijen",
   columns_one: "{{count}} kolom",
@@ -72,7 +72,6 @@ export const statistics = {
 
   noData:
     "Typ getallen in de tabel voor een diagram en een samenvatting. Met Enter ga je naar de volgende rij.",
-  updating: "Diagram en uitkomsten worden bijgewerkt…",
   emptyColumn: "In {{name}} staan geen getallen. Kies een andere kolom.",
   chart: "Diagram",
   charts: {

@@ -1,6 +1,6 @@
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
+import { Pending } from "../../components/maths/Pending.js";
 import { Analysis } from "./charts/Analysis.js";
-import { Pending } from "./charts/Pending.js";
 import { DataTable } from "./table/DataTable.js";
 import { useSettled } from "./useSettled.js";
 import { initialWork, schema } from "./work.js";
@@ -16,11 +16,11 @@ export const Statistics = () => (
 
 const Body = ({ work, setWork }) => {
   const { columns, ...choices } = work;
-  const { settled, isWaiting, holdWhileTyping } = useSettled(columns);
+  const { settled, holdWhileTyping } = useSettled(columns);
   return (
     <>
       <DataTable onType={holdWhileTyping} work={work} setWork={setWork} />
-      <Pending isWaiting={isWaiting}>
+      <Pending isPending={settled !== columns}>
         <Analysis columns={settled} {...choices} setWork={setWork} />
       </Pending>
     </>

@@ -6,8 +6,7 @@ const PAUSE_MS = 300;
 
 /**
  * The columns for the charts and figures. A key press is drawn before them,
- * and those of a long table wait for a pause in the typing: until then
- * `isWaiting` is true, and the figures on screen belong to older data.
+ * and those of a long table wait for a pause in the typing.
  */
 export const useSettled = (columns) => {
   const [held, setHeld] = useState();
@@ -18,15 +17,11 @@ export const useSettled = (columns) => {
     return () => clearTimeout(timer);
   }, [held]);
 
-  const isLong = sizeOf(columns).rows > MANY_ROWS;
   const settled = useDeferredValue(held?.columns ?? columns);
   const holdWhileTyping = () => {
-    if (isLong) setHeld({ columns: held?.columns ?? columns });
+    if (sizeOf(columns).rows > MANY_ROWS)
+      setHeld({ columns: held?.columns ?? columns });
   };
 
-  return {
-    settled,
-    isWaiting: settled !== columns && (isLong || Boolean(held)),
-    holdWhileTyping,
-  };
+  return { settled, holdWhileTyping };
 };

@@ -3,10 +3,6 @@ import { GAP, RADIUS } from "../../../theme.js";
 
 export const styles = StyleSheet.create({
   grow: { flex: 1 },
-  analysis: { gap: GAP },
-  hidden: { opacity: 0 },
-  // It covers what is hidden, so that no tap reaches that.
-  waiting: StyleSheet.absoluteFillObject,
   remark: { paddingVertical: 16 },
   pair: { alignItems: "flex-start", columnGap: GAP },
   half: { flex: 1, minWidth: 130, gap: 4 },
