@@ -81,6 +81,15 @@ export const radical = (inner, index, size) => ({
   below: inner.below,
 });
 
+/** A coefficient and its radical on one line: wrapped, the number would pass for an index. */
+export const pair = (first, second) => ({
+  kind: "pair",
+  first,
+  second,
+  above: Math.max(first.above, second.above),
+  below: Math.max(first.below, second.below),
+});
+
 /** `inner` between "(" and ")" or between bars, which grow with it. */
 export const fenced = (inner, [opening, closing], size) => {
   const parts = inner.items ?? [inner];

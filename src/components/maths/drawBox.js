@@ -46,6 +46,16 @@ const drawRow = (box, pen, key, place) => (
   </View>
 );
 
+const drawPair = ({ first, second, above }, pen, key, place) => (
+  <View key={key} style={[styles.row, styles.unwrapped, place]}>
+    {drawText(first, pen, "first", [
+      styles.rigid,
+      { marginTop: above - first.above },
+    ])}
+    {drawBox(second, pen, "second", { marginTop: above - second.above })}
+  </View>
+);
+
 const drawFraction = ({ top, bottom, size, overhang }, pen, key, place) => {
   const part = { paddingHorizontal: overhang };
   const bar = { borderTopWidth: ruleWidth(size), borderColor: pen.colour };
@@ -118,6 +128,7 @@ const drawRadical = ({ inner, index, size, above, below }, pen, key, place) => {
 const DRAWERS = {
   text: drawText,
   row: drawRow,
+  pair: drawPair,
   fraction: drawFraction,
   fence: drawFence,
   radical: drawRadical,

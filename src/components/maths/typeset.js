@@ -4,6 +4,7 @@ import { loweredDigits, PRIMES, raisedDigits } from "../../language/scripts.js";
 import {
   fenced,
   fraction,
+  pair,
   radical,
   row,
   shifted,
@@ -64,6 +65,18 @@ const needsTimes = (left, right) => {
   if (start.type === "root")
     return ["root", "power"].includes(left.type) || start.args[1].text !== "2";
   return false;
+};
+
+const isShortNumber = (box) => /^\d[\d.,]{0,11}$/.test(box?.spans?.[0].value);
+
+const pairCoefficients = (boxes) => {
+  const paired = [];
+  for (const box of boxes) {
+    const hasCoefficient =
+      box.kind === "radical" && isShortNumber(paired.at(-1));
+    paired.push(hasCoefficient ? pair(paired.pop(), box) : box);
+  }
+  return paired;
 };
 
 const typesetter = (language) => {
@@ -181,8 +194,8 @@ const typesetter = (language) => {
       case "negate":
         return [text(MINUS, size), ...set(args[0], size)];
       case "product":
-        return args.flatMap((factor, i) =>
-          setFactor(factor, args[i - 1], size),
+        return pairCoefficients(
+          args.flatMap((factor, i) => setFactor(factor, args[i - 1], size)),
         );
       case "quotient":
         return [setFraction(args[0], args[1], size)];

@@ -9,6 +9,8 @@ const outline = (box) => {
   if (box.kind === "row") return box.items.map(outline).join("");
   if (box.kind === "fraction")
     return `{${outline(box.top)}}/{${outline(box.bottom)}}`;
+  if (box.kind === "pair")
+    return `[${outline(box.first)}${outline(box.second)}]`;
   if (box.kind === "fence") return `tall${box.sign}`;
   if (box.kind === "shifted") return `^{${outline(box.inner)}}`;
   return `${box.index ? outline(box.index) : ""}√{${outline(box.inner)}}`;
@@ -27,6 +29,7 @@ test.each([
   ["2 1/3", "2{1}/{3}"],
   ["2*-3", "2 × (−3)"],
   ["2∛3", "2 × 3√{3}"],
+  ["1-3√2", "1 − [3√{2}]"],
   ["2^3*√5", "2³ × √{5}"],
   ["-x^3*√5", "−x³ × √{5}"],
   ["(2/3)^2", "tall({2}/{3}tall)^{2}"],
