@@ -172,7 +172,13 @@ inBothLanguages(
     await field(page, t("solids.nets.cone.r")).fill("0.9");
     await seeResult(page, t("solids.measures.l"), /l=\s4[.,]1=/);
 
-    await field(page, t("solids.nets.cone.r")).fill("0");
+    const radius = field(page, t("solids.nets.cone.r"));
+    await radius.fill("2+");
+    assert.equal(await page.getByRole("note").count(), 0);
+    await radius.press("Tab");
+    await page.getByRole("note", { name: t("solids.nets.cone.r") }).waitFor();
+
+    await radius.fill("0");
     await see(page, t("solids.problems.notPositive"));
     assert.equal(
       await page.getByRole("button", { name: t("solids.surfaceArea") }).count(),

@@ -2,8 +2,10 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Text } from "../../components/controls/index.js";
+import { isUnfinished } from "../../components/field/editing.js";
 import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathField } from "../../components/field/MathField.js";
+import { useTypedIn } from "../../components/field/useTypedIn.js";
 import { useSteady } from "../../components/useSteady.js";
 import { LABEL_WIDTH, styles } from "./NumberRow.style.js";
 
@@ -15,6 +17,11 @@ import { LABEL_WIDTH, styles } from "./NumberRow.style.js";
 export const NumberRow = ({ title, fields, onChange }) => {
   const { t } = useTranslation();
   const change = useSteady(onChange);
+  const [typedIn, noteTyping] = useTypedIn();
+  const isFaulty = ({ name, value, outcome }) =>
+    !outcome.exact &&
+    value.trim() &&
+    !(name === typedIn && isUnfinished(value, outcome));
   const failureOf = (outcome) => {
     if (outcome.exact) return undefined;
     return outcome.problem
@@ -36,33 +43,30 @@ export const NumberRow = ({ title, fields, onChange }) => {
             failure={failureOf(outcome)}
             hideLabel={Boolean(title)}
             onChange={change}
+            onTyping={noteTyping}
           />
         ))}
       </View>
-      {fields
-        .filter(
-          ({ outcome, value }) =>
-            !outcome.exact && !outcome.isUnfinished && value.trim(),
-        )
-        .map(({ name, outcome, ...field }) => (
-          <FieldMessage
-            key={name}
-            {...field}
-            failure={failureOf(outcome)}
-            onChange={(text) => change(name, text)}
-          />
-        ))}
+      {fields.filter(isFaulty).map(({ name, outcome, ...field }) => (
+        <FieldMessage
+          key={name}
+          {...field}
+          failure={failureOf(outcome)}
+          onChange={(text) => change(name, text)}
+        />
+      ))}
     </View>
   );
 };
 
-const Field = memo(function Field({ name, onChange, ...props }) {
+const Field = memo(function Field({ name, onChange, onTyping, ...props }) {
   const { fontScale } = useWindowDimensions();
   return (
     <MathField
       {...props}
       hideMessage
       onChange={(text) => onChange(name, text)}
+      onTyping={(isTyping) => onTyping(name, isTyping)}
       style={[
         styles.field,
         !props.hideLabel && { minWidth: LABEL_WIDTH * fontScale },
