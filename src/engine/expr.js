@@ -1,5 +1,6 @@
 // The syntax tree is stored, so its shape is part of the storage format.
 // docs/engine.md lists every type of node.
+import { spend } from "./outcome.js";
 
 export const node = (type, ...args) => ({ type, args });
 
@@ -22,6 +23,15 @@ export const integer = (value) =>
 export const sum = (terms) =>
   terms.length > 1 ? { type: "sum", args: terms } : (terms[0] ?? ZERO);
 
+/** The operands that `trees` have once they are joined into one sum or product. */
+export const flatten = (type, trees) => {
+  const operands = [];
+  for (const tree of trees)
+    if (tree.type === type) operands.push(...tree.args);
+    else operands.push(tree);
+  return operands;
+};
+
 export const difference = (left, right) => sum([left, negate(right)]);
 
 export const product = (factors) =>
@@ -36,10 +46,13 @@ export const root = (radicand, index = TWO) => node("root", radicand, index);
 
 // The walks below use loops: Hermes allows only about 190 nested calls through
 // a callback of map or some, which is less than the deepest input.
+// They count their work, because shared parts can make a small tree a huge walk.
 const NO_ARGS = [];
+const STEPS_PER_ARG = 0.25;
 
 export const mapArgs = (expr, change) => {
   if (!expr.args) return expr;
+  spend(STEPS_PER_ARG * expr.args.length);
   const args = [];
   for (const arg of expr.args) args.push(change(arg));
   return { ...expr, args };
@@ -47,13 +60,17 @@ export const mapArgs = (expr, change) => {
 
 export const contains = (expr, test) => {
   if (test(expr)) return true;
-  const { args = NO_ARGS } = expr;
+  const { args } = expr;
+  if (!args) return false;
+  spend(STEPS_PER_ARG * args.length);
   for (let i = 0; i < args.length; i++)
     if (contains(args[i], test)) return true;
   return false;
 };
 
-export const sizeOf = ({ args = NO_ARGS }) => {
+export const sizeOf = ({ args }) => {
+  if (!args) return 1;
+  spend(STEPS_PER_ARG * args.length);
   let size = 1;
   for (const arg of args) size += sizeOf(arg);
   return size;
@@ -88,6 +105,7 @@ export const isSameTree = (left, right) => {
     left.order === right.order &&
     args.length === (right.args?.length ?? 0);
   if (!isSameNode) return false;
+  spend(STEPS_PER_ARG * args.length);
   for (let i = 0; i < args.length; i++)
     if (!isSameTree(args[i], right.args[i])) return false;
   return true;

@@ -24,6 +24,12 @@ const rationalExponentOf = ({ type, args }) => {
   return Value.asRational(Value.fromExpr(exponent));
 };
 
+/** An angle in degrees stays in degrees. */
+const expandArgument = (ring, arg) =>
+  arg.type === "degrees"
+    ? Expr.node("degrees", expandTree(arg.args[0], ring))
+    : expandTree(arg, ring);
+
 /** Roots, bars and powers of e multiply out; any other function only has its inside expanded. */
 const convert = (ring, expr) => {
   const inner = (arg) => simplify(ring, toFraction(ring, arg));
@@ -41,7 +47,7 @@ const convert = (ring, expr) => {
     return exponentialOf(ring, inner(expr.args[1]));
   return opaque(
     ring,
-    Expr.mapArgs(expr, (arg) => expandTree(arg, ring)),
+    Expr.mapArgs(expr, (arg) => expandArgument(ring, arg)),
   );
 };
 

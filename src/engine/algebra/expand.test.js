@@ -38,3 +38,16 @@ test.each([
 ])("%s is refused: %s", (input, cause) => {
   expect(failureText(expand(input, RADIANS))).toBe(cause);
 });
+
+test("a deep nest whose conditions double at each level is still expanded", () => {
+  const nested = (level) => level.repeat(40) + "x" + ")".repeat(40);
+  const options = { language: "en", angle: "deg" };
+  const { exact } = expand(nested("1-2*3/cos("), options);
+  expect(toText(exact, options)).toBe(nested("1-6/cos("));
+});
+
+test("an angle stays in degrees", () => {
+  const options = { language: "en", angle: "deg" };
+  const { exact } = expand("2(asin(x)+cos(2(x-15)))", options);
+  expect(toText(exact, options)).toBe("2asin(x)+2cos(2x-30)");
+});

@@ -3,6 +3,7 @@ import {
   ONE,
   TWO,
   ZERO,
+  flatten,
   negate,
   power,
   product,
@@ -17,16 +18,8 @@ export const X = variable("x");
 export const isZero = (expr) => expr.text === "0";
 export const isOne = (expr) => expr.text === "1";
 
-/** The operands of `parts` joined by `type`, without those that change nothing. */
-const flatten = (type, parts, isNeutral) => {
-  const operands = [];
-  for (const part of parts)
-    for (const operand of part.type === type ? part.args : [part])
-      if (!isNeutral(operand)) operands.push(operand);
-  return operands;
-};
-
-export const plus = (...terms) => sum(flatten("sum", terms, isZero));
+export const plus = (...terms) =>
+  sum(flatten("sum", terms).filter((term) => !isZero(term)));
 
 export const opposite = (expr) => {
   if (isZero(expr)) return expr;
@@ -36,7 +29,9 @@ export const opposite = (expr) => {
 export const minus = (left, right) => plus(left, opposite(right));
 
 export const times = (...factors) =>
-  factors.some(isZero) ? ZERO : product(flatten("product", factors, isOne));
+  factors.some(isZero)
+    ? ZERO
+    : product(flatten("product", factors).filter((factor) => !isOne(factor)));
 
 export const over = (top, bottom) =>
   isZero(top) || isOne(bottom) ? top : quotient(top, bottom);

@@ -1,8 +1,9 @@
+import { attemptBriefly } from "../algebra/budget.js";
 import { mapArgs, node, root, sizeOf } from "../expr.js";
 import { readInput } from "../notation/readInput.js";
 import { evaluate } from "../numbers/evaluate.js";
 import * as Rational from "../numbers/rational.js";
-import { attempt, fail } from "../outcome.js";
+import { attempt, fail, giveUp } from "../outcome.js";
 import { X, raised } from "./build.js";
 import { derivativeNode, differentiate } from "./differentiate.js";
 import { DEGREE, prepare } from "./prepare.js";
@@ -12,6 +13,9 @@ import { writeProduct, writeTerms } from "./products/write.js";
 import * as Real from "./reals/real.js";
 import { settleDerivative } from "./settleDerivative.js";
 import { isConstant } from "./shapes.js";
+
+// More than anyone reads.
+const MAX_FORMULA_NODES = 2000;
 
 const readFunction = (input, options) => {
   if (options.allowDerivatives === false) fail("notAllowed");
@@ -61,9 +65,11 @@ const asPupilsWrite = (expr) => {
 
 /** A formula for the derivative. It is for reading: it says nothing of corners, jumps or the domain. */
 export const derivativeOf = (input, { order = 1, ...options } = {}) =>
-  attempt(() => {
+  attemptBriefly(() => {
     let formula = prepare(readFunction(input, options));
     for (let taken = 0; taken < order; taken++)
       formula = differentiate(formula, X.name);
-    return { exact: asPupilsWrite(tidy(formula)) };
+    const tidied = tidy(formula);
+    if (sizeOf(tidied) > MAX_FORMULA_NODES) giveUp();
+    return { exact: asPupilsWrite(tidied) };
   });

@@ -23,7 +23,9 @@ const readEquation = (input, options) => {
  */
 export const solve = (inputs, options) =>
   attemptBriefly(() => {
-    const exprs = readEach(inputs, (input) => readEquation(input, options));
+    const exprs = readEach([inputs].flat(), (input) =>
+      readEquation(input, options),
+    );
     const names = lettersOf(exprs);
     if (names.length === 0) fail("syntax", { reason: "needsUnknown" });
     const found =

@@ -158,6 +158,11 @@ test.each(["sin(500x)=cos(3x)+1/2", "(x+1)^60=x+3"])(
   },
 );
 
+test("one equation needs no list around it", () =>
+  expect(solve("2x=6", RADIANS).exact.solutions).toEqual([
+    { x: { type: "number", text: "3" } },
+  ]));
+
 describe("huge input ends", () =>
   table([
     ["x^1000000=2", "x=-2^(1/1000000) or x=2^(1/1000000)"],

@@ -2,19 +2,24 @@
 // and the function values that arithmetic cannot take apart. Each kernel has a
 // `type` and the `expr` that it stands for.
 import { isConstant } from "../../calculus/shapes.js";
-import { isSameTree, variable } from "../../expr.js";
+import { isSameTree, sizeOf, variable } from "../../expr.js";
 import * as Value from "../../numbers/value.js";
-import { fail, spend } from "../../outcome.js";
+import { fail, giveUp, spend } from "../../outcome.js";
 import * as Fraction from "./fraction.js";
 import * as Sparse from "./sparse.js";
 
+const MAX_KERNEL_NODES = 2000;
 const SCALINGS = ["degrees", "inDegrees", "percent"];
 
 /** The index of the kernel that passes `isSame`; `create` makes it if there is none. */
 export const kernelIndex = ({ kernels }, isSame, create) => {
   spend(kernels.length);
   const index = kernels.findIndex(isSame);
-  return index < 0 ? kernels.push(create()) - 1 : index;
+  if (index >= 0) return index;
+  const kernel = create();
+  // Multiplying out can repeat an inner kernel, and so double the size at each level.
+  if (sizeOf(kernel.expr) > MAX_KERNEL_NODES) giveUp();
+  return kernels.push(kernel) - 1;
 };
 
 export const fromKernel = (index, power) =>
@@ -94,7 +99,9 @@ export const toFraction = (ring, expr) => {
   if (expr.type === "power") return raise(ring, expr);
   if (ARITHMETIC[expr.type])
     return ARITHMETIC[expr.type](expr.args.map((arg) => toFraction(ring, arg)));
-  const scale = scaleOf(expr);
+  // A ring that writes in degrees keeps asin(x) whole, as it was typed.
+  const isKept = expr.type === "inDegrees" && ring.angle === "deg";
+  const scale = !isKept && scaleOf(expr);
   return scale
     ? Fraction.scale(toFraction(ring, expr.args[0]), scale)
     : ring.convert(ring, expr);

@@ -15,7 +15,7 @@ const BEYOND_REACH = node("factorial", X);
 export function* searchFeatures(inputs, options) {
   const window = readWindow(options);
   if (!window.from) return window;
-  const readings = inputs.map((input) => readCurve(input, options));
+  const readings = [inputs].flat().map((input) => readCurve(input, options));
   const index = readings.findIndex(({ error }) => error);
   if (index >= 0) return { ...readings[index], index };
 

@@ -4,7 +4,7 @@ export const RADIANS = { language: "en", angle: "rad" };
 
 /** The features of one or more inputs, from −10 to 10 unless `options` says otherwise. */
 export const search = (inputs, options) =>
-  findFeatures([inputs].flat(), { ...RADIANS, from: -10, to: 10, ...options });
+  findFeatures(inputs, { ...RADIANS, from: -10, to: 10, ...options });
 
 /** Options under which "f'(x)" is the derivative of `body`. */
 export const withF = (body) => ({ scope: { f: { parameter: "x", body } } });

@@ -42,15 +42,12 @@ const lengthOf = ({ type, text, args }) => {
   return length;
 };
 
-const flatten = (type, trees) =>
-  trees.flatMap((tree) => (tree.type === type ? tree.args : [tree]));
-
 const isNegated = ({ type }) => type === "negate";
 
 const productOf = (trees) => {
   const sizes = trees.map((tree) => (isNegated(tree) ? tree.args[0] : tree));
   const size = Expr.product(
-    flatten("product", sizes).filter((tree) => tree.text !== "1"),
+    Expr.flatten("product", sizes).filter((tree) => tree.text !== "1"),
   );
   return trees.filter(isNegated).length % 2 ? Expr.negate(size) : size;
 };
@@ -87,7 +84,10 @@ const shorten = (expr, trail, options) => {
     const joined = total.length === 0 ? [] : [toExpr(total, options)];
     const isFirst = isPlain(valueOf(args[0]));
     return Expr.sum(
-      flatten(type, isFirst ? joined.concat(others) : others.concat(joined)),
+      Expr.flatten(
+        type,
+        isFirst ? joined.concat(others) : others.concat(joined),
+      ),
     );
   };
 
