@@ -1,5 +1,6 @@
 import { memo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { COLUMN_WIDTH } from "../../theme.js";
 import { Drawing } from "./Drawing.js";
 import { layOut } from "./layOut.js";
 import { START_VIEW } from "./view.js";
@@ -12,10 +13,14 @@ const MAX_FONT_SCALE = 1.4;
 const HEIGHT_AROUND = 130;
 const LEAST_ROOM = 160;
 
+// On an upright phone a drawing fills the page's column, so it need not wait to be measured.
+const likelyWidth = ({ width }) =>
+  width < COLUMN_WIDTH ? Math.round(width * 0.9) : 0;
+
 /** A drawing that fills the width, which `label` describes. */
 export const Figure = ({ label, height = 280, ...scene }) => {
-  const [width, setWidth] = useState(0);
   const screen = useWindowDimensions();
+  const [width, setWidth] = useState(() => likelyWidth(screen));
   const fontSize = FONT_SIZE * Math.min(screen.fontScale, MAX_FONT_SCALE);
   const room = Math.max(LEAST_ROOM, screen.height - HEIGHT_AROUND);
   const frame = { width, height: Math.min(height, room) };
@@ -26,7 +31,9 @@ export const Figure = ({ label, height = 280, ...scene }) => {
       role="img"
       aria-label={label}
       aria-busy={!picture}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) =>
+        setWidth(Math.round(nativeEvent.layout.width))
+      }
       style={[styles.figure, { height: (picture || frame).height }]}
     >
       {picture && (
