@@ -129,6 +129,22 @@ appTest(
 );
 
 appTest(
+  "the features are those of the place where a held thumb rests",
+  async ({ open }) => {
+    const page = await open({ path: "/graph", viewport: TABLET });
+    await field(page, "f(x)").fill("x−a");
+    await button(page, "Zero at x equals 1.").waitFor();
+    const { x, y, width, height } = await page
+      .getByRole("slider")
+      .boundingBox();
+    await page.mouse.move(x + width / 2, y + height / 2);
+    await page.mouse.down();
+    await page.mouse.move(x + 1, y + height / 2, { steps: 20 });
+    await button(page, "Zero at x equals negative 5.").waitFor();
+  },
+);
+
+appTest(
   "a function is investigated, hidden, deleted and brought back",
   async ({ open, t }) => {
     const page = await open({ path: "/graph" });

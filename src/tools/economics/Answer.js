@@ -2,10 +2,11 @@ import isEqual from "lodash.isequal";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Heading, Notice } from "../../components/controls/index.js";
+import { Notice } from "../../components/controls/index.js";
 import { Result } from "../../components/maths/Result.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { styles } from "./Economics.style.js";
+import { Title } from "./Title.js";
 
 // A change leaves many results as they were.
 const SteadyResult = memo(Result, isEqual);
@@ -26,9 +27,7 @@ export const Answer = ({
   ]);
   return (
     <View style={verdict || isLong ? styles.longAnswer : styles.answer}>
-      <Heading level={2} variant="heading3">
-        {t(`economics.groups.${name}`)}
-      </Heading>
+      <Title name={`groups.${name}`} />
       {results.map(({ key, outcome }, index) => (
         <SteadyResult
           key={index}

@@ -85,11 +85,17 @@ export const Diagram = ({ topic, scene, children }) => {
     ...scene.lines
       .filter(({ points }) => points)
       .map(({ points, look }) => ({ points, ...look })),
-    ...curves.map(({ valueAt, look }, index) => ({
-      at: valueAt,
-      ...look,
-      ...tracingHints(known, index),
-    })),
+    ...curves.map(({ valueAt, look, isStraight }, index) =>
+      isStraight
+        ? {
+            points: [window.xMin, window.xMax].map((x) => ({
+              x,
+              y: valueAt(x),
+            })),
+            ...look,
+          }
+        : { at: valueAt, ...look, ...tracingHints(known, index) },
+    ),
   ];
 
   return (

@@ -1,12 +1,7 @@
 import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import {
-  Heading,
-  Notice,
-  Stack,
-  Text,
-} from "../../components/controls/index.js";
+import { Notice, Stack, Text } from "../../components/controls/index.js";
 import { isUnfinished } from "../../components/field/editing.js";
 import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathField } from "../../components/field/MathField.js";
@@ -18,6 +13,7 @@ import { analyseCosts } from "./costs.js";
 import { Diagram } from "./Diagram.js";
 import { styles } from "./Economics.style.js";
 import { analyseMarket } from "./market.js";
+import { Title } from "./Title.js";
 import { initialWork, schema, TOPICS } from "./work.js";
 
 const OWN_REASONS = ["notPositive", "tooManyDigits"];
@@ -78,9 +74,7 @@ const Body = ({ work, setWork }) => {
       />
       {Object.entries(lines).map(([name, keys]) => (
         <Stack key={name}>
-          <Heading level={2} variant="heading3">
-            {t(`economics.headings.${name}`)}
-          </Heading>
+          <Title name={`headings.${name}`} />
           <View style={styles.fields}>
             {keys.map((key) => (
               <Field

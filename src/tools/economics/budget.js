@@ -53,7 +53,7 @@ export const analyseBudget = (texts) => {
       ),
       lines: lines.map(({ key, slope, mostB }) => ({
         key,
-        expr: straightLine(slope, mostB),
+        ...straightLine(slope, mostB),
         look: LOOKS[key],
       })),
       marks: lines.flatMap(({ key, mostA, mostB }) => [

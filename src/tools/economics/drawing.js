@@ -16,12 +16,14 @@ export const firstQuadrant = (xs, ys) => ({
   yMax: roundAbove(ys),
 });
 
-/** The tree of slope · x + base. */
-export const straightLine = (slope, base) =>
-  Expr.sum([
+/** The line y = slope · x + base. */
+export const straightLine = (slope, base) => ({
+  isStraight: true,
+  expr: Expr.sum([
     Expr.product([Rational.toExpr(slope), Expr.variable("x")]),
     Rational.toExpr(base),
-  ]);
+  ]),
+});
 
 export const resultOf = (key, amount) => ({
   key,

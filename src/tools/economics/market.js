@@ -63,7 +63,7 @@ const drawnLine = (side, { yMax }) => {
   if (!isZero(side.slope))
     return {
       ...line,
-      expr: straightLine(invert(side.slope), priceAtZero(side)),
+      ...straightLine(invert(side.slope), priceAtZero(side)),
     };
   return {
     ...line,

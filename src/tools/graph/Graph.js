@@ -84,7 +84,7 @@ const Body = ({ work, setWork }) => {
           setWork={setWork}
           onInvestigate={investigate}
         >
-          <SliderList sliders={graph.sliders} setWork={setWork} />
+          <SliderList graph={graph} setWork={setWork} />
         </FunctionList>
       )}
       {tab === "table" && (

@@ -24,15 +24,24 @@ import { withItem } from "./work.js";
 
 const ALL_DIGITS = 20;
 
-export const SliderList = ({ sliders, setWork }) =>
-  sliders.map((slider) => (
-    <SliderRow key={slider.name} {...slider} setWork={setWork} />
+export const SliderList = ({ graph: { sliders, rows }, setWork }) => {
+  const showsValues = rows.some(
+    ({ value, derivatives, failure }) => value || derivatives || failure,
+  );
+  return sliders.map((slider) => (
+    <SliderRow
+      key={slider.name}
+      {...slider}
+      showsValues={showsValues}
+      setWork={setWork}
+    />
   ));
+};
 
 // A sliding thumb renders its row every frame, and the buttons need not follow.
 const SteadyButton = memo(IconButton);
 
-const SliderRow = memo(function SliderRow({ setWork, ...stored }) {
+const SliderRow = memo(function SliderRow({ showsValues, setWork, ...stored }) {
   const slider = useHeldSlider(stored.name) ?? stored;
   const { t } = useTranslation();
   const { brand, border } = useColours();
@@ -43,7 +52,7 @@ const SliderRow = memo(function SliderRow({ setWork, ...stored }) {
   const spoken = speak(value.expr);
   const store = (next) =>
     setWork(({ sliders }) => ({ sliders: withItem(sliders, next) }));
-  const thumb = useThumb(store);
+  const thumb = useThumb(store, showsValues);
 
   const step = (steps) => {
     const next = slideTo(slider, positionOf(slider) + steps);

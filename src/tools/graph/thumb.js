@@ -1,44 +1,59 @@
 import { useRef } from "react";
 import { create } from "zustand";
 
-// Shorter than the pause after which the features are proven again.
-const STORE_EVERY_MS = 80;
+const FOLLOW_EVERY_MS = 80;
+const REST_MS = 150;
 
-const useHeld = create(() => ({ slider: undefined }));
+const AT_REST = { slider: undefined, isSliding: false };
 
-/** The slider whose thumb is being dragged, at its newest value. */
+const useHeld = create(() => AT_REST);
+
+/** The slider whose thumb is being dragged, if the work lacks its newest value. */
 export const useHeldSlider = (name) =>
   useHeld(({ slider }) =>
     !name || slider?.name === name ? slider : undefined,
   );
 
+export const useIsSliding = () => useHeld(({ isSliding }) => isSliding);
+
 /**
  * The canvas follows a dragged thumb every frame. The work, which renders the
- * whole tool, follows a few times a second and when the thumb is let go.
+ * whole tool, follows when the thumb starts and rests, and with `showsValues`
+ * several times a second in between.
  */
-export const useThumb = (store) => {
+export const useThumb = (store, showsValues) => {
   const isHeld = useRef(false);
-  const timer = useRef();
+  const following = useRef();
+  const resting = useRef();
 
   const flush = () => {
-    clearTimeout(timer.current);
-    timer.current = undefined;
+    clearTimeout(following.current);
+    following.current = undefined;
     const { slider } = useHeld.getState();
     if (slider) store(slider);
     useHeld.setState({ slider: undefined });
   };
 
+  const rest = () => {
+    clearTimeout(resting.current);
+    flush();
+    useHeld.setState(AT_REST);
+  };
+
   return {
     hold: () => (isHeld.current = true),
-    // A screen reader moves a slider without holding it.
     move: (slider) => {
+      // A screen reader moves a slider without holding it.
       if (!isHeld.current) return store(slider);
-      timer.current ??= setTimeout(flush, STORE_EVERY_MS);
-      return useHeld.setState({ slider });
+      if (!useHeld.getState().isSliding) store(slider);
+      if (showsValues) following.current ??= setTimeout(flush, FOLLOW_EVERY_MS);
+      clearTimeout(resting.current);
+      resting.current = setTimeout(rest, REST_MS);
+      return useHeld.setState({ slider, isSliding: true });
     },
     release: () => {
       isHeld.current = false;
-      flush();
+      rest();
     },
   };
 };

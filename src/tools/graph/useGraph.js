@@ -4,6 +4,7 @@ import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { buildGraph } from "./buildGraph.js";
 import { readLines } from "./readLines.js";
 import { slidersFor } from "./sliders.js";
+import { useIsSliding } from "./thumb.js";
 import { readWindow } from "./viewWindow.js";
 
 /** All that follows from the work. A slider's move parses nothing again. */
@@ -18,8 +19,9 @@ export const useGraph = ({ functions, points, sliders, edges, angle }) => {
     return { ...buildGraph(read, used), read, sliders: used };
   }, [read, sliders]);
   const { window, from, to } = useMemo(() => readWindow(edges), [edges]);
+  const isSliding = useIsSliding();
   const { outcome, known } = useFeatures(
-    graph.curves.map(({ expr }) => expr),
+    isSliding ? [] : graph.curves.map(({ expr }) => expr),
     { from, to, angle },
   );
   return { ...graph, window, analysis: outcome, features: known };
