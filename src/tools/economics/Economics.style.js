@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
   field: { flexGrow: 1, flexBasis: 96 },
   legend: { columnGap: GAP, rowGap: 4 },
   legendItem: { flexDirection: "row", alignItems: "center", gap: 6 },
-  answers: { flexDirection: "row", flexWrap: "wrap", gap: GAP / 2 },
+  answers: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
   answer: { flexGrow: 1, minWidth: "45%", maxWidth: "100%", gap: 4 },
   longAnswer: { width: "100%", gap: 4 },
   verdict: { marginTop: GAP / 2 },
