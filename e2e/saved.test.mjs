@@ -171,3 +171,23 @@ appTest(
     assert.equal(await line(first).inputValue(), "5+5");
   },
 );
+
+appTest(
+  "a dialog's field takes the focus, and its opener gets it back",
+  async ({ open }) => {
+    const page = await open({ path: "/saved", stored: storedDocuments(1) });
+    const focused = page.locator(":focus");
+    const menu = button(page, "Options for Document 0");
+    await menu.press("Enter");
+    await button(page, "Rename").press("Enter");
+    await field(page, "Title").and(focused).waitFor();
+    await page.keyboard.press("Escape");
+    await menu.and(focused).waitFor();
+
+    await page.goto("/matrices");
+    await button(page, "Save").press("Enter");
+    await field(page, "Title").and(focused).waitFor();
+    await page.keyboard.press("Escape");
+    await button(page, "Save").and(focused).waitFor();
+  },
+);

@@ -1,3 +1,5 @@
+export { flushSync as renderAtOnce } from "react-dom";
+
 export const dressPage = ({ language, colours }) => {
   const { documentElement } = document;
   documentElement.lang = language;
@@ -13,6 +15,14 @@ export const enterPage = (title) => {
   if (!heading || document.activeElement !== document.body) return;
   heading.tabIndex = -1;
   heading.focus();
+};
+
+/** Returns a function that gives a lost focus back to what has it now. */
+export const rememberFocus = () => {
+  const { activeElement } = document;
+  return () => {
+    if (document.activeElement === document.body) activeElement.focus();
+  };
 };
 
 // The router forgets the address once its screens are gone.

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Modal, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyListener } from "../../device/KeyListener";
+import { rememberFocus, renderAtOnce } from "../../device/page";
 import { useColours } from "../../theme.js";
 import {
   createScope,
@@ -22,7 +23,8 @@ import { Heading } from "./Text.js";
 export const useCloseFirst = (onClose) => {
   const [waiting, setWaiting] = useState(null);
   const finish = (action) => {
-    onClose();
+    // Closing moves the focus, which must not leave a dialog that the action opens.
+    renderAtOnce(onClose);
     action();
   };
 
@@ -69,6 +71,10 @@ export const Dialog = ({
     dialogScopes.add(scope);
     return () => dialogScopes.delete(scope);
   }, [scope]);
+
+  // Modal looks for its opener too late if a field takes the focus at once.
+  const [restoreFocus] = useState(rememberFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
 
   // Elsewhere Modal answers Escape itself.
   const pressKey = (press) =>
