@@ -66,7 +66,7 @@ inBothLanguages(
   async ({ open, t }) => {
     const page = await open({ path });
     const inSets = (sets) => field(page, t("counting.in", { sets }));
-    await radio(page, t("counting.views.venn")).click();
+    await radio(page, t("counting.topics.venn")).click();
     await inSets("A").fill("20");
     await inSets("B").fill("18");
     await inSets(t("counting.and", { first: "A", last: "B" })).fill("5");

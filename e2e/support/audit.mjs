@@ -109,7 +109,7 @@ export const settle = async (page) => {
     await page.evaluate(() => new Promise(requestAnimationFrame));
 };
 
-export const withLargeText = async (page, look) => {
+const withLargeText = async (page, look) => {
   await setFontScale(page, 2);
   await page.evaluate(scaleText, 2);
   await settle(page);

@@ -139,8 +139,8 @@ export const SHORTCUTS = {
   "economics.topics.market": ["2"],
   "economics.topics.costs": ["3"],
 
-  "counting.views.tree": ["1"],
-  "counting.views.venn": ["2"],
+  "counting.topics.tree": ["1"],
+  "counting.topics.venn": ["2"],
   "counting.addBranch": ["a"],
   "counting.repeatLevel": ["r"],
   "counting.copyAcross": ["c"],

@@ -16,7 +16,7 @@ import {
 export const X = variable("x");
 
 export const isZero = (expr) => expr.text === "0";
-export const isOne = (expr) => expr.text === "1";
+const isOne = (expr) => expr.text === "1";
 
 export const plus = (...terms) =>
   sum(flatten("sum", terms).filter((term) => !isZero(term)));

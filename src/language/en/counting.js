@@ -1,6 +1,6 @@
 export const counting = {
-  view: "Diagram",
-  views: { tree: "Tree diagram", venn: "Venn (beta)" },
+  topic: "Diagram",
+  topics: { tree: "Tree diagram", venn: "Venn (beta)" },
 
   red: "Red",
   blue: "Blue",

@@ -1,6 +1,6 @@
 export const counting = {
-  view: "Diagram",
-  views: { tree: "Boomdiagram", venn: "Venn (bèta)" },
+  topic: "Diagram",
+  topics: { tree: "Boomdiagram", venn: "Venn (bèta)" },
 
   red: "Rood",
   blue: "Blauw",

@@ -1,10 +1,9 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Choice } from "../../components/controls/index.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
+import { Topics } from "../../components/frame/Topics.js";
 import { Tree } from "./tree/Tree.js";
 import { Venn } from "./venn/Venn.js";
-import { EXAMPLES, schema, VIEWS } from "./work.js";
+import { EXAMPLES, schema, TOPICS } from "./work.js";
 
 export const Counting = () => {
   const { i18n } = useTranslation();
@@ -20,28 +19,16 @@ export const Counting = () => {
 
 const Body = ({ work, setWork }) => (
   <>
-    <Views view={work.view} setWork={setWork} />
-    {work.view === "tree" ? (
+    <Topics
+      toolId="counting"
+      topics={TOPICS}
+      topic={work.topic}
+      setWork={setWork}
+    />
+    {work.topic === "tree" ? (
       <Tree tree={work.tree} onChange={(tree) => setWork({ tree })} />
     ) : (
       <Venn sets={work.sets} diagrams={work.diagrams} setWork={setWork} />
     )}
   </>
 );
-
-const Views = memo(function Views({ view, setWork }) {
-  const { t } = useTranslation();
-  return (
-    <Choice
-      label={t("counting.view")}
-      hideLabel
-      value={view}
-      options={VIEWS.map((value) => ({
-        value,
-        label: t(`counting.views.${value}`),
-        command: `counting.views.${value}`,
-      }))}
-      onChange={(value) => setWork({ view: value })}
-    />
-  );
-});

@@ -3,7 +3,7 @@ import { LANGUAGES, translator } from "../../language/i18n.js";
 import { brokenLimit, MAX_LABEL } from "./tree/editTree.js";
 import { REGIONS } from "./venn/regions.js";
 
-export const VIEWS = ["tree", "venn"];
+export const TOPICS = ["tree", "venn"];
 export const VENN_INPUTS = ["totals", "regions"];
 
 const branch = v.object({
@@ -25,7 +25,7 @@ const diagram = (names) => {
 };
 
 export const schema = v.object({
-  view: v.picklist(VIEWS),
+  topic: v.picklist(TOPICS),
   tree: v.pipe(
     v.object({ branches: v.array(branch) }),
     v.check((tree) => !brokenLimit(tree)),
@@ -47,7 +47,7 @@ const exampleWork = (t) => {
     { label: t("counting.blue"), probability: blue, branches: afterBlue },
   ];
   return {
-    view: "tree",
+    topic: "tree",
     tree: {
       branches: draw("3/5", "2/5", [draw("2/4", "2/4"), draw("3/4", "1/4")]),
     },

@@ -18,8 +18,7 @@ export const reduce = (p, modulus) => trim(p.map((c) => modulo(c, modulus)));
 export const multiply = (p, q, modulus) =>
   reduce(Polynomial.multiply(p, q), modulus);
 
-export const subtract = (p, q, modulus) =>
-  reduce(Polynomial.subtract(p, q), modulus);
+const subtract = (p, q, modulus) => reduce(Polynomial.subtract(p, q), modulus);
 
 const invert = (value, modulus) => {
   let [a, b, x, y] = [modulo(value, modulus), modulus, 1, 0];

@@ -10,7 +10,7 @@ export const fromPolynomial = (top) => ({ top, bottom: Sparse.ONE });
 
 export const constant = (value) => fromPolynomial(Sparse.constant(value));
 
-export const ZERO = fromPolynomial(Sparse.ZERO);
+const ZERO = fromPolynomial(Sparse.ZERO);
 export const ONE = fromPolynomial(Sparse.ONE);
 
 export const isPolynomial = ({ bottom }) => bottom === Sparse.ONE;

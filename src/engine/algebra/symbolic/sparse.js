@@ -98,7 +98,7 @@ export const negate = (p) =>
     coefficient: Value.negate(coefficient),
   }));
 
-export const subtract = (p, q) => add(p, negate(q));
+const subtract = (p, q) => add(p, negate(q));
 
 /** Drops the terms whose coefficient is zero in disguise. */
 export const proven = (p) =>

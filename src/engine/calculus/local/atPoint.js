@@ -16,8 +16,8 @@ import * as Series from "./series.js";
 const STEPS_PER_NODE = 5;
 const SERIES_LENGTHS = [2, 4, 7, 12];
 
-export const UP = { infinity: 1 };
-export const DOWN = { infinity: -1 };
+const UP = { infinity: 1 };
+const DOWN = { infinity: -1 };
 
 const exactPower = (...reals) =>
   Real.fromValue(

@@ -46,7 +46,7 @@ const rationalise = (surd) => {
 };
 
 /** A positive value as one factor. */
-export const asGroup = (value) => ({
+const asGroup = (value) => ({
   atom: groupAtom(
     value,
     isSmallSurd(value) ? () => rationalise(value) : undefined,
@@ -87,7 +87,7 @@ export const divideByFactors = (value, factors) => {
 };
 
 /** Writes a value that is not zero as one product, { coefficient, factors }. */
-export const factorOut = (value) => {
+const factorOut = (value) => {
   if (value.length <= 1) return value[0] ?? giveUp();
   const common = commonFactors(value);
   if (common.length > 0) {

@@ -93,7 +93,7 @@ export const multiply = (a, b, bits) => {
   return trim({ low, high, exponent }, bits);
 };
 
-export const invert = (a, bits) => {
+const invert = (a, bits) => {
   if (a.high < 0n) return negate(invert(negate(a), bits));
   if (a.low <= 0n) throw TOO_WIDE;
   spend(10 + (bits * bits) / 11_000);
