@@ -3,7 +3,7 @@ import { blocks } from "./blocks.js";
 import { layOut } from "./layOut.js";
 import { cubeModel } from "./models.js";
 import { ball, frustum, revolved } from "./roundSolids.js";
-import { TOPICS, lengthOf } from "./testing/measure.js";
+import { VIEWS, lengthOf } from "./testing/measure.js";
 import { distance, spread } from "./vectors.js";
 import { START_VIEW } from "./view.js";
 
@@ -25,7 +25,7 @@ const inkOf = (picture, kind) =>
   sum(linesOf(picture, kind), ({ points }) => lengthOf(points));
 
 test("a cube hides three edges from every slanting view", () => {
-  const slanting = TOPICS.filter(({ turn, tilt }) => turn % 90 && tilt % 90);
+  const slanting = VIEWS.filter(({ turn, tilt }) => turn % 90 && tilt % 90);
   for (const view of slanting) {
     const picture = draw(cubeModel({ a: 2 }), view);
     expect([
@@ -36,7 +36,7 @@ test("a cube hides three edges from every slanting view", () => {
 });
 
 test("a sphere's outline is a whole circle from every side", () => {
-  for (const view of TOPICS.filter(
+  for (const view of VIEWS.filter(
     ({ turn, tilt }) => turn < 30 && Math.abs(tilt) < 90,
   )) {
     const picture = draw({ body: ball(1) }, view);
@@ -116,7 +116,7 @@ test("a solid stays inside the frame while it rotates", () => {
     ]),
   ];
   for (const body of bodies)
-    for (const view of TOPICS) {
+    for (const view of VIEWS) {
       const { lines, panels } = draw({ body }, view);
       const [least, most] = extent(
         [...lines, ...panels].flatMap(({ points }) => points.flat()),

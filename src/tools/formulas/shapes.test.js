@@ -1,6 +1,6 @@
 import { max, pairs, rollups, sum } from "d3-array";
 import {
-  TOPICS,
+  VIEWS,
   areaOf,
   labelFaults,
   lengthOf,
@@ -131,7 +131,7 @@ describe.each(Object.entries(SHAPES))("%s", (shape, { letters, rules }) => {
   );
 
   test("keeps its labels apart and in the frame", () => {
-    const views = model.body ? TOPICS : [START_VIEW];
+    const views = model.body ? VIEWS : [START_VIEW];
     expect([
       ...names.flatMap((highlight) =>
         labelFaults(model, { view: START_VIEW, highlight }),

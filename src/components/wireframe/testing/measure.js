@@ -18,7 +18,7 @@ export const areaOf = (polygon) => {
 };
 
 /** Every seventh view that the buttons reach: some of each turn and each tilt. */
-export const TOPICS = pairsOf(
+export const VIEWS = pairsOf(
   range(0, 360, TURN_STEP),
   range(-MAX_TILT, MAX_TILT + 1, TILT_STEP),
   (turn, tilt) => ({ turn, tilt }),
