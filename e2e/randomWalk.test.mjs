@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { TOOL_IDS } from "../src/catalogue.js";
 import { LANGUAGES } from "../src/language/i18n.js";
 import { settle } from "./support/audit.mjs";

@@ -1,3 +1,5 @@
+import * as Rational from "./rational.js";
+
 export {
   evaluate,
   evaluateRational,
@@ -5,4 +7,4 @@ export {
   toDecimal,
   toFloat,
 } from "./evaluate.js";
-export * as Rational from "./rational.js";
+export { Rational };

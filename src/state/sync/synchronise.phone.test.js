@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { launch } from "../testing/device.js";
 import { createMemorySyncStore } from "../testing/memorySyncStore.js";
 import { syncStore } from "./syncStore.js";
