@@ -22,6 +22,7 @@ const MAX_FONT_SCALE = 1.5;
  * - `curves`: `{ at, from, to, through, breaks }` for y = at(x), or
  *   `{ points: [{ x, y }] }` for straight lines; with `colour`, `dash`, `isThin`.
  * - `marks`: `{ x, y, colour, isOpen, label }`.
+ * - `isDragged` leaves out the tick labels' halos, which cost frames.
  * - `children`: `({ toX, toY, left, right, top, bottom }) => svg`, drawn
  *   between the grid and the curves.
  */
@@ -65,6 +66,7 @@ const Drawing = ({
   curves = [],
   marks = [],
   axes = "origin",
+  isDragged,
   children,
   ...options
 }) => {
@@ -97,7 +99,7 @@ const Drawing = ({
         <PlotLabels
           labels={plot.labels}
           fontSize={plot.fontSize}
-          hasHalo={axes === "origin"}
+          hasHalo={axes === "origin" && !isDragged}
         />
         <PlotLabels
           labels={labelDots(dots, traces, plot)}

@@ -101,6 +101,7 @@ const DraggedPlot = ({ graph: stored, audio, onDrop, investigated }) => {
     <View style={styles.dragged} {...handlers}>
       <Plot
         window={shown}
+        isDragged={shown !== graph.window}
         label={label}
         viewProps={actions}
         axisNames={AXIS_NAMES}
