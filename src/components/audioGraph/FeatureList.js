@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { capitalised, partsOf, sentenceOf } from "../../audio/sentences.js";
@@ -30,11 +30,9 @@ export const FeatureList = ({ audio }) => {
   const [showsAll, setShowsAll] = useState(false);
   const [isLinear] = useLinearNames();
   const { situation, voiceOf, angle, run } = audio;
-  const { curve, analysis, cursor } = situation;
-  // Old rows go at once; typesetting new ones gives way to the next key press.
-  const survey = useDeferredValue(analysis) === analysis && situation.survey;
+  const { curve, survey, cursor } = situation;
   const { written, named } = voicesOf(voiceOf, isLinear);
-  const points = survey ? survey.points : [];
+  const points = survey?.points ?? [];
   const shown = showsAll ? points : points.slice(0, ROWS_AT_FIRST);
   const notes = (voice) =>
     survey ? notesOf(situation, voice) : t("audio.searching");

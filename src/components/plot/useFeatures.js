@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { searchFeatures } from "../../engine/index.js";
 
 const SETTLE_MS = 120;
@@ -11,27 +11,29 @@ const SLICE_MS = 8;
  */
 export const useFeatures = (inputs, { from, to, ...options }) => {
   const subject = JSON.stringify({ inputs, options });
+  // Even a return to the last subject waits, so that no key press typesets a list.
+  const request = useMemo(() => ({ subject, from, to }), [subject, from, to]);
   const [found, setFound] = useState();
 
   useEffect(() => {
+    const { subject, ...range } = request;
     const asked = JSON.parse(subject);
     if (asked.inputs.length === 0) return undefined;
-    const search = searchFeatures(asked.inputs, { ...asked.options, from, to });
+    const search = searchFeatures(asked.inputs, { ...asked.options, ...range });
     const advance = () => {
       const deadline = Date.now() + SLICE_MS;
       let step = search.next();
       while (!step.done && Date.now() < deadline) step = search.next();
-      if (step.done) setFound({ subject, from, to, outcome: step.value });
+      if (step.done) setFound({ request, outcome: step.value });
       else timer = setTimeout(advance);
     };
     let timer = setTimeout(advance, SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [subject, from, to]);
+  }, [request]);
 
-  if (found?.subject !== subject) return { known: [] };
-  const isCurrent = found.from === from && found.to === to;
+  if (found?.request.subject !== subject) return { known: [] };
   return {
-    outcome: isCurrent ? found.outcome : undefined,
+    outcome: found.request === request ? found.outcome : undefined,
     known: found.outcome.features ?? [],
   };
 };
