@@ -26,7 +26,9 @@ import { PathRow } from "./PathRow.js";
 import { sumOf, weighTree } from "./probabilities.js";
 import { TreeDrawing } from "./TreeDrawing.js";
 
-const PATHS_PER_PAGE = 16;
+// Four coin tosses are shown whole. A larger tree has pages, kept short to redraw quickly.
+const MOST_SHOWN_WHOLE = 16;
+const PATHS_PER_PAGE = 8;
 
 export const Tree = ({ tree, onChange }) => {
   const { t } = useTranslation();
@@ -39,10 +41,12 @@ export const Tree = ({ tree, onChange }) => {
     () => wantedPlace.slice(0, branchesTo(tree, wantedPlace).length),
     [tree, wantedPlace],
   );
-  const pageCount = Math.ceil(paths.length / PATHS_PER_PAGE);
+  const pageSize =
+    paths.length > MOST_SHOWN_WHOLE ? PATHS_PER_PAGE : MOST_SHOWN_WHOLE;
+  const pageCount = Math.ceil(paths.length / pageSize);
   const page = Math.max(0, Math.min(wantedPage, pageCount - 1));
-  const first = page * PATHS_PER_PAGE;
-  const shown = paths.slice(first, first + PATHS_PER_PAGE);
+  const first = page * pageSize;
+  const shown = paths.slice(first, first + pageSize);
 
   const choose = useSteady((end, value) =>
     onChange(editBranch(tree, end, { isChosen: value })),
@@ -54,7 +58,7 @@ export const Tree = ({ tree, onChange }) => {
       next.every((step, i) => path.place[i] === step),
     );
     setPlace(next);
-    setPage(Math.floor(Math.max(0, index) / PATHS_PER_PAGE));
+    setPage(Math.floor(Math.max(0, index) / pageSize));
     announce(t("counting.branchesAt", { point: pointName(tree, next, t) }));
   });
 
