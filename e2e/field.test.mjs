@@ -134,6 +134,8 @@ for (const viewport of [PHONE, PHONE_SIDEWAYS])
 
       await button(page, "Apply step").tap();
       await see(page, "R₁ → R₁ + 1/3 · R₂");
+      await pad.waitFor({ state: "detached" });
+      await factor.tap();
       await pressKeys(page, t, "hide");
       await pad.waitFor({ state: "detached" });
       await factor.tap();
