@@ -1,10 +1,9 @@
 import Slider from "@react-native-community/slider";
-import { memo, useCallback, useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton, Stack, Text } from "../../components/controls/index.js";
 import { useMaths } from "../../components/maths/useMaths.js";
-import { useSteady } from "../../components/useSteady.js";
 import { announce } from "../../device/announce";
 import { Expr } from "../../engine/index.js";
 import { useColours } from "../../theme.js";
@@ -38,11 +37,18 @@ export const SliderList = ({ graph: { sliders, rows }, setWork }) => {
   ));
 };
 
-// A sliding thumb renders its row every frame, and the buttons need not follow.
-const SteadyButton = memo(IconButton);
-
-const SliderRow = memo(function SliderRow({ showsValues, setWork, ...stored }) {
+/** The one part of a row that follows a sliding thumb every frame. */
+const SliderValue = ({ stored }) => {
   const slider = useHeldSlider(stored.name) ?? stored;
+  const { text } = useMaths().decimal(exactValueOf(slider), ALL_DIGITS);
+  return (
+    <Text variant="strong" style={styles.sliderValue}>
+      {`${slider.name} = ${text.replace("-", "−")}`}
+    </Text>
+  );
+};
+
+const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
   const { t } = useTranslation();
   const { brand, border } = useColours();
   const { decimal, speak } = useMaths();
@@ -60,21 +66,16 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...stored }) {
     store(next);
     announce(speak(Expr.node("equation", Expr.variable(name), expr)));
   };
-  const decrease = useSteady(() => step(-1));
-  const increase = useSteady(() => step(1));
-  const toggleSetting = useCallback(() => setSetting((now) => !now), []);
 
   return (
     <Stack>
       <View style={styles.slider}>
-        <Text variant="strong" style={styles.sliderValue}>
-          {`${name} = ${value.text.replace("-", "−")}`}
-        </Text>
+        <SliderValue stored={slider} />
         <View style={styles.sliderControls}>
-          <SteadyButton
+          <IconButton
             icon="minus"
             label={t("graph.decrease", { name })}
-            onPress={decrease}
+            onPress={() => step(-1)}
           />
           <Slider
             aria-label={name}
@@ -94,16 +95,16 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...stored }) {
             onValueChange={(next) => thumb.move(slideTo(slider, next))}
             onSlidingComplete={thumb.release}
           />
-          <SteadyButton
+          <IconButton
             icon="plus"
             label={t("graph.increase", { name })}
-            onPress={increase}
+            onPress={() => step(1)}
           />
-          <SteadyButton
+          <IconButton
             icon={isSetting ? "chevron-up" : "tune-variant"}
             label={t("graph.sliderSettings", { name })}
             aria-expanded={isSetting}
-            onPress={toggleSetting}
+            onPress={() => setSetting(!isSetting)}
           />
         </View>
       </View>
