@@ -1,16 +1,14 @@
-import { Component } from "react";
+import { Component, useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { useDrafts } from "../../state/drafts.js";
 import { Button, Notice } from "../controls/index.js";
 import { Column } from "./Page.js";
 
 /** Keeps a failure inside its tool. Other work gets a fresh try. */
 export class ToolBoundary extends Component {
-  state = { hasFailed: false, work: this.props.work };
+  state = { hasFailed: false };
 
   static getDerivedStateFromError = () => ({ hasFailed: true });
-
-  static getDerivedStateFromProps = ({ work }, state) =>
-    work === state.work ? null : { hasFailed: false, work };
 
   render() {
     if (!this.state.hasFailed) return this.props.children;
@@ -25,6 +23,7 @@ export class ToolBoundary extends Component {
 
 const Failure = ({ onRetry, onStartAfresh }) => {
   const { t } = useTranslation();
+  useEffect(() => useDrafts.subscribe(onRetry), [onRetry]);
 
   return (
     <Column>

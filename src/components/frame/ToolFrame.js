@@ -3,6 +3,7 @@ import { useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { toolTitle } from "../../language/toolTitle.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
+import { useDrafts } from "../../state/drafts.js";
 import { useNotify } from "../controls/index.js";
 import { KeyPadDock } from "../field/KeyPadDock.js";
 import { Column, Screen } from "./Page.js";
@@ -32,7 +33,8 @@ export const ToolFrame = (props) => {
 const OpenTool = ({ body, layout, title, ...tool }) => {
   const { t } = useTranslation();
   const notify = useNotify();
-  const { draft, retry, setWork, startAfresh } = useToolDraft(tool);
+  const { key, isOpen, documentId, retry, setWork, startAfresh } =
+    useToolDraft(tool);
   const clear = useCallback(
     () => notify(t("frame.startedAfresh"), { undo: startAfresh() }),
     [notify, t, startAfresh],
@@ -43,8 +45,8 @@ const OpenTool = ({ body, layout, title, ...tool }) => {
       <ToolHeader
         toolId={tool.toolId}
         title={title}
-        isOpen={Boolean(draft)}
-        documentId={draft?.documentId}
+        isOpen={isOpen}
+        documentId={documentId}
         onStartAfresh={clear}
       />
       {retry && (
@@ -52,12 +54,12 @@ const OpenTool = ({ body, layout, title, ...tool }) => {
           <ReadFailure retry={retry} />
         </Column>
       )}
-      {draft && (
-        <ToolBoundary work={draft.content} onStartAfresh={clear}>
+      {isOpen && (
+        <ToolBoundary onStartAfresh={clear}>
           <ToolBody
             body={body}
             layout={layout}
-            work={draft.content}
+            draftKey={key}
             setWork={setWork}
           />
         </ToolBoundary>
@@ -66,13 +68,19 @@ const OpenTool = ({ body, layout, title, ...tool }) => {
   );
 };
 
-const ToolBody = ({ body: Body, layout, work, setWork }) => {
+const ToolBody = ({ layout, ...props }) => {
   const scrollRef = useRef(null);
-  const body = <Body work={work} setWork={setWork} />;
+  const body = <Work {...props} />;
 
   return (
     <KeyPadDock scrollRef={scrollRef}>
       {layout === "fill" ? body : <Column ref={scrollRef}>{body}</Column>}
     </KeyPadDock>
   );
+};
+
+// Only this follows the work, so that a key press redraws nothing of the frame.
+const Work = ({ body: Body, draftKey, setWork }) => {
+  const work = useDrafts((drafts) => drafts[draftKey]?.content);
+  return work && <Body work={work} setWork={setWork} />;
 };

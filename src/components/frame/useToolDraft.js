@@ -13,7 +13,9 @@ import { useLoading } from "./useLoading.js";
 /** A tool's draft while the tool is open, which an assessment's log records. */
 export const useToolDraft = ({ prefix, toolId, schema, initialWork }) => {
   const place = useMemo(() => ({ prefix, toolId }), [prefix, toolId]);
-  const draft = useDrafts((drafts) => drafts[draftKey(place)]);
+  const key = draftKey(place);
+  const isOpen = useDrafts((drafts) => Boolean(drafts[key]));
+  const documentId = useDrafts((drafts) => drafts[key]?.documentId);
   const { retry } = useLoading(
     useCallback(
       () => openDraft(place, { schema, initialWork }),
@@ -42,5 +44,5 @@ export const useToolDraft = ({ prefix, toolId, schema, initialWork }) => {
     return () => changeDraft(place, () => earlier);
   }, [place, initialWork]);
 
-  return { draft, retry, setWork, startAfresh };
+  return { key, isOpen, documentId, retry, setWork, startAfresh };
 };
