@@ -1,4 +1,4 @@
-import { memo, useCallback, useRef, useState } from "react";
+import { memo, useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
@@ -10,6 +10,7 @@ import {
 import { isUnfinished } from "../../components/field/editing.js";
 import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathField } from "../../components/field/MathField.js";
+import { useTypedIn } from "../../components/field/useTypedIn.js";
 import { withCell } from "./cells.js";
 import { styles } from "./Matrices.style.js";
 import { LARGEST } from "./work.js";
@@ -26,7 +27,7 @@ export const MatrixEditor = memo(function MatrixEditor({
   const { t } = useTranslation();
   const { rows, cols, cells } = matrix;
   const fields = useRef([]);
-  const [typedIn, setTypedIn] = useState(null);
+  const [typedIn, noteTyping] = useTypedIn();
 
   const setCell = useCallback(
     (row, col, text) => onChange(name, (now) => withCell(now, row, col, text)),
@@ -36,12 +37,6 @@ export const MatrixEditor = memo(function MatrixEditor({
     fields.current[index] = field;
   }, []);
   const focusCell = useCallback((index) => fields.current[index].focus(), []);
-  // A cell reports its end late, when the next one may have begun.
-  const noteTyping = useCallback(
-    (index, isTyping) =>
-      setTypedIn((now) => (isTyping ? index : now === index ? null : now)),
-    [],
-  );
 
   const fault = outcomes
     .flat()
