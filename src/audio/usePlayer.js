@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { cancelAnnouncement } from "../device/announce";
 import { watchPresence } from "../device/presence";
+import { useLanguage } from "../language/useLanguage.js";
 import { usePreference } from "../state/settings.js";
 import { perform } from "./performance.js";
 import { DURATIONS } from "./plan.js";
@@ -25,7 +25,7 @@ export const useVolume = () => {
  * `{ plan, isSweep, startedAt }` meanwhile.
  */
 export const usePlayer = (subject) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [volume] = useVolume();
   const [playing, setPlaying] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);

@@ -20,6 +20,7 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
+// i18next looks every label up afresh, which shows in the time of a graph's frame.
 const remembering = (language) => {
   const texts = new Map();
   return (key, options) => {
@@ -34,7 +35,3 @@ const TRANSLATORS = Object.fromEntries(
 );
 
 export const translator = (language) => TRANSLATORS[language];
-
-// useTranslation gets its `t` from here. The library's own looks every label up
-// afresh at each render, which shows in the time of a graph's frame.
-i18n.getFixedT = translator;

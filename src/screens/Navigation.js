@@ -1,10 +1,10 @@
 import { Stack } from "expo-router";
-import { useTranslation } from "react-i18next";
 import { Button, Notice } from "../components/controls/index.js";
 import { Page } from "../components/frame/Page.js";
 import { ReadFailure } from "../components/frame/ReadFailure.js";
 import { useLoading } from "../components/frame/useLoading.js";
 import { reloadPage } from "../device/page";
+import { useLanguage } from "../language/useLanguage.js";
 import { useSessions } from "../state/assessment/sessions.js";
 import { useSettings } from "../state/settings.js";
 import { startUp, useIsElsewhere } from "../state/startUp.js";
@@ -18,7 +18,7 @@ const screenLayout = ({ route, children }) =>
 
 /** No screen opens before it is known whether an assessment is on. */
 export const Navigation = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { page } = useColours();
   const { isLoaded, retry } = useLoading(startUp);
   // Cleared storage must show its interrupted assessment and that log, not a welcome.

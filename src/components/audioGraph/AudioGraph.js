@@ -1,6 +1,6 @@
 import isEqual from "lodash.isequal";
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useLanguage } from "../../language/useLanguage.js";
 import {
   Button,
   Choice,
@@ -22,7 +22,7 @@ export const PlayAudioGraph = ({ audio: { run, player } }) => (
 );
 
 const PlayRow = memo(function PlayRow({ run, hasFailed }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <Stack onMagicTap={() => run("stop")}>
       <Row style={styles.playRow}>
@@ -96,7 +96,7 @@ const ExploreButton = memo(function ExploreButton({ isOpen, onChange }) {
 const SteadyChoice = memo(Choice, isEqual);
 
 const CurveChoice = ({ audio: { situation, voiceOf, onSelect } }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [written, spoken] = [voiceOf({ isWritten: true }), voiceOf()];
   return (
     <SteadyChoice

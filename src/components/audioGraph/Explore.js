@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { useVolume } from "../../audio/usePlayer.js";
 import { VOLUMES } from "../../audio/wav.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import {
   Button,
@@ -34,7 +34,7 @@ const OTHERS = {
 const SWIPES = { increment: "nextFeature", decrement: "previousFeature" };
 
 export const Explore = ({ audio, onLearn }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [volume, setVolume] = useVolume();
   const [isLinear, setLinear] = useLinearNames();
 
@@ -76,7 +76,7 @@ export const Explore = ({ audio, onLearn }) => {
 
 /** What was last said, as text. On a phone, swiping it moves between features. */
 export const Readout = ({ audio, isAlwaysShown }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { fill } = useColours();
   const { lastResponse } = audio.situation;
   // The list already holds all that follows a sweep.

@@ -1,10 +1,10 @@
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { capitalised, partsOf, sentenceOf } from "../../audio/sentences.js";
 import { notesOf } from "../../audio/summary.js";
 import { formsOfNumber } from "../../audio/voice.js";
 import { Expr } from "../../engine/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { usePreference } from "../../state/settings.js";
 import { useColours } from "../../theme.js";
 import { Button, Heading, Text, Touchable } from "../controls/index.js";
@@ -26,7 +26,7 @@ const voicesOf = (voiceOf, isLinear) => ({
 
 /** No platform guarantees that speech arrives, so every feature also has a row. */
 export const FeatureList = ({ audio }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [showsAll, setShowsAll] = useState(false);
   const [isLinear] = useLinearNames();
   const { situation, voiceOf, angle, run } = audio;

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { evaluate, toFloat } from "../../engine/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Button, Dialog } from "../controls/index.js";
 import { KeyPadDock } from "../field/KeyPadDock.js";
 import { MathField } from "../field/MathField.js";
@@ -12,7 +12,7 @@ const readX = (text, angle) => {
 };
 
 export const GoToDialog = ({ audio: { angle, voiceOf, run, stopAsking } }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [text, setText] = useState("");
   const outcome = readX(text, angle);
 

@@ -1,12 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { LESSON_NAMES, planLesson } from "../../audio/lessons.js";
 import { LEAD_IN_MS } from "../../audio/plan.js";
 import { usePlayer } from "../../audio/usePlayer.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Button, Dialog, Notice, Stack, Text } from "../controls/index.js";
 import { styles } from "./AudioGraph.style.js";
 
 export const LessonsDialog = ({ onClose }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { play, hasFailed } = usePlayer();
 
   return (

@@ -1,8 +1,8 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { LEAD_IN_MS } from "../../audio/plan.js";
 import { planValues } from "../../audio/planValues.js";
 import { usePlayer, useSeconds } from "../../audio/usePlayer.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Button, IconButton, Notice, Row, Stack } from "../controls/index.js";
 import { styles } from "./AudioGraph.style.js";
 
@@ -11,7 +11,7 @@ import { styles } from "./AudioGraph.style.js";
  * the notes in time and `range` is the `{ min, max }` that spans the band.
  */
 export const PlayValues = ({ values, positions, range, summary, label }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [seconds] = useSeconds();
   const subject = useMemo(() => `${values} ${positions}`, [values, positions]);
   const { play, stop, hasFailed } = usePlayer(subject);

@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { respond } from "../../audio/commands.js";
 import { labelOf } from "../../audio/describe.js";
 import { surveyOf } from "../../audio/points.js";
@@ -7,6 +6,7 @@ import { countsOf } from "../../audio/summary.js";
 import { usePlayer, useSeconds } from "../../audio/usePlayer.js";
 import { createVoice, resolutionOf } from "../../audio/voice.js";
 import { watchPresence } from "../../device/presence";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useSteady } from "../useSteady.js";
 import { playheadOf } from "./playhead.js";
 
@@ -55,7 +55,7 @@ export const useAudioGraph = ({
   onSelect,
   onWindowChange,
 }) => {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useLanguage();
   const [seconds, setSeconds] = useSeconds();
   const index = Math.max(
     0,
@@ -104,7 +104,6 @@ export const useAudioGraph = ({
     leftOut,
   };
 
-  const { language } = i18n;
   const { x = "x", y = "y" } = axisNames ?? {};
   const voiceOf = useMemo(() => {
     const resolution = resolutionOf(window, survey?.points);

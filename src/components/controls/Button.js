@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./controls.style.js";
 import { Icon } from "./Icon.js";
@@ -6,7 +6,7 @@ import { Text } from "./Text.js";
 import { Touchable } from "./Touchable.js";
 
 const useLabel = ({ label, command }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return label ?? t(command);
 };
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Modal, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyListener } from "../../device/KeyListener";
 import { rememberFocus, renderAtOnce } from "../../device/page";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import {
   createScope,
@@ -55,7 +55,7 @@ export const Dialog = ({
   onDismiss,
   children,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { page, border } = useColours();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insets = {

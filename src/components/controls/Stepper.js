@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { announce } from "../../device/announce";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { IconButton } from "./Button.js";
 import { styles } from "./controls.style.js";
@@ -8,7 +8,7 @@ import { Text } from "./Text.js";
 
 /** A whole number between `min` and `max`. */
 export const Stepper = ({ label, hideLabel, value, min, max, onChange }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { border } = useColours();
 
   // The buttons stay enabled at the ends, so that the focus is never lost.

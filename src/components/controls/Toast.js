@@ -1,9 +1,9 @@
 import { useCallback, useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { ToastProvider, useToast } from "react-native-toast-notifications";
 import { announce } from "../../device/announce";
 import { copyText } from "../../device/clipboard.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { COLUMN_WIDTH, useColours } from "../../theme.js";
 import { Button, IconButton } from "./Button.js";
 import { styles } from "./controls.style.js";
@@ -47,7 +47,7 @@ export const Toasts = ({ children }) => (
  */
 export const useNotify = () => {
   const toast = useToast();
-  const { t } = useTranslation();
+  const { t } = useLanguage();
 
   return useCallback(
     (text, { undo, placement = undo ? "top" : "bottom" } = {}) => {
@@ -78,7 +78,7 @@ export const useUndoUntilLeft = () => {
 
 export const useCopy = () => {
   const notify = useNotify();
-  const { t } = useTranslation();
+  const { t } = useLanguage();
 
   return useCallback(
     async (text) => {
@@ -96,7 +96,7 @@ const Toast = ({ text, data, onHide }) => {
     return () => clearTimeout(timer);
   }, [data, onHide]);
 
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { text: ground, page } = useColours();
   const look = {
     backgroundColor: ground,

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { fromNeutral } from "../../engine/index.js";
 import { shorten } from "../../language/shorten.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { Icon, Row, Text, Touchable } from "../controls/index.js";
 import { useMaths } from "../maths/useMaths.js";
@@ -26,7 +26,7 @@ const withPlace = (message, value, position, t) => {
 
 /** Why the neutral text `value` failed, where, and how else it could be read. */
 export const FieldMessage = ({ label, value, failure, onChange }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { explain } = useMaths();
   const { position, readings } = failure;
   const cause = failure.message ?? explain(failure);
@@ -62,9 +62,9 @@ export const FieldMessage = ({ label, value, failure, onChange }) => {
 };
 
 const Place = ({ value, start, end }) => {
-  const { i18n } = useTranslation();
+  const { language } = useLanguage();
   const { error } = useColours();
-  const text = fromNeutral(value, i18n.language);
+  const text = fromNeutral(value, language);
 
   return (
     <Text aria-hidden>
@@ -78,7 +78,7 @@ const Place = ({ value, start, end }) => {
 };
 
 const Reading = ({ reading, from, onPress }) => {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useLanguage();
   const { brand, tint } = useColours();
   const part = shorten(
     (from ? "…" : "") + reading.slice(from),
@@ -92,7 +92,7 @@ const Reading = ({ reading, from, onPress }) => {
       style={[styles.reading, { borderColor: brand, backgroundColor: tint }]}
       onPress={onPress}
     >
-      <Text>{fromNeutral(part, i18n.language)}</Text>
+      <Text>{fromNeutral(part, language)}</Text>
     </Touchable>
   );
 };

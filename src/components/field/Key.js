@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, Pressable, View } from "react-native";
 import { fromNeutral } from "../../engine/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { Icon, Text } from "../controls/index.js";
 import { styles } from "./KeyPad.style.js";
@@ -24,7 +24,7 @@ const IS_PICTURE = Platform.OS === "web";
 
 /** The whole cell takes the tap; the gap between keys is only drawn. */
 export const Key = memo(function Key({ definition, span, isOn, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const colours = useColours();
   const look = LOOKS[definition.look ?? "plain"];
   const name = nameOfKey(definition, t);
@@ -56,7 +56,7 @@ export const Key = memo(function Key({ definition, span, isOn, onPress }) {
 });
 
 const Face = ({ icon, face, raised, ink, type }) => {
-  const { i18n } = useTranslation();
+  const { language } = useLanguage();
   if (icon) return <Icon name={icon} colour={ink} />;
   const isLong = face.length + (raised?.length ?? 0) > 4;
   const text = { colour: ink, maxFontSizeMultiplier: LARGEST_SCALE };
@@ -64,7 +64,7 @@ const Face = ({ icon, face, raised, ink, type }) => {
   return (
     <View aria-hidden style={styles.face}>
       <Text {...text} style={[type, isLong && styles.tiny]}>
-        {fromNeutral(face, i18n.language)}
+        {fromNeutral(face, language)}
       </Text>
       {raised && (
         <Text {...text} style={styles.raised}>

@@ -1,6 +1,6 @@
 import { memo, useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Key } from "./Key.js";
 import { styles } from "./KeyPad.style.js";
 import { layerAfter } from "./pads.js";
@@ -8,7 +8,7 @@ import { usePadLayout } from "./usePadLayout.js";
 
 /** Draws a pad from pads.js. It switches layers itself; `onPress` gets the other keys. */
 export const KeyPad = memo(function KeyPad({ pad, isInline, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { padStyle, rowStyle } = usePadLayout(isInline);
   const [chosen, setChosen] = useState("main");
   const layer = chosen in pad ? chosen : "main";

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { announce } from "../../device/announce";
 import { fromNeutral, toNeutral } from "../../engine/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { placeCaret, readSelection } from "./caret";
 import { mendDeadKeys } from "./deadKeys.js";
 import { applyKey, caretAfterChange, lineAt } from "./editing.js";
@@ -21,7 +21,7 @@ const describe = (key, piece, t) => {
  * keyboard types into, and through `press`, which a key pad calls.
  */
 export const useLine = ({ inputRef, value, onChange }) => {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useLanguage();
   const reported = useRef(lineAt(value));
   // Keys can come faster than renders, so the next one starts from here.
   const pending = useRef(null);
@@ -56,12 +56,12 @@ export const useLine = ({ inputRef, value, onChange }) => {
   };
 
   const inputProps = {
-    value: fromNeutral(value, i18n.language),
+    value: fromNeutral(value, language),
     onChangeText: (typed) => {
-      const text = toNeutral(typed, i18n.language);
+      const text = toNeutral(typed, language);
       const mended = mendDeadKeys(value, text);
       if (mended) return write(mended);
-      if (fromNeutral(text, i18n.language) === typed) return onChange(text);
+      if (fromNeutral(text, language) === typed) return onChange(text);
       // English shows a typed ; as a comma, which would send the caret to the end.
       return write(lineAt(text, caretAfterChange(value, text)));
     },

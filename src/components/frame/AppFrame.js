@@ -1,13 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import { useCallback, useEffect, useMemo } from "react";
-import { I18nextProvider, useTranslation } from "react-i18next";
 import { useColorScheme, View } from "react-native";
 import { ThemeProvider, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyListener } from "../../device/KeyListener";
 import { dressPage } from "../../device/page";
 import { useRefusedPaste } from "../../device/pasting";
-import { i18n } from "../../language/i18n.js";
+import { LanguageProvider, useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { useSettings } from "../../state/settings.js";
 import { ColoursContext, PALETTES, RADIUS } from "../../theme.js";
@@ -53,7 +52,7 @@ export const AppFrame = ({ children }) => {
   useEffect(() => dressPage({ language, colours }), [language, colours]);
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <LanguageProvider>
       <ColoursContext value={colours}>
         <ThemeProvider theme={paperTheme}>
           <KeyListener onPress={handleKey}>
@@ -67,12 +66,12 @@ export const AppFrame = ({ children }) => {
           </KeyListener>
         </ThemeProvider>
       </ColoursContext>
-    </I18nextProvider>
+    </LanguageProvider>
   );
 };
 
 const PasteGuard = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const notify = useNotify();
   useRefusedPaste(
     useRestrictions().isRestricted,

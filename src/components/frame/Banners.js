@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatMoment } from "../../language/dates.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { kindOf, sessionTitle } from "../../state/assessment/sessions.js";
 import { useHasUnwritten } from "../../state/records.js";
@@ -15,7 +15,7 @@ const SESSION_LOOKS = {
 };
 
 export const Banners = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { session } = useRestrictions();
   const hasUnwritten = useHasUnwritten();
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, SectionList, View } from "react-native";
 import { enterPage } from "../../device/page";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { Heading } from "../controls/index.js";
 import { useUndoUntilLeft } from "../controls/Toast.js";
@@ -39,7 +39,7 @@ export const ListPage = ({ title, children, ...props }) => (
 );
 
 export const Screen = ({ title, children }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { page } = useColours();
   const [showsShortcuts, setShowsShortcuts] = useState(false);
 

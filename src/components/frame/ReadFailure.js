@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Button, Notice } from "../controls/index.js";
 
 export const ReadFailure = ({ retry }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
 
   return (
     <>

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useLanguage } from "../../language/useLanguage.js";
 import { findDocument } from "../../state/documents.js";
 import { saveWork } from "../../state/work.js";
 import { IconButton, useNotify } from "../controls/index.js";
 import { TitleDialog } from "./TitleDialog.js";
 
 export const SaveButton = ({ toolId, documentId }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const notify = useNotify();
   const [asking, setAsking] = useState(null);
 

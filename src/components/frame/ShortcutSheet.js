@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useLanguage } from "../../language/useLanguage.js";
 import {
   Dialog,
   Text,
@@ -43,7 +43,7 @@ const matching = (actions, search) => {
 
 /** Lists the screen's shortcuts, and presses any of its buttons by name. */
 export const ShortcutSheet = ({ onClose }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [actions] = useState(() => listActions(t));
   const [search, setSearch] = useState("");
   const shown = matching(actions, search);
@@ -75,7 +75,7 @@ export const ShortcutSheet = ({ onClose }) => {
 };
 
 const Shortcut = ({ name, keys = [], onPress }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const keyNames = keys.join(` ${t("frame.or")} `);
 
   return (

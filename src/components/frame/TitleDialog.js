@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
+import { useLanguage } from "../../language/useLanguage.js";
 import { MAX_TITLE_LENGTH, titleSchema } from "../../state/documents.js";
 import { Button, Dialog, TextField } from "../controls/index.js";
 
@@ -11,7 +11,7 @@ export const TitleDialog = ({
   onSave,
   onClose,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [title, setTitle] = useState(initialTitle);
   const [error, setError] = useState();
   const [isSaving, setSaving] = useState(false);

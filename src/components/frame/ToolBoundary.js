@@ -1,5 +1,5 @@
 import { Component, useEffect } from "react";
-import { useTranslation } from "react-i18next";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useDrafts } from "../../state/drafts.js";
 import { Button, Notice } from "../controls/index.js";
 import { Column } from "./Page.js";
@@ -22,7 +22,7 @@ export class ToolBoundary extends Component {
 }
 
 const Failure = ({ onRetry, onStartAfresh }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   useEffect(() => useDrafts.subscribe(onRetry), [onRetry]);
 
   return (

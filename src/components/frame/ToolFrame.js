@@ -1,7 +1,7 @@
 import { Redirect } from "expo-router";
 import { useCallback, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { toolTitle } from "../../language/toolTitle.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { useDrafts } from "../../state/drafts.js";
 import { useNotify } from "../controls/index.js";
@@ -18,7 +18,7 @@ import { useToolDraft } from "./useToolDraft.js";
  * `initialWork` must be constants.
  */
 export const ToolFrame = (props) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { allowedToolIds, prefix } = useRestrictions();
   if (!allowedToolIds.includes(props.toolId)) return <Redirect href="/" />;
   const title = toolTitle(props.toolId, t);
@@ -31,7 +31,7 @@ export const ToolFrame = (props) => {
 };
 
 const OpenTool = ({ body, layout, title, ...tool }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const notify = useNotify();
   const { key, isOpen, documentId, retry, setWork, startAfresh } =
     useToolDraft(tool);

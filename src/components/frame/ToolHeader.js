@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { Heading, IconButton, Menu } from "../controls/index.js";
 import { runCommand } from "../shortcuts/scopes.js";
@@ -17,7 +17,7 @@ export const ToolHeader = memo(function ToolHeader({
   documentId,
   onStartAfresh,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { isRestricted } = useRestrictions();
 
   const items = [

@@ -1,10 +1,10 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Choice } from "../controls/index.js";
 
 /** Sets `work.topic`. The tool's strings need `topic` and `topics.NAME`, which is also the command. */
 export const Topics = memo(function Topics({ toolId, topics, topic, setWork }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <Choice
       hideLabel

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Expr } from "../../engine/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Notice, Text, Touchable, useCopy } from "../controls/index.js";
 import { formsOf } from "./formsOf.js";
 import { Maths } from "./Maths.js";
@@ -14,7 +14,7 @@ import { useMaths } from "./useMaths.js";
  * letter that has the value; `outcome.decimalOnly` leaves out the exact form.
  */
 export const Result = ({ label, name, outcome, angle, size = 24 }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const maths = useMaths(angle);
   const copy = useCopy();
   const { exact, prefersDecimal, decimalOnly, approximately } = outcome ?? {};

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { Platform, View, useWindowDimensions } from "react-native";
 import { speak } from "../../language/speech/speak.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { skewOf } from "./boxes.js";
 import { centredOnAxis, drawBox } from "./drawBox.js";
@@ -15,7 +15,7 @@ const isLoneSign = ({ spans }) =>
 
 /** Returns a function from the props of Maths to its view, for drawing many at once. */
 export const useDrawMaths = () => {
-  const { language } = useTranslation().i18n;
+  const { language } = useLanguage();
   const { fontScale } = useWindowDimensions();
   const colours = useColours();
 

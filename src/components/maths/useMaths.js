@@ -1,15 +1,14 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { toText } from "../../engine/index.js";
 import { decimalOf } from "../../language/decimals.js";
 import { explain } from "../../language/explain.js";
 import { speak } from "../../language/speech/speak.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { USUAL_DIGITS } from "./formsOf.js";
 
 /** Printing, speech, decimals and messages in the user's language. */
 export const useMaths = (angle) => {
-  const { t, i18n } = useTranslation();
-  const { language } = i18n;
+  const { t, language } = useLanguage();
   return useMemo(() => {
     const print = (expr) => toText(expr, { language, angle });
     return {

@@ -1,7 +1,7 @@
 import { memo, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { labelDots } from "./labels.js";
 import { layOutPlot } from "./layOutPlot.js";
@@ -49,7 +49,7 @@ export const Plot = ({ label, height, onSize, viewProps, ...drawing }) => {
 };
 
 const usePlot = ({ window, axisNames = {}, ...options }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { fontScale } = useWindowDimensions();
   // As text, so that the axes stay as they are while only the curves change.
   const asked = JSON.stringify({

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Choice } from "../controls/index.js";
 
 export const ANGLES = ["rad", "deg"];
@@ -9,7 +9,7 @@ export const usesAngles = (texts) =>
 
 /** Without `hasKeys` it leaves its shortcut keys to the tool. */
 export const AngleChoice = ({ hasKeys = true, ...props }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const options = ANGLES.map((value) => ({
     value,
     command: hasKeys ? `equations.angles.${value}` : undefined,

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { Expr } from "../../engine/index.js";
 import { intervalParts, speakInterval } from "../../language/intervals.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Row, Text, Touchable, useCopy } from "../controls/index.js";
 import { Maths } from "../maths/Maths.js";
 import { useMaths } from "../maths/useMaths.js";
@@ -10,7 +10,7 @@ const isText = (part) => typeof part === "string";
 
 /** One of the engine's intervals as a bold inequality, which copies on a tap. */
 export const Interval = ({ name, interval, angle }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { print, speak } = useMaths(angle);
   const copy = useCopy();
   const parts = intervalParts(Expr.variable(name), interval);

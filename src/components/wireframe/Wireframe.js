@@ -1,7 +1,7 @@
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { announce } from "../../device/announce";
+import { useLanguage } from "../../language/useLanguage.js";
 import { IconButton } from "../controls/index.js";
 import { Figure } from "./Figure.js";
 import { MAX_TILT, START_VIEW, TILT_STEP, TURN_STEP } from "./view.js";
@@ -32,7 +32,7 @@ const RotationButtons = memo(function RotationButtons({
   lowestTilt = -MAX_TILT,
   onChange,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const show = (next) => {
     onChange(next);
     announce(

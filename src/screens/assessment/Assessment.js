@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
   Button,
   Dialog,
@@ -10,6 +9,7 @@ import {
 import { Page } from "../../components/frame/Page.js";
 import { ReadFailure } from "../../components/frame/ReadFailure.js";
 import { useLoading } from "../../components/frame/useLoading.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { loadProfiles, useProfiles } from "../../state/assessment/profiles.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { EndForm } from "./EndForm.js";
@@ -20,7 +20,7 @@ import { StartForm } from "./StartForm.js";
 const GUIDE_PARTS = ["prevents", "records", "wiping"];
 
 export const Assessment = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { session } = useRestrictions();
 
   // The key scrolls back to the top, where the log of an ended assessment is.
@@ -49,7 +49,7 @@ const Preparation = () => {
 };
 
 const TeacherGuide = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [isOpen, setOpen] = useState(false);
 
   return (

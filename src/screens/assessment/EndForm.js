@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { Button, Notice, useNotify } from "../../components/controls/index.js";
 import { formatMoment, formatTime } from "../../language/dates.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { keepAssessmentWork } from "../../state/assessment/keptWork.js";
 import {
   codeSchema,
@@ -27,7 +27,7 @@ const useIsBefore = (moment) => {
 };
 
 export const EndForm = ({ session }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const notify = useNotify();
   const [code, setCode] = useState("");
   const [problem, setProblem] = useState(null);

@@ -1,5 +1,4 @@
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Icon,
@@ -11,6 +10,7 @@ import {
 import { ReadFailure } from "../../components/frame/ReadFailure.js";
 import { useLoading } from "../../components/frame/useLoading.js";
 import { formatMoment, formatTimeSince } from "../../language/dates.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { readLog } from "../../state/assessment/log.js";
 import { sessionTitle } from "../../state/assessment/sessions.js";
 import { useColours } from "../../theme.js";
@@ -18,7 +18,7 @@ import { styles } from "./Log.style.js";
 import { Rules } from "./Rules.js";
 
 export const Log = ({ session }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const {
     isLoaded,
     value: log,
@@ -61,7 +61,7 @@ export const Log = ({ session }) => {
 };
 
 const Entry = ({ type, toolId, start, openedAt, closedAt }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { grid } = useColours();
   const isTool = type === "tool";
   const [opened, closed] = [openedAt, closedAt].map((moment) =>

@@ -1,15 +1,15 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Dialog, Heading } from "../../components/controls/index.js";
 import { formatMoment } from "../../language/dates.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { sessionTitle, useSessions } from "../../state/assessment/sessions.js";
 import { ListRow } from "../ListRow.js";
 import { Log } from "./Log.js";
 
 /** The latest log in full, for the teacher who has just ended it, and a way to the rest. */
 export const Logs = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const sessions = useSessions((state) => state.sessions);
   const [shown, setShown] = useState(null);
   const [latest, ...earlier] = sessions

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TOOL_IDS } from "../../catalogue.js";
 import {
@@ -10,6 +9,7 @@ import {
   Toggle,
   useNotify,
 } from "../../components/controls/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import {
   newProfile,
   profileName,
@@ -20,7 +20,7 @@ import {
 const MAX_NAME_LENGTH = 30;
 
 export const ProfileEditor = ({ profiles }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [profile] = profiles;
   const change = (changes) => putProfile({ ...profile, ...changes });
 
@@ -64,7 +64,7 @@ export const ProfileEditor = ({ profiles }) => {
 };
 
 const ProfilePicker = ({ profiles }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const notify = useNotify();
   const [chosen] = profiles;
   const hasSeveral = profiles.length > 1;

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { Text } from "../../components/controls/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 
 export const Rules = ({ profile: { allowedToolIds, derivativesAllowed } }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const tools = allowedToolIds.map((id) => t(`tools.${id}`)).join(", ");
 
   return (

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import {
   Button,
@@ -9,6 +8,7 @@ import {
   Text,
 } from "../../components/controls/index.js";
 import { announce } from "../../device/announce";
+import { useLanguage } from "../../language/useLanguage.js";
 import {
   codeSchema,
   startAssessment,
@@ -20,7 +20,7 @@ import {
 import { CodeField } from "./CodeField.js";
 
 export const StartForm = ({ profile }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [code, setCode] = useState("");
   const [repeated, setRepeated] = useState("");
   const [problem, setProblem] = useState(null);

@@ -1,16 +1,16 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PACKAGES, TOOLS } from "../../catalogue.js";
 import { Icon, Text, Touchable } from "../../components/controls/index.js";
 import { Page } from "../../components/frame/Page.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { useSettings } from "../../state/settings.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Home.style.js";
 
 export const Home = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { isRestricted, allowedToolIds } = useRestrictions();
   const packageId = useSettings((settings) => settings.packageId);
   // The teacher's profile decides, as the pupil cannot change package now.
@@ -30,7 +30,7 @@ export const Home = () => {
 };
 
 const Tile = ({ id, icon, isBeta }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { border } = useColours();
 
   return (

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
   Button,
   Dialog,
@@ -10,6 +9,7 @@ import {
 } from "../../components/controls/index.js";
 import { TitleDialog } from "../../components/frame/TitleDialog.js";
 import { formatMoment } from "../../language/dates.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import {
   deleteDocument,
   duplicateDocument,
@@ -20,7 +20,7 @@ import { hasUnsavedWork, openDocument, saveWork } from "../../state/work.js";
 import { ListRow } from "../ListRow.js";
 
 export const DocumentRow = memo(function DocumentRow({ document }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const notify = useNotify();
   const [dialog, setDialog] = useState(null);
   const { title, toolId } = document;

@@ -1,5 +1,4 @@
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 import { TOOL_IDS } from "../../catalogue.js";
 import {
   Heading,
@@ -10,6 +9,7 @@ import {
 import { ListPage } from "../../components/frame/Page.js";
 import { ReadFailure } from "../../components/frame/ReadFailure.js";
 import { useLoading } from "../../components/frame/useLoading.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { keepAssessmentWork } from "../../state/assessment/keptWork.js";
 import { loadDocuments, useDocuments } from "../../state/documents.js";
 import { Lockable } from "../Lockable.js";
@@ -29,7 +29,7 @@ const toSections = (byId) => {
 };
 
 export const SavedWork = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
 
   return (
     <Lockable title={t("tabs.saved")}>
@@ -39,7 +39,7 @@ export const SavedWork = () => {
 };
 
 const Documents = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const byId = useDocuments((documents) => documents.byId);
   const { retry } = useLoading(loadDocuments);
   // Any change to the documents may have made room for work that did not fit.

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { PACKAGES } from "../../catalogue.js";
 import { Choice, RadioList } from "../../components/controls/index.js";
 import { LANGUAGES } from "../../language/i18n.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { changeSettings, useSettings } from "../../state/settings.js";
 import { THEMES } from "../../theme.js";
 
@@ -14,7 +14,7 @@ const named = (values, nameOf) =>
   values.map((value) => ({ value, label: nameOf(value) }));
 
 export const LanguagePicker = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
 
   return (
     <Choice
@@ -26,7 +26,7 @@ export const LanguagePicker = () => {
 };
 
 export const ThemePicker = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
 
   return (
     <RadioList
@@ -38,7 +38,7 @@ export const ThemePicker = () => {
 };
 
 export const PackagePicker = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const options = PACKAGES.map(({ id, nameKey, toolIds }) => ({
     value: id,
     label: t(nameKey),

@@ -1,5 +1,4 @@
 import Constants from "expo-constants";
-import { useTranslation } from "react-i18next";
 import {
   Button,
   Heading,
@@ -11,6 +10,7 @@ import {
 import { Page } from "../../components/frame/Page.js";
 import { useLoading } from "../../components/frame/useLoading.js";
 import { runCommand } from "../../components/shortcuts/scopes.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useSettings } from "../../state/settings.js";
 import { switchSync } from "../../state/sync/synchronise.js";
 import { syncStore } from "../../state/sync/syncStore.js";
@@ -18,7 +18,7 @@ import { Lockable } from "../Lockable.js";
 import { LanguagePicker, PackagePicker, ThemePicker } from "./Pickers.js";
 
 export const Settings = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const title = t("tabs.settings");
 
   return (
@@ -47,7 +47,7 @@ export const Settings = () => {
 };
 
 const SyncSwitch = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const notify = useNotify();
   const syncEnabled = useSettings((settings) => settings.syncEnabled);
   const { value: isAvailable } = useLoading(syncStore.available);

@@ -1,7 +1,7 @@
 import { Tabs } from "expo-router";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon, Text, Touchable } from "../../components/controls/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { WhileShown } from "../WhileShown.js";
 import { styles } from "./TabBar.style.js";
@@ -26,7 +26,7 @@ export const TabScreens = () => (
 );
 
 const TabBar = ({ state, navigation }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { page, grid, brand } = useColours();
 
   return (

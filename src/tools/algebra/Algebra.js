@@ -1,5 +1,4 @@
 import { memo, useDeferredValue, useMemo, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import {
   Choice,
   Notice,
@@ -16,6 +15,7 @@ import {
 import { Pending } from "../../components/maths/Pending.js";
 import { Result } from "../../components/maths/Result.js";
 import { useMaths } from "../../components/maths/useMaths.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Comparison } from "./Comparison.js";
 import { initialWork, OPERATIONS, schema } from "./work.js";
 import { fieldsOf, notesOn, workOut } from "./workOut.js";
@@ -36,7 +36,7 @@ export const Algebra = () => (
 );
 
 const Body = ({ work, setWork }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const lastField = useRef(null);
   const { operation, angle } = work;
   // The key shows first; its result follows in a render that the next key may cut short.
@@ -94,7 +94,7 @@ const Body = ({ work, setWork }) => {
 };
 
 const OperationChoice = memo(function OperationChoice({ operation, setWork }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
 
   return (
     <Choice
@@ -112,7 +112,7 @@ const OperationChoice = memo(function OperationChoice({ operation, setWork }) {
 });
 
 const Outcome = memo(function Outcome({ operation, outcome, angle }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   if (!outcome)
     return <Text colour="muted">{t(`algebra.hints.${operation}`)}</Text>;
   if (outcome.noExactAnswer)
@@ -123,7 +123,7 @@ const Outcome = memo(function Outcome({ operation, outcome, angle }) {
 });
 
 const Rewritten = ({ outcome, angle }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { speak } = useMaths(angle);
   const notes = notesOn(outcome).map((note) => t(`algebra.notes.${note}`));
   useSpokenAfterPause([speak(outcome.exact, "="), ...notes].join(". "));

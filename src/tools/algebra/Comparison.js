@@ -1,17 +1,17 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Row, Text } from "../../components/controls/index.js";
 import { useSpokenAfterPause } from "../../components/field/useSpokenAfterPause.js";
 import { Interval } from "../../components/solutions/Interval.js";
 import { Verdict } from "../../components/solutions/Verdict.js";
 import { Result } from "../../components/maths/Result.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { styles } from "./Algebra.style.js";
 
 export const Comparison = ({
   outcome: { exact, example, excluded },
   angle,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const verdict = t(`algebra.verdicts.${exact}`);
   useSpokenAfterPause(verdict);
 
@@ -25,7 +25,7 @@ export const Comparison = ({
 };
 
 const Excluded = ({ name, points, intervals, angle }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
 
   return (
     <>
@@ -41,7 +41,7 @@ const Excluded = ({ name, points, intervals, angle }) => {
 };
 
 const Example = ({ at, left, right, angle }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const letters = Object.entries(at);
 
   return (
@@ -67,7 +67,7 @@ const Example = ({ at, left, right, angle }) => {
 };
 
 const Side = ({ label, exact, angle }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   if (!exact)
     return <Text style={styles.side}>{t("algebra.undefined", { label })}</Text>;
   return <Result label={label} outcome={{ exact }} angle={angle} size={20} />;

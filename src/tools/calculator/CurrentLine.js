@@ -1,11 +1,11 @@
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Touchable, useCopy } from "../../components/controls/index.js";
 import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathInput } from "../../components/field/MathInput.js";
 import { useSpokenAfterPause } from "../../components/field/useSpokenAfterPause.js";
 import { useMaths } from "../../components/maths/useMaths.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { styles } from "./Calculator.style.js";
 import { shownForm } from "./forms.js";
 import { Glance, Line } from "./Line.js";
@@ -13,7 +13,7 @@ import { useSpeech } from "./useSpeech.js";
 
 /** The field, and under it how the text was read and what it comes to. */
 export const CurrentLine = ({ inputRef, text, line, actions, ...view }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const speech = useSpeech(view.angle);
   const preview = useRef(null);
   const { failure } = line;
@@ -57,7 +57,7 @@ export const CurrentLine = ({ inputRef, text, line, actions, ...view }) => {
 };
 
 const Preview = ({ line, angle, isMixed, onOpen }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const copy = useCopy();
   const maths = useMaths(angle);
   const speech = useSpeech(angle);

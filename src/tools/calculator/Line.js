@@ -1,15 +1,15 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton, Text } from "../../components/controls/index.js";
 import { Maths } from "../../components/maths/Maths.js";
 import { useMaths } from "../../components/maths/useMaths.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Calculator.style.js";
 import { abridge } from "./forms.js";
 
 /** A row of the roll or the preview: what was read, its outcome, and a button for more. */
 export const Line = ({ name, onOpen, style, children }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
 
   return (
     <View style={[styles.line, style]}>

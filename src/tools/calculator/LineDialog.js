@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Button,
@@ -19,13 +18,14 @@ import {
 } from "../../components/maths/formsOf.js";
 import { Maths } from "../../components/maths/Maths.js";
 import { useMaths } from "../../components/maths/useMaths.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { styles } from "./Calculator.style.js";
 import { DIGIT_CHOICES, mixedForm } from "./forms.js";
 import { CURRENT } from "./useCalculator.js";
 
 /** A line in full and in every form; a tap on one copies it. */
 export const LineDialog = ({ line, angle, isMixed, onMixed, actions }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const copy = useCopy();
   const maths = useMaths(angle);
   const [digits, setDigits] = useState(USUAL_DIGITS);
@@ -80,7 +80,7 @@ export const LineDialog = ({ line, angle, isMixed, onMixed, actions }) => {
 };
 
 const Form = ({ name, expr, prefix, angle, onCopy }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { speak } = useMaths(angle);
   const label = t(`calculator.forms.${name}`);
 

@@ -1,11 +1,11 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   IconButton,
   Text,
   Touchable,
 } from "../../components/controls/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Calculator.style.js";
 
@@ -18,7 +18,7 @@ export const Modes = memo(function Modes({
   onScientific,
   actions,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const sign = angle.toUpperCase();
 
   return (
@@ -54,7 +54,7 @@ export const Modes = memo(function Modes({
 });
 
 const Switch = (props) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const label = t(props.command);
   return (
     <Mode

@@ -1,7 +1,7 @@
 import { memo, useEffect, useMemo, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { Text, Touchable } from "../../components/controls/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Calculator.style.js";
 import { reusableValue, shownForm } from "./forms.js";
@@ -11,7 +11,7 @@ import { useSpeech } from "./useSpeech.js";
 
 /** The earlier lines, the newest at the bottom. Only those near the view are drawn. */
 export const Roll = memo(function Roll({ roll, ...lineProps }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { grid } = useColours();
   const list = useRef(null);
   const newestFirst = useMemo(() => [...roll].reverse(), [roll]);
@@ -53,7 +53,7 @@ const RollLine = memo(function RollLine({
   onInsert,
   onOpen,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { grid } = useColours();
   const speech = useSpeech(angle);
   const line = fromEntry(entry);

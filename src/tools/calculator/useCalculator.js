@@ -1,5 +1,4 @@
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { insert, isUnfinished } from "../../components/field/editing.js";
 import { KEYS } from "../../components/field/keys.js";
 import {
@@ -10,6 +9,7 @@ import { useSteady } from "../../components/useSteady.js";
 import { announce } from "../../device/announce";
 import { newId } from "../../device/random.js";
 import { toNeutral } from "../../engine/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { insertUnit } from "./insertUnit.js";
 import { addEntries, fromEntry, lastResultOf, toEntry } from "./roll.js";
 import { useRollActions } from "./useRollActions.js";
@@ -37,7 +37,7 @@ const useSteadyActions = (actions) => {
 /** What the calculator shows for `work`, and everything that its buttons do. */
 export const useCalculator = ({ work, setWork, inputRef }) => {
   const { text, angle, values, roll } = work;
-  const { t, i18n } = useTranslation();
+  const { t, language } = useLanguage();
   const speech = useSpeech(angle);
   const [refusedText, setRefusedText] = useState(null);
   const [openedId, setOpenedId] = useState(null);
@@ -113,9 +113,7 @@ export const useCalculator = ({ work, setWork, inputRef }) => {
     focus();
     // A dead key types nothing yet; it ends in the field by itself.
     if (character === "Dead") return false;
-    inputRef.current.edit((now) =>
-      insert(now, toNeutral(character, i18n.language)),
-    );
+    inputRef.current.edit((now) => insert(now, toNeutral(character, language)));
     return true;
   });
 

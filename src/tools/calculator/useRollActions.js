@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { useNotify } from "../../components/controls/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { addEntries } from "./roll.js";
 
 /** Changes to earlier lines. Taking lines out can be undone. */
 export const useRollActions = (roll, setWork) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const notify = useNotify();
   const change = (update) => setWork((work) => ({ roll: update(work.roll) }));
 

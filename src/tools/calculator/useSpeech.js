@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { useMaths } from "../../components/maths/useMaths.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { abridge, shownForm } from "./forms.js";
 
 /** The calculator's lines in words. */
 export const useSpeech = (angle) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const maths = useMaths(angle);
 
   const ofTree = (expr, prefix) => {

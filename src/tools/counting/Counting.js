@@ -1,17 +1,17 @@
-import { useTranslation } from "react-i18next";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { Topics } from "../../components/frame/Topics.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Tree } from "./tree/Tree.js";
 import { Venn } from "./venn/Venn.js";
 import { EXAMPLES, schema, TOPICS } from "./work.js";
 
 export const Counting = () => {
-  const { i18n } = useTranslation();
+  const { language } = useLanguage();
   return (
     <ToolFrame
       toolId="counting"
       schema={schema}
-      initialWork={EXAMPLES[i18n.language]}
+      initialWork={EXAMPLES[language]}
       body={Body}
     />
   );

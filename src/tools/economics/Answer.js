@@ -1,10 +1,10 @@
 import isEqual from "lodash.isequal";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Notice } from "../../components/controls/index.js";
 import { Result } from "../../components/maths/Result.js";
 import { useMaths } from "../../components/maths/useMaths.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { styles } from "./Economics.style.js";
 import { Title } from "./Title.js";
 
@@ -19,7 +19,7 @@ export const Answer = ({
   verdict,
   values = {},
 }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { print } = useMaths();
   const printed = Object.entries(values).map(([key, expr]) => [
     key,

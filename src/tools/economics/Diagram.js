@@ -1,6 +1,5 @@
 import isEqual from "lodash.isequal";
 import { memo, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   AudioGraph,
@@ -14,13 +13,14 @@ import { LineSample } from "../../components/plot/LineSample.js";
 import { Plot } from "../../components/plot/Plot.js";
 import { useFeatures } from "../../components/plot/useFeatures.js";
 import { compile } from "../../engine/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { styles } from "./Economics.style.js";
 
 const HEIGHT = 280;
 
 /** The picture of a topic, its results as `children`, then its audio graph. */
 export const Diagram = ({ topic, scene, children }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [selected, setSelected] = useState();
   const [fitted, setFitted] = useState();
   const window = fitted?.scene === scene ? fitted.window : scene.window;
@@ -123,7 +123,7 @@ export const Diagram = ({ topic, scene, children }) => {
 };
 
 const Legend = memo(function Legend({ lines }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <Row style={styles.legend}>
       {lines.map(({ key, look }) => (

@@ -1,5 +1,4 @@
 import { memo, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Notice, Stack, Text } from "../../components/controls/index.js";
 import { isUnfinished } from "../../components/field/editing.js";
@@ -7,6 +6,7 @@ import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathField } from "../../components/field/MathField.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { Topics } from "../../components/frame/Topics.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Answer } from "./Answer.js";
 import { analyseBudget } from "./budget.js";
 import { analyseCosts } from "./costs.js";
@@ -47,7 +47,7 @@ export const Economics = () => (
 );
 
 const Body = ({ work, setWork }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { topic } = work;
   const texts = work[topic];
   const { analyse, lines = {}, formulas = [] } = FORMS[topic];
@@ -127,7 +127,7 @@ const Field = memo(function Field({
   setWork,
   ...props
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <Part
       {...props}

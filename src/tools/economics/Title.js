@@ -1,8 +1,8 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { Heading } from "../../components/controls/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 
 export const Title = memo(function Title({ name }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return <Heading variant="heading3">{t(`economics.${name}`)}</Heading>;
 });

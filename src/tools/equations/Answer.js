@@ -1,5 +1,4 @@
 import { Fragment } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Row, Text } from "../../components/controls/index.js";
 import { useSpokenAfterPause } from "../../components/field/useSpokenAfterPause.js";
@@ -7,6 +6,7 @@ import { Interval } from "../../components/solutions/Interval.js";
 import { Verdict } from "../../components/solutions/Verdict.js";
 import { Result } from "../../components/maths/Result.js";
 import { useMaths } from "../../components/maths/useMaths.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import {
   alternativesOf,
   freedomOf,
@@ -16,7 +16,7 @@ import {
 import { styles } from "./Equations.style.js";
 
 export const Answer = ({ answer, angle }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { speak } = useMaths(angle);
   const { verdict, unknowns, prefersDecimal } = answer;
   const alternatives = alternativesOf(answer);
@@ -48,7 +48,7 @@ export const Answer = ({ answer, angle }) => {
 };
 
 const Solution = ({ values, prefersDecimal, angle, ...family }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const freedom = freedomOf(family, t);
 
   return (

@@ -1,5 +1,4 @@
 import { memo, useDeferredValue, useMemo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Button,
@@ -17,6 +16,7 @@ import {
 } from "../../components/solutions/AngleChoice.js";
 import { Pending } from "../../components/maths/Pending.js";
 import { Result } from "../../components/maths/Result.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Answer } from "./Answer.js";
 import { styles } from "./Equations.style.js";
 import { solveLines } from "./solveLines.js";
@@ -32,7 +32,7 @@ export const Equations = () => (
 );
 
 const Body = ({ work, setWork }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const notify = useNotify();
   const fields = useRef([]);
   const [addedLine, setAddedLine] = useState();
@@ -120,7 +120,7 @@ const Body = ({ work, setWork }) => {
 };
 
 const Outcome = memo(function Outcome({ answer, angle }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   if (answer.verdict) return <Answer answer={answer} angle={angle} />;
   if (!answer.failure) return <Text colour="muted">{t("equations.hint")}</Text>;
   // A failure in one line shows under its field.

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Heading,
@@ -10,6 +9,7 @@ import { useDock } from "../../components/field/dock.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { Thumbnail } from "../../components/wireframe/Figure.js";
 import { announce } from "../../device/announce";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles, THUMBNAIL_SIZE } from "./Formulas.style.js";
 import { FLAT_SHAPES, MODELS, SOLIDS } from "./shapes.js";
@@ -26,7 +26,7 @@ export const Formulas = () => (
 );
 
 const Body = ({ work, setWork }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { scrollRef } = useDock();
   const show = (shape) => {
     setWork({ shape });
@@ -61,7 +61,7 @@ const outlineOf = ({ body, parts }) => ({
 });
 
 const ShapeList = ({ title, shapes, onPick }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { grid } = useColours();
   return (
     <View>

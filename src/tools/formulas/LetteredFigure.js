@@ -1,8 +1,8 @@
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Row, Text, Touchable } from "../../components/controls/index.js";
 import { SideBySide } from "../../components/wireframe/SideBySide.js";
 import { Wireframe } from "../../components/wireframe/Wireframe.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { MODELS, SHAPES } from "./shapes.js";
 import { styles } from "./Sheet.style.js";
@@ -10,7 +10,7 @@ import { useWording } from "./useWording.js";
 
 /** A shape's drawing, with a button per letter that highlights and names its part. */
 export const LetteredFigure = memo(function LetteredFigure({ shape }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [chosen, setChosen] = useState();
   const { meaningOf, nameOf } = useWording(shape);
   const description = [
@@ -60,7 +60,7 @@ export const LetteredFigure = memo(function LetteredFigure({ shape }) {
 });
 
 const Letter = memo(function Letter({ shape, letter, isChosen, onChoose }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { meaningOf, nameOf } = useWording(shape);
   const { border, brand } = useColours();
   const look = isChosen

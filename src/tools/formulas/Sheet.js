@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Button,
@@ -11,6 +10,7 @@ import {
 import { Maths } from "../../components/maths/Maths.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { Expr } from "../../engine/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { inWords } from "./inWords.js";
 import { LetteredFigure } from "./LetteredFigure.js";
 import { equationOf, SHAPES } from "./shapes.js";
@@ -19,7 +19,7 @@ import { useWording } from "./useWording.js";
 import { NOTATIONS } from "./work.js";
 
 export const Sheet = ({ shape, notation, onNotation, onClose }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
 
   return (
     <>
@@ -60,7 +60,7 @@ export const Sheet = ({ shape, notation, onNotation, onClose }) => {
 };
 
 const Formula = ({ shape, formula, isInWords }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { speak } = useMaths("rad");
   const { meaningOf, nameOf } = useWording(shape);
   const expr = equationOf(formula);

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
+import { useLanguage } from "../../language/useLanguage.js";
 import { SHAPES } from "./shapes.js";
 
 /** A letter's meaning, and its spoken name, which tells R from r. */
 export const useWording = (shape) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { letters } = SHAPES[shape];
   const hasSmallTwin = (letter) =>
     letter !== letter.toLowerCase() && letter.toLowerCase() in letters;

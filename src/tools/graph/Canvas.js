@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AudioMarker } from "../../components/audioGraph/index.js";
 import { IconButton, Text } from "../../components/controls/index.js";
@@ -11,6 +10,7 @@ import {
   tracingHints,
 } from "../../components/plot/featureDrawing.js";
 import { Plot } from "../../components/plot/Plot.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { buildGraph } from "./buildGraph.js";
 import { styles } from "./Graph.style.js";
@@ -38,7 +38,7 @@ export const Canvas = ({ control, ...props }) => (
 );
 
 const Overlay = memo(function Overlay({ angle, run }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { page, border } = useColours();
   const ground = { backgroundColor: page, borderColor: border };
   return (

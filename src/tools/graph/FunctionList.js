@@ -1,5 +1,4 @@
 import { Fragment, memo, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Stack, Text } from "../../components/controls/index.js";
 import { Maths } from "../../components/maths/Maths.js";
@@ -7,6 +6,7 @@ import { Result } from "../../components/maths/Result.js";
 import { LineSample } from "../../components/plot/LineSample.js";
 import { derivativeOf, Expr } from "../../engine/index.js";
 import { PRIMES } from "../../language/scripts.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { applied } from "./buildGraph.js";
 import { FunctionRow } from "./FunctionRow.js";
 import { styles } from "./Graph.style.js";
@@ -80,7 +80,7 @@ const DerivativeRow = memo(function DerivativeRow({
   options,
   ...look
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { exact } = useMemo(
     () =>
       isDrawn ? derivativeOf(applied(name, 0), { ...options, order }) : {},

@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Icon,
@@ -9,6 +8,7 @@ import {
 } from "../../components/controls/index.js";
 import { MathField } from "../../components/field/MathField.js";
 import { LineSample } from "../../components/plot/LineSample.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { styles } from "./Graph.style.js";
 import { useListItem } from "./useListItem.js";
 
@@ -25,7 +25,7 @@ export const FunctionRow = memo(function FunctionRow({
   setWork,
   onInvestigate,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const title = `${name}(${parameter})`;
   const { change, remove } = useListItem({
     list: "functions",

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Button,
@@ -7,6 +6,7 @@ import {
   Text,
 } from "../../components/controls/index.js";
 import { Result } from "../../components/maths/Result.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { styles } from "./Graph.style.js";
 import { NumberFields } from "./NumberFields.js";
 import { useListItem } from "./useListItem.js";
@@ -15,7 +15,7 @@ import { blankPoint, withItem } from "./work.js";
 const HAS_LETTER = /[a-z]/i;
 
 export const PointList = ({ graph: { points, options }, setWork }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const next = blankPoint(points.map(({ entry }) => entry));
   return (
     <Stack>
@@ -45,7 +45,7 @@ export const PointList = ({ graph: { points, options }, setWork }) => {
 };
 
 const PointRow = ({ point, index, angle, setWork }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { entry } = point;
   const { name, ...texts } = entry;
   const { change, remove } = useListItem({

@@ -1,11 +1,11 @@
 import Slider from "@react-native-community/slider";
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton, Stack, Text } from "../../components/controls/index.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { announce } from "../../device/announce";
 import { Expr } from "../../engine/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Graph.style.js";
 import { NumberFields } from "./NumberFields.js";
@@ -49,7 +49,7 @@ const SliderValue = ({ stored }) => {
 };
 
 const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { brand, border } = useColours();
   const { decimal, speak } = useMaths();
   const [isSetting, setSetting] = useState(false);
@@ -114,7 +114,7 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
 });
 
 const Settings = ({ slider, onChange }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [texts, setTexts] = useState(() => settingTexts(slider));
   const { failures, problem } = readSettings(texts);
 

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { IconButton } from "../../components/controls/index.js";
 import { useDock } from "../../components/field/dock.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Graph.style.js";
 
@@ -10,7 +10,7 @@ const SIDE_BY_SIDE_WIDTH = 540;
 
 /** The canvas above a scrolling panel, or beside one that can be folded away. */
 export const Split = ({ canvas, toolbar, children }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { scrollRef, keepInView } = useDock();
   const { grid, page, border } = useColours();
   const [isWide, setWide] = useState(false);

@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text, Touchable } from "../../components/controls/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Graph.style.js";
 
@@ -9,7 +9,7 @@ export const TABS = ["functions", "table", "points", "window"];
 
 /** Narrower than a Choice, so that the panel leaves the canvas its room. */
 export const Tabs = memo(function Tabs({ tab, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { brand, grid } = useColours();
   return (
     <View role="tablist" aria-label={t("graph.show")} style={styles.tabs}>

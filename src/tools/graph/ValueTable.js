@@ -1,11 +1,11 @@
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Button, Row, Stack, Text } from "../../components/controls/index.js";
 import { formsOf } from "../../components/maths/formsOf.js";
 import { Maths } from "../../components/maths/Maths.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { Expr, toText } from "../../engine/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Graph.style.js";
 import { NumberFields } from "./NumberFields.js";
@@ -41,7 +41,7 @@ const cellsOf = ({ rows, prefersDecimal }, exactly) =>
   );
 
 export const ValueTable = ({ graph: { curves, options }, table, setWork }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { grid } = useColours();
   const [page, setPage] = useState(0);
   const { fontScale } = useWindowDimensions();
@@ -122,7 +122,7 @@ export const ValueTable = ({ graph: { curves, options }, table, setWork }) => {
 
 // A phone's screen reader knows no tables, so each cell names its column.
 const Cell = ({ heading, outcome, forms: [main, decimal], angle, style }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { speak, explain } = useMaths(angle);
   const missing = () => {
     if (UNDEFINED.includes(outcome.error)) return t("graph.undefined");

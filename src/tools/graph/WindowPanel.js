@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
   Button,
   IconButton,
@@ -7,6 +6,7 @@ import {
   Stack,
 } from "../../components/controls/index.js";
 import { AngleChoice } from "../../components/solutions/AngleChoice.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Graph.style.js";
 import { NumberFields } from "./NumberFields.js";
@@ -22,7 +22,7 @@ const PAN_ICONS = {
 
 // The canvas binds these buttons' keys, so that they work from every tab.
 export const WindowPanel = ({ work, setWork, control }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { border } = useColours();
   const propsOf = (command) => ({
     label: t(`graph.${command}`),
@@ -59,7 +59,7 @@ export const WindowPanel = ({ work, setWork, control }) => {
 
 /** Half-typed edges stay here, and the graph keeps its last possible window. */
 const Edges = ({ edges, onChange }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [draft, setDraft] = useState();
   const texts = draft?.base === edges ? draft.texts : edges;
   const { failures, problem } = readWindow(texts);

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { useNotify } from "../../components/controls/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { withItem, withRestored } from "./work.js";
 
 /** Changes or deletes `entry`, which is at `index` in the work's `list`. */
 export const useListItem = ({ list, entry, index, title, setWork }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const notify = useNotify();
   const update = (change) =>
     setWork((work) => ({ [list]: change(work[list]) }));

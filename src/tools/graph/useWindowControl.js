@@ -1,8 +1,8 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { announce } from "../../device/announce";
 import { parse } from "../../engine/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import {
   edgesFor,
   MOVES,
@@ -13,7 +13,7 @@ import {
 
 /** `show(window)` moves there silently; `run(command)` also says where. */
 export const useWindowControl = (edges, setWork) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { speak } = useMaths();
 
   return useMemo(() => {

@@ -1,8 +1,8 @@
 import { memo, useCallback, useDeferredValue, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { Choice } from "../../components/controls/index.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { Pending } from "../../components/maths/Pending.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { readMatrix } from "./cells.js";
 import { MatrixEditor } from "./MatrixEditor.js";
 import { MatrixResult } from "./MatrixResult.js";
@@ -73,7 +73,7 @@ const Body = ({ work, setWork }) => {
 };
 
 const OperationChoice = memo(function OperationChoice({ operation, setWork }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const options = ["rows", ...OPERATION_NAMES].map((value) => {
     const command = `matrices.operations.${value}`;
     const name = t(command);
@@ -92,7 +92,7 @@ const OperationChoice = memo(function OperationChoice({ operation, setWork }) {
 });
 
 const Answer = memo(function Answer({ operation, A, B }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { usesB, run } = OPERATIONS[operation];
   if (!A || (usesB && !B)) return null;
 

@@ -1,5 +1,4 @@
 import { memo, useCallback, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Heading,
@@ -11,6 +10,7 @@ import { isUnfinished } from "../../components/field/editing.js";
 import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathField } from "../../components/field/MathField.js";
 import { useTypedIn } from "../../components/field/useTypedIn.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { withCell } from "./cells.js";
 import { styles } from "./Matrices.style.js";
 import { LARGEST } from "./work.js";
@@ -24,7 +24,7 @@ export const MatrixEditor = memo(function MatrixEditor({
   outcomes,
   onChange,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { rows, cols, cells } = matrix;
   const fields = useRef([]);
   const [typedIn, noteTyping] = useTypedIn();
@@ -89,7 +89,7 @@ export const MatrixEditor = memo(function MatrixEditor({
 });
 
 const Size = memo(function Size({ name, onChange, ...size }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
 
   return (
     <Row style={styles.header}>
@@ -123,7 +123,7 @@ const Cell = memo(function Cell({
   focusCell,
   onTyping,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const index = row * cols + col;
   const isLast = index === rows * cols - 1;
 

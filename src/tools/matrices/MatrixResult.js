@@ -1,6 +1,5 @@
 import isEqual from "lodash.isequal";
 import { memo, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import {
   Heading,
@@ -15,6 +14,7 @@ import { useDrawMaths } from "../../components/maths/useDrawMaths.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { useSteady } from "../../components/useSteady.js";
 import { Rational } from "../../engine/index.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { COLUMN_WIDTH, useColours } from "../../theme.js";
 import { splitColumns } from "./columns.js";
 import { styles } from "./Matrices.style.js";
@@ -24,7 +24,7 @@ const BRACKETS = 16;
 
 /** Returns `explain(outcome)`, the reason why there is no matrix. */
 export const useRefusal = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { explain } = useMaths();
   return (outcome) => {
     const { refusal, step, ...details } = outcome;
@@ -53,7 +53,7 @@ export const MatrixResult = memo(function MatrixResult({ title, outcome }) {
 
 // A matrix that is wider than the page goes on below, so nothing needs dragging.
 const Matrix = ({ values }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { width, fontScale } = useWindowDimensions();
   const [room, setRoom] = useState(Math.min(0.9 * width, COLUMN_WIDTH));
   const { print } = useMaths();
@@ -121,7 +121,7 @@ const Part = ({ rows, isFirst, isLast, ...rowProps }) => {
 
 // Compared by value: most keys and steps change only one row.
 const MatrixRow = memo(function MatrixRow({ number, cells, widths, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { speak } = useMaths();
   const draw = useDrawMaths();
   const name = useMemo(() => t("matrices.row", { row: number }), [t, number]);

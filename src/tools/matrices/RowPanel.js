@@ -1,5 +1,4 @@
 import { memo, useCallback, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Button,
@@ -14,6 +13,7 @@ import { Pending } from "../../components/maths/Pending.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { useSteady } from "../../components/useSteady.js";
 import { announce } from "../../device/announce";
+import { useLanguage } from "../../language/useLanguage.js";
 import { describeStep } from "./describeStep.js";
 import { MatrixResult, useRefusal } from "./MatrixResult.js";
 import { applyStep, applySteps, MOST_STEPS } from "./rowOperations.js";
@@ -28,7 +28,7 @@ export const RowPanel = memo(function RowPanel({
   nextStep,
   setWork,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const maths = useMaths();
   const explain = useRefusal();
   const dock = useDock();
@@ -105,7 +105,7 @@ export const RowPanel = memo(function RowPanel({
 });
 
 const Steps = memo(function Steps({ steps }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
 
   return (
     <Stack>
@@ -120,7 +120,7 @@ const Steps = memo(function Steps({ steps }) {
 });
 
 const Step = memo(function Step({ number, step }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { written, spoken } = describeStep(step, t, useMaths());
 
   return (

@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { Choice, Row, Stack } from "../../components/controls/index.js";
 import { MathField } from "../../components/field/MathField.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { readNumber } from "./cells.js";
 import { styles } from "./Matrices.style.js";
 import { STEP_KINDS } from "./rowOperations.js";
@@ -13,7 +13,7 @@ export const StepForm = memo(function StepForm({
   onChange,
   onSubmit,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { kind, factor } = step;
   const rows = Array.from({ length: rowCount }, (_, row) => ({
     value: row,

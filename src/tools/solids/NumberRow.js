@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Text } from "../../components/controls/index.js";
 import { isUnfinished } from "../../components/field/editing.js";
@@ -7,6 +6,7 @@ import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathField } from "../../components/field/MathField.js";
 import { useTypedIn } from "../../components/field/useTypedIn.js";
 import { useSteady } from "../../components/useSteady.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { LABEL_WIDTH, styles } from "./NumberRow.style.js";
 
 /**
@@ -15,7 +15,7 @@ import { LABEL_WIDTH, styles } from "./NumberRow.style.js";
  * stands in for the labels.
  */
 export const NumberRow = ({ title, fields, onChange }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const change = useSteady(onChange);
   const [typedIn, noteTyping] = useTypedIn();
   const isFaulty = ({ name, value, outcome }) =>

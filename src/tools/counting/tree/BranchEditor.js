@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Button,
@@ -12,6 +11,7 @@ import {
   useNotify,
 } from "../../../components/controls/index.js";
 import { useSteady } from "../../../components/useSteady.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { BranchRow } from "./BranchRow.js";
 import {
   addBranch,
@@ -32,7 +32,7 @@ export const BranchEditor = memo(function BranchEditor({
   onChange,
   onGoTo,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const notify = useNotify();
   const { branches } = pointAt(tree, place);
 
@@ -114,7 +114,7 @@ const Top = memo(function Top({
   onCopy,
   onClear,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const items = [
     {
       command: "counting.copyAcross",

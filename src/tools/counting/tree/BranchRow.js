@@ -1,9 +1,9 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton, TextField } from "../../../components/controls/index.js";
 import { FieldMessage } from "../../../components/field/FieldMessage.js";
 import { MathField } from "../../../components/field/MathField.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { failureOf } from "../failureOf.js";
 import { MAX_LABEL } from "./editTree.js";
 import { branchName } from "./names.js";
@@ -18,7 +18,7 @@ export const BranchRow = memo(function BranchRow({
   onOpen,
   onRemove,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const name = branchName({ label }, index, t);
   const failure = failureOf(probability, readProbability, t);
   const setProbability = (text) => onEdit(index, { probability: text });
@@ -66,7 +66,7 @@ export const BranchRow = memo(function BranchRow({
 });
 
 const Buttons = memo(function Buttons({ name, index, onOpen, onRemove }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <>
       <IconButton

@@ -1,5 +1,4 @@
 import { memo, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Button,
@@ -12,6 +11,7 @@ import { useMaths } from "../../../components/maths/useMaths.js";
 import { useSteady } from "../../../components/useSteady.js";
 import { announce } from "../../../device/announce";
 import { Rational } from "../../../engine/index.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { Count } from "../Count.js";
 import { BranchEditor } from "./BranchEditor.js";
 import {
@@ -31,7 +31,7 @@ const MOST_SHOWN_WHOLE = 16;
 const PATHS_PER_PAGE = 8;
 
 export const Tree = ({ tree, onChange }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { speak } = useMaths();
   const [wantedPlace, setPlace] = useState([]);
   const [wantedPage, setPage] = useState(0);
@@ -110,7 +110,7 @@ export const Tree = ({ tree, onChange }) => {
 };
 
 const Pager = memo(function Pager({ page, pageCount, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <Stepper
       label={t("counting.page", { pages: pageCount })}
@@ -123,7 +123,7 @@ const Pager = memo(function Pager({ page, pageCount, onChange }) {
 });
 
 const Chosen = memo(function Chosen({ paths, probabilityOf }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const chosen = paths.filter(isChosen);
   if (chosen.length === 0) return <Notice>{t("counting.chooseHint")}</Notice>;
   return (
@@ -138,7 +138,7 @@ const Chosen = memo(function Chosen({ paths, probabilityOf }) {
 });
 
 const Fault = ({ tree, place, sum, isInView, onShow }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { print } = useMaths();
   const point = pointName(tree, place, t);
   return (

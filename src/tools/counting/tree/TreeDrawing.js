@@ -1,11 +1,11 @@
 import { groups, max } from "d3-array";
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { Text } from "../../../components/controls/index.js";
 import { fromNeutral } from "../../../engine/index.js";
 import { shorten } from "../../../language/shorten.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { useColours } from "../../../theme.js";
 import { keyOf } from "./editTree.js";
 import { layOutTree } from "./layOutTree.js";
@@ -18,14 +18,14 @@ const linesOf = (branches) => branches.map(({ line }) => line).join("");
 
 /** The part of the tree that `paths` run through, with `place` marked. */
 export const TreeDrawing = ({ tree, paths, first, total, place }) => {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useLanguage();
   const { border, brand } = useColours();
   const fontSize = FONT_SIZE * useWindowDimensions().fontScale;
   const [leastWidth, setLeastWidth] = useState(0);
   const textsOf = (branch, index) => ({
     name: branchName(branch, index, t),
     probability: shorten(
-      fromNeutral(branch.probability.trim(), i18n.language),
+      fromNeutral(branch.probability.trim(), language),
       LONGEST_PROBABILITY,
     ),
   });

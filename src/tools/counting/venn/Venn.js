@@ -1,9 +1,9 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Choice, Notice, Row } from "../../../components/controls/index.js";
 import { MathField } from "../../../components/field/MathField.js";
 import { useSteady } from "../../../components/useSteady.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { Count } from "../Count.js";
 import { failureOf } from "../failureOf.js";
 import { VENN_INPUTS } from "../work.js";
@@ -18,7 +18,7 @@ const asTexts = (counts) =>
   );
 
 export const Venn = ({ sets, diagrams, setWork }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const diagram = diagrams[sets];
   const { input } = diagram;
   const output = input === "totals" ? "regions" : "totals";
@@ -93,7 +93,7 @@ export const Venn = ({ sets, diagrams, setWork }) => {
 };
 
 const CountField = memo(function CountField({ label, name, text, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <MathField
       label={label}

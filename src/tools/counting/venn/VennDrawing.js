@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Circle, G, Rect, Text } from "react-native-svg";
 import { FONT_FAMILY } from "../../../components/plot/Plot.style.js";
 import { textWidth } from "../../../components/plot/ticks.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { DASHES, RADIUS, useColours } from "../../../theme.js";
 import { countName } from "./names.js";
 import { REGIONS } from "./regions.js";
@@ -48,7 +48,7 @@ const SHAPES = {
 
 /** Without `regions` the circles stay empty. */
 export const VennDrawing = ({ sets, regions }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const colours = useColours();
   const { height, radius, counts, ...shape } = SHAPES[sets];
   const filled = regions ? REGIONS[sets] : [];

@@ -1,5 +1,4 @@
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Choice,
@@ -13,6 +12,7 @@ import {
 import { SideBySide } from "../../../components/wireframe/SideBySide.js";
 import { Wireframe } from "../../../components/wireframe/Wireframe.js";
 import { announce } from "../../../device/announce";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { useColours } from "../../../theme.js";
 import {
   buildingModel,
@@ -27,7 +27,7 @@ import { Views } from "./Views.js";
 const STEPS = { add: 1, remove: -1 };
 
 export const CubeBuilding = ({ heights, setWork }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const notify = useNotify();
   const [action, setAction] = useState("add");
   const count = countCubes(heights);
@@ -79,7 +79,7 @@ export const CubeBuilding = ({ heights, setWork }) => {
 };
 
 const Plan = ({ heights, ...editing }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { brand } = useColours();
   return (
     <View role="group" aria-label={t("solids.plan")} style={styles.plan}>
@@ -108,7 +108,7 @@ const Plan = ({ heights, ...editing }) => {
 };
 
 const Square = memo(function Square({ row, column, height, step, setWork }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { border, tint } = useColours();
   const notify = useNotify();
   const change = () => {

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "../../../components/controls/index.js";
 import { Thumbnail } from "../../../components/wireframe/Figure.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import {
   sideViewModel,
   topViewModel,
@@ -12,7 +12,7 @@ import { styles, VIEW_SIZE } from "./CubeBuilding.style.js";
 
 /** The building from the front, the top and both sides. */
 export const Views = ({ heights }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const covered = heights.map((stacks) =>
     stacks.flatMap((height, column) => (height > 0 ? [column + 1] : [])),
   );

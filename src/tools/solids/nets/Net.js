@@ -1,8 +1,8 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { Choice, Heading, Stack } from "../../../components/controls/index.js";
 import { Wireframe } from "../../../components/wireframe/Wireframe.js";
 import { toFloat } from "../../../engine/index.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { areAllRead, hasDecimals, readLength } from "../exactly.js";
 import { Measure } from "../Measure.js";
 import { NumberRow } from "../NumberRow.js";
@@ -11,7 +11,7 @@ import { netModels } from "./netModels.js";
 import { netOf, NETS } from "./nets.js";
 
 export const Net = ({ solid, lengths, setWork }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { letters } = NETS[solid];
   const outcomes = letters.map((letter) => readLength(lengths[letter]));
   const byLetter = (convert) =>
@@ -53,7 +53,7 @@ export const Net = ({ solid, lengths, setWork }) => {
 };
 
 const SolidChoice = memo(function SolidChoice({ solid, setWork }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <Choice
       label={t("solids.solid")}
@@ -75,7 +75,7 @@ const Unfolded = ({
   area,
   prefersDecimal,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <>
       <Wireframe model={models.net} label={t(`solids.nets.${solid}.net`)} />

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { Notice, Stack, Text } from "../../../components/controls/index.js";
 import { MathField } from "../../../components/field/MathField.js";
 import { Result } from "../../../components/maths/Result.js";
 import { useMaths } from "../../../components/maths/useMaths.js";
 import { Wireframe } from "../../../components/wireframe/Wireframe.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { areAllRead, readNumber } from "../exactly.js";
 import { NumberRow } from "../NumberRow.js";
 import { Obstacle } from "../Obstacle.js";
@@ -11,7 +11,7 @@ import { readFormula, revolutionOf } from "./revolution.js";
 import { revolutionModel } from "./revolutionModel.js";
 
 export const SolidOfRevolution = ({ revolution, setWork }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const outcomes = {
     formula: readFormula(revolution.formula),
     from: readNumber(revolution.from),
@@ -55,7 +55,7 @@ export const SolidOfRevolution = ({ revolution, setWork }) => {
 };
 
 const Solid = (given) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { speak } = useMaths("rad");
   const { volume, undefinedAt, ...obstacle } = revolutionOf(given);
   if (undefinedAt) return <Gap {...undefinedAt} />;
@@ -88,7 +88,7 @@ const Solid = (given) => {
 };
 
 const Gap = ({ exact, value }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <Stack>
       <Notice>{t("solids.problems.undefinedSomewhere")}</Notice>

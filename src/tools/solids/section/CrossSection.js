@@ -1,6 +1,6 @@
 import { memo, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { Heading, Stack } from "../../../components/controls/index.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { areAllRead, hasDecimals, readLength, readNumber } from "../exactly.js";
 import { NumberRow } from "../NumberRow.js";
 import { Obstacle } from "../Obstacle.js";
@@ -13,7 +13,7 @@ const exactOf = (outcomes) => outcomes.map(({ exact }) => exact);
 const useRead = (texts, read) => useMemo(() => texts.map(read), [texts, read]);
 
 export const CrossSection = ({ size, points, setWork }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const readSize = useRead(size, readLength);
   const readPoints = [
     useRead(points[0], readNumber),
@@ -59,7 +59,7 @@ const fieldsOf = ({ texts, outcomes }, labelOf) =>
   }));
 
 const SizeRow = memo(function SizeRow({ setWork, ...row }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <Stack>
       <Heading variant="heading3">{t("solids.cuboidSize")}</Heading>
@@ -72,7 +72,7 @@ const SizeRow = memo(function SizeRow({ setWork, ...row }) {
 });
 
 const PointRow = memo(function PointRow({ index, setWork, ...row }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const name = POINT_NAMES[index];
   return (
     <NumberRow

@@ -1,6 +1,5 @@
 import isEqual from "lodash.isequal";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   Heading,
@@ -11,6 +10,7 @@ import {
 import { useMaths } from "../../../components/maths/useMaths.js";
 import { Wireframe } from "../../../components/wireframe/Wireframe.js";
 import { marksOf } from "../../../engine/index.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { Measure } from "../Measure.js";
 import { Obstacle } from "../Obstacle.js";
 import { sectionOf } from "./section.js";
@@ -18,7 +18,7 @@ import { sectionModel } from "./sectionModel.js";
 import { styles } from "./SectionResult.style.js";
 
 export const SectionResult = ({ size, points, prefersDecimal }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { shape, corners, sides, area, ...obstacle } = sectionOf({
     size,
     points,
@@ -70,7 +70,7 @@ export const SectionResult = ({ size, points, prefersDecimal }) => {
 };
 
 const Corner = memo(function Corner({ name, position, prefersDecimal }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useLanguage();
   const { decimal, print, speak } = useMaths();
   const parts = position.map((exact) => {
     const rounded = prefersDecimal && decimal(exact);
@@ -87,7 +87,7 @@ const Corner = memo(function Corner({ name, position, prefersDecimal }) {
     >
       <Text
         aria-hidden
-      >{`${name}(${written.join(`${marksOf(i18n.language).separator} `)})`}</Text>
+      >{`${name}(${written.join(`${marksOf(language).separator} `)})`}</Text>
     </View>
   );
 }, isEqual);

@@ -1,6 +1,6 @@
 import { memo, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { Notice, Row } from "../../../components/controls/index.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { summarise } from "../figures/summarise.js";
 import { nameOf, sizeOf } from "../table/editTable.js";
 import { CHARTS } from "../work.js";
@@ -26,7 +26,7 @@ export const Analysis = memo(function Analysis({
   setWork,
   ...classes
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   if (sizeOf(columns).rows === 0)
     return <Notice>{t("statistics.noData")}</Notice>;
 
@@ -91,7 +91,7 @@ export const Analysis = memo(function Analysis({
 });
 
 const OneColumn = memo(function OneColumn({ chart, values, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const summary = useMemo(() => summarise(values), [values]);
   if (!summary)
     return <Notice>{t("statistics.emptyColumn", { name: props.name })}</Notice>;

@@ -1,9 +1,9 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Heading, Notice, Text } from "../../../components/controls/index.js";
 import { Result } from "../../../components/maths/Result.js";
 import { Rational } from "../../../engine/index.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { useColours } from "../../../theme.js";
 import { figureExpr, readableOutcome, rootOf } from "../figures/toExpr.js";
 import { styles } from "./charts.style.js";
@@ -22,7 +22,7 @@ const ORDER_FIGURES = [
 const outcomeOf = (value) => value && { exact: figureExpr(value) };
 
 export const Summary = memo(function Summary({ summary }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { grid } = useColours();
   const { count, mean, modes, populationVariance, sampleVariance } = summary;
   const hasFewModes = modes.length > 0 && modes.length <= MOST_MODES;
@@ -67,7 +67,7 @@ export const Summary = memo(function Summary({ summary }) {
 
 /** One figure by its name; nothing if there is no `outcome`. */
 export const Figure = ({ name, outcome }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { grid } = useColours();
   if (!outcome) return null;
   return (

@@ -1,13 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { useMaths } from "../../../components/maths/useMaths.js";
 import { Rational } from "../../../engine/index.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { figureExpr } from "../figures/toExpr.js";
 
 const SPOKEN_DIGITS = 4;
 
 /** `say` and `write` take a Rational or a cell's value, and keep every digit. */
 export const useWording = () => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const maths = useMaths();
   const toExpr = (value) =>
     figureExpr(typeof value === "number" ? Rational.fromDecimal(value) : value);

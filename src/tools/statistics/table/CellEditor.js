@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Row, Text } from "../../../components/controls/index.js";
 import { FieldMessage } from "../../../components/field/FieldMessage.js";
 import { MathField } from "../../../components/field/MathField.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { storedText } from "../storedNumber.js";
 import { styles } from "./DataTable.style.js";
 import { placeName } from "./describeCell.js";
@@ -28,7 +28,7 @@ export const CellEditor = ({
   onDone,
   children,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const stored = columns[cell.column].values[cell.row] ?? null;
   const [edit, setEdit] = useState(startEdit(stored, visit));
   const { text, original } = edit;

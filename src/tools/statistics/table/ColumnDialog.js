@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import {
   Button,
   Dialog,
   Row,
   TextField,
 } from "../../../components/controls/index.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 
 export const ColumnDialog = ({
   columns,
@@ -13,7 +13,7 @@ export const ColumnDialog = ({
   onRemove,
   onClose,
 }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const title = t("statistics.columnNumber", { number: index + 1 });
   return (
     <Dialog title={title} onClose={onClose}>

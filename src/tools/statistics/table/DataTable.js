@@ -1,5 +1,4 @@
 import { memo, useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   IconButton,
@@ -9,6 +8,7 @@ import {
 } from "../../../components/controls/index.js";
 import { useSteady } from "../../../components/useSteady.js";
 import { announce } from "../../../device/announce";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { brokenLimit } from "../limits.js";
 import { ImportButtons } from "../transfer/ImportButtons.js";
 import { CellEditor } from "./CellEditor.js";
@@ -44,7 +44,7 @@ const usableRows = (columns) => {
 };
 
 export const DataTable = ({ work, setWork, onType }) => {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useLanguage();
   const notify = useNotify();
   // `visit` counts selections, so that each one starts a fresh edit.
   const [cursor, setCursor] = useState({ row: 0, column: 0, visit: 0 });
@@ -70,10 +70,7 @@ export const DataTable = ({ work, setWork, onType }) => {
     });
     select(place, false);
     const name = nameOf(columns, place.column, t);
-    const text = shownValue(
-      columns[place.column].values[place.row],
-      i18n.language,
-    );
+    const text = shownValue(columns[place.column].values[place.row], language);
     announce(describeCell({ name, row: place.row, text }, t));
   });
 

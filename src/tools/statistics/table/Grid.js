@@ -1,10 +1,10 @@
 import { range } from "d3-array";
 import isEqual from "lodash.isequal";
 import { memo, useEffect, useMemo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
 import { Icon, Text, Touchable } from "../../../components/controls/index.js";
 import { shorten } from "../../../language/shorten.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { TARGET, useColours } from "../../../theme.js";
 import { styles } from "./DataTable.style.js";
 import { nameOf } from "./editTable.js";
@@ -35,7 +35,7 @@ const Scroller = memo(function Scroller({
   onSelect,
   onOpenColumn,
 }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const colours = useColours();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
@@ -160,7 +160,7 @@ const Scroller = memo(function Scroller({
 }, isEqual);
 
 const Name = memo(function Name({ column, name, width, onOpen }) {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   return (
     <Touchable
       label={t("statistics.editColumn", { name })}

@@ -1,8 +1,8 @@
 import isEqual from "lodash.isequal";
 import { createContext, memo, useContext } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text, Touchable } from "../../../components/controls/index.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { useColours } from "../../../theme.js";
 import { styles } from "./DataTable.style.js";
 import { describeCell, fittedValue, shownValue } from "./describeCell.js";
@@ -77,8 +77,8 @@ const Cell = memo(function Cell({
   isSelected,
   onSelect,
 }) {
-  const { t, i18n } = useTranslation();
-  const text = shownValue(value, i18n.language);
+  const { t, language } = useLanguage();
+  const text = shownValue(value, language);
   const { brand, tint, grid } = useColours();
   const look = isSelected
     ? [styles.selected, { borderColor: brand, backgroundColor: tint }]
@@ -94,7 +94,7 @@ const Cell = memo(function Cell({
       onPress={() => onSelect({ row, column })}
     >
       <Text numberOfLines={1} style={styles.value}>
-        {fittedValue(value, i18n.language, room)}
+        {fittedValue(value, language, room)}
       </Text>
     </Touchable>
   );

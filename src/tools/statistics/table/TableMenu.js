@@ -1,6 +1,5 @@
 import isEqual from "lodash.isequal";
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
   Button,
   Dialog,
@@ -9,6 +8,7 @@ import {
   useNotify,
 } from "../../../components/controls/index.js";
 import { shareCsv } from "../../../device/files";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { useRestrictions } from "../../../state/assessment/restrictions.js";
 import { brokenLimit } from "../limits.js";
 import { writeTable } from "../writeTable.js";
@@ -24,7 +24,7 @@ export const TableMenu = memo(function TableMenu({
   onChange,
   onDestroy,
 }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useLanguage();
   const notify = useNotify();
   const { isRestricted } = useRestrictions();
   const [isAskingRow, setAskingRow] = useState(false);
@@ -44,7 +44,7 @@ export const TableMenu = memo(function TableMenu({
       name: nameOf(columns, i, t),
       values,
     }));
-    const csv = writeTable(named, { language: i18n.language });
+    const csv = writeTable(named, { language });
     shareCsv(t("statistics.fileName"), csv).catch(() =>
       notify(t("statistics.notExported")),
     );
@@ -102,7 +102,7 @@ export const TableMenu = memo(function TableMenu({
 }, isEqual);
 
 const RowDialog = ({ rowCount, onChoose, onClose }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [text, setText] = useState("");
   const row = /^\s*\d+\s*$/.test(text) ? Number(text) : 0;
   const isValid = row >= 1 && row <= rowCount;

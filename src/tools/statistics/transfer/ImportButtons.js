@@ -1,5 +1,4 @@
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
   Button,
   Dialog,
@@ -9,6 +8,7 @@ import {
   useNotify,
 } from "../../../components/controls/index.js";
 import { pickFile } from "../../../device/files";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { useRestrictions } from "../../../state/assessment/restrictions.js";
 import { MAX_BYTES } from "../limits.js";
 import { readTable, readTableText } from "../readTable.js";
@@ -28,7 +28,7 @@ export const ImportButtons = memo(function ImportButtons({
   onReplace,
   offerUndo,
 }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useLanguage();
   const notify = useNotify();
   const { isRestricted } = useRestrictions();
   const [pasted, setPasted] = useState("");
@@ -51,7 +51,7 @@ export const ImportButtons = memo(function ImportButtons({
   };
 
   const take = (read, { isPasting, answers }) => {
-    const table = read({ language: i18n.language, ...answers });
+    const table = read({ language, ...answers });
     if (table.error === "ambiguous") {
       const onAnswer = (answer) =>
         take(read, { isPasting, answers: { ...answers, ...answer } });

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { Button, Stack, Text } from "../../../components/controls/index.js";
 import { shorten } from "../../../language/shorten.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { shownValue } from "../table/describeCell.js";
 
 const LONGEST_EXAMPLE = 60;
@@ -14,14 +14,14 @@ const SEPARATOR_NAMES = {
 
 /** Offers each reading of an ambiguous table, with what it would give. */
 export const Question = ({ reason, line, text = "", readings, onAnswer }) => {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useLanguage();
 
   const labelOf = ({ answer, value, example = [] }) =>
     answer.decimal
       ? t(
           `statistics.readings.${answer.decimal === "." ? "point" : "decimalComma"}`,
           {
-            example: shownValue(value, i18n.language),
+            example: shownValue(value, language),
           },
         )
       : t(`statistics.readings.${SEPARATOR_NAMES[answer.separator]}`, {

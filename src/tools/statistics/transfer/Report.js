@@ -1,6 +1,5 @@
 import { group } from "d3-array";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
   Button,
   Heading,
@@ -8,6 +7,7 @@ import {
   Text,
 } from "../../../components/controls/index.js";
 import { shorten } from "../../../language/shorten.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { placeName } from "../table/describeCell.js";
 import { nameOf, sizeOf } from "../table/editTable.js";
 
@@ -34,7 +34,7 @@ const skippedEntries = ({ columns, skipped }) =>
   });
 
 export const Report = ({ table, onDone }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const { columns, skipped, droppedUnits, droppedRows } = table;
 
   const describeSkipped = ({ count, problem, text, ...place }) =>
@@ -74,7 +74,7 @@ export const Report = ({ table, onDone }) => {
 };
 
 const Section = ({ title, entries, describe }) => {
-  const { t } = useTranslation();
+  const { t } = useLanguage();
   const [count, setCount] = useState(LINES_AT_A_TIME);
   if (entries.length === 0) return null;
   return (
