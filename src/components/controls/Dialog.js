@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { Modal, Platform, ScrollView, View } from "react-native";
+import { Modal, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyListener } from "../../device/KeyListener";
 import { rememberFocus, renderAtOnce } from "../../device/page";
@@ -14,6 +14,7 @@ import {
 import { AboveKeyboard } from "./AboveKeyboard.js";
 import { IconButton } from "./Button.js";
 import { styles } from "./controls.style.js";
+import { Scroller } from "./Layout.js";
 import { Heading } from "./Text.js";
 
 /**
@@ -109,13 +110,12 @@ export const Dialog = ({
                     onPress={onClose}
                   />
                 </View>
-                <ScrollView
+                <Scroller
                   tabIndex={0}
-                  keyboardShouldPersistTaps="handled"
                   contentContainerStyle={styles.dialogContent}
                 >
                   {children}
-                </ScrollView>
+                </Scroller>
               </View>
             </View>
           </AboveKeyboard>

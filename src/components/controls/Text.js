@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text as PaperText } from "react-native-paper";
 import { useColours } from "../../theme.js";
 import { styles } from "./controls.style.js";
@@ -11,7 +12,12 @@ export const UNSPOKEN = {
 };
 
 /** `variant` is body, small, label or strong; `colour` names a theme colour. */
-export const Text = ({ variant = "body", colour, style, ...props }) => {
+export const Text = memo(function Text({
+  variant = "body",
+  colour,
+  style,
+  ...props
+}) {
   const colours = useColours();
   const color = colours[colour ?? (variant === "small" ? "muted" : "text")];
   return (
@@ -21,7 +27,7 @@ export const Text = ({ variant = "body", colour, style, ...props }) => {
       {...(props["aria-hidden"] && UNSPOKEN)}
     />
   );
-};
+});
 
 export const Heading = ({ level = 2, ...props }) => (
   <Text

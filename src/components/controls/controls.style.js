@@ -17,6 +17,8 @@ export const styles = StyleSheet.create({
 
   row: { ...line, flexWrap: "wrap", gap: GAP / 2 },
   stack: { gap: GAP / 2 },
+  // As a flex box, a browser lays its whole content out again at every key.
+  scroller: Platform.select({ web: { display: "block" }, default: {} }),
   labelled: { gap: 4 },
   shrink: { flexShrink: 1 },
   grow: { flex: 1 },

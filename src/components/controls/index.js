@@ -2,7 +2,7 @@ export { Button, IconButton } from "./Button.js";
 export { Choice, RadioList } from "./Choice.js";
 export { Dialog, useCloseFirst } from "./Dialog.js";
 export { Icon } from "./Icon.js";
-export { Row, Stack } from "./Layout.js";
+export { Row, Scroller, Stack } from "./Layout.js";
 export { Menu } from "./Menu.js";
 export { Notice } from "./Notice.js";
 export { Stepper } from "./Stepper.js";

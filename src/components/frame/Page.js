@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
-import { ScrollView, SectionList, View } from "react-native";
+import { SectionList, View } from "react-native";
 import { enterPage } from "../../device/page";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
-import { Heading } from "../controls/index.js";
+import { Heading, Scroller } from "../controls/index.js";
 import { useUndoUntilLeft } from "../controls/Toast.js";
 import { useCommand } from "../shortcuts/useCommand.js";
 import { styles } from "./frame.style.js";
@@ -58,11 +58,7 @@ export const Screen = ({ title, children }) => {
 };
 
 export const Column = ({ ref, children }) => (
-  <ScrollView
-    ref={ref}
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={styles.page}
-  >
+  <Scroller ref={ref} contentContainerStyle={styles.page}>
     <View style={styles.column}>{children}</View>
-  </ScrollView>
+  </Scroller>
 );

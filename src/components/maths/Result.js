@@ -1,5 +1,4 @@
 import { useMemo } from "react";
-import { View } from "react-native";
 import { Expr } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { Notice, Text, Touchable, useCopy } from "../controls/index.js";
@@ -51,22 +50,21 @@ export const Result = ({ label, name, outcome, angle, size = 24 }) => {
         .join(" ")}
       isSymbolic
       accessibilityHint={t("maths.copy")}
+      style={styles.result}
       onPress={() => copy(maths.print(forms[0].expr))}
     >
-      <View style={styles.result}>
-        {Boolean(label) && <Text style={styles.label}>{label}</Text>}
-        {letter && <Maths expr={letter} size={size} bold isSilent />}
-        {forms.map((form, i) => (
-          <Maths
-            key={i}
-            {...form}
-            angle={angle}
-            size={i ? Math.max(16, size * 0.75) : size}
-            bold={i === 0}
-            isSilent
-          />
-        ))}
-      </View>
+      {Boolean(label) && <Text style={styles.label}>{label}</Text>}
+      {letter && <Maths expr={letter} size={size} bold isSilent />}
+      {forms.map((form, i) => (
+        <Maths
+          key={i}
+          {...form}
+          angle={angle}
+          size={i ? Math.max(16, size * 0.75) : size}
+          bold={i === 0}
+          isSilent
+        />
+      ))}
     </Touchable>
   );
 };

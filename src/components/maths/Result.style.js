@@ -6,6 +6,8 @@ export const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
+    justifyContent: "flex-start",
     columnGap: GAP / 2,
   },
   outcome: { gap: GAP },

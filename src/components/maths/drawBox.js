@@ -1,7 +1,6 @@
 // Plain functions, not components: a box has no state, and a roll has thousands.
-import { Text, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import { LINE_HEIGHT, ruleWidth } from "./boxes.js";
+import { Path, Svg, Text, View } from "./elements";
 import { styles } from "./Maths.style.js";
 
 // Phones leave a space at the end of a text out of its width.
@@ -57,14 +56,14 @@ const drawPair = ({ first, second, above }, pen, key, place) => (
 );
 
 const drawFraction = ({ top, bottom, size, overhang }, pen, key, place) => {
-  const part = { paddingHorizontal: overhang };
+  const part = { paddingInline: overhang };
   const bar = { borderTopWidth: ruleWidth(size), borderColor: pen.colour };
   return (
     <View
       key={key}
-      style={[styles.fraction, { marginHorizontal: size * 0.16 }, place]}
+      style={[styles.fraction, { marginInline: size * 0.16 }, place]}
     >
-      {drawBox(top, pen, "top", { marginHorizontal: overhang })}
+      {drawBox(top, pen, "top", { marginInline: overhang })}
       {bottom.kind === "text" ? (
         // A text can carry the bar itself, which saves a view in most fractions.
         drawText(bottom, pen, "bottom", [styles.bar, bar, part])
@@ -107,7 +106,7 @@ const drawRadical = ({ inner, index, size, above, below }, pen, key, place) => {
     marginTop: rule,
     borderTopWidth: rule,
     borderColor: pen.colour,
-    paddingHorizontal: size * 0.06,
+    paddingInline: size * 0.06,
     marginRight: size * 0.08,
   };
   return (

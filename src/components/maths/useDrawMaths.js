@@ -1,9 +1,10 @@
-import { Platform, View, useWindowDimensions } from "react-native";
+import { Platform, useWindowDimensions } from "react-native";
 import { speak } from "../../language/speech/speak.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { skewOf } from "./boxes.js";
 import { centredOnAxis, drawBox } from "./drawBox.js";
+import { View } from "./elements";
 import { styles } from "./Maths.style.js";
 import { typeset } from "./typeset.js";
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
-import { IconButton } from "../../components/controls/index.js";
+import { View } from "react-native";
+import { IconButton, Scroller } from "../../components/controls/index.js";
 import { useDock } from "../../components/field/dock.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
@@ -45,14 +45,13 @@ export const Split = ({ canvas, toolbar, children }) => {
         ]}
       >
         <View style={styles.toolbar}>{toolbar}</View>
-        <ScrollView
+        <Scroller
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.panel}
           onLayout={keepInView}
         >
           {children}
-        </ScrollView>
+        </Scroller>
       </View>
     </View>
   );
