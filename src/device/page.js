@@ -4,5 +4,4 @@ export const enterPage = () => {};
 export const claimFromOtherTabs = () => {};
 export const reloadPage = () => {};
 export const keepForOffline = () => {};
-export const rememberFocus = () => () => {};
 export const renderAtOnce = (change) => change();

@@ -17,14 +17,6 @@ export const enterPage = (title) => {
   heading.focus();
 };
 
-/** Returns a function that gives a lost focus back to what has it now. */
-export const rememberFocus = () => {
-  const { activeElement } = document;
-  return () => {
-    if (document.activeElement === document.body) activeElement.focus();
-  };
-};
-
 // The router forgets the address once its screens are gone.
 let leftAt;
 

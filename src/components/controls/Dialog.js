@@ -2,8 +2,7 @@ import { useEffect, useState } from "react";
 import { Modal, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyListener } from "../../device/KeyListener";
-import { rememberFocus, renderAtOnce } from "../../device/page";
-import { useLanguage } from "../../language/useLanguage.js";
+import { renderAtOnce } from "../../device/page";
 import { useColours } from "../../theme.js";
 import {
   createScope,
@@ -56,7 +55,6 @@ export const Dialog = ({
   onDismiss,
   children,
 }) => {
-  const { t } = useLanguage();
   const { page, border } = useColours();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insets = {
@@ -72,10 +70,6 @@ export const Dialog = ({
     dialogScopes.add(scope);
     return () => dialogScopes.delete(scope);
   }, [scope]);
-
-  // Modal looks for its opener too late if a field takes the focus at once.
-  const [restoreFocus] = useState(rememberFocus);
-  useEffect(() => restoreFocus, [restoreFocus]);
 
   // Elsewhere Modal answers Escape itself.
   const pressKey = (press) =>
@@ -106,7 +100,7 @@ export const Dialog = ({
                   <Heading style={styles.dialogTitle}>{title}</Heading>
                   <IconButton
                     icon="close"
-                    label={t("controls.close")}
+                    command="controls.close"
                     onPress={onClose}
                   />
                 </View>

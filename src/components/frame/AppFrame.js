@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo } from "react";
 import { useColorScheme, View } from "react-native";
 import { ThemeProvider, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { catchLostFocus } from "../../device/focus";
 import { KeyListener } from "../../device/KeyListener";
 import { dressPage } from "../../device/page";
 import { useRefusedPaste } from "../../device/pasting";
@@ -50,6 +51,7 @@ export const AppFrame = ({ children }) => {
   );
 
   useEffect(() => dressPage({ language, colours }), [language, colours]);
+  useEffect(catchLostFocus, []);
 
   return (
     <LanguageProvider>
