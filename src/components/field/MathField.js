@@ -16,7 +16,8 @@ const TAP_MS = 250;
  * A field for maths, with the dock's key pad and its own error line.
  *
  * - `value` and `onChange` carry neutral text.
- * - `keys` is "number" or "formula"; `letters` are the formula's variables.
+ * - `keys` is "number", "formula" or, where f′ has a meaning, "function";
+ *   `letters` are the formula's variables.
  * - `failure` is the engine's outcome for the text, or `{ message }`.
  * - `isPending` says that `failure` is still that of an earlier text.
  * - `hideMessage` only marks the field; a grid shows one FieldMessage below it,
@@ -67,7 +68,10 @@ export const MathField = ({
 
   const showPad = () => {
     clearTimeout(leaving.current);
-    dock.show(field, keys === "formula" ? formulaPad(letters) : NUMBER_PAD);
+    dock.show(
+      field,
+      keys === "number" ? NUMBER_PAD : formulaPad(letters, keys === "function"),
+    );
   };
 
   const leave = (event) => {

@@ -12,7 +12,7 @@ const Formula = () => {
     <KeyPadDock>
       <MathField
         label="Cost"
-        keys="formula"
+        keys="function"
         letters="q"
         value={text}
         failure={parse(text, { language: "neutral" })}

@@ -81,11 +81,6 @@ const FORMULA_DIGITS = grid(`
   0     point  separator  enter
 `);
 
-const FORMULA_CONTROLS = grid(`
-  functions  letters  prime
-  hide       left     right
-`);
-
 const ALPHABET = grid(`
   a     b     c      d       e       f         backspace
   g     h     i      j       k       l         m
@@ -96,15 +91,23 @@ const ALPHABET = grid(`
 
 const capitalise = (id) => (KEYS[id].isLiteral ? id.toUpperCase() : id);
 
-/** `letters` are the one or two variables that get a key on the first layer. */
-export const formulaPad = ([first, second = first === "x" ? "y" : "x"]) =>
-  pad({
+/**
+ * `letters` are the one or two variables that get a key on the first layer.
+ * `hasPrime` is for a formula that can name functions, as in f′(x).
+ */
+export const formulaPad = (letters, hasPrime) => {
+  const [first, second = first === "x" ? "y" : "x"] = letters;
+  const controls = [
+    ["functions", "letters", hasPrime ? "prime" : "degree"],
+    ["hide", "left", "right"],
+  ];
+  return pad({
     main: beside(
       [
         [first, second, "equals"],
         ["square", "power", "sqrt"],
         ["pi", "euler", "abs"],
-        ...FORMULA_CONTROLS,
+        ...controls,
       ],
       FORMULA_DIGITS,
     ),
@@ -113,13 +116,14 @@ export const formulaPad = ([first, second = first === "x" ? "y" : "x"]) =>
         ["sin", "cos", "tan"],
         ["asin", "acos", "atan"],
         ["ln", "log", "cbrt"],
-        ...FORMULA_CONTROLS,
+        ...controls,
       ],
       FORMULA_DIGITS,
     ),
     letters: ALPHABET,
     capitals: ALPHABET.map((ids) => ids.map(capitalise)),
   });
+};
 
 /** The layer that shows after `key` was pressed on `layer`. */
 export const layerAfter = (layer, key) => {

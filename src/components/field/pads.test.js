@@ -9,7 +9,13 @@ import {
   SIMPLE_PAD,
 } from "./pads.js";
 
-const PADS = [SIMPLE_PAD, SCIENTIFIC_PAD, NUMBER_PAD, formulaPad("xy")];
+const PADS = [
+  SIMPLE_PAD,
+  SCIENTIFIC_PAD,
+  NUMBER_PAD,
+  formulaPad("xy"),
+  formulaPad("xy", true),
+];
 const GRIDS = PADS.flatMap(Object.values);
 
 const keysOf = (rows) => rows.flat().map(({ key }) => key);
