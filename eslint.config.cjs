@@ -53,6 +53,14 @@ const engineStandsAlone = {
   except: ["./engine"],
 };
 
+// The items of a list, which have a React key, are reached by Tab or by name.
+const everyButtonHasAKey = {
+  selector:
+    "JSXOpeningElement[name.name=/^(Button|IconButton|Menu|Toggle|Stepper|Choice|RadioList)$/]" +
+    ":not(:has(JSXAttribute[name.name=/^(command|key)$/], Property[key.name=command], JSXSpreadAttribute))",
+  message: "Give it a command from components/shortcuts/table.js.",
+};
+
 const TESTS = ["**/*.test.js", "**/testing/**", "test/**"];
 
 module.exports = [
@@ -80,6 +88,11 @@ module.exports = [
     files: ["src/**"],
     ignores: ["src/device/**", ...TESTS],
     rules: { "no-restricted-imports": ["error", ...DEVICE_PACKAGES] },
+  },
+  {
+    files: ["src/**"],
+    ignores: TESTS,
+    rules: { "no-restricted-syntax": ["error", everyButtonHasAKey] },
   },
   {
     files: ["src/engine/**"],

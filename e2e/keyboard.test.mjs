@@ -90,6 +90,93 @@ appTest(
   },
 );
 
+const addFunctions = async (page, ...formulas) => {
+  await field(page, "f(x)").click();
+  for (const [index, formula] of formulas.entries()) {
+    if (index > 0) await page.keyboard.press("Alt+a");
+    await page.keyboard.type(formula);
+  }
+};
+
+appTest(
+  "a row's key acts on the row last used, and the focus survives the row",
+  async ({ open }) => {
+    const page = await open({ path: "/graph" });
+    await addFunctions(page, "x^2", "x+1", "2x");
+    await field(page, "g(x)").focus();
+    await page.keyboard.press("F1");
+    await button(page, "Options for g O").waitFor();
+    await page.keyboard.press("Escape");
+    await page.keyboard.press("Alt+Shift+D");
+    await field(page, "g(x)").waitFor({ state: "detached" });
+    assert.equal(await field(page, "h(x)").inputValue(), "2x");
+    assert.equal(await focusedName(page), "Options for f");
+
+    await tabTo(page, "Options for h");
+    await page.keyboard.press("Enter");
+    await button(page, "Delete").press("Enter");
+    await field(page, "h(x)").waitFor({ state: "detached" });
+    assert.equal(await focusedName(page), "Options for f");
+    await button(page, "Undo").press("Enter");
+    await field(page, "h(x)").waitFor();
+    assert.equal(await focusedName(page), "h(x)");
+  },
+);
+
+appTest("the focus comes back from Go to", async ({ open }) => {
+  const page = await open({ path: "/graph" });
+  await addFunctions(page, "x^2");
+  await button(page, "Play audio graph").focus();
+  await page.keyboard.press("g");
+  await field(page, "x").waitFor();
+  await page.keyboard.type("3\n");
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+  assert.equal(await focusedName(page), "Play audio graph");
+});
+
+appTest("a slider moves by its keys and by the arrows", async ({ open }) => {
+  const page = await open({ path: "/graph" });
+  await addFunctions(page, "ax");
+  const slider = page.getByRole("slider");
+  const valueAfter = async (key) => {
+    await page.keyboard.press(key);
+    return slider.getAttribute("aria-valuenow");
+  };
+  assert.equal(await valueAfter("Alt+m"), "1.1");
+  await tabTo(page, "a");
+  assert.equal(await valueAfter("ArrowRight"), "1.2");
+  assert.equal(await valueAfter("PageDown"), "0.2");
+  assert.equal(
+    await valueAfter("End"),
+    await slider.getAttribute("aria-valuemax"),
+  );
+});
+
+appTest(
+  "keys step through a choice, resize a matrix and copy a result",
+  async ({ open }) => {
+    const page = await open({ path: "/settings" });
+    await radio(page, "Light").waitFor();
+    await page.keyboard.press("t");
+    assert.ok(await radio(page, "Dark").isChecked());
+
+    await page.goto("/matrices");
+    await field(page, "A, row 1, column 1").waitFor();
+    for (const key of ["R", "R", "R", "L", "L", "L", "2"])
+      await page.keyboard.press(key);
+    assert.equal(await page.getByRole("textbox").count(), 1);
+    await field(page, "A, row 1, column 1").fill("6/8");
+    await see(page, "Determinant of A");
+    await page.locator("[aria-busy=false]").waitFor();
+    await page.keyboard.press("Alt+Shift+K");
+    await see(page, "Copied");
+    assert.equal(
+      await page.evaluate(() => navigator.clipboard.readText()),
+      "3/4",
+    );
+  },
+);
+
 appTest("under reduced motion nothing animates", async ({ open }) => {
   const page = await open({ path: "/calculator", reducedMotion: "reduce" });
   await page.evaluate(() => {

@@ -24,6 +24,8 @@ const KEY_NAMES = Platform.select({
 
 const toPress = ({ keyCode, unicode, unicodeChar, ...held }) => ({
   key: KEY_NAMES[keyCode] ?? (unicode >= 32 ? unicodeChar : ""),
+  hasShift: held.isShiftPressed,
+  hasCapsLock: held.isCapsLockOn,
   hasControl: held.isCtrlPressed,
   // A phone does not tell Alt from AltGr, which types characters.
   hasAltGr: held.isAltPressed,

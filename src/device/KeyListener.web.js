@@ -5,6 +5,8 @@ const isAltGr = (event) =>
 
 const toPress = (event) => ({
   key: event.key,
+  hasShift: event.shiftKey,
+  hasCapsLock: event.getModifierState("CapsLock"),
   hasControl: !isAltGr(event) && (event.ctrlKey || event.metaKey),
   hasAlt: !isAltGr(event) && event.altKey,
   hasAltGr: isAltGr(event),

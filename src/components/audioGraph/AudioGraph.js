@@ -29,13 +29,13 @@ const PlayRow = memo(function PlayRow({ run, hasFailed }) {
         <Button
           primary
           icon="play"
-          label={t("audio.play")}
+          command="audio.play"
           style={styles.play}
           onPress={() => run("play")}
         />
         <IconButton
           icon="stop"
-          label={t("audio.stop")}
+          command="audio.stop"
           onPress={() => run("stop")}
         />
       </Row>
@@ -101,6 +101,7 @@ const CurveChoice = ({ audio: { situation, voiceOf, onSelect } }) => {
   return (
     <SteadyChoice
       hideLabel
+      command="audio.curve"
       label={t("audio.curve")}
       value={situation.curve.key}
       options={situation.curves.map((curve) => ({

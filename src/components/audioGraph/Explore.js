@@ -43,7 +43,7 @@ export const Explore = ({ audio, onLearn }) => {
       <Button
         key={command}
         icon={icon}
-        label={t(`audio.${command}`)}
+        command={`audio.${command}`}
         style={styles.half}
         onPress={() => audio.run(command)}
       />
@@ -57,19 +57,25 @@ export const Explore = ({ audio, onLearn }) => {
         {buttonsFor(OTHERS)}
         <Button
           icon="ear-hearing"
-          label={t("audio.learn")}
+          command="audio.learn"
           style={styles.half}
           onPress={onLearn}
         />
       </Row>
       <Stepper
+        command="audio.volume"
         label={t("audio.volume")}
         value={volume}
         min={1}
         max={Object.keys(VOLUMES).length}
         onChange={setVolume}
       />
-      <Toggle label={t("audio.linear")} value={isLinear} onChange={setLinear} />
+      <Toggle
+        command="audio.linear"
+        label={t("audio.linear")}
+        value={isLinear}
+        onChange={setLinear}
+      />
     </Stack>
   );
 };

@@ -54,6 +54,7 @@ export const FeatureList = ({ audio }) => {
       ))}
       {shown.length < points.length && (
         <Button
+          command="audio.showAll"
           label={t("audio.showAll", { count: points.length })}
           style={styles.showAll}
           onPress={() => setShowsAll(true)}

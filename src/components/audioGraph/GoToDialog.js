@@ -36,7 +36,7 @@ export const GoToDialog = ({ audio: { angle, voiceOf, run, stopAsking } }) => {
       </KeyPadDock>
       <Button
         primary
-        label={t("audio.go")}
+        command="audio.go"
         disabled={!outcome.exact}
         onPress={go}
       />

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./controls.style.js";
@@ -11,7 +12,7 @@ const useLabel = ({ label, command }) => {
 };
 
 // Paper's own button cuts a long label short; this one wraps it.
-export const Button = ({ icon, primary, style, ...props }) => {
+export const Button = memo(function Button({ icon, primary, style, ...props }) {
   const label = useLabel(props);
   const { brand, border, page } = useColours();
   const colour = primary ? "onBrand" : "text";
@@ -31,7 +32,7 @@ export const Button = ({ icon, primary, style, ...props }) => {
       </Text>
     </Touchable>
   );
-};
+});
 
 export const IconButton = ({
   icon,

@@ -1,5 +1,8 @@
 import { View } from "react-native";
+import { announce } from "../../device/announce";
+import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
+import { useCommand } from "../shortcuts/useCommand.js";
 import { styles } from "./controls.style.js";
 import { Icon } from "./Icon.js";
 import { Text } from "./Text.js";
@@ -7,7 +10,8 @@ import { Touchable } from "./Touchable.js";
 
 /**
  * One of a few short `options`, side by side. An option is `{ value, label }`,
- * with `name` if its label does not read well aloud.
+ * with `name` if its label does not read well aloud. Either each option has a
+ * `command`, or the choice has one, which picks the next option.
  */
 export const Choice = (props) => (
   <Options {...props} option={Segment} listStyle={styles.segments} />
@@ -18,6 +22,7 @@ export const RadioList = (props) => <Options {...props} option={RadioRow} />;
 
 const Options = ({
   label,
+  command,
   hideLabel,
   value,
   options,
@@ -25,26 +30,40 @@ const Options = ({
   option: Option,
   listStyle,
   style,
-}) => (
-  <View role="radiogroup" aria-label={label} style={[styles.labelled, style]}>
-    {!hideLabel && <Text variant="label">{label}</Text>}
-    <View style={listStyle}>
-      {options.map((option) => (
-        <Option
-          key={option.value}
-          option={option}
-          role="radio"
-          label={option.name ?? option.label}
-          isSymbolic={Boolean(option.name)}
-          command={option.command}
-          disabled={option.disabled}
-          aria-checked={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+}) => {
+  const { t } = useLanguage();
+  const pickNext = () => {
+    const index = options.findIndex((option) => option.value === value);
+    const next = options[(index + 1) % options.length];
+    onChange(next.value);
+    announce(`${label}: ${next.name ?? next.label}`);
+  };
+  useCommand(
+    command,
+    command && pickNext,
+    command && `${t(command)}: ${t("controls.next")}`,
+  );
+
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.labelled, style]}>
+      {!hideLabel && <Text variant="label">{label}</Text>}
+      <View style={listStyle}>
+        {options.map((option) => (
+          <Option
+            key={option.value}
+            option={option}
+            role="radio"
+            label={option.name ?? option.label}
+            isSymbolic={Boolean(option.name)}
+            command={option.command}
+            aria-checked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const Segment = ({ option, ...props }) => {
   const { brand, border, tint } = useColours();

@@ -25,11 +25,12 @@ export const Menu = ({ label, title = label, items, ...props }) => {
         {...props}
       />
       {items.map(
-        ({ command, disabled, onPress }) =>
+        ({ command, label: name, disabled, onPress }) =>
           command && (
             <Shortcut
               key={command}
               command={command}
+              label={name}
               run={disabled ? undefined : onPress}
             />
           ),

@@ -6,8 +6,16 @@ import { IconButton } from "./Button.js";
 import { styles } from "./controls.style.js";
 import { Text } from "./Text.js";
 
-/** A whole number between `min` and `max`. */
-export const Stepper = ({ label, hideLabel, value, min, max, onChange }) => {
+/** A whole number between `min` and `max`. `command` raises it, and `command.less` lowers it. */
+export const Stepper = ({
+  label,
+  command,
+  hideLabel,
+  value,
+  min,
+  max,
+  onChange,
+}) => {
   const { t } = useLanguage();
   const { border } = useColours();
 
@@ -24,6 +32,7 @@ export const Stepper = ({ label, hideLabel, value, min, max, onChange }) => {
       <View style={[styles.stepper, { borderColor: border }]}>
         <IconButton
           icon="minus"
+          command={`${command}.less`}
           label={t("controls.decrease", { label })}
           style={value <= min && styles.disabled}
           onPress={() => step(-1)}
@@ -31,6 +40,7 @@ export const Stepper = ({ label, hideLabel, value, min, max, onChange }) => {
         <Text style={styles.stepperValue}>{value}</Text>
         <IconButton
           icon="plus"
+          command={command}
           label={t("controls.increase", { label })}
           style={value >= max && styles.disabled}
           onPress={() => step(1)}

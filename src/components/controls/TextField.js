@@ -2,6 +2,7 @@ import { TextInput, View } from "react-native";
 import { withoutPasting } from "../../device/pasting";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { useColours } from "../../theme.js";
+import { markUsed, useRow } from "../shortcuts/rows.js";
 import { styles } from "./controls.style.js";
 import { Notice } from "./Notice.js";
 import { Text } from "./Text.js";
@@ -14,10 +15,12 @@ export const TextField = ({
   isInvalid = Boolean(error),
   style,
   inputStyle,
+  onFocus,
   ...props
 }) => {
   const colours = useColours();
   const { isRestricted } = useRestrictions();
+  const row = useRow();
   const look = {
     color: colours.text,
     borderColor: isInvalid ? colours.error : colours.border,
@@ -43,6 +46,10 @@ export const TextField = ({
         placeholderTextColor={colours.muted}
         keyboardAppearance={colours.isDark ? "dark" : "light"}
         style={[styles.input, look, inputStyle]}
+        onFocus={(event) => {
+          markUsed(row);
+          onFocus?.(event);
+        }}
         {...props}
         {...(isRestricted && withoutPasting(props))}
       />

@@ -1,17 +1,19 @@
 import { Platform, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 import { useColours } from "../../theme.js";
+import { markUsed } from "../shortcuts/rows.js";
 import { useCommand } from "../shortcuts/useCommand.js";
 import { styles } from "./controls.style.js";
 
 /**
  * The base of every control: named, 44 pt, and pressed by touch or keyboard.
  * The name must contain the visible text, for voice control, unless what it
- * shows `isSymbolic`, such as maths.
+ * shows `isSymbolic`, such as maths. `actionName` is its name in the help sheet.
  */
 export const Touchable = ({
   label,
   command,
+  actionName = label,
   role = "button",
   isSymbolic,
   disabled,
@@ -21,7 +23,11 @@ export const Touchable = ({
   ...props
 }) => {
   const colours = useColours();
-  useCommand(command, disabled ? undefined : onPress, label);
+  const press = () => {
+    markUsed(row);
+    onPress();
+  };
+  const row = useCommand(command, disabled ? undefined : press, actionName);
 
   // A browser is told that symbols are a picture, whose name the control takes.
   const isPicture = isSymbolic && Platform.OS === "web";
@@ -30,7 +36,7 @@ export const Touchable = ({
   const pressOnSpace = (event) => {
     if (event.key !== " " || role === "button" || disabled) return;
     event.preventDefault();
-    onPress();
+    press();
   };
 
   return (
@@ -38,7 +44,8 @@ export const Touchable = ({
       role={role}
       aria-label={isPicture ? undefined : label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
+      onFocus={() => markUsed(row)}
       onKeyDown={pressOnSpace}
       rippleColor={`${colours.text}29`}
       style={[styles.target, disabled && styles.disabled, style]}

@@ -1,5 +1,6 @@
 export { Button, IconButton } from "./Button.js";
 export { Choice, RadioList } from "./Choice.js";
+export { Copyable } from "./Copyable.js";
 export { Dialog, useCloseFirst } from "./Dialog.js";
 export { Icon } from "./Icon.js";
 export { Row, Scroller, Stack } from "./Layout.js";

@@ -8,7 +8,7 @@ import {
   Touchable,
   useCloseFirst,
 } from "../controls/index.js";
-import { availableActions } from "../shortcuts/scopes.js";
+import { availableActions, keyedActions } from "../shortcuts/scopes.js";
 import { SHORTCUTS } from "../shortcuts/table.js";
 import { styles } from "./frame.style.js";
 
@@ -23,11 +23,14 @@ const nameKey = (key, t) => {
 
 const listActions = (t) => {
   const byName = new Map();
-  for (const { command, label, run } of availableActions()) {
+  const keyed = keyedActions();
+  for (const action of [...keyed, ...availableActions()]) {
+    const { command, label, run } = action;
     const name = label ?? (command && t(command));
-    const keys = SHORTCUTS[command]?.map((key) => nameKey(key, t));
-    if (name && (keys || !byName.has(name)))
-      byName.set(name, { name, keys, run });
+    const keys = keyed.includes(action)
+      ? SHORTCUTS[command].map((key) => nameKey(key, t))
+      : undefined;
+    if (name && !byName.has(name)) byName.set(name, { name, keys, run });
   }
   return [...byName.values()];
 };

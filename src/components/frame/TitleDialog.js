@@ -37,7 +37,7 @@ export const TitleDialog = ({
         onChangeText={setTitle}
         onSubmitEditing={save}
       />
-      <Button primary label={t("frame.save")} onPress={save} />
+      <Button primary command="frame.save" onPress={save} />
     </Dialog>
   );
 };

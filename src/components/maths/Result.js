@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { Expr } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
-import { Notice, Text, Touchable, useCopy } from "../controls/index.js";
+import { Copyable, Notice, Text } from "../controls/index.js";
 import { formsOf } from "./formsOf.js";
 import { Maths } from "./Maths.js";
 import { styles } from "./Result.style.js";
@@ -15,7 +15,6 @@ import { useMaths } from "./useMaths.js";
 export const Result = ({ label, name, outcome, angle, size = 24 }) => {
   const { t } = useLanguage();
   const maths = useMaths(angle);
-  const copy = useCopy();
   const { exact, prefersDecimal, decimalOnly, approximately } = outcome ?? {};
   const forms = useMemo(
     () =>
@@ -44,14 +43,12 @@ export const Result = ({ label, name, outcome, angle, size = 24 }) => {
     ),
   );
   return (
-    <Touchable
+    <Copyable
       label={[label, letter && maths.speak(letter), spoken.join(", ")]
         .filter(Boolean)
         .join(" ")}
-      isSymbolic
-      accessibilityHint={t("maths.copy")}
       style={styles.result}
-      onPress={() => copy(maths.print(forms[0].expr))}
+      getText={() => maths.print(forms[0].expr)}
     >
       {Boolean(label) && <Text style={styles.label}>{label}</Text>}
       {letter && <Maths expr={letter} size={size} bold isSilent />}
@@ -65,6 +62,6 @@ export const Result = ({ label, name, outcome, angle, size = 24 }) => {
           isSilent
         />
       ))}
-    </Touchable>
+    </Copyable>
   );
 };

@@ -1,3 +1,4 @@
+import { greatest, group } from "d3-array";
 import { createContext } from "react";
 import { SHORTCUTS } from "./table.js";
 
@@ -12,36 +13,47 @@ export const dialogScopes = new Set();
 
 const activeScope = () => [...dialogScopes].at(-1) ?? appScope;
 
-/** The `{ command, label, run }` of everything that can be pressed on the screen. */
+/** The `{ command, label, run, row }` of everything that can be pressed on the screen. */
 export const availableActions = (scope = appScope) =>
   [...scope.actions].map(({ current }) => current).filter(({ run }) => run);
 
+/** The one action that each command's key runs. */
+export const keyedActions = (scope) =>
+  [...group(availableActions(scope), ({ command }) => command)]
+    .filter(([command]) => SHORTCUTS[command])
+    .map(([, actions]) => greatest(actions, ({ row }) => row.usedAt));
+
 export const runCommand = (wanted) =>
-  availableActions()
+  keyedActions()
     .find(({ command }) => command === wanted)
     ?.run();
 
 const runShortcut = (key) => {
-  const actions = availableActions(activeScope());
-  // A capital falls back to its small letter, for Caps Lock.
-  const bound = [key, key.toLowerCase()].flatMap((typed) =>
-    actions.filter(({ command }) => SHORTCUTS[command]?.includes(typed)),
+  const bound = keyedActions(activeScope()).filter(({ command }) =>
+    SHORTCUTS[command].includes(key),
   );
   // Escape ends everything that it can: sound and the key pad alike.
   for (const { run } of key === "Escape" ? bound : bound.slice(0, 1)) run();
   return bound.length > 0;
 };
 
+// With Caps Lock on, D must still describe and not delete.
+const withoutCapsLock = ({ key, hasCapsLock, hasShift }) => {
+  if (!hasCapsLock || key.length > 1) return key;
+  return hasShift ? key.toUpperCase() : key.toLowerCase();
+};
+
 /** Returns whether the press was used. `field` is the focused field, if any. */
-export const handleKey = ({ key, hasControl, hasAlt, hasAltGr, field }) => {
+export const handleKey = (press) => {
+  const { key, hasControl, hasAlt, hasAltGr, field } = press;
   const { onType } = activeScope();
   const isCharacter = key.length === 1;
   if (hasControl) return runShortcut(`Ctrl+${key.toLowerCase()}`);
-  if (hasAlt) return isCharacter && runShortcut(key);
+  if (hasAlt) return isCharacter && runShortcut(withoutCapsLock(press));
   if (key === "F1") return runShortcut(key);
   if (key === "Escape" && !dialogScopes.size) field?.blur();
   if (field && key !== "Escape") return false;
   const types = (isCharacter && key !== " ") || key === "Dead";
   if (types && onType) return Boolean(onType(key));
-  return !hasAltGr && runShortcut(key);
+  return !hasAltGr && runShortcut(withoutCapsLock(press));
 };

@@ -1,11 +1,39 @@
+import { markUsed } from "./rows.js";
 import { createScope, dialogScopes, handleKey } from "./scopes.js";
 
-test("Escape runs every command that has it, once", () => {
+/** Each control is `[command, name]`. Returns their rows, and the names of those that ran. */
+const onScreen = (...controls) => {
   const scope = createScope();
   dialogScopes.add(scope);
-  const run = jest.fn();
-  for (const command of ["audio.stop", "field.hide"])
-    scope.actions.add({ current: { command, run: () => run(command) } });
+  const ran = [];
+  const rows = controls.map(([command, name = command]) => {
+    const row = { usedAt: 0 };
+    scope.actions.add({ current: { command, row, run: () => ran.push(name) } });
+    return row;
+  });
+  return { rows, ran };
+};
+
+test("Escape runs every command that has it, once", () => {
+  const { ran } = onScreen(["audio.stop"], ["field.hide"], ["audio.stop"]);
   expect(handleKey({ key: "Escape" })).toBe(true);
-  expect(run.mock.calls).toEqual([["audio.stop"], ["field.hide"]]);
+  expect(ran).toEqual(["audio.stop", "field.hide"]);
+});
+
+test("a repeated button's key goes to the first row, then to the one used last", () => {
+  const { rows, ran } = onScreen(
+    ...["f", "g", "h"].map((name) => ["graph.delete", name]),
+  );
+  handleKey({ key: "D" });
+  markUsed(rows[2]);
+  markUsed(rows[1]);
+  handleKey({ key: "D" });
+  expect(ran).toEqual(["f", "g"]);
+});
+
+test("Caps Lock changes no shortcut", () => {
+  const { ran } = onScreen(["audio.describe"], ["graph.delete"]);
+  handleKey({ key: "D", hasCapsLock: true });
+  handleKey({ key: "d", hasCapsLock: true, hasShift: true });
+  expect(ran).toEqual(["audio.describe", "graph.delete"]);
 });

@@ -1,6 +1,6 @@
 /**
  * Every command's keys; a command is also the string key of its name. A key
- * works alone outside a field, and with Alt inside one.
+ * works alone outside a field, and with Alt inside one. A capital is with Shift.
  */
 export const SHORTCUTS = {
   "frame.shortcuts": ["?", "F1"],
@@ -11,6 +11,9 @@ export const SHORTCUTS = {
   "frame.more": ["z"],
   "frame.retry": ["w"],
   "frame.continueHere": ["W"],
+  "controls.close": ["Z"],
+  "controls.copy": ["K"],
+  "field.hide": ["Escape"],
 
   "tabs.home": ["1"],
   "tabs.saved": ["2"],
@@ -18,6 +21,10 @@ export const SHORTCUTS = {
   "tabs.settings": ["4"],
 
   "welcome.continue": ["c"],
+  "settings.language": ["l"],
+  "settings.package": ["p"],
+  "settings.theme": ["t"],
+  "settings.sync": ["s"],
 
   "tools.calculator": ["c"],
   "tools.graph": ["g"],
@@ -30,11 +37,16 @@ export const SHORTCUTS = {
   "tools.algebra": ["a"],
   "tools.formulas": ["f"],
 
+  "saved.options": ["o"],
+  "saved.rename": ["r"],
+  "saved.duplicate": ["p"],
+  "saved.delete": ["D"],
   "saved.saveAndOpen": ["s"],
   "saved.discardAndOpen": ["d"],
   "controls.cancel": ["c"],
-  "controls.close": ["x"],
 
+  "assessment.profile": ["r"],
+  "assessment.derivatives": ["d"],
   "assessment.newProfile": ["n"],
   "assessment.deleteProfile": ["D"],
   "assessment.start": ["s"],
@@ -44,8 +56,6 @@ export const SHORTCUTS = {
   "assessment.endWithoutCode": ["C"],
   "assessment.log.earlier": ["l"],
   "assessment.guide.title": ["i"],
-
-  "field.hide": ["Escape"],
 
   "wireframe.turnLeft": ["ArrowLeft"],
   "wireframe.turnRight": ["ArrowRight"],
@@ -60,6 +70,12 @@ export const SHORTCUTS = {
   "calculator.answer": ["a"],
   "calculator.clearRoll": ["H"],
   "calculator.deleteLine": ["D"],
+  "calculator.forms.expression": ["1"],
+  "calculator.forms.exact": ["2"],
+  "calculator.forms.mixed": ["3"],
+  "calculator.forms.decimal": ["4"],
+  "calculator.digits": ["n"],
+  "calculator.alwaysMixed": ["m"],
 
   "graph.zoomIn": ["+", "="],
   "graph.zoomOut": ["-"],
@@ -81,6 +97,15 @@ export const SHORTCUTS = {
   "graph.tableEarlier": ["<"],
   "graph.tableLater": [">"],
   "graph.fullWidth": ["v"],
+  "graph.draw": ["V"],
+  "graph.options": ["o"],
+  "graph.showD1.draw": ["F"],
+  "graph.showD2.draw": ["S"],
+  "graph.investigate": ["i"],
+  "graph.delete": ["D"],
+  "graph.increase": ["m"],
+  "graph.decrease": ["M"],
+  "graph.sliderSettings": ["t"],
 
   "audio.play": ["h"],
   "audio.stop": ["s", "Escape"],
@@ -97,8 +122,16 @@ export const SHORTCUTS = {
   "audio.faster": ["."],
   "audio.explore": ["e"],
   "audio.learn": ["E"],
+  "audio.curve": ["C"],
+  "audio.showAll": ["L"],
+  "audio.go": ["G"],
+  "audio.volume": ["9"],
+  "audio.volume.less": ["8"],
+  "audio.linear": ["B"],
 
   "equations.add": ["a"],
+  "equations.remove": ["D"],
+  "equations.angle": ["R"],
   "equations.angles.rad": ["r"],
   "equations.angles.deg": ["d"],
   "algebra.expand": ["1"],
@@ -115,6 +148,16 @@ export const SHORTCUTS = {
   "statistics.nextColumn": ["ArrowRight"],
   "statistics.previousRow": ["ArrowUp"],
   "statistics.nextRow": ["ArrowDown"],
+  "statistics.removeRow": ["D"],
+  "statistics.editColumn": ["e"],
+  "statistics.removeColumn": ["R"],
+  "statistics.chart": ["c"],
+  "statistics.column": ["l"],
+  "statistics.yColumn": ["y"],
+  "statistics.go": ["g"],
+  "statistics.import": ["I"],
+  "statistics.showMore": ["m"],
+  "statistics.done": ["d"],
 
   "matrices.operations.rows": ["1"],
   "matrices.operations.determinant": ["2"],
@@ -125,6 +168,12 @@ export const SHORTCUTS = {
   "matrices.kinds.swap": ["s"],
   "matrices.kinds.scale": ["c"],
   "matrices.kinds.add": ["m"],
+  "matrices.rows": ["r"],
+  "matrices.rows.less": ["R"],
+  "matrices.cols": ["l"],
+  "matrices.cols.less": ["L"],
+  "matrices.stepRows.row": ["f"],
+  "matrices.stepRows.other": ["g"],
   "matrices.apply": ["a"],
   "matrices.undo": ["o"],
 
@@ -132,8 +181,12 @@ export const SHORTCUTS = {
   "solids.topics.section": ["2"],
   "solids.topics.net": ["3"],
   "solids.topics.revolution": ["4"],
+  "solids.tapAction": ["t"],
   "solids.clear": ["C"],
+  "solids.solid": ["s"],
+
   "formulas.allShapes": ["a"],
+  "formulas.notation": ["n"],
 
   "economics.topics.budget": ["1"],
   "economics.topics.market": ["2"],
@@ -146,6 +199,12 @@ export const SHORTCUTS = {
   "counting.copyAcross": ["c"],
   "counting.clear": ["C"],
   "counting.back": ["ArrowLeft"],
+  "counting.open": ["ArrowRight"],
+  "counting.remove": ["D"],
+  "counting.page": [">"],
+  "counting.page.less": ["<"],
+  "counting.sets": ["s"],
+  "counting.given": ["g"],
   "counting.treeMenu": ["t"],
   "counting.showFault": ["f"],
 };

@@ -4,16 +4,17 @@ import { SHORTCUTS } from "./table.js";
 
 const COMMANDS = Object.keys(SHORTCUTS);
 
-// The areas whose buttons are on the screen together.
+// The areas and commands whose buttons are on the screen together.
+const EVERYWHERE = ["frame", "field", "controls.close", "controls.copy"];
 const SCREENS = [
   ["tabs", "tools"],
   ["tabs", "assessment"],
-  ["welcome"],
-  ["saved", "controls"],
+  ["tabs", "settings", "welcome"],
+  ["tabs", "saved", "controls"],
   ["calculator"],
-  ["graph", "audio"],
+  ["graph", "audio", "equations.angle"],
   ["equations"],
-  ["statistics", "audio"],
+  ["statistics", "audio.play", "audio.stop"],
   ["matrices"],
   ["solids", "wireframe"],
   ["economics", "audio"],
@@ -34,14 +35,17 @@ test("every command in the code has a key", () => {
 
 test("every command in the table has a name", () => {
   const t = translator("en");
-  expect(COMMANDS.filter((command) => t(command) === command)).toEqual([]);
+  const named = COMMANDS.map((command) => command.replace(/\.less$/, ""));
+  expect(named.filter((command) => t(command) === command)).toEqual([]);
 });
 
 test.each(SCREENS.map((areas) => [areas]))(
   "no key does two things in %s",
   (areas) => {
     const keys = COMMANDS.filter((command) =>
-      ["frame", ...areas].includes(command.split(".")[0]),
+      [...EVERYWHERE, ...areas].some((area) =>
+        `${command}.`.startsWith(`${area}.`),
+      ),
     ).flatMap((command) => SHORTCUTS[command]);
     // Escape closes the key pad, or else stops the sound.
     const repeated = keys.filter(

@@ -1,22 +1,27 @@
 import { useContext, useEffect, useRef } from "react";
+import { useRow } from "./rows.js";
 import { ScopeContext } from "./scopes.js";
 
 /**
  * Lets the keyboard run `run` while the caller is mounted: by the command's key
  * in the table, and by name from the help sheet. Without `run` it is off.
+ * Returns the caller's row.
  */
 export const useCommand = (command, run, label) => {
   const scope = useContext(ScopeContext);
+  const row = useRow();
   const action = useRef({});
 
   useEffect(() => {
-    action.current = { command, run, label };
+    action.current = { command, run, label, row };
   });
 
   useEffect(() => {
     scope.actions.add(action);
     return () => scope.actions.delete(action);
   }, [scope]);
+
+  return row;
 };
 
 /** useCommand for each item of a list. */

@@ -1,7 +1,7 @@
 import { Expr } from "../../engine/index.js";
 import { intervalParts, speakInterval } from "../../language/intervals.js";
 import { useLanguage } from "../../language/useLanguage.js";
-import { Row, Text, Touchable, useCopy } from "../controls/index.js";
+import { Copyable, Row, Text } from "../controls/index.js";
 import { Maths } from "../maths/Maths.js";
 import { useMaths } from "../maths/useMaths.js";
 import { styles } from "./solutions.style.js";
@@ -12,17 +12,12 @@ const isText = (part) => typeof part === "string";
 export const Interval = ({ name, interval, angle }) => {
   const { t } = useLanguage();
   const { print, speak } = useMaths(angle);
-  const copy = useCopy();
   const parts = intervalParts(Expr.variable(name), interval);
 
   return (
-    <Touchable
+    <Copyable
       label={speakInterval(name, interval, speak, t)}
-      isSymbolic
-      accessibilityHint={t("maths.copy")}
-      onPress={() =>
-        copy(parts.map((it) => (isText(it) ? it : print(it))).join(" "))
-      }
+      getText={() => parts.map((it) => (isText(it) ? it : print(it))).join(" ")}
     >
       <Row>
         {parts.map((part, i) =>
@@ -35,6 +30,6 @@ export const Interval = ({ name, interval, angle }) => {
           ),
         )}
       </Row>
-    </Touchable>
+    </Copyable>
   );
 };

@@ -67,6 +67,8 @@ export const controls = {
   decrease: "Decrease {{label}}",
   increase: "Increase {{label}}",
   message: "Message",
+  next: "next",
+  copy: "Copy",
   copied: "Copied",
   notCopied: "Could not copy",
   canUndo: "{{text}}. Undo is available.",
@@ -82,7 +84,7 @@ export const frame = {
   startedAfresh: "Started afresh",
   shortcuts: "Keyboard shortcuts",
   shortcutsHint:
-    "Inside a field, hold Alt with the key or press Escape first. Tab moves between controls.",
+    "Inside a field, hold Alt with the key or press Escape first. Tab moves between controls. A key for a row, such as Delete, acts on the row that you were last in.",
   findButton: "Find a button by name, then press Enter",
   noSuchButton: "No button on this screen has that name.",
   or: "or",

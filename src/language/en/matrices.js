@@ -17,6 +17,7 @@ export const matrices = {
   columns_other: "Columns {{from}} to {{to}}",
 
   rowOperation: "Next step",
+  stepRows: { row: "Row to change", other: "Other row" },
   kinds: { swap: "Swap", scale: "Scale", add: "Add multiple" },
   fields: {
     swap: { row: "Swap row", other: "With row" },

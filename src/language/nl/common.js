@@ -67,6 +67,8 @@ export const controls = {
   decrease: "{{label}} verlagen",
   increase: "{{label}} verhogen",
   message: "Melding",
+  next: "volgende",
+  copy: "Kopiëren",
   copied: "Gekopieerd",
   notCopied: "Kopiëren is niet gelukt",
   canUndo: "{{text}}. Je kunt dit ongedaan maken.",
@@ -82,7 +84,7 @@ export const frame = {
   startedAfresh: "Opnieuw begonnen",
   shortcuts: "Sneltoetsen",
   shortcutsHint:
-    "Houd in een invoerveld Alt ingedrukt, of druk eerst op Escape. Met Tab ga je naar het volgende onderdeel.",
+    "Houd in een invoerveld Alt ingedrukt, of druk eerst op Escape. Met Tab ga je naar het volgende onderdeel. Een toets voor een rij, zoals Verwijderen, werkt op de rij waar je het laatst was.",
   findButton: "Zoek een knop op naam en druk op Enter",
   noSuchButton: "Geen knop op dit scherm heeft die naam.",
   or: "of",

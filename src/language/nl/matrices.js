@@ -17,6 +17,7 @@ export const matrices = {
   columns_other: "Kolommen {{from}} tot en met {{to}}",
 
   rowOperation: "Volgende stap",
+  stepRows: { row: "Rij die verandert", other: "Andere rij" },
   kinds: {
     swap: "Verwisselen",
     scale: "Vermenigvuldigen",

@@ -54,6 +54,7 @@ export const ProfileEditor = ({ profiles }) => {
           />
         ))}
         <Toggle
+          command="assessment.derivatives"
           label={t("assessment.derivatives")}
           value={profile.derivativesAllowed}
           onChange={(derivativesAllowed) => change({ derivativesAllowed })}
@@ -92,6 +93,7 @@ const ProfilePicker = ({ profiles }) => {
       {hasSeveral && (
         <Choice
           hideLabel
+          command="assessment.profile"
           label={t("assessment.profile")}
           value={chosen.id}
           options={options}

@@ -8,6 +8,7 @@ import {
   useNotify,
 } from "../../components/controls/index.js";
 import { TitleDialog } from "../../components/frame/TitleDialog.js";
+import { KeyRow } from "../../components/shortcuts/rows.js";
 import { formatMoment } from "../../language/dates.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import {
@@ -64,40 +65,55 @@ export const DocumentRow = memo(function DocumentRow({ document }) {
     ["saved.rename", "pencil-outline", () => setDialog("rename")],
     ["saved.duplicate", "content-copy", orTell(duplicate)],
     ["saved.delete", "delete-outline", orTell(remove)],
-  ].map(([key, icon, onPress]) => ({ label: t(key), icon, onPress }));
+  ].map(([command, icon, onPress]) => ({
+    command,
+    label: t(command),
+    icon,
+    onPress,
+  }));
 
   return (
-    <ListRow
-      title={title}
-      detail={formatMoment(document.updatedAt)}
-      onPress={orTell(askOrOpen, "frame.notRead")}
-    >
-      <Menu label={t("saved.options", { title })} title={title} items={items} />
-      {dialog === "rename" && (
-        <TitleDialog
-          heading={t("saved.rename")}
-          initialTitle={title}
-          onSave={(changed) => renameDocument(document, changed)}
-          onClose={close}
+    <KeyRow>
+      <ListRow
+        title={title}
+        detail={formatMoment(document.updatedAt)}
+        onPress={orTell(askOrOpen, "frame.notRead")}
+      >
+        <Menu
+          command="saved.options"
+          label={t("saved.options", { title })}
+          title={title}
+          items={items}
         />
-      )}
-      {dialog === "unsaved" && (
-        <Dialog title={t("saved.unsaved")} onClose={close}>
-          <Text>
-            {t("saved.unsavedQuestion", { tool: t(`tools.${toolId}`), title })}
-          </Text>
-          <Button
-            primary
-            command="saved.saveAndOpen"
-            onPress={orTell(saveAndOpen)}
+        {dialog === "rename" && (
+          <TitleDialog
+            heading={t("saved.rename")}
+            initialTitle={title}
+            onSave={(changed) => renameDocument(document, changed)}
+            onClose={close}
           />
-          <Button
-            command="saved.discardAndOpen"
-            onPress={orTell(open, "frame.notRead")}
-          />
-          <Button command="controls.cancel" onPress={close} />
-        </Dialog>
-      )}
-    </ListRow>
+        )}
+        {dialog === "unsaved" && (
+          <Dialog title={t("saved.unsaved")} onClose={close}>
+            <Text>
+              {t("saved.unsavedQuestion", {
+                tool: t(`tools.${toolId}`),
+                title,
+              })}
+            </Text>
+            <Button
+              primary
+              command="saved.saveAndOpen"
+              onPress={orTell(saveAndOpen)}
+            />
+            <Button
+              command="saved.discardAndOpen"
+              onPress={orTell(open, "frame.notRead")}
+            />
+            <Button command="controls.cancel" onPress={close} />
+          </Dialog>
+        )}
+      </ListRow>
+    </KeyRow>
   );
 });

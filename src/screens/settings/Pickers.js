@@ -18,6 +18,7 @@ export const LanguagePicker = () => {
 
   return (
     <Choice
+      command="settings.language"
       label={t("settings.language")}
       options={named(LANGUAGES, (code) => t(`settings.languages.${code}`))}
       {...useSetting("language")}
@@ -30,6 +31,7 @@ export const ThemePicker = () => {
 
   return (
     <RadioList
+      command="settings.theme"
       label={t("settings.theme")}
       options={named(THEMES, (theme) => t(`settings.themes.${theme}`))}
       {...useSetting("theme")}
@@ -47,6 +49,7 @@ export const PackagePicker = () => {
 
   return (
     <RadioList
+      command="settings.package"
       label={t("settings.package")}
       options={options}
       {...useSetting("packageId")}

@@ -28,6 +28,7 @@ export const Settings = () => {
         <PackagePicker />
         <ThemePicker />
         <SyncSwitch />
+        {/* eslint-disable-next-line no-restricted-syntax -- every screen binds its key */}
         <Button
           icon="keyboard-outline"
           label={t("frame.shortcuts")}
@@ -59,6 +60,7 @@ const SyncSwitch = () => {
 
   return (
     <Toggle
+      command="settings.sync"
       label={t("settings.sync")}
       detail={isAvailable ? undefined : t("settings.cloudNotAvailable")}
       value={syncEnabled}

@@ -8,10 +8,8 @@ import {
 import { MathField } from "../../components/field/MathField.js";
 import { useSpokenAfterPause } from "../../components/field/useSpokenAfterPause.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
-import {
-  AngleChoice,
-  usesAngles,
-} from "../../components/solutions/AngleChoice.js";
+import { AngleChoice } from "../../components/solutions/AngleChoice.js";
+import { usesAngles } from "../../components/solutions/angles.js";
 import { Pending } from "../../components/maths/Pending.js";
 import { Result } from "../../components/maths/Result.js";
 import { useMaths } from "../../components/maths/useMaths.js";

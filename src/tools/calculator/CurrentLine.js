@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
-import { Touchable, useCopy } from "../../components/controls/index.js";
+import { Copyable } from "../../components/controls/index.js";
 import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathInput } from "../../components/field/MathInput.js";
 import { useSpokenAfterPause } from "../../components/field/useSpokenAfterPause.js";
@@ -58,7 +58,6 @@ export const CurrentLine = ({ inputRef, text, line, actions, ...view }) => {
 
 const Preview = ({ line, angle, isMixed, onOpen }) => {
   const { t } = useLanguage();
-  const copy = useCopy();
   const maths = useMaths(angle);
   const speech = useSpeech(angle);
   const form = shownForm({ ...line, isMixed });
@@ -76,15 +75,13 @@ const Preview = ({ line, angle, isMixed, onOpen }) => {
       >
         <Glance expr={line.expression} angle={angle} size={17} />
       </View>
-      <Touchable
-        isSymbolic
+      <Copyable
         label={t("calculator.result", { result })}
-        accessibilityHint={t("maths.copy")}
         style={styles.result}
-        onPress={() => copy(maths.print(form.expr))}
+        getText={() => maths.print(form.expr)}
       >
         <Glance {...form} angle={angle} size={24} isResult />
-      </Touchable>
+      </Copyable>
     </Line>
   );
 };

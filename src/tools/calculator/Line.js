@@ -14,6 +14,7 @@ export const Line = ({ name, onOpen, style, children }) => {
   return (
     <View style={[styles.line, style]}>
       <View style={styles.parts}>{children}</View>
+      {/* eslint-disable-next-line no-restricted-syntax -- calculator.details opens the newest line */}
       <IconButton
         icon="dots-vertical"
         label={t("calculator.moreAbout", { line: name })}

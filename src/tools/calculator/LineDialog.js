@@ -50,6 +50,7 @@ export const LineDialog = ({ line, angle, isMixed, onMixed, actions }) => {
 
       {exact && (
         <Choice
+          command="calculator.digits"
           label={t("calculator.digits")}
           value={digits}
           options={DIGIT_CHOICES.map((value) => ({ value, label: `${value}` }))}
@@ -60,6 +61,7 @@ export const LineDialog = ({ line, angle, isMixed, onMixed, actions }) => {
       {exact && !decimal && <Notice>{t("calculator.uncertainDigits")}</Notice>}
       {mixed && (
         <Toggle
+          command="calculator.alwaysMixed"
           label={t("calculator.alwaysMixed")}
           value={isMixed}
           onChange={onMixed}
@@ -87,6 +89,7 @@ const Form = ({ name, expr, prefix, angle, onCopy }) => {
   return (
     <Touchable
       isSymbolic
+      command={`calculator.forms.${name}`}
       label={t("calculator.copyForm", { label, maths: speak(expr, prefix) })}
       style={styles.form}
       onPress={() => onCopy(expr)}

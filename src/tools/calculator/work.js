@@ -1,10 +1,11 @@
 import * as v from "valibot";
+import { ANGLES } from "../../components/solutions/angles.js";
 import { isExpr } from "../../engine/index.js";
 import { rollSchema } from "./roll.js";
 
 export const schema = v.object({
   text: v.string(),
-  angle: v.picklist(["deg", "rad"]),
+  angle: v.picklist(ANGLES),
   /** The long values that `text` names. */
   values: v.record(v.string(), v.custom(isExpr)),
   /** Null until the user chooses a form for this line. */

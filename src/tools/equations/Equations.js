@@ -1,24 +1,20 @@
 import { memo, useDeferredValue, useMemo, useRef, useState } from "react";
-import { View } from "react-native";
 import {
   Button,
-  IconButton,
   Row,
   Stack,
   Text,
   useNotify,
 } from "../../components/controls/index.js";
-import { MathField } from "../../components/field/MathField.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
-import {
-  AngleChoice,
-  usesAngles,
-} from "../../components/solutions/AngleChoice.js";
+import { AngleChoice } from "../../components/solutions/AngleChoice.js";
+import { usesAngles } from "../../components/solutions/angles.js";
 import { Pending } from "../../components/maths/Pending.js";
 import { Result } from "../../components/maths/Result.js";
+import { useSteady } from "../../components/useSteady.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { Answer } from "./Answer.js";
-import { styles } from "./Equations.style.js";
+import { EquationRow } from "./EquationRow.js";
 import { solveLines } from "./solveLines.js";
 import { initialWork, MOST_EQUATIONS, schema } from "./work.js";
 
@@ -41,19 +37,13 @@ const Body = ({ work, setWork }) => {
   const settled = useDeferredValue(work);
   const answer = useMemo(() => solveLines(settled), [settled]);
   const isPending = settled !== work;
-  const isSystem = equations.length > 1;
 
-  const change = (line, text) =>
-    setWork((now) => ({
-      equations: now.equations.map((old, i) => (i === line ? text : old)),
-    }));
-
-  const add = () => {
+  const add = useSteady(() => {
     setAddedLine(equations.length);
     setWork({ equations: [...equations, ""] });
-  };
+  });
 
-  const remove = (line) => {
+  const remove = useSteady((line) => {
     setAddedLine(undefined);
     setWork({ equations: equations.filter((_, i) => i !== line) });
     // Undoing keeps what was typed since, unless new lines have taken the room.
@@ -65,39 +55,22 @@ const Body = ({ work, setWork }) => {
     });
     if (equations[line].trim())
       notify(t("equations.removed"), { undo: () => setWork(restore) });
-  };
+  });
 
   return (
     <>
       <Stack>
         {equations.map((text, line) => (
-          <View key={line} style={styles.line}>
-            <MathField
-              ref={(field) => void (fields.current[line] = field)}
-              label={t("equations.equation", { number: line + 1 })}
-              hideLabel
-              placeholder={isSystem ? undefined : t("equations.example")}
-              keys="formula"
-              autoFocus={line === addedLine}
-              style={styles.field}
-              value={text}
-              failure={line === answer.line ? answer.failure : undefined}
-              isPending={isPending}
-              onChange={(typed) => change(line, typed)}
-              onSubmit={
-                line + 1 < equations.length
-                  ? () => fields.current[line + 1].focus()
-                  : undefined
-              }
-            />
-            {isSystem && (
-              <IconButton
-                icon="close"
-                label={t("equations.remove", { number: line + 1 })}
-                onPress={() => remove(line)}
-              />
-            )}
-          </View>
+          <EquationRow
+            key={line}
+            {...{ line, text, fields }}
+            count={equations.length}
+            isNew={line === addedLine}
+            failure={line === answer.line ? answer.failure : undefined}
+            isPending={line === answer.line && isPending}
+            setWork={setWork}
+            onRemove={remove}
+          />
         ))}
         <Row>
           {equations.length < MOST_EQUATIONS && (

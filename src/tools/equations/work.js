@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { ANGLES } from "../../components/solutions/AngleChoice.js";
+import { ANGLES } from "../../components/solutions/angles.js";
 
 export const MOST_EQUATIONS = 4;
 

@@ -34,6 +34,7 @@ export const Sheet = ({ shape, notation, onNotation, onClose }) => {
       <LetteredFigure shape={shape} />
       <Choice
         hideLabel
+        command="formulas.notation"
         label={t("formulas.notation")}
         value={notation}
         options={NOTATIONS.map((value) => ({

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { AudioMarker } from "../../components/audioGraph/index.js";
 import { IconButton, Text } from "../../components/controls/index.js";
 import { Shortcut } from "../../components/shortcuts/useCommand.js";
-import { usesAngles } from "../../components/solutions/AngleChoice.js";
+import { usesAngles } from "../../components/solutions/angles.js";
 import {
   endMarks,
   pointMarks,

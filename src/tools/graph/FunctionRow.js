@@ -8,6 +8,7 @@ import {
 } from "../../components/controls/index.js";
 import { MathField } from "../../components/field/MathField.js";
 import { LineSample } from "../../components/plot/LineSample.js";
+import { KeyRow } from "../../components/shortcuts/rows.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { styles } from "./Graph.style.js";
 import { useListItem } from "./useListItem.js";
@@ -35,6 +36,7 @@ export const FunctionRow = memo(function FunctionRow({
     setWork,
   });
   const derivativeItems = DERIVATIVE_SWITCHES.map((key) => ({
+    command: `graph.${key}.draw`,
     label: t(`graph.${key}.${entry[key] ? "hide" : "draw"}`),
     icon: "chart-line-variant",
     onPress: () => change({ [key]: !entry[key], visible: true }),
@@ -42,6 +44,7 @@ export const FunctionRow = memo(function FunctionRow({
   const items = [
     ...(allowDerivatives ? derivativeItems : []),
     {
+      command: "graph.investigate",
       label: t("graph.investigate"),
       icon: "magnify",
       disabled: !isCurve,
@@ -50,45 +53,58 @@ export const FunctionRow = memo(function FunctionRow({
         onInvestigate(entry.name);
       },
     },
-    { label: t("graph.delete"), icon: "delete-outline", onPress: remove },
+    {
+      command: "graph.delete",
+      label: t("graph.delete"),
+      icon: "delete-outline",
+      onPress: remove,
+    },
   ];
 
   return (
-    <View style={styles.line}>
-      <Touchable
-        role="switch"
-        label={t("graph.draw", { name })}
-        aria-checked={entry.visible}
-        style={styles.legend}
-        onPress={() => change({ visible: !entry.visible })}
-      >
-        <Icon
-          name={entry.visible ? "checkbox-marked" : "checkbox-blank-outline"}
-          size={20}
-          colour="muted"
+    <KeyRow>
+      <View style={styles.line}>
+        <Touchable
+          role="switch"
+          command="graph.draw"
+          label={t("graph.draw", { name })}
+          aria-checked={entry.visible}
+          style={styles.legend}
+          onPress={() => change({ visible: !entry.visible })}
+        >
+          <Icon
+            name={entry.visible ? "checkbox-marked" : "checkbox-blank-outline"}
+            size={20}
+            colour="muted"
+          />
+          <View style={styles.legendName}>
+            <Text variant="strong">{title}</Text>
+            <LineSample colour={entry.colour} dash={entry.dashStyle} />
+          </View>
+        </Touchable>
+        <MathField
+          autoFocus={isNew}
+          hideLabel
+          compact
+          label={title}
+          keys="function"
+          placeholder={index === 0 ? t("graph.example") : undefined}
+          value={entry.expr}
+          failure={
+            OWN_REASONS.includes(failure?.reason)
+              ? { message: t(`graph.errors.${failure.reason}`, failure) }
+              : failure
+          }
+          style={styles.grow}
+          onChange={(expr) => change({ expr })}
         />
-        <View style={styles.legendName}>
-          <Text variant="strong">{title}</Text>
-          <LineSample colour={entry.colour} dash={entry.dashStyle} />
-        </View>
-      </Touchable>
-      <MathField
-        autoFocus={isNew}
-        hideLabel
-        compact
-        label={title}
-        keys="formula"
-        placeholder={index === 0 ? t("graph.example") : undefined}
-        value={entry.expr}
-        failure={
-          OWN_REASONS.includes(failure?.reason)
-            ? { message: t(`graph.errors.${failure.reason}`, failure) }
-            : failure
-        }
-        style={styles.grow}
-        onChange={(expr) => change({ expr })}
-      />
-      <Menu label={t("graph.options", { name })} title={title} items={items} />
-    </View>
+        <Menu
+          command="graph.options"
+          label={t("graph.options", { name })}
+          title={title}
+          items={items}
+        />
+      </View>
+    </KeyRow>
   );
 });

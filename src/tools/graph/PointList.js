@@ -6,6 +6,7 @@ import {
   Text,
 } from "../../components/controls/index.js";
 import { Result } from "../../components/maths/Result.js";
+import { KeyRow } from "../../components/shortcuts/rows.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { styles } from "./Graph.style.js";
 import { NumberFields } from "./NumberFields.js";
@@ -61,32 +62,35 @@ const PointRow = ({ point, index, angle, setWork }) => {
   );
 
   return (
-    <View>
-      <View style={styles.point}>
-        <View style={styles.grow}>
-          <NumberFields
-            keys="formula"
-            texts={texts}
-            labelOf={labelOf}
-            failures={point}
-            onChange={change}
+    <KeyRow>
+      <View>
+        <View style={styles.point}>
+          <View style={styles.grow}>
+            <NumberFields
+              keys="function"
+              texts={texts}
+              labelOf={labelOf}
+              failures={point}
+              onChange={change}
+            />
+          </View>
+          <IconButton
+            icon="delete-outline"
+            command="graph.delete"
+            label={t("graph.deletePoint", { name })}
+            onPress={remove}
           />
         </View>
-        <IconButton
-          icon="delete-outline"
-          label={t("graph.deletePoint", { name })}
-          onPress={remove}
-        />
+        {worked.map((axis) => (
+          <Result
+            key={axis}
+            label={labelOf(axis)}
+            outcome={point[axis]}
+            angle={angle}
+            size={18}
+          />
+        ))}
       </View>
-      {worked.map((axis) => (
-        <Result
-          key={axis}
-          label={labelOf(axis)}
-          outcome={point[axis]}
-          angle={angle}
-          size={18}
-        />
-      ))}
-    </View>
+    </KeyRow>
   );
 };

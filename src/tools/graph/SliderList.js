@@ -3,6 +3,7 @@ import { memo, useState } from "react";
 import { View } from "react-native";
 import { IconButton, Stack, Text } from "../../components/controls/index.js";
 import { useMaths } from "../../components/maths/useMaths.js";
+import { KeyRow } from "../../components/shortcuts/rows.js";
 import { announce } from "../../device/announce";
 import { Expr } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
@@ -22,18 +23,25 @@ import { useHeldSlider, useThumb } from "./thumb.js";
 import { withItem } from "./work.js";
 
 const ALL_DIGITS = 20;
+const KEY_STEPS = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  PageDown: -10,
+  PageUp: 10,
+  Home: -MAX_STEPS,
+  End: MAX_STEPS,
+};
 
 export const SliderList = ({ graph: { sliders, rows }, setWork }) => {
   const showsValues = rows.some(
     ({ value, derivatives, failure }) => value || derivatives || failure,
   );
   return sliders.map((slider) => (
-    <SliderRow
-      key={slider.name}
-      {...slider}
-      showsValues={showsValues}
-      setWork={setWork}
-    />
+    <KeyRow key={slider.name}>
+      <SliderRow {...slider} showsValues={showsValues} setWork={setWork} />
+    </KeyRow>
   ));
 };
 
@@ -67,6 +75,13 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
     announce(speak(Expr.node("equation", Expr.variable(name), expr)));
   };
 
+  // A phone's slider answers the keyboard itself; the browser's does not.
+  const slideByKey = (event) => {
+    if (!KEY_STEPS[event.key]) return;
+    event.preventDefault();
+    store(slideTo(slider, positionOf(slider) + KEY_STEPS[event.key]));
+  };
+
   return (
     <Stack>
       <View style={styles.slider}>
@@ -74,6 +89,7 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
         <View style={styles.sliderControls}>
           <IconButton
             icon="minus"
+            command="graph.decrease"
             label={t("graph.decrease", { name })}
             onPress={() => step(-1)}
           />
@@ -91,17 +107,21 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
             minimumTrackTintColor={brand}
             maximumTrackTintColor={border}
             style={styles.track}
+            tabIndex={0}
+            onKeyDown={slideByKey}
             onSlidingStart={thumb.hold}
             onValueChange={(next) => thumb.move(slideTo(slider, next))}
             onSlidingComplete={thumb.release}
           />
           <IconButton
             icon="plus"
+            command="graph.increase"
             label={t("graph.increase", { name })}
             onPress={() => step(1)}
           />
           <IconButton
             icon={isSetting ? "chevron-up" : "tune-variant"}
+            command="graph.sliderSettings"
             label={t("graph.sliderSettings", { name })}
             aria-expanded={isSetting}
             onPress={() => setSetting(!isSetting)}

@@ -20,12 +20,10 @@ const PAN_ICONS = {
   panDown: "arrow-down",
 };
 
-// The canvas binds these buttons' keys, so that they work from every tab.
 export const WindowPanel = ({ work, setWork, control }) => {
-  const { t } = useLanguage();
   const { border } = useColours();
   const propsOf = (command) => ({
-    label: t(`graph.${command}`),
+    command: `graph.${command}`,
     onPress: () => control.run(command),
   });
 
@@ -49,7 +47,7 @@ export const WindowPanel = ({ work, setWork, control }) => {
       </Row>
       <Edges edges={work.edges} onChange={(edges) => setWork({ edges })} />
       <AngleChoice
-        hasKeys={false}
+        command="equations.angle"
         value={work.angle}
         onChange={(angle) => setWork({ angle })}
       />

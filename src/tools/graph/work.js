@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { ANGLES } from "../../components/solutions/angles.js";
 import { DASHES } from "../../theme.js";
 import { isValidSlider } from "./sliders.js";
 import { readWindow, STANDARD_EDGES } from "./viewWindow.js";
@@ -47,7 +48,7 @@ export const schema = v.object({
     v.check((edges) => Boolean(readWindow(edges).window)),
   ),
   table: v.object({ start: v.string(), step: v.string() }),
-  angle: v.picklist(["rad", "deg"]),
+  angle: v.picklist(ANGLES),
 });
 
 /** A blank line under the first name not in `taken`, if one is left. */

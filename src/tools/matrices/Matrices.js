@@ -74,18 +74,17 @@ const Body = ({ work, setWork }) => {
 
 const OperationChoice = memo(function OperationChoice({ operation, setWork }) {
   const { t } = useLanguage();
-  const options = ["rows", ...OPERATION_NAMES].map((value) => {
-    const command = `matrices.operations.${value}`;
-    const name = t(command);
-    return { value, command, name, label: OPERATIONS[value]?.sign ?? name };
-  });
 
   return (
     <Choice
       label={t("matrices.operation")}
       hideLabel
       value={operation}
-      options={options}
+      options={["rows", ...OPERATION_NAMES].map((value) => {
+        const command = `matrices.operations.${value}`;
+        const name = t(command);
+        return { value, command, name, label: OPERATIONS[value]?.sign ?? name };
+      })}
       onChange={(chosen) => setWork({ operation: chosen })}
     />
   );

@@ -10,6 +10,7 @@ import { isUnfinished } from "../../components/field/editing.js";
 import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathField } from "../../components/field/MathField.js";
 import { useTypedIn } from "../../components/field/useTypedIn.js";
+import { KeyRow } from "../../components/shortcuts/rows.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { withCell } from "./cells.js";
 import { styles } from "./Matrices.style.js";
@@ -50,41 +51,43 @@ export const MatrixEditor = memo(function MatrixEditor({
     );
 
   return (
-    <Stack role="group" aria-label={t("matrices.matrix", { name })}>
-      <Size name={name} rows={rows} cols={cols} onChange={onChange} />
-      <View style={styles.cells}>
-        {outcomes.map((rowOutcomes, row) => (
-          <View key={row} style={styles.cellRow}>
-            {rowOutcomes.map((outcome, col) => (
-              <Cell
-                key={col}
-                {...{
-                  name,
-                  row,
-                  col,
-                  rows,
-                  cols,
-                  setCell,
-                  register,
-                  focusCell,
-                }}
-                text={cells[row][col]}
-                failure={outcome.exact ? undefined : outcome}
-                onTyping={noteTyping}
-              />
-            ))}
-          </View>
-        ))}
-      </View>
-      {fault && (
-        <FieldMessage
-          label={nameOfCell(t, name, fault.row, fault.col)}
-          value={fault.text}
-          failure={fault.failure}
-          onChange={(text) => setCell(fault.row, fault.col, text)}
-        />
-      )}
-    </Stack>
+    <KeyRow>
+      <Stack role="group" aria-label={t("matrices.matrix", { name })}>
+        <Size name={name} rows={rows} cols={cols} onChange={onChange} />
+        <View style={styles.cells}>
+          {outcomes.map((rowOutcomes, row) => (
+            <View key={row} style={styles.cellRow}>
+              {rowOutcomes.map((outcome, col) => (
+                <Cell
+                  key={col}
+                  {...{
+                    name,
+                    row,
+                    col,
+                    rows,
+                    cols,
+                    setCell,
+                    register,
+                    focusCell,
+                  }}
+                  text={cells[row][col]}
+                  failure={outcome.exact ? undefined : outcome}
+                  onTyping={noteTyping}
+                />
+              ))}
+            </View>
+          ))}
+        </View>
+        {fault && (
+          <FieldMessage
+            label={nameOfCell(t, name, fault.row, fault.col)}
+            value={fault.text}
+            failure={fault.failure}
+            onChange={(text) => setCell(fault.row, fault.col, text)}
+          />
+        )}
+      </Stack>
+    </KeyRow>
   );
 });
 
@@ -97,6 +100,7 @@ const Size = memo(function Size({ name, onChange, ...size }) {
       {Object.entries(size).map(([side, count]) => (
         <Stepper
           key={side}
+          command={`matrices.${side}`}
           label={t(`matrices.${side}`, { name })}
           value={count}
           min={1}

@@ -2,12 +2,11 @@ import isEqual from "lodash.isequal";
 import { memo, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import {
+  Copyable,
   Heading,
   Notice,
   Stack,
   Text,
-  Touchable,
-  useCopy,
 } from "../../components/controls/index.js";
 import { Result } from "../../components/maths/Result.js";
 import { useDrawMaths } from "../../components/maths/useDrawMaths.js";
@@ -57,17 +56,14 @@ const Matrix = ({ values }) => {
   const { width, fontScale } = useWindowDimensions();
   const [room, setRoom] = useState(Math.min(0.9 * width, COLUMN_WIDTH));
   const { print } = useMaths();
-  const copy = useCopy();
   const parts = splitColumns(values, {
     room: room - BRACKETS,
     size: SIZE * fontScale,
   });
-  const copyAll = useSteady(() =>
-    copy(
-      values
-        .map((row) => row.map(Rational.toExpr).map(print).join("\t"))
-        .join("\n"),
-    ),
+  const getText = useSteady(() =>
+    values
+      .map((row) => row.map(Rational.toExpr).map(print).join("\t"))
+      .join("\n"),
   );
 
   return (
@@ -90,7 +86,7 @@ const Matrix = ({ values }) => {
               widths={widths}
               isFirst={from === 0}
               isLast={to === values[0].length}
-              onPress={copyAll}
+              getText={getText}
             />
           </Stack>
         );
@@ -120,7 +116,7 @@ const Part = ({ rows, isFirst, isLast, ...rowProps }) => {
 };
 
 // Compared by value: most keys and steps change only one row.
-const MatrixRow = memo(function MatrixRow({ number, cells, widths, onPress }) {
+const MatrixRow = memo(function MatrixRow({ number, cells, widths, getText }) {
   const { t } = useLanguage();
   const { speak } = useMaths();
   const draw = useDrawMaths();
@@ -129,12 +125,10 @@ const MatrixRow = memo(function MatrixRow({ number, cells, widths, onPress }) {
   const spoken = exprs.map((expr) => speak(expr)).join("; ");
 
   return (
-    <Touchable
-      isSymbolic
+    <Copyable
       label={`${name}: ${spoken}`}
-      accessibilityHint={t("maths.copy")}
       style={styles.resultRow}
-      onPress={onPress}
+      getText={getText}
     >
       {exprs.map((expr, j) =>
         draw(
@@ -148,6 +142,6 @@ const MatrixRow = memo(function MatrixRow({ number, cells, widths, onPress }) {
           j,
         ),
       )}
-    </Touchable>
+    </Copyable>
   );
 }, isEqual);

@@ -22,6 +22,7 @@ export const StepForm = memo(function StepForm({
   }));
   const chooseRow = (field) => (
     <Choice
+      command={`matrices.stepRows.${field}`}
       label={t(`matrices.fields.${kind}.${field}`)}
       value={step[field]}
       options={rows}

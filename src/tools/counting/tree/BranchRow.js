@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { IconButton, TextField } from "../../../components/controls/index.js";
 import { FieldMessage } from "../../../components/field/FieldMessage.js";
 import { MathField } from "../../../components/field/MathField.js";
+import { KeyRow } from "../../../components/shortcuts/rows.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { failureOf } from "../failureOf.js";
 import { MAX_LABEL } from "./editTree.js";
@@ -24,7 +25,7 @@ export const BranchRow = memo(function BranchRow({
   const setProbability = (text) => onEdit(index, { probability: text });
 
   return (
-    <>
+    <KeyRow>
       <View style={styles.line}>
         <TextField
           label={t("counting.nameOf", { number: index + 1 })}
@@ -61,7 +62,7 @@ export const BranchRow = memo(function BranchRow({
           onChange={setProbability}
         />
       )}
-    </>
+    </KeyRow>
   );
 });
 
@@ -71,11 +72,13 @@ const Buttons = memo(function Buttons({ name, index, onOpen, onRemove }) {
     <>
       <IconButton
         icon="close"
+        command="counting.remove"
         label={t("counting.remove", { name })}
         onPress={() => onRemove(index)}
       />
       <IconButton
         icon="chevron-right"
+        command="counting.open"
         label={t("counting.open", { name })}
         onPress={() => onOpen(index)}
       />

@@ -29,22 +29,12 @@ export const PathRow = memo(function PathRow({
       style={[styles.path, { borderColor: grid }]}
       onPress={() => onChoose(place, !isChosen)}
     >
-      <Tick isChosen={isChosen} />
-      <Title text={title} />
+      <Icon
+        name={isChosen ? "checkbox-marked" : "checkbox-blank-outline"}
+        colour={isChosen ? "brand" : "muted"}
+      />
+      <Text style={styles.pathName}>{title}</Text>
       {expr && <Maths expr={expr} size={18} bold isSilent />}
     </Touchable>
   );
 }, isEqual);
-
-const Tick = memo(function Tick({ isChosen }) {
-  return (
-    <Icon
-      name={isChosen ? "checkbox-marked" : "checkbox-blank-outline"}
-      colour={isChosen ? "brand" : "muted"}
-    />
-  );
-});
-
-const Title = memo(function Title({ text }) {
-  return <Text style={styles.pathName}>{text}</Text>;
-});

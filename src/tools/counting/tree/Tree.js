@@ -113,6 +113,7 @@ const Pager = memo(function Pager({ page, pageCount, onChange }) {
   const { t } = useLanguage();
   return (
     <Stepper
+      command="counting.page"
       label={t("counting.page", { pages: pageCount })}
       value={page + 1}
       min={1}

@@ -36,12 +36,14 @@ export const Venn = ({ sets, diagrams, setWork }) => {
     <>
       <Row style={styles.fields}>
         <Choice
+          command="counting.sets"
           label={t("counting.sets")}
           value={sets}
           options={[2, 3].map((value) => ({ value, label: `${value}` }))}
           onChange={(value) => setWork({ sets: value })}
         />
         <Choice
+          command="counting.given"
           label={t("counting.given")}
           value={input}
           options={VENN_INPUTS.map((value) => ({

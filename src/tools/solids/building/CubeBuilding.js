@@ -45,6 +45,7 @@ export const CubeBuilding = ({ heights, setWork }) => {
           <Row>
             <Choice
               hideLabel
+              command="solids.tapAction"
               label={t("solids.tapAction")}
               value={action}
               options={Object.keys(STEPS).map((value) => ({

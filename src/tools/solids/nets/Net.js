@@ -56,6 +56,7 @@ const SolidChoice = memo(function SolidChoice({ solid, setWork }) {
   const { t } = useLanguage();
   return (
     <Choice
+      command="solids.solid"
       label={t("solids.solid")}
       value={solid}
       options={Object.keys(NETS).map((value) => ({

@@ -44,6 +44,7 @@ export const Analysis = memo(function Analysis({
     <>
       <Row style={styles.pair}>
         <Picker
+          command="statistics.chart"
           label={t("statistics.chart")}
           value={chart}
           options={CHARTS.map((value) => ({
@@ -54,6 +55,7 @@ export const Analysis = memo(function Analysis({
           onChange={(value) => setWork({ chart: value })}
         />
         <Picker
+          command="statistics.column"
           label={t(isScatter ? "statistics.xColumn" : "statistics.column")}
           options={options}
           value={first.index}
@@ -63,6 +65,7 @@ export const Analysis = memo(function Analysis({
         />
         {isScatter && (
           <Picker
+            command="statistics.yColumn"
             label={t("statistics.yColumn")}
             options={options}
             value={second.index}

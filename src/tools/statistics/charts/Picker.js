@@ -11,7 +11,7 @@ import { useColours } from "../../../theme.js";
 import { styles } from "./charts.style.js";
 
 /** Shows the chosen one of `options`, and opens the list of them. */
-export const Picker = ({ label, options, value, onChange, style }) => {
+export const Picker = ({ label, command, options, value, onChange, style }) => {
   const { border } = useColours();
   const [isOpen, setOpen] = useState(false);
   const name = options.find((option) => option.value === value).label;
@@ -22,6 +22,7 @@ export const Picker = ({ label, options, value, onChange, style }) => {
         {label}
       </Text>
       <Touchable
+        command={command}
         label={`${label}: ${name}`}
         aria-haspopup="dialog"
         style={[styles.chooser, { borderColor: border }]}
@@ -35,6 +36,7 @@ export const Picker = ({ label, options, value, onChange, style }) => {
       {isOpen && (
         <Dialog title={label} onClose={() => setOpen(false)}>
           <RadioList
+            command={command}
             label={label}
             hideLabel
             value={value}

@@ -26,10 +26,10 @@ export const ColumnDialog = ({
         onSubmitEditing={onClose}
       />
       <Row>
-        <Button primary label={t("statistics.done")} onPress={onClose} />
+        <Button primary command="statistics.done" onPress={onClose} />
         <Button
           icon="delete-outline"
-          label={t("statistics.removeColumn")}
+          command="statistics.removeColumn"
           onPress={onRemove}
         />
       </Row>

@@ -129,6 +129,7 @@ const Scroller = memo(function Scroller({
                 column={column}
                 name={names[index]}
                 width={columnWidth}
+                isCurrent={column === cell.column}
                 onOpen={onOpenColumn}
               />
             ))}
@@ -159,10 +160,11 @@ const Scroller = memo(function Scroller({
   );
 }, isEqual);
 
-const Name = memo(function Name({ column, name, width, onOpen }) {
+const Name = memo(function Name({ column, name, width, isCurrent, onOpen }) {
   const { t } = useLanguage();
   return (
     <Touchable
+      command={isCurrent ? "statistics.editColumn" : undefined}
       label={t("statistics.editColumn", { name })}
       style={[styles.cell, styles.name, { width }]}
       onPress={() => onOpen(column)}

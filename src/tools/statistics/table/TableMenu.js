@@ -64,6 +64,7 @@ export const TableMenu = memo(function TableMenu({
       onPress: () => setAskingRow(true),
     },
     {
+      command: "statistics.removeRow",
       label: t("statistics.removeRow", { row }),
       icon: "table-row-remove",
       disabled: row > rows,
@@ -130,7 +131,7 @@ const RowDialog = ({ rowCount, onChoose, onClose }) => {
       />
       <Button
         primary
-        label={t("statistics.go")}
+        command="statistics.go"
         disabled={!isValid}
         onPress={go}
       />

@@ -123,7 +123,7 @@ export const ImportButtons = memo(function ImportButtons({
           {isPasting && (
             <Button
               primary
-              label={t("statistics.import")}
+              command="statistics.import"
               disabled={!pasted.trim()}
               onPress={importPasted}
             />

@@ -68,13 +68,12 @@ export const Report = ({ table, onDone }) => {
         entries={droppedRows}
         describe={(text) => shorten(text, LONGEST_TEXT)}
       />
-      <Button primary label={t("statistics.done")} onPress={onDone} />
+      <Button primary command="statistics.done" onPress={onDone} />
     </>
   );
 };
 
 const Section = ({ title, entries, describe }) => {
-  const { t } = useLanguage();
   const [count, setCount] = useState(LINES_AT_A_TIME);
   if (entries.length === 0) return null;
   return (
@@ -85,7 +84,7 @@ const Section = ({ title, entries, describe }) => {
       ))}
       {count < entries.length && (
         <Button
-          label={t("statistics.showMore")}
+          command="statistics.showMore"
           onPress={() => setCount(count * 2)}
         />
       )}
