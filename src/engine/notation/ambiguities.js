@@ -1,18 +1,23 @@
 // Input that calculators disagree on. Each check stops with both readings.
 import { contains } from "../expr.js";
+import { withoutSpaces } from "./digitGroups.js";
 import { failSyntax } from "./errors.js";
 import { FRACTION, NEIGHBOURS, SUFFIXES } from "./levels.js";
 import { isDigit } from "./numerals.js";
 
-const MIXED_SO_FAR = /^\d+\s+[1-9]\d*(\/\d*)?$/;
+const MIXED_SO_FAR = /^[\d\s]+\s[1-9]\d*(\/\d*)?$/;
+const GROUPS_SO_FAR = /^[1-9]\d{0,2}(\s\d{3})*\s\d{1,2}$/;
+const LAST_GROUP = /^([\d\s]+)\s([1-9]\d\d)$/;
+const WRITTEN_ZERO = /^[0.]+(E|$)/;
+const WRITTEN_ONE = /^1(\.0+)?$/;
 
 const unsigned = (expr) =>
   expr.type === "negate" ? unsigned(expr.args[0]) : expr;
 
 export const isPercent = (term) => unsigned(term).type === "percent";
 
-const isLiteral = (expr, value) =>
-  expr.type === "number" && Number(expr.text) === value;
+const isLiteral = (expr, pattern) =>
+  expr.type === "number" && pattern.test(expr.text);
 
 /** Reads on through the factors that follow, and returns their text. */
 const readRest = (reader) => {
@@ -22,41 +27,47 @@ const readRest = (reader) => {
   return reader.textFrom(end);
 };
 
-/** 12 500, 2 3 and x2: a number straight after another operand. */
+const failOnSecondNumber = (reader) => {
+  const { last, next, text } = reader;
+  const typed = text.slice(last.start);
+  const isUnfinished =
+    GROUPS_SO_FAR.test(typed) ||
+    (reader.allowsMixedNumber() && MIXED_SO_FAR.test(typed));
+  const place = { start: last.start, end: next.end };
+  failSyntax("missingOperator", place, { isUnfinished });
+};
+
+/** 2 3 and x2: a number straight after another operand. */
 export const checkNeighbours = (reader) => {
   const { last, next, text } = reader;
   if (next.kind !== "number") return;
   if (!isDigit(text[next.start]))
     failSyntax("decimalMark", { start: next.start, end: next.start + 1 });
-  const isLetter = ["name", "pi", "e"].includes(last.kind);
-  if (!isLetter && !["number", "fraction", "%"].includes(last.kind)) return;
+  if (["number", "fraction", "%"].includes(last.kind))
+    failOnSecondNumber(reader);
+  if (!["name", "pi", "e"].includes(last.kind)) return;
 
   const [left, right] = [last, next].map(({ start, end }) =>
     text.slice(start, end),
   );
-  const isGrouped = /^[1-9]\d{0,2} \d{3}(?!\d)/.test(`${left} ${right}`);
-  if (!isLetter && !isGrouped)
-    failSyntax(
-      "missingOperator",
-      { start: last.start, end: next.end },
-      {
-        isUnfinished:
-          reader.allowsMixedNumber() &&
-          MIXED_SO_FAR.test(text.slice(last.start)),
-      },
-    );
   const isTimesSign = /^[xX]$/.test(left) && reader.peek(-2).kind === "number";
   reader.advance();
-  if (isLetter)
-    reader.failAmbiguous("numberAfterLetter", last.start, [
-      `${isTimesSign ? "" : left}*${right}`,
-      `${left}^${right}`,
-    ]);
-  while (reader.next.kind === "number") reader.advance();
-  const groups = reader.textFrom(last.start).split(/[^\d.,E+-]+/);
-  reader.failAmbiguous("thousands", last.start, [
-    groups.join(""),
-    groups.join("*"),
+  reader.failAmbiguous("numberAfterLetter", last.start, [
+    `${isTimesSign ? "" : left}*${right}`,
+    `${left}^${right}`,
+  ]);
+};
+
+/** 1 200/400 is 3, or one and a half. */
+export const checkGroupedDividend = (reader, bottom) => {
+  const { start } = reader.last;
+  const [, whole, top] = LAST_GROUP.exec(reader.textFrom(start)) ?? [];
+  if (!top || Number(top) >= Number(bottom.value)) return;
+  reader.advance();
+  reader.advance();
+  reader.failAmbiguous("thousands", start, [
+    `${withoutSpaces(whole)}${top}/${bottom.value}`,
+    `(${whole}+${top}/${bottom.value})`,
   ]);
 };
 
@@ -92,8 +103,8 @@ export const checkAfterExponent = (reader, parts) => {
 
 /** 80+20%. Both readings agree on 1+5% and 80+0%. */
 export const checkPercentTerm = (reader, { terms, term, start, sign }) => {
-  if (isLiteral(unsigned(term).args[0], 0)) return;
-  if (terms.length === 1 && isLiteral(terms[0], 1)) return;
+  if (isLiteral(unsigned(term).args[0], WRITTEN_ZERO)) return;
+  if (terms.length === 1 && isLiteral(terms[0], WRITTEN_ONE)) return;
   const left = reader.text.slice(start, sign.start).trim();
   const right = reader.textFrom(sign.end).trim();
   reader.failAmbiguous("percent", start, [

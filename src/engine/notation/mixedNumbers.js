@@ -1,38 +1,38 @@
 import { node, number } from "../expr.js";
-import { checkAfterMixed } from "./ambiguities.js";
+import { checkAfterMixed, checkGroupedDividend } from "./ambiguities.js";
 
 export const isWhole = ({ kind, value }) =>
   kind === "number" && /^\d+$/.test(value);
 
 export const fractionParts = ({ value }) => value.split("/").map(number);
 
-/** Whether a fraction follows `whole` to make a mixed number. 12 500/4 is something else. */
-const startsFraction = (reader, whole) => {
-  const [top, slash, bottom] = [reader.next, reader.peek(1), reader.peek(2)];
-  const mayBeThousands =
-    whole.value.length <= 3 &&
-    top.value.length === 3 &&
-    Number(top.value) >= Number(bottom.value);
-  return (
-    slash.kind === "/" &&
-    isWhole(top) &&
-    isWhole(bottom) &&
-    reader.text[top.start] !== "0" &&
-    !mayBeThousands &&
-    reader.allowsMixedNumber()
-  );
-};
+/** Whether the tokens from `ahead` on are the /3 of a mixed number. */
+const endsFraction = (reader, ahead) =>
+  reader.peek(ahead).kind === "/" &&
+  isWhole(reader.peek(ahead + 1)) &&
+  reader.allowsMixedNumber();
+
+const startsFraction = (reader) =>
+  isWhole(reader.next) &&
+  reader.text[reader.next.start] !== "0" &&
+  endsFraction(reader, 1);
 
 /** Reads a number, with the fraction after it if they make a mixed number. */
 export const readNumber = (reader) => {
   const token = reader.advance();
   const whole = number(token.value);
   const { kind } = reader.next;
+  if (kind === "/") {
+    const mayBeGrouped = token.end - token.start > token.value.length;
+    if (mayBeGrouped && endsFraction(reader, 0))
+      checkGroupedDividend(reader, reader.peek(1));
+    return whole;
+  }
   if ((kind !== "number" && kind !== "fraction") || !isWhole(token))
     return whole;
   if (kind === "fraction")
     return node("mixed", whole, ...fractionParts(reader.advance()));
-  if (!startsFraction(reader, token)) return whole;
+  if (!startsFraction(reader)) return whole;
   const top = number(reader.advance().value);
   reader.advance();
   const mixed = node("mixed", whole, top, number(reader.advance().value));

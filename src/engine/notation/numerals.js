@@ -1,9 +1,18 @@
+import {
+  DECIMAL_GROUPS,
+  GROUP_SPACES,
+  WHOLE_GROUPS,
+  endOfGroups,
+  startsIndex,
+  withoutSpaces,
+} from "./digitGroups.js";
 import { failAmbiguous, failSyntax } from "./errors.js";
 import { NEIGHBOURS } from "./levels.js";
 import { marksOf } from "./marks.js";
 
+const MAY_GO_ON = `.,Ee${GROUP_SPACES}`;
 const EXPONENT = /[eE]([-+−–]?)(\d+)/y;
-const GROUPED_ONCE = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const GROUPED_ONCE = /^[1-9]\d{0,2}[.,]\d{3}(\s\d{3})*$/;
 const GROUPED = /^[1-9]\d{0,2}([.,]\d{3})+([.,]\d+)?$/;
 
 export const isDigit = (char) => char >= "0" && char <= "9";
@@ -37,7 +46,7 @@ const checkForeignMark = (text, place, mark, language) => {
   const typed = text.slice(place.start, place.end);
   if (!GROUPED_ONCE.test(typed)) return;
   failAmbiguous("thousands", text, place, [
-    typed.replace(mark, ""),
+    withoutSpaces(typed).replace(mark, ""),
     typed.replace(mark, decimal),
   ]);
 };
@@ -59,19 +68,44 @@ const readExponent = (text, start, at) => {
   return { end, text: `E${sign && sign !== "+" ? "-" : ""}${digits}` };
 };
 
-/** Reads on from the whole part of a number, which ends at `wholeEnd`. */
-const readDecimal = (text, start, wholeEnd, language) => {
-  let end = wholeEnd;
-  let value = text.slice(start, end);
+const numberToken = (start, end, value) => ({
+  kind: "number",
+  level: NEIGHBOURS,
+  start,
+  end,
+  value,
+});
+
+/** The run of digits at `start` as `{ end, digits }`, with its `groups` if it may have any. */
+const readDigits = (text, start, groups) => {
+  const end = skipDigits(text, start);
+  const groupedEnd =
+    groups &&
+    end < text.length &&
+    GROUP_SPACES.includes(text[end]) &&
+    endOfGroups(groups, text, start);
+  return groupedEnd
+    ? { end: groupedEnd, digits: withoutSpaces(text.slice(start, groupedEnd)) }
+    : { end, digits: text.slice(start, end) };
+};
+
+/** The token of any number at `start`; its `value` is the text of a number node. */
+export const readDecimal = (text, start, language, tokensBefore) => {
+  const mayHaveGroups = !startsIndex(start, tokensBefore);
+  let { end, digits: value } = readDigits(
+    text,
+    start,
+    mayHaveGroups && WHOLE_GROUPS,
+  );
   if (value.length > 1 && value[0] === "0")
     value = value.replace(/^0+(?=\d)/, "");
   const mark = isDecimalMark(text[end], language) ? text[end] : null;
   if (mark) {
-    const decimals = text.slice(end + 1, skipDigits(text, end + 1));
-    end += 1 + decimals.length;
+    const decimals = readDigits(text, end + 1, mayHaveGroups && DECIMAL_GROUPS);
+    end = decimals.end;
     if (end < text.length && isDecimalMark(text[end], language))
       failOnSecondMark(text, start, language);
-    if (decimals) value = `${value || "0"}.${decimals}`;
+    if (decimals.digits) value = `${value || "0"}.${decimals.digits}`;
     else if (!value || text[end] === " ")
       failSyntax(
         "decimalMark",
@@ -80,23 +114,19 @@ const readDecimal = (text, start, wholeEnd, language) => {
       );
   }
   const exponent = readExponent(text, start, end);
-  if (mark && !exponent) checkForeignMark(text, { start, end }, mark, language);
-  return exponent
-    ? { end: exponent.end, value: value + exponent.text }
-    : { end, value };
+  if (exponent) return numberToken(start, exponent.end, value + exponent.text);
+  if (mark) checkForeignMark(text, { start, end }, mark, language);
+  return numberToken(start, end, value);
 };
 
-/** The token of the number at `start`; its `value` is the text of a number node. */
-export const readNumeral = (text, start, language) => {
-  let end = skipDigits(text, start);
-  let value = end === start + 1 ? text[start] : text.slice(start, end);
-  const next = end < text.length ? text[end] : "";
+/** The same for a number that starts with a digit. Most are a few digits and no more. */
+export const readNumeral = (text, start, language, tokensBefore) => {
+  const end = skipDigits(text, start + 1);
+  const isLone = end === start + 1;
   const isPlain =
-    next !== "." &&
-    next !== "," &&
-    next !== "E" &&
-    next !== "e" &&
-    (end === start + 1 || value[0] !== "0");
-  if (!isPlain) ({ end, value } = readDecimal(text, start, end, language));
-  return { kind: "number", level: NEIGHBOURS, start, end, value };
+    (end === text.length || !MAY_GO_ON.includes(text[end])) &&
+    (isLone || text[start] !== "0");
+  return isPlain
+    ? numberToken(start, end, isLone ? text[start] : text.slice(start, end))
+    : readDecimal(text, start, language, tokensBefore);
 };

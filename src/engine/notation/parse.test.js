@@ -98,11 +98,70 @@ describe("reading", () => {
   });
 });
 
+describe("digits in groups of three", () => {
+  test.each([
+    ["1 000", "1000"],
+    ["12 500", "12500"],
+    ["1 000 000", "1000000"],
+    ["1\u202f234\u00a0567\u2009890", "1234567890"],
+    ["12 050.75", "12050.75"],
+    ["0.000 000 25", "0.00000025"],
+    ["1 000E3", "1000E3"],
+    ["12 500/4", "quotient(12500 4)"],
+    ["1 050/2 000", "quotient(1050 2000)"],
+    ["2^1 000", "power(2 1000)"],
+    ["log 1 000", "log(1000 10)"],
+    ["1 000 1/2", "mixed(1000 1 2)"],
+    ["2 1/1 000", "mixed(2 1 1000)"],
+    ["1234 125/128", "mixed(1234 125 128)"],
+  ])("%s is one number", (input, wanted) => expect(shape(input)).toBe(wanted));
+
+  test.each([
+    ["12 500,75", "12500.75"],
+    ["0,000 001", "0.000001"],
+  ])("Dutch %s", (input, wanted) => expect(shape(input, DUTCH)).toBe(wanted));
+
+  test.each([
+    ["log_2 128", "log(128 2)"],
+    ["log_1.035 2", "log(2 1.035)"],
+    ["log_2 1 024", "log(1024 2)"],
+    ["sin^2 120", "power(sin(120) 2)"],
+    ["tan^-1 100", "atan(100)"],
+  ])("the index in %s takes no group", (input, wanted) =>
+    expect(shape(input)).toBe(wanted),
+  );
+
+  test.each([
+    "1 0000",
+    "1234 567",
+    "0 500",
+    "1 00+1",
+    "0.5 500",
+    "12\t500",
+    "12\n500",
+    "log2 128",
+  ])("%j is two numbers", (input) =>
+    expect(parse(input).reason).toBe("missingOperator"),
+  );
+
+  test("a Dutch point among the groups", () =>
+    expect(parse("1.000 000", DUTCH).readings).toEqual([
+      "1000000",
+      "1,000 000",
+    ]));
+});
+
 describe("ambiguous input", () => {
   test.each([
     ["8/4(1+1)", "(8/4)(1+1)", "8/(4(1+1))"],
     ["5+1/3x-2", "5+(1/3)x-2", "5+1/(3x)-2"],
     ["9÷3π", "(9÷3)π", "9÷(3π)"],
+    [
+      "1.00000000000000000001+5%",
+      "1.00000000000000000001*(1+5%)",
+      "1.00000000000000000001+(5%)",
+    ],
+    ["60+1E-400%", "60*(1+1E-400%)", "60+(1E-400%)"],
     ["60+15%", "60*(1+15%)", "60+(15%)"],
     ["5+7-10%", "(5+7)*(1-10%)", "5+7-(10%)"],
     ["4e5", "4E5", "4*e*5"],
@@ -121,7 +180,8 @@ describe("ambiguous input", () => {
     ["25,000", "25000", "25.000"],
     ["log(1,024)", "log(1024)", "log(1.024)"],
     ["√(2,500)", "√(2500)", "√(2.500)"],
-    ["25 000", "25000", "25*000"],
+    ["1 200/400", "1200/400", "(1+200/400)"],
+    ["-1 000 125/1 000", "-1000125/1000", "-(1 000+125/1000)"],
   ])("%s is %s or %s", (input, ...readings) => {
     expect(parse(input)).toMatchObject({ error: "ambiguous", readings });
     for (const reading of readings) expect(parse(reading).exact).toBeDefined();
@@ -177,6 +237,9 @@ describe("errors", () => {
     "|x",
     "2 1",
     "2 1/",
+    "1 0",
+    "1 000 00",
+    "1 000 1/",
     "2⁻",
     "³lo",
     ".",

@@ -1,5 +1,6 @@
 import { contains } from "../expr.js";
 import { asWritten } from "./asWritten.js";
+import { looksGrouped } from "./digitGroups.js";
 import { marksOf } from "./marks.js";
 import { isDigit } from "./numerals.js";
 
@@ -57,6 +58,13 @@ const printer = ({ decimal, separator }) => {
       : sign + print(radicand);
   };
 
+  const printMixed = (args) => {
+    const [whole, top, bottom] = args.map(print);
+    return looksGrouped(whole, top)
+      ? `(${whole}+${top}/${bottom})`
+      : `${whole} ${top}/${bottom}`;
+  };
+
   const print = (expr) => {
     const { type, args } = expr;
     switch (type) {
@@ -87,7 +95,7 @@ const printer = ({ decimal, separator }) => {
       case "degrees":
         return print(args[0]) + SUFFIXES[type];
       case "mixed":
-        return `${print(args[0])} ${print(args[1])}/${print(args[2])}`;
+        return printMixed(args);
       case "equation":
         return `${print(args[0])}=${print(args[1])}`;
       case "abs":

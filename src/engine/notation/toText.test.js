@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { contains } from "../expr.js";
+import { contains, negate, node, number } from "../expr.js";
 import { compile, parse, toText } from "./index.js";
 import { anyTree } from "./testing/trees.js";
 
@@ -21,10 +21,16 @@ test.each([
   ["5--2", "5-(-2)"],
   ["80+(20%)", "80+(20%)"],
   ["2*x*(x-3)*(x+3)", "2x(x-3)(x+3)"],
+  ["2 12/125", "2 12/125"],
   ["||x|-2|", "abs(|x|-2)"],
 ])("%s prints as %s", (input, text) =>
   expect(toText(parse(input).exact)).toBe(text),
 );
+
+test("a mixed number does not print as thousands", () => {
+  const mixed = node("mixed", ...["1", "123", "250"].map(number));
+  expect(toText(negate(mixed))).toBe("-(1+123/250)");
+});
 
 test("Dutch has a decimal comma and semicolons", () =>
   expect(toText(parse("log(1.5,2)").exact, { language: "nl" })).toBe(

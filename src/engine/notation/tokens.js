@@ -1,6 +1,6 @@
 import { failSyntax } from "./errors.js";
 import { LEVELS, NO_OPERATOR } from "./levels.js";
-import { isDecimalMark, readNumeral } from "./numerals.js";
+import { isDecimalMark, readDecimal, readNumeral } from "./numerals.js";
 import { wordAt } from "./words.js";
 
 const SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹⁻⁺ˣⁿ";
@@ -16,7 +16,8 @@ const FRACTION_VALUES =
 /** Each kind of token, with the characters that keyboards and books use for it. */
 const CHARACTERS = {
   space: " \t\n\r\u00a0\u2009\u200b\u200e\u200f\u202f\ufeff",
-  number: "0123456789.",
+  number: "0123456789",
+  point: ".",
   "+": "+",
   "-": "-−–—‐‑",
   "*": "*×·⋅∙•∗",
@@ -69,14 +70,15 @@ const readStar = (text, start) =>
     ? token("^", start, start + 2, "")
     : token("*", start, start + 1, "");
 
-const readSeparator = (text, start, language) =>
+const readSeparator = (text, start, language, tokensBefore) =>
   isDecimalMark(text[start], language)
-    ? readNumeral(text, start, language)
+    ? readDecimal(text, start, language, tokensBefore)
     : token("separator", start, start + 1, "");
 
 /** The kinds of token that have a value, or may be longer than one character. */
 const READERS = {
   number: readNumeral,
+  point: readDecimal,
   separator: readSeparator,
   "*": readStar,
   radical: readListed("radical", ROOT_INDEXES),
@@ -141,8 +143,7 @@ const readLongName = (names, text, start) => {
 export const tokenize = (text, { language, scope }) => {
   const longNames = scope && longNamesOf(scope);
   const { length } = text;
-  // Growing an array costs more than making it too long.
-  const tokens = new Array(length + 1);
+  const tokens = [];
   let count = 0;
   for (let start = 0; start < length;) {
     const { kind, level, read } =
@@ -150,7 +151,7 @@ export const tokenize = (text, { language, scope }) => {
     const next =
       (longNames && readLongName(longNames, text, start)) ||
       (read
-        ? read(text, start, language)
+        ? read(text, start, language, tokens)
         : { kind, level, start, end: start + 1, value: "" });
     if (kind !== "space") tokens[count++] = next;
     start = next.end;
