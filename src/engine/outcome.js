@@ -8,7 +8,7 @@ class Stop {
 }
 
 let stepsLeft = Infinity;
-let stepsSpent = 0;
+let lastCost = 0;
 
 /** Ends the current call with `{ error, ...details }`. */
 export const fail = (error, details) => {
@@ -23,12 +23,11 @@ export const giveUp = () => {
 /** Work is counted, not timed, so that every device gives the same answer. */
 export const spend = (steps = 1) => {
   stepsLeft -= steps;
-  stepsSpent += steps;
   if (stepsLeft < 0) giveUp();
 };
 
 /** Lets many short attempts share one budget. */
-export const spentSoFar = () => stepsSpent;
+export const costOfLastAttempt = () => lastCost;
 
 /**
  * Returns what `work` returns, or the outcome that stopped it. It may spend at
@@ -36,7 +35,7 @@ export const spentSoFar = () => stepsSpent;
  */
 export const attempt = (work, steps = STEPS_PER_CALL) => {
   const outerSteps = stepsLeft;
-  const allowed = Math.min(steps, outerSteps);
+  const allowed = steps < outerSteps ? steps : outerSteps;
   stepsLeft = allowed;
   try {
     return work();
@@ -47,6 +46,7 @@ export const attempt = (work, steps = STEPS_PER_CALL) => {
     throw thrown;
   } finally {
     // Work that was refused never ran, so the attempt around it pays no more.
-    stepsLeft = outerSteps - (allowed - Math.max(stepsLeft, -1));
+    lastCost = allowed - (stepsLeft < -1 ? -1 : stepsLeft);
+    stepsLeft = outerSteps - lastCost;
   }
 };

@@ -3,6 +3,7 @@ import { fail, giveUp, spend } from "../outcome.js";
 import { E, PI } from "./canonical/atoms.js";
 import { separateBases } from "./canonical/cancel.js";
 import * as Terms from "./canonical/terms.js";
+import * as Integer from "./integer.js";
 import * as Angles from "./operations/angles.js";
 import * as Arithmetic from "./operations/arithmetic.js";
 import { applyToFractions } from "./operations/onFractions.js";
@@ -62,7 +63,8 @@ const readLeaf = (leaf, values, trail) => {
   if (text?.length === 1) return DIGITS[text.charCodeAt(0) - CODE_OF_0];
   trail.node = leaf;
   if (!text) return namedValue(leaf, values);
-  trail.hasDecimal ||= isDecimal(leaf);
+  if (!isDecimal(leaf)) return Rational.of(Integer.fromText(text));
+  trail.hasDecimal = true;
   return Rational.fromDecimal(text);
 };
 

@@ -2,18 +2,20 @@
 // BigInt is slow on Hermes. Equal Integers are ===, and < and > work on any two.
 import { number } from "../expr.js";
 import { spend } from "../outcome.js";
-import { bitLength, checkBits } from "./bits.js";
+import { SHORT_BITS, bitLength, checkBits, roughBits } from "./bits.js";
 
 const LIMIT = Number.MAX_SAFE_INTEGER;
 const BIG_LIMIT = BigInt(LIMIT);
 const NEGATIVE_BIG_LIMIT = -BIG_LIMIT;
-const SAFE_BITS = 52;
+const SAFE_BITS = 53;
 const LEADING_BITS = 48;
-const SHORT_BITS = 256;
-const SHORT = 1n << BigInt(SHORT_BITS);
-const NEGATIVE_SHORT = -SHORT;
+const SAFE_DIGITS = 15;
+// A float holds a root of this many bits to well within a half.
+const FLOAT_ROOT_BITS = 40;
 
 export { bitLength };
+
+const { floor } = Math;
 
 /** The Integer for a bigint or a whole float. */
 export const of = (value) => {
@@ -24,17 +26,15 @@ export const of = (value) => {
     : value;
 };
 
+/** Reads unsigned digits. */
+export const fromText = (digits) =>
+  digits.length <= SAFE_DIGITS ? Number(digits) : of(BigInt(digits));
+
 export const sign = (a) => (a > 0 ? 1 : a < 0 ? -1 : 0);
 export const negate = (a) => (typeof a === "number" ? 0 - a : -a);
 export const abs = (a) => (a < 0 ? -a : a);
 export const isOdd = (a) =>
   typeof a === "number" ? a % 2 !== 0 : (a & 1n) === 1n;
-
-/** Counting bits costs more than arithmetic on short numbers, which count as one size. */
-const roughBits = (a) =>
-  typeof a === "number" || (a < SHORT && a > NEGATIVE_SHORT)
-    ? SHORT_BITS
-    : bitLength(a);
 
 export const add = (a, b) => {
   if (typeof a === "number" && typeof b === "number") {
@@ -61,7 +61,9 @@ export const multiply = (a, b) => {
 };
 
 const spendOnDivision = (bits, quotientBits) =>
-  spend(3 + (Math.max(quotientBits, 0) * bits) / 40_000);
+  spend(3 + (quotientBits > 0 ? (quotientBits * bits) / 40_000 : 0));
+
+const isShort = (a) => roughBits(a) === SHORT_BITS;
 
 /**
  * [quotient, remainder] of positive bigints. Hermes divides one bit of the quotient
@@ -87,6 +89,10 @@ export const quotient = (a, b) => {
   if (typeof a === "number" && typeof b === "number")
     return (a - (a % b)) / b + 0;
   if (b === 1) return a;
+  if (isShort(a)) {
+    spend(3);
+    return of(BigInt(a) / BigInt(b));
+  }
   const size = divideLong(BigInt(abs(a)), BigInt(abs(b)))[0];
   return of(a < 0 === b < 0 ? size : -size);
 };
@@ -94,6 +100,10 @@ export const quotient = (a, b) => {
 /** With the sign of `a`. */
 export const remainder = (a, b) => {
   if (typeof a === "number" && typeof b === "number") return (a % b) + 0;
+  if (isShort(a)) {
+    spend(3);
+    return of(BigInt(a) % BigInt(b));
+  }
   const size = divideLong(BigInt(abs(a)), BigInt(abs(b)))[1];
   return of(a < 0 ? -size : size);
 };
@@ -106,24 +116,27 @@ export const modulo = (a, b) => {
 
 /** `a / b` rounded down, for a positive `b`. */
 export const floorQuotient = (a, b) => {
-  if (typeof a === "number" && typeof b === "number")
-    return Math.floor(a / b) + 0;
+  if (typeof a === "number" && typeof b === "number") return floor(a / b) + 0;
   return a < 0 ? add(quotient(add(a, 1), b), -1) : quotient(a, b);
 };
 
 /** Not `**`: on floats that need not be exact, and on bigints Hermes is slow to start it. */
 const raise = (base, exponent) => {
   if (exponent === 1) return base;
-  const isEven = exponent % 2 === 0;
-  const half = raise(base, (isEven ? exponent : exponent - 1) / 2);
-  return isEven ? half * half : half * half * base;
+  const half = exponent < 4 ? base : raise(base, exponent >> 1);
+  return exponent & 1 ? half * half * base : half * half;
 };
 
-/** `exponent` is a number of at least 0. */
+/** `exponent` is at least 0, and a number unless `base` is −1, 0 or 1. */
 export const power = (base, exponent) => {
   if (exponent <= 1) return exponent === 1 ? base : 1;
-  const bits = exponent * log2(base < 0 ? -base : base);
-  if (bits < SAFE_BITS) return raise(base, exponent);
+  if (typeof base === "number" && exponent < SAFE_BITS) {
+    const result = raise(base, exponent);
+    if (result <= LIMIT && result >= -LIMIT) return result;
+  }
+  if (base === 0 || base === 1) return base;
+  if (base === -1) return isOdd(exponent) ? -1 : 1;
+  const bits = exponent * log2(abs(base));
   checkBits(bits);
   spend(5 + (bits * bits) / 3e6);
   return of(raise(BigInt(base), exponent));
@@ -136,10 +149,13 @@ const shrinkPair = (large, small) => {
   const dropped = BigInt(bits - LEADING_BITS);
   let x = Number(large >> dropped);
   let y = Number(small >> dropped);
-  let [a, b, c, d] = [1, 0, 0, 1];
+  let a = 1;
+  let b = 0;
+  let c = 0;
+  let d = 1;
   while (y + c !== 0 && y + d !== 0) {
-    const times = Math.floor((x + a) / (y + c));
-    if (times !== Math.floor((x + b) / (y + d))) break;
+    const times = floor((x + a) / (y + c));
+    if (times !== floor((x + b) / (y + d))) break;
     const nextC = a - times * c;
     const nextD = b - times * d;
     const nextY = x - times * y;
@@ -160,8 +176,7 @@ const shrinkPair = (large, small) => {
 const bigGcd = (a, b) => {
   let pair = a > b ? [a, b] : [b, a];
   while (pair[1] > BIG_LIMIT) pair = shrinkPair(pair[0], pair[1]);
-  const [large, small] = pair;
-  return small === 0n ? of(large) : gcd(Number(small), remainder(large, small));
+  return gcd(Number(pair[1]), of(pair[0]));
 };
 
 export const safeGcd = (a, b) => {
@@ -177,9 +192,11 @@ export const safeGcd = (a, b) => {
 
 /** Never negative. */
 export const gcd = (a, b) => {
-  if (typeof a === "number" && typeof b === "number") return safeGcd(a, b);
-  if (a === 1 || b === 1) return 1;
-  return bigGcd(BigInt(abs(a)), BigInt(abs(b)));
+  if (typeof a !== "number")
+    return typeof b === "number" ? gcd(b, a) : bigGcd(abs(a), abs(b));
+  if (typeof b === "number") return safeGcd(a, b);
+  if (a === 0) return abs(b);
+  return a === 1 ? 1 : safeGcd(a, remainder(b, a));
 };
 
 export const lcm = (a, b) =>
@@ -194,9 +211,12 @@ export const log2 = (a) => {
 
 /** A start for Newton's method that is never below the root. */
 const rootFromAbove = (a, index) => {
-  const rootBits = Math.floor(bitLength(a) / index);
-  if (rootBits < 40)
-    return BigInt(Math.floor(2 ** (log2(a) / index) * (1 + 1e-13)) + 1);
+  const rootBits = log2(a) / index;
+  if (rootBits < 2 * FLOAT_ROOT_BITS) {
+    const dropped = Math.max(floor(rootBits) - FLOAT_ROOT_BITS, 0);
+    const top = floor(2 ** (rootBits - dropped) * (1 + 1e-12)) + 1;
+    return BigInt(top) << BigInt(dropped);
+  }
   const half = rootBits >> 1;
   const top = floorRoot(of(a >> BigInt(half * index)), index);
   return (BigInt(top) + 1n) << BigInt(half);
@@ -216,7 +236,7 @@ export const floorRoot = (a, index) => {
   let guess = rootFromAbove(big, index);
   for (;;) {
     spend(5 + (bits * bits) / Math.min(40_000 * index, 1e6));
-    const part = guess ** lower;
+    const part = raise(guess, index - 1);
     if (part * guess <= big) return of(guess);
     guess = (lower * guess + big / part) / BigInt(index);
   }
@@ -224,7 +244,11 @@ export const floorRoot = (a, index) => {
 
 /** The `index`th root of `a` ≥ 0 if that is whole, else undefined. */
 export const exactRoot = (a, index) => {
-  const root = floorRoot(a, index);
+  const rootBits = log2(a) / index;
+  const root =
+    rootBits < FLOAT_ROOT_BITS
+      ? Math.round(2 ** rootBits)
+      : floorRoot(a, index);
   return power(root, index) === a ? root : undefined;
 };
 

@@ -19,6 +19,8 @@ export const primesUpTo = (limit) => {
 };
 
 const SMALL_PRIMES = primesUpTo(SMALL_PRIME_LIMIT);
+// Every larger prime is this, or 2 more, plus a multiple of 6.
+const FIRST_LARGE_CANDIDATE = 1001;
 const PRIMORIAL = SMALL_PRIMES.reduce((all, prime) => all * BigInt(prime), 1n);
 
 /** Divides out `factor` as often as possible, in few divisions. */
@@ -46,26 +48,31 @@ const asPerfectPower = (n) => {
   return { base: n, count: 1 };
 };
 
-/** Every prime above 3 lies beside a multiple of 6. */
-const nextCandidate = (base) => base + (base % 6 === 1 ? 4 : 2);
+/** Moves the whole power of `base` in a safe `n` to `powers`, and returns the rest. */
+const takeOut = (n, base, powers) => {
+  let rest = n / base;
+  let count = 1;
+  for (; rest % base === 0; rest /= base) count++;
+  powers[powers.length] = { base, count };
+  return rest;
+};
 
 const splitSafe = (n, reach) => {
   const powers = [];
   let rest = n;
   let base = 2;
-  // Past the cube root, what is left is a square or has no square factor.
-  for (let i = 1; base * base <= rest; i++) {
-    if (rest % base === 0) {
-      let count = 0;
-      for (; rest % base === 0; rest /= base) count++;
-      powers.push({ base, count });
+  for (let i = 1; base * base <= rest; base = SMALL_PRIMES[i++] ?? Infinity)
+    if (rest % base === 0) rest = takeOut(rest, base, powers);
+  if (base === Infinity) {
+    // Past the cube root, what is left is a square or has no square factor.
+    base = FIRST_LARGE_CANDIDATE;
+    for (; base <= reach && base * base * base <= rest; base += 6) {
+      if (rest % base === 0) rest = takeOut(rest, base, powers);
+      if (rest % (base + 2) === 0) rest = takeOut(rest, base + 2, powers);
     }
-    base = i < SMALL_PRIMES.length ? SMALL_PRIMES[i] : nextCandidate(base);
-    if (base > SMALL_PRIME_LIMIT && (base > reach || base * base * base > rest))
-      break;
   }
   spend(2 + (base >> 4));
-  if (rest > 1) powers.push(asPerfectPower(rest));
+  if (rest > 1) powers[powers.length] = asPerfectPower(rest);
   return powers;
 };
 

@@ -108,7 +108,7 @@ export const fromDecimal = (decimal) => {
   const digits = padded.slice(0, end);
   const tens = Number(exponent) + whole.length - end;
   if (Math.abs(tens) > 4 * MAX_DIGITS || end > 4 * MAX_DIGITS) fail("tooLarge");
-  const size = end <= SAFE_DIGITS ? Number(digits) : Integer.of(BigInt(digits));
+  const size = Integer.fromText(digits);
   const top = sign === "-" ? -size : size;
   const scale = Integer.power(10, Math.abs(tens));
   return tens < 0 ? reduce(top, scale) : make(Integer.multiply(top, scale), 1);
@@ -186,12 +186,13 @@ export const divide = (a, b) =>
     : multiply(a, invert(b));
 
 const wholePower = (base, exponent) => {
-  if (base === 0 || base === 1) return base;
-  if (base === -1) return Integer.isOdd(exponent) ? -1 : 1;
+  if (base === 1) return 1;
   const mayBeLong = exponent > MAX_BITS / 53 || typeof base !== "number";
-  if (mayBeLong && exponent > MAX_BITS / Integer.log2(Integer.abs(base)) + 1)
-    fail("tooLarge");
-  return Integer.power(base, exponent);
+  const isTooLong =
+    mayBeLong &&
+    base !== 0 &&
+    exponent > MAX_BITS / Integer.log2(Integer.abs(base)) + 1;
+  return isTooLong ? fail("tooLarge") : Integer.power(base, exponent);
 };
 
 /** `exponent` is a whole number or a bigint. As in polynomials, 0⁰ is 1 here. */

@@ -8,7 +8,7 @@ const check = (...parts) =>
 
 // Sizes on both sides of each switch between floats and bigints.
 const big = fc
-  .constantFrom(4n, 26n, 27n, 53n, 54n, 200n)
+  .constantFrom(4n, 26n, 27n, 40n, 41n, 53n, 54n, 80n, 200n)
   .chain((bits) => fc.bigInt(-(2n ** bits), 2n ** bits));
 const positive = big.map((n) => (n < 0n ? -n : n) + 1n);
 
@@ -64,6 +64,19 @@ it("floorRoot is right on both sides of a perfect power", () =>
     expect(Integer.floorRoot(Integer.add(power, -1), index)).toBe(
       Integer.of(root - 1n),
     );
+  }));
+
+it("exactRoot tells a perfect power from the number after it", () =>
+  check(positive, fc.integer({ min: 2, max: 9 }), (root, index) => {
+    const power = Integer.power(Integer.of(root), index);
+    expect(Integer.exactRoot(power, index)).toBe(Integer.of(root));
+    expect(Integer.exactRoot(Integer.add(power, 1), index)).toBeUndefined();
+  }));
+
+it("bitLength counts the binary digits", () =>
+  check(positive, fc.nat(600), (n, places) => {
+    const shifted = n << BigInt(places);
+    expect(Integer.bitLength(-shifted)).toBe(shifted.toString(2).length);
   }));
 
 it("splitInteger keeps the product", () =>

@@ -1,4 +1,4 @@
-import { spentSoFar } from "../../outcome.js";
+import { attempt, costOfLastAttempt } from "../../outcome.js";
 import { RADIANS, solved } from "../testing/answers.js";
 import { solve } from "./solve.js";
 
@@ -152,9 +152,8 @@ test("a sum of many absolute values is solved stretch by stretch", () => {
 test.each(["sin(500x)=cos(3x)+1/2", "(x+1)^60=x+3"])(
   "%s is given up on within a key press's budget",
   (text) => {
-    const before = spentSoFar();
-    expect(solved(text)).toBe("unknown");
-    expect(spentSoFar() - before).toBeLessThan(310_000);
+    expect(attempt(() => solved(text))).toBe("unknown");
+    expect(costOfLastAttempt()).toBeLessThan(310_000);
   },
 );
 

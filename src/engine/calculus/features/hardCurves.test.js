@@ -1,5 +1,5 @@
 import { searchFeatures } from "../../index.js";
-import { spentSoFar } from "../../outcome.js";
+import { attempt, costOfLastAttempt } from "../../outcome.js";
 import { countsOf, RADIANS, search, summary } from "../testing/features.js";
 
 test.each([
@@ -31,12 +31,11 @@ test.each([
 ])(
   "%s up to %s is too detailed, and is given up on within the budget",
   (input, to) => {
-    const before = spentSoFar();
-    expect(search(input, { from: -to, to })).toMatchObject({
+    expect(attempt(() => search(input, { from: -to, to }))).toMatchObject({
       isComplete: false,
       isTooDetailed: true,
     });
-    expect(spentSoFar() - before).toBeLessThan(400_000);
+    expect(costOfLastAttempt()).toBeLessThan(400_000);
   },
 );
 
