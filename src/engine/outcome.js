@@ -50,3 +50,7 @@ export const attempt = (work, steps = STEPS_PER_CALL) => {
     stepsLeft = outerSteps - lastCost;
   }
 };
+
+/** As `attempt`, for work whose reason to stop does not matter: that gives undefined. */
+export const unlessStopped = (work, steps) =>
+  attempt(() => ({ result: work() }), steps).result;

@@ -24,7 +24,7 @@ const FIRST_LARGE_CANDIDATE = 1001;
 const PRIMORIAL = SMALL_PRIMES.reduce((all, prime) => all * BigInt(prime), 1n);
 
 /** Divides out `factor` as often as possible, in few divisions. */
-const divideOut = (n, factor) => {
+export const divideOut = (n, factor) => {
   if (factor > n || Integer.remainder(n, factor) !== 0)
     return { rest: n, count: 0 };
   const square = Integer.multiply(factor, factor);

@@ -1,8 +1,8 @@
 // Applies the domain to what the search found, and turns conditions into stretches.
 import { domainConditions } from "../../calculus/domain.js";
 import { dependsOn } from "../../expr.js";
-import { quickSign } from "../../numbers/canonical/enclose.js";
-import { attempt, giveUp } from "../../outcome.js";
+import { quickSign } from "../../numbers/canonical/signs.js";
+import { giveUp, unlessStopped } from "../../outcome.js";
 import { ratioValue } from "../values.js";
 import { cellsAround, joinCells } from "./cells.js";
 import { orUnknown, restrict, UNKNOWN } from "./pieces.js";
@@ -88,13 +88,13 @@ export const zeroSet = (expr, name, window) => {
   const points = inOrder(pieces.flatMap(({ point }) => point ?? []));
   const regions = pieces.filter(({ conditions }) => conditions);
   const resolved = regions.length
-    ? attempt(() => resolveRegions(regions, points, name, window))
+    ? unlessStopped(() => resolveRegions(regions, points, name, window))
     : { points, stretches: [] };
   return {
-    points: resolved.points ?? points,
-    stretches: resolved.stretches ?? [],
+    points: resolved?.points ?? points,
+    stretches: resolved?.stretches ?? [],
     families: pieces.filter(({ period }) => period),
     hasRegions: regions.length > 0,
-    isComplete: Boolean(resolved.points) && !pieces.includes(UNKNOWN),
+    isComplete: Boolean(resolved) && !pieces.includes(UNKNOWN),
   };
 };

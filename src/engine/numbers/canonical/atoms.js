@@ -38,6 +38,8 @@ const atomOf = (type, key, argument, traits) => ({
 });
 
 export const isRadical = ({ atom }) => atom.type === "radical";
+export const isSquareRoot = ({ atom, exponent }) =>
+  atom.type === "radical" && exponent.denominator === 2;
 export const isAlgebraic = ({ atom }) => atom.isAlgebraic;
 export const mayHide = ({ atom }) => atom.mayHide;
 export const isInverseTrig = (atom) => isInverse(atom?.type);

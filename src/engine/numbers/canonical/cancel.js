@@ -4,10 +4,10 @@ import * as Integer from "../integer.js";
 import { SMALL_PRIME_LIMIT } from "../primes.js";
 import * as Rational from "../rational.js";
 import { isRadical } from "./atoms.js";
-import { quickSign } from "./enclose.js";
 import { logarithm } from "./logarithms.js";
 import { MAX_TERMS, assemble, multiply, rewrite } from "./product.js";
 import { rationalPower } from "./roots.js";
+import { quickSign } from "./signs.js";
 import * as Terms from "./terms.js";
 
 const { addAll, findFactor, fromInteger, invertFactors, mergeFactors } = Terms;

@@ -1,16 +1,12 @@
-import { attempt, giveUp } from "../../outcome.js";
+import { giveUp } from "../../outcome.js";
 import { bitLength } from "../bits.js";
-import * as Integer from "../integer.js";
 import * as Functions from "../intervals/functions.js";
 import * as Interval from "../intervals/interval.js";
 import { pi } from "../intervals/pi.js";
 import * as Rational from "../rational.js";
-import { hasOnly, keyOf } from "./terms.js";
 
 export const FIRST_BITS = 64;
-const MAX_BITS = 28_000;
-const SIGN_BITS = 2048;
-const SIGN_STEPS = 500_000;
+export const MAX_BITS = 28_000;
 
 const { exp, ln, sin, cos, tan, asin, acos, atan } = Functions;
 const FUNCTIONS = { exp, ln, sin, cos, tan, asin, acos, atan };
@@ -87,53 +83,3 @@ export const encloseTightly = (value, bits) =>
     (interval) => (Interval.isNarrow(interval, bits) ? interval : undefined),
     bits + 16,
   ) ?? giveUp();
-
-const isPositive = ({ atom }) => atom.isPositive;
-
-const evidentSign = (value) => {
-  if (value.length === 0) return 0;
-  const isAbove = value[0].coefficient.numerator > 0;
-  if (value.length === 1 && value[0].key === "") return isAbove ? 1 : -1;
-  for (let i = 1; i < value.length; i++)
-    if (value[i].coefficient.numerator > 0 !== isAbove) return undefined;
-  if (!hasOnly(value, isPositive)) return undefined;
-  return isAbove ? 1 : -1;
-};
-
-/** The sign of a + b√c, by comparing squares. */
-const quadraticSign = (value) => {
-  if (value.length !== 2 || value[0].key !== "") return undefined;
-  const [{ coefficient: a }, { coefficient: b, factors }] = value;
-  const [{ atom, exponent }] = factors;
-  if (
-    factors.length > 1 ||
-    atom.type !== "radical" ||
-    exponent.denominator !== 2
-  )
-    return undefined;
-  // Squares of the longest numbers would be too large.
-  if (typeof atom.base !== "number") return undefined;
-  const square = (x, y) => Integer.power(Integer.multiply(x, y), 2);
-  const left = square(a.numerator, b.denominator);
-  const right = Integer.multiply(square(b.numerator, a.denominator), atom.base);
-  return Rational.sign(left > right ? a : b);
-};
-
-/** The sign, if the form or one cheap interval shows it. */
-export const quickSign = (value, bits = FIRST_BITS) =>
-  evidentSign(value) ??
-  quadraticSign(value) ??
-  refineUntil(value, Interval.sign, bits, bits);
-
-/** The sign, if a finer interval shows it. Longer numbers can cancel further. */
-export const searchSign = (value) => {
-  const maxBits = Math.min(SIGN_BITS + 8 * keyOf(value).length, MAX_BITS);
-  const search = () => ({
-    sign: refineUntil(value, Interval.sign, 3 * FIRST_BITS, maxBits),
-  });
-  return attempt(search, SIGN_STEPS).sign;
-};
-
-/** The sign of a value that is known not to be zero. */
-export const nonZeroSign = (value) =>
-  quickSign(value) ?? searchSign(value) ?? giveUp();

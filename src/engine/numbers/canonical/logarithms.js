@@ -2,7 +2,8 @@ import * as Rational from "../rational.js";
 import { E_ATOM, functionAtom, integerLogAtom } from "./atoms.js";
 import { assemble, multiply } from "./product.js";
 import { factorOutPositive } from "./quotient.js";
-import { rationalPower, splitRational } from "./roots.js";
+import { splitRational } from "./radicals.js";
+import { rationalPower } from "./roots.js";
 import * as Terms from "./terms.js";
 
 const { fromAtom, scale } = Terms;

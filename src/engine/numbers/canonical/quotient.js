@@ -4,7 +4,6 @@ import * as Integer from "../integer.js";
 import { splitInteger } from "../primes.js";
 import * as Rational from "../rational.js";
 import { groupAtom } from "./atoms.js";
-import { nonZeroSign } from "./enclose.js";
 import {
   assemble,
   expandPower,
@@ -12,6 +11,7 @@ import {
   isSmallSurd,
   multiply,
 } from "./product.js";
+import { nonZeroSign } from "./signs.js";
 import * as Terms from "./terms.js";
 
 const { ONE, exponentIn, invertFactors, mergeFactors, scale } = Terms;
@@ -54,26 +54,26 @@ const asGroup = (value) => ({
   exponent: Rational.ONE,
 });
 
-/** The positive Rational that leaves coprime whole coefficients. */
-export const rationalContent = (value) =>
+/** The positive Rational that divides `ratios` into coprime whole numbers. */
+export const commonMeasure = (ratios) =>
   Rational.of(
-    value.reduce((all, it) => Integer.gcd(all, it.coefficient.numerator), 0),
-    value.reduce((all, it) => Integer.lcm(all, it.coefficient.denominator), 1),
+    ratios.reduce((all, it) => Integer.gcd(all, it.numerator), 0) || 1,
+    ratios.reduce((all, it) => Integer.lcm(all, it.denominator), 1),
   );
+
+export const rationalContent = (value) =>
+  commonMeasure(value.map(({ coefficient }) => coefficient));
 
 /** Each atom to the lowest power that it has in any term. */
 export const commonFactors = (value) => {
-  const atoms = new Map();
-  for (const { factors } of value)
-    for (const { atom } of factors) atoms.set(atom.key, atom);
-  spend(2 * atoms.size * value.length);
+  const atoms = Terms.atomsOf(value);
+  spend(2 * atoms.length * value.length);
   const lowest = (atom) =>
     value
       .map((term) => exponentIn(term, atom))
       .reduce((a, b) => (Rational.compare(a, b) <= 0 ? a : b));
-  return [...atoms.keys()]
-    .sort()
-    .map((key) => ({ atom: atoms.get(key), exponent: lowest(atoms.get(key)) }))
+  return atoms
+    .map((atom) => ({ atom, exponent: lowest(atom) }))
     .filter(({ exponent }) => !Rational.isZero(exponent));
 };
 

@@ -162,6 +162,14 @@ export const invertFactors = (factors) => raiseFactors(factors, MINUS_ONE);
 export const exponentIn = ({ factors }, { key }) =>
   factors.find(({ atom }) => atom.key === key)?.exponent ?? Rational.ZERO;
 
+/** Each atom of a value once, in order of key. */
+export const atomsOf = (value) => {
+  const atoms = new Map();
+  for (const { factors } of value)
+    for (const { atom } of factors) atoms.set(atom.key, atom);
+  return [...atoms.keys()].sort().map((key) => atoms.get(key));
+};
+
 /** The first factor of any term for which `test` gives `wanted`. */
 export const findFactor = (value, test, wanted = true) => {
   // Iterators are slow without a JIT, and nearly every operation comes through here.

@@ -1,7 +1,7 @@
 // Most input is fractions, and these short cuts skip building values for it.
 // They leave the edges of their domain to the general operations.
 import { logOfRational } from "../canonical/logarithms.js";
-import { powerOfRational } from "../canonical/roots.js";
+import { powerOfRational } from "../canonical/radicals.js";
 import * as Terms from "../canonical/terms.js";
 import * as Rational from "../rational.js";
 import { DEGREE } from "./angles.js";

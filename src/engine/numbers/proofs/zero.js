@@ -2,7 +2,6 @@
 import { attempt } from "../../outcome.js";
 import { isAlgebraic, isInverseTrig } from "../canonical/atoms.js";
 import { cancelDivisors, separateBases } from "../canonical/cancel.js";
-import { quickSign, searchSign } from "../canonical/enclose.js";
 import { exponential, logarithm } from "../canonical/logarithms.js";
 import { expandPower, multiply, rewrite } from "../canonical/product.js";
 import {
@@ -10,6 +9,7 @@ import {
   divideByFactors,
   rationalContent,
 } from "../canonical/quotient.js";
+import { quickSign, searchSign } from "../canonical/signs.js";
 import * as Terms from "../canonical/terms.js";
 import { sine } from "../canonical/trigonometry.js";
 import * as Rational from "../rational.js";

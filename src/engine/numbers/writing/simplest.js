@@ -1,10 +1,9 @@
 // The canonical form can be far longer than what was typed, as for 1.05^(1/12)
 // or log 2 · log 3. Then the typed shape is kept, with its parts simplified.
 import * as Expr from "../../expr.js";
-import { attempt, spend } from "../../outcome.js";
-import { E_ATOM, isRadical } from "../canonical/atoms.js";
+import { spend, unlessStopped } from "../../outcome.js";
+import { E_ATOM, isRadical, isSquareRoot } from "../canonical/atoms.js";
 import { multiply } from "../canonical/product.js";
-import { isSquareRoot } from "../canonical/roots.js";
 import * as Terms from "../canonical/terms.js";
 import { fromExpr, isDecimal } from "../fromExpr.js";
 import * as Rational from "../rational.js";
@@ -109,8 +108,7 @@ const shorten = (expr, trail, options) => {
 
   const writeCanonical = (value) => {
     if (value.some(({ key }) => key.length > MAX_KEY_LENGTH)) return undefined;
-    const tree = attempt(() => toExpr(value, options), WRITING_STEPS);
-    return tree.type ? tree : undefined;
+    return unlessStopped(() => toExpr(value, options), WRITING_STEPS);
   };
 
   const shortest = (node) => {
