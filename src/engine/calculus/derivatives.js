@@ -3,7 +3,7 @@ import { mapArgs, node, root, sizeOf } from "../expr.js";
 import { readInput } from "../notation/readInput.js";
 import { evaluate } from "../numbers/evaluate.js";
 import * as Rational from "../numbers/rational.js";
-import { attempt, fail, giveUp } from "../outcome.js";
+import { attempt, fail, giveUp, unlessStopped } from "../outcome.js";
 import { X, raised } from "./build.js";
 import { derivativeNode, differentiate } from "./differentiate.js";
 import { DEGREE, prepare } from "./prepare.js";
@@ -16,6 +16,7 @@ import { isConstant } from "./shapes.js";
 
 // More than anyone reads.
 const MAX_FORMULA_NODES = 2000;
+const EXPANDING_STEPS = 20_000;
 
 const readFunction = (input, options) => {
   if (options.allowDerivatives === false) fail("notAllowed");
@@ -35,9 +36,9 @@ const tidy = (expr) => {
   const terms = collect(
     (expr.type === "sum" ? expr.args : [expr]).map(factorise),
   );
-  const { expanded } = attempt(
-    () => ({ expanded: writeTerms(collect(terms.flatMap(multiplyOut))) }),
-    20_000,
+  const expanded = unlessStopped(
+    () => writeTerms(collect(terms.flatMap(multiplyOut))),
+    EXPANDING_STEPS,
   );
   return [expanded, writeTerms(terms), writeProduct(factorise(expr))]
     .filter(Boolean)

@@ -2,7 +2,7 @@
 // Phones have no JIT, so each saved call counts: hence the special cases.
 import { expandDerivatives } from "../calculus/differentiate.js";
 import { contains, dependsOn, mapArgs } from "../expr.js";
-import { attempt } from "../outcome.js";
+import { unlessStopped } from "../outcome.js";
 import { FLOATS, signOfNegativePower } from "./floats.js";
 
 const { exp, sqrt, cbrt } = Math;
@@ -109,10 +109,10 @@ const STEPS_PER_NODE = 20;
 const withoutDerivatives = (expr, maxNodes) => {
   const steps = maxNodes === Infinity ? undefined : maxNodes * STEPS_PER_NODE;
   const plain = contains(expr, ({ type }) => type === "derivative")
-    ? attempt(() => expandDerivatives(expr), steps)
+    ? unlessStopped(() => expandDerivatives(expr), steps)
     : expr;
   let count = 0;
-  const isUsable = plain.type && !contains(plain, () => ++count > maxNodes);
+  const isUsable = plain && !contains(plain, () => ++count > maxNodes);
   return isUsable ? plain : undefined;
 };
 

@@ -1,7 +1,7 @@
 import { domainConditions } from "../../calculus/domain.js";
 import { difference } from "../../expr.js";
 import * as Value from "../../numbers/value.js";
-import { attempt, giveUp } from "../../outcome.js";
+import { attempt, giveUp, unlessStopped } from "../../outcome.js";
 import { attemptBriefly } from "../budget.js";
 import { lettersOf, readChecked, readEach } from "../readInputs.js";
 import { compareValues } from "../values.js";
@@ -30,20 +30,18 @@ const pointFinder = (sides, names) => {
   const sources = [
     () => samplePoints(names),
     () =>
-      attempt(
+      unlessStopped(
         () => cuts().flatMap((it) => pointsAlongAxes([it], names, 1)),
         AXES_STEPS,
       ),
-    () => attempt(() => pointsAlongAxes(cuts(), names, 2), AXES_STEPS),
+    () => unlessStopped(() => pointsAlongAxes(cuts(), names, 2), AXES_STEPS),
   ];
   const tried = [];
   const waiting = [];
   return (kind) => {
     for (let i = 0; ; i++) {
-      while (i === tried.length && !waiting.length && sources.length) {
-        const points = sources.shift()();
-        if (Array.isArray(points)) waiting.push(...points);
-      }
+      while (i === tried.length && !waiting.length && sources.length)
+        waiting.push(...(sources.shift()() ?? []));
       if (i === tried.length && !waiting.length) return undefined;
       tried[i] ??= tryPoint(sides, waiting.shift());
       if (tried[i].kind === kind) return tried[i];
@@ -95,17 +93,17 @@ const judge = (sides, names, options) => {
   }
   if (haveSameDemands(sides, names)) return { exact: "equal" };
 
-  const gap =
-    isSingle && attempt(() => ({ ...compareDomains(sides, names[0]) }));
-  if (!gap.points)
+  const gap = isSingle && unlessStopped(() => compareDomains(sides, names[0]));
+  if (!gap)
     return withExample(
       "equalWhereDefined",
       (find("same") && find("one")) ?? giveUp(),
     );
   if (gap.points.length + gap.stretches.length === 0) return { exact: "equal" };
   if (!gap.isOverlap) return withExample("different", find("one") ?? giveUp());
-  const excluded = !gap.isPeriodic && attempt(() => describeSet(gap, options));
-  return excluded.points
+  const excluded =
+    !gap.isPeriodic && unlessStopped(() => describeSet(gap, options));
+  return excluded
     ? { exact: "equalWhereDefined", excluded: { name: names[0], ...excluded } }
     : withExample("equalWhereDefined", find("one"));
 };

@@ -3,7 +3,7 @@ import { guardsOf } from "../../calculus/guards.js";
 import { isConstant } from "../../calculus/shapes.js";
 import * as Expr from "../../expr.js";
 import * as Value from "../../numbers/value.js";
-import { attempt } from "../../outcome.js";
+import { unlessStopped } from "../../outcome.js";
 import { ratioValue } from "../values.js";
 import { periodOf } from "../zeros/periods.js";
 import { cellsOf, NEAR_ZERO } from "../zeros/zeroSet.js";
@@ -43,8 +43,7 @@ export const survey = (exprs, name) => {
   const varying = exprs.filter((expr) => Expr.dependsOn(expr, name));
   const period = varying.length > 0 && periodOf(Expr.sum(varying), name);
   const within = (window) =>
-    attempt(() => ({ cells: cellsOf(varying, name, window) }), SURVEY_STEPS)
-      .cells;
+    unlessStopped(() => cellsOf(varying, name, window), SURVEY_STEPS);
   const cells = within(period ? { from: Value.ZERO, to: period } : undefined);
   return {
     cells: cells ?? within(NEAR_ZERO) ?? [],

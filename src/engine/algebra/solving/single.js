@@ -1,6 +1,6 @@
 import * as Expr from "../../expr.js";
 import * as Value from "../../numbers/value.js";
-import { attempt, giveUp } from "../../outcome.js";
+import { giveUp, unlessStopped } from "../../outcome.js";
 import { withCoefficient } from "../symbolic/write.js";
 import { describeSet } from "../zeros/describe.js";
 import { mergeFamilies } from "../zeros/periods.js";
@@ -44,9 +44,8 @@ const isEndless = ({ families, stretches }) =>
 /** Solves `expr` = 0. Infinitely many solutions may come without a description. */
 export const solveSingle = (expr, name, options) => {
   const found = zeroSet(expr, name);
-  const described = attempt(() => describe(found, name, options));
-  if (described.solutions)
-    return { ...described, isInfinite: isEndless(found) };
+  const described = unlessStopped(() => describe(found, name, options));
+  if (described) return { ...described, isInfinite: isEndless(found) };
   const isInfinite =
     isEndless(found) ||
     (found.hasRegions && isEndless(zeroSet(expr, name, NEAR_ZERO)));

@@ -2,7 +2,7 @@ import { domainConditions } from "../../calculus/domain.js";
 import { isConstant } from "../../calculus/shapes.js";
 import * as Expr from "../../expr.js";
 import * as Value from "../../numbers/value.js";
-import { attempt, giveUp } from "../../outcome.js";
+import { attempt, giveUp, unlessStopped } from "../../outcome.js";
 import { samplePoints } from "../comparing/samples.js";
 import { expandTree } from "../expand.js";
 import { compareValues, isZero } from "../values.js";
@@ -80,8 +80,8 @@ const listSolutions = (chains, exprs, names, options) => {
 
 /** Solves for all `exprs` to be zero. Unknowns that come late in `names` stay free. */
 export const solveSystem = (exprs, names, options) => {
-  const chains = attempt(() => reduceSystem(exprs, names));
-  if (!Array.isArray(chains))
+  const chains = unlessStopped(() => reduceSystem(exprs, names));
+  if (!chains)
     return attempt(() => isOneCurve(exprs, names)) === true
       ? { isInfinite: true }
       : giveUp();

@@ -2,7 +2,7 @@
 // number so large that the digits of a factor's image spell out that factor.
 import * as Integer from "../../numbers/integer.js";
 import * as Value from "../../numbers/value.js";
-import { attempt, giveUp, spend } from "../../outcome.js";
+import { giveUp, spend, unlessStopped } from "../../outcome.js";
 import { factorPolynomial } from "../integer/factor.js";
 import { balancedResidue } from "../integer/modular.js";
 import * as Polynomial from "../integer/polynomial.js";
@@ -145,17 +145,14 @@ export const factorSparse = (p, steps) => {
   const whole = wholeMultiple(rest);
   const normal =
     whole ?? Sparse.scale(rest, Value.divide(Value.ONE, rest[0].coefficient));
-  const found = whole && attempt(() => irreducibleFactors(whole), steps);
-  const isComplete = Array.isArray(found);
+  const found = whole && unlessStopped(() => irreducibleFactors(whole), steps);
   const unsplit = normal.length > 1 ? [normal] : [];
   return {
     constant: Value.divide(rest[0].coefficient, normal[0].coefficient),
     factors: [
       ...kernelFactors(common),
-      ...mergeFactors(
-        (isComplete ? found : unsplit).map((polynomial) => ({ polynomial })),
-      ),
+      ...mergeFactors((found ?? unsplit).map((polynomial) => ({ polynomial }))),
     ],
-    isComplete,
+    isComplete: Boolean(found),
   };
 };

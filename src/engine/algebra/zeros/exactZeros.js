@@ -1,4 +1,4 @@
-import { attempt } from "../../outcome.js";
+import { unlessStopped } from "../../outcome.js";
 import { zeroSet } from "./zeroSet.js";
 
 const hasClosedForm = (point) => !point || Boolean(point.value);
@@ -9,8 +9,8 @@ const hasClosedForm = (point) => !point || Boolean(point.value);
  * `isComplete` tells that there is no other zero. It never stops the call.
  */
 export const exactZeros = (expr, name, window) => {
-  const found = attempt(() => zeroSet(expr, name, window));
-  if (!found.points) return { zeros: [], stretches: [], isComplete: false };
+  const found = unlessStopped(() => zeroSet(expr, name, window));
+  if (!found) return { zeros: [], stretches: [], isComplete: false };
   const points = found.points.filter(hasClosedForm);
   const stretches = found.stretches.filter(
     ({ from, to }) => hasClosedForm(from) && hasClosedForm(to),

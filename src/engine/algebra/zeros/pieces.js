@@ -10,7 +10,7 @@ import { dependsOn } from "../../expr.js";
 import * as Integer from "../../numbers/integer.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
-import { attempt } from "../../outcome.js";
+import { unlessStopped } from "../../outcome.js";
 import { degree, lead } from "../integer/polynomial.js";
 import { toRationalFunction } from "../rationalFunction.js";
 import { commonPeriod, membersWithin, periodOf } from "./periods.js";
@@ -22,10 +22,7 @@ export const EVERYWHERE = { conditions: [] };
 export const at = (value) => ({ point: { value } });
 
 /** The pieces that `work` finds; if it is stopped, there may be any. */
-export const orUnknown = (work) => {
-  const pieces = attempt(work);
-  return Array.isArray(pieces) ? pieces : [UNKNOWN];
-};
+export const orUnknown = (work) => unlessStopped(work) ?? [UNKNOWN];
 
 /** The sign that a rational function settles on towards −∞ or +∞. */
 const signFarOut = ({ numerator, denominator }, side) =>

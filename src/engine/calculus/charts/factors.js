@@ -5,7 +5,7 @@ import { exactZeros } from "../../algebra/zeros/exactZeros.js";
 import * as Integer from "../../numbers/integer.js";
 import { signOrGiveUp } from "../../numbers/operations/arithmetic.js";
 import * as Rational from "../../numbers/rational.js";
-import { attempt } from "../../outcome.js";
+import { unlessStopped } from "../../outcome.js";
 import { X, minus, times } from "../build.js";
 import { differentiate } from "../differentiate.js";
 import { simplifyingDivisor } from "../products/divisor.js";
@@ -23,7 +23,7 @@ const SLOPE_STEPS = 40_000;
 /** Remembers what `work` returns; running out of steps counts as undefined. */
 const once = (work, steps) => {
   let outcome;
-  return () => (outcome ??= attempt(() => ({ fact: work() }), steps)).fact;
+  return () => (outcome ??= { fact: unlessStopped(work, steps) }).fact;
 };
 
 const hasHighPower = ({ terms = [] }) =>

@@ -1,5 +1,5 @@
 import * as Rational from "../../numbers/rational.js";
-import { attempt } from "../../outcome.js";
+import { attempt, unlessStopped } from "../../outcome.js";
 import * as Interval from "../reals/interval.js";
 import * as Real from "../reals/real.js";
 import { guessesIn } from "./guess.js";
@@ -89,8 +89,11 @@ export const locateZero = (factor, span, startSign) => {
   );
   if (point.compute || Interval.isNarrow(bracket, GOOD_ENOUGH)) return point;
 
-  const bounds = attempt(() => narrow(point, EXACT_BITS), NARROWING_STEPS);
-  if (!Array.isArray(bounds)) return point;
+  const bounds = unlessStopped(
+    () => narrow(point, EXACT_BITS),
+    NARROWING_STEPS,
+  );
+  if (!bounds) return point;
   const closer = Interval.around(...bounds.map(Rational.toNumber));
   return asPoint(
     findClosedForm(factor, within, closer) ?? Real.fromInterval(closer),

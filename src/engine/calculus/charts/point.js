@@ -4,7 +4,7 @@
 import { compareRoots } from "../../algebra/integer/root.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
-import { attempt, giveUp, spend } from "../../outcome.js";
+import { attempt, giveUp, spend, unlessStopped } from "../../outcome.js";
 import { valueAt } from "../local/atPoint.js";
 import * as Interval from "../reals/interval.js";
 import * as Real from "../reals/real.js";
@@ -40,7 +40,7 @@ const compareOverlapping = (a, b) => {
   if (a.root && b.root) return compareRoots(a.root, b.root);
   if (a.within?.[0] === b || b.within?.[1] === a) return 1;
   if (a.within?.[1] === b || b.within?.[0] === a) return -1;
-  const { order } = attempt(() => ({ order: Real.compare(a, b) }));
+  const order = unlessStopped(() => Real.compare(a, b));
   if (order !== undefined) return order;
   return isZeroOfSource(a, b) || isZeroOfSource(b, a) ? 0 : giveUp();
 };

@@ -5,7 +5,7 @@ import { realRoots } from "../../algebra/integer/realRoots.js";
 import { floatBracket, rootToNumber } from "../../algebra/integer/root.js";
 import { toRationalFunction } from "../../algebra/rationalFunction.js";
 import * as Integer from "../../numbers/integer.js";
-import { attempt, giveUp } from "../../outcome.js";
+import { giveUp, unlessStopped } from "../../outcome.js";
 import { X } from "../build.js";
 import { floatRoot } from "../reals/floatRoot.js";
 import * as Interval from "../reals/interval.js";
@@ -66,8 +66,10 @@ const isSmall = (p) =>
 /** The chart of a small rational function on a span without poles, else undefined. */
 export const rationalChart = (formula, span, search) => {
   const { numerator, denominator } =
-    attempt(() => toRationalFunction(formula, X.name), STEPS_TO_MULTIPLY_OUT) ??
-    {};
+    unlessStopped(
+      () => toRationalFunction(formula, X.name),
+      STEPS_TO_MULTIPLY_OUT,
+    ) ?? {};
   if (!numerator || !isSmall(numerator) || !isInFloats(denominator))
     return undefined;
   if (numerator.length === 0) return uniform(span, 0);

@@ -1,4 +1,4 @@
-import { attempt, costOfLastAttempt } from "../../outcome.js";
+import { costOfLastAttempt, unlessStopped } from "../../outcome.js";
 import { rangeCompiler } from "../reals/range.js";
 
 const STEPS_PER_STEP = 100_000;
@@ -25,7 +25,7 @@ export const startSearch = (window) => {
     /** What `work` returns, or undefined if it stops. No attempt stays open over a pause. */
     *step(work) {
       if (search.spent >= search.limit) return undefined;
-      const { result } = attempt(() => ({ result: work() }), STEPS_PER_STEP);
+      const result = unlessStopped(work, STEPS_PER_STEP);
       search.spent += OVERHEAD + costOfLastAttempt();
       if (search.spent - lastPause >= STEPS_PER_PAUSE) {
         lastPause = search.spent;

@@ -1,7 +1,7 @@
 // From the search's Reals to the { value, exact } that leave the engine.
 import { sizeOf } from "../../expr.js";
 import * as Value from "../../numbers/value.js";
-import { attempt, giveUp } from "../../outcome.js";
+import { giveUp, unlessStopped } from "../../outcome.js";
 import { heightAt, narrow } from "../charts/narrow.js";
 import { valueAt } from "../local/atPoint.js";
 import * as Interval from "../reals/interval.js";
@@ -51,9 +51,9 @@ const heightNear = (formula, point) => {
 export const heightOf = (formulas, point, options) => {
   for (const formula of formulas) {
     // A point next to one curve's asymptote is too close for floats on that curve only.
-    const { coordinate } = attempt(() => ({
-      coordinate: knownCoordinate(valueAt(formula, point) ?? giveUp(), options),
-    }));
+    const coordinate = unlessStopped(() =>
+      knownCoordinate(valueAt(formula, point) ?? giveUp(), options),
+    );
     if (!coordinate) continue;
     const isUnwieldy =
       coordinate.exact && sizeOf(coordinate.exact) > MAX_HEIGHT_NODES;

@@ -2,7 +2,7 @@
 import { contains, mapArgs, negate } from "../../expr.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
-import { attempt, fail, giveUp, spend } from "../../outcome.js";
+import { attempt, fail, giveUp, spend, unlessStopped } from "../../outcome.js";
 import { X } from "../build.js";
 import { atParameter, differentiate } from "../differentiate.js";
 import { ifDefined, isUndefined } from "../domain.js";
@@ -172,8 +172,8 @@ const findSlope = (expr, point) => {
     return slope.infinity ? null : slope;
   };
   // One side can disprove the derivative even if the other is beyond reach.
-  const [left, right] = [-1, 1].map(
-    (side) => attempt(() => ({ slope: slopeOn(side) })).slope,
+  const [left, right] = [-1, 1].map((side) =>
+    unlessStopped(() => slopeOn(side)),
   );
   if (left === null || right === null) fail("doesNotExist");
   if (!left || !right) giveUp();

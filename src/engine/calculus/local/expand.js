@@ -7,7 +7,7 @@ import {
   quotient,
   sum,
 } from "../../expr.js";
-import { attempt, fail, giveUp } from "../../outcome.js";
+import { fail, giveUp, unlessStopped } from "../../outcome.js";
 import { squareRoot } from "../build.js";
 import { atParameter, expandDerivatives } from "../differentiate.js";
 import * as Real from "../reals/real.js";
@@ -72,8 +72,7 @@ const ofDerivative = (args, { expand }) => {
   const derivative = node("derivative", ...args);
   expand(atParameter(...args));
   if (!varies(expand(args[1]))) giveUp();
-  const series = attempt(() => expand(expandDerivatives(derivative)));
-  return series.terms ? series : giveUp();
+  return unlessStopped(() => expand(expandDerivatives(derivative))) ?? giveUp();
 };
 
 const folded =

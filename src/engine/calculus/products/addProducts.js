@@ -1,5 +1,5 @@
+import { commonMeasure } from "../../numbers/canonical/quotient.js";
 import { scale } from "../../numbers/canonical/terms.js";
-import * as Integer from "../../numbers/integer.js";
 import { signOrGiveUp } from "../../numbers/operations/arithmetic.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
@@ -81,12 +81,8 @@ const contentOf = (terms) => {
     : rationalsIn(divideTerms(terms, first));
   const isCommon = ratios.length > 0 && ratios.every(Boolean);
   const rationals = isCommon ? ratios : rationalsIn(terms).filter(Boolean);
-  const size = Rational.of(
-    rationals.reduce((a, b) => Integer.gcd(a, b.numerator), 0) || 1,
-    rationals.reduce((a, b) => Integer.lcm(a, b.denominator), 1),
-  );
   const unit = isCommon ? first : Value.fromRational(Rational.of(sign));
-  return Value.multiply(unit, Value.fromRational(size));
+  return Value.multiply(unit, Value.fromRational(commonMeasure(rationals)));
 };
 
 const asBase = (loose) => {

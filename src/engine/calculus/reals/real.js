@@ -3,7 +3,7 @@
 // Without `compute`, the number is known only by its interval.
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
-import { attempt, giveUp, spend } from "../../outcome.js";
+import { giveUp, spend, unlessStopped } from "../../outcome.js";
 import * as Interval from "./interval.js";
 
 const EXACT_STEPS = 40_000;
@@ -60,7 +60,7 @@ export const fromConstant = (expr) => {
 export const exactOf = (real) => {
   if (real.compute && !real.value) {
     const { compute } = real;
-    real.value = attempt(() => ({ value: compute() }), EXACT_STEPS).value;
+    real.value = unlessStopped(compute, EXACT_STEPS);
     real.compute = real.value && compute;
   }
   return real.value;
