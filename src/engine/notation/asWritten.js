@@ -58,41 +58,44 @@ const asDivisor = (bottom) =>
 const asLinearExponent = (exponent) =>
   exponent.args && exponent.type !== "brackets" ? brackets(exponent) : exponent;
 
-/** Puts brackets around those of the new `args` that need them. */
-const addBrackets = (type, args, isLinear) => {
-  switch (type) {
-    case "quotient":
-      return isLinear ? [asDividend(args[0]), asDivisor(args[1])] : args;
-    case "negate":
-      return [afterSign(args[0], isLinear)];
-    case "product":
-      return asFactors(args, isLinear);
-    case "sum":
-      for (let i = 1; i < args.length; i++)
-        args[i] = asLaterTerm(args[i], isLinear);
-      return args;
-    case "power":
-      return [asBase(args[0]), isLinear ? asLinearExponent(args[1]) : args[1]];
-    case "factorial":
-    case "percent":
-    case "degrees":
-      return [asBase(args[0])];
-    default:
-      return args;
-  }
+const asTerms = (terms, isLinear) => {
+  for (let i = 1; i < terms.length; i++)
+    terms[i] = asLaterTerm(terms[i], isLinear);
+  return terms;
+};
+
+const beforeSuffix = (args) => [asBase(args[0])];
+
+/** By type of node: puts brackets around those of its new `args` that need them. */
+const ADD_BRACKETS = {
+  sum: asTerms,
+  product: asFactors,
+  negate: (args, isLinear) => [afterSign(args[0], isLinear)],
+  quotient: (args, isLinear) =>
+    isLinear ? [asDividend(args[0]), asDivisor(args[1])] : args,
+  power: (args, isLinear) => [
+    asBase(args[0]),
+    isLinear ? asLinearExponent(args[1]) : args[1],
+  ],
+  factorial: beforeSuffix,
+  percent: beforeSuffix,
+  degrees: beforeSuffix,
 };
 
 /** Writes each node of a tree, whose angles are radians, for one angle mode. */
 const writer = (isInDegrees, isLinear) => {
   const build = (type, args) => ({
     type,
-    args: addBrackets(type, args, isLinear),
+    args: ADD_BRACKETS[type]?.(args, isLinear) ?? args,
   });
-  const plain = ({ type, args }) => {
-    const written = args.slice();
+  const plain = (expr) => {
+    const { type, args } = expr;
+    let written;
     for (let i = 0; i < args.length; i++)
-      if (args[i].args) written[i] = write(args[i]);
-    return build(type, written);
+      if (args[i].args) (written ??= args.slice())[i] = write(args[i]);
+    if (written) return build(type, written);
+    // A leaf needs brackets only as a base: (2E3)².
+    return SUFFIXED.has(type) ? build(type, args) : expr;
   };
   /** Multiplies a part that is written already by `above` / `below`. */
   const convert = (written, above, below) =>
@@ -106,30 +109,31 @@ const writer = (isInDegrees, isLinear) => {
     return degrees.type === "number" ? plain(argument) : write(degrees);
   };
 
-  const write = (expr) => {
-    const { type, args } = expr;
-    if (!args) return expr;
-    switch (type) {
-      case "apply":
-        return { ...expr, args: [write(args[0])] };
-      case "inDegrees":
-        return isInDegrees && isInverse(args[0].type)
-          ? plain(args[0])
-          : degreesOf(write(args[0]));
-      case "degrees":
-        return isInDegrees ? radiansOf(write(args[0])) : plain(expr);
-      case "sin":
-      case "cos":
-      case "tan":
-        return isInDegrees
-          ? node(type, writeDegreeArgument(args[0]))
-          : plain(expr);
-      default:
-        return isInDegrees && isInverse(type)
-          ? radiansOf(plain(expr))
-          : plain(expr);
-    }
+  const ofAngle = (expr) =>
+    isInDegrees
+      ? node(expr.type, writeDegreeArgument(expr.args[0]))
+      : plain(expr);
+  const toAngle = (expr) =>
+    isInDegrees ? radiansOf(plain(expr)) : plain(expr);
+
+  const special = {
+    apply: (expr) => ({ ...expr, args: [write(expr.args[0])] }),
+    inDegrees: ({ args }) =>
+      isInDegrees && isInverse(args[0].type)
+        ? plain(args[0])
+        : degreesOf(write(args[0])),
+    degrees: (expr) =>
+      isInDegrees ? radiansOf(write(expr.args[0])) : plain(expr),
+    sin: ofAngle,
+    cos: ofAngle,
+    tan: ofAngle,
+    asin: toAngle,
+    acos: toAngle,
+    atan: toAngle,
   };
+
+  const write = (expr) =>
+    expr.args ? (special[expr.type] ?? plain)(expr) : expr;
   return write;
 };
 

@@ -2,40 +2,44 @@
 // Two numbers side by side are never a product, so the groups are one number.
 
 /** No tab or line break: those part pasted numbers. */
-export const GROUP_SPACES = " \u00a0\u2009\u202f";
+const SPACE = "[ \u00a0\u2009\u202f]";
 
-const SPACE = `[${GROUP_SPACES}]`;
-export const WHOLE_GROUPS = new RegExp(
-  `[1-9]\\d{0,2}(${SPACE}\\d{3}(?!\\d))+`,
-  "y",
-);
-export const DECIMAL_GROUPS = new RegExp(
-  `(\\d{3}${SPACE})+\\d{1,3}(?!\\d)`,
-  "y",
-);
+const BESIDE_GROUP = /\d{3}\s\d|\d\s\d{3}/;
 
-/** Where the `groups` that begin at `start` end, if there are any. */
-export const endOfGroups = (groups, text, start) => {
-  groups.lastIndex = start;
-  return groups.test(text) ? groups.lastIndex : undefined;
+/** Makes a function that tells where the groups at `start` end, if there are any. */
+const skipping = (pattern) => {
+  const groups = new RegExp(pattern, "y");
+  return (text, start) => {
+    groups.lastIndex = start;
+    return groups.test(text) ? groups.lastIndex : undefined;
+  };
 };
+
+export const skipWholeGroups = skipping(
+  `[1-9]\\d{0,2}(${SPACE}\\d{3}(?!\\d))+`,
+);
+export const skipDecimalGroups = skipping(`(\\d{3}${SPACE})+\\d{1,3}(?!\\d)`);
 
 export const withoutSpaces = (digits) => digits.replace(/\s/g, "");
 
 /** The 2 of log_2 128, log2 128 and sin^2 120 stands apart from the argument after it. */
-export const startsIndex = (start, tokensBefore) => {
-  let at = tokensBefore.length - 1;
-  if (at < 0) return false;
-  const { kind, end } = tokensBefore[at];
-  if (kind === "function") return end === start;
-  if (kind === "-") at--;
+const isIndex = (tokens, at) => {
+  const before = tokens[at - 1];
+  if (before?.kind === "function") return before.end === tokens[at].start;
+  const markAt = before?.kind === "-" ? at - 2 : at - 1;
   return (
-    kind === "_" ||
-    (at > 0 &&
-      tokensBefore[at].kind === "^" &&
-      tokensBefore[at - 1].kind === "function")
+    before?.kind === "_" ||
+    (tokens[markAt]?.kind === "^" && tokens[markAt - 1]?.kind === "function")
   );
 };
+
+/** Whether the token `at` is a number that may go on past the space at `spaceAt`. */
+export const mayGoOnInGroups = (tokens, at, text, spaceAt) =>
+  at >= 0 &&
+  tokens[at].kind === "number" &&
+  tokens[at].end === spaceAt &&
+  BESIDE_GROUP.test(text.slice(Math.max(spaceAt - 3, 0), spaceAt + 4)) &&
+  !isIndex(tokens, at);
 
 /** Whether a mixed number with these digits would also read as thousands over a number. */
 export const looksGrouped = (whole, top) =>

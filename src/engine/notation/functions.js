@@ -6,8 +6,9 @@ const THREE = number("3");
 /** Each trigonometric function, with its inverse. */
 export const INVERSES = { sin: "asin", cos: "acos", tan: "atan" };
 
-export const isInverse = (type) =>
-  type === "asin" || type === "acos" || type === "atan";
+const INVERSE_TYPES = new Set(Object.values(INVERSES));
+
+export const isInverse = (type) => INVERSE_TYPES.has(type);
 
 export const ONE_ARGUMENT = { fewest: 1, most: 1 };
 export const TWO_ARGUMENTS = { fewest: 2, most: 2 };
@@ -54,24 +55,29 @@ export const UNSUPPORTED =
     " ",
   );
 
-export const buildCall = (name, args, angle) => {
-  const call = { type: name, args };
-  switch (name) {
-    case "sin":
-    case "cos":
-    case "tan":
-      return angle === "deg" ? node(name, { type: "degrees", args }) : call;
-    case "log":
-      return args.length === 1 ? node(name, args[0], TEN) : call;
-    case "sqrt":
-      return root(args[0]);
-    case "cbrt":
-      return root(args[0], THREE);
-    case "exp":
-      return power(E, args[0]);
-    default:
-      return angle === "deg" && isInverse(name)
-        ? node("inDegrees", call)
-        : call;
-  }
+const ofAngle = (name, args, angle) =>
+  angle === "deg"
+    ? node(name, { type: "degrees", args })
+    : { type: name, args };
+
+const toAngle = (name, args, angle) =>
+  angle === "deg"
+    ? node("inDegrees", { type: name, args })
+    : { type: name, args };
+
+/** The functions whose tree is not just their name with their arguments. */
+const BUILDERS = {
+  sin: ofAngle,
+  cos: ofAngle,
+  tan: ofAngle,
+  asin: toAngle,
+  acos: toAngle,
+  atan: toAngle,
+  log: (name, args) => node(name, args[0], args[1] ?? TEN),
+  sqrt: (name, args) => root(args[0]),
+  cbrt: (name, args) => root(args[0], THREE),
+  exp: (name, args) => power(E, args[0]),
 };
+
+export const buildCall = (name, args, angle) =>
+  BUILDERS[name]?.(name, args, angle) ?? { type: name, args };

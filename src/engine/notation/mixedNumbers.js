@@ -1,5 +1,9 @@
 import { node, number } from "../expr.js";
 import { checkAfterMixed, checkGroupedDividend } from "./ambiguities.js";
+import { NEIGHBOURS } from "./levels.js";
+
+const SHORT_NUMBER = 3;
+const STARTS_OF_FRACTION = ["number", "fraction"];
 
 export const isWhole = ({ kind, value }) =>
   kind === "number" && /^\d+$/.test(value);
@@ -17,25 +21,33 @@ const startsFraction = (reader) =>
   reader.text[reader.next.start] !== "0" &&
   endsFraction(reader, 1);
 
-/** Reads a number, with the fraction after it if they make a mixed number. */
-export const readNumber = (reader) => {
-  const token = reader.advance();
-  const whole = number(token.value);
-  const { kind } = reader.next;
-  if (kind === "/") {
-    const mayBeGrouped = token.end - token.start > token.value.length;
-    if (mayBeGrouped && endsFraction(reader, 0))
-      checkGroupedDividend(reader, reader.peek(1));
-    return whole;
-  }
-  if ((kind !== "number" && kind !== "fraction") || !isWhole(token))
-    return whole;
-  if (kind === "fraction")
+const readMixed = (reader, whole, start) => {
+  if (reader.next.kind === "fraction")
     return node("mixed", whole, ...fractionParts(reader.advance()));
   if (!startsFraction(reader)) return whole;
   const top = number(reader.advance().value);
   reader.advance();
   const mixed = node("mixed", whole, top, number(reader.advance().value));
-  checkAfterMixed(reader, mixed, token.start);
+  checkAfterMixed(reader, mixed, start);
   return mixed;
+};
+
+/** Reads a number, with the fraction after it if they make a mixed number. */
+export const readNumber = (reader) => {
+  const token = reader.advance();
+  const { value, start, end } = token;
+  const leaf = number(value);
+  // Only a long number can be too large, or have groups.
+  if (value.length > SHORT_NUMBER) {
+    reader.placed(leaf, start);
+    const mayHaveGroups = end - start > value.length;
+    if (mayHaveGroups && endsFraction(reader, 0))
+      checkGroupedDividend(reader, reader.peek(1));
+  }
+  const mayBeMixed =
+    reader.level === NEIGHBOURS &&
+    STARTS_OF_FRACTION.includes(reader.next.kind);
+  return mayBeMixed && isWhole(token)
+    ? reader.placed(readMixed(reader, leaf, start), start)
+    : leaf;
 };

@@ -1,18 +1,14 @@
 import {
-  DECIMAL_GROUPS,
-  GROUP_SPACES,
-  WHOLE_GROUPS,
-  endOfGroups,
-  startsIndex,
+  skipDecimalGroups,
+  skipWholeGroups,
   withoutSpaces,
 } from "./digitGroups.js";
 import { failAmbiguous, failSyntax } from "./errors.js";
 import { NEIGHBOURS } from "./levels.js";
 import { marksOf } from "./marks.js";
 
-const MAY_GO_ON = `.,Ee${GROUP_SPACES}`;
 const EXPONENT = /[eE]([-+−–]?)(\d+)/y;
-const GROUPED_ONCE = /^[1-9]\d{0,2}[.,]\d{3}(\s\d{3})*$/;
+const GROUPED_ONCE = /[1-9]\d{0,2}[.,]\d{3}(\s\d{3})*(?!\d)/y;
 const GROUPED = /^[1-9]\d{0,2}([.,]\d{3})+([.,]\d+)?$/;
 
 export const isDigit = (char) => char >= "0" && char <= "9";
@@ -40,12 +36,13 @@ const failOnSecondMark = (text, start, language) => {
 };
 
 /** A Dutch 1.000 is a thousand in economics and one on a numeric keypad. */
-const checkForeignMark = (text, place, mark, language) => {
+const checkForeignMark = (text, start, mark, language) => {
   const { decimal } = marksOf(language);
   if (mark === decimal) return;
-  const typed = text.slice(place.start, place.end);
-  if (!GROUPED_ONCE.test(typed)) return;
-  failAmbiguous("thousands", text, place, [
+  GROUPED_ONCE.lastIndex = start;
+  const typed = GROUPED_ONCE.exec(text)?.[0];
+  if (!typed) return;
+  failAmbiguous("thousands", text, { start, end: start + typed.length }, [
     withoutSpaces(typed).replace(mark, ""),
     typed.replace(mark, decimal),
   ]);
@@ -68,44 +65,19 @@ const readExponent = (text, start, at) => {
   return { end, text: `E${sign && sign !== "+" ? "-" : ""}${digits}` };
 };
 
-const numberToken = (start, end, value) => ({
-  kind: "number",
-  level: NEIGHBOURS,
-  start,
-  end,
-  value,
-});
-
-/** The run of digits at `start` as `{ end, digits }`, with its `groups` if it may have any. */
-const readDigits = (text, start, groups) => {
-  const end = skipDigits(text, start);
-  const groupedEnd =
-    groups &&
-    end < text.length &&
-    GROUP_SPACES.includes(text[end]) &&
-    endOfGroups(groups, text, start);
-  return groupedEnd
-    ? { end: groupedEnd, digits: withoutSpaces(text.slice(start, groupedEnd)) }
-    : { end, digits: text.slice(start, end) };
-};
-
-/** The token of any number at `start`; its `value` is the text of a number node. */
-export const readDecimal = (text, start, language, tokensBefore) => {
-  const mayHaveGroups = !startsIndex(start, tokensBefore);
-  let { end, digits: value } = readDigits(
-    text,
-    start,
-    mayHaveGroups && WHOLE_GROUPS,
-  );
+/** Reads on from the whole part of a number, which ends at `wholeEnd`. */
+const readDecimal = (text, start, wholeEnd, language, skipGroups) => {
+  let end = wholeEnd;
+  let value = text.slice(start, end);
   if (value.length > 1 && value[0] === "0")
     value = value.replace(/^0+(?=\d)/, "");
   const mark = isDecimalMark(text[end], language) ? text[end] : null;
   if (mark) {
-    const decimals = readDigits(text, end + 1, mayHaveGroups && DECIMAL_GROUPS);
-    end = decimals.end;
+    end = skipGroups?.(text, wholeEnd + 1) ?? skipDigits(text, wholeEnd + 1);
     if (end < text.length && isDecimalMark(text[end], language))
       failOnSecondMark(text, start, language);
-    if (decimals.digits) value = `${value || "0"}.${decimals.digits}`;
+    if (end > wholeEnd + 1)
+      value = `${value || "0"}.${text.slice(wholeEnd + 1, end)}`;
     else if (!value || text[end] === " ")
       failSyntax(
         "decimalMark",
@@ -114,19 +86,28 @@ export const readDecimal = (text, start, language, tokensBefore) => {
       );
   }
   const exponent = readExponent(text, start, end);
-  if (exponent) return numberToken(start, exponent.end, value + exponent.text);
-  if (mark) checkForeignMark(text, { start, end }, mark, language);
-  return numberToken(start, end, value);
+  if (exponent) {
+    end = exponent.end;
+    value += exponent.text;
+  } else if (mark) checkForeignMark(text, start, mark, language);
+  return { kind: "number", level: NEIGHBOURS, start, end, value };
 };
 
-/** The same for a number that starts with a digit. Most are a few digits and no more. */
-export const readNumeral = (text, start, language, tokensBefore) => {
-  const end = skipDigits(text, start + 1);
+/** The token of the number at `start`; its `value` is the text of a number node. */
+export const readNumeral = (text, start, language) => {
+  const end = skipDigits(text, start);
   const isLone = end === start + 1;
   const isPlain =
-    (end === text.length || !MAY_GO_ON.includes(text[end])) &&
+    (end === text.length || !".,Ee".includes(text[end])) &&
     (isLone || text[start] !== "0");
-  return isPlain
-    ? numberToken(start, end, isLone ? text[start] : text.slice(start, end))
-    : readDecimal(text, start, language, tokensBefore);
+  if (!isPlain) return readDecimal(text, start, end, language);
+  const value = isLone ? text[start] : text.slice(start, end);
+  return { kind: "number", level: NEIGHBOURS, start, end, value };
+};
+
+/** The same, with the groups of digits that follow. */
+export const readGroupedNumeral = (text, start, language) => {
+  const wholeEnd = skipWholeGroups(text, start) ?? skipDigits(text, start);
+  const token = readDecimal(text, start, wholeEnd, language, skipDecimalGroups);
+  return { ...token, value: withoutSpaces(token.value) };
 };

@@ -19,7 +19,9 @@ import {
   SUM,
 } from "./levels.js";
 import { readNumber } from "./mixedNumbers.js";
-import { readOperand, readRaised } from "./operands.js";
+import { OPERANDS } from "./operands.js";
+import { notePlace } from "./places.js";
+import { readRaised } from "./raised.js";
 
 const readSuffix = (reader, operand, start) => {
   if (reader.next.kind === "superscript") {
@@ -48,12 +50,14 @@ const readSuffixes = (reader, operand, start) => {
   return power(base, exponent);
 };
 
+const readNeighbour = (reader) => {
+  checkNeighbours(reader);
+  return read(reader, SUFFIXES);
+};
+
 const readNeighbours = (reader, first) => {
-  const factors = [first];
-  do {
-    checkNeighbours(reader);
-    factors.push(read(reader, SUFFIXES));
-  } while (reader.level === NEIGHBOURS);
+  const factors = [first, readNeighbour(reader)];
+  while (reader.level === NEIGHBOURS) factors.push(readNeighbour(reader));
   return product(factors);
 };
 
@@ -78,8 +82,12 @@ const readDivisors = (reader, dividend, start) => {
 };
 
 const readFactors = (reader, first) => {
-  const factors = [first];
-  while (reader.take("*")) factors.push(read(reader, DIVISION));
+  reader.advance();
+  const factors = [first, read(reader, DIVISION)];
+  while (reader.level === PRODUCT) {
+    reader.advance();
+    factors.push(read(reader, DIVISION));
+  }
   return product(factors);
 };
 
@@ -94,7 +102,7 @@ const readTerms = (reader, first, start) => {
     if (reader.last.kind === "%" && isPercent(term) && !areAllPercent)
       checkPercentTerm(reader, { terms, term, start, sign });
     terms.push(sign.kind === "-" ? negate(term) : term);
-  } while (reader.next.kind === "+" || reader.next.kind === "-");
+  } while (reader.level === SUM);
   return sum(terms);
 };
 
@@ -113,14 +121,16 @@ const readOn = (reader, loosest, first, start) => {
   let expr = first;
   while (reader.level >= loosest) {
     expr = RULES[reader.level](reader, expr, start);
-    if (reader.places) reader.placed(expr, start);
+    notePlace(reader.places, expr, start, reader.last.end);
   }
   return expr;
 };
 
 /** A sign takes a whole term, and after × a whole fraction. */
 const readSigned = (reader, loosest) => {
-  const { kind } = reader.advance();
+  const { kind } = reader.next;
+  if (kind !== "-" && kind !== "+") reader.failOnMissingOperand();
+  reader.advance();
   const isLoose = loosest === SUM || loosest === DIVISION;
   const operand = reader.nested(isLoose ? loosest + 1 : loosest);
   return kind === "-" ? negate(operand) : operand;
@@ -131,9 +141,13 @@ const read = (reader, loosest) => {
   const { kind, start } = reader.next;
   let first;
   if (kind === "number") first = readNumber(reader);
-  else if (kind === "-" || kind === "+") first = readSigned(reader, loosest);
-  else first = readOperand(reader, start);
-  if (reader.places) reader.placed(first, start);
+  else {
+    const readOperand = OPERANDS[kind];
+    first = readOperand
+      ? readOperand(reader, start)
+      : readSigned(reader, loosest);
+    notePlace(reader.places, first, start, reader.last.end);
+  }
   return reader.level < loosest ? first : readOn(reader, loosest, first, start);
 };
 

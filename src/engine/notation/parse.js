@@ -1,11 +1,12 @@
 import { attempt, fail } from "../outcome.js";
 import { GRAMMAR, readLine } from "./operators.js";
+import { newPlaces } from "./places.js";
 import { Reader } from "./reader.js";
 
 const MAX_CHARACTERS = 10_000;
 
-/** The tree of text or of a tree. `places` is a map that receives positions. */
-export const treeOf = (input, options, places) => {
+/** The tree of text or of a tree. `places` receives the nodes' positions. */
+export const treeOf = (input, options, places = newPlaces()) => {
   if (typeof input !== "string")
     return input?.type ? input : fail("syntax", { reason: "empty" });
   if (input.length > MAX_CHARACTERS) fail("tooLarge", { reason: "tooLong" });

@@ -8,6 +8,7 @@ import {
   SUM,
 } from "./levels.js";
 import { marksOf } from "./marks.js";
+import { notePlace } from "./places.js";
 import { tokenize } from "./tokens.js";
 
 const MAX_NESTING = 100;
@@ -22,8 +23,8 @@ const RAISED_LOG_SO_FAR = /^[⁰¹²³⁴-⁹]+(lo?)?$/;
 /** The parser's place in the tokens. */
 export class Reader {
   /**
-   * `grammar` holds the operator rules that operands call back into. `places`,
-   * if given, is a map that receives each node's position.
+   * `grammar` holds the operator rules that operands call back into. `places`
+   * receives the nodes' positions.
    */
   constructor(text, options, grammar, places) {
     this.text = text;
@@ -112,10 +113,17 @@ export class Reader {
     return expr;
   }
 
+  /** A bracket still open at the end closes by itself. */
+  closeBracket() {
+    const { kind } = this.next;
+    if (kind === ")") this.advance();
+    else if (kind === "=") failSyntax("unclosedBracket", this.next);
+    else if (kind !== "end") this.failOnLeftover();
+  }
+
   /** Notes that `expr` was read from `start` up to here. */
   placed(expr, start) {
-    if (this.places && !this.places.has(expr))
-      this.places.set(expr, { start, end: this.last.end });
+    notePlace(this.places, expr, start, this.last.end);
     return expr;
   }
 

@@ -33,7 +33,7 @@ const printer = ({ decimal, separator }) => {
     return `${text})`;
   };
 
-  const printProduct = (factors) => {
+  const printProduct = ({ args: factors }) => {
     let text = print(factors[0]);
     for (let i = 1; i < factors.length; i++) {
       const next = print(factors[i]);
@@ -42,14 +42,14 @@ const printer = ({ decimal, separator }) => {
     return text;
   };
 
-  const printSum = (terms) => {
+  const printSum = ({ args: terms }) => {
     let text = print(terms[0]);
     for (let i = 1; i < terms.length; i++)
       text += (terms[i].type === "negate" ? "" : "+") + print(terms[i]);
     return text;
   };
 
-  const printRoot = (args) => {
+  const printRoot = ({ args }) => {
     const radicand = args[0];
     const sign = RADICALS.get(args[1].text);
     if (!sign) return call("root", args);
@@ -58,57 +58,47 @@ const printer = ({ decimal, separator }) => {
       : sign + print(radicand);
   };
 
-  const printMixed = (args) => {
+  const printMixed = ({ args }) => {
     const [whole, top, bottom] = args.map(print);
     return looksGrouped(whole, top)
       ? `(${whole}+${top}/${bottom})`
       : `${whole} ${top}/${bottom}`;
   };
 
+  const printSuffixed = ({ type, args }) => print(args[0]) + SUFFIXES[type];
+  const between =
+    (sign) =>
+    ({ args }) =>
+      print(args[0]) + sign + print(args[1]);
+
+  const byType = {
+    variable: ({ name }) => name,
+    pi: () => "π",
+    e: () => "e",
+    brackets: ({ args }) => `(${print(args[0])})`,
+    sum: printSum,
+    negate: ({ args }) => `-${print(args[0])}`,
+    product: printProduct,
+    quotient: between("/"),
+    power: between("^"),
+    equation: between("="),
+    root: printRoot,
+    factorial: printSuffixed,
+    percent: printSuffixed,
+    degrees: printSuffixed,
+    mixed: printMixed,
+    abs: ({ args }) =>
+      contains(args[0], (part) => part.type === "abs")
+        ? call("abs", args)
+        : `|${print(args[0])}|`,
+    log: ({ args }) => call("log", args[1].text === "10" ? [args[0]] : args),
+    apply: ({ name, order, args }) => call(name + "'".repeat(order), args),
+  };
+
   const print = (expr) => {
-    const { type, args } = expr;
-    switch (type) {
-      case "number":
-        return decimal === "." ? expr.text : expr.text.replace(".", decimal);
-      case "variable":
-        return expr.name;
-      case "pi":
-        return "π";
-      case "e":
-        return "e";
-      case "brackets":
-        return `(${print(args[0])})`;
-      case "sum":
-        return printSum(args);
-      case "negate":
-        return `-${print(args[0])}`;
-      case "product":
-        return printProduct(args);
-      case "quotient":
-        return `${print(args[0])}/${print(args[1])}`;
-      case "power":
-        return `${print(args[0])}^${print(args[1])}`;
-      case "root":
-        return printRoot(args);
-      case "factorial":
-      case "percent":
-      case "degrees":
-        return print(args[0]) + SUFFIXES[type];
-      case "mixed":
-        return printMixed(args);
-      case "equation":
-        return `${print(args[0])}=${print(args[1])}`;
-      case "abs":
-        return contains(args[0], (part) => part.type === "abs")
-          ? call("abs", args)
-          : `|${print(args[0])}|`;
-      case "log":
-        return call("log", args[1].text === "10" ? [args[0]] : args);
-      case "apply":
-        return call(expr.name + "'".repeat(expr.order), args);
-      default:
-        return call(type, args);
-    }
+    const { type, text } = expr;
+    if (text) return decimal === "." ? text : text.replace(".", decimal);
+    return byType[type]?.(expr) ?? call(type, expr.args);
   };
   return print;
 };

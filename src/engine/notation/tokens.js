@@ -1,6 +1,7 @@
+import { mayGoOnInGroups } from "./digitGroups.js";
 import { failSyntax } from "./errors.js";
 import { LEVELS, NO_OPERATOR } from "./levels.js";
-import { isDecimalMark, readDecimal, readNumeral } from "./numerals.js";
+import { isDecimalMark, readGroupedNumeral, readNumeral } from "./numerals.js";
 import { wordAt } from "./words.js";
 
 const SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹⁻⁺ˣⁿ";
@@ -13,11 +14,13 @@ const FRACTION_VALUES =
     " ",
   );
 
+const ASCII = 128;
+const SPACES = " \t\n\r\u00a0\u2009\u200b\u200e\u200f\u202f\ufeff";
+const SPACE = {};
+
 /** Each kind of token, with the characters that keyboards and books use for it. */
 const CHARACTERS = {
-  space: " \t\n\r\u00a0\u2009\u200b\u200e\u200f\u202f\ufeff",
-  number: "0123456789",
-  point: ".",
+  number: "0123456789.",
   "+": "+",
   "-": "-−–—‐‑",
   "*": "*×·⋅∙•∗",
@@ -61,39 +64,46 @@ const readScript = (kind) => (text, start) => {
   return token(kind, start, end, value);
 };
 
-/** A token of one character, whose value is at the same place in `values`. */
-const readListed = (kind, values) => (text, start) =>
-  token(kind, start, start + 1, values[CHARACTERS[kind].indexOf(text[start])]);
-
 const readStar = (text, start) =>
   text.startsWith("**", start)
     ? token("^", start, start + 2, "")
     : token("*", start, start + 1, "");
 
-const readSeparator = (text, start, language, tokensBefore) =>
+const readSeparator = (text, start, language) =>
   isDecimalMark(text[start], language)
-    ? readDecimal(text, start, language, tokensBefore)
+    ? readNumeral(text, start, language)
     : token("separator", start, start + 1, "");
 
-/** The kinds of token that have a value, or may be longer than one character. */
+/** The values of the characters of a kind, in the same order. */
+const VALUES = { radical: ROOT_INDEXES, fraction: FRACTION_VALUES };
+
+/** The kinds of token that may be longer than one character. */
 const READERS = {
   number: readNumeral,
-  point: readDecimal,
   separator: readSeparator,
   "*": readStar,
-  radical: readListed("radical", ROOT_INDEXES),
-  fraction: readListed("fraction", FRACTION_VALUES),
   superscript: readScript("superscript"),
   subscript: readScript("subscript"),
 };
 
 const SYMBOLS = new Map(
   Object.entries(CHARACTERS).flatMap(([kind, characters]) =>
-    [...characters].map((character) => [
+    [...characters].map((character, index) => [
       character.charCodeAt(0),
-      { kind, level: LEVELS[kind] ?? NO_OPERATOR, read: READERS[kind] },
+      {
+        kind,
+        level: LEVELS[kind] ?? NO_OPERATOR,
+        value: VALUES[kind]?.[index] ?? "",
+        read: READERS[kind],
+      },
     ]),
   ),
+);
+for (const space of SPACES) SYMBOLS.set(space.charCodeAt(0), SPACE);
+
+// Without a JIT a list is quicker than a map, and nearly every character is here.
+const ASCII_SYMBOLS = Array.from({ length: ASCII }, (_, code) =>
+  SYMBOLS.get(code),
 );
 
 const readWord = (text, start) => {
@@ -120,8 +130,6 @@ const readWord = (text, start) => {
   return failSyntax("unknownCharacter", place, { name });
 };
 
-const WORD_START = { kind: "word", level: NO_OPERATOR, read: readWord };
-
 /** The names in `scope` that are more than one letter, longest first. */
 const longNamesOf = (scope) =>
   Object.keys(scope)
@@ -143,17 +151,36 @@ const readLongName = (names, text, start) => {
 export const tokenize = (text, { language, scope }) => {
   const longNames = scope && longNamesOf(scope);
   const { length } = text;
-  const tokens = [];
+  // Growing an array costs more than making it too long.
+  const tokens = new Array(length + 1);
   let count = 0;
   for (let start = 0; start < length;) {
-    const { kind, level, read } =
-      SYMBOLS.get(text.charCodeAt(start)) ?? WORD_START;
-    const next =
-      (longNames && readLongName(longNames, text, start)) ||
-      (read
-        ? read(text, start, language, tokens)
-        : { kind, level, start, end: start + 1, value: "" });
-    if (kind !== "space") tokens[count++] = next;
+    const code = text.charCodeAt(start);
+    const symbol = code < ASCII ? ASCII_SYMBOLS[code] : SYMBOLS.get(code);
+    if (symbol === SPACE) {
+      if (mayGoOnInGroups(tokens, count - 1, text, start)) {
+        const number = readGroupedNumeral(
+          text,
+          tokens[count - 1].start,
+          language,
+        );
+        tokens[count - 1] = number;
+        start = Math.max(start, number.end - 1);
+      }
+      start++;
+      continue;
+    }
+    let next;
+    if (!symbol)
+      next =
+        (longNames && readLongName(longNames, text, start)) ||
+        readWord(text, start);
+    else if (symbol.read) next = symbol.read(text, start, language);
+    else {
+      const { kind, level, value } = symbol;
+      next = { kind, level, start, end: start + 1, value };
+    }
+    tokens[count++] = next;
     start = next.end;
   }
   tokens[count] = {

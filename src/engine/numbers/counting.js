@@ -21,7 +21,7 @@ const productOf = (factors) => {
       run = factor;
     }
   }
-  return Integer.of(product * BigInt(run));
+  return product === 1n ? run : Integer.of(product * BigInt(run));
 };
 
 /** n, n − 1, …: `count` of them. */

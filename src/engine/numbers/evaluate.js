@@ -1,5 +1,6 @@
 import { marksOf } from "../notation/marks.js";
-import { readInput } from "../notation/readInput.js";
+import { newPlaces, positionOf } from "../notation/places.js";
+import { readInput, resolve } from "../notation/readInput.js";
 import { attempt, fail } from "../outcome.js";
 import { roundValue, writeDecimal } from "./decimal.js";
 import { newTrail } from "./fromExpr.js";
@@ -10,39 +11,26 @@ import { simplest } from "./writing/simplest.js";
 const DEFAULT_DIGITS = 10;
 const MAX_DIGITS = 1000;
 
-/** The node of `copy` that stands where `wanted` stands in `tree`. */
-const counterpart = (wanted, tree, copy) => {
-  if (tree === wanted) return copy;
-  for (let i = 0; i < (tree.args?.length ?? 0); i++) {
-    const found = counterpart(wanted, tree.args[i], copy.args[i]);
-    if (found) return found;
-  }
-  return undefined;
+/** The reader says more about an unknown name, such as whether it may become "sin". */
+const explainName = (failure, input, options) => {
+  const strict = resolve(input, { ...options, variables: [] });
+  return strict.error ? strict : failure;
 };
-
-/** Reading with positions costs time, so that is done only after a failure. */
-const locate = (failure, node, tree, input, options) =>
-  attempt(() => {
-    const places = new Map();
-    // The reader says more about an unknown name, such as whether it may become "sin".
-    const strict = failure.name ? { ...options, variables: [] } : options;
-    const copy = readInput(input, strict, places);
-    return { ...failure, position: places.get(counterpart(node, tree, copy)) };
-  });
 
 /** Reads and works out `input`, and returns `finish(value, tree, trail, options)` or the failure. */
 const withValue = (input, options, finish) => {
   const trail = newTrail();
-  let tree;
+  const places = newPlaces();
   const outcome = attempt(() => {
-    tree = readInput(input, options);
+    const tree = readInput(input, options, places);
     const value = fromExpr(tree, undefined, trail);
     trail.node = undefined;
     return finish(value, tree, trail, options);
   });
-  return trail.node && outcome.error && typeof input === "string"
-    ? locate(outcome, trail.node, tree, input, options)
-    : outcome;
+  if (!trail.node || !outcome.error || typeof input !== "string")
+    return outcome;
+  outcome.position = positionOf(places, trail.node);
+  return outcome.name ? explainName(outcome, input, options) : outcome;
 };
 
 const writeResult = (value, tree, trail, options) => ({

@@ -6,39 +6,37 @@ import * as Terms from "./canonical/terms.js";
 import * as Integer from "./integer.js";
 import * as Angles from "./operations/angles.js";
 import * as Arithmetic from "./operations/arithmetic.js";
-import { applyToFractions } from "./operations/onFractions.js";
+import { ON_FRACTIONS } from "./operations/onFractions.js";
 import * as Whole from "./operations/wholeNumbers.js";
 import { tidy } from "./proofs/tidy.js";
 import * as Rational from "./rational.js";
 
-const CODE_OF_0 = 48;
-const DIGITS = Array.from({ length: 10 }, (_, digit) => Rational.of(digit));
+const BELOW_100 = Array.from({ length: 100 }, (_, whole) => Rational.of(whole));
 const HUNDREDTH = Rational.of(1, 100);
 
 export const isDecimal = ({ text }) =>
-  text?.length > 1 && (text.includes(".") || text.includes("E"));
+  text?.length > 2 && (text.includes(".") || text.includes("E"));
 
 const { abs, add, divide, ln, log, multiply, power, root } = Arithmetic;
 const { sin, cos, tan, asin, acos, atan, degrees, inDegrees } = Angles;
 
-const OPERATIONS = new Map(
-  Object.entries({
-    ...{ abs, ln, log, power, root },
-    ...{ sin, cos, tan, asin, acos, atan, degrees, inDegrees },
-    ...Whole,
-    quotient: divide,
-    negate: Terms.negate,
-    percent: (value) => Terms.scale(value, HUNDREDTH),
-    mixed: (whole, above, below) => add(whole, divide(above, below)),
-  }),
-);
+const OPERATIONS = {
+  ...{ abs, ln, log, power, root },
+  ...{ sin, cos, tan, asin, acos, atan, degrees, inDegrees },
+  ...Whole,
+  quotient: divide,
+  negate: Terms.negate,
+  percent: (value) => Terms.scale(value, HUNDREDTH),
+  mixed: (whole, above, below) => add(whole, divide(above, below)),
+};
 
 /** The value of a node of this type whose arguments have these values. */
 export const applyFunction = (type, args) => {
+  const operation = OPERATIONS[type];
+  if (operation)
+    return args.length === 1 ? operation(args[0]) : operation(...args);
   if (type === "sum") return tidy(Terms.addAll(args));
-  if (type === "product") return args.reduce(multiply);
-  const operation = OPERATIONS.get(type) ?? giveUp();
-  return args.length === 1 ? operation(args[0]) : operation(...args);
+  return type === "product" ? args.reduce(multiply) : giveUp();
 };
 
 const namedValue = ({ type, name }, values) => {
@@ -54,13 +52,10 @@ export const newTrail = () => ({
   irrationals: undefined,
 });
 
-const asValue = (result) =>
-  result.denominator ? Terms.fromRational(result) : result;
-
 const readLeaf = (leaf, values, trail) => {
   const { text } = leaf;
-  // A lone digit is most of what is typed.
-  if (text?.length === 1) return DIGITS[text.charCodeAt(0) - CODE_OF_0];
+  // One or two digits are most of what is typed.
+  if (text?.length <= 2) return BELOW_100[+text];
   trail.node = leaf;
   if (!text) return namedValue(leaf, values);
   if (!isDecimal(leaf)) return Rational.of(Integer.fromText(text));
@@ -81,7 +76,8 @@ const splitAsTyped = (value, expr) => {
 };
 
 const applyToAny = (type, results) => {
-  for (let i = 0; i < results.length; i++) results[i] = asValue(results[i]);
+  for (let i = 0; i < results.length; i++)
+    if (results[i].denominator) results[i] = Terms.fromRational(results[i]);
   return applyFunction(type, results);
 };
 
@@ -102,7 +98,7 @@ const walk = (expr, values, trail) => {
   }
   trail.node = expr;
   let value =
-    (areRational && applyToFractions(type, inner)) || applyToAny(type, inner);
+    (areRational && ON_FRACTIONS[type]?.(inner)) || applyToAny(type, inner);
   if (value.denominator) return value;
   const plain = Terms.asRational(value);
   if (plain) return plain;
@@ -113,5 +109,7 @@ const walk = (expr, values, trail) => {
 };
 
 /** The value of a tree, with `values` for its variables. */
-export const fromExpr = (expr, values, trail = newTrail()) =>
-  asValue((expr.args ? walk : readLeaf)(expr, values, trail));
+export const fromExpr = (expr, values, trail = newTrail()) => {
+  const result = (expr.args ? walk : readLeaf)(expr, values, trail);
+  return result.denominator ? Terms.fromRational(result) : result;
+};

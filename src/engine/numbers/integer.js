@@ -110,6 +110,7 @@ export const remainder = (a, b) => {
 
 /** From 0 up to a positive `b`. */
 export const modulo = (a, b) => {
+  if (typeof a === "number" && typeof b === "number" && a >= 0) return a % b;
   const rest = remainder(a, b);
   return rest < 0 ? add(rest, b) : rest;
 };
@@ -122,9 +123,10 @@ export const floorQuotient = (a, b) => {
 
 /** Not `**`: on floats that need not be exact, and on bigints Hermes is slow to start it. */
 const raise = (base, exponent) => {
-  if (exponent === 1) return base;
-  const half = exponent < 4 ? base : raise(base, exponent >> 1);
-  return exponent & 1 ? half * half * base : half * half;
+  let result = base;
+  for (let bit = 30 - Math.clz32(exponent); bit >= 0; bit--)
+    result *= (exponent >> bit) & 1 ? result * base : result;
+  return result;
 };
 
 /** `exponent` is at least 0, and a number unless `base` is −1, 0 or 1. */

@@ -46,7 +46,7 @@ const areSmall = (a, b) =>
 const reduce = (numerator, denominator) => {
   if (typeof numerator === "number" && typeof denominator === "number")
     return reduceSafe(numerator, denominator);
-  const common = Integer.gcd(numerator, denominator);
+  const common = denominator === 1 ? 1 : Integer.gcd(numerator, denominator);
   if (common === 1) return make(numerator, denominator);
   return make(
     Integer.quotient(numerator, common),
@@ -186,7 +186,6 @@ export const divide = (a, b) =>
     : multiply(a, invert(b));
 
 const wholePower = (base, exponent) => {
-  if (base === 1) return 1;
   const mayBeLong = exponent > MAX_BITS / 53 || typeof base !== "number";
   const isTooLong =
     mayBeLong &&
@@ -197,11 +196,12 @@ const wholePower = (base, exponent) => {
 
 /** `exponent` is a whole number or a bigint. As in polynomials, 0⁰ is 1 here. */
 export const power = (a, exponent) => {
+  if (exponent === 1) return a;
   const times = Integer.of(exponent);
   if (times === 0) return ONE;
-  if (times === 1) return a;
   if (times < 0) return power(invert(a), -times);
-  return make(wholePower(a.numerator, times), wholePower(a.denominator, times));
+  const below = a.denominator === 1 ? 1 : wholePower(a.denominator, times);
+  return make(wholePower(a.numerator, times), below);
 };
 
 /** −1, 0 or 1, so that it also sorts. */

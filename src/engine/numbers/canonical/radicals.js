@@ -17,6 +17,11 @@ export const splitRational = ({ numerator, denominator }, reach) => {
 
 const byAtom = (a, b) => (a.atom.key < b.atom.key ? -1 : 1);
 
+// Starting a sort is slow without a JIT, and a pair is mostly in order.
+const isInOrder = (factors) =>
+  factors.length < 2 ||
+  (factors.length === 2 && byAtom(factors[0], factors[1]) < 0);
+
 /** A positive Rational to a power. Only primes that stay under the root become atoms. */
 export const powerOfRational = (ratio, exponent) => {
   const powers = splitRational(ratio, EVERY_SQUARE);
@@ -42,6 +47,6 @@ export const powerOfRational = (ratio, exponent) => {
           left === numerator ? exponent : Rational.of(left, denominator),
       });
   }
-  if (factors.length > 1) factors.sort(byAtom);
+  if (!isInOrder(factors)) factors.sort(byAtom);
   return [Terms.termOf(coefficient, factors)];
 };

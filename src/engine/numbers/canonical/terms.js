@@ -9,10 +9,12 @@ const MINUS_ONE = Rational.of(-1);
 
 export const ZERO = [];
 
-export const fromRational = (coefficient) =>
-  coefficient.numerator === 0
-    ? ZERO
-    : [{ coefficient, factors: NO_FACTORS, key: "" }];
+export const fromRational = (coefficient) => {
+  if (coefficient.numerator === 0) return ZERO;
+  // A literal inside a literal takes twice as long without a JIT.
+  const term = { coefficient, factors: NO_FACTORS, key: "" };
+  return [term];
+};
 
 export const fromInteger = (whole) => fromRational(Rational.of(whole));
 
@@ -47,9 +49,10 @@ export const termOf = (coefficient, factors) => {
   return { coefficient, factors, key };
 };
 
-export const fromAtom = (atom) => [
-  termOf(Rational.ONE, [{ atom, exponent: Rational.ONE }]),
-];
+export const fromAtom = (atom) => {
+  const factor = { atom, exponent: Rational.ONE };
+  return [termOf(Rational.ONE, [factor])];
+};
 
 /** The atom of a term that is a rational multiple of just that atom. */
 export const loneAtom = ({ factors }) =>
@@ -170,18 +173,26 @@ export const atomsOf = (value) => {
   return [...atoms.keys()].sort().map((key) => atoms.get(key));
 };
 
-/** The first factor of any term for which `test` gives `wanted`. */
-export const findFactor = (value, test, wanted = true) => {
-  // Iterators are slow without a JIT, and nearly every operation comes through here.
+// Iterators are slow without a JIT, and nearly every operation comes through these two.
+
+/** The first factor of any term that passes `test`. */
+export const findFactor = (value, test) => {
   for (let i = 0; i < value.length; i++) {
     const { factors } = value[i];
     for (let j = 0; j < factors.length; j++)
-      if (!test(factors[j]) !== wanted) return factors[j];
+      if (test(factors[j])) return factors[j];
   }
   return undefined;
 };
 
-export const hasOnly = (value, test) => !findFactor(value, test, false);
+export const hasOnly = (value, test) => {
+  for (let i = 0; i < value.length; i++) {
+    const { factors } = value[i];
+    for (let j = 0; j < factors.length; j++)
+      if (!test(factors[j])) return false;
+  }
+  return true;
+};
 
 /**
  * Writes a value as a sum of `shared` × `rest`, where `shared` holds the factors

@@ -6,7 +6,7 @@ import * as Terms from "../canonical/terms.js";
 import * as Rational from "../rational.js";
 import { DEGREE } from "./angles.js";
 
-const fold = (combine, ratios) => {
+const folding = (combine) => (ratios) => {
   let result = ratios[0];
   for (let i = 1; i < ratios.length; i++) result = combine(result, ratios[i]);
   return result;
@@ -24,33 +24,20 @@ const logOf = (ratio, base) =>
     ? Terms.proportion(logOfRational(ratio), logOfRational(base))
     : undefined;
 
-/** A Rational or a value, if there is a short cut for this type of node. */
-export const applyToFractions = (type, ratios) => {
-  const first = ratios[0];
-  switch (type) {
-    case "quotient":
-      return Rational.divide(first, ratios[1]);
-    case "negate":
-      return Rational.negate(first);
-    case "sum":
-      return fold(Rational.add, ratios);
-    case "product":
-      return fold(Rational.multiply, ratios);
-    case "power":
-      return powerOf(first, ratios[1]);
-    case "root":
-      return ratios[1].numerator > 0
-        ? powerOf(first, Rational.invert(ratios[1]))
-        : undefined;
-    case "degrees":
-      return Terms.scale(DEGREE, first);
-    case "log":
-      return logOf(first, ratios[1]);
-    case "abs":
-      return Rational.abs(first);
-    case "mixed":
-      return Rational.add(first, Rational.divide(ratios[1], ratios[2]));
-    default:
-      return undefined;
-  }
+/** By type of node. Each takes Rationals, and gives a Rational, a value or nothing. */
+export const ON_FRACTIONS = {
+  sum: folding(Rational.add),
+  product: folding(Rational.multiply),
+  quotient: (ratios) => Rational.divide(ratios[0], ratios[1]),
+  negate: (ratios) => Rational.negate(ratios[0]),
+  abs: (ratios) => Rational.abs(ratios[0]),
+  power: (ratios) => powerOf(ratios[0], ratios[1]),
+  root: (ratios) =>
+    ratios[1].numerator > 0
+      ? powerOf(ratios[0], Rational.invert(ratios[1]))
+      : undefined,
+  log: (ratios) => logOf(ratios[0], ratios[1]),
+  degrees: (ratios) => Terms.scale(DEGREE, ratios[0]),
+  mixed: (ratios) =>
+    Rational.add(ratios[0], Rational.divide(ratios[1], ratios[2])),
 };

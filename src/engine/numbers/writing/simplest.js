@@ -2,7 +2,7 @@
 // or log 2 · log 3. Then the typed shape is kept, with its parts simplified.
 import * as Expr from "../../expr.js";
 import { spend, unlessStopped } from "../../outcome.js";
-import { E_ATOM, isRadical, isSquareRoot } from "../canonical/atoms.js";
+import { E_ATOM, isSquareRoot } from "../canonical/atoms.js";
 import { multiply } from "../canonical/product.js";
 import * as Terms from "../canonical/terms.js";
 import { fromExpr, isDecimal } from "../fromExpr.js";
@@ -16,15 +16,10 @@ const ALLOWANCE = 0.5;
 const MAX_KEY_LENGTH = 400;
 const WRITING_STEPS = 30_000;
 
-const isSchoolRoot = (factor) =>
-  isRadical(factor) &&
-  (factor.exponent.denominator <= 3 ||
-    (factor.exponent.denominator <= 6 && factor.atom.base <= 3));
-
-const isSchoolFactor = (factor) =>
-  isSchoolRoot(factor) ||
-  ((factor.atom.type === "pi" || factor.atom.key === E_ATOM.key) &&
-    Rational.isInteger(factor.exponent));
+const isSchoolFactor = ({ atom, exponent: { denominator } }) =>
+  atom.type === "radical"
+    ? denominator <= 3 || (denominator <= 6 && atom.base <= 3)
+    : denominator === 1 && (atom.type === "pi" || atom.key === E_ATOM.key);
 
 /** Values whose canonical form is the simplest form taught at school. */
 const isPlain = (value) =>
@@ -36,7 +31,7 @@ const isPlain = (value) =>
 const lengthOf = ({ type, text, args }) => {
   if (!args) return 1 + (text?.length ?? 0) / 4;
   let length = type === "degrees" || type === "inDegrees" ? 0 : 1;
-  for (const arg of args) length += lengthOf(arg);
+  for (let i = 0; i < args.length; i++) length += lengthOf(args[i]);
   spend(args.length);
   return length;
 };

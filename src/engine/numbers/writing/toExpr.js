@@ -82,9 +82,9 @@ const withSign = (coefficient, size) =>
 const NONE = [];
 
 const timesWhole = (whole, trees) => {
+  if (trees.length === 0) return wholeExpr(whole);
   if (whole === 1) return Expr.product(trees);
   const first = wholeExpr(whole);
-  if (trees.length === 0) return first;
   return Expr.product(
     trees.length === 1 ? [first, trees[0]] : [first, ...trees],
   );
