@@ -52,6 +52,18 @@ it("a printed result reads back as the same number", () =>
     expect(toDecimal(text, digits)).toEqual(toDecimal(tree, digits));
   }));
 
+it("an inverse function keeps its unit where it shares a root", () => {
+  const inverse = fc.constantFrom("atan(2)", "asin(2/7)", "acos(-0.6)");
+  const other = fc.constantFrom("3", "0.7", "π", "e", "ln(6)", "atan(3)");
+  const exponent = fc.constantFrom("1/2", "1/3", "-1/2", "-5/6");
+  check(200, inverse, other, exponent, OPTIONS, (a, b, times, { angle }) => {
+    const input = `${a}^(${times})*${b}^(${times})`;
+    expect(toDecimal(evaluate(input, { angle }).exact)).toEqual(
+      toDecimal(input, { angle }),
+    );
+  });
+});
+
 it.each([
   [10, 3],
   [50, 2],

@@ -28,6 +28,8 @@ describe("in degrees", () => {
     ["acos(sin(20))", "70"],
     ["atan(tan(100))", "-80"],
     ["asin(-1/3)", "-asin(1/3)"],
+    ["√(atan(2))*√3", "√(3atan(2))"],
+    ["√2*√(asin(3/10))", "√(2asin(3/10))"],
     ["asin(1+1E-40)", "inverseTrigRange"],
     ["sin(2asin(1/3))", "4√2/9"],
     ["cos(acos(7/25)/2)", "4/5"],

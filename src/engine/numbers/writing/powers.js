@@ -1,7 +1,8 @@
-import { isRadical } from "../canonical/atoms.js";
+import { isInverseTrig, isRadical } from "../canonical/atoms.js";
 import { multiply } from "../canonical/product.js";
 import * as Terms from "../canonical/terms.js";
 import * as Integer from "../integer.js";
+import { inDegrees } from "../operations/angles.js";
 import * as Rational from "../rational.js";
 
 export const MAX_ROOT_INDEX = 12;
@@ -89,9 +90,12 @@ export const radicalPowers = (radicals) => {
   });
 };
 
-const valueOfAtom = (atom) => {
+/** The value of an atom as it is written, which in degrees differs for an inverse function. */
+const writtenValue = (atom, angle) => {
   if (atom.type === "radical") return Terms.fromInteger(atom.base);
-  return atom.type === "group" ? atom.argument : Terms.fromAtom(atom);
+  if (atom.type === "group") return atom.argument;
+  const value = Terms.fromAtom(atom);
+  return angle === "deg" && isInverseTrig(atom) ? inDegrees(value) : value;
 };
 
 const isConstant = ({ atom, exponent }) =>
@@ -101,14 +105,14 @@ const isConstant = ({ atom, exponent }) =>
  * The factors of a term in the order they are written, each { atom, exponent }
  * or { base, exponent }. Equal roots share one sign: √(2π).
  */
-export const powersOf = (factors) => {
+export const powersOf = (factors, angle) => {
   if (factors.length === 1 && !isRadical(factors[0])) return factors;
   const others = factors.filter((factor) => !isRadical(factor));
   const powers = [
     ...others.filter(isConstant),
     ...radicalPowers(factors.filter(isRadical)),
   ];
-  const baseOf = ({ atom, base }) => base ?? valueOfAtom(atom);
+  const baseOf = ({ atom, base }) => base ?? writtenValue(atom, angle);
   for (const factor of others.filter((it) => !isConstant(it))) {
     const { exponent } = factor;
     const at = Rational.isInteger(exponent)

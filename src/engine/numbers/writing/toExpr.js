@@ -112,7 +112,7 @@ const writeFraction = (term, extras, angle) => {
     : factors;
   const above = [];
   const below = [];
-  powersOf(apart).forEach((power) =>
+  powersOf(apart, angle).forEach((power) =>
     (power.exponent.numerator > 0 ? above : below).push(
       writePower(power, angle),
     ),
