@@ -64,6 +64,10 @@ test.each([
   expect(compared(left, right)).toBe("unknown");
 });
 
+test("an index that no float holds is not rounded", () => {
+  expect(compared("(e^x)^(1/(10^20+1))", "e^(x/10^20)")).toMatch(/^different/);
+});
+
 test("a counterexample has both values", () => {
   expect(compare("(x+3)²", "x²+9", RADIANS).example).toMatchObject({
     left: { text: "16" },

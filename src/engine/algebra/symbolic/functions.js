@@ -78,6 +78,7 @@ export const rootKernel = (ring, argument, index) => {
 
 /** f^(times / index), where `f` is not negative if `index` is even. */
 const rootOfFactor = (ring, f, times, index) => {
+  if (!Number.isSafeInteger(times) || !Number.isSafeInteger(index)) giveUp();
   const common = Integer.gcd(times, index);
   if (common > 1) return rootOfFactor(ring, f, times / common, index / common);
   if (index === 1) return Fraction.power(f, times);
@@ -95,7 +96,7 @@ const rootOfFactor = (ring, f, times, index) => {
 /** Without `ring.splitsRoots`, a root of several factors stays one kernel. */
 export const rationalPowerOf = (ring, f, { numerator, denominator }) => {
   const [times, index] = [Number(numerator), Number(denominator)];
-  if (Math.abs(times) > MAX_INDEX) giveUp();
+  if (Math.abs(times) > MAX_INDEX || index > MAX_INDEX) giveUp();
   if (index === 1) return Fraction.power(f, times);
   const { constant, factors } = splitFraction(f);
   const size = Arithmetic.abs(constant);
