@@ -4,6 +4,7 @@
 /** No tab or line break: those part pasted numbers. */
 const SPACE = "[ \u00a0\u2009\u202f]";
 
+/** A quick first test: a space between digits, with three on one side. */
 const BESIDE_GROUP = /\d{3}\s\d|\d\s\d{3}/;
 
 /** Makes a function that tells where the groups at `start` end, if there are any. */

@@ -126,7 +126,7 @@ const readOn = (reader, loosest, first, start) => {
   return expr;
 };
 
-/** A sign takes a whole term, and after × a whole fraction. */
+/** For a token that starts no operand. A sign takes a whole term, and after × a whole fraction. */
 const readSigned = (reader, loosest) => {
   const { kind } = reader.next;
   if (kind !== "-" && kind !== "+") reader.failOnMissingOperand();

@@ -1,4 +1,5 @@
 import { fail } from "../outcome.js";
+import { withoutSpaces } from "./digitGroups.js";
 import { failAmbiguous, failSyntax } from "./errors.js";
 import {
   BY_CONTEXT,
@@ -17,7 +18,7 @@ const NO_TOKEN = {};
 /** After these, the 2 of 2 1/3 is taken before the fraction is seen. */
 const TIGHT = new Set(["/", "^", "radical", "function"]);
 
-const THOUSANDS = /[1-9]\d{0,2}([,;]\d{3})+(?!\d)/y;
+const THOUSANDS = /[1-9]\d{0,2}([,;]\d{3})+(\s\d{3})*(?!\d)/y;
 const RAISED_LOG_SO_FAR = /^[⁰¹²³⁴-⁹]+(lo?)?$/;
 
 /** The parser's place in the tokens. */
@@ -148,7 +149,7 @@ export class Reader {
     if (groups.length > 2 || this.text[place.end] === ".")
       failSyntax("thousandsSeparator", place);
     failAmbiguous("thousands", this.text, place, [
-      groups.join(""),
+      withoutSpaces(groups.join("")),
       groups.join(marksOf(this.options.language).decimal),
     ]);
   }

@@ -147,6 +147,13 @@ const readLongName = (names, text, start) => {
   return name && token("name", start, start + name.length, name);
 };
 
+/** Where to go on after a space. If that parts groups of digits, the `last` token takes them in. */
+const skipSpace = (text, start, tokens, last, language) => {
+  if (!mayGoOnInGroups(tokens, last, text, start)) return start + 1;
+  tokens[last] = readGroupedNumeral(text, tokens[last].start, language);
+  return Math.max(start + 1, tokens[last].end);
+};
+
 /** Splits text into `{ kind, level, start, end, value }`; the last kind is "end". */
 export const tokenize = (text, { language, scope }) => {
   const longNames = scope && longNamesOf(scope);
@@ -158,16 +165,7 @@ export const tokenize = (text, { language, scope }) => {
     const code = text.charCodeAt(start);
     const symbol = code < ASCII ? ASCII_SYMBOLS[code] : SYMBOLS.get(code);
     if (symbol === SPACE) {
-      if (mayGoOnInGroups(tokens, count - 1, text, start)) {
-        const number = readGroupedNumeral(
-          text,
-          tokens[count - 1].start,
-          language,
-        );
-        tokens[count - 1] = number;
-        start = Math.max(start, number.end - 1);
-      }
-      start++;
+      start = skipSpace(text, start, tokens, count - 1, language);
       continue;
     }
     let next;

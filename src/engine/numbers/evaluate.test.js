@@ -33,10 +33,24 @@ describe("evaluate", () => {
     ["2*tan(90)+1", "tan(90)"],
     ["7+1E5000", "1E5000"],
     ["2+3q", "q"],
+    ["2*((1/0))", "1/0"],
+    ["3+2 1/0", "2 1/0"],
   ])("marks the place where %s fails", (input, part) => {
     const { start, end } = evaluate(input, DEGREES).position;
     expect(input.slice(start, end)).toBe(part);
   });
+
+  it.each([
+    ["1+5/(a-2)", "5/(a-2)"],
+    ["1+f(a)*3", "f(a)"],
+  ])(
+    "marks the place where %s fails once the scope is written out",
+    (input, part) => {
+      const scope = { a: "2", f: { parameter: "x", body: "1/(x-2)" } };
+      const { start, end } = evaluate(input, { scope }).position;
+      expect(input.slice(start, end)).toBe(part);
+    },
+  );
 
   it("uses the values and functions in scope", () => {
     const scope = { a: "√3", f: { parameter: "x", body: "x^2+a" } };

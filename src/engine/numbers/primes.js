@@ -61,15 +61,17 @@ const splitSafe = (n, reach) => {
   const powers = [];
   let rest = n;
   let base = 2;
-  for (let i = 1; base * base <= rest; base = SMALL_PRIMES[i++] ?? Infinity)
+  for (let i = 0; i < SMALL_PRIMES.length; i++) {
+    base = SMALL_PRIMES[i];
+    if (base * base > rest) break;
     if (rest % base === 0) rest = takeOut(rest, base, powers);
-  if (base === Infinity) {
-    // Past the cube root, what is left is a square or has no square factor.
-    base = FIRST_LARGE_CANDIDATE;
-    for (; base <= reach && base * base * base <= rest; base += 6) {
-      if (rest % base === 0) rest = takeOut(rest, base, powers);
-      if (rest % (base + 2) === 0) rest = takeOut(rest, base + 2, powers);
-    }
+  }
+  // Past the cube root, what is left is a square or has no square factor.
+  for (let next = FIRST_LARGE_CANDIDATE; next <= reach; next += 6) {
+    if (next * next * next > rest) break;
+    base = next;
+    if (rest % base === 0) rest = takeOut(rest, base, powers);
+    if (rest % (base + 2) === 0) rest = takeOut(rest, base + 2, powers);
   }
   spend(2 + (base >> 4));
   if (rest > 1) powers[powers.length] = asPerfectPower(rest);
