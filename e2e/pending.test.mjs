@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { initialWork as solids } from "../src/tools/solids/work.js";
 import { field, see } from "./support/find.mjs";
 import { matricesWith } from "./support/matrices.mjs";
 import { appTest } from "./support/tests.mjs";
@@ -49,6 +50,21 @@ for (const [options, label, old, next] of [
     "A, row 2, column 2",
     "Row 2: 0; 3",
     "Row 2: 0; 30",
+  ],
+  [
+    draft("solids", {
+      ...solids,
+      topic: "section",
+      size: ["1+√2", "4", "2"],
+      points: [
+        ["0", "0", "0"],
+        ["1", "0", "0"],
+        ["0", "0", "1"],
+      ],
+    }),
+    "Along z",
+    "Area equals 2 plus 2 times the square root of 2, approximately 4 point 8 2 8 4 2 7 1 2 5",
+    "Area equals 20 plus 20 times the square root of 2",
   ],
 ])
   appTest(

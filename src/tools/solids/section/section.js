@@ -3,7 +3,6 @@ import { sidesOf } from "../../../components/wireframe/vectors.js";
 import { Expr } from "../../../engine/index.js";
 import { sign, simplest, whenProven } from "../exactly.js";
 import {
-  areEqual,
   crossProduct,
   dotProduct,
   fromTo,
@@ -12,12 +11,12 @@ import {
 } from "./exactVectors.js";
 import { shapeOf } from "./shapeOf.js";
 
-const { negate, node, product, quotient, root, sum, TWO, ZERO } = Expr;
+const { negate, product, quotient, sum, ZERO } = Expr;
 
 export const POINT_NAMES = ["P", "Q", "R"];
 const OTHER_NAMES = ["S", "T", "U", "V", "W", "X"];
 
-const AXES = [0, 1, 2];
+export const AXES = [0, 1, 2];
 
 // Per axis, `ends` is 0 on the face through the origin, 1 on the opposite face
 // and undefined between them. A vertex's index is its `ends` in binary.
@@ -89,44 +88,12 @@ const nameCorners = (corners, points) => {
   );
 };
 
-/** The shadow along an axis (by the shoelace formula), times |normal| over that axis's part. */
-const areaOf = (polygon, normal) => {
-  const axis = normal.findIndex((part) => sign(part) !== 0);
-  const [i, j] = AXES.filter((other) => other !== axis);
-  const twiceShadow = sum(
-    sidesOf(polygon).flatMap(([a, b]) => [
-      product([a[i], b[j]]),
-      negate(product([a[j], b[i]])),
-    ]),
-  );
-  const factor = simplest(
-    node("abs", quotient(twiceShadow, product([TWO, normal[axis]]))),
-  );
-  return simplest(
-    product([factor, simplest(root(dotProduct(normal, normal)))]),
-  );
-};
-
-/** Sides of one length are listed together. */
-const groupSides = (corners, squares) => {
-  const groups = [];
-  sidesOf(corners).forEach(([from, to], i) => {
-    const name = from.name + to.name;
-    const group = groups.find(({ square }) => areEqual(square, squares[i]));
-    if (group) group.names.push(name);
-    else groups.push({ names: [name], square: squares[i] });
-  });
-  return groups.map(({ names, square }) => ({
-    names,
-    length: simplest(root(square)),
-  }));
-};
-
 const NO_POLYGON = ["misses", "touchesVertex", "touchesEdge"];
 
 /**
  * Where the plane through three `points` cuts the cuboid from the origin to
- * `size`: `{ shape, corners, sides, area }`, `{ problem }` or `{ failure }`.
+ * `size`: `{ shape, corners, normal, squares }`, with the square of each side's
+ * length, or else `{ problem }` or `{ failure }`.
  */
 export const sectionOf = ({ size, points }) =>
   whenProven(() => {
@@ -145,10 +112,5 @@ export const sectionOf = ({ size, points }) =>
     const positions = corners.map(({ position }) => position);
     const sides = sidesOf(positions).map(([from, to]) => fromTo(from, to));
     const squares = sides.map((side) => dotProduct(side, side));
-    return {
-      shape: shapeOf({ sides, squares }),
-      corners,
-      sides: groupSides(corners, squares),
-      area: areaOf(positions, normal),
-    };
+    return { shape: shapeOf({ sides, squares }), corners, normal, squares };
   });

@@ -13,6 +13,7 @@ import {
 } from "../../../components/wireframe/vectors.js";
 import { signOf, toFloat } from "../../../engine/index.js";
 import { exact, shown } from "../testing/exprs.js";
+import { measureSection } from "./measureSection.js";
 import { sectionOf } from "./section.js";
 import { sectionModel } from "./sectionModel.js";
 
@@ -21,8 +22,13 @@ const read = (points, size = "4,4,4") => ({
   points: points.split(" ").map((point) => point.split(",").map(exact)),
 });
 
+const measured = (given) => {
+  const section = sectionOf(given);
+  return section.shape ? { ...section, ...measureSection(section) } : section;
+};
+
 const summary = (points, size) => {
-  const { shape, sides, area } = sectionOf(read(points, size));
+  const { shape, sides, area } = measured(read(points, size));
   return [
     shape,
     sides.map(({ length }) => shown(length)).join(" "),
@@ -85,7 +91,7 @@ test("corners lie on the plane and on the cuboid's edges, and go round a convex 
         const points = quarters.map((point) =>
           point.map((count, i) => (count * size[i]) / 4),
         );
-        const { corners, sides, area, problem } = sectionOf(
+        const { corners, sides, area, problem } = measured(
           read(points.join(" "), String(size)),
         );
         const normal = cross(

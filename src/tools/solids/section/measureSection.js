@@ -1,0 +1,58 @@
+import { sidesOf } from "../../../components/wireframe/vectors.js";
+import { Expr, toFloat } from "../../../engine/index.js";
+import { sign, simplest, whenProven } from "../exactly.js";
+import { areEqual, dotProduct } from "./exactVectors.js";
+import { AXES } from "./section.js";
+
+const { negate, node, product, quotient, root, sum, TWO } = Expr;
+
+const FLOAT_ERROR = 1e-9;
+
+/** The shadow along an axis (by the shoelace formula), times |normal| over that axis's part. */
+const areaOf = (polygon, normal) => {
+  const axis = normal.findIndex((part) => sign(part) !== 0);
+  const [i, j] = AXES.filter((other) => other !== axis);
+  const twiceShadow = sum(
+    sidesOf(polygon).flatMap(([a, b]) => [
+      product([a[i], b[j]]),
+      negate(product([a[j], b[i]])),
+    ]),
+  );
+  const factor = simplest(
+    node("abs", quotient(twiceShadow, product([TWO, normal[axis]]))),
+  );
+  return simplest(
+    product([factor, simplest(root(dotProduct(normal, normal)))]),
+  );
+};
+
+/** Sides of one length are listed together. */
+const groupSides = (corners, squares) => {
+  const groups = [];
+  sidesOf(corners).forEach(([from, to], i) => {
+    const name = from.name + to.name;
+    const size = toFloat(squares[i]);
+    // A proof is slow, so only sides that look equal get one.
+    const group = groups.find(
+      (other) =>
+        Math.abs(other.size - size) <= size * FLOAT_ERROR &&
+        areEqual(other.square, squares[i]),
+    );
+    if (group) group.names.push(name);
+    else groups.push({ names: [name], square: squares[i], size });
+  });
+  return groups.map(({ names, square }) => ({
+    names,
+    length: simplest(root(square)),
+  }));
+};
+
+/** `{ sides, area }` of what `sectionOf` found, or `{ failure }`. */
+export const measureSection = ({ corners, normal, squares }) =>
+  whenProven(() => ({
+    sides: groupSides(corners, squares),
+    area: areaOf(
+      corners.map(({ position }) => position),
+      normal,
+    ),
+  }));
