@@ -13,6 +13,7 @@ inBothLanguages(
   async ({ open, t, language }) => {
     const page = await open({ path: "/formulas" });
     await button(page, t("formulas.shapes.cone")).click();
+    await page.getByRole("math").first().waitFor();
     assert.equal(await page.getByRole("math").count(), 3);
 
     const highlightOf = async (letter, key) => {

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 import {
   Button,
@@ -8,6 +9,7 @@ import {
   Text,
 } from "../../components/controls/index.js";
 import { Maths } from "../../components/maths/Maths.js";
+import { Pending } from "../../components/maths/Pending.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { Expr } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
@@ -43,20 +45,32 @@ export const Sheet = ({ shape, notation, onNotation, onClose }) => {
         }))}
         onChange={onNotation}
       />
-      {Object.entries(SHAPES[shape].rules).map(([caption, formulas]) => (
-        <Stack key={caption}>
-          <Text variant="small">{t(`formulas.rules.${caption}`)}</Text>
-          {formulas.map((formula) => (
-            <Formula
-              key={formula}
-              shape={shape}
-              formula={formula}
-              isInWords={notation === "inWords"}
-            />
-          ))}
-        </Stack>
-      ))}
+      <Rules shape={shape} isInWords={notation === "inWords"} />
     </>
+  );
+};
+
+// They start below the drawing, which need not wait for them.
+const Rules = ({ shape, isInWords }) => {
+  const { t } = useLanguage();
+  const isReady = useDeferredValue(true, false);
+  return (
+    <Pending isPending={!isReady}>
+      {isReady &&
+        Object.entries(SHAPES[shape].rules).map(([caption, formulas]) => (
+          <Stack key={caption}>
+            <Text variant="small">{t(`formulas.rules.${caption}`)}</Text>
+            {formulas.map((formula) => (
+              <Formula
+                key={formula}
+                shape={shape}
+                formula={formula}
+                isInWords={isInWords}
+              />
+            ))}
+          </Stack>
+        ))}
+    </Pending>
   );
 };
 
