@@ -95,16 +95,19 @@ export const keyOf = (place) => place.join(".");
 /** Every path from the start to an end, top to bottom. */
 export const pathsOf = (tree) => {
   const paths = [];
-  const walk = (point, place, branches) =>
+  const place = [];
+  const branches = [];
+  const walk = (point) =>
     point.branches.forEach((branch, index) => {
-      const path = {
-        place: place.concat(index),
-        branches: branches.concat(branch),
-      };
-      if (isEnd(branch)) paths.push(path);
-      else walk(branch, path.place, path.branches);
+      place.push(index);
+      branches.push(branch);
+      if (isEnd(branch))
+        paths.push({ place: place.slice(), branches: branches.slice() });
+      else walk(branch);
+      place.pop();
+      branches.pop();
     });
-  walk(tree, [], []);
+  walk(tree);
   return paths;
 };
 
