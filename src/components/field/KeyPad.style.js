@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { RADIUS } from "../../theme.js";
 
 export const styles = StyleSheet.create({
@@ -7,6 +7,8 @@ export const styles = StyleSheet.create({
     alignSelf: "center",
     justifyContent: "flex-end",
     padding: 2,
+    // On a layer of its own, a browser leaves it alone when the page changes.
+    ...Platform.select({ web: { willChange: "transform" } }),
   },
   row: { flexDirection: "row" },
   key: { borderRadius: RADIUS },

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { GAP } from "../../theme.js";
 
 export const styles = StyleSheet.create({
@@ -10,7 +10,11 @@ export const styles = StyleSheet.create({
     justifyContent: "flex-start",
     columnGap: GAP / 2,
   },
-  outcome: { gap: GAP },
+  outcome: {
+    gap: GAP,
+    // Or a browser paints it again to grey it out, even out of view.
+    ...Platform.select({ web: { willChange: "opacity" } }),
+  },
   pending: { opacity: 0.3 },
   label: { flexShrink: 1 },
 });
