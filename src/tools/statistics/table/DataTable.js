@@ -98,20 +98,17 @@ export const DataTable = ({ work, setWork, onType }) => {
 
   return (
     <Stack>
-      <Row>
-        <ImportButtons onReplace={replace} offerUndo={offerUndo} />
-        <View style={styles.atEnd}>
-          <TableMenu
-            getColumns={getColumns}
-            rows={sizeOf(columns).rows}
-            cell={cell}
-            rowCount={rowCount}
-            onSelect={select}
-            onChange={setWork}
-            onDestroy={destroy}
-          />
-        </View>
-      </Row>
+      <Toolbar
+        getColumns={getColumns}
+        rows={sizeOf(columns).rows}
+        {...cell}
+        rowCount={rowCount}
+        onSelect={select}
+        onChange={setWork}
+        onDestroy={destroy}
+        onReplace={replace}
+        offerUndo={offerUndo}
+      />
       <CellEditor
         columns={columns}
         cell={cell}
@@ -149,6 +146,23 @@ export const DataTable = ({ work, setWork, onType }) => {
     </Stack>
   );
 };
+
+const Toolbar = memo(function Toolbar({
+  row,
+  column,
+  onReplace,
+  offerUndo,
+  ...menu
+}) {
+  return (
+    <Row>
+      <ImportButtons onReplace={onReplace} offerUndo={offerUndo} />
+      <View style={styles.atEnd}>
+        <TableMenu {...menu} cell={{ row, column }} />
+      </View>
+    </Row>
+  );
+});
 
 const Arrows = memo(function Arrows({ onMove }) {
   return MOVES.map(({ command, icon, ...step }) => (

@@ -1,6 +1,13 @@
 import { range } from "d3-array";
 import isEqual from "lodash.isequal";
-import { memo, useEffect, useMemo, useRef, useState } from "react";
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
 import { Icon, Text, Touchable } from "../../../components/controls/index.js";
 import { shorten } from "../../../language/shorten.js";
@@ -22,13 +29,17 @@ const offsetShowing = ({ start, size, offset, visible }) =>
   Math.min(start, Math.max(offset, start + size - visible));
 
 /** Draws only the rows and columns in view, so its size costs nothing. */
-export const Grid = ({ columns, ...props }) => (
-  <ColumnsContext.Provider value={columns}>
-    <Scroller columns={columns.map(({ name }) => ({ name }))} {...props} />
-  </ColumnsContext.Provider>
-);
+export const Grid = ({ columns, ...props }) => {
+  // A key shows in the field first, and in its cell a moment later.
+  const drawn = useDeferredValue(columns);
+  return (
+    <ColumnsContext value={drawn}>
+      <Viewport columns={columns.map(({ name }) => ({ name }))} {...props} />
+    </ColumnsContext>
+  );
+};
 
-const Scroller = memo(function Scroller({
+const Viewport = memo(function Viewport({
   columns,
   rowCount,
   cell,

@@ -1,5 +1,4 @@
-import isEqual from "lodash.isequal";
-import { memo, useState } from "react";
+import { useState } from "react";
 import {
   Button,
   Dialog,
@@ -15,7 +14,7 @@ import { writeTable } from "../writeTable.js";
 import { EMPTY_COLUMN, nameOf, removeRow } from "./editTable.js";
 
 /** `getColumns` stands in for the columns, which change with every key. */
-export const TableMenu = memo(function TableMenu({
+export const TableMenu = ({
   getColumns,
   rows,
   cell,
@@ -23,7 +22,7 @@ export const TableMenu = memo(function TableMenu({
   onSelect,
   onChange,
   onDestroy,
-}) {
+}) => {
   const { t, language } = useLanguage();
   const notify = useNotify();
   const { isRestricted } = useRestrictions();
@@ -100,7 +99,7 @@ export const TableMenu = memo(function TableMenu({
       )}
     </>
   );
-}, isEqual);
+};
 
 const RowDialog = ({ rowCount, onChoose, onClose }) => {
   const { t } = useLanguage();

@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import {
   Button,
   Dialog,
@@ -24,10 +24,7 @@ const LARGE_FILE = 100_000;
  * Imports a file or pasted text. Nothing changes until it has been read.
  * `onReplace` takes the new work and returns the earlier work.
  */
-export const ImportButtons = memo(function ImportButtons({
-  onReplace,
-  offerUndo,
-}) {
+export const ImportButtons = ({ onReplace, offerUndo }) => {
   const { t, language } = useLanguage();
   const notify = useNotify();
   const { isRestricted } = useRestrictions();
@@ -134,4 +131,4 @@ export const ImportButtons = memo(function ImportButtons({
       )}
     </>
   );
-});
+};
