@@ -1,6 +1,6 @@
 import { greatest, group } from "d3-array";
 import { createContext } from "react";
-import { SHORTCUTS } from "./table.js";
+import { DELETE, SHORTCUTS } from "./table.js";
 
 export const createScope = () => ({ actions: new Set(), onType: null });
 
@@ -17,11 +17,20 @@ const activeScope = () => [...dialogScopes].at(-1) ?? appScope;
 export const availableActions = (scope = appScope) =>
   [...scope.actions].map(({ current }) => current).filter(({ run }) => run);
 
+// A deletion never guesses its row.
+const candidatesOf = (command, actions) =>
+  SHORTCUTS[command].includes(DELETE) && actions.length > 1
+    ? actions.filter(({ row }) => row.usedAt > 0)
+    : actions;
+
 /** The one action that each command's key runs. */
 export const keyedActions = (scope) =>
   [...group(availableActions(scope), ({ command }) => command)]
     .filter(([command]) => SHORTCUTS[command])
-    .map(([, actions]) => greatest(actions, ({ row }) => row.usedAt));
+    .flatMap(
+      ([command, actions]) =>
+        greatest(candidatesOf(command, actions), ({ row }) => row.usedAt) ?? [],
+    );
 
 export const runCommand = (wanted) =>
   keyedActions()

@@ -22,13 +22,21 @@ test("Escape runs every command that has it, once", () => {
 
 test("a repeated button's key goes to the first row, then to the one used last", () => {
   const { rows, ran } = onScreen(
-    ...["f", "g", "h"].map((name) => ["graph.delete", name]),
+    ...["f", "g", "h"].map((name) => ["graph.options", name]),
   );
-  handleKey({ key: "D" });
+  handleKey({ key: "o" });
   markUsed(rows[2]);
   markUsed(rows[1]);
-  handleKey({ key: "D" });
+  handleKey({ key: "o" });
   expect(ran).toEqual(["f", "g"]);
+});
+
+test("of several rows, none is deleted until one has been used", () => {
+  const { rows, ran } = onScreen(["saved.delete", "a"], ["saved.delete", "b"]);
+  expect(handleKey({ key: "D" })).toBe(false);
+  markUsed(rows[1]);
+  handleKey({ key: "D" });
+  expect(ran).toEqual(["b"]);
 });
 
 test("Caps Lock changes no shortcut", () => {

@@ -1,3 +1,5 @@
+export const DELETE = "D";
+
 /**
  * Every command's keys; a command is also the string key of its name. A key
  * works alone outside a field, and with Alt inside one. A capital is with Shift.
@@ -40,7 +42,7 @@ export const SHORTCUTS = {
   "saved.options": ["o"],
   "saved.rename": ["r"],
   "saved.duplicate": ["p"],
-  "saved.delete": ["D"],
+  "saved.delete": [DELETE],
   "saved.saveAndOpen": ["s"],
   "saved.discardAndOpen": ["d"],
   "controls.cancel": ["c"],
@@ -48,7 +50,7 @@ export const SHORTCUTS = {
   "assessment.profile": ["r"],
   "assessment.derivatives": ["d"],
   "assessment.newProfile": ["n"],
-  "assessment.deleteProfile": ["D"],
+  "assessment.deleteProfile": [DELETE],
   "assessment.start": ["s"],
   "assessment.practise": ["p"],
   "assessment.end": ["e"],
@@ -69,7 +71,7 @@ export const SHORTCUTS = {
   "calculator.details": ["i"],
   "calculator.answer": ["a"],
   "calculator.clearRoll": ["H"],
-  "calculator.deleteLine": ["D"],
+  "calculator.deleteLine": [DELETE],
   "calculator.forms.expression": ["1"],
   "calculator.forms.exact": ["2"],
   "calculator.forms.mixed": ["3"],
@@ -102,7 +104,7 @@ export const SHORTCUTS = {
   "graph.showD1.draw": ["F"],
   "graph.showD2.draw": ["S"],
   "graph.investigate": ["i"],
-  "graph.delete": ["D"],
+  "graph.delete": [DELETE],
   "graph.increase": ["m"],
   "graph.decrease": ["M"],
   "graph.sliderSettings": ["t"],
@@ -130,7 +132,7 @@ export const SHORTCUTS = {
   "audio.linear": ["B"],
 
   "equations.add": ["a"],
-  "equations.remove": ["D"],
+  "equations.remove": [DELETE],
   "equations.angle": ["R"],
   "equations.angles.rad": ["r"],
   "equations.angles.deg": ["d"],
@@ -148,7 +150,7 @@ export const SHORTCUTS = {
   "statistics.nextColumn": ["ArrowRight"],
   "statistics.previousRow": ["ArrowUp"],
   "statistics.nextRow": ["ArrowDown"],
-  "statistics.removeRow": ["D"],
+  "statistics.removeRow": [DELETE],
   "statistics.editColumn": ["e"],
   "statistics.removeColumn": ["R"],
   "statistics.chart": ["c"],
@@ -200,7 +202,7 @@ export const SHORTCUTS = {
   "counting.clear": ["C"],
   "counting.back": ["ArrowLeft"],
   "counting.open": ["ArrowRight"],
-  "counting.remove": ["D"],
+  "counting.remove": [DELETE],
   "counting.page": [">"],
   "counting.page.less": ["<"],
   "counting.sets": ["s"],
