@@ -13,6 +13,7 @@ const VIEW = { ...BOX, display: "flex", flexDirection: "column", minWidth: 0 };
 const TEXT = {
   ...BOX,
   fontFamily: FONT_FAMILY,
+  textAlign: "start",
   whiteSpace: "pre-wrap",
   overflowWrap: "break-word",
 };
