@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import * as fc from "fast-check";
 import { TOOL_IDS } from "../src/catalogue.js";
+import { SHORTCUTS } from "../src/components/shortcuts/table.js";
 import { LANGUAGES } from "../src/language/i18n.js";
 import { settle } from "./support/audit.mjs";
 import { button } from "./support/find.mjs";
@@ -28,12 +29,16 @@ const KEYS = [
   ..."0123456789+-*/^(),.xyhnplj",
   ...["Enter", "Escape", "Tab", "Backspace", "ArrowLeft", "ArrowUp", "F1"],
 ];
+// With Alt, a shortcut works inside a field too.
+const SHORTCUT_KEYS = [...new Set(Object.values(SHORTCUTS).flat())]
+  .filter((key) => key.length === 1)
+  .map((key) => `Alt+${key}`);
 
 const step = fc.record({
-  kind: fc.constantFrom("tap", "tap", "tap", "fill", "fill", "key"),
+  kind: fc.constantFrom("tap", "tap", "tap", "fill", "fill", "key", "key"),
   pick: fc.noBias(fc.nat(9999)),
   text: fc.constantFrom(...TEXTS),
-  key: fc.constantFrom(...KEYS),
+  key: fc.noBias(fc.constantFrom(...KEYS, ...SHORTCUT_KEYS)),
 });
 
 // Runs in the page: one of the elements that a finger could reach.
