@@ -18,6 +18,7 @@ test.each([
   ["acos(-x)", "π-acos(x)"],
   ["cos(asin(x))", "√(1-x^2)"],
   ["tan(atan(x))", "x"],
+  ["cos(atan(x)/2)^3", "cos(atan(x)/2)*(1+1/√(1+x^2))/2"],
   ["√8", "2√2"],
 ])("%s equals %s", (left, right) => {
   expect(compared(left, right)).toBe("equal");
@@ -33,6 +34,12 @@ test.each([
   ["(a^m)^n", "a^(m*n)", "a=-5,m=-10,n=-1/2"],
   ["x^x", "|x|^x", "x=-1"],
   ["ln(x)", "ln(-x)", "x=1"],
+  ["cos(atan(x)/2)^3", "cos(atan(x)/2)*(1+√(1+x^2))/2", "x=1"],
+  [
+    "2sin(asin(sin(x)^2)/2)*cos(asin(sin(x)^2)/2)^2",
+    "sin(x)*cos(asin(sin(x)^2)/2)",
+    "x=1",
+  ],
   ["√2", "1.4142135623730951", ""],
 ])("%s differs from %s at %s", (left, right, point) => {
   expect(compared(left, right)).toBe(`different at ${point}`);

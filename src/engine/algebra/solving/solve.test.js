@@ -70,6 +70,18 @@ describe("exponentials and logarithms", () =>
     ["ln(x^2)=2ln(x)", "many (0..)"],
   ]));
 
+describe("half an inverse function, whose double brings its argument back", () =>
+  table([
+    [
+      "2sin(asin(sin(x)^2)/2)*cos(asin(sin(x)^2)/2)=1.5cos(x)",
+      "many x=π/3+2πk or x=5π/3+2πk",
+    ],
+    [
+      "2sin(asin(sin(x)^2)/2)*cos(asin(sin(x)^2)/2)=cos(x)^2",
+      "many x=π/4+πk/2",
+    ],
+  ]));
+
 describe("the unknown in the base and the exponent", () =>
   table([
     ["x^(ln(x))=e^4", "x=1/e^2 or x=e^2"],

@@ -61,20 +61,36 @@ const productOfWaves = (ring, a, b) => {
   return Fraction.scale(combine(apart, together), HALF);
 };
 
-const timesWave = (ring, linear, index) =>
-  Fraction.sum(
-    linear.top.map((term) => {
-      const [other] = wavesIn(ring, [term]);
-      if (other === undefined)
-        return Fraction.multiply(termWithout(term, []), fromKernel(index));
-      return Fraction.multiply(
-        termWithout(term, [other]),
-        productOfWaves(ring, ring.kernels[other], ring.kernels[index]),
-      );
-    }),
+const termTimesWave = (ring, term, index) => {
+  const [other] = wavesIn(ring, [term]);
+  if (other === undefined)
+    return Fraction.multiply(termWithout(term, []), fromKernel(index));
+  const powers = Sparse.withPower(term.powers, other, term.powers[other] - 1);
+  return Fraction.multiply(
+    Fraction.fromPolynomial([{ ...term, powers }]),
+    productOfWaves(ring, ring.kernels[other], ring.kernels[index]),
+  );
+};
+
+const timesWave = (ring, { top, bottom }, index) =>
+  Fraction.divide(
+    Fraction.sum(top.map((term) => termTimesWave(ring, term, index))),
+    Fraction.fromPolynomial(bottom),
   );
 
-/** Leaves each term at most one sine or cosine. */
+/** Whether no term has more than one sine or cosine. */
+export const isLinearInWaves = (ring, p) =>
+  p.every((term) => {
+    const [first, second] = wavesIn(ring, [term]);
+    return (
+      first === undefined || (second === undefined && term.powers[first] === 1)
+    );
+  });
+
+/**
+ * Turns products of sines and cosines into sums. The wave of an inverse function
+ * brings its argument back, so sin(asin u) can leave a product or a denominator.
+ */
 export const linearise = (ring, p) =>
   Fraction.sum(
     p.map((term) => {
@@ -105,7 +121,7 @@ export const splitPhases = (ring, p) =>
         ),
       ),
     );
-    return Fraction.substitute(f.top, index, (power) =>
-      Fraction.power(split, power),
+    return Fraction.mapParts(f, (part) =>
+      Fraction.substitute(part, index, (power) => Fraction.power(split, power)),
     );
   }, Fraction.fromPolynomial(p));

@@ -7,6 +7,7 @@ import { reduceBy } from "../symbolic/relations.js";
 import { fromKernel, kernelsOf } from "../symbolic/ring.js";
 import * as Sparse from "../symbolic/sparse.js";
 import {
+  isLinearInWaves,
   linearise,
   splitPhases,
   waveKernel,
@@ -132,6 +133,7 @@ const zerosOfPair = (search, ring, p, { sine, cosine }) => {
 const zerosOfLinear = (search, ring, p) => {
   if (wavesIn(ring, p).length === 0 || Sparse.kernelsIn(p).length === 1)
     return search.zerosIn(ring, p);
+  if (!isLinearInWaves(ring, p)) return search.zerosIn(ring, p);
   const isPure = wavesIn(ring, p).length === Sparse.kernelsIn(p).length;
   const product = isPure && zerosOfTwoWaves(search, ring, p);
   if (product) return product;
