@@ -33,6 +33,7 @@ test.each([
   ["(x+1)^1000000", "tooManyTerms"],
   ["(x+1)^300", "tooManyTerms"],
   ["((x^1000000)^1000000)^1000000", "tooLarge"],
+  ["x^(1099511627775/2)*x^(1/499999999)", "tooLarge"],
   ["x/(x-x)", "divisionByZero"],
   ["(x-x)^0", "zeroToZero"],
 ])("%s is refused: %s", (input, cause) => {

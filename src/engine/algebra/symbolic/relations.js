@@ -56,7 +56,7 @@ export const unifyRoots = (ring, p) => {
     if (common === index) return f;
     const finer = rootKernel(ring, argument, common);
     return Fraction.substitute(f.top, i, (power) =>
-      fromKernel(finer, (power * common) / index),
+      Fraction.power(fromKernel(finer), power * (common / index)),
     );
   }, Fraction.fromPolynomial(p));
 };
