@@ -23,14 +23,24 @@ export const skipDecimalGroups = skipping(`(\\d{3}${SPACE})+\\d{1,3}(?!\\d)`);
 
 export const withoutSpaces = (digits) => digits.replace(/\s/g, "");
 
+/** The kinds of token that can stand before the number in an index: log_√2. */
+const PREFIXES = new Set(["-", "+", "radical", "superscript", "function"]);
+
+/** Whether the ^ at `at` may raise a function. The base of log_ can end in anything. */
+const mayRaiseFunction = (tokens, at, text) =>
+  ["function", "subscript"].includes(tokens[at - 1]?.kind) ||
+  text.lastIndexOf("_", tokens[at].start) >= 0;
+
 /** The 2 of log_2 128, log2 128 and sin^2 120 stands apart from the argument after it. */
-const isIndex = (tokens, at) => {
+const isIndex = (tokens, at, text) => {
   const before = tokens[at - 1];
-  if (before?.kind === "function") return before.end === tokens[at].start;
-  const markAt = before?.kind === "-" ? at - 2 : at - 1;
+  if (before?.kind === "function" && before.end === tokens[at].start)
+    return true;
+  let markAt = at - 1;
+  while (PREFIXES.has(tokens[markAt]?.kind)) markAt--;
+  const mark = tokens[markAt]?.kind;
   return (
-    before?.kind === "_" ||
-    (tokens[markAt]?.kind === "^" && tokens[markAt - 1]?.kind === "function")
+    mark === "_" || (mark === "^" && mayRaiseFunction(tokens, markAt, text))
   );
 };
 
@@ -40,7 +50,7 @@ export const mayGoOnInGroups = (tokens, at, text, spaceAt) =>
   tokens[at].kind === "number" &&
   tokens[at].end === spaceAt &&
   BESIDE_GROUP.test(text.slice(Math.max(spaceAt - 3, 0), spaceAt + 4)) &&
-  !isIndex(tokens, at);
+  !isIndex(tokens, at, text);
 
 /** Whether a mixed number with these digits would also read as thousands over a number. */
 export const looksGrouped = (whole, top) =>

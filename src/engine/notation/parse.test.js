@@ -127,6 +127,11 @@ describe("digits in groups of three", () => {
     ["log_2 1 024", "log(1024 2)"],
     ["sin^2 120", "power(sin(120) 2)"],
     ["tan^-1 100", "atan(100)"],
+    ["sin^+2 120", "power(sin(120) 2)"],
+    ["log_√2 128+1", "sum(log(128 root(2 2)) 1)"],
+    ["log_³√2 128", "log(128 root(2 3))"],
+    ["log₂^2 128+3", "sum(power(log(128 2) 2) 3)"],
+    ["log_(1/2)^2 128", "power(log(128 quotient(1 2)) 2)"],
   ])("the index in %s takes no group", (input, wanted) =>
     expect(shape(input)).toBe(wanted),
   );
