@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { Platform, Pressable, View } from "react-native";
-import { fromNeutral } from "../../engine/index.js";
+import { fromNeutral, spellingOf } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { Icon, Text } from "../controls/index.js";
@@ -64,7 +64,7 @@ const Face = ({ icon, face, raised, ink, type }) => {
   return (
     <View aria-hidden style={styles.face}>
       <Text {...text} style={[type, isLong && styles.tiny]}>
-        {fromNeutral(face, language)}
+        {fromNeutral(spellingOf(face, language), language)}
       </Text>
       {raised && (
         <Text {...text} style={styles.raised}>

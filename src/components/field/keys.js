@@ -101,6 +101,8 @@ const BY_TEXT = new Map(
   .set("-", KEYS.minus)
   .set("'", KEYS.prime)
   .set("√", KEYS.sqrt)
+  .set("ggd(", KEYS.gcd)
+  .set("kgv(", KEYS.lcm)
   .set("log(", KEYS.log);
 
 /** The texts of several characters that one key types, longest first. */

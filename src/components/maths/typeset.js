@@ -1,4 +1,4 @@
-import { asWritten, marksOf, toText } from "../../engine/index.js";
+import { asWritten, marksOf, spellingOf, toText } from "../../engine/index.js";
 import { inStandardForm } from "../../language/decimals.js";
 import { loweredDigits, PRIMES, raisedDigits } from "../../language/scripts.js";
 import {
@@ -170,7 +170,7 @@ const typesetter = (language) => {
     const label =
       type === "apply"
         ? text(name + PRIMES[order], size, true)
-        : text(NAMES[type] ?? type, size);
+        : text(NAMES[type] ?? spellingOf(type, language), size);
     return setCall([label], args, size);
   };
 

@@ -42,8 +42,10 @@ test.each([
   ["1234567890123456", "1 234 567 890 123 456"],
 ])("%s is set as %s", (input, wanted) => expect(set(input)).toBe(wanted));
 
-test("Dutch has its own comma, dot and logarithm", () =>
-  expect(set("1.5*log(8,2)+gcd(4,6)", "nl")).toBe("1,5 · ²log(8) + gcd(4; 6)"));
+test("Dutch has its own comma, dot, logarithm and names", () => {
+  expect(set("1.5*log(8,2)+gcd(4,6)", "nl")).toBe("1,5 · ²log(8) + ggd(4; 6)");
+  expect(set("lcm(4,6)", "nl")).toBe("kgv(4; 6)");
+});
 
 test("an expression without stacked parts is one text", () =>
   expect(boxOf("3x^2-2(x+1)^3+sin(x)").kind).toBe("text"));

@@ -38,6 +38,15 @@ export const ARGUMENT_COUNTS = {
   round: { fewest: 1, most: 2 },
 };
 
+const DUTCH_NAMES = new Map([
+  ["gcd", "ggd"],
+  ["lcm", "kgv"],
+]);
+
+/** How a language writes the function `name`. Every language reads every spelling. */
+export const spellingOf = (name, language) =>
+  (language === "nl" && DUTCH_NAMES.get(name)) || name;
+
 /** From each lower-case spelling to the function that it names. */
 export const SPELLINGS = new Map([
   ...Object.keys(ARGUMENT_COUNTS).map((name) => [name.toLowerCase(), name]),
@@ -45,8 +54,7 @@ export const SPELLINGS = new Map([
   ["arccos", "acos"],
   ["arctan", "atan"],
   ["wortel", "sqrt"],
-  ["ggd", "gcd"],
-  ["kgv", "lcm"],
+  ...[...DUTCH_NAMES].map(([name, spelling]) => [spelling, name]),
 ]);
 
 /** Known from other calculators. Read as a product of letters they would mislead. */

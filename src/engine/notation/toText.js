@@ -1,6 +1,7 @@
 import { contains } from "../expr.js";
 import { asWritten } from "./asWritten.js";
 import { looksGrouped } from "./digitGroups.js";
+import { spellingOf } from "./functions.js";
 import { marksOf } from "./marks.js";
 import { isDigit } from "./numerals.js";
 
@@ -26,7 +27,9 @@ const canTouch = (left, right, rightText) => {
   return isLetter(left) && /^[(√∛]/.test(rightText);
 };
 
-const printer = ({ decimal, separator }) => {
+const printer = (language) => {
+  const { decimal, separator } = marksOf(language);
+
   const call = (name, args) => {
     let text = `${name}(${print(args[0])}`;
     for (let i = 1; i < args.length; i++) text += separator + print(args[i]);
@@ -98,15 +101,15 @@ const printer = ({ decimal, separator }) => {
   const print = (expr) => {
     const { type, text } = expr;
     if (text) return decimal === "." ? text : text.replace(".", decimal);
-    return byType[type]?.(expr) ?? call(type, expr.args);
+    return byType[type]?.(expr) ?? call(spellingOf(type, language), expr.args);
   };
   return print;
 };
 
 const PRINTERS = {
-  en: printer(marksOf("en")),
-  nl: printer(marksOf("nl")),
-  neutral: printer(marksOf("neutral")),
+  en: printer("en"),
+  nl: printer("nl"),
+  neutral: printer("neutral"),
 };
 
 /** One line that reads back as the same value in the same language and angle mode. */

@@ -38,6 +38,14 @@ test("Dutch has a decimal comma and semicolons", () =>
   ));
 
 test.each([
+  ["nl", "ggd(4;kgv(2;3))"],
+  ["en", "gcd(4,lcm(2,3))"],
+  ["neutral", "gcd(4;lcm(2;3))"],
+])("in %s, gcd and lcm print as %s", (language, text) =>
+  expect(toText(parse("gcd(4,kgv(2,3))").exact, { language })).toBe(text),
+);
+
+test.each([
   ["sin(20)", "deg", "rad", "sin(20°)"],
   ["sin(x+1)", "deg", "deg", "sin(x+1)"],
   ["sin(1)", "rad", "deg", "sin(1*180/π)"],
