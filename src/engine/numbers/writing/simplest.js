@@ -7,6 +7,7 @@ import { multiply } from "../canonical/product.js";
 import * as Terms from "../canonical/terms.js";
 import { fromExpr, isDecimal } from "../fromExpr.js";
 import * as Rational from "../rational.js";
+import { isNegated, productOf } from "./products.js";
 import { toExpr } from "./toExpr.js";
 
 const MAX_PLAIN_TERMS = 9;
@@ -34,16 +35,6 @@ const lengthOf = ({ type, text, args }) => {
   for (let i = 0; i < args.length; i++) length += lengthOf(args[i]);
   spend(args.length);
   return length;
-};
-
-const isNegated = ({ type }) => type === "negate";
-
-const productOf = (trees) => {
-  const sizes = trees.map((tree) => (isNegated(tree) ? tree.args[0] : tree));
-  const size = Expr.product(
-    Expr.flatten("product", sizes).filter((tree) => tree.text !== "1"),
-  );
-  return trees.filter(isNegated).length % 2 ? Expr.negate(size) : size;
 };
 
 /** A node with new arguments, without steps that do nothing. */
