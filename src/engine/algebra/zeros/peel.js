@@ -1,5 +1,6 @@
 // Undoes the outermost operation: sin u = 1/2 becomes u = π/6 + 2kπ, and so on.
 // A rule gives pieces, or nothing if the unknown occurs in several operands.
+import { domainConditions } from "../../calculus/domain.js";
 import { prepare } from "../../calculus/prepare.js";
 import { around } from "../../calculus/reals/interval.js";
 import { compileRange } from "../../calculus/reals/range.js";
@@ -112,14 +113,23 @@ const ofLog = (search, [operand, base], target) => {
 
 const WHOLE_LINE = around(-Infinity, Infinity);
 
-/** A bounded angle, such as cos x or x² in a window, passes only so many members of `family`. */
-const ofCurvedAngle = (search, angle, family) => {
-  const { window } = search;
-  const { low, high } = compileRange(prepare(angle))(
+const rangeIn = (window, expr) =>
+  compileRange(prepare(expr))(
     window
       ? around(Value.toNumber(window.from), Value.toNumber(window.to))
       : WHOLE_LINE,
   );
+
+/** A range leaves out the scattered points where x^x has a negative base. */
+const mayBeScattered = (window, expr) =>
+  domainConditions(expr).some(
+    (it) => it.isPartial && rangeIn(window, it.expr).sign <= 0,
+  );
+
+/** A bounded angle, such as cos x or x² in a window, passes only so many members of `family`. */
+const ofCurvedAngle = (search, angle, family) => {
+  if (mayBeScattered(search.window, angle)) return [UNKNOWN];
+  const { low, high } = rangeIn(search.window, angle);
   if (!(high - low < MAX_SWEEP)) return [UNKNOWN];
   const ends = [Math.floor(low), Math.ceil(high)].map((end) => ratioValue(end));
   return eachOf(search, angle, membersWithin(family, ...ends));
