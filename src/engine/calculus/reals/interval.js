@@ -127,9 +127,10 @@ const tan = (a) =>
 
 export const FUNCTIONS = { ln, sin, cos, tan, asin, acos, atan };
 
-const positivePower = (a, exponent) => {
+const positivePower = (a, top, bottom) => {
+  const exponent = top / bottom;
   // A rounded exponent costs accuracy in proportion to the result's logarithm.
-  const isExact = Number.isInteger(exponent * 1024);
+  const isExact = 1024 % bottom === 0;
   const raise = (value, direction) => {
     const result = Math.max(value, 0) ** exponent;
     if (isExact || result === 0 || result === Infinity) return result;
@@ -143,11 +144,11 @@ const rationalPower = (a, top, bottom) => {
   if (top === 0) return exactly(1);
   if (top === bottom) return a;
   if (top < 0) return invert(rationalPower(a, -top, bottom));
-  if (top % 2 === 0) return positivePower(abs(a), top / bottom);
-  if (bottom % 2 === 0 || a.low >= 0) return positivePower(a, top / bottom);
-  const left = negate(positivePower(negate(a), top / bottom));
+  if (top % 2 === 0) return positivePower(abs(a), top, bottom);
+  if (bottom % 2 === 0 || a.low >= 0) return positivePower(a, top, bottom);
+  const left = negate(positivePower(negate(a), top, bottom));
   if (a.high <= 0) return left;
-  return make(left.low, positivePower(a, top / bottom).high);
+  return make(left.low, positivePower(a, top, bottom).high);
 };
 
 /** A negative base needs an exponent that carries its `rational`. */

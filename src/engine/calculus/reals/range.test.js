@@ -40,6 +40,14 @@ test.each([
   });
 });
 
+test("an exponent that only rounds to 1025/1024 is not taken as exact", () => {
+  const [top, bottom] = ["10250000000001", "10240000000001"];
+  const range = rangeOf(`x^(${top}/${bottom})`);
+  const { low, high } = range(Interval.exactly(2 ** 900));
+  const value = Precise.pow(2, new Precise(top).div(bottom).mul(900));
+  expect([value.gte(low), value.lte(high)]).toEqual([true, true]);
+});
+
 test("a sign outlives underflow and overflow", () => {
   const far = Interval.between(100, 200);
   expect(rangeOf("x*e^(-x^2)")(far).sign).toBe(1);
