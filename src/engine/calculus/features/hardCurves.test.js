@@ -59,6 +59,11 @@ test("an intersection 1E-58 from an asymptote takes its height from the other cu
   expect(isComplete).toBe(true);
 });
 
+test("a power that no float holds ends the search without a throw", () => {
+  const { features } = search("(2x)^(10^20+2)*(abs(x)*x)");
+  expect(features[0]).toMatchObject({ type: "zero", x: { value: 0 } });
+});
+
 test("a tree too deep for a phone's stack is not cut", () => {
   const nested = (levels) => "abs(".repeat(levels) + "x" + "-1)".repeat(levels);
   expect(search(nested(10)).isComplete).toBe(true);

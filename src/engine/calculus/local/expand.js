@@ -101,11 +101,12 @@ const RULES = {
   derivative: ofDerivative,
 };
 
-/** The k of an order t^k, if that is a whole number from 0 up. */
+/** The k of an order t^k, if that is a safe whole number from 0 up. */
 const degreeOf = (order) => {
   const { numerator, denominator } = order[1].rational ?? {};
   const isPower = order.every((part, i) => i === 1 || Real.isZero(part));
-  return isPower && denominator === 1 && numerator >= 0 ? numerator : undefined;
+  const isCount = denominator === 1 && typeof numerator === "number";
+  return isPower && isCount && numerator >= 0 ? numerator : undefined;
 };
 
 /**
