@@ -5,9 +5,9 @@ import { PALETTES } from "../src/theme.js";
 import { PHONE, PHONE_SIDEWAYS, TABLET } from "./support/app.mjs";
 import {
   allowLargeText,
+  awaitResults,
   axeFaults,
   layoutFaults,
-  settle,
 } from "./support/audit.mjs";
 import { explore } from "./support/explore.mjs";
 import { button, see, tab } from "./support/find.mjs";
@@ -34,7 +34,7 @@ const inEveryLook = (name, walk) => {
       async ({ open, t }) => {
         const faults = new Map();
         const audit = async (page, state) => {
-          await settle(page);
+          await awaitResults(page);
           const isEnhanced = theme === "highContrast";
           for (const fault of [
             ...(await axeFaults(page, { isEnhanced })),

@@ -119,6 +119,12 @@ const withLargeText = async (page, look) => {
   return found;
 };
 
+/** A pending result is greyed out for a moment, and is judged once it is back. */
+export const awaitResults = async (page) => {
+  await page.waitForFunction(() => !document.querySelector("[aria-busy=true]"));
+  await settle(page);
+};
+
 export const layoutFaults = async (page) => {
   const look = () => page.evaluate(findLayoutFaults, TARGET);
   const faults = await look();
