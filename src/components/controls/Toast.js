@@ -32,9 +32,10 @@ export const Toasts = ({ children }) => (
       duration={0}
       animationDuration={0}
       swipeEnabled={false}
-      renderToast={({ message, data, onHide }) => (
-        <Toast text={message} data={data} onHide={onHide} />
-      )}
+      // The library keeps a hidden toast for some frames, beside its successor.
+      renderToast={({ open, message, data, onHide }) =>
+        open && <Toast text={message} data={data} onHide={onHide} />
+      }
     >
       {children}
     </ToastProvider>
