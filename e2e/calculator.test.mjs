@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { translator } from "../src/language/i18n.js";
 import { PHONE, PHONE_SIDEWAYS } from "./support/app.mjs";
-import { openCalculator, rollOf } from "./support/calculator.mjs";
+import { openCalculator, pressKeys, rollOf } from "./support/calculator.mjs";
 import {
   button,
   field,
@@ -281,4 +281,16 @@ appTest(
     await button(page, "is 1 komma 2 5").click();
     await button(page, "Uitkomst: is 1 komma 8 7 5").waitFor();
   },
+);
+
+appTest(
+  "the Dutch pad types ggd",
+  async (test) => {
+    const { page } = await openCalculator(test);
+    await pressKeys(page, test.t, "second gcd 8 separator 6");
+    const input = field(page, test.t("calculator.expression"));
+    assert.equal(await input.inputValue(), "ggd(8;6");
+    await button(page, "Uitkomst: is 2").waitFor();
+  },
+  "nl",
 );

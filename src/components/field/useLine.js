@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, useState } from "react";
 import { announce } from "../../device/announce";
-import { fromNeutral, toNeutral } from "../../engine/index.js";
+import { fromNeutral, spellingOf, toNeutral } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { placeCaret, readSelection } from "./caret";
 import { mendDeadKeys } from "./deadKeys.js";
@@ -15,6 +15,12 @@ const describe = (key, piece, t) => {
   const name = speakKeys(piece, t);
   return key.action === "backspace" ? t("field.deleted", { name }) : name;
 };
+
+/** A function's key types the name that its face shows. */
+const spelled = (key, language) => ({
+  ...key,
+  text: key.text?.replace(/^\w+(?=\()/, (name) => spellingOf(name, language)),
+});
 
 /**
  * Edits the neutral text `value` through a real text input, which a hardware
@@ -50,7 +56,7 @@ export const useLine = ({ inputRef, value, onChange }) => {
   };
 
   const press = (key) => {
-    const { line, piece } = applyKey(read(), key);
+    const { line, piece } = applyKey(read(), spelled(key, language));
     write(line);
     announce(describe(key, piece, t));
   };
