@@ -35,7 +35,11 @@ export const Answer = ({ answer, angle }) => {
       <Text variant="label">{headingOf(answer, t)}</Text>
       {alternatives.map(({ interval, ...solution }, i) => (
         <Fragment key={i}>
-          {i > 0 && <Text variant="small">{t("equations.or")}</Text>}
+          {i > 0 && (
+            <Text variant="small" style={styles.or}>
+              {t("equations.or")}
+            </Text>
+          )}
           {interval ? (
             <Interval name={unknowns[0]} interval={interval} angle={angle} />
           ) : (

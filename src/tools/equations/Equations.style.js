@@ -5,6 +5,7 @@ export const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "flex-start", gap: 4 },
   field: { flex: 1 },
   answer: { gap: 4 },
+  or: { marginTop: GAP / 2 },
   solution: { columnGap: 1.5 * GAP, rowGap: 0 },
   value: { maxWidth: "100%" },
 });
