@@ -5,6 +5,7 @@ const isAltGr = (event) =>
 
 const toPress = (event) => ({
   key: event.key,
+  isRepeat: event.repeat,
   hasShift: event.shiftKey,
   hasCapsLock: event.getModifierState("CapsLock"),
   hasControl: !isAltGr(event) && (event.ctrlKey || event.metaKey),

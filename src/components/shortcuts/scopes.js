@@ -37,7 +37,9 @@ export const runCommand = (wanted) =>
     .find(({ command }) => command === wanted)
     ?.run();
 
-const runShortcut = (key) => {
+const runShortcut = (key, isRepeat) => {
+  // A key that is held would delete row after row, and only the last can be undone.
+  if (isRepeat && key === DELETE) return true;
   const bound = keyedActions(activeScope()).filter(({ command }) =>
     SHORTCUTS[command].includes(key),
   );
@@ -54,15 +56,16 @@ const withoutCapsLock = ({ key, hasCapsLock, hasShift }) => {
 
 /** Returns whether the press was used. `field` is the focused field, if any. */
 export const handleKey = (press) => {
-  const { key, hasControl, hasAlt, hasAltGr, field } = press;
+  const { key, hasControl, hasAlt, hasAltGr, isRepeat, field } = press;
   const { onType } = activeScope();
   const isCharacter = key.length === 1;
   if (hasControl) return runShortcut(`Ctrl+${key.toLowerCase()}`);
-  if (hasAlt) return isCharacter && runShortcut(withoutCapsLock(press));
+  if (hasAlt)
+    return isCharacter && runShortcut(withoutCapsLock(press), isRepeat);
   if (key === "F1") return runShortcut(key);
   if (key === "Escape" && !dialogScopes.size) field?.blur();
   if (field && key !== "Escape") return false;
   const types = (isCharacter && key !== " ") || key === "Dead";
   if (types && onType) return Boolean(onType(key));
-  return !hasAltGr && runShortcut(withoutCapsLock(press));
+  return !hasAltGr && runShortcut(withoutCapsLock(press), isRepeat);
 };

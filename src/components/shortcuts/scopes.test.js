@@ -39,6 +39,12 @@ test("of several rows, none is deleted until one has been used", () => {
   expect(ran).toEqual(["b"]);
 });
 
+test("a key that is held repeats a move, but not a deletion", () => {
+  const { ran } = onScreen(["graph.panLeft"], ["graph.delete"]);
+  for (const key of ["ArrowLeft", "D"]) handleKey({ key, isRepeat: true });
+  expect(ran).toEqual(["graph.panLeft"]);
+});
+
 test("Caps Lock changes no shortcut", () => {
   const { ran } = onScreen(["audio.describe"], ["graph.delete"]);
   handleKey({ key: "D", hasCapsLock: true });
