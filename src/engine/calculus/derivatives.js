@@ -1,12 +1,18 @@
 import { attemptBriefly } from "../algebra/budget.js";
-import { mapArgs, node, root, sizeOf } from "../expr.js";
+import { mapArgs, node, product, root, sizeOf } from "../expr.js";
+import { isInverse } from "../notation/functions.js";
 import { readInput } from "../notation/readInput.js";
 import { evaluate } from "../numbers/evaluate.js";
 import * as Rational from "../numbers/rational.js";
+import * as Value from "../numbers/value.js";
 import { attempt, fail, giveUp, unlessStopped } from "../outcome.js";
-import { X, raised } from "./build.js";
-import { derivativeNode, differentiate } from "./differentiate.js";
-import { DEGREE, prepare } from "./prepare.js";
+import { X, plus, raised } from "./build.js";
+import {
+  derivativeNode,
+  differentiate,
+  expandDerivatives,
+} from "./differentiate.js";
+import { DEGREE, DEGREES_PER_RADIAN, prepare } from "./prepare.js";
 import { collect, multiplyOut } from "./products/addProducts.js";
 import { factorise } from "./products/factorise.js";
 import { writeProduct, writeTerms } from "./products/write.js";
@@ -30,6 +36,31 @@ export const derivativeAt = (input, atInput, { order = 1, ...options } = {}) =>
     const slope = settleDerivative(derivativeNode(body, X.name, order, at));
     return evaluate(slope, options);
   });
+
+/** The rules would divide by a part such as ln(x/x), which only seems to vary. */
+const withPlainConstants = (expr) => {
+  if (isConstant(expr)) return expr;
+  const plain = mapArgs(expr, withPlainConstants);
+  const { coefficient, powers } = factorise(plain);
+  if (powers.length === 0) return Value.toExpr(coefficient);
+  return plain.type === "sum" ? plus(...plain.args) : plain;
+};
+
+/** An angle in degrees becomes one part again, so that tidying keeps it whole. */
+const withWholeAngles = (expr) => {
+  if (isConstant(expr)) return expr;
+  const written = mapArgs(expr, withWholeAngles);
+  if (written.type !== "product") return written;
+  const factors = [];
+  for (const factor of written.args)
+    if (
+      isInverse(factor.type) &&
+      factors[factors.length - 1] === DEGREES_PER_RADIAN
+    )
+      factors[factors.length - 1] = node("inDegrees", factor);
+    else factors.push(factor);
+  return product(factors);
+};
 
 /** The shortest of one product, a sum of products, and that sum multiplied out. */
 const tidy = (expr) => {
@@ -67,10 +98,11 @@ const asPupilsWrite = (expr) => {
 /** A formula for the derivative. It is for reading: it says nothing of corners, jumps or the domain. */
 export const derivativeOf = (input, { order = 1, ...options } = {}) =>
   attemptBriefly(() => {
-    let formula = prepare(readFunction(input, options));
+    const body = expandDerivatives(readFunction(input, options));
+    let formula = withPlainConstants(prepare(body));
     for (let taken = 0; taken < order; taken++)
       formula = differentiate(formula, X.name);
-    const tidied = tidy(formula);
+    const tidied = tidy(withWholeAngles(formula));
     if (sizeOf(tidied) > MAX_FORMULA_NODES) giveUp();
     return { exact: asPupilsWrite(tidied) };
   });

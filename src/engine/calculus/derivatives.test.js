@@ -116,3 +116,33 @@ test.each([
 ])("derivativeOf %s, order %i, is %s", (input, order, expected) =>
   expect(shown(derivativeOf(input, { ...RADIANS, order }))).toBe(expected),
 );
+
+describe("derivativeOf", () => {
+  test.each([
+    ["x*f'(x)", "9x^2"],
+    ["f'(x)^2", "36x^3"],
+    ["f(f'(x))", "162x^5"],
+    ["sin(f'(x))", "6x*cos(3x^2)"],
+  ])("writes out the derivative in %s", (input, expected) =>
+    expect(shown(derivativeOf(input, { ...RADIANS, ...withF("x³") }))).toBe(
+      expected,
+    ),
+  );
+
+  test.each([
+    ["√(log(log(x,x),2x))", "0"],
+    ["x+√(x−x)", "1"],
+    ["asin(x/x)", "0"],
+  ])("sees the constant in %s", (input, expected) =>
+    expect(shown(derivativeOf(input, RADIANS))).toBe(expected),
+  );
+
+  test.each([
+    ["asin(x)²", "360asin(x)/(π√(1-x^2))"],
+    ["sin(2asin(x))", "2cos(2asin(x))/√(1-x^2)"],
+    ["x sin(x)", "πx*cos(x)/180+sin(x)"],
+  ])("keeps the angles of %s in degrees", (input, expected) => {
+    const degrees = { ...RADIANS, angle: "deg" };
+    expect(shown(derivativeOf(input, degrees), degrees)).toBe(expected);
+  });
+});

@@ -24,6 +24,7 @@ import { isConstant, isCount } from "./shapes.js";
 const HALF_TURN = number("180");
 
 export const DEGREE = quotient(PI, HALF_TURN);
+export const DEGREES_PER_RADIAN = quotient(HALF_TURN, PI);
 
 const isSquare = ({ type, args }) => type === "power" && args[1].text === "2";
 
@@ -62,7 +63,7 @@ const logarithm = (u, base) => {
 
 const REWRITES = {
   degrees: (u) => product([DEGREE, u]),
-  inDegrees: (u) => product([quotient(HALF_TURN, PI), u]),
+  inDegrees: (u) => product([DEGREES_PER_RADIAN, u]),
   percent: (u) => quotient(u, number("100")),
   log: logarithm,
   power: raise,
