@@ -154,6 +154,19 @@ describe("costs and revenue", () => {
     expect(breakEven).toBe("unknown");
   });
 
+  test.each([
+    ["√(−q)", "1"],
+    ["50", "100ceil(√q/2000)"],
+  ])(
+    "TR = %s, TC = %s breaks off at 0 and gets no verdict",
+    (revenue, cost) => {
+      expect(answersOf(analyseCosts({ revenue, cost }))).toEqual([
+        "unknown",
+        "unknown",
+      ]);
+    },
+  );
+
   test("another letter is an error in its own field", () => {
     const { failures } = analyseCosts({ revenue: "pq", cost: "3q" });
     expect(failures).toMatchObject({ revenue: { name: "p" }, cost: undefined });

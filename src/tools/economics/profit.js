@@ -86,13 +86,17 @@ const greatestProfit = ({ features, curves: [{ trends, yIntercept }] }) => {
   return { tops: highest([{ x: START, y: yIntercept }, ...tops]) };
 };
 
+/** As √q does at 0: the curve starts there, and without a jump. */
+const isPlainStart = ({ type, x, right, openCircles }) =>
+  type === "endpoint" && x.value === 0 && right && openCircles.length === 0;
+
 const isUnbroken = ({ features, curves: [{ yIntercept }] }) =>
   yIntercept &&
   features.every(
-    ({ type, x, isWholeWindow }) =>
-      PLAIN_FEATURES.includes(type) ||
-      isWholeWindow ||
-      (type === "endpoint" && x.value === 0),
+    (feature) =>
+      PLAIN_FEATURES.includes(feature.type) ||
+      feature.isWholeWindow ||
+      isPlainStart(feature),
   );
 
 /**
