@@ -148,6 +148,23 @@ describe("after a sweep", () => {
     );
   });
 
+  test("a curve that leaves the axis at an edge is not zero for every x", () => {
+    const window = { ...WINDOW, xMin: 0, xMax: 1 };
+    expect(said("play", situationOf({ f: "floor(x)" }, { window }))).toContain(
+      "Zero between x equals 0 and x equals 1.",
+    );
+  });
+
+  test.each([
+    ["sin(x+e^x)/8", "0 point 1 2 5"],
+    ["1.005sin(x+e^x)", "1 point 0 0 5"],
+  ])("the top of %s lies on a half and is not rounded down", (f, height) => {
+    const window = { ...WINDOW, xMin: 0.1, xMax: 0.5 };
+    expect(said("play", situationOf({ f }, { window }))).toContain(
+      `y is approximately ${height}.`,
+    );
+  });
+
   test("nothing is claimed beyond the window", () => {
     const window = { ...WINDOW, xMin: 1 };
     expect(said("play", situationOf({ f: "|x|-x" }, { window }))).toBe(

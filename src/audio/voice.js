@@ -7,7 +7,8 @@ import { speak, speakName } from "../language/speech/speak.js";
 
 const LONGEST_EXACT_TEXT = 40;
 const LARGEST_NAMED_DENOMINATOR = 10;
-// A proven feature's float is good to 1e-9, so later digits could be wrong.
+// A proven feature's float is this good, so later digits could be wrong.
+const FLOAT_ERROR = 1e-10;
 const PROVEN_DIGITS = 8;
 const FLOAT_DIGITS = 15;
 
@@ -39,6 +40,14 @@ const digitsFor = (value, resolution) => {
   return Math.min(FLOAT_DIGITS, Math.max(2, digits || 0));
 };
 
+/** A float next to a half, such as 0.125 in two digits, could round either way, so it gets one more. */
+const safelyRounded = (value, digits) => {
+  const [low, high] = [-FLOAT_ERROR, FLOAT_ERROR].map((error) =>
+    (value * (1 + error)).toPrecision(digits),
+  );
+  return roundedFloat(value, low === high ? digits : digits + 1);
+};
+
 /** The `exact` tree to give for a number and its `rounded` one; either may be absent. */
 export const formsOfNumber = ({ value, exact, isRounded }, resolution) => {
   const simplest = exact && !isRounded && simplestOf(exact);
@@ -48,7 +57,7 @@ export const formsOfNumber = ({ value, exact, isRounded }, resolution) => {
   const digits = digitsFor(value, resolution);
   const rounded =
     (exact && decimalOf(exact, digits)?.expr) ??
-    roundedFloat(value, Math.min(digits, PROVEN_DIGITS));
+    safelyRounded(value, Math.min(digits, PROVEN_DIGITS));
   return isShort ? { exact: simplest, rounded } : { rounded };
 };
 

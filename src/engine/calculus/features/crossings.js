@@ -27,10 +27,10 @@ export function* examinePair(first, second, search) {
   );
   const findings = [
     ...zeros.map((zero) => ({ type: "intersection", formulas, ...zero })),
-    ...stretches.map(({ from, to }) => ({
+    ...stretches.map(({ from, ...stretch }) => ({
       type: "coincidence",
       point: from,
-      to,
+      ...stretch,
     })),
   ];
   return { findings, signs, isComplete };

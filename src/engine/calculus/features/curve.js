@@ -95,10 +95,10 @@ export function* examineCurve(expr, search, stepsPerStage) {
       height: Real.ZERO,
       ...zero,
     })),
-    ...zeros.stretches.map(({ from, to }) => ({
+    ...zeros.stretches.map(({ from, ...stretch }) => ({
       type: "zeroStretch",
       point: from,
-      to,
+      ...stretch,
     })),
   ];
   const joints = new Map();

@@ -69,7 +69,9 @@ export const featureOf = (finding, { from, to }, coordinate, options) => {
   if (joint) return { ...feature, ...describeBreak(type, joint, coordinate) };
   if (finding.to) {
     const isWholeWindow =
-      Point.compare(point, from) === 0 && Point.compare(finding.to, to) === 0;
+      finding.includesEnds &&
+      Point.compare(point, from) === 0 &&
+      Point.compare(finding.to, to) === 0;
     return { ...feature, to: coordinate(finding.to), isWholeWindow };
   }
   feature.y = height ? coordinate(height) : heightOf(formulas, point, options);

@@ -77,7 +77,13 @@ export function* findZeros(expr, pieces, search) {
   );
   return {
     zeros,
-    stretches: spans.filter(({ sign }) => sign === 0),
+    stretches: spans
+      .filter(({ sign }) => sign === 0)
+      .map(({ from, to }) => ({
+        from,
+        to,
+        includesEnds: signAt.get(from) === 0 && signAt.get(to) === 0,
+      })),
     signs: spans.filter(({ sign }) => sign),
     isComplete,
   };
