@@ -4,7 +4,8 @@
 // that `isScattered` may be defined at single points, as x^x is left of 0.
 import { contains, negate, node } from "../../expr.js";
 import { spend } from "../../outcome.js";
-import { atParameter, slopeFormula } from "../differentiate.js";
+import { X } from "../build.js";
+import { atParameter, differentiate, slopeFormula } from "../differentiate.js";
 import { allows, guardsOf } from "../guards.js";
 import { constantAt, valueAt } from "../local/atPoint.js";
 import { isConstant, isCount } from "../shapes.js";
@@ -73,11 +74,26 @@ function* cutByGuards(piece, inX, search) {
   return pieces;
 }
 
+/** Whether a smooth formula in x is constant on a span, as x − x is; undefined if unproven. */
+function* isSteady(formula, span, search) {
+  if (!formula.args) return isConstant(formula);
+  const slope = yield* search.step(() => differentiate(formula, X.name));
+  if (!slope) return undefined;
+  if (yield* search.step(() => Point.signAt(slope, Point.inside(span))))
+    return false;
+  const chart = yield* signChart(slope, span, search);
+  if (chart.some(({ sign }) => sign)) return false;
+  return chart.every(({ sign }) => sign === 0) || undefined;
+}
+
 // The body is cut in terms of its own parameter, which stands for the argument.
 function* cutDerivative(body, piece, inX, search) {
   const at = piece.formula;
-  if (isConstant(at)) {
-    const steady = () => steadyFormula(node("derivative", body, at), piece);
+  const atInX = yield* search.step(() => inX(at));
+  const isAtOnePoint = atInX && (yield* isSteady(atInX, piece, search));
+  if (isAtOnePoint === undefined) return [{ from: piece.from, to: piece.to }];
+  if (isAtOnePoint) {
+    const steady = () => steadyFormula(node("derivative", body, atInX), piece);
     return [{ ...piece, formula: yield* search.step(steady) }];
   }
   const bodyInX = (part) => inX(atParameter(part, at));

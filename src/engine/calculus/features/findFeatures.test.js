@@ -127,6 +127,18 @@ describe("derivative curves", () => {
     );
   });
 
+  test.each([
+    ["|x|+x", []],
+    ["∛x", []],
+    ["x|x|+x", ["1"]],
+  ])(
+    "f(x) = %s has the height of f′(0) where x−|x| stays 0",
+    (body, heights) => {
+      const { curves } = search("f'(x−|x|)", { ...withF(body), from: 1 });
+      expect(curves[0].trends.map(({ y }) => written(y))).toEqual(heights);
+    },
+  );
+
   test("are refused when derivatives are off", () =>
     expect(
       search(["x", "f'(x)"], { ...withF("x"), allowDerivatives: false }),
