@@ -99,6 +99,24 @@ describe("a typed derivative", () => {
     );
     expect([curve(-2), curve(2)]).toEqual([NaN, 0.5]);
   });
+
+  test.each([
+    ["root(x,0.5)", -4],
+    ["root(x,-1/2)", 0.25],
+    ["root(x,3/2)", -(2 / 3) / Math.cbrt(2)],
+    ["root(x,6/2)", 1 / 3 / Math.cbrt(4)],
+  ])("of %s is drawn with the right sign left of 0", (body, height) => {
+    const { exact } = resolve("f'(x)", { ...RADIANS, ...withF(body) });
+    expect(compile(exact)(-2)).toBeCloseTo(height, 12);
+  });
+
+  test("of a tangent does not exist where the tangent does not", () => {
+    const scope = {
+      ...withF("floor(x)").scope,
+      g: { parameter: "x", body: "f'(2)(x−2)+f(2)" },
+    };
+    expect(shown(resolve("g'(x)", { ...RADIANS, scope }))).toBe("doesNotExist");
+  });
 });
 
 test.each([

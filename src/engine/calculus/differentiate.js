@@ -19,6 +19,7 @@ import {
   squareRoot,
   times,
 } from "./build.js";
+import { isCount } from "./shapes.js";
 
 const squared = (expr) => raised(expr, TWO);
 const ln = (expr) => (expr.type === "e" ? ONE : node("ln", expr));
@@ -47,9 +48,12 @@ const ofQuotient = (expr, [top, bottom], [topSlope, bottomSlope]) =>
         squared(bottom),
       );
 
+// Only a whole index may be undone by a power: root(x, 1/2) has lost the sign of x.
 const ofRoot = (expr, [radicand, index], [slope, indexSlope]) =>
   minus(
-    over(slope, times(index, raised(expr, oneLess(index)))),
+    isCount(index)
+      ? over(slope, times(index, raised(expr, oneLess(index))))
+      : over(times(raised(radicand, oneLess(over(ONE, index))), slope), index),
     over(times(expr, ln(radicand), indexSlope), squared(index)),
   );
 

@@ -47,6 +47,8 @@ export const inlineScope = (tree, input, options, places) => {
   const definitions = new Map();
   let hasDerivative = false;
 
+  const settled = (expr) => (hasDerivative ? settleDerivatives(expr) : expr);
+
   const define = (name) => {
     if (definitions.get(name) === null) fail("circular", { name });
     if (definitions.has(name)) return definitions.get(name);
@@ -62,7 +64,8 @@ export const inlineScope = (tree, input, options, places) => {
         reason: "faultyDefinition",
         name,
       });
-    const definition = checkSize(inline(read.exact, entry.parameter));
+    // Once it is the body of a derivative, its own f′(2) is out of reach.
+    const definition = settled(checkSize(inline(read.exact, entry.parameter)));
     definitions.set(name, definition);
     return definition;
   };
@@ -109,7 +112,7 @@ export const inlineScope = (tree, input, options, places) => {
 
   const inlined = inline(tree);
   if (definitions.size) checkSize(inlined);
-  return hasDerivative ? settleDerivatives(inlined) : inlined;
+  return settled(inlined);
 };
 
 const settleDerivatives = (expr) =>
