@@ -73,6 +73,8 @@ describe("exploring", () => {
     expect(goTo({ f: "|x|", "f'": "" }, "0", { index: 1 })).toBe(
       "x equals 0, the derivative does not exist. Jump.",
     );
+    expect(goTo({ f: "x²-2" }, "√2")).toMatch(/y equals 0. Zero.$/);
+    expect(goTo({ f: "x-5+e^(-50)" }, "5")).toMatch(/negative 22, end power.$/);
     expect(goTo({ f: "x/10" }, "50")).toBe(
       "x equals 50, y equals 5. Outside the view.",
     );

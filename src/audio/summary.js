@@ -54,14 +54,15 @@ const sayChanges = (points, earlier, voice) => {
 
 export const isUndefinedThroughout = ({ domain }) => domain?.length === 0;
 
-/** With no feature in view a curve is monotonic, so its ends say where it lies. */
+/** The ends of a monotonic curve say where it lies. A flat valley has no feature either. */
 const hintOf = ({ curve, survey, window }, voice) => {
   const { trends } = survey;
+  if (trends.length !== 1) return [];
   const ends = [window.xMin, window.xMax].map((x) => curve.valueAt(x));
   const isAbove = ends.every((end) => end > window.yMax);
   const isBelow = ends.every((end) => end < window.yMin);
   return [
-    trends.length === 1 && directionOf(trends[0], voice),
+    directionOf(trends[0], voice),
     isAbove && voice.t("entirelyAbove"),
     isBelow && voice.t("entirelyBelow"),
   ];

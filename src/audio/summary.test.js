@@ -165,6 +165,11 @@ describe("after a sweep", () => {
     );
   });
 
+  test("a flat valley in view is not said to lie above it", () => {
+    const valley = situationOf({ f: "(abs(x)-1+abs(abs(x)-1))^2+1" });
+    expect(said("play", valley)).toBe("f. No features in view.");
+  });
+
   test("nothing is claimed beyond the window", () => {
     const window = { ...WINDOW, xMin: 1 };
     expect(said("play", situationOf({ f: "|x|-x" }, { window }))).toBe(
