@@ -1,14 +1,17 @@
 // One report can be spoken in words or written in signs. A voice holds all that
 // differs between the two. A number is `{ value, exact }`, as the engine gives it.
 import { Expr, toText } from "../engine/index.js";
-import { decimalOf, roundedFloat } from "../language/decimals.js";
+import {
+  approximation,
+  decimalOf,
+  roundedFloat,
+} from "../language/decimals.js";
 import { PRIMES } from "../language/scripts.js";
 import { speak, speakName } from "../language/speech/speak.js";
 
 const LONGEST_EXACT_TEXT = 40;
 const LARGEST_NAMED_DENOMINATOR = 10;
-// A proven feature's float is this good, so later digits could be wrong.
-const FLOAT_ERROR = 1e-10;
+// Later digits of a proven feature's float could be wrong.
 const PROVEN_DIGITS = 8;
 const FLOAT_DIGITS = 15;
 
@@ -40,14 +43,6 @@ const digitsFor = (value, resolution) => {
   return Math.min(FLOAT_DIGITS, Math.max(2, digits || 0));
 };
 
-/** A float next to a half, such as 0.125 in two digits, could round either way, so it gets one more. */
-const safelyRounded = (value, digits) => {
-  const [low, high] = [-FLOAT_ERROR, FLOAT_ERROR].map((error) =>
-    (value * (1 + error)).toPrecision(digits),
-  );
-  return roundedFloat(value, low === high ? digits : digits + 1);
-};
-
 /** The `exact` tree to give for a number and its `rounded` one; either may be absent. */
 export const formsOfNumber = ({ value, exact, isRounded }, resolution) => {
   const simplest = exact && !isRounded && simplestOf(exact);
@@ -57,7 +52,7 @@ export const formsOfNumber = ({ value, exact, isRounded }, resolution) => {
   const digits = digitsFor(value, resolution);
   const rounded =
     (exact && decimalOf(exact, digits)?.expr) ??
-    safelyRounded(value, Math.min(digits, PROVEN_DIGITS));
+    approximation(value, Math.min(digits, PROVEN_DIGITS));
   return isShort ? { exact: simplest, rounded } : { rounded };
 };
 

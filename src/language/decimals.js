@@ -8,11 +8,25 @@ export const decimalOf = (expr, digits) => {
   );
 };
 
-/** A float as a decimal tree. It is shown only with "approximately". */
-export const roundedFloat = (value, digits) => {
-  const text = `${Number(Math.abs(value).toPrecision(digits))}`;
-  const size = Expr.number(text.replace(/e\+?/, "E"));
-  return value < 0 ? Expr.negate(size) : size;
+const treeOf = (text) => parse(text.replace(/e\+?/, "E")).exact;
+
+/** A round float, such as a window's edge, as a decimal tree. */
+export const roundedFloat = (value, digits) =>
+  treeOf(`${Number(value.toPrecision(digits))}`);
+
+// How good the float of a proven feature is.
+const FLOAT_ERROR = 1e-10;
+
+/** Such a float as a decimal tree to show after "≈", with every digit right. */
+export const approximation = (value, digits) => {
+  const [low, high] = [-FLOAT_ERROR, FLOAT_ERROR].map((error) =>
+    (value * (1 + error)).toPrecision(digits),
+  );
+  // Next to a half, as 0.125 is in two digits, it could round either way.
+  const sure = low === high ? digits : digits + 1;
+  const text = value.toPrecision(sure);
+  // Written out, 2.71442e+6 would end in a zero that is no digit of the value.
+  return text.includes("e+") ? treeOf(text) : roundedFloat(value, sure);
 };
 
 /** 6.02E23 as the tree of 6.02 × 10²³. Any other tree stays as it is. */

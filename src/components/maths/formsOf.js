@@ -1,5 +1,5 @@
 import { Expr } from "../../engine/index.js";
-import { decimalOf, roundedFloat } from "../../language/decimals.js";
+import { approximation, decimalOf } from "../../language/decimals.js";
 
 export const USUAL_DIGITS = 10;
 const FLOAT_DIGITS = 6;
@@ -24,7 +24,7 @@ export const decimalForm = (exact, digits = USUAL_DIGITS) => {
 export const formsOf = (outcome, exactly) => {
   const { exact, prefersDecimal, decimalOnly, approximately } = outcome;
   if (approximately !== undefined)
-    return [{ expr: roundedFloat(approximately, FLOAT_DIGITS), prefix: "≈" }];
+    return [{ expr: approximation(approximately, FLOAT_DIGITS), prefix: "≈" }];
   if (!exact) return [];
   if (exact.type === "equation") return [{ expr: exact }];
   const needsNoDecimal =
