@@ -1,6 +1,7 @@
 const round = (pixels) => Math.round(pixels * 10) / 10;
 
-const place = (px, py) => `${round(px)} ${round(py)}`;
+// Rounding is much quicker than toFixed, above all on Hermes.
+export const place = (px, py) => `${round(px)} ${round(py)}`;
 
 export const segmentPath = (x1, y1, x2, y2) =>
   `M${place(x1, y1)}L${place(x2, y2)}`;

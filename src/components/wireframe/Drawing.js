@@ -2,6 +2,7 @@ import { group } from "d3-array";
 import { memo, useId } from "react";
 import Svg, { Defs, G, Path, Pattern, Rect, Text } from "react-native-svg";
 import { RADIUS, useColours } from "../../theme.js";
+import { place } from "../plot/paths.js";
 import { FONT_FAMILY } from "../plot/Plot.style.js";
 
 /** In drawing order. Hidden edges are dashed and construction lines dotted. */
@@ -23,11 +24,8 @@ const STROKES = {
 
 const TONES = { top: "page", front: "tint", side: "grid" };
 
-// Rounding is much quicker than toFixed, above all on Hermes.
-const tenths = (value) => Math.round(value * 10) / 10;
-
 const linePath = (points) =>
-  `M${points.map((point) => `${tenths(point[0])} ${tenths(point[1])}`).join("L")}`;
+  `M${points.map((point) => place(point[0], point[1])).join("L")}`;
 
 const polygonPath = (points) => `${linePath(points)}Z`;
 
