@@ -1,6 +1,8 @@
 // A key types `text` (in the neutral notation) before the caret and `after`
 // behind it, or runs an `action`. Its name is the string `field.keys.<id>`;
 // a key that `isLiteral` is named by its face.
+import { spellingOf } from "../../engine/index.js";
+import { LANGUAGES } from "../../language/i18n.js";
 
 const literal = (text) => ({ text, isLiteral: true });
 
@@ -91,18 +93,22 @@ export const KEYS = Object.fromEntries(
 export const nameOfKey = (key, t) =>
   key.isLiteral ? key.face : t(`field.keys.${key.id}`);
 
+/** A function's key types its name as `language` spells it. */
+export const textOfKey = ({ text }, language) =>
+  text?.replace(/^\w+(?=\()/, (name) => spellingOf(name, language));
+
 const BY_TEXT = new Map(
   Object.values(KEYS)
     .filter((key) => key.text)
-    .map((key) => [key.text, key]),
+    .flatMap((key) =>
+      LANGUAGES.map((language) => [textOfKey(key, language), key]),
+    ),
 )
   .set("*", KEYS.times)
   .set(":", KEYS.divide)
   .set("-", KEYS.minus)
   .set("'", KEYS.prime)
   .set("√", KEYS.sqrt)
-  .set("ggd(", KEYS.gcd)
-  .set("kgv(", KEYS.lcm)
   .set("log(", KEYS.log);
 
 /** The texts of several characters that one key types, longest first. */

@@ -1,11 +1,11 @@
 import { useLayoutEffect, useRef, useState } from "react";
 import { announce } from "../../device/announce";
-import { fromNeutral, spellingOf, toNeutral } from "../../engine/index.js";
+import { fromNeutral, toNeutral } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { placeCaret, readSelection } from "./caret";
 import { mendDeadKeys } from "./deadKeys.js";
 import { applyKey, caretAfterChange, lineAt } from "./editing.js";
-import { KEYS, nameOfKey, speakKeys } from "./keys.js";
+import { KEYS, nameOfKey, speakKeys, textOfKey } from "./keys.js";
 
 const describe = (key, piece, t) => {
   if (!key.action) return nameOfKey(key, t);
@@ -15,12 +15,6 @@ const describe = (key, piece, t) => {
   const name = speakKeys(piece, t);
   return key.action === "backspace" ? t("field.deleted", { name }) : name;
 };
-
-/** A function's key types the name that its face shows. */
-const spelled = (key, language) => ({
-  ...key,
-  text: key.text?.replace(/^\w+(?=\()/, (name) => spellingOf(name, language)),
-});
 
 /**
  * Edits the neutral text `value` through a real text input, which a hardware
@@ -56,7 +50,8 @@ export const useLine = ({ inputRef, value, onChange }) => {
   };
 
   const press = (key) => {
-    const { line, piece } = applyKey(read(), spelled(key, language));
+    const text = textOfKey(key, language);
+    const { line, piece } = applyKey(read(), { ...key, text });
     write(line);
     announce(describe(key, piece, t));
   };
