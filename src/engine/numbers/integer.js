@@ -2,12 +2,17 @@
 // BigInt is slow on Hermes. Equal Integers are ===, and < and > work on any two.
 import { number } from "../expr.js";
 import { spend } from "../outcome.js";
-import { SHORT_BITS, bitLength, checkBits, roughBits } from "./bits.js";
+import {
+  SAFE_BITS,
+  SHORT_BITS,
+  bitLength,
+  checkBits,
+  roughBits,
+} from "./bits.js";
 
 const LIMIT = Number.MAX_SAFE_INTEGER;
 const BIG_LIMIT = BigInt(LIMIT);
 const NEGATIVE_BIG_LIMIT = -BIG_LIMIT;
-const SAFE_BITS = 53;
 const LEADING_BITS = 48;
 const SAFE_DIGITS = 15;
 // A float holds a root of this many bits to well within a half.
@@ -207,7 +212,7 @@ export const lcm = (a, b) =>
 /** The base 2 logarithm of a positive Integer, as a float. */
 export const log2 = (a) => {
   if (typeof a === "number") return Math.log2(a);
-  const dropped = Math.max(bitLength(a) - 53, 0);
+  const dropped = Math.max(bitLength(a) - SAFE_BITS, 0);
   return dropped + Math.log2(Number(a >> BigInt(dropped)));
 };
 

@@ -2,7 +2,7 @@
 // denominator positive. Results past 4,000 digits stop with `tooLarge`.
 import * as Expr from "../expr.js";
 import { fail } from "../outcome.js";
-import { bitLength, scaleFloat, shift } from "./bits.js";
+import { SAFE_BITS, bitLength, scaleFloat, shift } from "./bits.js";
 import * as Integer from "./integer.js";
 
 const { safeGcd } = Integer;
@@ -186,7 +186,7 @@ export const divide = (a, b) =>
     : multiply(a, invert(b));
 
 const wholePower = (base, exponent) => {
-  const mayBeLong = exponent > MAX_BITS / 53 || typeof base !== "number";
+  const mayBeLong = exponent > MAX_BITS / SAFE_BITS || typeof base !== "number";
   const isTooLong =
     mayBeLong &&
     base !== 0 &&
