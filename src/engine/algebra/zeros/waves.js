@@ -131,10 +131,11 @@ const zerosOfPair = (search, ring, p, { sine, cosine }) => {
 };
 
 const zerosOfLinear = (search, ring, p) => {
-  if (wavesIn(ring, p).length === 0 || Sparse.kernelsIn(p).length === 1)
+  const waveCount = wavesIn(ring, p).length;
+  const kernelCount = Sparse.kernelsIn(p).length;
+  if (waveCount === 0 || kernelCount === 1 || !isLinearInWaves(ring, p))
     return search.zerosIn(ring, p);
-  if (!isLinearInWaves(ring, p)) return search.zerosIn(ring, p);
-  const isPure = wavesIn(ring, p).length === Sparse.kernelsIn(p).length;
+  const isPure = waveCount === kernelCount;
   const product = isPure && zerosOfTwoWaves(search, ring, p);
   if (product) return product;
   const pair = inOneAngle(ring, p);
