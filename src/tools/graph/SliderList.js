@@ -68,8 +68,10 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
     setWork(({ sliders }) => ({ sliders: withItem(sliders, next) }));
   const thumb = useThumb(store, showsValues);
 
+  const movedBy = (steps) => slideTo(slider, positionOf(slider) + steps);
+
   const step = (steps) => {
-    const next = slideTo(slider, positionOf(slider) + steps);
+    const next = movedBy(steps);
     const { expr } = decimal(exactValueOf(next), ALL_DIGITS);
     store(next);
     announce(speak(Expr.node("equation", Expr.variable(name), expr)));
@@ -79,7 +81,7 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
   const slideByKey = (event) => {
     if (!KEY_STEPS[event.key]) return;
     event.preventDefault();
-    store(slideTo(slider, positionOf(slider) + KEY_STEPS[event.key]));
+    store(movedBy(KEY_STEPS[event.key]));
   };
 
   return (
