@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { TOOL_IDS } from "../src/catalogue.js";
+import { settle } from "./support/audit.mjs";
 import { storedDocuments } from "./support/documents.mjs";
 import { button, field, see, tab } from "./support/find.mjs";
 import { saveAs } from "./support/screens.mjs";
@@ -90,6 +91,23 @@ appTest("an undo ends with its screen", async ({ open, t }) => {
   await goToSaved(page, t);
   await see(page, t("saved.empty"));
   await button(page, "Undo").waitFor({ state: "detached", timeout: 5000 });
+});
+
+appTest("of two quick messages only the last stays", async ({ open, t }) => {
+  const page = await open({ path: "/counting" });
+  const repeat = button(page, t("counting.repeatLevel"));
+  await repeat.evaluate(async (control) => {
+    control.click();
+    // The second press lands before the first one's message is painted.
+    await new Promise(requestAnimationFrame);
+    control.click();
+  });
+  await button(page, "Undo").first().waitFor();
+  await settle(page);
+  const messages = page.getByRole("region", { name: t("controls.message") });
+  assert.equal(await messages.count(), 1);
+  await button(page, "Undo").click();
+  await messages.waitFor({ state: "detached", timeout: 5000 });
 });
 
 appTest("a long list draws its rows as it scrolls", async ({ open }) => {

@@ -1,4 +1,12 @@
-import { useCallback, useEffect } from "react";
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
 import { useWindowDimensions, View } from "react-native";
 import { ToastProvider, useToast } from "react-native-toast-notifications";
 import { announce } from "../../device/announce";
@@ -9,8 +17,7 @@ import { Button, IconButton } from "./Button.js";
 import { styles } from "./controls.style.js";
 import { Text } from "./Text.js";
 
-const PLAIN_ID = "message";
-const UNDO_ID = "undo";
+const TOAST_ID = "message";
 const SHOWN_MS = 2500;
 // Long enough to hear the message and find the button without sight.
 const SHOWN_WITH_UNDO_MS = 15_000;
@@ -21,59 +28,82 @@ const ABOVE_TAB_BAR = 68;
 // The widest text that reads well beside the buttons, in characters.
 const SHORT_TEXT = 32;
 
+const MessageContext = createContext(null);
+const SetMessageContext = createContext(null);
+
 /** Sideways a key pad reaches up to the header, which then has room to spare. */
-export const Toasts = ({ children }) => (
-  <View style={styles.toastRoom}>
-    <ToastProvider
-      offsetTop={
-        useWindowDimensions().width > COLUMN_WIDTH ? OVER_TITLE : BELOW_HEADER
-      }
-      offsetBottom={ABOVE_TAB_BAR}
-      duration={0}
-      animationDuration={0}
-      swipeEnabled={false}
-      // The library keeps a hidden toast for some frames, beside its successor.
-      renderToast={({ open, message, data, onHide }) =>
-        open && <Toast text={message} data={data} onHide={onHide} />
-      }
-    >
-      {children}
-    </ToastProvider>
-  </View>
-);
+export const Toasts = ({ children }) => {
+  const [message, setMessage] = useState(null);
+  const isWide = useWindowDimensions().width > COLUMN_WIDTH;
+
+  return (
+    <View style={styles.toastRoom}>
+      <SetMessageContext value={setMessage}>
+        <MessageContext value={message}>
+          <ToastProvider
+            offsetTop={isWide ? OVER_TITLE : BELOW_HEADER}
+            offsetBottom={ABOVE_TAB_BAR}
+            duration={0}
+            animationDuration={0}
+            swipeEnabled={false}
+            renderToast={() => <CurrentToast />}
+          >
+            <StandingToast isNeeded={message !== null} />
+            {children}
+          </ToastProvider>
+        </MessageContext>
+      </SetMessageContext>
+    </View>
+  );
+};
+
+// The library shows a toast a frame late and its calls overwrite each other, so
+// that messages could double or get lost. It holds one toast for all of them.
+const StandingToast = ({ isNeeded }) => {
+  const toast = useToast();
+  const isOpened = useRef(false);
+  useEffect(() => {
+    // The provider hands out an empty object at first.
+    if (!isNeeded || isOpened.current || !toast.show) return;
+    isOpened.current = true;
+    toast.show("", { id: TOAST_ID });
+  }, [toast, isNeeded]);
+  return null;
+};
+
+const CurrentToast = () => {
+  const toast = useToast();
+  const message = useContext(MessageContext);
+  const placement = message?.placement;
+  useLayoutEffect(() => {
+    if (placement) toast.update(TOAST_ID, "", { placement });
+  }, [toast, placement]);
+  return message && <Toast message={message} />;
+};
 
 /**
  * Returns `notify(text, { undo })`, which shows and speaks a passing message. An
  * undo takes taps, so it stays clear of a key pad unless given a `placement`.
  */
 export const useNotify = () => {
-  const toast = useToast();
+  const setMessage = useContext(SetMessageContext);
   const { t } = useLanguage();
 
   return useCallback(
     (text, { undo, placement = undo ? "top" : "bottom" } = {}) => {
-      const [id, otherId] = undo ? [UNDO_ID, PLAIN_ID] : [PLAIN_ID, UNDO_ID];
-      const options = { id, data: { undo }, placement };
-      // A new message takes the place of the one that is showing.
-      if (toast.isOpen(otherId)) toast.hide(otherId);
-      if (toast.isOpen(id)) toast.update(id, text, options);
-      else toast.show(text, options);
+      setMessage({ text, undo, placement });
       announce(undo ? t("controls.canUndo", { text }) : text);
     },
-    [toast, t],
+    [setMessage, t],
   );
 };
 
 /** Withdraws an undo when the caller goes: later it could overwrite newer work. */
 export const useUndoUntilLeft = () => {
-  const toast = useToast();
-
+  const setMessage = useContext(SetMessageContext);
   useEffect(
-    () => () => {
-      // The provider hands out an empty object at first.
-      if (toast.isOpen?.(UNDO_ID)) toast.hide(UNDO_ID);
-    },
-    [toast],
+    () => () => setMessage((message) => (message?.undo ? null : message)),
+    [setMessage],
   );
 };
 
@@ -90,12 +120,17 @@ export const useCopy = () => {
   );
 };
 
-const Toast = ({ text, data, onHide }) => {
-  const { undo } = data;
+const Toast = ({ message }) => {
+  const { text, undo } = message;
+  const setMessage = useContext(SetMessageContext);
+  const hide = useCallback(
+    () => setMessage((latest) => (latest === message ? null : latest)),
+    [message, setMessage],
+  );
   useEffect(() => {
-    const timer = setTimeout(onHide, data.undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
+    const timer = setTimeout(hide, undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [data, onHide]);
+  }, [undo, hide]);
 
   const { t } = useLanguage();
   const { text: ground, page } = useColours();
@@ -127,7 +162,7 @@ const Toast = ({ text, data, onHide }) => {
             command="frame.undo"
             style={styles.shrink}
             onPress={() => {
-              onHide();
+              hide();
               undo();
             }}
           />
@@ -135,7 +170,7 @@ const Toast = ({ text, data, onHide }) => {
             icon="close"
             colour="page"
             command="controls.close"
-            onPress={onHide}
+            onPress={hide}
           />
         </View>
       )}
