@@ -62,6 +62,20 @@ inBothLanguages(
   },
 );
 
+appTest(
+  "a derivative is drawn where an inner part stands still",
+  async ({ open, t }) => {
+    const page = await open({ path: "/graph" });
+    await field(page, "f(x)").fill("√(x+|x|)");
+    await choose(page, t, "f", "graph.showD1.draw");
+    await page.waitForFunction(() => {
+      const lines = [...document.querySelectorAll("[data-testid=curve]")];
+      const reachesLeftEdge = (line) => line.getBBox().x < 1;
+      return lines.filter(reachesLeftEdge).length === 2;
+    });
+  },
+);
+
 inBothLanguages(
   "a hole is an open circle and an undefined row of the table",
   async ({ open, t }) => {

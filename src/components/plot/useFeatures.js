@@ -3,11 +3,12 @@ import { searchFeatures } from "../../engine/index.js";
 
 const SETTLE_MS = 120;
 const SLICE_MS = 8;
+const NOTHING_KNOWN = { features: [], curves: [] };
 
 /**
  * Proves the features of `inputs` once they stop changing, in slices between
- * frames. `outcome` is undefined until then. `known` keeps the last features of
- * the same curves, which stay true while the window moves.
+ * frames. `outcome` is undefined until then. `known` keeps the last `features`
+ * and `curves` of the same inputs, which stay true while the window moves.
  */
 export const useFeatures = (inputs, { from, to, ...options }) => {
   const subject = JSON.stringify({ inputs, options });
@@ -31,9 +32,9 @@ export const useFeatures = (inputs, { from, to, ...options }) => {
     return () => clearTimeout(timer);
   }, [request]);
 
-  if (found?.request.subject !== subject) return { known: [] };
+  if (found?.request.subject !== subject) return { known: NOTHING_KNOWN };
   return {
     outcome: found.request === request ? found.outcome : undefined,
-    known: found.outcome.features ?? [],
+    known: found.outcome.features ? found.outcome : NOTHING_KNOWN,
   };
 };

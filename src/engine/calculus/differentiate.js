@@ -6,6 +6,7 @@ import {
   mapArgs,
   node,
   product,
+  quotient,
   sum,
 } from "../expr.js";
 import { giveUp, spend } from "../outcome.js";
@@ -19,7 +20,7 @@ import {
   squareRoot,
   times,
 } from "./build.js";
-import { isCount } from "./shapes.js";
+import { isCount, mayBeRough } from "./shapes.js";
 
 const squared = (expr) => raised(expr, TWO);
 const ln = (expr) => (expr.type === "e" ? ONE : node("ln", expr));
@@ -141,10 +142,23 @@ export const slopeFormula = (body) => differentiate(body, PARAMETER.name);
 
 /**
  * Writes each `derivative` node as formula + 0 × body, which is undefined
- * wherever the body is. Only at single points can it differ from the node.
+ * wherever the body is. It equals the node wherever every part is smooth.
  */
 export const expandDerivatives = (expr) => {
   if (expr.type !== "derivative") return mapArgs(expr, expandDerivatives);
   const [body, at] = expr.args.map(expandDerivatives);
   return atParameter(sum([slopeFormula(body), product([ZERO, body])]), at);
+};
+
+/**
+ * Makes each derivative undefined where its argument stands still as `name`
+ * moves. It may rest on a corner there, which its formula cannot see.
+ */
+export const withoutStandstills = (expr, name) => {
+  const inner = mapArgs(expr, (arg) => withoutStandstills(arg, name));
+  if (expr.type !== "derivative") return inner;
+  const [body, at] = expr.args;
+  if (!at.args || !mayBeRough(body)) return inner;
+  const pace = plus(differentiate(at, name), slopeFormula(at));
+  return sum([inner, quotient(ZERO, pace)]);
 };

@@ -13,3 +13,14 @@ export const isConstant = (expr) => {
 export const isWave = ({ type }) => type === "sin" || type === "cos";
 
 export const isCount = ({ text }) => /^[1-9]\d*$/.test(text);
+
+const SMOOTH = ["sum", "product", "negate", "sin", "cos", "atan"];
+
+const isPlainlySmooth = ({ type, args }) =>
+  !args ||
+  SMOOTH.includes(type) ||
+  (type === "power" && (args[0].type === "e" || isCount(args[1])));
+
+/** Other trees are defined and smooth everywhere. */
+export const mayBeRough = (expr) =>
+  !isConstant(expr) && contains(expr, (part) => !isPlainlySmooth(part));

@@ -1,6 +1,9 @@
 // A compiled part is a number where it is constant, else a function of x.
 // Phones have no JIT, so each saved call counts: hence the special cases.
-import { expandDerivatives } from "../calculus/differentiate.js";
+import {
+  expandDerivatives,
+  withoutStandstills,
+} from "../calculus/differentiate.js";
 import { contains, dependsOn, mapArgs } from "../expr.js";
 import { unlessStopped } from "../outcome.js";
 import { FLOATS, signOfNegativePower } from "./floats.js";
@@ -106,10 +109,13 @@ const compileNode = ({ type, args }, parts, mainName) => {
 const STEPS_PER_NODE = 20;
 
 /** The tree with its derivatives written out, unless that fails or is too large. */
-const withoutDerivatives = (expr, maxNodes) => {
+const withoutDerivatives = (expr, name, maxNodes) => {
   const steps = maxNodes === Infinity ? undefined : maxNodes * STEPS_PER_NODE;
   const plain = contains(expr, ({ type }) => type === "derivative")
-    ? unlessStopped(() => expandDerivatives(expr), steps)
+    ? unlessStopped(
+        () => expandDerivatives(withoutStandstills(expr, name)),
+        steps,
+      )
     : expr;
   let count = 0;
   const isUsable = plain && !contains(plain, () => ++count > maxNodes);
@@ -118,11 +124,12 @@ const withoutDerivatives = (expr, maxNodes) => {
 
 /**
  * A floating-point function of the variables in `names`, in that order, for
- * drawing and sound. It gives NaN where the expression is undefined. With
- * `maxNodes`, a tree that is too costly to draw gives no function at all.
+ * drawing and sound. It gives NaN where the expression is undefined, and where
+ * a derivative needs a proof (the `formulas` of `findFeatures`). With `maxNodes`,
+ * a tree that is too costly to draw gives no function at all.
  */
 export const compile = (expr, names = ["x"], maxNodes = Infinity) => {
-  const plain = withoutDerivatives(expr, maxNodes);
+  const plain = withoutDerivatives(expr, names[0], maxNodes);
   if (!plain) return maxNodes === Infinity ? () => NaN : undefined;
   let values = [];
   const compileLeaf = ({ type, text, name }) => {

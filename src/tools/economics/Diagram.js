@@ -94,7 +94,7 @@ export const Diagram = ({ topic, scene, children }) => {
             })),
             ...look,
           }
-        : { at: valueAt, ...look, ...tracingHints(known, index) },
+        : { at: valueAt, ...look, ...tracingHints(known.features, index) },
     ),
   ];
 

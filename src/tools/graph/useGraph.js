@@ -6,6 +6,7 @@ import { readLines } from "./readLines.js";
 import { slidersFor } from "./sliders.js";
 import { useIsSliding } from "./thumb.js";
 import { readWindow } from "./viewWindow.js";
+import { withProofs } from "./withProofs.js";
 
 /** All that follows from the work. A slider's move parses nothing again. */
 export const useGraph = ({ functions, points, sliders, edges, angle }) => {
@@ -24,5 +25,10 @@ export const useGraph = ({ functions, points, sliders, edges, angle }) => {
     isSliding ? [] : graph.curves.map(({ expr }) => expr),
     { from, to, angle },
   );
-  return { ...graph, window, analysis: outcome, features: known };
+  const curves = useMemo(
+    () => withProofs(graph.curves, known.curves),
+    [graph.curves, known.curves],
+  );
+  const { features } = known;
+  return { ...graph, curves, window, analysis: outcome, features };
 };

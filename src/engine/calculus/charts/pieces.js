@@ -2,29 +2,19 @@
 // `formula`, without abs, floor or derivative nodes. The formula is null where
 // the tree is undefined, and missing where neither could be proven. A piece
 // that `isScattered` may be defined at single points, as x^x is left of 0.
-import { contains, negate, node } from "../../expr.js";
+import { negate, node } from "../../expr.js";
 import { spend } from "../../outcome.js";
 import { X } from "../build.js";
 import { atParameter, differentiate, slopeFormula } from "../differentiate.js";
 import { allows, guardsOf } from "../guards.js";
 import { constantAt, valueAt } from "../local/atPoint.js";
-import { isConstant, isCount } from "../shapes.js";
+import { isConstant, mayBeRough } from "../shapes.js";
 import * as Point from "./point.js";
 import { signChart } from "./signChart.js";
 import { joinSpans, overlay, uniform } from "./spans.js";
 
 // Hermes runs out of stack at about 200 nested generators, and each level takes three.
 const MAX_DEPTH = 24;
-
-const SMOOTH = ["sum", "product", "negate", "sin", "cos", "atan"];
-
-const isPlainlySmooth = ({ type, args }) =>
-  !args ||
-  SMOOTH.includes(type) ||
-  (type === "power" && (args[0].type === "e" || isCount(args[1])));
-
-const needsCutting = (expr) =>
-  !isConstant(expr) && contains(expr, (part) => !isPlainlySmooth(part));
 
 /** Replaces each piece that has a formula by the pieces that `cutPiece` makes of it. */
 function* refine(pieces, cutPiece) {
@@ -119,7 +109,7 @@ const withArg = ({ formula, isScattered }, part) => {
 
 /** `inX` turns a part of `expr` into a tree in x. */
 function* cut(expr, { from, to }, inX, search) {
-  if (!needsCutting(expr)) return [{ from, to, formula: expr }];
+  if (!mayBeRough(expr)) return [{ from, to, formula: expr }];
   if (search.spent >= search.limit) return [{ from, to }];
   if (expr.type === "derivative")
     return yield* refine(
@@ -143,7 +133,7 @@ function* cut(expr, { from, to }, inX, search) {
 
 /** How many levels deep `cut` goes into a tree. */
 const depthOf = (expr) =>
-  needsCutting(expr) ? 1 + Math.max(...expr.args.map(depthOf)) : 0;
+  mayBeRough(expr) ? 1 + Math.max(...expr.args.map(depthOf)) : 0;
 
 export function* piecesOf(expr, search) {
   const depth = yield* search.step(() => depthOf(expr));

@@ -1,4 +1,5 @@
 // Turns single findings and spans into plain data.
+import { contains } from "../../expr.js";
 import { giveUp } from "../../outcome.js";
 import * as Point from "../charts/point.js";
 import { valueAt } from "../local/atPoint.js";
@@ -89,6 +90,18 @@ export const trendOf = (span, coordinate) => {
   const height = valueAt(span.piece.formula, Point.inside(span.piece));
   return { ...trend, y: coordinate(height ?? giveUp()) };
 };
+
+/** The proven formula on each open stretch, for a tree that `compile` cannot draw whole. */
+export const formulasOf = (expr, pieces) =>
+  contains(expr, ({ type }) => type === "derivative")
+    ? pieces
+        .filter(({ formula }) => formula !== undefined)
+        .map(({ from, to, formula }) => ({
+          from: from.high,
+          to: to.low,
+          formula,
+        }))
+    : undefined;
 
 export const yInterceptOf = (expr, { from, to }, coordinate) => {
   const isInView = Real.signOf(from) <= 0 && Real.signOf(to) >= 0;

@@ -2,6 +2,7 @@ import {
   coordinateMaker,
   endsOf,
   featureOf,
+  formulasOf,
   inOrder,
   keepApart,
   trendOf,
@@ -22,13 +23,14 @@ function* convertAll(items, convert, search) {
 }
 
 function* describeCurve(
-  { expr, isComplete, domain, trends },
+  { expr, pieces, isComplete, domain, trends },
   coordinate,
   search,
 ) {
   const withEnds = (span) => ({ ...span, ...endsOf(span, coordinate) });
   return {
     isComplete,
+    formulas: yield* search.step(() => formulasOf(expr, pieces)),
     yIntercept: yield* search.step(() =>
       yInterceptOf(expr, search.window, coordinate),
     ),
