@@ -3,7 +3,7 @@
 //   report(voice)  what is said after it; `isSweep` marks that of a whole sweep
 //   cursor, window, seconds, selected   what changes
 import { tickStep } from "d3-array";
-import { Expr, evaluate, signOf, toFloat } from "../engine/index.js";
+import { Expr, evaluate, isSameNumber, toFloat } from "../engine/index.js";
 import { describe, fittedWindow, sayHeights } from "./describe.js";
 import { DURATIONS, LEAD_IN_MS, planNote } from "./plan.js";
 import { planSweep } from "./planSweep.js";
@@ -18,7 +18,6 @@ import {
 import { roundNumber } from "./voice.js";
 
 const STEPS_ACROSS = 20;
-const FLOAT_ERROR = 1e-9;
 
 const saying = (key, values) => ({ report: (voice) => voice.t(key, values) });
 
@@ -93,19 +92,13 @@ const sayHeight = ({ y, error }, { window, curve }, voice) => {
   return [voice.t(curve.order > 0 ? "noDerivativeHere" : "undefinedHere")];
 };
 
-/** Close floats are no proof: x − 5 + e⁻⁵⁰ is not zero at 5. */
-const isSamePlace = (a, b) =>
-  Math.abs(a.value - b.value) <= FLOAT_ERROR * Math.abs(a.value) &&
-  a.exact &&
-  signOf(Expr.difference(a.exact, b.exact)).exact === 0;
-
 /** One short tone, then x and y. `x` is exact. */
 const goTo = (situation, x) => {
   const { curve, window, survey } = situation;
   const height = heightAt(situation, x);
   const y = height.y?.value ?? (height.error ? NaN : curve.valueAt(x.value));
   const index = survey.points.findIndex(
-    (each) => !each.stretch && isSamePlace(each.x, x),
+    (each) => !each.stretch && isSameNumber(each.x, x),
   );
   const point = survey.points[index];
   const isInView = x.value >= window.xMin && x.value <= window.xMax;

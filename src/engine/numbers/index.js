@@ -7,4 +7,5 @@ export {
   toDecimal,
   toFloat,
 } from "./evaluate.js";
+export { isSameNumber } from "./isSameNumber.js";
 export { Rational };

@@ -1,12 +1,10 @@
 import { sidesOf } from "../../../components/wireframe/vectors.js";
-import { Expr, toFloat } from "../../../engine/index.js";
+import { Expr, isSameNumber, toFloat } from "../../../engine/index.js";
 import { sign, simplest, whenProven } from "../exactly.js";
-import { areEqual, dotProduct } from "./exactVectors.js";
+import { dotProduct } from "./exactVectors.js";
 import { AXES } from "./section.js";
 
 const { negate, node, product, quotient, root, sum, TWO } = Expr;
-
-const FLOAT_ERROR = 1e-9;
 
 /** The shadow along an axis (by the shoelace formula), times |normal| over that axis's part. */
 const areaOf = (polygon, normal) => {
@@ -31,19 +29,14 @@ const groupSides = (corners, squares) => {
   const groups = [];
   sidesOf(corners).forEach(([from, to], i) => {
     const name = from.name + to.name;
-    const size = toFloat(squares[i]);
-    // A proof is slow, so only sides that look equal get one.
-    const group = groups.find(
-      (other) =>
-        Math.abs(other.size - size) <= size * FLOAT_ERROR &&
-        areEqual(other.square, squares[i]),
-    );
+    const square = { value: toFloat(squares[i]), exact: squares[i] };
+    const group = groups.find((other) => isSameNumber(other.square, square));
     if (group) group.names.push(name);
-    else groups.push({ names: [name], square: squares[i], size });
+    else groups.push({ names: [name], square });
   });
   return groups.map(({ names, square }) => ({
     names,
-    length: simplest(root(square)),
+    length: simplest(root(square.exact)),
   }));
 };
 
