@@ -1,19 +1,14 @@
 import { memo } from "react";
-import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./controls.style.js";
 import { Icon } from "./Icon.js";
 import { Text } from "./Text.js";
 import { Touchable } from "./Touchable.js";
-
-const useLabel = ({ label, command }) => {
-  const { t } = useLanguage();
-  return label ?? t(command);
-};
+import { useLabelOf } from "./useLabelOf.js";
 
 // Paper's own button cuts a long label short; this one wraps it.
 export const Button = memo(function Button({ icon, primary, style, ...props }) {
-  const label = useLabel(props);
+  const label = useLabelOf()(props);
   const { brand, border, page } = useColours();
   const colour = primary ? "onBrand" : "text";
   const ground = primary
@@ -41,7 +36,7 @@ export const IconButton = ({
   style,
   ...props
 }) => {
-  const label = useLabel(props);
+  const label = useLabelOf()(props);
   const { brand } = useColours();
 
   return (

@@ -7,11 +7,12 @@ import { styles } from "./controls.style.js";
 import { Icon } from "./Icon.js";
 import { Text } from "./Text.js";
 import { Touchable } from "./Touchable.js";
+import { useLabelOf } from "./useLabelOf.js";
 
 /**
  * One of a few short `options`, side by side. An option is `{ value, label }`,
  * with `name` if its label does not read well aloud. Either each option has a
- * `command`, or the choice has one, which picks the next option.
+ * `command`, which also names it, or the choice has one, which picks the next.
  */
 export const Choice = (props) => (
   <Options {...props} option={Segment} listStyle={styles.segments} />
@@ -25,13 +26,18 @@ const Options = ({
   command,
   hideLabel,
   value,
-  options,
+  options: given,
   onChange,
   option: Option,
   listStyle,
   style,
 }) => {
   const { t } = useLanguage();
+  const labelOf = useLabelOf();
+  const options = given.map((option) => ({
+    ...option,
+    label: labelOf(option),
+  }));
   const pickNext = () => {
     const index = options.findIndex((option) => option.value === value);
     const next = options[(index + 1) % options.length];

@@ -7,36 +7,42 @@ import { Dialog, useCloseFirst } from "./Dialog.js";
 import { Icon } from "./Icon.js";
 import { Text } from "./Text.js";
 import { Touchable } from "./Touchable.js";
+import { useLabelOf } from "./useLabelOf.js";
 
 /**
  * A button that opens `items`, each `{ label, icon, onPress }`. One with a
- * `command` also answers its key while the menu is closed.
+ * `command` is named by it, and answers its key while the menu is closed too.
  */
-export const Menu = ({ label, title = label, items, ...props }) => {
+export const Menu = ({ title, items: given, ...props }) => {
   const [isOpen, setOpen] = useState(false);
+  const labelOf = useLabelOf();
+  const items = given.map((item) => ({ ...item, label: labelOf(item) }));
 
   return (
     <>
       <IconButton
         icon="dots-vertical"
-        label={label}
         aria-haspopup="dialog"
         onPress={() => setOpen(true)}
         {...props}
       />
       {items.map(
-        ({ command, label: name, disabled, onPress }) =>
+        ({ command, label, disabled, onPress }) =>
           command && (
             <Shortcut
               key={command}
               command={command}
-              label={name}
+              label={label}
               run={disabled ? undefined : onPress}
             />
           ),
       )}
       {isOpen && (
-        <Items title={title} items={items} onClose={() => setOpen(false)} />
+        <Items
+          title={title ?? labelOf(props)}
+          items={items}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

@@ -23,7 +23,6 @@ export const ToolHeader = memo(function ToolHeader({
   const items = [
     {
       command: "frame.startAfresh",
-      label: t("frame.startAfresh"),
       icon: "file-outline",
       disabled: !isOpen,
       onPress: onStartAfresh,
@@ -44,12 +43,7 @@ export const ToolHeader = memo(function ToolHeader({
       {isOpen && !isRestricted && (
         <SaveButton toolId={toolId} documentId={documentId} />
       )}
-      <Menu
-        command="frame.more"
-        label={t("frame.more")}
-        title={title}
-        items={items}
-      />
+      <Menu command="frame.more" title={title} items={items} />
     </View>
   );
 });

@@ -10,10 +10,10 @@ export const Topics = memo(function Topics({ toolId, topics, topic, setWork }) {
       hideLabel
       label={t(`${toolId}.topic`)}
       value={topic}
-      options={topics.map((value) => {
-        const command = `${toolId}.topics.${value}`;
-        return { value, command, label: t(command) };
-      })}
+      options={topics.map((value) => ({
+        value,
+        command: `${toolId}.topics.${value}`,
+      }))}
       onChange={(value) => setWork({ topic: value })}
     />
   );

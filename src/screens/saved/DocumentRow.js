@@ -62,15 +62,22 @@ export const DocumentRow = memo(function DocumentRow({ document }) {
   };
 
   const items = [
-    ["saved.rename", "pencil-outline", () => setDialog("rename")],
-    ["saved.duplicate", "content-copy", orTell(duplicate)],
-    ["saved.delete", "delete-outline", orTell(remove)],
-  ].map(([command, icon, onPress]) => ({
-    command,
-    label: t(command),
-    icon,
-    onPress,
-  }));
+    {
+      command: "saved.rename",
+      icon: "pencil-outline",
+      onPress: () => setDialog("rename"),
+    },
+    {
+      command: "saved.duplicate",
+      icon: "content-copy",
+      onPress: orTell(duplicate),
+    },
+    {
+      command: "saved.delete",
+      icon: "delete-outline",
+      onPress: orTell(remove),
+    },
+  ];
 
   return (
     <KeyRow>

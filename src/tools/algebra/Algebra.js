@@ -102,7 +102,6 @@ const OperationChoice = memo(function OperationChoice({ operation, setWork }) {
       options={OPERATIONS.map((value) => ({
         value,
         command: `algebra.${value}`,
-        label: t(`algebra.${value}`),
       }))}
       onChange={(chosen) => setWork({ operation: chosen })}
     />

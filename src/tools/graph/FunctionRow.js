@@ -45,7 +45,6 @@ export const FunctionRow = memo(function FunctionRow({
     ...(allowDerivatives ? derivativeItems : []),
     {
       command: "graph.investigate",
-      label: t("graph.investigate"),
       icon: "magnify",
       disabled: !isCurve,
       onPress: () => {
@@ -55,7 +54,6 @@ export const FunctionRow = memo(function FunctionRow({
     },
     {
       command: "graph.delete",
-      label: t("graph.delete"),
       icon: "delete-outline",
       onPress: remove,
     },

@@ -39,7 +39,6 @@ export const StepForm = memo(function StepForm({
         options={STEP_KINDS.map((value) => ({
           value,
           command: `matrices.kinds.${value}`,
-          label: t(`matrices.kinds.${value}`),
         }))}
         onChange={(chosen) => onChange({ kind: chosen })}
       />

@@ -118,14 +118,12 @@ const Top = memo(function Top({
   const items = [
     {
       command: "counting.copyAcross",
-      label: t("counting.copyAcross"),
       icon: "content-copy",
       disabled: isStart,
       onPress: onCopy,
     },
     {
       command: "counting.clear",
-      label: t("counting.clear"),
       icon: "delete-outline",
       disabled: isEmpty,
       onPress: onClear,
@@ -143,12 +141,7 @@ const Top = memo(function Top({
       <Heading style={styles.grow}>
         {t("counting.branchesAt", { point })}
       </Heading>
-      <Menu
-        command="counting.treeMenu"
-        label={t("counting.treeMenu")}
-        icon="dots-horizontal"
-        items={items}
-      />
+      <Menu command="counting.treeMenu" icon="dots-horizontal" items={items} />
     </View>
   );
 });

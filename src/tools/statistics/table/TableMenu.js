@@ -52,13 +52,11 @@ export const TableMenu = ({
   const items = [
     {
       command: "statistics.addColumn",
-      label: t("statistics.addColumn"),
       icon: "table-column-plus-after",
       onPress: addColumn,
     },
     {
       command: "statistics.goToRow",
-      label: t("statistics.goToRow"),
       icon: "table-search",
       onPress: () => setAskingRow(true),
     },
@@ -74,7 +72,6 @@ export const TableMenu = ({
     },
     {
       command: "statistics.export",
-      label: t("statistics.export"),
       icon: "export-variant",
       // The share sheet leads to other apps.
       disabled: isRestricted || rows === 0,
@@ -84,12 +81,7 @@ export const TableMenu = ({
 
   return (
     <>
-      <Menu
-        command="statistics.tableMenu"
-        label={t("statistics.tableMenu")}
-        icon="table-edit"
-        items={items}
-      />
+      <Menu command="statistics.tableMenu" icon="table-edit" items={items} />
       {isAskingRow && (
         <RowDialog
           rowCount={rowCount}
