@@ -82,6 +82,22 @@ appTest("starting afresh can be undone", async ({ open }) => {
   assert.equal(await line(page).inputValue(), "7*6");
 });
 
+inBothLanguages(
+  "an undo loses nothing that was typed since",
+  async ({ open, t }) => {
+    const page = await open({ path: "/calculator" });
+    await line(page).fill("7*6");
+    await button(page, t("frame.more")).click();
+    await button(page, t("frame.startAfresh")).click();
+    await line(page).fill("8*9");
+    await button(page, t("frame.undo")).click();
+    await see(page, t("frame.laterChangesUndone"));
+    assert.equal(await line(page).inputValue(), "7*6");
+    await button(page, t("frame.undo")).click();
+    assert.equal(await line(page).inputValue(), "8*9");
+  },
+);
+
 appTest("an undo ends with its screen", async ({ open, t }) => {
   const page = await open({ path: "/calculator" });
   await line(page).fill("7*6");

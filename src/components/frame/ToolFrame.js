@@ -1,15 +1,15 @@
 import { Redirect } from "expo-router";
-import { useCallback, useRef } from "react";
+import { useCallback, useMemo, useRef } from "react";
 import { toolTitle } from "../../language/toolTitle.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { useDrafts } from "../../state/drafts.js";
-import { useNotify } from "../controls/index.js";
 import { KeyPadDock } from "../field/KeyPadDock.js";
 import { Column, Screen } from "./Page.js";
 import { ReadFailure } from "./ReadFailure.js";
 import { ToolBoundary } from "./ToolBoundary.js";
 import { ToolHeader } from "./ToolHeader.js";
+import { PlaceContext, useUndoPoints } from "./undoPoints.js";
 import { useToolDraft } from "./useToolDraft.js";
 
 /**
@@ -17,33 +17,39 @@ import { useToolDraft } from "./useToolDraft.js";
  * column or, with `layout="fill"`, in all the room that is left. `schema` and
  * `initialWork` must be constants.
  */
-export const ToolFrame = (props) => {
+export const ToolFrame = ({ toolId, ...props }) => {
   const { t } = useLanguage();
   const { allowedToolIds, prefix } = useRestrictions();
-  if (!allowedToolIds.includes(props.toolId)) return <Redirect href="/" />;
-  const title = toolTitle(props.toolId, t);
+  const place = useMemo(() => ({ prefix, toolId }), [prefix, toolId]);
+  if (!allowedToolIds.includes(toolId)) return <Redirect href="/" />;
+  const title = toolTitle(toolId, t);
 
   return (
     <Screen title={title}>
-      <OpenTool {...props} key={prefix} prefix={prefix} title={title} />
+      <PlaceContext value={place}>
+        <OpenTool {...props} key={prefix} place={place} title={title} />
+      </PlaceContext>
     </Screen>
   );
 };
 
-const OpenTool = ({ body, layout, title, ...tool }) => {
+const OpenTool = ({ place, body, layout, title, ...tool }) => {
   const { t } = useLanguage();
-  const notify = useNotify();
-  const { key, isOpen, documentId, retry, setWork, startAfresh } =
-    useToolDraft(tool);
-  const clear = useCallback(
-    () => notify(t("frame.startedAfresh"), { undo: startAfresh() }),
-    [notify, t, startAfresh],
+  const markUndoPoint = useUndoPoints();
+  const { key, isOpen, documentId, retry, setWork, startAfresh } = useToolDraft(
+    place,
+    tool,
   );
+  const clear = useCallback(() => {
+    const offerUndo = markUndoPoint();
+    startAfresh();
+    offerUndo(t("frame.startedAfresh"));
+  }, [markUndoPoint, t, startAfresh]);
 
   return (
     <>
       <ToolHeader
-        toolId={tool.toolId}
+        toolId={place.toolId}
         title={title}
         isOpen={isOpen}
         documentId={documentId}

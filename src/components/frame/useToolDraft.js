@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo } from "react";
+import { useCallback, useEffect } from "react";
 import { logToolClosed, logToolOpened } from "../../state/assessment/log.js";
 import {
   changeDraft,
@@ -11,8 +11,8 @@ import {
 import { useLoading } from "./useLoading.js";
 
 /** A tool's draft while the tool is open, which an assessment's log records. */
-export const useToolDraft = ({ prefix, toolId, schema, initialWork }) => {
-  const place = useMemo(() => ({ prefix, toolId }), [prefix, toolId]);
+export const useToolDraft = (place, { schema, initialWork }) => {
+  const { toolId } = place;
   const key = draftKey(place);
   const isOpen = useDrafts((drafts) => Boolean(drafts[key]));
   const documentId = useDrafts((drafts) => drafts[key]?.documentId);
@@ -33,15 +33,12 @@ export const useToolDraft = ({ prefix, toolId, schema, initialWork }) => {
 
   const setWork = useCallback((change) => changeWork(place, change), [place]);
 
-  /** Returns a function that brings the earlier work back. */
   const startAfresh = useCallback(() => {
-    const earlier = useDrafts.getState()[draftKey(place)];
     changeDraft(place, () => ({
       content: initialWork,
       documentId: null,
       isChanged: false,
     }));
-    return () => changeDraft(place, () => earlier);
   }, [place, initialWork]);
 
   return { key, isOpen, documentId, retry, setWork, startAfresh };

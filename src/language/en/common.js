@@ -82,6 +82,7 @@ export const frame = {
   retry: "Try again",
   startAfresh: "Start afresh",
   startedAfresh: "Started afresh",
+  laterChangesUndone: "Undone, with your later changes",
   shortcuts: "Keyboard shortcuts",
   shortcutsHint:
     "Inside a field, hold Alt with the key or press Escape first. Tab moves between controls. A key for a row, such as Delete, acts on the row that you were last in.",

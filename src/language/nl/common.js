@@ -82,6 +82,7 @@ export const frame = {
   retry: "Opnieuw proberen",
   startAfresh: "Opnieuw beginnen",
   startedAfresh: "Opnieuw begonnen",
+  laterChangesUndone: "Ongedaan gemaakt, ook je latere wijzigingen",
   shortcuts: "Sneltoetsen",
   shortcutsHint:
     "Houd in een invoerveld Alt ingedrukt, of druk eerst op Escape. Met Tab ga je naar het volgende onderdeel. Een toets voor een rij, zoals Verwijderen, werkt op de rij waar je het laatst was.",

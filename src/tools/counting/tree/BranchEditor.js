@@ -10,6 +10,7 @@ import {
   Text,
   useNotify,
 } from "../../../components/controls/index.js";
+import { useUndoPoints } from "../../../components/frame/undoPoints.js";
 import { useSteady } from "../../../components/useSteady.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { BranchRow } from "./BranchRow.js";
@@ -34,13 +35,15 @@ export const BranchEditor = memo(function BranchEditor({
 }) {
   const { t } = useLanguage();
   const notify = useNotify();
+  const markUndoPoint = useUndoPoints();
   const { branches } = pointAt(tree, place);
 
   const reshape = (next, message) => {
     const limit = brokenLimit(next);
     if (limit) return notify(t(`counting.problems.${limit}`));
+    const offerUndo = markUndoPoint();
     onChange(next);
-    if (message) notify(message, { undo: () => onChange(tree) });
+    if (message) offerUndo(message);
   };
 
   const edit = useSteady((index, patch) =>

@@ -9,6 +9,7 @@ import {
   Touchable,
   useNotify,
 } from "../../../components/controls/index.js";
+import { useUndoPoints } from "../../../components/frame/undoPoints.js";
 import { SideBySide } from "../../../components/wireframe/SideBySide.js";
 import { Wireframe } from "../../../components/wireframe/Wireframe.js";
 import { announce } from "../../../device/announce";
@@ -28,14 +29,15 @@ const STEPS = { add: 1, remove: -1 };
 
 export const CubeBuilding = ({ heights, setWork }) => {
   const { t } = useLanguage();
-  const notify = useNotify();
+  const markUndoPoint = useUndoPoints();
   const [action, setAction] = useState("add");
   const count = countCubes(heights);
 
   const clear = () => {
+    const offerUndo = markUndoPoint();
     setWork({ heights: EMPTY_PLAN });
     setAction("add");
-    notify(t("solids.cleared"), { undo: () => setWork({ heights }) });
+    offerUndo(t("solids.cleared"));
   };
 
   return (

@@ -1,11 +1,7 @@
 import { memo, useCallback, useState } from "react";
 import { View } from "react-native";
-import {
-  IconButton,
-  Row,
-  Stack,
-  useNotify,
-} from "../../../components/controls/index.js";
+import { IconButton, Row, Stack } from "../../../components/controls/index.js";
+import { useUndoPoints } from "../../../components/frame/undoPoints.js";
 import { useSteady } from "../../../components/useSteady.js";
 import { announce } from "../../../device/announce";
 import { useLanguage } from "../../../language/useLanguage.js";
@@ -16,6 +12,7 @@ import { describeCell, shownValue } from "./describeCell.js";
 import { ColumnDialog } from "./ColumnDialog.js";
 import { styles } from "./DataTable.style.js";
 import {
+  isBlank,
   nameOf,
   removeColumn,
   renameColumn,
@@ -45,7 +42,7 @@ const usableRows = (columns) => {
 
 export const DataTable = ({ work, setWork, onType }) => {
   const { t, language } = useLanguage();
-  const notify = useNotify();
+  const markUndoPoint = useUndoPoints();
   // `visit` counts selections, so that each one starts a fresh edit.
   const [cursor, setCursor] = useState({ row: 0, column: 0, visit: 0 });
   const [openColumn, setOpenColumn] = useState();
@@ -79,21 +76,19 @@ export const DataTable = ({ work, setWork, onType }) => {
     setWork((now) => ({ columns: setCell(now.columns, cell, value) }));
   };
 
-  const offerUndo = useSteady((message, earlierWork) =>
-    notify(message, { undo: () => setWork(earlierWork) }),
-  );
-
   const getColumns = useSteady(() => columns);
 
   const destroy = useSteady((message, patch) => {
+    const offerUndo = markUndoPoint();
     setWork(patch);
-    offerUndo(message, work);
+    offerUndo(message);
   });
 
   const replace = useSteady((patch) => {
+    const offerUndo = markUndoPoint();
     setWork(patch);
     select({ row: 0, column: 0 }, false);
-    return work;
+    return isBlank(columns) ? undefined : offerUndo;
   });
 
   return (
@@ -107,7 +102,6 @@ export const DataTable = ({ work, setWork, onType }) => {
         onChange={setWork}
         onDestroy={destroy}
         onReplace={replace}
-        offerUndo={offerUndo}
       />
       <CellEditor
         columns={columns}
@@ -147,16 +141,10 @@ export const DataTable = ({ work, setWork, onType }) => {
   );
 };
 
-const Toolbar = memo(function Toolbar({
-  row,
-  column,
-  onReplace,
-  offerUndo,
-  ...menu
-}) {
+const Toolbar = memo(function Toolbar({ row, column, onReplace, ...menu }) {
   return (
     <Row>
-      <ImportButtons onReplace={onReplace} offerUndo={offerUndo} />
+      <ImportButtons onReplace={onReplace} />
       <View style={styles.atEnd}>
         <TableMenu {...menu} cell={{ row, column }} />
       </View>

@@ -1,17 +1,15 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
-import { useState } from "react";
 import { renderInApp } from "../../../../test/renderInApp.js";
-import { KeyPadDock } from "../../../components/field/KeyPadDock.js";
 import {
   endAssessment,
   startAssessment,
 } from "../../../state/assessment/lifecycle.js";
 import { newProfile } from "../../../state/assessment/profiles.js";
-import { Analysis } from "../charts/Analysis.js";
+import { replaceDraft, useDrafts } from "../../../state/drafts.js";
+import { Statistics } from "../Statistics.js";
 import { initialWork } from "../work.js";
-import { DataTable } from "./DataTable.js";
 
 const mockFiles = new Map();
 
@@ -37,18 +35,12 @@ jest.mock("expo-file-system", () => ({
 
 jest.useFakeTimers();
 
-const Tool = () => {
-  const [work, replaceWork] = useState({
-    ...initialWork,
-    columns: [{ name: "old", values: [7] }],
-  });
-  const setWork = (patch) => replaceWork({ ...work, ...patch });
-  return (
-    <KeyPadDock>
-      <DataTable work={work} setWork={setWork} onType={() => {}} />
-      <Analysis {...work} setWork={setWork} />
-    </KeyPadDock>
-  );
+const openTool = async () => {
+  const content = { ...initialWork, columns: [{ name: "old", values: [7] }] };
+  const place = { prefix: "", toolId: "statistics" };
+  await replaceDraft(place, { content, documentId: null });
+  renderInApp(<Statistics />);
+  await screen.findByRole("button", { name: "Table options" });
 };
 
 const press = (name) =>
@@ -61,7 +53,7 @@ const pick = (uri) => {
 
 test("a picked file is imported, charted and shared again", async () => {
   mockFiles.set("picked.csv", "Mass;Length\n1,5;2\n2,5;4\n");
-  renderInApp(<Tool />);
+  await openTool();
   await pick("picked.csv");
   expect(screen.getByLabelText("Mass, row 2: 2.5")).toBeTruthy();
   expect(screen.getByLabelText(/^Dot plot of Mass: 2 values/)).toBeTruthy();
@@ -74,8 +66,24 @@ test("a picked file is imported, charted and shared again", async () => {
   );
 });
 
+test("undoing an import keeps a later change within reach", async () => {
+  mockFiles.set("picked.csv", "Mass\n1\n2\n");
+  await openTool();
+  await pick("picked.csv");
+  await press("Table options");
+  await press("Add column");
+  const columnCount = () =>
+    useDrafts.getState()["draft:statistics"].content.columns.length;
+  await act(() => jest.advanceTimersByTime(100));
+  await press("Undo");
+  expect(screen.getByLabelText("old, row 1: 7")).toBeTruthy();
+  await press("Undo");
+  expect(screen.getByLabelText("Mass, row 2: 2")).toBeTruthy();
+  expect(columnCount()).toBe(2);
+});
+
 test("a file that cannot be read changes nothing", async () => {
-  renderInApp(<Tool />);
+  await openTool();
   await pick("gone.csv");
   expect(screen.getByText("Could not read file")).toBeTruthy();
   await press("Close");
@@ -84,7 +92,7 @@ test("a file that cannot be read changes nothing", async () => {
 
 test("nothing comes in or goes out during an assessment", async () => {
   await startAssessment({ profile: newProfile("Test") });
-  renderInApp(<Tool />);
+  await openTool();
   expect(
     screen.queryByRole("button", { name: /Import file|Paste/ }),
   ).toBeNull();

@@ -12,7 +12,6 @@ import { useLanguage } from "../../../language/useLanguage.js";
 import { useRestrictions } from "../../../state/assessment/restrictions.js";
 import { MAX_BYTES } from "../limits.js";
 import { readTable, readTableText } from "../readTable.js";
-import { isBlank } from "../table/editTable.js";
 import { workFor } from "../work.js";
 import { Question } from "./Question.js";
 import { describeImport, hasRemarks, Report } from "./Report.js";
@@ -22,9 +21,9 @@ const LARGE_FILE = 100_000;
 
 /**
  * Imports a file or pasted text. Nothing changes until it has been read.
- * `onReplace` takes the new work and returns the earlier work.
+ * `onReplace` takes the new work and returns `offerUndo`, unless the table was empty.
  */
-export const ImportButtons = ({ onReplace, offerUndo }) => {
+export const ImportButtons = ({ onReplace }) => {
   const { t, language } = useLanguage();
   const notify = useNotify();
   const { isRestricted } = useRestrictions();
@@ -40,10 +39,10 @@ export const ImportButtons = ({ onReplace, offerUndo }) => {
     );
   }
 
-  const finish = ({ table, earlierWork }) => {
+  const finish = ({ table, offerUndo }) => {
     const message = describeImport(table, t);
     setStep(undefined);
-    if (!isBlank(earlierWork.columns)) offerUndo(message, earlierWork);
+    if (offerUndo) offerUndo(message);
     else if (!hasRemarks(table)) notify(message);
   };
 
@@ -56,9 +55,9 @@ export const ImportButtons = ({ onReplace, offerUndo }) => {
     }
     if (table.error) return setStep({ isPasting, failure: table });
 
-    const earlierWork = onReplace(workFor(table.columns));
+    const offerUndo = onReplace(workFor(table.columns));
     if (isPasting) setPasted("");
-    const report = { table, earlierWork };
+    const report = { table, offerUndo };
     return hasRemarks(table) ? setStep({ report }) : finish(report);
   };
 
