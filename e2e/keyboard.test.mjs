@@ -53,6 +53,22 @@ appTest(
   },
 );
 
+appTest("a screen's keys work as soon as it is there", async ({ open, t }) => {
+  const page = await open({ path: "/settings" });
+  await page.evaluate((name) => {
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector(`button[aria-label="${name}"]`)) return;
+      observer.disconnect();
+      document.body.dispatchEvent(new KeyboardEvent("keydown", { key: "F1" }));
+    }).observe(document.body, { childList: true, subtree: true });
+  }, t("tools.calculator"));
+  await page.evaluate(() => {
+    history.pushState(null, "", "/");
+    dispatchEvent(new PopStateEvent("popstate"));
+  });
+  await field(page, t("frame.findButton")).waitFor();
+});
+
 appTest(
   "a dialog keeps the focus and the keys, and gives them back",
   async ({ open }) => {

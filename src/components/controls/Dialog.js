@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 import { Modal, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyListener } from "../../device/KeyListener";
@@ -66,7 +66,7 @@ export const Dialog = ({
   const isReady = useIsModalReady();
   const [scope] = useState(createScope);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     dialogScopes.add(scope);
     return () => dialogScopes.delete(scope);
   }, [scope]);

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef } from "react";
+import { useContext, useLayoutEffect, useRef } from "react";
 import { useRow } from "./rows.js";
 import { ScopeContext } from "./scopes.js";
 
@@ -12,11 +12,12 @@ export const useCommand = (command, run, label) => {
   const row = useRow();
   const action = useRef({});
 
-  useEffect(() => {
+  // Before the paint, so that a key does what the screen shows.
+  useLayoutEffect(() => {
     action.current = { command, run, label, row };
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     scope.actions.add(action);
     return () => scope.actions.delete(action);
   }, [scope]);
@@ -37,7 +38,7 @@ export const Shortcut = ({ command, run, label }) => {
 export const useTyping = (onType) => {
   const scope = useContext(ScopeContext);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     scope.onType = onType;
     return () => (scope.onType = null);
   });
