@@ -137,6 +137,24 @@ inBothLanguages(
 );
 
 appTest(
+  "a field's error does not cut off what was asked for",
+  async ({ open }) => {
+    const page = await openGraph(open, "x^2-4", (blank) =>
+      blank.clock.install({ time: 0 }),
+    );
+    await page.keyboard.press("a");
+    await page.clock.pauseAt(600_000);
+    await field(page, "g(x)").fill("x+");
+    await field(page, "g(x)").blur();
+    await page.clock.runFor(500);
+    await page.getByRole("note").waitFor();
+    await page.keyboard.press("d");
+    await page.clock.runFor(5000);
+    assert.match(await hear(page, /./), /Window/);
+  },
+);
+
+appTest(
   "with derivatives off, stored work gives none in sound or speech",
   async ({ open, t }) => {
     const page = await open({ path: "/assessment", prepare: recordSounds });

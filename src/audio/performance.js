@@ -1,4 +1,5 @@
 import { announce, cancelAnnouncement } from "../device/announce";
+import { callOffLaterAnnouncements } from "../device/announceLater.js";
 import { loadSound } from "../device/sound";
 import { wavOf } from "./wav.js";
 
@@ -25,6 +26,8 @@ export const perform = ({
 }) => {
   cancelCurrent();
   cancelAnnouncement();
+  // What was asked for goes before a field's message that still waits.
+  callOffLaterAnnouncements();
   if (!plan) return announce(speech);
 
   let stage = "loading";

@@ -1,12 +1,11 @@
-import { useEffect } from "react";
-import { announce } from "../../device/announce";
+import { useLayoutEffect } from "react";
+import { announceLater } from "../../device/announceLater.js";
 
 const PAUSE_MS = 900;
 
 /** Speaks `text` once typing pauses, so that it cuts off no key's name. */
 export const useSpokenAfterPause = (text) =>
-  useEffect(() => {
-    if (!text) return undefined;
-    const timer = setTimeout(() => announce(text), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  useLayoutEffect(
+    () => (text ? announceLater(text, PAUSE_MS) : undefined),
+    [text],
+  );
