@@ -27,7 +27,10 @@ inBothLanguages("x²+1 cannot be factored further", async (test) => {
 
   await first.fill("x⁴+4");
   assert.equal(await copyResult(), "(x^2-2x+2)(x^2+2x+2)");
-  assert.equal(await page.locator("#root").getByText(irreducible).count(), 0);
+  await page
+    .locator("#root")
+    .getByText(irreducible)
+    .waitFor({ state: "detached" });
 });
 
 inBothLanguages("expanding follows the typing", async (test) => {

@@ -71,7 +71,7 @@ inBothLanguages(
     await inSets("B").fill("18");
     await inSets(t("counting.and", { first: "A", last: "B" })).fill("5");
     await see(page, t("counting.unionTooLarge", { needed: 33, given: 30 }));
-    assert.equal(await result(page, t("counting.union")).count(), 0);
+    await result(page, t("counting.union")).waitFor({ state: "detached" });
 
     await field(page, t("counting.total")).fill("40");
     await see(page, `${t("counting.outside")}: 7.`);

@@ -40,7 +40,7 @@ inBothLanguages(
     await button(page, test.t("matrices.undo")).click();
     await row(1, "1; 2");
     await row(2, "3; 4");
-    assert.equal(await page.getByRole("listitem").count(), 0);
+    await page.getByRole("listitem").first().waitFor({ state: "detached" });
   },
 );
 
@@ -118,5 +118,7 @@ appTest("Enter applies a step and uncovers its result", async (test) => {
   await field(page, "By").fill("5");
   await page.keyboard.press("Enter");
   await row(1, "5; 10");
-  assert.equal(await page.getByRole("group", { name: "Key pad" }).count(), 0);
+  await page
+    .getByRole("group", { name: "Key pad" })
+    .waitFor({ state: "detached" });
 });

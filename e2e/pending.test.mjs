@@ -79,6 +79,9 @@ for (const [options, label, old, next] of [
       await see(page, next);
       const sightings = await page.evaluate(() => window.sightings);
       assert.deepEqual([...new Set(sightings)], ["pending"]);
-      assert.equal(await page.locator("[aria-busy=true]").count(), 0);
+      await page
+        .locator("[aria-busy=true]")
+        .first()
+        .waitFor({ state: "detached" });
     },
   );

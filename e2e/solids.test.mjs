@@ -142,7 +142,7 @@ inBothLanguages(
 
     await placePoint(page, t, "Q", [2.1, 4, 0]);
     await seeResult(page, t("solids.area"), /≈\s\d+[.,]\d+$/);
-    assert.equal(await exactArea.count(), 0);
+    await exactArea.waitFor({ state: "detached" });
   },
 );
 
