@@ -1,6 +1,9 @@
 import { ONE, PI, difference, node, product, sum } from "../expr.js";
 import * as Integer from "../numbers/integer.js";
-import { signOrGiveUp } from "../numbers/operations/arithmetic.js";
+import {
+  mayHideFraction,
+  signOrGiveUp,
+} from "../numbers/operations/arithmetic.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
 import { giveUp } from "../outcome.js";
@@ -11,8 +14,10 @@ const nonZero = guard("nonZero");
 const positive = guard("positive");
 const nonNegative = guard("nonNegative");
 const anySign = guard("anySign");
+const partial = (base) => ({ ...positive(base), isPartial: true });
 
 const ofConstantPower = (base, exponent) => {
+  if (mayHideFraction(exponent)) return [partial(base)];
   const rational = Value.asRational(exponent);
   const isRaising = signOrGiveUp(exponent) > 0;
   if (!rational || !Integer.isOdd(rational.denominator))
@@ -30,7 +35,7 @@ const ofPower = (base, exponent) => {
   if (isCount(exponent)) return [];
   if (isConstant(exponent))
     return ofConstantPower(base, Value.fromExpr(exponent));
-  return isAlwaysPositive(base) ? [] : [{ ...positive(base), isPartial: true }];
+  return isAlwaysPositive(base) ? [] : [partial(base)];
 };
 
 const withinOne = (u) => [difference(ONE, u), sum([ONE, u])].map(nonNegative);

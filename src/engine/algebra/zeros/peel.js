@@ -7,7 +7,12 @@ import { compileRange } from "../../calculus/reals/range.js";
 import * as Expr from "../../expr.js";
 import * as Integer from "../../numbers/integer.js";
 import * as Angles from "../../numbers/operations/angles.js";
-import { abs, log, signOrGiveUp } from "../../numbers/operations/arithmetic.js";
+import {
+  abs,
+  log,
+  mayHideFraction,
+  signOrGiveUp,
+} from "../../numbers/operations/arithmetic.js";
 import * as Value from "../../numbers/value.js";
 import { asLinear, scaleOf } from "../symbolic/ring.js";
 import {
@@ -75,10 +80,11 @@ const ofFixedPower = (search, base, exponent, target) => {
   const negativeGives =
     takesNegative && Integer.isOdd(ratio.numerator) ? -1 : 1;
   const size = Value.power(abs(target), divide(ONE, exponent));
-  return eachOf(search, base, [
+  const found = eachOf(search, base, [
     ...(takesNegative && sign === negativeGives ? [negate(size)] : []),
     ...(sign > 0 ? [size] : []),
   ]);
+  return mayHideFraction(exponent) ? [...found, UNKNOWN] : found;
 };
 
 const ofPower = (search, [base, exponent], target) => {

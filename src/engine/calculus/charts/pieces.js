@@ -33,8 +33,11 @@ const steadyFormula = (expr, span) => {
 /** What a node with smooth arguments comes to where its guard has one sign. */
 const branchOf = (formula, guard, span, inX) => {
   if (span.sign === undefined) return {};
+  // A fixed exponent that may be a fraction could leave the whole span defined.
   if (guard.isPartial && span.sign <= 0)
-    return span.sign < 0 ? { formula: null, isScattered: true } : {};
+    return span.sign < 0 && !isConstant(formula.args[1])
+      ? { formula: null, isScattered: true }
+      : {};
   if (!allows(guard, span.sign)) return { formula: null };
   if (span.sign === 0 || formula.type === "floor")
     return { formula: steadyFormula(inX(formula), span) };

@@ -3,6 +3,7 @@
 // A function that is undefined for all small t fails with `doesNotExist`.
 import { E, PI } from "../../expr.js";
 import * as Integer from "../../numbers/integer.js";
+import { mayHideFraction } from "../../numbers/operations/arithmetic.js";
 import { fail, giveUp } from "../../outcome.js";
 import * as Real from "../reals/real.js";
 import * as Series from "./series.js";
@@ -49,7 +50,10 @@ export const power = (base, exponent, setting) => {
     return Series.bounded(Series.scaleOrder(series.error, exponent));
   const sign = Series.signOf(series);
   if (sign === 0) return isRaising ? series : fail("doesNotExist");
-  if (sign < 0 && !takesNegatives) fail("doesNotExist");
+  if (sign < 0 && !takesNegatives) {
+    if (mayHideFraction(Real.exactOf(exponent) ?? giveUp())) giveUp();
+    fail("doesNotExist");
+  }
 
   const { coefficient, order, small } = factorOut(series);
   return Series.scale(

@@ -87,10 +87,13 @@ const powerOfZero = (exponent) => {
   return sign > 0 ? ZERO : fail("divisionByZero");
 };
 
+/** Whether a value may be a fraction without being written as one. */
+export const mayHideFraction = (value) =>
+  !asRational(value) && !isIrrational(value);
+
 const powerOfNegative = (base, exponent) => {
-  const ratio = asRational(exponent);
-  if (!ratio)
-    return isIrrational(exponent) ? outsideDomain("negativeBase") : giveUp();
+  if (mayHideFraction(exponent)) giveUp();
+  const ratio = asRational(exponent) ?? outsideDomain("negativeBase");
   if (!Integer.isOdd(ratio.denominator)) outsideDomain("negativeRoot");
   const size = powerOfPositive(negate(base), exponent);
   return Integer.isOdd(ratio.numerator) ? negate(size) : size;
