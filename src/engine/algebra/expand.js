@@ -52,8 +52,10 @@ const convert = (ring, expr) => {
 };
 
 /** Each term over a lone bottom term, with negative powers where those are left. */
-const divideTermwise = ({ top, bottom: [divisor] }) =>
-  top.map((term) => ({
+const divideTermwise = ({ top, bottom }) => {
+  if (bottom === Sparse.ONE) return top;
+  const [divisor] = bottom;
+  return top.map((term) => ({
     powers: trim(
       Array.from(
         { length: Math.max(term.powers.length, divisor.powers.length) },
@@ -62,6 +64,7 @@ const divideTermwise = ({ top, bottom: [divisor] }) =>
     ),
     coefficient: Value.divide(term.coefficient, divisor.coefficient),
   }));
+};
 
 const addLikeFractions = (fractions) => {
   if (fractions.length === 0) return [];
@@ -89,8 +92,8 @@ export const expandTree = (expr, options) => {
   const parts = (expr.type === "sum" ? expr.args : [expr]).map((term) =>
     simplify(ring, toFraction(ring, term)),
   );
-  const terms = Sparse.collect(
-    parts.filter(({ bottom }) => bottom.length === 1).flatMap(divideTermwise),
+  const terms = Sparse.sum(
+    parts.filter(({ bottom }) => bottom.length === 1).map(divideTermwise),
   );
   const fractions = addLikeFractions(
     parts.filter(({ bottom }) => bottom.length > 1),

@@ -1,5 +1,5 @@
 import { isConstant } from "../calculus/shapes.js";
-import { variablesOf } from "../expr.js";
+import { sum, variablesOf } from "../expr.js";
 import { readInput } from "../notation/readInput.js";
 import * as Value from "../numbers/value.js";
 import { attempt, fail, giveUp } from "../outcome.js";
@@ -8,8 +8,8 @@ import { isZero } from "./values.js";
 /** Stops at a part that is undefined whatever the letters are, such as x/0. */
 const checkConstants = (expr) => {
   if (expr.type !== "equation" && isConstant(expr)) return Value.fromExpr(expr);
-  const [, second] = expr.args?.map(checkConstants) ?? [];
-  if (expr.type === "quotient" && second && isZero(second))
+  const values = expr.args?.map(checkConstants);
+  if (expr.type === "quotient" && values[1] && isZero(values[1]))
     fail("divisionByZero");
   return undefined;
 };
@@ -28,4 +28,4 @@ export const readEach = (inputs, read) =>
   });
 
 /** The letters of all these trees, in order of first appearance. */
-export const lettersOf = (exprs) => [...new Set(exprs.flatMap(variablesOf))];
+export const lettersOf = (exprs) => variablesOf(sum(exprs));

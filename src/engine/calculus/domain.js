@@ -21,10 +21,15 @@ const isAlwaysDefined = ({ type, args }) =>
  * "nonZero", "positive" or "nonNegative". It gives up on x! and the like.
  */
 export const domainConditions = (expr) => {
-  if (!expr.args || isConstant(expr)) return [];
-  const own = isAlwaysDefined(expr) ? [] : guardsOf(expr);
-  return [
-    ...expr.args.flatMap(domainConditions),
-    ...own.filter(({ relation }) => relation !== "anySign"),
-  ];
+  const conditions = [];
+  const gather = (part) => {
+    if (!part.args || isConstant(part)) return;
+    const own = isAlwaysDefined(part) ? [] : guardsOf(part);
+    for (let i = 0; i < part.args.length; i++) gather(part.args[i]);
+    own.forEach((guard) => {
+      if (guard.relation !== "anySign") conditions.push(guard);
+    });
+  };
+  gather(expr);
+  return conditions;
 };

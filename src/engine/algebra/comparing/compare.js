@@ -91,7 +91,7 @@ const judge = (sides, names, options) => {
       (isSingle ? counterexampleInCells(sides, names[0]) : giveUp());
     if (apart) return withExample("different", apart);
   }
-  if (haveSameDemands(sides, names)) return { exact: "equal" };
+  if (haveSameDemands(sides)) return { exact: "equal" };
 
   const gap = isSingle && unlessStopped(() => compareDomains(sides, names[0]));
   if (!gap)

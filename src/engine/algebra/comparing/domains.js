@@ -47,12 +47,13 @@ const includesAll = (demands, others) =>
   );
 
 /** Whether both trees plainly put the same demands on their letters. */
-export const haveSameDemands = (sides, names) =>
+export const haveSameDemands = (sides) =>
   isSameTree(...sides) ||
   attempt(() => {
     const conditions = sides.map(domainConditions);
+    if (conditions.every((list) => list.length === 0)) return true;
     if (conditions.flat().some(({ isPartial }) => isPartial)) return false;
-    const ring = canonicalRing(names);
+    const ring = canonicalRing(lettersOf(sides));
     const [left, right] = conditions.map((list) =>
       list.flatMap((condition) => demandsOf(ring, condition)),
     );
@@ -82,5 +83,4 @@ export const compareDomains = (sides, name) => {
 };
 
 /** Whether `result` may be defined where `input` is not, as 1 is and x/x is not. */
-export const mayBeWider = (input, result) =>
-  !haveSameDemands([input, result], lettersOf([input]));
+export const mayBeWider = (input, result) => !haveSameDemands([input, result]);

@@ -45,7 +45,7 @@ export const add = (a, b) =>
 
 export const sum = (terms) =>
   terms.every(isPolynomial)
-    ? fromPolynomial(Sparse.collect(terms.flatMap(({ top }) => top)))
+    ? fromPolynomial(Sparse.sum(terms.map(({ top }) => top)))
     : terms.reduce(add);
 
 export const negate = ({ top, bottom }) => ({

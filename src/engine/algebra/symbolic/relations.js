@@ -7,8 +7,12 @@ import { exponentialOf, rootKernel } from "./functions.js";
 import { fromKernel } from "./ring.js";
 import * as Sparse from "./sparse.js";
 
-export const indexesOfType = (ring, p, ...types) =>
-  Sparse.kernelsIn(p).filter((i) => types.includes(ring.kernels[i].type));
+export const indexesOfType = ({ kernels }, p, ...types) => {
+  const isWanted = ({ type }) => types.includes(type);
+  return kernels.some(isWanted)
+    ? Sparse.kernelsIn(p).filter((i) => isWanted(kernels[i]))
+    : [];
+};
 
 /** A term without some of its kernels, as a fraction. */
 export const termWithout = ({ powers, coefficient }, indexes) =>

@@ -90,7 +90,10 @@ export const collect = (terms) => {
     .sort(byDescendingPowers);
 };
 
-export const add = (p, q) => collect([...p, ...q]);
+// Without a JIT, concat is many times as fast as flat and flatMap.
+export const sum = (polynomials) => collect(ZERO.concat(...polynomials));
+
+export const add = (p, q) => sum([p, q]);
 
 export const negate = (p) =>
   p.map(({ powers, coefficient }) => ({
@@ -128,7 +131,7 @@ export const multiply = (p, q) => {
   spend(p.length * q.length * STEPS_PER_TERM);
   if (q.length === 1) return timesTerm(p, q[0]);
   if (p.length === 1) return timesTerm(q, p[0]);
-  return collect(q.flatMap((term) => timesTerm(p, term)));
+  return sum(q.map((term) => timesTerm(p, term)));
 };
 
 export const scale = (p, value) => multiply(p, constant(value));
@@ -174,7 +177,7 @@ export const power = (p, exponent) => {
       ratioValue(exponent - taken, taken + 1),
     );
   }
-  return collect(parts.flat());
+  return sum(parts);
 };
 
 /** The powers that every term has. */

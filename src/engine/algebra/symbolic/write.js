@@ -1,4 +1,5 @@
 // From polynomials back to trees, as a textbook writes them.
+import { isConstant } from "../../calculus/shapes.js";
 import * as Expr from "../../expr.js";
 import { roundRational, writeDecimal } from "../../numbers/decimal.js";
 import * as Value from "../../numbers/value.js";
@@ -20,12 +21,12 @@ const factorsOf = (expr) => {
 export const withCoefficient = (coefficient, above, below = []) => {
   if (coefficient.type === "negate")
     return Expr.negate(withCoefficient(coefficient.args[0], above, below));
-  const [top, bottom] =
-    coefficient.type === "quotient"
-      ? coefficient.args
-      : [coefficient, Expr.ONE];
-  const numerator = Expr.product([...factorsOf(top), ...above]);
-  const divisors = [...factorsOf(bottom), ...below];
+  const isFraction = coefficient.type === "quotient";
+  const top = isFraction ? coefficient.args[0] : coefficient;
+  const numerator = Expr.product(factorsOf(top).concat(above));
+  const divisors = isFraction
+    ? factorsOf(coefficient.args[1]).concat(below)
+    : below;
   return divisors.length
     ? Expr.quotient(numerator, Expr.product(divisors))
     : numerator;
@@ -48,33 +49,37 @@ const writeCoefficient = (ring, value) => {
   return rounded.isNegative ? Expr.negate(size) : size;
 };
 
-/** Irrational numbers that are kernels go before the letters, as in πr². */
-const writePowers = ({ kernels }, powers) => {
-  const trees = powers.flatMap((power, i) =>
-    power > 0 ? [raised(kernels[i].expr, power)] : [],
-  );
-  const isNumber = (tree) => Expr.variablesOf(tree).length === 0;
-  return [...trees.filter(isNumber), ...trees.filter((it) => !isNumber(it))];
+/**
+ * The kernels whose power has this `sign`, raised to its size. Irrational
+ * numbers that are kernels go before the letters, as in πr².
+ */
+const writePowers = ({ kernels }, powers, sign) => {
+  const numbers = [];
+  const letters = [];
+  powers.forEach((power, i) => {
+    if (sign * power <= 0) return;
+    const { expr } = kernels[i];
+    (isConstant(expr) ? numbers : letters).push(raised(expr, sign * power));
+  });
+  return numbers.concat(letters);
 };
+
+const byDescendingDegree = (a, b) =>
+  Sparse.totalDegree(b) - Sparse.totalDegree(a) ||
+  Sparse.byDescendingPowers(a, b);
 
 /** The terms of `p`, highest degree first. A negative power goes below a bar. */
 export const writeTerms = (ring, p) => {
   spend(10 * p.length);
-  return [...p]
-    .sort(
-      (a, b) =>
-        Sparse.totalDegree(b) - Sparse.totalDegree(a) ||
-        Sparse.byDescendingPowers(a, b),
-    )
-    .flatMap(({ powers, coefficient }) => {
-      const inverses = powers.map((power) => -power);
-      const [above, below] = [powers, inverses].map((it) =>
-        writePowers(ring, it),
-      );
-      return summandsOf(writeCoefficient(ring, coefficient)).map((part) =>
-        withCoefficient(part, above, below),
-      );
-    });
+  const trees = [];
+  [...p].sort(byDescendingDegree).forEach(({ powers, coefficient }) => {
+    const above = writePowers(ring, powers, 1);
+    const below = writePowers(ring, powers, -1);
+    summandsOf(writeCoefficient(ring, coefficient)).forEach((part) =>
+      trees.push(withCoefficient(part, above, below)),
+    );
+  });
+  return trees;
 };
 
 export const writePolynomial = (ring, p) => Expr.sum(writeTerms(ring, p));
