@@ -55,6 +55,8 @@ const needsCare = ({ atom }) => atom.mayHide || atom.base > SMALL_PRIME_LIMIT;
 /** The simplest form of a value that arithmetic term by term has produced. */
 export const tidy = (value) => {
   if (!Terms.findFactor(value, needsCare)) return value;
+  // Every rule below joins two atoms, or changes a power.
+  if (value.length === 1 && Terms.loneAtom(value[0])) return value;
   const separated = separateBases(value);
   if (!Terms.findFactor(separated, mayHide)) return separated;
   const joined = joinSquares(withKnownSquares(joinNestedRoots(separated)));
