@@ -2,7 +2,7 @@
 // `formula`, without abs, floor or derivative nodes. The formula is null where
 // the tree is undefined, and missing where neither could be proven. A piece
 // that `isScattered` may be defined at single points, as x^x is left of 0.
-import { negate, node } from "../../expr.js";
+import { negate, node, power } from "../../expr.js";
 import { spend } from "../../outcome.js";
 import { X } from "../build.js";
 import { atParameter, differentiate, slopeFormula } from "../differentiate.js";
@@ -33,17 +33,29 @@ const steadyFormula = (expr, span) => {
 /** What a node with smooth arguments comes to where its guard has one sign. */
 const branchOf = (formula, guard, span, inX) => {
   if (span.sign === undefined) return {};
-  // A fixed exponent that may be a fraction could leave the whole span defined.
-  if (guard.isPartial && span.sign <= 0)
-    return span.sign < 0 && !isConstant(formula.args[1])
-      ? { formula: null, isScattered: true }
-      : {};
+  if (guard.isPartial && span.sign === 0) return {};
   if (!allows(guard, span.sign)) return { formula: null };
   if (span.sign === 0 || formula.type === "floor")
     return { formula: steadyFormula(inX(formula), span) };
   if (formula.type !== "abs") return { formula };
   return { formula: span.sign > 0 ? formula.args[0] : negate(formula.args[0]) };
 };
+
+/** A negative base has powers only at scattered points, unless its exponent stays the same. */
+function* cutNegativePower({ args: [base, exponent] }, span, inX, search) {
+  const { from, to } = span;
+  // It may be a fraction in disguise, and leave the whole span defined.
+  if (isConstant(exponent)) return [{ from, to }];
+  const times = yield* search.step(() => inX(exponent));
+  const isFixed = times && (yield* isSteady(times, span, search));
+  if (isFixed === false)
+    return [{ from, to, formula: null, isScattered: true }];
+  const fixed =
+    isFixed && (yield* search.step(() => steadyFormula(times, span)));
+  if (!fixed) return [{ from, to }];
+  const formula = power(base, fixed);
+  return yield* cutByGuards({ from, to, formula }, inX, search);
+}
 
 function* cutByGuards(piece, inX, search) {
   const { formula, from, to } = piece;
@@ -57,6 +69,12 @@ function* cutByGuards(piece, inX, search) {
       for (const span of test
         ? yield* signChart(test, part, search)
         : uniform(part)) {
+        if (guard.isPartial && span.sign < 0) {
+          branches.push(
+            ...(yield* cutNegativePower(formula, span, inX, search)),
+          );
+          continue;
+        }
         const branch = yield* search.step(() =>
           branchOf(formula, guard, span, inX),
         );

@@ -207,6 +207,10 @@ describe("sliders", () => {
     ["x²+a", "0", "touching zero 0; minimum (0, 0)"],
     ["x/a", "0", ""],
     ["a^x−1", "1", "zeroStretch -10 to 10"],
+    ["x^(ax+1)+1", "0", "zero -1; …"],
+    ["x^(ax−1)", "0", "asymptote 0 down|up; …"],
+    ["x^(x/x+a)", "1", "hole (0, 0); …"],
+    ["x^(ax+1/2)", "0", "endpoint (0, 0) none|0; zero 0; …"],
   ])("%s with a = %s", (input, a, expected) =>
     hasFeatures(input, expected, { scope: { a } }),
   );
