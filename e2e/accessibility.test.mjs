@@ -11,7 +11,7 @@ import {
 } from "./support/audit.mjs";
 import { explore } from "./support/explore.mjs";
 import { button, see, tab } from "./support/find.mjs";
-import { putWorkIn, saveAs } from "./support/screens.mjs";
+import { goBack, putWorkIn, saveAs } from "./support/screens.mjs";
 import { appTest } from "./support/tests.mjs";
 
 const VIEWPORTS = [PHONE, PHONE_SIDEWAYS, TABLET];
@@ -97,7 +97,7 @@ inEveryLook("the frame", async ({ open, t, theme, audit }) => {
   await see(page, t("saved.savedAs", { title }));
   await audit(page, "saving");
   await putWorkIn(page, t, "calculator");
-  await button(page, t("frame.back")).click();
+  await goBack(page, t);
   await show("saved");
   await page.getByRole("button", { name: `${title},` }).click();
   await audit(page, "opening over unsaved work");
@@ -110,7 +110,7 @@ inEveryLook("the frame", async ({ open, t, theme, audit }) => {
   await press("assessment.guide.title");
   await close();
   await press("assessment.practise", "tools.calculator");
-  await button(page, t("frame.back")).click();
+  await goBack(page, t);
   for (const name of ["saved", "assessment"]) await show(name);
   await press("assessment.endPractice");
   for (const key of ["assessment.code", "assessment.repeatCode"])

@@ -8,6 +8,7 @@ import {
   tab,
   toggle,
 } from "./support/find.mjs";
+import { goBack } from "./support/screens.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
 const CODE = "4821";
@@ -50,7 +51,7 @@ inBothLanguages(
       await page.getByRole("banner").innerText(),
       new RegExp(`${t("assessment.defaultName")}, .*20\\d\\d.*\\d\\d:\\d\\d`),
     );
-    await button(page, t("frame.back")).click();
+    await goBack(page, t);
     await end(page, t);
     assert.match(
       await logLines(page),
@@ -121,7 +122,7 @@ appTest(
     const second = await first.context().newPage();
     await second.goto("/algebra");
     await see(first, t("frame.elsewhere"));
-    await button(second, "Back").click();
+    await goBack(second, t);
     await isHome(second);
     await first.evaluate(() => window.dispatchEvent(new Event("blur")));
     await first.clock.fastForward(6000);
@@ -191,7 +192,7 @@ appTest(
     await page.keyboard.press("Enter");
     await field(page, "Expression").fill("31337");
     await page.evaluate(() => navigator.clipboard.writeText("555"));
-    await button(page, "Back").click();
+    await goBack(page, t);
     await start(page, t);
     assert.equal(await hear(page, "Assessment"), "Assessment: Class test");
 
@@ -208,7 +209,7 @@ appTest(
       disabled: false,
     });
     assert.equal(await importing.count(), 0);
-    await button(page, "Back").click();
+    await goBack(page, t);
     await end(page, t);
     await see(page, "Latest log");
 
@@ -229,7 +230,7 @@ appTest(
     await field(page, "Expression").fill("31337");
     await button(page, "More").click();
     await button(page, "Start afresh").click();
-    await button(page, "Back").click();
+    await goBack(page, t);
     await start(page, t);
     await page.keyboard.press("u");
     await button(page, "Calculator").click();

@@ -11,6 +11,7 @@ import {
   tab,
   toggle,
 } from "./support/find.mjs";
+import { goBack } from "./support/screens.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
 const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
@@ -268,7 +269,7 @@ appTest(
   async (test) => {
     const { page, type } = await openCalculator(test);
     await type("1.25\n1.125+gcd(4,");
-    await button(page, test.t("frame.back")).click();
+    await goBack(page, test.t);
     await tab(page, test.t("tabs.settings")).click();
     await radio(page, "Nederlands").click();
     const t = translator("nl");

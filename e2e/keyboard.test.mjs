@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { button, field, radio, see, toggle } from "./support/find.mjs";
+import { awaitBack } from "./support/screens.mjs";
 import { appTest } from "./support/tests.mjs";
 
 const focusedName = (page) =>
@@ -35,7 +36,7 @@ appTest(
     await page.keyboard.type("Roots\n");
     await see(page, "Saved as");
     await page.keyboard.press("Alt+b");
-    await button(page, "Graph").waitFor();
+    await awaitBack(page);
     await page.keyboard.press("2");
     await page.getByRole("button", { name: /^Roots, / }).waitFor();
   },

@@ -3,11 +3,11 @@ import { TOOL_IDS } from "../src/catalogue.js";
 import { settle } from "./support/audit.mjs";
 import { storedDocuments } from "./support/documents.mjs";
 import { button, field, see, tab } from "./support/find.mjs";
-import { saveAs } from "./support/screens.mjs";
+import { goBack, saveAs } from "./support/screens.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
 const goToSaved = async (page, t) => {
-  await button(page, t("frame.back")).click();
+  await goBack(page, t);
   await tab(page, t("tabs.saved")).click();
 };
 
@@ -59,7 +59,7 @@ appTest(
     await button(page, "Save it, then open").click();
     await see(page, "Saved as “Earlier work”");
     assert.equal(await line(page).inputValue(), "1+1");
-    await button(page, "Back").click();
+    await goBack(page, t);
     await row(page, "Earlier work").click();
     assert.equal(await line(page).inputValue(), "2+2");
   },
@@ -223,5 +223,24 @@ appTest(
     await field(page, "Title").and(focused).waitFor();
     await page.keyboard.press("Escape");
     await button(page, "Save").and(focused).waitFor();
+  },
+);
+
+appTest(
+  "a title typed at once replaces the old one whole",
+  async ({ open }) => {
+    const page = await open({
+      path: "/saved",
+      stored: storedDocuments(1),
+      prepare: (blank) => blank.clock.install({ time: 0 }),
+    });
+    await button(page, "Options for Document 0").press("Enter");
+    await page.clock.pauseAt(600_000);
+    await button(page, "Rename").press("Enter");
+    await field(page, "Title").and(page.locator(":focus")).waitFor();
+    await page.keyboard.type("R");
+    await page.clock.runFor(100);
+    await page.keyboard.type("oots");
+    assert.equal(await field(page, "Title").inputValue(), "Roots");
   },
 );

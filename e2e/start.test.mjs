@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { PACKAGES } from "../src/catalogue.js";
 import { translator } from "../src/language/i18n.js";
 import { button, radio, see, tab, toggle } from "./support/find.mjs";
+import { goBack } from "./support/screens.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
 const tiles = (page) =>
@@ -32,11 +33,11 @@ inBothLanguages(
   },
 );
 
-appTest("a link to a tool opens it after the welcome", async ({ open }) => {
+appTest("a link to a tool opens it after the welcome", async ({ open, t }) => {
   const page = await open({ isFirstRun: true, path: "/calculator" });
   await button(page, "Continue").click();
   await page.getByRole("heading", { name: "Calculator" }).waitFor();
-  await button(page, "Back").click();
+  await goBack(page, t);
   await tab(page, "Home").waitFor();
 });
 

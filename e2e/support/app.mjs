@@ -51,6 +51,16 @@ export const stopApps = async () => {
   server.close();
 };
 
+// Runs in the page. A browser goes back some time after it is asked to.
+const watchHistory = () => {
+  const go = history.go.bind(history);
+  history.go = (steps) => {
+    window.isGoingBack = true;
+    go(steps);
+  };
+  addEventListener("popstate", () => (window.isGoingBack = false));
+};
+
 const draftRecords = (drafts) =>
   Object.entries(drafts).flatMap(([toolId, { roll, ...content }]) => [
     [`draft:${toolId}`, { content, documentId: null, isChanged: true }],
@@ -101,6 +111,7 @@ export const openApp = async ({
   page.on("console", (message) => {
     if (message.type() === "error") errors.push(message.text());
   });
+  await page.addInitScript(watchHistory);
   await prepare?.(page);
   await page.goto(path);
   await page.getByRole("heading", { level: 1 }).waitFor();

@@ -1,6 +1,17 @@
 import { button, field } from "./find.mjs";
 import { importFile } from "./tables.mjs";
 
+/** The router waits 100 ms for the browser's history; a later step undoes a newer one. */
+export const awaitBack = async (page) => {
+  await page.getByRole("navigation").waitFor();
+  await page.waitForFunction(() => !window.isGoingBack);
+};
+
+export const goBack = async (page, t) => {
+  await button(page, t("frame.back")).click();
+  await awaitBack(page);
+};
+
 const fillFirst = (page, text) =>
   page.getByRole("main").getByRole("textbox").first().fill(text);
 

@@ -1,4 +1,4 @@
-import { TextInput, View } from "react-native";
+import { Platform, TextInput, View } from "react-native";
 import { withoutPasting } from "../../device/pasting";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { useColours } from "../../theme.js";
@@ -6,6 +6,9 @@ import { markUsed, useRow } from "../shortcuts/rows.js";
 import { styles } from "./controls.style.js";
 import { Notice } from "./Notice.js";
 import { Text } from "./Text.js";
+
+// On the web selectTextOnFocus selects on a timer, which can swallow the first key.
+const SELECTS_LATE = Platform.OS === "web";
 
 /** Takes all of TextInput's props. `style` is the whole, `inputStyle` the box. */
 export const TextField = ({
@@ -15,6 +18,7 @@ export const TextField = ({
   isInvalid = Boolean(error),
   style,
   inputStyle,
+  selectTextOnFocus = true,
   onFocus,
   ...props
 }) => {
@@ -41,12 +45,13 @@ export const TextField = ({
         autoCorrect={false}
         spellCheck={false}
         disableFullscreenUI
-        selectTextOnFocus
+        selectTextOnFocus={selectTextOnFocus && !SELECTS_LATE}
         selectionColor={colours.brand}
         placeholderTextColor={colours.muted}
         keyboardAppearance={colours.isDark ? "dark" : "light"}
         style={[styles.input, look, inputStyle]}
         onFocus={(event) => {
+          if (selectTextOnFocus && SELECTS_LATE) event.target.select();
           markUsed(row);
           onFocus?.(event);
         }}

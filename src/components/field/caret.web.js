@@ -33,7 +33,6 @@ export const selectAll = (input) => input.select();
 
 export const padInputProps = ({ selectsAll, onTap }) => ({
   inputMode: "none",
-  // selectTextOnFocus selects on a timer, which can swallow the first key.
   selectTextOnFocus: false,
   onMouseDown: (event) => {
     onTap();
