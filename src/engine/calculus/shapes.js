@@ -10,6 +10,9 @@ export const isConstant = (expr) => {
   return expr.args ? !contains(expr, isUnknown) : !isUnknown(expr);
 };
 
+export const holdsDerivative = (expr) =>
+  contains(expr, ({ type }) => type === "derivative");
+
 export const isWave = ({ type }) => type === "sin" || type === "cos";
 
 export const isCount = ({ text }) => /^[1-9]\d*$/.test(text);

@@ -4,6 +4,7 @@ import {
   expandDerivatives,
   withoutStandstills,
 } from "../calculus/differentiate.js";
+import { holdsDerivative } from "../calculus/shapes.js";
 import { contains, dependsOn, mapArgs } from "../expr.js";
 import { unlessStopped } from "../outcome.js";
 import { FLOATS, signOfNegativePower } from "./floats.js";
@@ -111,7 +112,7 @@ const STEPS_PER_NODE = 20;
 /** The tree with its derivatives written out, unless that fails or is too large. */
 const withoutDerivatives = (expr, name, maxNodes) => {
   const steps = maxNodes === Infinity ? undefined : maxNodes * STEPS_PER_NODE;
-  const plain = contains(expr, ({ type }) => type === "derivative")
+  const plain = holdsDerivative(expr)
     ? unlessStopped(
         () => expandDerivatives(withoutStandstills(expr, name)),
         steps,

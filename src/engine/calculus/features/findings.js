@@ -1,9 +1,9 @@
 // Turns single findings and spans into plain data.
-import { contains } from "../../expr.js";
 import { giveUp } from "../../outcome.js";
 import * as Point from "../charts/point.js";
 import { valueAt } from "../local/atPoint.js";
 import * as Real from "../reals/real.js";
+import { holdsDerivative } from "../shapes.js";
 import { coordinateOf, heightOf } from "./coordinates.js";
 
 const ORDER_AT_ONE_POINT = [
@@ -93,7 +93,7 @@ export const trendOf = (span, coordinate) => {
 
 /** The proven formula on each open stretch, for a tree that `compile` cannot draw whole. */
 export const formulasOf = (expr, pieces) =>
-  contains(expr, ({ type }) => type === "derivative")
+  holdsDerivative(expr)
     ? pieces
         .filter(({ formula }) => formula !== undefined)
         .map(({ from, to, formula }) => ({
