@@ -28,6 +28,8 @@ let timer;
 
 export const draftKey = ({ prefix, toolId }) => `${prefix}draft:${toolId}`;
 
+export const openedDraft = (place) => useDrafts.getState()[draftKey(place)];
+
 const partApart = ({ toolId }) =>
   TOOLS.find(({ id }) => id === toolId).keptApart;
 
@@ -43,7 +45,7 @@ const toRecords = (place, draft) => {
 
 /** The draft as it is now, whether or not its tool has been opened. */
 export const readDraft = async (place) => {
-  const opened = useDrafts.getState()[draftKey(place)];
+  const opened = openedDraft(place);
   if (opened) return opened;
   const draft = await read(draftKey(place), draftSchema);
   const name = partApart(place);
@@ -75,7 +77,7 @@ const repair = (draft, { schema, initialWork, name }) => {
 /** Rejects if the store cannot be read; nothing is then opened or overwritten. */
 export const openDraft = async (place, { schema, initialWork }) => {
   const key = draftKey(place);
-  if (useDrafts.getState()[key]) return;
+  if (openedDraft(place)) return;
   const name = partApart(place);
   const draft = repair(await readDraft(place), { schema, initialWork, name });
   useDrafts.setState((drafts) => ({ [key]: drafts[key] ?? draft }));
@@ -95,7 +97,7 @@ export const writePendingDrafts = async () => {
 
 export const changeDraft = (place, changes) => {
   const key = draftKey(place);
-  const opened = useDrafts.getState()[key];
+  const opened = openedDraft(place);
   // An undo can arrive after its draft was replaced or put away.
   if (!opened) return;
   const draft = { ...opened, ...changes(opened) };

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext } from "react";
 import { useLanguage } from "../../language/useLanguage.js";
-import { changeDraft, draftKey, useDrafts } from "../../state/drafts.js";
+import { changeDraft, openedDraft } from "../../state/drafts.js";
 import { useNotify } from "../controls/index.js";
 
 /** Holds the `place` of the open tool's draft. */
@@ -16,18 +16,17 @@ export const useUndoPoints = () => {
   const { t } = useLanguage();
 
   return useCallback(() => {
-    const current = () => useDrafts.getState()[draftKey(place)];
     const offer = (point, message) => {
-      const changed = current();
+      const changed = openedDraft(place);
       const undo = () => {
-        const latest = current();
+        const latest = openedDraft(place);
         changeDraft(place, () => point);
         // What was typed since goes too, so that can be undone in its turn.
         if (latest !== changed) offer(latest, t("frame.laterChangesUndone"));
       };
       notify(message, { undo });
     };
-    const point = current();
+    const point = openedDraft(place);
     return (message) => offer(point, message);
   }, [place, notify, t]);
 };
