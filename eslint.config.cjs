@@ -58,7 +58,7 @@ const everyButtonHasAKey = {
   selector:
     "JSXOpeningElement[name.name=/^(Button|IconButton|Menu|Toggle|Stepper|Choice|RadioList)$/]" +
     ":not(:has(JSXAttribute[name.name=/^(command|key)$/], Property[key.name=command], JSXSpreadAttribute))",
-  message: "Give it a command from components/shortcuts/table.js.",
+  message: "Give it a command from components/shortcuts/keys.",
 };
 
 const TESTS = ["**/*.test.js", "**/testing/**", "test/**"];

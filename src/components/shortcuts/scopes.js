@@ -1,6 +1,7 @@
 import { greatest, group } from "d3-array";
 import { createContext } from "react";
-import { DELETE, SHORTCUTS } from "./table.js";
+import { DELETE } from "./deleteKey.js";
+import { SHORTCUTS } from "./table.js";
 
 export const createScope = () => ({ actions: new Set(), onType: null });
 

@@ -1,0 +1,2 @@
+/** The key of every command that deletes a row. */
+export const DELETE = "D";

@@ -1,0 +1,19 @@
+import { DELETE } from "../deleteKey.js";
+
+export const counting = {
+  "counting.topics.tree": ["1"],
+  "counting.topics.venn": ["2"],
+  "counting.addBranch": ["a"],
+  "counting.repeatLevel": ["r"],
+  "counting.copyAcross": ["c"],
+  "counting.clear": ["C"],
+  "counting.back": ["ArrowLeft"],
+  "counting.open": ["ArrowRight"],
+  "counting.remove": [DELETE],
+  "counting.page": [">"],
+  "counting.page.less": ["<"],
+  "counting.sets": ["s"],
+  "counting.given": ["g"],
+  "counting.treeMenu": ["t"],
+  "counting.showFault": ["f"],
+};

@@ -1,0 +1,9 @@
+import { DELETE } from "../deleteKey.js";
+
+export const equations = {
+  "equations.add": ["a"],
+  "equations.remove": [DELETE],
+  "equations.angle": ["R"],
+  "equations.angles.rad": ["r"],
+  "equations.angles.deg": ["d"],
+};

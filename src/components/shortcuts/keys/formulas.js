@@ -1,0 +1,4 @@
+export const formulas = {
+  "formulas.allShapes": ["a"],
+  "formulas.notation": ["n"],
+};

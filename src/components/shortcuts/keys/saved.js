@@ -1,0 +1,10 @@
+import { DELETE } from "../deleteKey.js";
+
+export const saved = {
+  "saved.options": ["o"],
+  "saved.rename": ["r"],
+  "saved.duplicate": ["p"],
+  "saved.delete": [DELETE],
+  "saved.saveAndOpen": ["s"],
+  "saved.discardAndOpen": ["d"],
+};
