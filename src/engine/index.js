@@ -1,6 +1,21 @@
 export * as Expr from "./expr.js";
 export { attempt } from "./outcome.js";
 export * from "./notation/index.js";
-export * from "./numbers/index.js";
-export * from "./algebra/index.js";
-export * from "./calculus/index.js";
+export * as Rational from "./numbers/rational.js";
+export { resolve } from "./reading/readInput.js";
+export { coefficientsOf } from "./algebra/coefficients.js";
+export { compare } from "./algebra/comparing/compare.js";
+export {
+  addRowMultiple,
+  determinantOf,
+  inverseOf,
+  scaleRow,
+  swapRows,
+} from "./algebra/elimination.js";
+export { expand } from "./algebra/expand.js";
+export { factor } from "./algebra/factor.js";
+export * from "./integrating/index.js";
+export * from "./calculating/index.js";
+export { derivativeAt, derivativeOf } from "./derivatives/derivatives.js";
+export * from "./features/index.js";
+export { solve } from "./solving/solve.js";

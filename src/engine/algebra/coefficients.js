@@ -1,7 +1,7 @@
-import { readInput } from "../notation/readInput.js";
 import * as Rational from "../numbers/rational.js";
 import { attempt, giveUp } from "../outcome.js";
-import { toRationalFunction } from "./rationalFunction.js";
+import { toRationalFunction } from "../polynomials/rationalFunction.js";
+import { readInput } from "../reading/readInput.js";
 
 /** The Rational coefficients of a polynomial in `options.variable`, lowest degree first. */
 export const coefficientsOf = (input, options) =>

@@ -1,18 +1,23 @@
-import { isConstant } from "../calculus/shapes.js";
+import { attemptBriefly } from "../budget.js";
 import * as Expr from "../expr.js";
 import { isDecimal } from "../numbers/fromExpr.js";
 import * as Value from "../numbers/value.js";
 import { fail } from "../outcome.js";
-import { attemptBriefly } from "./budget.js";
+import { trim } from "../polynomials/polynomial.js";
+import { lettersOf, readChecked } from "../reading/readChecked.js";
+import * as Fraction from "../symbolic/fraction.js";
+import { absKernel, exponentialOf, rootKernel } from "../symbolic/functions.js";
+import { simplify } from "../symbolic/relations.js";
+import {
+  createRing,
+  fromKernel,
+  opaque,
+  toFraction,
+} from "../symbolic/ring.js";
+import * as Sparse from "../symbolic/sparse.js";
+import { writeFraction, writeTerms } from "../symbolic/write.js";
+import { isConstant } from "../trees/shapes.js";
 import { mayBeWider } from "./comparing/domains.js";
-import { trim } from "./integer/polynomial.js";
-import { lettersOf, readChecked } from "./readInputs.js";
-import * as Fraction from "./symbolic/fraction.js";
-import { absKernel, exponentialOf, rootKernel } from "./symbolic/functions.js";
-import { simplify } from "./symbolic/relations.js";
-import { createRing, fromKernel, opaque, toFraction } from "./symbolic/ring.js";
-import * as Sparse from "./symbolic/sparse.js";
-import { writeFraction, writeTerms } from "./symbolic/write.js";
 
 // More than anyone reads, and as many as a phone sets without a pause.
 const MAX_TERMS = 300;

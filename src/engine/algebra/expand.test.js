@@ -1,6 +1,6 @@
 import { toText } from "../index.js";
+import { failureText, RADIANS } from "../testing/answers.js";
 import { expand } from "./expand.js";
-import { failureText, RADIANS } from "./testing/answers.js";
 
 test.each([
   ["(2x−3)²", "4x^2-12x+9"],

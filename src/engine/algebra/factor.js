@@ -1,16 +1,16 @@
-import { isConstant } from "../calculus/shapes.js";
+import { attemptBriefly } from "../budget.js";
 import * as Expr from "../expr.js";
 import { isDecimal } from "../numbers/fromExpr.js";
 import * as Value from "../numbers/value.js";
 import { giveUp } from "../outcome.js";
-import { attemptBriefly } from "./budget.js";
+import { compareValues, ratioValue } from "../polynomials/values.js";
+import { lettersOf, readChecked } from "../reading/readChecked.js";
+import { factorSparse, mergeFactors } from "../symbolic/factorSparse.js";
+import { createRing, kernelsOf, opaque, toFraction } from "../symbolic/ring.js";
+import * as Sparse from "../symbolic/sparse.js";
+import { raised, withCoefficient, writePolynomial } from "../symbolic/write.js";
+import { isConstant } from "../trees/shapes.js";
 import { mayBeWider } from "./comparing/domains.js";
-import { lettersOf, readChecked } from "./readInputs.js";
-import { factorSparse, mergeFactors } from "./symbolic/factorSparse.js";
-import { createRing, kernelsOf, opaque, toFraction } from "./symbolic/ring.js";
-import * as Sparse from "./symbolic/sparse.js";
-import { raised, withCoefficient, writePolynomial } from "./symbolic/write.js";
-import { compareValues, ratioValue } from "./values.js";
 
 const MAX_MULTIPLICITY = 1e9;
 

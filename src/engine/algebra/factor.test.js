@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { expand, factor, toText } from "../index.js";
-import { RADIANS } from "./testing/answers.js";
+import { RADIANS } from "../testing/answers.js";
 
 const factored = (input) => toText(factor(input, RADIANS).exact, RADIANS);
 

@@ -3,8 +3,8 @@
 import {
   expandDerivatives,
   withoutStandstills,
-} from "../calculus/differentiate.js";
-import { holdsDerivative } from "../calculus/shapes.js";
+} from "../trees/differentiate.js";
+import { holdsDerivative } from "../trees/shapes.js";
 import { contains, dependsOn, mapArgs } from "../expr.js";
 import { unlessStopped } from "../outcome.js";
 import { FLOATS, signOfNegativePower } from "./floats.js";

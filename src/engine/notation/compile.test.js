@@ -1,4 +1,4 @@
-import { compile, resolve } from "./index.js";
+import { compile, resolve } from "../index.js";
 
 const compiled = (input, names, options) =>
   compile(resolve(input, options).exact, names);

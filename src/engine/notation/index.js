@@ -4,5 +4,4 @@ export { spellingOf } from "./functions.js";
 export { isExpr } from "./isExpr.js";
 export { fromNeutral, marksOf, toNeutral } from "./marks.js";
 export { parse } from "./parse.js";
-export { resolve } from "./readInput.js";
 export { toText } from "./toText.js";

@@ -1,5 +1,5 @@
-import { compared, failureText, solved } from "../algebra/testing/answers.js";
-import { RADIANS, search, summary } from "../calculus/testing/features.js";
+import { compared, failureText, solved } from "./answers.js";
+import { RADIANS, search, summary } from "./features.js";
 import * as Engine from "../index.js";
 
 const written =

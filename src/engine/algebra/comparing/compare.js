@@ -1,15 +1,20 @@
-import { domainConditions } from "../../calculus/domain.js";
+import { attemptBriefly } from "../../budget.js";
+import { domainConditions } from "../../domains/domain.js";
 import { difference } from "../../expr.js";
 import * as Value from "../../numbers/value.js";
 import { attempt, giveUp, unlessStopped } from "../../outcome.js";
-import { attemptBriefly } from "../budget.js";
-import { lettersOf, readChecked, readEach } from "../readInputs.js";
-import { compareValues } from "../values.js";
-import { describeSet } from "../zeros/describe.js";
-import { valueIfDefined } from "../zeros/points.js";
+import { compareValues } from "../../polynomials/values.js";
+import { lettersOf, readChecked, readEach } from "../../reading/readChecked.js";
+import { describeSet } from "../../zeros/describe.js";
+import { valueIfDefined } from "../../zeros/points.js";
+import {
+  cutsOf,
+  pointsAlongAxes,
+  samplePoints,
+  survey,
+} from "../../zeros/samples.js";
 import { compareDomains, haveSameDemands } from "./domains.js";
 import { isIdentity } from "./identity.js";
-import { cutsOf, pointsAlongAxes, samplePoints, survey } from "./samples.js";
 
 const IDENTITY_STEPS = 150_000;
 const AXES_STEPS = 100_000;

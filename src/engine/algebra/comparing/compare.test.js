@@ -1,4 +1,4 @@
-import { compared, RADIANS } from "../testing/answers.js";
+import { compared, RADIANS } from "../../testing/answers.js";
 import { compare } from "./compare.js";
 
 test.each([

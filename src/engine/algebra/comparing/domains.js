@@ -1,22 +1,22 @@
-import { domainConditions } from "../../calculus/domain.js";
+import { domainConditions } from "../../domains/domain.js";
 import { isSameTree } from "../../expr.js";
 import { abs } from "../../numbers/operations/arithmetic.js";
 import * as Value from "../../numbers/value.js";
 import { attempt } from "../../outcome.js";
-import { lettersOf } from "../readInputs.js";
-import { canonicalRing } from "../symbolic/canonical.js";
-import * as Fraction from "../symbolic/fraction.js";
-import { splitFraction } from "../symbolic/functions.js";
-import { simplify } from "../symbolic/relations.js";
-import { toFraction } from "../symbolic/ring.js";
+import { lettersOf } from "../../reading/readChecked.js";
+import { canonicalRing } from "../../symbolic/canonical.js";
+import * as Fraction from "../../symbolic/fraction.js";
+import { splitFraction } from "../../symbolic/functions.js";
+import { simplify } from "../../symbolic/relations.js";
+import { toFraction } from "../../symbolic/ring.js";
 import {
   hasNoRealRoot,
   isPlainlyNonZero,
   termwiseSign,
-} from "../symbolic/signs.js";
-import { joinCells } from "../zeros/cells.js";
-import { holdsAt } from "../zeros/points.js";
-import { survey } from "./samples.js";
+} from "../../symbolic/signs.js";
+import { joinCells } from "../../zeros/cells.js";
+import { holdsAt } from "../../zeros/points.js";
+import { survey } from "../../zeros/samples.js";
 
 const DEMAND_STEPS = 50_000;
 

@@ -1,13 +1,13 @@
-import { domainConditions } from "../../calculus/domain.js";
+import { domainConditions } from "../../domains/domain.js";
 import { signOrGiveUp } from "../../numbers/operations/arithmetic.js";
-import { canonicalRing } from "../symbolic/canonical.js";
-import { fromPolynomial } from "../symbolic/fraction.js";
-import { splitFraction } from "../symbolic/functions.js";
-import { mergePowers } from "../symbolic/powers.js";
-import { applyRules, simplify } from "../symbolic/relations.js";
-import { toFraction } from "../symbolic/ring.js";
-import { proven } from "../symbolic/sparse.js";
-import { linearise, splitPhases } from "../symbolic/waves.js";
+import { canonicalRing } from "../../symbolic/canonical.js";
+import { fromPolynomial } from "../../symbolic/fraction.js";
+import { splitFraction } from "../../symbolic/functions.js";
+import { mergePowers } from "../../symbolic/powers.js";
+import { applyRules, simplify } from "../../symbolic/relations.js";
+import { toFraction } from "../../symbolic/ring.js";
+import { proven } from "../../symbolic/sparse.js";
+import { linearise, splitPhases } from "../../symbolic/waves.js";
 
 /** Where √x or ln x is defined, |x| is x. */
 const learnSign = (ring, { expr, relation, isPartial }) => {

@@ -1,0 +1,8 @@
+export {
+  evaluate,
+  evaluateRational,
+  signOf,
+  toDecimal,
+  toFloat,
+} from "./evaluate.js";
+export { isSameNumber } from "./isSameNumber.js";

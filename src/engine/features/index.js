@@ -1,0 +1,2 @@
+export { checkDomain } from "./checkDomain.js";
+export { findFeatures, searchFeatures } from "./findFeatures.js";

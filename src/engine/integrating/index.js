@@ -1,0 +1,1 @@
+export { integratePolynomial } from "./linearArguments.js";

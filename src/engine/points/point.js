@@ -1,0 +1,76 @@
+// A point on the x-axis is a Real. One found as a zero lists in `sources` bases
+// that are known to vanish there. A zero of a polynomial has its `root`; one
+// found numerically is the only zero of its `source` between the points `within`.
+import * as Rational from "../numbers/rational.js";
+import * as Value from "../numbers/value.js";
+import { attempt, giveUp, spend, unlessStopped } from "../outcome.js";
+import { compareRoots } from "../polynomials/root.js";
+import { valueAt } from "./atPoint.js";
+import * as Interval from "./interval.js";
+import * as Real from "./real.js";
+
+export const fromZero = (real, source, within) => ({
+  ...real,
+  source,
+  sources: [source],
+  within,
+});
+
+/** The point that a float prints as. */
+const fromFloat = (float) =>
+  Real.fromInterval(Interval.around(float), () =>
+    Value.fromRational(Rational.fromDecimal(float)),
+  );
+
+/** The sign of `expr`, which is defined at `point`. */
+export const signAt = (expr, point) =>
+  Real.signOf(valueAt(expr, point) ?? giveUp()) ?? giveUp();
+
+/** Whether `point` is a zero of `expr` strictly between two other points. */
+export const isZeroWithin = (point, expr, [from, to]) =>
+  compare(point, from) > 0 &&
+  compare(point, to) < 0 &&
+  signAt(expr, point) === 0;
+
+const isZeroOfSource = (point, { source, within }) =>
+  source !== undefined &&
+  attempt(() => isZeroWithin(point, source.expr, within)) === true;
+
+const compareOverlapping = (a, b) => {
+  if (a.root && b.root) return compareRoots(a.root, b.root);
+  if (a.within?.[0] === b || b.within?.[1] === a) return 1;
+  if (a.within?.[1] === b || b.within?.[0] === a) return -1;
+  const order = unlessStopped(() => Real.compare(a, b));
+  if (order !== undefined) return order;
+  return isZeroOfSource(a, b) || isZeroOfSource(b, a) ? 0 : giveUp();
+};
+
+const shareKnowledge = (a, b) => {
+  const sources = [...new Set([a, b].flatMap((it) => it.sources ?? []))];
+  const root = a.root ?? b.root;
+  const { compute } = Real.exactOf(a) ? a : b;
+  // Each keeps its own root, whose multiplicity belongs to its own polynomial.
+  for (const point of [a, b])
+    Object.assign(point, { sources, root: point.root ?? root, compute });
+};
+
+/** −1, 0 or 1. Points found to be equal learn what is known of the other. */
+export const compare = (a, b) => {
+  if (a === b) return 0;
+  if (a.high < b.low) return -1;
+  if (a.low > b.high) return 1;
+  spend(5);
+  const order = compareOverlapping(a, b);
+  if (order === 0) shareKnowledge(a, b);
+  return order;
+};
+
+/** A point strictly inside a span, about `share` of the way along. */
+export const inside = ({ from, to }, share = 0.5) => {
+  spend(5);
+  const point = fromFloat(from.high + share * (to.low - from.high));
+  if (point.low > from.high && point.high < to.low) return point;
+  const way = Real.fromRational(Rational.fromDecimal(share));
+  const exact = Real.add(from, Real.multiply(Real.subtract(to, from), way));
+  return Real.fromValue(Real.exactOf(exact) ?? giveUp());
+};

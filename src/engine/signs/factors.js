@@ -1,0 +1,129 @@
+// A factor is a base together with what one search has learned about it. Each
+// fact is worked out once, when first asked for.
+import * as Integer from "../numbers/integer.js";
+import { signOrGiveUp } from "../numbers/operations/arithmetic.js";
+import * as Rational from "../numbers/rational.js";
+import { unlessStopped } from "../outcome.js";
+import { simplifyingDivisor } from "../points/products/divisor.js";
+import {
+  factorise,
+  isEvenRoot,
+  withSameSign,
+} from "../points/products/factorise.js";
+import * as Real from "../points/real.js";
+import { toRationalFunction } from "../polynomials/rationalFunction.js";
+import { X, minus, times } from "../trees/build.js";
+import { differentiate } from "../trees/differentiate.js";
+import { isWave } from "../trees/shapes.js";
+import { exactZeros } from "../zeros/exactZeros.js";
+import { rootsOf } from "./polynomials.js";
+
+const ROOT_STEPS = 80_000;
+const CLOSED_FORM_STEPS = 30_000;
+// Past this power, following derivatives is cheaper than factoring.
+const MAX_ROOT_POWER = 40;
+const SLOPE_STEPS = 40_000;
+
+/** Remembers what `work` returns; running out of steps counts as undefined. */
+const once = (work, steps) => {
+  let outcome;
+  return () => (outcome ??= { fact: unlessStopped(work, steps) }).fact;
+};
+
+const hasHighPower = ({ terms = [] }) =>
+  terms.some(({ powers }) =>
+    powers.some(({ exponent }) => exponent.numerator > MAX_ROOT_POWER),
+  );
+
+const rootsOfBase = (base, search) => {
+  if (hasHighPower(base)) return undefined;
+  const { numerator, excluded } = toRationalFunction(base.expr, X.name) ?? {};
+  const isPolynomial = numerator?.length > 0 && excluded.length === 0;
+  return isPolynomial ? rootsOf(numerator, search) : undefined;
+};
+
+const familyOf = ({ expr, inner }) => {
+  if (inner || expr.type === "variable" || expr.type === "sum")
+    return "algebraic";
+  return isWave(expr) ? "wave" : expr.type;
+};
+
+/** No method solves x + sin x or eˣ + ln x, and trying costs time. */
+const isMixed = ({ terms = [] }) =>
+  new Set(
+    terms.flatMap(({ powers }) => powers.map(({ base }) => familyOf(base))),
+  ).size > 1;
+
+const closedFormsOf = (base, { from, to }) => {
+  if (isMixed(base)) return undefined;
+  const window = { from: Real.exactOf(from), to: Real.exactOf(to) };
+  const { zeros, stretches, isComplete } = exactZeros(
+    base.expr,
+    X.name,
+    window,
+  );
+  return {
+    zeros: zeros.map((zero) => ({ ...Real.fromValue(zero), sources: [base] })),
+    stretches,
+    isComplete: isComplete && stretches.length === 0,
+  };
+};
+
+const slopeOf = (expr) => differentiate(expr, X.name);
+
+const reductionOf = (base, search) => {
+  const divisor = simplifyingDivisor(base);
+  if (!divisor) return undefined;
+  const slope = minus(
+    times(slopeOf(base.expr), divisor),
+    times(base.expr, slopeOf(divisor)),
+  );
+  return [divisor, slope].map((expr) => signedFactorsOf(expr, search));
+};
+
+const factorOf = (base, search) => {
+  if (!search.factors.has(base.key))
+    search.factors.set(base.key, {
+      base,
+      range: search.rangeOf(base),
+      roots: once(() => rootsOfBase(base, search), ROOT_STEPS),
+      closedForms: once(
+        () => closedFormsOf(base, search.window),
+        CLOSED_FORM_STEPS,
+      ),
+      slope: once(
+        () => signedFactorsOf(slopeOf(base.expr), search),
+        SLOPE_STEPS,
+      ),
+      reduction: once(() => reductionOf(base, search), SLOPE_STEPS),
+    });
+  return search.factors.get(base.key);
+};
+
+/**
+ * What decides the sign of a formula on spans where it is smooth: a constant
+ * `sign`, and `parts` { factor, isSquared, mayVanish }. On such spans its
+ * even roots and exponentials are positive and its denominators are not zero.
+ */
+export const signedFactorsOf = (formula, search) => {
+  const parts = [];
+  let sign = 1;
+  const gather = ({ coefficient, powers }, outer) => {
+    const ownSign = signOrGiveUp(coefficient);
+    sign = sign * (outer.isSquared ? Math.abs(ownSign) : ownSign) || 0;
+    for (const { base, exponent } of powers) {
+      if (isEvenRoot(exponent) || base.expr.type === "power") continue;
+      const isCount = Rational.isInteger(exponent) && exponent.numerator > 0;
+      const part = {
+        isSquared: outer.isSquared || !Integer.isOdd(exponent.numerator),
+        mayVanish: outer.mayVanish && isCount,
+      };
+      if (part.isSquared && !part.mayVanish) continue;
+      const simpler = withSameSign(base);
+      if (simpler) gather(simpler, part);
+      else parts.push({ ...part, factor: factorOf(base, search) });
+    }
+  };
+  gather(factorise(formula), { isSquared: false, mayVanish: true });
+  return { sign, parts };
+};

@@ -1,0 +1,164 @@
+import {
+  ONE,
+  TWO,
+  ZERO,
+  integer,
+  mapArgs,
+  node,
+  product,
+  quotient,
+  sum,
+} from "../expr.js";
+import { giveUp, spend } from "../outcome.js";
+import {
+  isWrittenZero,
+  minus,
+  opposite,
+  over,
+  plus,
+  raised,
+  squareRoot,
+  times,
+} from "./build.js";
+import { isCount, mayBeRough } from "./shapes.js";
+
+const squared = (expr) => raised(expr, TWO);
+const ln = (expr) => (expr.type === "e" ? ONE : node("ln", expr));
+const oneLess = (expr) =>
+  /^\d{1,9}$/.test(expr.text) ? integer(expr.text - 1) : minus(expr, ONE);
+
+const ofPower = (expr, [base, exponent], [baseSlope, exponentSlope]) => {
+  if (!isWrittenZero(exponentSlope))
+    return times(
+      expr,
+      plus(
+        times(exponentSlope, ln(base)),
+        over(times(exponent, baseSlope), base),
+      ),
+    );
+  return isWrittenZero(exponent)
+    ? ZERO
+    : times(exponent, raised(base, oneLess(exponent)), baseSlope);
+};
+
+const ofQuotient = (expr, [top, bottom], [topSlope, bottomSlope]) =>
+  isWrittenZero(bottomSlope)
+    ? over(topSlope, bottom)
+    : over(
+        minus(times(topSlope, bottom), times(top, bottomSlope)),
+        squared(bottom),
+      );
+
+// Only a whole index may be undone by a power: root(x, 1/2) has lost the sign of x.
+const ofRoot = (expr, [radicand, index], [slope, indexSlope]) =>
+  minus(
+    isCount(index)
+      ? over(slope, times(index, raised(expr, oneLess(index))))
+      : over(times(raised(radicand, oneLess(over(ONE, index))), slope), index),
+    over(times(expr, ln(radicand), indexSlope), squared(index)),
+  );
+
+const ofLog = (expr, [argument, base], [slope, baseSlope]) =>
+  minus(
+    over(slope, times(argument, ln(base))),
+    over(times(expr, baseSlope), times(base, ln(base))),
+  );
+
+const linear = (expr, args, slopes) => node(expr.type, ...slopes);
+const flat = () => ZERO;
+
+/** Each rule takes the node, its arguments and their derivatives. */
+const RULES = {
+  sum: (expr, args, slopes) => plus(...slopes),
+  negate: (expr, args, [slope]) => opposite(slope),
+  product: (expr, args, slopes) =>
+    plus(
+      ...slopes.map((slope, i) =>
+        times(...args.map((factor, j) => (i === j ? slope : factor))),
+      ),
+    ),
+  quotient: ofQuotient,
+  power: ofPower,
+  root: ofRoot,
+  log: ofLog,
+  ln: (expr, [u], [slope]) => over(slope, u),
+  abs: (expr, [u], [slope]) => over(times(u, slope), expr),
+  sin: (expr, [u], [slope]) => times(slope, node("cos", u)),
+  cos: (expr, [u], [slope]) => opposite(times(slope, node("sin", u))),
+  tan: (expr, [u], [slope]) => over(slope, squared(node("cos", u))),
+  asin: (expr, [u], [slope]) => over(slope, squareRoot(minus(ONE, squared(u)))),
+  acos: (expr, [u], [slope]) =>
+    opposite(over(slope, squareRoot(minus(ONE, squared(u))))),
+  atan: (expr, [u], [slope]) => over(slope, plus(ONE, squared(u))),
+  degrees: linear,
+  inDegrees: linear,
+  percent: linear,
+  floor: flat,
+  ceil: flat,
+  round: flat,
+};
+
+/**
+ * The derivative by the rules of calculus. It is right wherever every part of
+ * `expr` is smooth, and says nothing of where the derivative exists.
+ */
+export const differentiate = (expr, name) => {
+  spend(4);
+  if (!expr.args) return expr.name === name ? ONE : ZERO;
+  if (expr.type === "derivative")
+    return differentiate(expandDerivatives(expr), name);
+  const slopes = expr.args.map((arg) => differentiate(arg, name));
+  if (slopes.every(isWrittenZero)) return ZERO;
+  return (RULES[expr.type] ?? giveUp)(expr, expr.args, slopes);
+};
+
+// A `derivative` node is [body, at]: the slope of `body` where its PARAMETER
+// equals `at`. It stays in the tree because a formula forgets its domain.
+const PARAMETER = { type: "parameter", name: "#" };
+
+/** Replaces the leaves called `name`, except in the bodies of inner derivatives. */
+const replace = (expr, name, value) => {
+  spend();
+  if (!expr.args) return expr.name === name ? value : expr;
+  if (expr.type !== "derivative")
+    return mapArgs(expr, (arg) => replace(arg, name, value));
+  const [body, at] = expr.args;
+  return node("derivative", body, replace(at, name, value));
+};
+
+/** The derivative of `body` to the variable `name`, `order` times, taken at `at`. */
+export const derivativeNode = (body, name, order, at) => {
+  const inner = replace(body, name, PARAMETER);
+  const slope = (count, where) =>
+    node("derivative", count > 1 ? slope(count - 1, PARAMETER) : inner, where);
+  return slope(order, at);
+};
+
+/** A part of the body of a `derivative` node, with `value` for its parameter. */
+export const atParameter = (part, value) =>
+  replace(part, PARAMETER.name, value);
+
+export const slopeFormula = (body) => differentiate(body, PARAMETER.name);
+
+/**
+ * Writes each `derivative` node as formula + 0 × body, which is undefined
+ * wherever the body is. It equals the node wherever every part is smooth.
+ */
+export const expandDerivatives = (expr) => {
+  if (expr.type !== "derivative") return mapArgs(expr, expandDerivatives);
+  const [body, at] = expr.args.map(expandDerivatives);
+  return atParameter(sum([slopeFormula(body), product([ZERO, body])]), at);
+};
+
+/**
+ * Makes each derivative undefined where its argument stands still as `name`
+ * moves. It may rest on a corner there, which its formula cannot see.
+ */
+export const withoutStandstills = (expr, name) => {
+  const inner = mapArgs(expr, (arg) => withoutStandstills(arg, name));
+  if (expr.type !== "derivative") return inner;
+  const [body, at] = expr.args;
+  if (!at.args || !mayBeRough(body)) return inner;
+  const pace = plus(differentiate(at, name), slopeFormula(at));
+  return sum([inner, quotient(ZERO, pace)]);
+};

@@ -1,0 +1,16 @@
+import * as Value from "../numbers/value.js";
+import { giveUp } from "../outcome.js";
+
+/** Points and stretches as trees; a point without a closed form stops the call. */
+export const describeSet = ({ points, stretches }, options) => {
+  const write = (point) => Value.toExpr(point.value ?? giveUp(), options);
+  return {
+    points: points.map(write),
+    intervals: stretches.map(({ from, to, hasFrom, hasTo }) => ({
+      from: from && write(from),
+      to: to && write(to),
+      hasFrom,
+      hasTo,
+    })),
+  };
+};

@@ -1,0 +1,86 @@
+import { dependsOn } from "../expr.js";
+import * as Integer from "../numbers/integer.js";
+import { abs } from "../numbers/operations/arithmetic.js";
+import * as Value from "../numbers/value.js";
+import { giveUp, spend } from "../outcome.js";
+import {
+  compareValues,
+  FULL_TURN,
+  ratioValue,
+  rationalRatio,
+} from "../polynomials/values.js";
+import { asLinear } from "../symbolic/ring.js";
+import { inOrder } from "./points.js";
+
+const WAVES = ["sin", "cos", "tan"];
+const MAX_MEMBERS = 1000;
+
+/** The least common multiple of positive Values, if they have one. */
+export const commonPeriod = (periods) =>
+  periods.reduce((common, period) => {
+    const ratio = common && period && rationalRatio(period, common);
+    return ratio && Value.multiply(common, ratioValue(ratio.numerator));
+  });
+
+const periodsIn = (expr, name) => {
+  if (!dependsOn(expr, name)) return [];
+  if (!expr.args) return [undefined];
+  const line = WAVES.includes(expr.type) && asLinear(expr.args[0], name);
+  return line
+    ? [Value.divide(FULL_TURN, abs(line.slope))]
+    : expr.args.flatMap((arg) => periodsIn(arg, name));
+};
+
+/** A period of `expr`, which depends on `name`, if its waves show one. */
+export const periodOf = (expr, name) => commonPeriod(periodsIn(expr, name));
+
+const wholeBy = (rounding, value) =>
+  Value.asRational(Value.applyFunction(rounding, [value])).numerator;
+
+/** The members of a family from `from` to `to`, ascending. */
+export const membersWithin = ({ offset, period }, from, to, options) => {
+  const turnsTo = (end) => Value.divide(Value.subtract(end, offset), period);
+  const first = wholeBy("ceil", turnsTo(from));
+  const past = options?.isHalfOpen
+    ? wholeBy("ceil", turnsTo(to))
+    : Integer.add(wholeBy("floor", turnsTo(to)), 1);
+  const count = Integer.subtract(past, first);
+  if (count > MAX_MEMBERS) giveUp();
+  spend(10 * Math.max(count, 0));
+  return Array.from({ length: count }, (_, k) =>
+    Value.add(
+      offset,
+      Value.multiply(period, ratioValue(Integer.add(first, k))),
+    ),
+  );
+};
+
+/** The same numbers in few families: 2kπ and π + 2kπ become kπ. */
+export const mergeFamilies = (families) => {
+  const turn = commonPeriod(families.map(({ period }) => period));
+  if (!turn) return families;
+  const inTurn = (family) =>
+    membersWithin(family, Value.ZERO, turn, { isHalfOpen: true });
+  const members = inOrder(families.flatMap(inTurn).map((value) => ({ value })));
+  const indexOf = (value) =>
+    members.findIndex((it) => compareValues(it.value, value) === 0);
+
+  const merged = [];
+  const covered = new Set();
+  for (let count = members.length; count > 0; count--) {
+    const period = Value.divide(turn, ratioValue(count));
+    members.forEach(({ value: offset }, i) => {
+      if (
+        covered.has(i) ||
+        (indexOf(Value.add(offset, period)) < 0 && count > 1)
+      )
+        return;
+      const family = inTurn({ offset, period });
+      const indexes = family.map(indexOf);
+      if (indexes.includes(-1)) return;
+      indexes.forEach((index) => covered.add(index));
+      merged.push({ offset: family[0], period });
+    });
+  }
+  return merged.sort((a, b) => compareValues(a.offset, b.offset));
+};
