@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { TOOL_IDS } from "../src/catalogue.js";
 import { LANGUAGES } from "../src/language/i18n.js";
 import { PALETTES } from "../src/theme.js";
-import { PHONE, PHONE_SIDEWAYS, TABLET } from "./support/app.mjs";
+import { PHONE, PHONE_SIDEWAYS, SMALL_PHONE } from "./support/app.mjs";
 import {
   allowLargeText,
   awaitResults,
@@ -14,7 +14,7 @@ import { button, see, tab } from "./support/find.mjs";
 import { goBack, putWorkIn, saveAs } from "./support/screens.mjs";
 import { appTest } from "./support/tests.mjs";
 
-const VIEWPORTS = [PHONE, PHONE_SIDEWAYS, TABLET];
+const VIEWPORTS = [PHONE, PHONE_SIDEWAYS, SMALL_PHONE];
 
 // A theme changes colours and a size changes layout, so each language meets
 // each of both once. AUDIT=full takes every combination.

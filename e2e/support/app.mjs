@@ -6,17 +6,48 @@ import { chromium } from "playwright-core";
 import serveFiles from "serve-handler";
 import { translator } from "../../src/language/i18n.js";
 
-export const PHONE = { width: 360, height: 640 };
-export const PHONE_SIDEWAYS = { width: 640, height: 360 };
+export const PHONE = { width: 390, height: 844 };
+export const PHONE_SIDEWAYS = { width: 844, height: 390 };
+export const SMALL_PHONE = { width: 360, height: 640 };
+export const SMALL_PHONE_SIDEWAYS = { width: 640, height: 360 };
 export const TABLET = { width: 820, height: 1180 };
+
+// By width: a notch and a home bar, or else only a status bar.
+const SAFE_AREAS = {
+  [PHONE.width]: { top: 59, bottom: 34 },
+  [PHONE_SIDEWAYS.width]: { left: 59, right: 59, bottom: 21 },
+  [SMALL_PHONE.width]: { top: 24 },
+  [TABLET.width]: { top: 24, bottom: 20 },
+};
+
+export const safeAreaOf = ({ width }) => ({
+  top: 0,
+  right: 0,
+  bottom: 0,
+  left: 0,
+  ...SAFE_AREAS[width],
+});
+
+const sessions = new WeakMap();
+
+/** Gives the page this screen, with its safe areas, as turning a phone does. */
+export const setScreen = async (page, viewport) => {
+  // The override lasts as long as the session that made it.
+  if (!sessions.has(page))
+    sessions.set(page, await page.context().newCDPSession(page));
+  await page.setViewportSize(viewport);
+  await sessions.get(page).send("Emulation.setSafeAreaInsetsOverride", {
+    insets: safeAreaOf(viewport),
+  });
+};
 
 const BUILD = fileURLToPath(new URL("../../dist", import.meta.url));
 
-const findChromium = () =>
+export const findChromium = () =>
   process.env.CHROMIUM ??
   execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
 
-const startServer = async () => {
+export const startServer = async () => {
   const server = createServer((request, response) =>
     serveFiles(request, response, {
       public: BUILD,
@@ -68,7 +99,7 @@ const draftRecords = (drafts) =>
   ]);
 
 /**
- * Opens the built app on a fresh device. `drafts` is work by tool id, `stored`
+ * Opens the built app on a fresh touch phone. `drafts` is work by tool id, `stored`
  * any other records by key, and `prepare` gets the page before it loads. With
  * `isFirstRun` nothing is stored. Other options go to the browser context.
  */
@@ -94,6 +125,8 @@ export const openApp = async ({
   const context = await browser.newContext({
     baseURL: origin,
     viewport,
+    hasTouch: true,
+    isMobile: true,
     locale: language,
     permissions: ["clipboard-read", "clipboard-write"],
     serviceWorkers: "block",
@@ -111,6 +144,7 @@ export const openApp = async ({
   page.on("console", (message) => {
     if (message.type() === "error") errors.push(message.text());
   });
+  await setScreen(page, viewport);
   await page.addInitScript(watchHistory);
   await prepare?.(page);
   await page.goto(path);

@@ -1,5 +1,5 @@
 import { useLanguage } from "../../language/useLanguage.js";
-import { useCopy } from "./Toast.js";
+import { useCopy } from "./messages.js";
 import { Touchable } from "./Touchable.js";
 
 /** Maths that copies `getText()` on a tap. */

@@ -4,6 +4,7 @@ import { useColours } from "../../theme.js";
 import { markUsed } from "../shortcuts/rows.js";
 import { useCommand } from "../shortcuts/useCommand.js";
 import { styles } from "./controls.style.js";
+import { useMeantPress } from "./secondTap.js";
 
 /**
  * The base of every control: named, 44 pt, and pressed by touch or keyboard.
@@ -44,7 +45,7 @@ export const Touchable = ({
       role={role}
       aria-label={isPicture ? undefined : label}
       disabled={disabled}
-      onPress={press}
+      onPress={useMeantPress(press)}
       onFocus={() => markUsed(row)}
       onKeyDown={pressOnSpace}
       rippleColor={`${colours.text}29`}

@@ -74,27 +74,8 @@ export const styles = StyleSheet.create({
   dialogTitle: { flex: 1, paddingVertical: 8 },
   dialogContent: { gap: GAP, padding: GAP, paddingTop: 8 },
 
-  // A transform makes a browser place the library's fixed toasts against this view.
-  toastRoom: Platform.select({
-    web: { flex: 1, transform: "scale(1)" },
-    default: { flex: 1 },
-  }),
-  toast: {
-    ...line,
-    ...box,
-    flexWrap: "wrap",
-    gap: 8,
-    maxWidth: "90%",
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-  },
-  undoToast: {
-    width: 420,
-    maxWidth: "94%",
-    paddingVertical: 3,
-    paddingRight: 0,
-  },
-  toastText: { flexShrink: 1, paddingVertical: 4 },
-  besideButtons: { flexGrow: 1, flexBasis: 100 },
-  toastButtons: { ...line, maxWidth: "100%", marginLeft: "auto" },
+  toastLayer: { ...StyleSheet.absoluteFillObject, pointerEvents: "none" },
+  toast: { ...box, maxWidth: "94%", paddingHorizontal: 12, paddingVertical: 8 },
+  undoBar: { ...line, gap: 4, paddingLeft: 12, paddingVertical: 2 },
+  undoButton: { maxWidth: "55%" },
 });

@@ -12,7 +12,8 @@ import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { useSettings } from "../../state/settings.js";
 import { ColoursContext, PALETTES, RADIUS } from "../../theme.js";
 import { AboveKeyboard } from "../controls/AboveKeyboard.js";
-import { Toasts, useNotify } from "../controls/Toast.js";
+import { Messages, useNotify } from "../controls/messages.js";
+import { Toast } from "../controls/Toast.js";
 import { handleKey } from "../shortcuts/scopes.js";
 import { Banners } from "./Banners.js";
 import { styles } from "./frame.style.js";
@@ -58,13 +59,14 @@ export const AppFrame = ({ children }) => {
       <ColoursContext value={colours}>
         <ThemeProvider theme={paperTheme}>
           <KeyListener onPress={handleKey}>
-            <SafeArea backgroundColor={colours.page}>
-              <Banners />
-              <Toasts>
+            <Messages>
+              <SafeArea backgroundColor={colours.page}>
+                <Banners />
                 <PasteGuard />
                 {children}
-              </Toasts>
-            </SafeArea>
+              </SafeArea>
+              <Toast />
+            </Messages>
           </KeyListener>
         </ThemeProvider>
       </ColoursContext>

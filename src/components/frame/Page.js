@@ -4,7 +4,8 @@ import { enterPage } from "../../device/page";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { Heading, Scroller } from "../controls/index.js";
-import { useUndoUntilLeft } from "../controls/Toast.js";
+import { useUndoUntilLeft } from "../controls/messages.js";
+import { UndoBar } from "../controls/UndoBar.js";
 import { useCommand } from "../shortcuts/useCommand.js";
 import { styles } from "./frame.style.js";
 import { ShortcutSheet } from "./ShortcutSheet.js";
@@ -16,6 +17,7 @@ export const Page = ({ title, children }) => (
       <Heading level={1}>{title}</Heading>
       {children}
     </Column>
+    <UndoBar />
   </Screen>
 );
 
@@ -35,6 +37,7 @@ export const ListPage = ({ title, children, ...props }) => (
       }
       {...props}
     />
+    <UndoBar />
   </Screen>
 );
 

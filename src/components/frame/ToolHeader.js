@@ -1,9 +1,11 @@
 import { router } from "expo-router";
 import { memo } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
+import { COLUMN_WIDTH } from "../../theme.js";
 import { Heading, IconButton, Menu } from "../controls/index.js";
+import { UndoBar } from "../controls/UndoBar.js";
 import { runCommand } from "../shortcuts/scopes.js";
 import { styles } from "./frame.style.js";
 import { SaveButton } from "./SaveButton.js";
@@ -19,6 +21,8 @@ export const ToolHeader = memo(function ToolHeader({
 }) {
   const { t } = useLanguage();
   const { isRestricted } = useRestrictions();
+  // Sideways there is width to spare, and no height.
+  const isWide = useWindowDimensions().width > COLUMN_WIDTH;
 
   const items = [
     {
@@ -35,15 +39,19 @@ export const ToolHeader = memo(function ToolHeader({
   ];
 
   return (
-    <View style={styles.header}>
-      <IconButton icon="arrow-left" command="frame.back" onPress={goBack} />
-      <Heading level={1} maxFontSizeMultiplier={1.3} style={styles.title}>
-        {title}
-      </Heading>
-      {isOpen && !isRestricted && (
-        <SaveButton toolId={toolId} documentId={documentId} />
-      )}
-      <Menu command="frame.more" title={title} items={items} />
-    </View>
+    <>
+      <View style={styles.header}>
+        <IconButton icon="arrow-left" command="frame.back" onPress={goBack} />
+        <Heading level={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+          {title}
+        </Heading>
+        {isWide && <UndoBar style={styles.undoInHeader} />}
+        {isOpen && !isRestricted && (
+          <SaveButton toolId={toolId} documentId={documentId} />
+        )}
+        <Menu command="frame.more" title={title} items={items} />
+      </View>
+      {!isWide && <UndoBar />}
+    </>
   );
 });

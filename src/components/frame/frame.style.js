@@ -28,7 +28,8 @@ export const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: 4,
   },
-  title: { flex: 1, fontSize: 22 },
+  title: { flexGrow: 1, flexShrink: 1, fontSize: 22 },
+  undoInHeader: { flexGrow: 100, flexBasis: 0, marginLeft: 8 },
   shortcut: {
     flexDirection: "row",
     alignItems: "center",
