@@ -16,8 +16,9 @@ import * as Series from "./series/series.js";
 const STEPS_PER_NODE = 5;
 const SERIES_LENGTHS = [2, 4, 7, 12];
 
-const UP = { infinity: 1 };
-const DOWN = { infinity: -1 };
+/** The ends of the line, as limits and as points. No tree has a value there. */
+export const UP = { infinity: 1, low: Number.MAX_VALUE, high: Infinity };
+export const DOWN = { infinity: -1, low: -Infinity, high: -Number.MAX_VALUE };
 
 const exactPower = (...reals) =>
   Real.fromValue(
@@ -43,6 +44,7 @@ const applyNode = (type, args, signs) => {
 };
 
 const evaluate = (expr, point) => {
+  if (point.infinity) giveUp();
   const known = new Map();
   let isSmooth = true;
 
@@ -96,6 +98,7 @@ const evaluate = (expr, point) => {
 
 /** `{ value, isSmooth }`, or null where `expr` is undefined. */
 export const inspect = (expr, point) => {
+  if (point.infinity) return null;
   // Each joint is asked about twice: for its zero and for its kind.
   if (point.inspected?.expr === expr) return point.inspected.result;
   const result = ifDefined(() => evaluate(expr, point)) ?? null;

@@ -9,6 +9,8 @@ import { valueAt } from "./atPoint.js";
 import * as Interval from "./interval.js";
 import * as Real from "./real.js";
 
+const STRIDE = 6;
+
 export const fromZero = (real, source, within) => ({
   ...real,
   source,
@@ -59,15 +61,27 @@ export const compare = (a, b) => {
   if (a === b) return 0;
   if (a.high < b.low) return -1;
   if (a.low > b.high) return 1;
+  if (a.infinity || b.infinity) return a.infinity ?? -b.infinity;
   spend(5);
   const order = compareOverlapping(a, b);
   if (order === 0) shareKnowledge(a, b);
   return order;
 };
 
+/** Each cut of an unbounded span goes several times as far out as the last. */
+const farInside = ({ from, to }, share) => {
+  if (from.infinity && to.infinity) return share - 0.5;
+  const start = from.infinity ? to.low : from.high;
+  const reach = STRIDE * share * (1 + Math.abs(start));
+  const float = from.infinity ? start - reach : start + reach;
+  return Number.isFinite(float) ? float : giveUp();
+};
+
 /** A point strictly inside a span, about `share` of the way along. */
 export const inside = ({ from, to }, share = 0.5) => {
   spend(5);
+  if (from.infinity || to.infinity)
+    return fromFloat(farInside({ from, to }, share));
   const point = fromFloat(from.high + share * (to.low - from.high));
   if (point.low > from.high && point.high < to.low) return point;
   const way = Real.fromRational(Rational.fromDecimal(share));

@@ -56,7 +56,10 @@ const isMixed = ({ terms = [] }) =>
 
 const closedFormsOf = (base, { from, to }) => {
   if (isMixed(base)) return undefined;
-  const window = { from: Real.exactOf(from), to: Real.exactOf(to) };
+  const window =
+    from.infinity || to.infinity
+      ? undefined
+      : { from: Real.exactOf(from), to: Real.exactOf(to) };
   const { zeros, stretches, isComplete } = exactZeros(
     base.expr,
     X.name,

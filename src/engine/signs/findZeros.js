@@ -33,18 +33,23 @@ const signAtJoint = (expr, point) => {
 };
 
 const isTouching = (expr, { point, left, right, isJoint }) => {
-  const isReached = (side) =>
-    !isJoint ||
-    !mayJump(expr) ||
-    Real.signOf(limitAt(expr, point, side) ?? Real.ONE) === 0;
-  const signOn = (span, side) =>
-    isReached(side) && (span ? span.sign : signBeside(expr, point, side));
+  const isReached = (side) => {
+    if (!isJoint || !mayJump(expr)) return true;
+    const limit = limitAt(expr, point, side);
+    if (!limit || limit.infinity) return false;
+    return (Real.signOf(limit) ?? giveUp()) === 0;
+  };
+  const signOn = (span, side) => {
+    if (span?.piece.formula === null || !isReached(side)) return 0;
+    return span?.sign ?? signBeside(expr, point, side);
+  };
   return signOn(left, -1) * signOn(right, 1) > 0;
 };
 
 /**
  * Where a tree, cut into `pieces`, is zero: single `zeros` { point, isTouching }
  * and `stretches`; and the spans on which it has one sign, as `signs`.
+ * `isTouching` is undefined where neither is proven.
  */
 export function* findZeros(expr, pieces, search) {
   const table = yield* tabulatePieces(pieces, ({ formula }) => formula, search);
@@ -65,8 +70,7 @@ export function* findZeros(expr, pieces, search) {
     if (sign === 0 && left?.sign !== 0 && right?.sign !== 0)
       zeros.push({
         point,
-        isTouching:
-          (yield* search.step(() => isTouching(expr, place))) ?? false,
+        isTouching: yield* search.step(() => isTouching(expr, place)),
       });
   }
 

@@ -1,5 +1,5 @@
 import * as Rational from "../numbers/rational.js";
-import { attempt, unlessStopped } from "../outcome.js";
+import { attempt, giveUp, unlessStopped } from "../outcome.js";
 import * as Interval from "../points/interval.js";
 import { narrow } from "../points/narrow.js";
 import * as Point from "../points/point.js";
@@ -16,6 +16,7 @@ const PROOF_STEPS = 20_000;
 const halfway = (low, high) => {
   if (low < 0 && high > 0) return 0;
   if (high <= 0) return -halfway(-high, -low);
+  if (high === Infinity) return 4 * low + 1;
   return high > 1024 * low
     ? Math.sqrt(Math.max(low, high * 2 ** -40)) * Math.sqrt(high)
     : low / 2 + high / 2;
@@ -84,6 +85,7 @@ export const locateZero = (factor, span, startSign) => {
   const within = [span.from, span.to];
   const asPoint = (real) => Point.fromZero(real, factor.base, within);
   const bracket = bracketZero(factor, span, startSign);
+  if (bracket.high - bracket.low === Infinity) giveUp();
   const point = asPoint(
     findClosedForm(factor, within, bracket) ?? Real.fromInterval(bracket),
   );

@@ -1,11 +1,14 @@
 import { costOfLastAttempt, unlessStopped } from "../outcome.js";
+import { DOWN, UP } from "../points/atPoint.js";
 import { rangeCompiler } from "../points/range.js";
 
 const STEPS_PER_STEP = 100_000;
 const STEPS_PER_PAUSE = 4000;
 const OVERHEAD = 5;
 
-/** The state of one search in a `window` { from, to } of exact points. */
+export const WHOLE_LINE = { from: DOWN, to: UP };
+
+/** The state of one search in a `window` { from, to } of exact or infinite points. */
 export const startSearch = (window) => {
   let lastPause = 0;
   const search = {

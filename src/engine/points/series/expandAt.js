@@ -110,16 +110,18 @@ const degreeOf = (order) => {
 };
 
 /**
- * The series of a prepared `expr` at x = point + side × t. A point without a
- * closed form cannot show that a coefficient is zero; `isFlat(part, k)` then
- * says whether the kth derivative of `part` is known to vanish there.
+ * The series of a prepared `expr` at x = point + side × t, or ±1/t at an end of
+ * the line. A point without a closed form cannot show that a coefficient is zero;
+ * `isFlat(part, k)` then says whether the kth derivative of `part` vanishes there.
  */
 export const expandAt = (expr, { point, side, length, isFlat }) => {
-  const x = Series.add(
-    Series.single(point),
-    Series.single(Real.of(side), Series.LINEAR_ORDER),
-    length,
-  );
+  const x = point.infinity
+    ? Series.single(Real.of(point.infinity), Series.orderOf(1, Real.of(-1)))
+    : Series.add(
+        Series.single(point),
+        Series.single(Real.of(side), Series.LINEAR_ORDER),
+        length,
+      );
   const known = new Map();
 
   const withoutKnownZeros = (series, part) => {
