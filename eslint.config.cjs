@@ -79,6 +79,7 @@ module.exports = [
             ...toolsStandAlone,
             engineHasOneDoor,
             engineStandsAlone,
+            ...require("./scripts/engineLayers.cjs"),
           ],
         },
       ],

@@ -55,6 +55,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <div id="announcements" role="status" aria-live="polite"></div>
+    <div id="announcements" aria-live="polite"></div>
   </body>
 </html>

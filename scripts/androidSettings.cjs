@@ -2,6 +2,7 @@ const path = require("node:path");
 const {
   AndroidConfig,
   withAndroidManifest,
+  withAndroidStyles,
   withDangerousMod,
   withGradleProperties,
 } = require("expo/config-plugins");
@@ -57,5 +58,31 @@ const withMoreStorage = (config) =>
     return changed;
   });
 
+const TEXT_STYLE = { name: "AppText", parent: "Widget.AppCompat.TextView" };
+
+// From Android 15 a text breaks its lines by the glyphs' ink, while React Native
+// measures their advances, so that the last word can wrap out of sight.
+const withTextAsMeasured = (config) =>
+  withAndroidStyles(config, (changed) => {
+    const { assignStylesValue, getAppThemeGroup } = AndroidConfig.Styles;
+    const byAdvances = { name: "android:useBoundsForWidth", value: "false" };
+    for (const item of [
+      { parent: getAppThemeGroup(), ...byAdvances },
+      { parent: TEXT_STYLE, ...byAdvances },
+      {
+        parent: getAppThemeGroup(),
+        name: "android:textViewStyle",
+        value: `@style/${TEXT_STYLE.name}`,
+      },
+    ])
+      changed.modResults = assignStylesValue(changed.modResults, {
+        add: true,
+        ...item,
+      });
+    return changed;
+  });
+
 module.exports = (config) =>
-  withMoreStorage(withInternetInDevelopment(withoutInternet(config)));
+  withTextAsMeasured(
+    withMoreStorage(withInternetInDevelopment(withoutInternet(config))),
+  );

@@ -24,6 +24,21 @@ test("Android's storage limit is raised", () =>
     expect.objectContaining({ key: "AsyncStorage_db_size_in_MB", value: "64" }),
   ));
 
+test("Android breaks lines as React Native measures them", () => {
+  const itemsOf = (name) =>
+    Object.fromEntries(
+      android.styles.resources.style
+        .find(({ $ }) => $.name === name)
+        .item.map(({ $, _ }) => [$.name, _]),
+    );
+  const byAdvances = { "android:useBoundsForWidth": "false" };
+  expect(itemsOf("AppTheme")).toMatchObject({
+    ...byAdvances,
+    "android:textViewStyle": "@style/AppText",
+  });
+  expect(itemsOf("AppText")).toEqual(byAdvances);
+});
+
 test("iOS asks for no permission and has no entitlement", () => {
   const asking = /UsageDescription$|^UIBackgroundModes$/;
   expect(Object.keys(ios.infoPlist).filter((key) => asking.test(key))).toEqual(

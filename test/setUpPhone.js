@@ -24,6 +24,10 @@ jest.mock("react-native/Libraries/Modal/Modal", () => {
   }
   return { __esModule: true, default: Modal };
 });
+jest.mock("react-native/Libraries/Components/TextInput/TextInput", () => ({
+  __esModule: true,
+  default: require("./phoneRules.js").PhoneTextInput,
+}));
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageCode: "en" }],
 }));

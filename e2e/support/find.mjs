@@ -21,5 +21,6 @@ export const see = (within, content) =>
 export const hear = async (page, content) => {
   const region = page.locator("#announcements", { hasText: content });
   await region.waitFor({ state: "attached" });
-  return region.textContent();
+  const lines = await region.locator("div").allTextContents();
+  return lines.join(" ").replaceAll("\u2060", "");
 };

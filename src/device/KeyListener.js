@@ -22,13 +22,31 @@ const KEY_NAMES = Platform.select({
   },
 });
 
-const toPress = ({ keyCode, unicode, unicodeChar, ...held }) => ({
-  key: KEY_NAMES[keyCode] ?? (unicode >= 32 ? unicodeChar : ""),
-  hasShift: held.isShiftPressed,
-  hasCapsLock: held.isCapsLockOn,
-  hasControl: held.isCtrlPressed,
+const CODE_OF_A = Platform.select({ android: 29, default: 4 });
+const LETTERS = "abcdefghijklmnopqrstuvwxyz";
+
+// Command has no flag of its own: it is a modifier that is none of the others.
+// iOS also counts the number pad as one, hence only letters.
+const holdsCommand = (event) =>
+  event.hasNoModifiers === false &&
+  !(event.isShiftPressed || event.isAltPressed || event.isCapsLockOn) &&
+  LETTERS[event.keyCode - CODE_OF_A] !== undefined;
+
+// With Control held, iOS reports a control character and Android none at all.
+const keyOf = ({ keyCode, unicode, unicodeChar, isCtrlPressed }) => {
+  if (KEY_NAMES[keyCode]) return KEY_NAMES[keyCode];
+  if (unicode >= 32) return unicodeChar;
+  const letter = LETTERS[unicode ? unicode - 1 : keyCode - CODE_OF_A];
+  return (isCtrlPressed && letter) || "";
+};
+
+const toPress = (event) => ({
+  key: keyOf(event),
+  hasShift: event.isShiftPressed,
+  hasCapsLock: event.isCapsLockOn,
+  hasControl: event.isCtrlPressed || holdsCommand(event),
   // A phone does not tell Alt from AltGr, which types characters.
-  hasAltGr: held.isAltPressed,
+  hasAltGr: event.isAltPressed,
   field: TextInput.State.currentlyFocusedInput(),
 });
 
@@ -44,6 +62,8 @@ export const KeyListener = ({ onPress, children }) => {
       // On Android, false keeps the focus from every field inside as well. On iOS
       // it concerns only this view, which would otherwise take the focus itself.
       focusable={Platform.OS === "android"}
+      // Being focusable, it would be one stop for TalkBack, with all loose text in it.
+      importantForAccessibility="no"
       onKeyDownPress={({ nativeEvent }) => onPress(toPress(nativeEvent))}
     >
       {children}

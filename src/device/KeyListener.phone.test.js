@@ -34,6 +34,25 @@ test("Alt counts as AltGr, which types", () => {
   expect(pressed(altGr)).toMatchObject({ key: "€", hasAltGr: true });
 });
 
+test("Control with a letter is that letter, not its control character", () => {
+  const controlS = { keyCode: 22, unicode: 19, isCtrlPressed: true };
+  const expected = { key: "s", hasControl: true };
+  expect(pressed(controlS)).toMatchObject(expected);
+  expect(pressed({ ...controlS, unicode: 0 })).toMatchObject(expected);
+});
+
+test("Command counts as Control, and the number pad does not", () => {
+  const held = { unicode: 115, unicodeChar: "s", hasNoModifiers: false };
+  expect(pressed({ ...held, keyCode: 22 }).hasControl).toBe(true);
+  const padOne = { ...held, keyCode: 89, unicode: 49, unicodeChar: "1" };
+  expect(pressed(padOne).hasControl).toBe(false);
+});
+
+test("the listener is no stop for a screen reader", () => {
+  render(<KeyListener onPress={jest.fn()} />);
+  expect(screen.root.props.importantForAccessibility).toBe("no");
+});
+
 test("on Android the listener does not keep the focus from its fields", () => {
   jest.replaceProperty(Platform, "OS", "android");
   render(<KeyListener onPress={jest.fn()} />);

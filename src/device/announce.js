@@ -49,3 +49,7 @@ export const announce = (text) => {
     if (turn === count) cancelAnnouncement();
   };
 };
+
+/** Has `text` spoken after what is being said. TalkBack always waits. */
+export const announceNext = (text) =>
+  AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });

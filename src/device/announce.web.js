@@ -1,21 +1,43 @@
 // Screen readers notice repeated text only after the region has been empty.
 const CLEARED_MS = 50;
+// Orca drops text that equals the last even then, so a repeat ends in this.
+const UNHEARD_MARK = "\u2060";
 
+let waiting = [];
 let timer;
+let lastSent;
 let count = 0;
 
-export const cancelAnnouncement = () => clearTimeout(timer);
+const region = () => document.getElementById("announcements");
+
+export const cancelAnnouncement = () => {
+  clearTimeout(timer);
+  waiting = [];
+};
+
+const send = () => {
+  const text = waiting.join(" ");
+  waiting = [];
+  lastSent = text === lastSent ? text + UNHEARD_MARK : text;
+  const line = document.createElement("div");
+  line.textContent = lastSent;
+  region().append(line);
+};
+
+export const announceNext = (text) => {
+  if (!waiting.length) timer = setTimeout(send, CLEARED_MS);
+  waiting.push(text);
+};
 
 /** Writes to the live region in public/index.html. */
 export const announce = (text) => {
-  const region = document.getElementById("announcements");
   const turn = ++count;
   const withdraw = () => {
     if (turn !== count) return;
     cancelAnnouncement();
-    region.textContent = "";
+    region().replaceChildren();
   };
   withdraw();
-  timer = setTimeout(() => (region.textContent = text), CLEARED_MS);
+  announceNext(text);
   return withdraw;
 };

@@ -1,3 +1,4 @@
+import { useId } from "react";
 import { View } from "react-native";
 import { announce } from "../../device/announce";
 import { useLanguage } from "../../language/useLanguage.js";
@@ -60,6 +61,10 @@ const Options = ({
             option={option}
             role="radio"
             label={option.name ?? option.label}
+            // Phones do not read the label of a group.
+            accessibilityHint={[label, option.detail]
+              .filter(Boolean)
+              .join(". ")}
             isSymbolic={Boolean(option.name)}
             command={option.command}
             aria-checked={option.value === value}
@@ -89,11 +94,12 @@ const Segment = ({ option, ...props }) => {
 
 const RadioRow = ({ option, ...props }) => {
   const isChosen = props["aria-checked"];
+  const detailId = useId();
 
   return (
     <Touchable
       {...props}
-      accessibilityHint={option.detail}
+      aria-describedby={option.detail && detailId}
       style={styles.listItem}
     >
       <Icon
@@ -102,7 +108,11 @@ const RadioRow = ({ option, ...props }) => {
       />
       <View style={styles.grow}>
         <Text variant={option.detail ? "strong" : "body"}>{option.label}</Text>
-        {option.detail && <Text variant="small">{option.detail}</Text>}
+        {option.detail && (
+          <Text id={detailId} variant="small">
+            {option.detail}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

@@ -90,6 +90,8 @@ export const Dialog = ({
           <AboveKeyboard style={styles.backdrop}>
             <View style={[styles.dialogRoom, insets]}>
               <View
+                // Or React Native removes the view, and its handler with it.
+                collapsable={false}
                 onAccessibilityEscape={onClose}
                 style={[
                   styles.dialog,

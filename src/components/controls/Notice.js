@@ -1,35 +1,35 @@
-import { useEffect } from "react";
-import { Platform, View } from "react-native";
-import { announce } from "../../device/announce";
+import { Children } from "react";
+import { View } from "react-native";
 import { useColours } from "../../theme.js";
 import { styles } from "./controls.style.js";
 import { Icon } from "./Icon.js";
 import { Text } from "./Text.js";
+import { useAnnounced } from "./useAnnounced.js";
 
-/** A message that screen readers speak when it changes. `kind` is info or error. */
-export const Notice = ({ kind = "info", style, children }) => {
+/**
+ * A message that is also spoken, unless it `isSilent`. `kind` is info or error.
+ * Children that are more than text need `spoken`.
+ */
+export const Notice = ({
+  kind = "info",
+  isSilent,
+  style,
+  children,
+  spoken = Children.toArray(children).join(""),
+}) => {
   const { fill } = useColours();
   const isError = kind === "error";
   const colour = isError ? "error" : "text";
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (Platform.OS === "ios" && isError && typeof children === "string")
-      announce(children);
-  }, [isError, children]);
+  useAnnounced(!isSilent && spoken);
 
   return (
-    <View
-      role={isError ? "alert" : "status"}
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor: fill }, style]}
-    >
+    <View style={[styles.notice, { backgroundColor: fill }, style]}>
       <Icon
         name={isError ? "alert-circle-outline" : "information-outline"}
         size={20}
         colour={colour}
       />
-      <Text colour={colour} style={styles.grow}>
+      <Text accessible colour={colour} style={styles.grow}>
         {children}
       </Text>
     </View>

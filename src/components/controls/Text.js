@@ -2,6 +2,7 @@ import { memo } from "react";
 import { Text as PaperText } from "react-native-paper";
 import { useColours } from "../../theme.js";
 import { styles } from "./controls.style.js";
+import { useSpokenLanguage } from "./Spoken.js";
 
 /** On phones, text does not know aria-hidden. */
 export const UNSPOKEN = {
@@ -23,6 +24,7 @@ export const Text = memo(function Text({
   return (
     <PaperText
       style={[styles.text, styles[variant], { color }, style]}
+      {...useSpokenLanguage()}
       {...props}
       {...(props["aria-hidden"] && UNSPOKEN)}
     />
@@ -31,6 +33,7 @@ export const Text = memo(function Text({
 
 export const Heading = ({ level = 2, ...props }) => (
   <Text
+    accessible
     role="heading"
     aria-level={level}
     variant={`heading${level}`}

@@ -1,17 +1,18 @@
-import { Platform, TextInput, View } from "react-native";
+import { useImperativeHandle, useRef } from "react";
+import { TextInput, View } from "react-native";
 import { withoutPasting } from "../../device/pasting";
+import { select } from "../../device/selection";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { useColours } from "../../theme.js";
 import { markUsed, useRow } from "../shortcuts/rows.js";
 import { styles } from "./controls.style.js";
 import { Notice } from "./Notice.js";
+import { useSpokenLanguage } from "./Spoken.js";
 import { Text } from "./Text.js";
-
-// On the web selectTextOnFocus selects on a timer, which can swallow the first key.
-const SELECTS_LATE = Platform.OS === "web";
 
 /** Takes all of TextInput's props. `style` is the whole, `inputStyle` the box. */
 export const TextField = ({
+  ref,
   label,
   hideLabel,
   error,
@@ -29,6 +30,16 @@ export const TextField = ({
     color: colours.text,
     borderColor: isInvalid ? colours.error : colours.border,
   };
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current, []);
+
+  // React Native's own selectTextOnFocus misses autoFocus on iOS, selects again
+  // at a later layout on Android, and on the web swallows the first key.
+  const selectAll = (field) => {
+    const selection = { start: 0, end: props.value?.length ?? 0 };
+    select(field, selection.start, selection.end);
+    props.onSelectionChange?.({ nativeEvent: { selection } });
+  };
 
   return (
     <View style={[styles.labelled, style]}>
@@ -38,6 +49,8 @@ export const TextField = ({
         </Text>
       )}
       <TextInput
+        ref={input}
+        {...useSpokenLanguage()}
         aria-label={label}
         aria-invalid={isInvalid}
         autoCapitalize="none"
@@ -45,13 +58,13 @@ export const TextField = ({
         autoCorrect={false}
         spellCheck={false}
         disableFullscreenUI
-        selectTextOnFocus={selectTextOnFocus && !SELECTS_LATE}
         selectionColor={colours.brand}
         placeholderTextColor={colours.muted}
         keyboardAppearance={colours.isDark ? "dark" : "light"}
         style={[styles.input, look, inputStyle]}
         onFocus={(event) => {
-          if (selectTextOnFocus && SELECTS_LATE) event.target.select();
+          // A browser autofocuses before the ref is set.
+          if (selectTextOnFocus) selectAll(input.current ?? event.target);
           markUsed(row);
           onFocus?.(event);
         }}

@@ -5,6 +5,7 @@ import { markUsed } from "../shortcuts/rows.js";
 import { useCommand } from "../shortcuts/useCommand.js";
 import { styles } from "./controls.style.js";
 import { useMeantPress } from "./secondTap.js";
+import { useSpokenLanguage } from "./Spoken.js";
 
 /**
  * The base of every control: named, 44 pt, and pressed by touch or keyboard.
@@ -50,6 +51,7 @@ export const Touchable = ({
       onKeyDown={pressOnSpace}
       rippleColor={`${colours.text}29`}
       style={[styles.target, disabled && styles.disabled, style]}
+      {...useSpokenLanguage()}
       {...props}
     >
       {isPicture ? (

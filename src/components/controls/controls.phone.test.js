@@ -1,22 +1,35 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import {
+  AccessibilityInfo,
   DeviceEventEmitter,
   KeyboardAvoidingView,
   Modal,
   Platform,
+  TextInput,
 } from "react-native";
+import { survivesFlattening } from "../../../test/phoneRules.js";
 import { renderInApp } from "../../../test/renderInApp.js";
 import {
   endAssessment,
   startAssessment,
 } from "../../state/assessment/lifecycle.js";
 import { newProfile } from "../../state/assessment/profiles.js";
-import { Dialog, Menu, Text, TextField } from "./index.js";
+import {
+  Button,
+  Choice,
+  Dialog,
+  Heading,
+  Menu,
+  Notice,
+  Spoken,
+  Text,
+  TextField,
+} from "./index.js";
 
-jest.useFakeTimers();
+jest.useFakeTimers({ doNotFake: ["queueMicrotask"] });
 
-const show = async (element) => {
-  renderInApp(element);
+const show = async (element, options) => {
+  renderInApp(element, options);
   // The icons wait for their font.
   await act(async () => {});
 };
@@ -44,6 +57,70 @@ test("on iOS a hardware keyboard's Escape closes a dialog", async () => {
     nativeEvent: { keyCode: 41 },
   });
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test("VoiceOver's escape gesture reaches a dialog", async () => {
+  const onClose = jest.fn();
+  await show(<Dialog title="Rename" onClose={onClose} />);
+  const view = screen.UNSAFE_getByProps({ onAccessibilityEscape: onClose });
+  expect(survivesFlattening(view)).toBe(true);
+});
+
+test("a field that opens focused is selected once, and says so", async () => {
+  const onSelectionChange = jest.fn();
+  await show(
+    <TextField
+      autoFocus
+      label="Cell"
+      value="12"
+      onSelectionChange={onSelectionChange}
+    />,
+  );
+  const { instance, props } = screen.UNSAFE_getByType(TextInput);
+  const selection = { start: 0, end: 2 };
+  expect(instance.selection).toEqual(selection);
+  expect(onSelectionChange.mock.calls).toEqual([
+    [{ nativeEvent: { selection } }],
+  ]);
+  // With it, Android would select again when an error changes the border.
+  expect(props.selectTextOnFocus).toBeUndefined();
+});
+
+test.each(["android", "ios"])(
+  "on %s a notice is spoken once it stays",
+  async (os) => {
+    jest.replaceProperty(Platform, "OS", os);
+    const speak = jest.fn();
+    AccessibilityInfo.announceForAccessibilityWithOptions = speak;
+    await show(<Notice>Passing</Notice>);
+    screen.rerender(<Notice>Staying</Notice>);
+    act(() => jest.advanceTimersByTime(5000));
+    expect(speak.mock.calls).toEqual([["Staying", { queue: true }]]);
+  },
+);
+
+test("each stop is read in the app's language", async () => {
+  await show(
+    <>
+      <Heading>Kop</Heading>
+      <Button label="Knop" />
+      <Spoken role="img" label="Figuur" />
+      <TextField label="Veld" />
+    </>,
+    { language: "nl" },
+  );
+  const stops = ["Knop", "Figuur", "Veld"].map((name) =>
+    screen.getByLabelText(name),
+  );
+  for (const { props } of [...stops, screen.getByText("Kop")])
+    expect(props.accessibilityLanguage).toBe("nl");
+  expect(screen.getByText("Kop").props.accessible).toBe(true);
+});
+
+test("an option is read with its question", async () => {
+  const options = [{ value: "rad", label: "Radians" }];
+  await show(<Choice label="Angle" options={options} />);
+  expect(screen.getByRole("radio").props.accessibilityHint).toBe("Angle");
 });
 
 test("hidden text is hidden in the way that phones know", async () => {

@@ -5,7 +5,7 @@ import {
   useEffect,
   useState,
 } from "react";
-import { announce } from "../../device/announce";
+import { announceNext } from "../../device/announce";
 import { copyText } from "../../device/clipboard.js";
 import { useLanguage } from "../../language/useLanguage.js";
 
@@ -52,7 +52,7 @@ export const useNotify = () => {
           ? { passing: null, undoable: message }
           : { passing: message, undoable },
       );
-      announce(undo ? t("controls.canUndo", { text }) : text);
+      announceNext(undo ? t("controls.canUndo", { text }) : text);
     },
     [setShown, t],
   );

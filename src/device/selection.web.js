@@ -1,0 +1,2 @@
+export const select = (input, start, end) =>
+  input.setSelectionRange(start, end);
