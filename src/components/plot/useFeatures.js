@@ -1,40 +1,28 @@
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { searchFeatures } from "../../engine/index.js";
+import { useSearch } from "../useSearch.js";
 
 const SETTLE_MS = 120;
-const SLICE_MS = 8;
 const NOTHING_KNOWN = { features: [], curves: [] };
 
+const search = ({ subject, ...range }) => {
+  const { inputs, options } = JSON.parse(subject);
+  return searchFeatures(inputs, { ...options, ...range });
+};
+
 /**
- * Proves the features of `inputs` once they stop changing, in slices between
- * frames. `outcome` is undefined until then. `known` keeps the last `features`
- * and `curves` of the same inputs, which stay true while the window moves.
+ * Proves the features of `inputs` once they stop changing. `outcome` is
+ * undefined until then. `known` keeps the last `features` and `curves` of the
+ * same inputs, which stay true while the window moves.
  */
 export const useFeatures = (inputs, { from, to, ...options }) => {
-  const subject = JSON.stringify({ inputs, options });
+  const subject = inputs.length > 0 && JSON.stringify({ inputs, options });
   // Even a return to the last subject waits, so that no key press typesets a list.
-  const request = useMemo(() => ({ subject, from, to }), [subject, from, to]);
-  const [found, setFound] = useState();
-
-  useEffect(() => {
-    const { subject, ...range } = request;
-    const asked = JSON.parse(subject);
-    if (asked.inputs.length === 0) return undefined;
-    const search = searchFeatures(asked.inputs, { ...asked.options, ...range });
-    const advance = () => {
-      const deadline = Date.now() + SLICE_MS;
-      let step = search.next();
-      while (!step.done && Date.now() < deadline) step = search.next();
-      if (step.done) setFound({ request, outcome: step.value });
-      else timer = setTimeout(advance);
-    };
-    let timer = setTimeout(advance, SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [request]);
-
-  if (found?.request.subject !== subject) return { known: NOTHING_KNOWN };
-  return {
-    outcome: found.request === request ? found.outcome : undefined,
-    known: found.outcome.features ? found.outcome : NOTHING_KNOWN,
-  };
+  const request = useMemo(
+    () => subject && { subject, from, to },
+    [subject, from, to],
+  );
+  const { outcome, last } = useSearch(search, request, SETTLE_MS);
+  const isKnown = last?.request.subject === subject && last.outcome.features;
+  return { outcome, known: isKnown ? last.outcome : NOTHING_KNOWN };
 };
