@@ -76,24 +76,65 @@ export const sizeOf = ({ args }) => {
   return size;
 };
 
-export const dependsOn = (expr, name) =>
-  contains(expr, (part) => part.type === "variable" && part.name === name);
+/** A sum or integral: [body, variable, from, to]. Its variable exists only in the body. */
+export const isBinder = ({ type }) =>
+  type === "summation" || type === "integral";
 
-/** The names of the variables in `expr`, in order of first appearance. */
+/** Whether any variable that is not bound passes `test(name)`. */
+const hasFree = (expr, test) => {
+  const { args } = expr;
+  if (!args) return expr.type === "variable" && test(expr.name);
+  spend(STEPS_PER_ARG * args.length);
+  let first = 0;
+  if (args.length === 4 && isBinder(expr)) {
+    if (hasFree(args[0], (name) => name !== args[1].name && test(name)))
+      return true;
+    first = 2;
+  }
+  for (let i = first; i < args.length; i++)
+    if (hasFree(args[i], test)) return true;
+  return false;
+};
+
+export const dependsOn = (expr, name) => hasFree(expr, (it) => it === name);
+
+/** The names of the free variables in `expr`, in order of first appearance. */
 export const variablesOf = (expr) => {
   const names = new Set();
-  contains(expr, (part) => {
-    if (part.type === "variable") names.add(part.name);
+  hasFree(expr, (name) => {
+    names.add(name);
     return false;
   });
   return [...names];
 };
 
-/** Replaces each variable that `values` names by that tree. */
-export const substitute = (expr, values) =>
-  expr.type === "variable"
-    ? (values[expr.name] ?? expr)
+/** `name`, with subscripts added until it is none of `taken`. */
+export const unusedName = (name, taken) =>
+  taken.includes(name) ? unusedName(`${name}₁`, taken) : name;
+
+const substituteInBinder = ({ type, args }, values) => {
+  const [body, { name }, from, to] = args;
+  const arriving = variablesOf(body)
+    .filter((it) => it !== name)
+    .flatMap((it) => (values[it] ? variablesOf(values[it]) : [it]));
+  const bound = variable(unusedName(name, arriving));
+  return node(
+    type,
+    substitute(body, { ...values, [name]: bound }),
+    bound,
+    substitute(from, values),
+    substitute(to, values),
+  );
+};
+
+/** Replaces each free variable that `values` names by that tree. */
+export const substitute = (expr, values) => {
+  if (!expr.args)
+    return expr.type === "variable" ? (values[expr.name] ?? expr) : expr;
+  return isBinder(expr)
+    ? substituteInBinder(expr, values)
     : mapArgs(expr, (arg) => substitute(arg, values));
+};
 
 export const isSameTree = (left, right) => {
   if (left === right) return true;
@@ -103,6 +144,7 @@ export const isSameTree = (left, right) => {
     left.text === right.text &&
     left.name === right.name &&
     left.order === right.order &&
+    left.relations?.join() === right.relations?.join() &&
     args.length === (right.args?.length ?? 0);
   if (!isSameNode) return false;
   spend(STEPS_PER_ARG * args.length);

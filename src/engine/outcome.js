@@ -10,6 +10,19 @@ class Stop {
 let stepsLeft = Infinity;
 let lastCost = 0;
 
+/** Ends the current call with the outcome of an attempt that failed. */
+export const stopWith = (outcome) => {
+  throw new Stop(outcome);
+};
+
+/** The outcome that a `catch` has caught. Anything else is thrown on. */
+export const failureOf = (thrown) => {
+  if (thrown instanceof Stop) return thrown.outcome;
+  // An oversized BigInt or a full call stack.
+  if (thrown instanceof RangeError) return { error: "tooLarge" };
+  throw thrown;
+};
+
 /** Ends the current call with `{ error, ...details }`. */
 export const fail = (error, details) => {
   throw new Stop({ error, ...details });
@@ -40,10 +53,7 @@ export const attempt = (work, steps = STEPS_PER_CALL) => {
   try {
     return work();
   } catch (thrown) {
-    if (thrown instanceof Stop) return thrown.outcome;
-    // An oversized BigInt or a full call stack.
-    if (thrown instanceof RangeError) return { error: "tooLarge" };
-    throw thrown;
+    return failureOf(thrown);
   } finally {
     // Work that was refused never ran, so the attempt around it pays no more.
     lastCost = allowed - (stepsLeft < -1 ? -1 : stepsLeft);

@@ -1,6 +1,6 @@
 import { marksOf } from "../notation/marks.js";
 import { newPlaces, positionOf } from "../notation/places.js";
-import { readInput, resolve } from "../reading/readInput.js";
+import { readTree, resolve } from "../reading/readInput.js";
 import { attempt, fail } from "../outcome.js";
 import { roundValue, writeDecimal } from "../numbers/decimal.js";
 import { newTrail } from "../numbers/fromExpr.js";
@@ -22,7 +22,7 @@ const withValue = (input, options, finish) => {
   const trail = newTrail();
   const places = newPlaces();
   const outcome = attempt(() => {
-    const tree = readInput(input, options, places);
+    const tree = readTree(input, options, places);
     const value = fromExpr(tree, undefined, trail);
     trail.node = undefined;
     return finish(value, tree, trail, options);

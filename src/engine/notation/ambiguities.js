@@ -3,11 +3,13 @@ import { contains } from "../expr.js";
 import { withoutSpaces } from "./digitGroups.js";
 import { failSyntax } from "./errors.js";
 import { FRACTION, NEIGHBOURS, SUFFIXES } from "./levels.js";
+import { checkAfterAngle } from "./minutes.js";
 import { isDigit } from "./numerals.js";
 
 const MIXED_SO_FAR = /^[\d\s]+\s[1-9]\d*(\/\d*)?$/;
 const GROUPS_SO_FAR = /^[1-9]\d{0,2}(\s\d{3})*\s\d{1,2}$/;
 const LAST_GROUP = /^([\d\s]+)\s([1-9]\d\d)$/;
+const MAY_BE_THOUSANDS = /^\d{1,3}[,;]\d{3}(?!\d)/;
 const WRITTEN_ZERO = /^[0.]+(E|$)/;
 const WRITTEN_ONE = /^1(\.0+)?$/;
 
@@ -43,6 +45,7 @@ export const checkNeighbours = (reader) => {
   if (next.kind !== "number") return;
   if (!isDigit(text[next.start]))
     failSyntax("decimalMark", { start: next.start, end: next.start + 1 });
+  checkAfterAngle(reader);
   if (["number", "fraction", "%"].includes(last.kind))
     failOnSecondNumber(reader);
   if (!["name", "pi", "e"].includes(last.kind)) return;
@@ -68,6 +71,26 @@ export const checkGroupedDividend = (reader, bottom) => {
   reader.failAmbiguous("thousands", start, [
     `${withoutSpaces(whole)}${top}/${bottom.value}`,
     `(${whole}+${top}/${bottom.value})`,
+  ]);
+};
+
+/** lcm(1,500, 2,500): only some of the separators at `indexes` have a space after them. */
+export const checkSeparators = (reader, indexes, start) => {
+  const { tokens, text } = reader;
+  const isTight = (at) => tokens[at + 1].start === tokens[at].end;
+  if (indexes.every(isTight)) return;
+  const around = (at) => text.slice(tokens[at - 1].start, tokens[at + 1].end);
+  const doubtful = indexes.filter((at) => MAY_BE_THOUSANDS.test(around(at)));
+  if (doubtful.length === 0) return;
+  const rewrite = (change) => {
+    const characters = reader.textFrom(start).split("");
+    for (const at of doubtful)
+      characters[tokens[at].start - start] = change(text[tokens[at].start]);
+    return characters.join("");
+  };
+  reader.failAmbiguous("separators", start, [
+    rewrite(() => ""),
+    rewrite((separator) => `${separator} `),
   ]);
 };
 

@@ -1,5 +1,6 @@
 import { PI, node, number } from "../expr.js";
-import { isInverse } from "./functions.js";
+import { FUNCTIONS, isInverse, takesAngle } from "./functions.js";
+import { meaningOf } from "./meanings.js";
 
 const HALF_TURN = number("180");
 
@@ -22,6 +23,7 @@ const asBase = (expr) =>
   COMPOUND.has(expr.type) ||
   SUFFIXED.has(expr.type) ||
   expr.type === "root" ||
+  expr.type === "dms" ||
   expr.text?.includes("E")
     ? brackets(expr)
     : expr;
@@ -122,15 +124,18 @@ const writer = (isInDegrees, isLinear) => {
       isInDegrees && isInverse(args[0].type)
         ? plain(args[0])
         : degreesOf(write(args[0])),
-    degrees: (expr) =>
-      isInDegrees ? radiansOf(write(expr.args[0])) : plain(expr),
-    sin: ofAngle,
-    cos: ofAngle,
-    tan: ofAngle,
-    asin: toAngle,
-    acos: toAngle,
-    atan: toAngle,
+    degrees: (expr) => {
+      const [degrees] = expr.args;
+      if (isInDegrees) return radiansOf(write(degrees));
+      return degrees.type === "dms" ? degrees : plain(expr);
+    },
+    dms: (expr) => (isInDegrees ? expr : write(meaningOf(expr))),
+    inequality: (expr) => ({ ...expr, args: plain(expr).args }),
   };
+  for (const type in FUNCTIONS) {
+    if (takesAngle(type)) special[type] = ofAngle;
+    if (isInverse(type)) special[type] = toAngle;
+  }
 
   const write = (expr) =>
     expr.args ? (special[expr.type] ?? plain)(expr) : expr;

@@ -1,46 +1,60 @@
 // Functions with their arguments, and the names that may be functions.
-import { node, number, power, variable } from "../expr.js";
+import { isBinder, node, number, power, variable } from "../expr.js";
 import { fail } from "../outcome.js";
-import { checkBareArgument } from "./ambiguities.js";
+import { checkBareArgument, checkSeparators } from "./ambiguities.js";
 import { failSyntax } from "./errors.js";
 import {
-  ARGUMENT_COUNTS,
-  INVERSES,
+  FUNCTIONS,
   ONE_ARGUMENT,
   buildCall,
+  countOf,
+  spellingOf,
 } from "./functions.js";
 import { OPERAND } from "./levels.js";
 import { isWhole } from "./mixedNumbers.js";
 import { readRaised } from "./raised.js";
+import { numberOf } from "./recurring.js";
 import { SUBSCRIPTS } from "./tokens.js";
 
 const MAX_DERIVATIVE = 2;
 
 export const isFunction = (entry) => entry?.parameter !== undefined;
 
-const readArguments = (reader, name, start, { fewest, most }) => {
+const readArguments = (reader, name, start, counts) => {
+  const fewest = counts[0];
+  const most = counts[1];
   reader.advance();
   const args = [reader.enclosed(false)];
+  const separators = [];
   while (reader.next.kind === "separator") {
     // No argument starts with a zero, as the second of log(1,024) would.
     if (args.length >= most || reader.text[reader.next.end] === "0")
-      reader.checkThousands();
+      reader.checkThousands(most > 1);
+    separators.push(reader.index);
     reader.advance();
     args.push(reader.enclosed(false));
   }
   const isUnfinished = reader.next.kind === "end" && args.length < fewest;
   reader.closeBracket();
+  if (separators.length > 1) checkSeparators(reader, separators, start);
   if (args.length >= fewest && args.length <= most) return args;
-  const reason = args.length < fewest ? "tooFewArguments" : "tooManyArguments";
+  const tooFew = fewest > 2 ? `${name}Arguments` : "tooFewArguments";
+  const reason = args.length < fewest ? tooFew : "tooManyArguments";
   const place = { start, end: reader.last.end };
-  return failSyntax(reason, place, { name, isUnfinished });
+  return failSyntax(reason, place, {
+    name: spellingOf(name, reader.options.language),
+    isUnfinished,
+  });
 };
 
 const failOnMissingBracket = (reader, name, start) =>
   failSyntax(
     "needsBrackets",
     { start, end: reader.last.end },
-    { name, isUnfinished: reader.next.kind === "end" },
+    {
+      name: spellingOf(name, reader.options.language),
+      isUnfinished: reader.next.kind === "end",
+    },
   );
 
 const readBareArgument = (reader, callStart) => {
@@ -57,7 +71,7 @@ const readBase = (reader, start) => {
   if (reader.next.kind === "subscript") return number(reader.advance().value);
   if (reader.take("_"))
     return reader.next.kind === "number"
-      ? number(reader.advance().value)
+      ? numberOf(reader.advance().value)
       : reader.nested(OPERAND);
   if (reader.isAfterSpace() || !isWhole(reader.next)) return undefined;
   if (reader.peek(1).kind !== "(") return undefined;
@@ -78,20 +92,30 @@ const isMinusOne = (expr) =>
   expr.type === "negate" && expr.args[0].text === "1";
 
 const inverseOf = (reader, name, start) =>
-  INVERSES[name] ??
+  FUNCTIONS[name].inverse ??
   failSyntax("noInverse", { start, end: reader.last.end }, { name });
 
+export const failOnIntegral = (position) =>
+  fail("notAllowed", { reason: "integralsOff", position });
+
+const checkBinder = (reader, { type, args }, start) => {
+  const position = { start, end: reader.last.end };
+  if (type === "integral" && reader.options.allowDerivatives === false)
+    failOnIntegral(position);
+  if (args[1].type !== "variable") failSyntax(`${type}Arguments`, position);
+};
+
 const readCallOf = (reader, name, start, base) => {
-  const counts = base ? ONE_ARGUMENT : ARGUMENT_COUNTS[name];
+  const counts = base ? ONE_ARGUMENT : countOf(name);
   const hasBrackets = reader.next.kind === "(";
-  if (!hasBrackets && counts.fewest > 1)
-    failOnMissingBracket(reader, name, start);
+  if (!hasBrackets && counts[0] > 1) failOnMissingBracket(reader, name, start);
   const args = hasBrackets
     ? readArguments(reader, name, start, counts)
     : [readBareArgument(reader, start)];
   if (base) args.push(base);
   const call = buildCall(name, args, reader.options.angle);
   if (call.type === "inDegrees") reader.placed(call.args[0], start);
+  else if (isBinder(call)) checkBinder(reader, call, start);
   return call;
 };
 

@@ -5,9 +5,20 @@ import {
   withoutStandstills,
 } from "../trees/differentiate.js";
 import { holdsDerivative } from "../trees/shapes.js";
-import { contains, dependsOn, mapArgs } from "../expr.js";
+import {
+  contains,
+  dependsOn,
+  isBinder,
+  mapArgs,
+  sizeOf,
+  variablesOf,
+} from "../expr.js";
 import { unlessStopped } from "../outcome.js";
-import { FLOATS, signOfNegativePower } from "./floats.js";
+import { nPr, power, quotient, signOfNegativePower } from "./floats.js";
+import { FUNCTIONS } from "./functions.js";
+import { marginsOf, meaningOf } from "./meanings.js";
+import { compileWidely } from "./overflow.js";
+import { OVER_RANGE } from "./ranges.js";
 
 const { exp, sqrt, cbrt } = Math;
 
@@ -56,7 +67,7 @@ const powerFunction = (exponent) => {
   if (exponent === 1 / 2) return sqrt;
   if (exponent === 1 / 3) return cbrt;
   const sign = signOfNegativePower(exponent);
-  const atZero = FLOATS.power(0, exponent);
+  const atZero = power(0, exponent);
   return (base) => {
     if (base > 0) return base ** exponent;
     if (base < 0) return sign * (-base) ** exponent;
@@ -78,8 +89,28 @@ const steadyPower = () => {
 const raise = (base, exponent, isSteady) => {
   if (base === Math.E) return applyTo(exp, exponent);
   if (isConstant(exponent)) return applyTo(powerFunction(exponent), base);
-  return combine(isSteady ? steadyPower() : FLOATS.power, base, exponent);
+  return combine(isSteady ? steadyPower() : power, base, exponent);
 };
+
+/** For the nodes that are typed as a sign. */
+const OF_SIGNS = {
+  quotient,
+  degrees: (x) => (x * Math.PI) / 180,
+  inDegrees: (x) => (x * 180) / Math.PI,
+  factorial: (n) => nPr(n, n),
+  percent: (x) => x / 100,
+};
+
+const floatOf = (type) => OF_SIGNS[type] ?? FUNCTIONS[type]?.float;
+
+const applyToAll = (operation, parts) => {
+  if (parts.every(isConstant)) return operation(...parts);
+  const functions = parts.map(asFunction);
+  return (x) => operation(...functions.map((part) => part(x)));
+};
+
+const ifAbove = (part, margin) => (margin > 0 ? part : NaN);
+const ifNotBelow = (part, margin) => (margin >= 0 ? part : NaN);
 
 const compileNode = ({ type, args }, parts, mainName) => {
   const [a, b, c] = parts;
@@ -93,21 +124,90 @@ const compileNode = ({ type, args }, parts, mainName) => {
     case "power":
       return raise(a, b, !dependsOn(args[1], mainName));
     case "root":
-      return raise(
-        a,
-        combine(FLOATS.quotient, 1, b),
-        !dependsOn(args[1], mainName),
-      );
+      return raise(a, combine(quotient, 1, b), !dependsOn(args[1], mainName));
     case "mixed":
-      return add(a, combine(FLOATS.quotient, b, c));
+      return add(a, combine(quotient, b, c));
   }
-  const operation = FLOATS[type];
+  const operation = floatOf(type);
   if (!operation) return NaN;
   if (parts.length === 1) return applyTo(operation, a);
+  const takesAny = FUNCTIONS[type]?.count?.[1] === Infinity;
+  if (parts.length > 2 && !takesAny) return applyToAll(operation, parts);
   return joinAll((left, right) => combine(operation, left, right), parts);
 };
 
 const STEPS_PER_NODE = 20;
+// For one value. A curve takes hundreds of them.
+const MAX_NODES_IN_RANGES = 20_000;
+const MAX_WIDE_NODES = 100;
+
+const compileLeaf = ({ type, text, name }, variables) => {
+  if (type === "number") return Number(text);
+  if (type === "variable") return variables.get(name) ?? NaN;
+  return type === "pi" ? Math.PI : Math.E;
+};
+
+const compileRange = (expr, setting) => {
+  const [body, { name }, ...bounds] = expr.args;
+  const { variables, work } = setting;
+  let bound;
+  const inner = {
+    ...setting,
+    variables: new Map(variables).set(name, () => bound),
+  };
+  const valueAt = asFunction(compilePart(body, inner));
+  const [from, to] = bounds.map((it) => asFunction(compilePart(it, setting)));
+  const cost = sizeOf(body);
+  const total = (x) => {
+    const bodyAt = (at) => {
+      bound = at;
+      return (work.left -= cost) < 0 ? NaN : valueAt(x);
+    };
+    if (work.depth++ === 0) work.left = MAX_NODES_IN_RANGES;
+    const result = OVER_RANGE[expr.type](bodyAt, from(x), to(x));
+    work.depth--;
+    return result;
+  };
+  return variablesOf(expr).length > 0 ? total : total(0);
+};
+
+const compileRestriction = ({ args: [formula, inequality] }, setting) =>
+  marginsOf(inequality).reduce(
+    (part, { margin, mayBeZero }) =>
+      combine(
+        mayBeZero ? ifNotBelow : ifAbove,
+        part,
+        compilePart(margin, setting),
+      ),
+    compilePart(formula, setting),
+  );
+
+/** `setting` has the compiled `variables` by name, and the `work` left for sums and integrals. */
+const compilePart = (part, setting) => {
+  if (!part.args) return compileLeaf(part, setting.variables);
+  if (isBinder(part)) return compileRange(part, setting);
+  if (part.type === "restriction") return compileRestriction(part, setting);
+  const meaning = !floatOf(part.type) && meaningOf(part);
+  if (meaning) return compilePart(meaning, setting);
+  const { args } = mapArgs(part, (arg) => compilePart(arg, setting));
+  return compileNode(part, args, setting.mainName);
+};
+
+/** Falls back on a slower way where a part of an exponential formula overflows. */
+const pastOverflow = (expr, setting) => {
+  const plainly = (part) => asFunction(compilePart(part, setting));
+  const quick = plainly(expr);
+  const isGrowth = ({ type, args }) =>
+    type === "power" && dependsOn(args[1], setting.mainName);
+  if (!contains(expr, isGrowth) || sizeOf(expr) > MAX_WIDE_NODES) return quick;
+  let slow;
+  return (x) => {
+    const value = quick(x);
+    return value - value === 0
+      ? value
+      : (slow ??= compileWidely(expr, plainly))(x);
+  };
+};
 
 /** The tree with its derivatives written out, unless that fails or is too large. */
 const withoutDerivatives = (expr, name, maxNodes) => {
@@ -133,19 +233,11 @@ export const compile = (expr, names = ["x"], maxNodes = Infinity) => {
   const plain = withoutDerivatives(expr, names[0], maxNodes);
   if (!plain) return maxNodes === Infinity ? () => NaN : undefined;
   let values = [];
-  const compileLeaf = ({ type, text, name }) => {
-    if (type === "number") return Number(text);
-    if (type !== "variable") return type === "pi" ? Math.PI : Math.E;
-    const index = names.indexOf(name);
-    if (index < 0) return NaN;
-    return index === 0 ? X : () => values[index];
-  };
-  const compilePart = (part) =>
-    part.args
-      ? compileNode(part, mapArgs(part, compilePart).args, names[0])
-      : compileLeaf(part);
-
-  const compiled = asFunction(compilePart(plain));
+  const compiled = pastOverflow(plain, {
+    mainName: names[0],
+    variables: new Map(names.map((name, i) => [name, i ? () => values[i] : X])),
+    work: { left: 0, depth: 0 },
+  });
   if (names.length <= 1) return (x) => compiled(x);
   return (...given) => {
     values = given;

@@ -14,22 +14,22 @@ export const signOfNegativePower = (exponent) => {
   return NaN;
 };
 
-const power = (base, exponent) => {
+export const power = (base, exponent) => {
   if (base === 0) return exponent > 0 ? 0 : NaN;
   return Number.isNaN(base) ? NaN : base ** exponent;
 };
 
-const ln = (x) => (x > 0 ? Math.log(x) : NaN);
+export const ln = (x) => (x > 0 ? Math.log(x) : NaN);
 
-const log = (x, base) => {
+export const log = (x, base) => {
   if (!(x > 0) || base === 1) return NaN;
   if (base === 10) return Math.log10(x);
   return base === 2 ? Math.log2(x) : Math.log(x) / ln(base);
 };
 
-const isCount = (n) => Number.isInteger(n) && n >= 0;
+export const isCount = (n) => Number.isInteger(n) && n >= 0;
 
-const nPr = (n, r) => {
+export const nPr = (n, r) => {
   if (!isCount(n) || !isCount(r)) return NaN;
   if (r > n) return 0;
   if (r > LARGEST_FACTORIAL) return Infinity;
@@ -38,7 +38,7 @@ const nPr = (n, r) => {
   return result;
 };
 
-const nCr = (n, r) => {
+export const nCr = (n, r) => {
   if (!isCount(n) || !isCount(r)) return NaN;
   if (r > n) return 0;
   let result = 1;
@@ -47,37 +47,19 @@ const nCr = (n, r) => {
   return Math.round(result);
 };
 
-const gcd = (a, b) => {
+export const gcd = (a, b) => {
   if (!Number.isInteger(a) || !Number.isInteger(b)) return NaN;
   return b === 0 ? Math.abs(a) : gcd(b, a % b);
 };
 
-const round = (x, places = 0) => {
+export const round = (x, places = 0) => {
   const scale = Number.isInteger(places) ? 10 ** places : NaN;
   return (Math.sign(x) * Math.round(Math.abs(x) * scale)) / scale;
 };
 
-export const FLOATS = {
-  quotient: (a, b) => (b === 0 ? NaN : a / b),
-  power,
-  abs: Math.abs,
-  sin: Math.sin,
-  cos: Math.cos,
-  tan: Math.tan,
-  asin: Math.asin,
-  acos: Math.acos,
-  atan: Math.atan,
-  degrees: (x) => (x * Math.PI) / 180,
-  inDegrees: (x) => (x * 180) / Math.PI,
-  ln,
-  log,
-  factorial: (n) => nPr(n, n),
-  percent: (x) => x / 100,
-  nCr,
-  nPr,
-  gcd,
-  lcm: (a, b) => (gcd(a, b) === 0 ? 0 : Math.abs(a * b) / gcd(a, b)),
-  floor: Math.floor,
-  ceil: Math.ceil,
-  round,
-};
+export const lcm = (a, b) =>
+  gcd(a, b) === 0 ? 0 : Math.abs(a * b) / gcd(a, b);
+
+export const quotient = (a, b) => (b === 0 ? NaN : a / b);
+
+export const mod = (a, b) => a - b * Math.floor(quotient(a, b));

@@ -4,4 +4,6 @@ export { spellingOf } from "./functions.js";
 export { isExpr } from "./isExpr.js";
 export { fromNeutral, marksOf, toNeutral } from "./marks.js";
 export { parse } from "./parse.js";
+export { kindOfCharacter } from "./tokens.js";
 export { toText } from "./toText.js";
+export { wordAt } from "./words.js";

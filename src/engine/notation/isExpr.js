@@ -1,21 +1,18 @@
-import {
-  ARGUMENT_COUNTS,
-  ONE_ARGUMENT,
-  SEVERAL_ARGUMENTS,
-  TWO_ARGUMENTS,
-} from "./functions.js";
+import { FUNCTIONS, ONE_ARGUMENT, countOf } from "./functions.js";
 
 const MAX_DEPTH = 1000;
 const NUMBER = /^\d+(\.\d+)?(E[+-]?\d+)?$/;
 
-const { sqrt, cbrt, exp, ...FUNCTION_NODES } = ARGUMENT_COUNTS;
+const TWO_ARGUMENTS = [2, 2];
 
-const COUNTS = new Map(
-  Object.entries({
-    ...FUNCTION_NODES,
+const COUNTS = new Map([
+  ...Object.keys(FUNCTIONS)
+    .filter((name) => !FUNCTIONS[name].isShorthand)
+    .map((name) => [name, countOf(name)]),
+  ...Object.entries({
     log: TWO_ARGUMENTS,
-    sum: SEVERAL_ARGUMENTS,
-    product: SEVERAL_ARGUMENTS,
+    sum: [2, Infinity],
+    product: [2, Infinity],
     negate: ONE_ARGUMENT,
     quotient: TWO_ARGUMENTS,
     power: TWO_ARGUMENTS,
@@ -23,11 +20,15 @@ const COUNTS = new Map(
     inDegrees: ONE_ARGUMENT,
     factorial: ONE_ARGUMENT,
     percent: ONE_ARGUMENT,
-    mixed: { fewest: 3, most: 3 },
+    mixed: [3, 3],
+    recurring: TWO_ARGUMENTS,
+    dms: [2, 3],
     equation: TWO_ARGUMENTS,
+    inequality: [2, 3],
+    restriction: TWO_ARGUMENTS,
     apply: ONE_ARGUMENT,
   }),
-);
+]);
 
 const isName = (name) => typeof name === "string" && name !== "";
 
@@ -36,16 +37,35 @@ const isLeaf = ({ type, text, name }) => {
   return type === "variable" ? isName(name) : type === "pi" || type === "e";
 };
 
+const isPlainNumber = ({ type, text }) =>
+  type === "number" && !text.includes("E");
+
+const bindsVariable = ({ args }) => args[1].type === "variable";
+
+/** What some types of node ask beyond their number of arguments. */
+const DEMANDS = {
+  apply: ({ name, order }) => isName(name) && [0, 1, 2].includes(order),
+  summation: bindsVariable,
+  integral: bindsVariable,
+  recurring: ({ args }) =>
+    args.every(isPlainNumber) && !args[1].text.includes("."),
+  dms: ({ args }) => args.every(isPlainNumber),
+  inequality: ({ args, relations }) =>
+    Array.isArray(relations) &&
+    relations.length === args.length - 1 &&
+    /^([<≤](,[<≤])?|[>≥](,[>≥])?)$/.test(relations.join()),
+  restriction: ({ args }) => args[1].type === "inequality",
+};
+
 const isNode = (json, depth) => {
   if (!json || depth > MAX_DEPTH) return false;
-  const { type, args, name, order } = json;
+  const { type, args } = json;
   if (args === undefined) return isLeaf(json);
   if (!COUNTS.has(type) || !Array.isArray(args)) return false;
-  if (type === "apply" && !(isName(name) && [0, 1, 2].includes(order)))
-    return false;
-  const { fewest, most } = COUNTS.get(type);
+  const [fewest, most] = COUNTS.get(type);
+  if (args.length < fewest || args.length > most) return false;
   for (const arg of args) if (!isNode(arg, depth + 1)) return false;
-  return args.length >= fewest && args.length <= most;
+  return DEMANDS[type]?.(json) ?? true;
 };
 
 /** Whether stored JSON is a tree that the engine can take. */

@@ -1,8 +1,10 @@
 import { node, number } from "../expr.js";
 import { checkAfterMixed, checkGroupedDividend } from "./ambiguities.js";
-import { NEIGHBOURS } from "./levels.js";
+import { NEIGHBOURS, SUFFIXES } from "./levels.js";
+import { readMinutes, startsMinutes } from "./minutes.js";
+import { numberOf } from "./recurring.js";
 
-const SHORT_NUMBER = 3;
+const SHORT_NUMBER = 2;
 const STARTS_OF_FRACTION = ["number", "fraction"];
 
 export const isWhole = ({ kind, value }) =>
@@ -36,14 +38,17 @@ const readMixed = (reader, whole, start) => {
 export const readNumber = (reader) => {
   const token = reader.advance();
   const { value, start, end } = token;
-  const leaf = number(value);
-  // Only a long number can be too large, or have groups.
-  if (value.length > SHORT_NUMBER) {
+  // Only a long number can recur, be too large, or have groups.
+  const isLong = value.length > SHORT_NUMBER;
+  const leaf = isLong ? numberOf(value) : number(value);
+  if (isLong) {
     reader.placed(leaf, start);
     const mayHaveGroups = end - start > value.length;
     if (mayHaveGroups && endsFraction(reader, 0))
       checkGroupedDividend(reader, reader.peek(1));
   }
+  if (reader.level === SUFFIXES && startsMinutes(reader))
+    return readMinutes(reader, leaf);
   const mayBeMixed =
     reader.level === NEIGHBOURS &&
     STARTS_OF_FRACTION.includes(reader.next.kind);

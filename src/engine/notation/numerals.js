@@ -6,10 +6,12 @@ import {
 import { failAmbiguous, failSyntax } from "./errors.js";
 import { NEIGHBOURS } from "./levels.js";
 import { marksOf } from "./marks.js";
+import { findRepeat } from "./recurring.js";
 
 const EXPONENT = /[eE]([-+−–]?)(\d+)/y;
 const GROUPED_ONCE = /[1-9]\d{0,2}[.,]\d{3}(\s\d{3})*(?!\d)/y;
-const GROUPED = /^[1-9]\d{0,2}([.,]\d{3})+([.,]\d+)?$/;
+const GROUPED = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)((?!\2)[.,]\d+)?$/;
+const TIMES_POWER_OF_TEN = /[.,]10(?=\s*(\^|\*\*|[ˆ⁰¹²³⁴-⁹⁻⁺ⁿˣ]))/y;
 
 export const isDigit = (char) => char >= "0" && char <= "9";
 
@@ -28,17 +30,39 @@ const skipDigits = (text, from) => {
   return at;
 };
 
-const failOnSecondMark = (text, start, language) => {
-  let end = start;
-  while (isDigit(text[end]) || isDecimalMark(text[end], language)) end++;
-  const isGrouped = GROUPED.test(text.slice(start, end));
-  failSyntax(isGrouped ? "thousandsSeparator" : "decimalMark", { start, end });
+const startsPowerOfTen = (text, at) => {
+  TIMES_POWER_OF_TEN.lastIndex = at;
+  return TIMES_POWER_OF_TEN.test(text);
 };
 
-/** A Dutch 1.000 is a thousand in economics and one on a numeric keypad. */
-const checkForeignMark = (text, start, mark, language) => {
+/** 6,02.10^23 and 1.250,50 have one reading, but in round(1.250,5) the comma may separate. */
+const failOnSecondMark = (text, start, second, language) => {
+  if (startsPowerOfTen(text, second))
+    failAmbiguous("dotForTimes", text, { start: second, end: second + 1 }, [
+      "*",
+    ]);
+  let end = start;
+  while (isDigit(text[end]) || isDecimalMark(text[end], language)) end++;
+  const place = { start, end };
+  const [, whole, mark, decimals] = GROUPED.exec(text.slice(start, end)) ?? [];
+  if (!whole) failSyntax("decimalMark", place);
+  const { decimal, separator } = marksOf(language);
+  if (decimals && mark === decimal) failSyntax("thousandsSeparator", place);
+  const readings = [whole.replace(/\D/g, "") + (decimals ?? "")];
+  if (decimals) readings.push(`${whole}${separator} ${decimals.slice(1)}`);
+  failAmbiguous("thousands", text, place, readings);
+};
+
+/** A Dutch 1.000 is a thousand in economics and one on a numeric keypad. In 3.10^8 the dot may be times. */
+const checkForeignMark = (text, start, markAt, language) => {
   const { decimal } = marksOf(language);
+  const mark = text[markAt];
   if (mark === decimal) return;
+  if (Number(text.slice(start, markAt)) !== 0 && startsPowerOfTen(text, markAt))
+    failAmbiguous("dotForTimes", text, { start: markAt, end: markAt + 1 }, [
+      "*",
+      decimal,
+    ]);
   GROUPED_ONCE.lastIndex = start;
   const typed = GROUPED_ONCE.exec(text)?.[0];
   if (!typed) return;
@@ -75,7 +99,21 @@ const readDecimal = (text, start, wholeEnd, language, skipGroups) => {
   if (mark) {
     end = skipGroups?.(text, wholeEnd + 1) ?? skipDigits(text, wholeEnd + 1);
     if (end < text.length && isDecimalMark(text[end], language))
-      failOnSecondMark(text, start, language);
+      failOnSecondMark(text, start, end, language);
+    const repeat =
+      end < text.length && findRepeat(text, start, wholeEnd + 1, end);
+    if (repeat) {
+      const decimals = withoutSpaces(text.slice(wholeEnd + 1, repeat.fixedEnd));
+      const whole = withoutSpaces(value) || "0";
+      value = `${whole}${decimals && `.${decimals}`}~${repeat.digits}`;
+      return {
+        kind: "number",
+        level: NEIGHBOURS,
+        start,
+        end: repeat.end,
+        value,
+      };
+    }
     if (end > wholeEnd + 1)
       value = `${value || "0"}.${text.slice(wholeEnd + 1, end)}`;
     else if (!value || text[end] === " ")
@@ -89,11 +127,11 @@ const readDecimal = (text, start, wholeEnd, language, skipGroups) => {
   if (exponent) {
     end = exponent.end;
     value += exponent.text;
-  } else if (mark) checkForeignMark(text, start, mark, language);
+  } else if (mark) checkForeignMark(text, start, wholeEnd, language);
   return { kind: "number", level: NEIGHBOURS, start, end, value };
 };
 
-/** The token of the number at `start`; its `value` is the text of a number node. */
+/** The token of the number at `start`; `numberOf` makes a tree of its `value`. */
 export const readNumeral = (text, start, language) => {
   const end = skipDigits(text, start);
   const isLone = end === start + 1;

@@ -9,7 +9,6 @@ import {
   checkRaisedPrefix,
   isPercent,
 } from "./ambiguities.js";
-import { failSyntax } from "./errors.js";
 import {
   DIVISION,
   FRACTION,
@@ -152,14 +151,3 @@ const read = (reader, loosest) => {
 };
 
 export const GRAMMAR = { read, readOn };
-
-export const readLine = (reader) => {
-  let line = read(reader, SUM);
-  if (reader.next.kind === "end") return line;
-  if (reader.options.allowEquation && reader.take("=")) {
-    line = node("equation", line, read(reader, SUM));
-    if (reader.next.kind === "=") failSyntax("secondEquals", reader.next);
-  }
-  if (reader.next.kind !== "end") reader.failOnLeftover();
-  return line;
-};

@@ -138,19 +138,28 @@ export class Reader {
     failAmbiguous(reason, this.text, place, replacements);
   }
 
-  /** Stops if the last number and the next separator look like 1,000. */
-  checkThousands() {
-    const { start } = this.last;
+  /**
+   * Stops if the last number and the next separator look like 1,000. Clear
+   * thousands have one reading, unless they `mayBeArguments`.
+   */
+  checkThousands(mayBeArguments) {
+    const { start, end } = this.last;
     THOUSANDS.lastIndex = start;
     const typed = THOUSANDS.exec(this.text)?.[0];
-    if (!typed) return;
+    const groups = typed?.split(/[,;]/);
+    if (groups?.[0].length !== end - start) return;
     const place = { start, end: start + typed.length };
-    const groups = typed.split(/[,;]/);
-    if (groups.length > 2 || this.text[place.end] === ".")
-      failSyntax("thousandsSeparator", place);
+    const mark = marksOf(this.options.language).decimal;
+    if (groups.length > 2 || this.text[place.end] === mark) {
+      if (mayBeArguments && /[,;][1-9]/.test(typed))
+        failSyntax("thousandsSeparator", place);
+      failAmbiguous("thousands", this.text, place, [
+        withoutSpaces(groups.join("")),
+      ]);
+    }
     failAmbiguous("thousands", this.text, place, [
       withoutSpaces(groups.join("")),
-      groups.join(marksOf(this.options.language).decimal),
+      groups.join(mark),
     ]);
   }
 

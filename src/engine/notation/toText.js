@@ -4,6 +4,7 @@ import { looksGrouped } from "./digitGroups.js";
 import { spellingOf } from "./functions.js";
 import { marksOf } from "./marks.js";
 import { isDigit } from "./numerals.js";
+import { withBar } from "./recurring.js";
 
 const RADICALS = new Map([
   ["2", "√"],
@@ -68,6 +69,13 @@ const printer = (language) => {
       : `${whole} ${top}/${bottom}`;
   };
 
+  const printRecurring = ({ args: [fixed, { text }] }) =>
+    print(fixed) +
+    (fixed.text.includes(".") ? withBar(text) : `${decimal}(${text})`);
+
+  const printInequality = ({ args, relations }) =>
+    args.map((side, i) => print(side) + (relations[i] ?? "")).join("");
+
   const printSuffixed = ({ type, args }) => print(args[0]) + SUFFIXES[type];
   const between =
     (sign) =>
@@ -85,6 +93,10 @@ const printer = (language) => {
     quotient: between("/"),
     power: between("^"),
     equation: between("="),
+    inequality: printInequality,
+    restriction: ({ args }) => `${print(args[0])} {${print(args[1])}}`,
+    recurring: printRecurring,
+    dms: ({ args }) => args.map((part, i) => print(part) + "°′″"[i]).join(""),
     root: printRoot,
     factorial: printSuffixed,
     percent: printSuffixed,

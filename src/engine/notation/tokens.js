@@ -15,8 +15,10 @@ const FRACTION_VALUES =
   );
 
 const ASCII = 128;
-const SPACES = " \t\n\r\u00a0\u2009\u200b\u200e\u200f\u202f\ufeff";
-const SPACE = {};
+const BREAKS = "\t\n\r\u2028\u2029⏎";
+const CURRENCIES = "€£$¥";
+const SPACES = ` \u00a0\u2002\u2003\u2007\u2009\u200a\u202f${BREAKS}${CURRENCIES}`;
+const SPACE = { kind: "space" };
 
 /** Each kind of token, with the characters that keyboards and books use for it. */
 const CHARACTERS = {
@@ -34,6 +36,9 @@ const CHARACTERS = {
   ")": ")]",
   "|": "|",
   "=": "=",
+  relation: "<≤⩽>≥⩾",
+  "{": "{",
+  "}": "}",
   _: "_",
   pi: "π",
   radical: "√∛∜",
@@ -69,6 +74,12 @@ const readStar = (text, start) =>
     ? token("^", start, start + 2, "")
     : token("*", start, start + 1, "");
 
+const readRelation = (text, start) => {
+  const isTwo = "<>".includes(text[start]) && text[start + 1] === "=";
+  const at = CHARACTERS.relation.indexOf(text[start]) + Number(isTwo);
+  return token("relation", start, start + 1 + Number(isTwo), "<≤≤>≥≥"[at]);
+};
+
 const readSeparator = (text, start, language) =>
   isDecimalMark(text[start], language)
     ? readNumeral(text, start, language)
@@ -82,6 +93,7 @@ const READERS = {
   number: readNumeral,
   separator: readSeparator,
   "*": readStar,
+  relation: readRelation,
   superscript: readScript("superscript"),
   subscript: readScript("subscript"),
 };
@@ -100,6 +112,10 @@ const SYMBOLS = new Map(
   ),
 );
 for (const space of SPACES) SYMBOLS.set(space.charCodeAt(0), SPACE);
+
+/** The kind of token that a sign begins, or "space". Letters have none. */
+export const kindOfCharacter = (character) =>
+  SYMBOLS.get(character.charCodeAt(0))?.kind;
 
 // Without a JIT a list is quicker than a map, and nearly every character is here.
 const ASCII_SYMBOLS = Array.from({ length: ASCII }, (_, code) =>
@@ -147,8 +163,32 @@ const readLongName = (names, text, start) => {
   return name && token("name", start, start + name.length, name);
 };
 
+const STARTS_OPERAND = /\s*[^\s+*×·/÷:^)\]=<>≤≥,;⏎]/y;
+const ENDS_OPERAND = new Set(
+  "number fraction name pi e ) | ! % ° superscript prime doublePrime".split(
+    " ",
+  ),
+);
+
+/** A pasted column of numbers is no product, mixed number or difference. */
+const checkBreak = (text, start, last) => {
+  STARTS_OPERAND.lastIndex = start + 1;
+  if (ENDS_OPERAND.has(last?.kind) && STARTS_OPERAND.test(text))
+    failSyntax("lineBreak", { start, end: start + 1 });
+};
+
+/** A currency sign adds nothing to the value, so all must be the same. */
+const checkCurrency = (text, start) => {
+  if ([...CURRENCIES].some((it) => it !== text[start] && text.includes(it)))
+    failSyntax("currencies", { start, end: start + 1 });
+};
+
 /** Where to go on after a space. If that parts groups of digits, the `last` token takes them in. */
 const skipSpace = (text, start, tokens, last, language) => {
+  if (text[start] !== " ") {
+    if (BREAKS.includes(text[start])) checkBreak(text, start, tokens[last]);
+    if (CURRENCIES.includes(text[start])) checkCurrency(text, start);
+  }
   if (!mayGoOnInGroups(tokens, last, text, start)) return start + 1;
   tokens[last] = readGroupedNumeral(text, tokens[last].start, language);
   return Math.max(start + 1, tokens[last].end);

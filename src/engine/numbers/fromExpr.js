@@ -1,4 +1,5 @@
-import { contains } from "../expr.js";
+import { contains, isBinder } from "../expr.js";
+import { meaningOf } from "../notation/meanings.js";
 import { fail, giveUp, spend } from "../outcome.js";
 import { E, PI } from "./canonical/atoms.js";
 import { separateBases } from "./canonical/cancel.js";
@@ -19,11 +20,12 @@ export const isDecimal = ({ text }) =>
 
 const { abs, add, divide, ln, log, multiply, power, root } = Arithmetic;
 const { sin, cos, tan, asin, acos, atan, degrees, inDegrees } = Angles;
+const { floor, ceil, round, factorial, nCr, nPr, gcd, lcm } = Whole;
 
 const OPERATIONS = {
   ...{ abs, ln, log, power, root },
   ...{ sin, cos, tan, asin, acos, atan, degrees, inDegrees },
-  ...Whole,
+  ...{ floor, ceil, round, factorial, nCr, nPr, gcd, lcm },
   quotient: divide,
   negate: Terms.negate,
   percent: (value) => Terms.scale(value, HUNDREDTH),
@@ -86,6 +88,9 @@ const walk = (expr, values, trail) => {
   const known = trail.irrationals?.get(expr);
   if (known) return known;
   const { args, type } = expr;
+  if (isBinder(expr)) giveUp();
+  const meaning = meaningOf(expr);
+  if (meaning) return walk(meaning, values, trail);
   const count = args.length;
   spend(3 * count);
   const inner = new Array(count);

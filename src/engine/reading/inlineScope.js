@@ -4,18 +4,32 @@ import {
   ZERO,
   contains,
   dependsOn,
+  isBinder,
   mapArgs,
+  node,
   product,
   substitute,
   sum,
+  unusedName,
+  variable,
+  variablesOf,
 } from "../expr.js";
 import { attempt, fail, spend } from "../outcome.js";
-import { isFunction } from "../notation/calls.js";
+import { lowerAround, writeOut } from "../numbers/lower.js";
+import { holdsDerivative } from "../trees/shapes.js";
+import { failOnIntegral, isFunction } from "../notation/calls.js";
 import { treeOf } from "../notation/parse.js";
 import { noteCopy, positionOf } from "../notation/places.js";
 import { beginsWord } from "../notation/words.js";
 
 const MAX_NODES = 50_000;
+const NO_LOCALS = new Map();
+
+/** Locals hide the scope: each maps a name to the leaf that stands for it. */
+const localsOf = (entry) =>
+  isFunction(entry)
+    ? new Map([[entry.parameter, variable(entry.parameter)]])
+    : NO_LOCALS;
 
 /** Functions that use each other twice over grow exponentially when written out. */
 const checkSize = (expr) => {
@@ -28,7 +42,7 @@ const checkSize = (expr) => {
 
 const applyBody = (body, parameter, order, argument) => {
   const value = order
-    ? derivativeNode(body, parameter, order, argument)
+    ? derivativeNode(lowerAround(body), parameter, order, lowerAround(argument))
     : substitute(body, { __proto__: null, [parameter]: argument });
   // A constant function of an undefined argument is still undefined.
   const isArgumentLost = !order && argument.args && !dependsOn(body, parameter);
@@ -46,6 +60,7 @@ export const inlineScope = (tree, input, options, places) => {
   const { scope = {}, variables, allowDerivatives } = options;
   const definitions = new Map();
   let hasDerivative = false;
+  let binderCount = 0;
 
   const settled = (expr) => (hasDerivative ? settleDerivatives(expr) : expr);
 
@@ -56,7 +71,13 @@ export const inlineScope = (tree, input, options, places) => {
     const entry = scope[name];
     const source = isFunction(entry) ? entry.body : entry;
     const read = attempt(
-      () => ({ exact: treeOf(source, { ...options, allowEquation: false }) }),
+      () => ({
+        exact: treeOf(source, {
+          ...options,
+          allowEquation: false,
+          allowInequality: false,
+        }),
+      }),
       Infinity,
     );
     if (!read.exact)
@@ -65,14 +86,14 @@ export const inlineScope = (tree, input, options, places) => {
         name,
       });
     // Once it is the body of a derivative, its own f′(2) is out of reach.
-    const definition = settled(checkSize(inline(read.exact, entry.parameter)));
+    const definition = settled(checkSize(inline(read.exact, localsOf(entry))));
     definitions.set(name, definition);
     return definition;
   };
 
-  const lookUp = (expr, parameter) => {
+  const lookUp = (expr, locals) => {
     const { name } = expr;
-    if (name === parameter) return expr;
+    if (locals.has(name)) return locals.get(name);
     if (isFunction(scope[name]))
       fail("syntax", { reason: "needsBrackets", name });
     if (scope[name] !== undefined) return define(name);
@@ -87,35 +108,58 @@ export const inlineScope = (tree, input, options, places) => {
     });
   };
 
-  const apply = ({ name, order, args }, parameter) => {
+  const apply = ({ name, order, args }, locals) => {
     if (order && allowDerivatives === false) fail("notAllowed");
     if (!isFunction(scope[name]))
       fail("syntax", { reason: "unknownFunction", name });
     hasDerivative ||= order > 0;
-    const argument = inline(args[0], parameter);
+    const argument = inline(args[0], locals);
     return checkSize(
       applyBody(define(name), scope[name].parameter, order, argument),
     );
   };
 
-  const inline = (expr, parameter) => {
-    if (expr.type === "variable") return lookUp(expr, parameter);
+  /** The variable gets its name last, so that it catches no letter that a definition brings in. */
+  const bind = (expr, locals) => {
+    const [body, { name }, ...bounds] = expr.args;
+    if (expr.type === "integral" && allowDerivatives === false)
+      failOnIntegral(positionOf(places, expr));
+    const standIn = variable(`#${++binderCount}`);
+    const inner = inline(body, new Map(locals).set(name, standIn));
+    const taken = [...variablesOf(inner), ...locals.keys()];
+    const bound = variable(unusedName(name, taken));
+    return node(
+      expr.type,
+      substitute(inner, { [standIn.name]: bound }),
+      bound,
+      ...bounds.map((it) => inline(it, locals)),
+    );
+  };
+
+  const inlineArgs = (expr, locals) => {
+    if (expr.type === "apply") return apply(expr, locals);
+    return isBinder(expr)
+      ? bind(expr, locals)
+      : mapArgs(expr, (arg) => inline(arg, locals));
+  };
+
+  const inline = (expr, locals) => {
+    if (expr.type === "variable") return lookUp(expr, locals);
     if (!expr.args) return expr;
     hasDerivative ||= expr.type === "derivative";
-    const inlined =
-      expr.type === "apply"
-        ? apply(expr, parameter)
-        : mapArgs(expr, (arg) => inline(arg, parameter));
+    const inlined = inlineArgs(expr, locals);
     noteCopy(places, inlined, expr);
     return inlined;
   };
 
-  const inlined = inline(tree);
+  const inlined = inline(tree, NO_LOCALS);
   if (definitions.size) checkSize(inlined);
   return settled(inlined);
 };
 
-const settleDerivatives = (expr) =>
-  expr.type === "derivative"
-    ? settleDerivative(expr)
-    : mapArgs(expr, settleDerivatives);
+const settleDerivatives = (expr) => {
+  if (expr.type === "derivative") return settleDerivative(expr);
+  const terms =
+    expr.type === "summation" && holdsDerivative(expr) && writeOut(expr);
+  return terms ? settleDerivatives(terms) : mapArgs(expr, settleDerivatives);
+};

@@ -33,7 +33,7 @@ export const floor = (value) => {
 
 export const ceil = (value) => negate(floor(negate(value)));
 
-const asInteger = (value, reason) => {
+export const asInteger = (value, reason) => {
   const ratio = asRational(value);
   if (ratio?.denominator === 1) return ratio.numerator;
   const whole = floor(value);
