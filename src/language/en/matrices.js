@@ -36,7 +36,7 @@ export const matrices = {
     scale: "Multiply row {{row}} by {{factor}}",
     add: "Add {{factor}} times row {{other}} to row {{row}}",
   },
-  failedStep: "Step {{step}}: {{reason}}",
+  failedStep: "Step {{step}}",
   refusals: {
     notSquare: "This needs as many rows as columns, and A is {{size}}.",
     singular: "A is singular: its determinant is 0, so it has no inverse.",

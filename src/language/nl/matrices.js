@@ -44,7 +44,7 @@ export const matrices = {
     scale: "Vermenigvuldig rij {{row}} met {{factor}}",
     add: "Tel {{factor}} keer rij {{other}} op bij rij {{row}}",
   },
-  failedStep: "Stap {{step}}: {{reason}}",
+  failedStep: "Stap {{step}}",
   refusals: {
     notSquare:
       "Hiervoor zijn evenveel rijen als kolommen nodig, en A is {{size}}.",

@@ -1,4 +1,5 @@
-import { memo, useDeferredValue, useMemo, useRef } from "react";
+import { memo, useRef } from "react";
+import { useAnswer } from "../../components/answers/deferred.js";
 import {
   Choice,
   Notice,
@@ -37,13 +38,8 @@ const Body = ({ work, setWork }) => {
   const { t } = useLanguage();
   const lastField = useRef(null);
   const { operation, angle } = work;
-  // The key shows first; its result follows in a render that the next key may cut short.
-  const settled = useDeferredValue(work);
-  const { outcome, failure, field } = useMemo(
-    () => workOut(settled),
-    [settled],
-  );
-  const isPending = settled !== work;
+  const { answer, settled, isPending } = useAnswer(work, workOut);
+  const { outcome, failure, field } = answer;
   const fields = fieldsOf(operation);
   const last = fields[fields.length - 1];
 

@@ -1,8 +1,7 @@
-import { memo, useMemo } from "react";
+import { useMemo } from "react";
 import { View } from "react-native";
+import { NumberFields } from "../../components/answers/NumberFields.js";
 import { Notice, Stack, Text } from "../../components/controls/index.js";
-import { isUnfinished } from "../../components/field/editing.js";
-import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathField } from "../../components/field/MathField.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { Topics } from "../../components/frame/Topics.js";
@@ -15,8 +14,6 @@ import { styles } from "./Economics.style.js";
 import { analyseMarket } from "./market.js";
 import { Title } from "./Title.js";
 import { initialWork, schema, TOPICS } from "./work.js";
-
-const OWN_REASONS = ["notPositive", "tooManyDigits"];
 
 /** Each topic's fields, a line at a time under a heading. */
 const FORMS = {
@@ -51,18 +48,17 @@ const Body = ({ work, setWork }) => {
   const { topic } = work;
   const texts = work[topic];
   const { analyse, lines = {}, formulas = [] } = FORMS[topic];
-  const { failures, groups, scene, limit } = useMemo(
+  const { outcomes, groups, scene, limit } = useMemo(
     () => analyse(texts),
     [analyse, texts],
   );
 
-  const propsOf = (key) => ({
-    topic,
-    name: key,
-    value: texts[key],
-    failure: failures[key],
-    setWork,
+  const fieldOf = (name) => ({
+    label: t(`economics.fields.${name}`),
+    value: texts[name],
   });
+  const change = (name, text) =>
+    setWork((now) => ({ [topic]: { ...now[topic], [name]: text } }));
 
   return (
     <>
@@ -75,28 +71,26 @@ const Body = ({ work, setWork }) => {
       {Object.entries(lines).map(([name, keys]) => (
         <Stack key={name}>
           <Title name={`headings.${name}`} />
-          <View style={styles.fields}>
-            {keys.map((key) => (
-              <Field
-                key={key}
-                hideMessage
-                style={styles.field}
-                {...propsOf(key)}
-              />
-            ))}
-          </View>
-          {keys
-            .filter(
-              (key) =>
-                failures[key] && !isUnfinished(texts[key], failures[key]),
-            )
-            .map((key) => (
-              <Field key={key} as={FieldMessage} {...propsOf(key)} />
-            ))}
+          <NumberFields
+            minWidth={96}
+            fields={keys.map((key) => ({
+              ...fieldOf(key),
+              name: key,
+              outcome: outcomes[key],
+            }))}
+            onChange={change}
+          />
         </Stack>
       ))}
       {formulas.map((key) => (
-        <Field key={key} keys="formula" letters="q" {...propsOf(key)} />
+        <MathField
+          key={key}
+          {...fieldOf(key)}
+          keys="formula"
+          letters="q"
+          failure={outcomes[key]}
+          onChange={(text) => change(key, text)}
+        />
       ))}
       {scene ? (
         <Diagram key={topic} topic={topic} scene={scene}>
@@ -118,28 +112,3 @@ const Body = ({ work, setWork }) => {
     </>
   );
 };
-
-const Field = memo(function Field({
-  as: Part = MathField,
-  topic,
-  name,
-  failure,
-  setWork,
-  ...props
-}) {
-  const { t } = useLanguage();
-  return (
-    <Part
-      {...props}
-      label={t(`economics.fields.${name}`)}
-      failure={
-        OWN_REASONS.includes(failure?.reason)
-          ? { message: t(`economics.errors.${failure.reason}`) }
-          : failure
-      }
-      onChange={(text) =>
-        setWork((work) => ({ [topic]: { ...work[topic], [name]: text } }))
-      }
-    />
-  );
-});

@@ -25,11 +25,11 @@ const lineOf = (key, income, priceA, priceB) => ({
 
 /** What an income buys of good A (across) and good B (up). */
 export const analyseBudget = (texts) => {
-  const { amounts, failures } = readAmounts(texts, {
+  const { values: amounts, outcomes } = readAmounts(texts, {
     optional: CHANGES,
     mustBePositive: true,
   });
-  if (!amounts) return { failures };
+  if (!amounts) return { outcomes };
   const { income, priceA, priceB } = amounts;
   const {
     newIncome = income,
@@ -41,7 +41,7 @@ export const analyseBudget = (texts) => {
     lines.push(lineOf("newBudgetLine", newIncome, newPriceA, newPriceB));
 
   return {
-    failures,
+    outcomes,
     groups: lines.map(({ key, mostA, mostB }) => ({
       key,
       results: [resultOf("mostA", mostA), resultOf("mostB", mostB)],

@@ -1,4 +1,5 @@
 import { ticks } from "d3-array";
+import { readFields } from "../../components/answers/readNumber.js";
 import { compile, evaluate, Expr, resolve } from "../../engine/index.js";
 import { roundAbove } from "./drawing.js";
 import { studyProfit } from "./profit.js";
@@ -83,17 +84,10 @@ const windowAround = (quantities, [revenue, cost, profit]) => {
 };
 
 export const analyseCosts = (texts) => {
-  const [revenue, cost] = [texts.revenue, texts.cost].map(readFormula);
-  const failures = {
-    revenue: revenue.exact ? undefined : revenue,
-    cost: cost.exact ? undefined : cost,
-  };
-  if (!revenue.exact || !cost.exact) return { failures };
-  const formulas = {
-    revenue: revenue.exact,
-    cost: cost.exact,
-    profit: Expr.difference(revenue.exact, cost.exact),
-  };
+  const { outcomes, values } = readFields(texts, readFormula);
+  if (!values) return { outcomes };
+  const { revenue, cost } = values;
+  const formulas = { revenue, cost, profit: Expr.difference(revenue, cost) };
   const study = studyProfit(formulas.profit);
   const floats = Object.values(formulas).map((expr) => compile(expr));
   const marks = [
@@ -106,7 +100,7 @@ export const analyseCosts = (texts) => {
   ].map((mark) => ({ ...mark, hasGuides: true }));
 
   return {
-    failures,
+    outcomes,
     groups: [
       { key: "breakEven", ...breakEvenGroup(study) },
       { key: "greatestProfit", ...greatestGroup(study) },

@@ -88,10 +88,10 @@ const windowAround = (sides, marks) => {
 };
 
 export const analyseMarket = (texts) => {
-  const { amounts, failures } = readAmounts(texts, {
+  const { values: amounts, outcomes } = readAmounts(texts, {
     optional: ["demandShift", "supplyShift"],
   });
-  if (!amounts) return { failures };
+  if (!amounts) return { outcomes };
   const [demand, supply] = ["demand", "supply"].map((key) => ({
     key,
     slope: amounts[`${key}Slope`],
@@ -121,7 +121,7 @@ export const analyseMarket = (texts) => {
     .filter(Boolean);
   const window = windowAround(sides, marks);
   return {
-    failures,
+    outcomes,
     groups: crossings.map(groupOf),
     scene: {
       window,

@@ -1,35 +1,18 @@
-import { evaluateRational, Rational } from "../../engine/index.js";
+import { readFields, readNumber } from "../../components/answers/readNumber.js";
+import { refuse } from "../../components/answers/refuse.js";
+import { Rational } from "../../engine/index.js";
 
 // Keeps every sum within the engine's limits and every line drawable.
 const LARGEST_PART = 1e15;
 
-const refusal = (reason) => ({ error: "domain", reason });
-
-const readAmount = (text, mustBePositive) => {
-  const outcome = evaluateRational(text, { language: "neutral" });
-  if (!outcome.exact) return outcome;
-  const { numerator, denominator } = Rational.abs(outcome.exact);
-  if (numerator > LARGEST_PART || denominator > LARGEST_PART)
-    return refusal("tooManyDigits");
-  if (mustBePositive && Rational.sign(outcome.exact) <= 0)
-    return refusal("notPositive");
-  return outcome;
-};
-
-/**
- * The `failures` by field, and the `amounts` once all can be read. A field in
- * `optional` may be blank.
- */
+/** As `readFields`, for amounts of money or goods. */
 export const readAmounts = (texts, { optional, mustBePositive }) => {
-  const amounts = {};
-  const failures = {};
-  for (const [key, text] of Object.entries(texts)) {
-    if (optional.includes(key) && text.trim() === "") continue;
-    const outcome = readAmount(text, mustBePositive);
-    if (outcome.exact) amounts[key] = outcome.exact;
-    else failures[key] = outcome;
-  }
-  return Object.keys(failures).length > 0
-    ? { failures }
-    : { failures, amounts };
+  const check = (amount) => {
+    const { numerator, denominator } = Rational.abs(amount);
+    if (numerator > LARGEST_PART || denominator > LARGEST_PART)
+      return refuse("economics.errors.tooManyDigits");
+    if (mustBePositive && Rational.sign(amount) <= 0)
+      return refuse("economics.errors.notPositive");
+  };
+  return readFields(texts, (text) => readNumber(text, { check }), optional);
 };

@@ -1,4 +1,5 @@
-import { memo, useDeferredValue, useMemo, useRef, useState } from "react";
+import { memo, useRef, useState } from "react";
+import { useAnswer } from "../../components/answers/deferred.js";
 import {
   Button,
   Row,
@@ -33,10 +34,7 @@ const Body = ({ work, setWork }) => {
   const fields = useRef([]);
   const [addedLine, setAddedLine] = useState();
   const { equations, angle } = work;
-  // The key shows first; its answer follows in a render that the next key may cut short.
-  const settled = useDeferredValue(work);
-  const answer = useMemo(() => solveLines(settled), [settled]);
-  const isPending = settled !== work;
+  const { answer, settled, isPending } = useAnswer(work, solveLines);
 
   const add = useSteady(() => {
     setAddedLine(equations.length);

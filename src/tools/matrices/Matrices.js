@@ -1,7 +1,7 @@
-import { memo, useCallback, useDeferredValue, useMemo } from "react";
+import { memo, useCallback, useMemo } from "react";
+import { deferred } from "../../components/answers/deferred.js";
 import { Choice } from "../../components/controls/index.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
-import { Pending } from "../../components/maths/Pending.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { readMatrix } from "./cells.js";
 import { MatrixEditor } from "./MatrixEditor.js";
@@ -23,12 +23,6 @@ const Body = ({ work, setWork }) => {
   const { operation } = work;
   const A = useMemo(() => readMatrix(work.A), [work.A]);
   const B = useMemo(() => readMatrix(work.B), [work.B]);
-  // Setting 36 fractions must not hold up the next key.
-  const valuesOfA = useDeferredValue(A.values);
-  const valuesOfB = useDeferredValue(B.values);
-  const answered = useDeferredValue(operation);
-  const isPending =
-    valuesOfA !== A.values || valuesOfB !== B.values || answered !== operation;
 
   const changeMatrix = useCallback(
     (name, change) => setWork((now) => ({ [name]: change(now[name]) })),
@@ -54,19 +48,14 @@ const Body = ({ work, setWork }) => {
       )}
       {operation === "rows" ? (
         <RowPanel
-          values={valuesOfA}
-          isPending={isPending}
+          values={A.values}
           rowCount={work.A.rows}
           steps={work.steps}
           nextStep={work.nextStep}
           setWork={setWork}
         />
       ) : (
-        <Pending isPending={isPending}>
-          {answered !== "rows" && (
-            <Answer operation={answered} A={valuesOfA} B={valuesOfB} />
-          )}
-        </Pending>
+        <Answer operation={operation} A={A.values} B={B.values} />
       )}
     </>
   );
@@ -90,7 +79,8 @@ const OperationChoice = memo(function OperationChoice({ operation, setWork }) {
   );
 });
 
-const Answer = memo(function Answer({ operation, A, B }) {
+// Setting 36 fractions must not hold up the next key.
+const Answer = deferred(function Answer({ operation, A, B }) {
   const { t } = useLanguage();
   const { usesB, run } = OPERATIONS[operation];
   if (!A || (usesB && !B)) return null;

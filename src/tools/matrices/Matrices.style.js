@@ -6,9 +6,6 @@ const STROKE = 2;
 export const styles = StyleSheet.create({
   header: { alignItems: "flex-end" },
   name: { flexGrow: 1, paddingBottom: 10 },
-  cells: { gap: 4 },
-  cellRow: { flexDirection: "row", gap: 4 },
-  cell: { flex: 1 },
   cellInput: { paddingHorizontal: 2, textAlign: "center" },
 
   rowChoices: { columnGap: GAP },

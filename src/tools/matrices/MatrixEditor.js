@@ -1,23 +1,16 @@
-import { memo, useCallback, useRef } from "react";
-import { View } from "react-native";
+import { memo } from "react";
+import { NumberFields } from "../../components/answers/NumberFields.js";
 import {
   Heading,
   Row,
   Stack,
   Stepper,
 } from "../../components/controls/index.js";
-import { isUnfinished } from "../../components/field/editing.js";
-import { FieldMessage } from "../../components/field/FieldMessage.js";
-import { MathField } from "../../components/field/MathField.js";
-import { useTypedIn } from "../../components/field/useTypedIn.js";
 import { KeyRow } from "../../components/shortcuts/rows.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { withCell } from "./cells.js";
 import { styles } from "./Matrices.style.js";
 import { LARGEST } from "./work.js";
-
-const nameOfCell = (t, name, row, col) =>
-  t("matrices.cell", { name, row: row + 1, col: col + 1 });
 
 export const MatrixEditor = memo(function MatrixEditor({
   name,
@@ -27,65 +20,32 @@ export const MatrixEditor = memo(function MatrixEditor({
 }) {
   const { t } = useLanguage();
   const { rows, cols, cells } = matrix;
-  const fields = useRef([]);
-  const [typedIn, noteTyping] = useTypedIn();
-
-  const setCell = useCallback(
-    (row, col, text) => onChange(name, (now) => withCell(now, row, col, text)),
-    [name, onChange],
+  const fields = outcomes.flatMap((inRow, row) =>
+    inRow.map((outcome, col) => ({
+      name: row * LARGEST + col,
+      label: t("matrices.cell", { name, row: row + 1, col: col + 1 }),
+      value: cells[row][col],
+      outcome,
+    })),
   );
-  const register = useCallback((index, field) => {
-    fields.current[index] = field;
-  }, []);
-  const focusCell = useCallback((index) => fields.current[index].focus(), []);
-
-  const fault = outcomes
-    .flat()
-    .map((failure, index) => {
-      const [row, col] = [Math.floor(index / cols), index % cols];
-      return { failure, index, row, col, text: cells[row][col] };
-    })
-    .find(
-      ({ failure, index, text }) =>
-        !failure.exact && !(index === typedIn && isUnfinished(text, failure)),
+  const setCell = (index, text) =>
+    onChange(name, (now) =>
+      withCell(now, Math.floor(index / LARGEST), index % LARGEST, text),
     );
 
   return (
     <KeyRow>
       <Stack role="group" aria-label={t("matrices.matrix", { name })}>
         <Size name={name} rows={rows} cols={cols} onChange={onChange} />
-        <View style={styles.cells}>
-          {outcomes.map((rowOutcomes, row) => (
-            <View key={row} style={styles.cellRow}>
-              {rowOutcomes.map((outcome, col) => (
-                <Cell
-                  key={col}
-                  {...{
-                    name,
-                    row,
-                    col,
-                    rows,
-                    cols,
-                    setCell,
-                    register,
-                    focusCell,
-                  }}
-                  text={cells[row][col]}
-                  failure={outcome.exact ? undefined : outcome}
-                  onTyping={noteTyping}
-                />
-              ))}
-            </View>
-          ))}
-        </View>
-        {fault && (
-          <FieldMessage
-            label={nameOfCell(t, name, fault.row, fault.col)}
-            value={fault.text}
-            failure={fault.failure}
-            onChange={(text) => setCell(fault.row, fault.col, text)}
-          />
-        )}
+        <NumberFields
+          fields={fields}
+          columns={cols}
+          hideLabel
+          compact={cols > 3}
+          placeholder="0"
+          inputStyle={styles.cellInput}
+          onChange={setCell}
+        />
       </Stack>
     </KeyRow>
   );
@@ -111,41 +71,5 @@ const Size = memo(function Size({ name, onChange, ...size }) {
         />
       ))}
     </Row>
-  );
-});
-
-const Cell = memo(function Cell({
-  name,
-  row,
-  col,
-  rows,
-  cols,
-  text,
-  failure,
-  setCell,
-  register,
-  focusCell,
-  onTyping,
-}) {
-  const { t } = useLanguage();
-  const index = row * cols + col;
-  const isLast = index === rows * cols - 1;
-
-  return (
-    <MathField
-      ref={(field) => register(index, field)}
-      label={nameOfCell(t, name, row, col)}
-      hideLabel
-      hideMessage
-      compact={cols > 3}
-      placeholder="0"
-      value={text}
-      failure={failure}
-      style={styles.cell}
-      inputStyle={styles.cellInput}
-      onChange={(typed) => setCell(row, col, typed)}
-      onTyping={(isTyping) => onTyping(index, isTyping)}
-      onSubmit={isLast ? undefined : () => focusCell(index + 1)}
-    />
   );
 });

@@ -4,7 +4,6 @@ import { useWindowDimensions, View } from "react-native";
 import {
   Copyable,
   Heading,
-  Notice,
   Stack,
   Text,
 } from "../../components/controls/index.js";
@@ -21,25 +20,18 @@ import { styles } from "./Matrices.style.js";
 const SIZE = 18;
 const BRACKETS = 16;
 
-/** Returns `explain(outcome)`, the reason why there is no matrix. */
-export const useRefusal = () => {
-  const { t } = useLanguage();
-  const { explain } = useMaths();
-  return (outcome) => {
-    const { refusal, step, ...details } = outcome;
-    const reason = refusal
-      ? t(`matrices.refusals.${refusal}`, details)
-      : explain(outcome);
-    return step ? t("matrices.failedStep", { step, reason }) : reason;
-  };
-};
-
 /** A matrix or a number, which copies on a tap, or the reason why there is none. */
-export const MatrixResult = memo(function MatrixResult({ title, outcome }) {
-  const explain = useRefusal();
-  const { exact } = outcome;
+export const MatrixResult = ({ title, outcome }) => {
+  const { t } = useLanguage();
+  const { exact, step } = outcome;
 
-  if (!exact) return <Notice kind="error">{explain(outcome)}</Notice>;
+  if (!exact)
+    return (
+      <Result
+        label={step && t("matrices.failedStep", { step })}
+        outcome={outcome}
+      />
+    );
   if (!Array.isArray(exact))
     return <Result label={title} outcome={{ exact: Rational.toExpr(exact) }} />;
   return (
@@ -48,7 +40,7 @@ export const MatrixResult = memo(function MatrixResult({ title, outcome }) {
       <Matrix values={exact} />
     </Stack>
   );
-});
+};
 
 // A matrix that is wider than the page goes on below, so nothing needs dragging.
 const Matrix = ({ values }) => {

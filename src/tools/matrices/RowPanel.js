@@ -1,28 +1,30 @@
 import { memo, useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
+import { deferred } from "../../components/answers/deferred.js";
 import {
   Button,
   Heading,
-  Notice,
   Row,
   Stack,
   Text,
 } from "../../components/controls/index.js";
 import { useDock } from "../../components/field/dock.js";
-import { Pending } from "../../components/maths/Pending.js";
+import { Result } from "../../components/maths/Result.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { useSteady } from "../../components/useSteady.js";
 import { announce } from "../../device/announce";
 import { useLanguage } from "../../language/useLanguage.js";
 import { describeStep } from "./describeStep.js";
-import { MatrixResult, useRefusal } from "./MatrixResult.js";
+import { MatrixResult } from "./MatrixResult.js";
+import { refusal } from "./refusal.js";
 import { applyStep, applySteps, MOST_STEPS } from "./rowOperations.js";
 import { StepForm } from "./StepForm.js";
+
+const CurrentMatrix = deferred(MatrixResult);
 
 /** Row operations on A, whose `values` are missing while a cell is faulty. */
 export const RowPanel = memo(function RowPanel({
   values,
-  isPending,
   rowCount,
   steps,
   nextStep,
@@ -30,7 +32,6 @@ export const RowPanel = memo(function RowPanel({
 }) {
   const { t } = useLanguage();
   const maths = useMaths();
-  const explain = useRefusal();
   const dock = useDock();
   const [refused, setRefused] = useState(null);
   const outcome = useMemo(
@@ -53,7 +54,7 @@ export const RowPanel = memo(function RowPanel({
     const next =
       steps.length < MOST_STEPS
         ? applyStep(outcome.exact, nextStep)
-        : { refusal: "tooManySteps", count: MOST_STEPS };
+        : refusal("tooManySteps", { count: MOST_STEPS });
     if (!next.exact) return setRefused({ ...next, before: outcome, nextStep });
     setWork({ steps: [...steps, nextStep] });
     return announce(describeStep(nextStep, t, maths).spoken);
@@ -87,17 +88,15 @@ export const RowPanel = memo(function RowPanel({
           onPress={undo}
         />
       </Row>
-      {isRefused && <Notice kind="error">{explain(refused)}</Notice>}
+      {isRefused && <Result outcome={refused} />}
       {outcome && (
-        <Pending isPending={isPending}>
-          <MatrixResult
-            title={t(
-              steps.length ? "matrices.afterSteps" : "matrices.beforeSteps",
-              { count: steps.length },
-            )}
-            outcome={outcome}
-          />
-        </Pending>
+        <CurrentMatrix
+          title={t(
+            steps.length ? "matrices.afterSteps" : "matrices.beforeSteps",
+            { count: steps.length },
+          )}
+          outcome={outcome}
+        />
       )}
       {steps.length > 0 && <Steps steps={steps} />}
     </>

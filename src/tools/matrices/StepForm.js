@@ -2,7 +2,7 @@ import { memo } from "react";
 import { Choice, Row, Stack } from "../../components/controls/index.js";
 import { MathField } from "../../components/field/MathField.js";
 import { useLanguage } from "../../language/useLanguage.js";
-import { readNumber } from "./cells.js";
+import { readEntry } from "./cells.js";
 import { styles } from "./Matrices.style.js";
 import { STEP_KINDS } from "./rowOperations.js";
 
@@ -50,7 +50,7 @@ export const StepForm = memo(function StepForm({
         <MathField
           label={t(`matrices.fields.${kind}.factor`)}
           value={factor}
-          failure={readNumber(factor)}
+          failure={readEntry(factor)}
           onChange={(text) => onChange({ factor: text })}
           onSubmit={onSubmit}
         />

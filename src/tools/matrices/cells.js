@@ -1,10 +1,10 @@
-import { evaluateRational, Rational } from "../../engine/index.js";
+import { readNumber } from "../../components/answers/readNumber.js";
+import { Rational } from "../../engine/index.js";
 
-export const readNumber = (text) =>
-  evaluateRational(text, { language: "neutral", angle: "deg" });
+export const readEntry = (text) => readNumber(text, { angle: "deg" });
 
 const readCell = (text) =>
-  text.trim() ? readNumber(text) : { exact: Rational.ZERO };
+  text.trim() ? readEntry(text) : { exact: Rational.ZERO };
 
 /** Each cell's outcome, and `values` if all are rational. An empty cell is 0. */
 export const readMatrix = ({ rows, cols, cells }) => {

@@ -1,6 +1,6 @@
 import { Rational } from "../../engine/index.js";
 import { loweredDigits } from "../../language/scripts.js";
-import { readNumber } from "./cells.js";
+import { readEntry } from "./cells.js";
 
 const nameOfRow = (row) => `R${loweredDigits(row + 1)}`;
 
@@ -16,7 +16,7 @@ export const describeStep = (
   t,
   { print, speak },
 ) => {
-  const value = readNumber(factor).exact ?? Rational.ONE;
+  const value = readEntry(factor).exact ?? Rational.ONE;
   const isNegative = Rational.sign(value) < 0;
   const target = nameOfRow(row);
   const written = {

@@ -45,7 +45,7 @@ test.each([
   ["multiply", "1 2 3; 4 5 6", "1 2 3; 4 5 6", "unfitSizes"],
   ["add", "1 2", "1; 2", "unequalSizes"],
 ])("%s of %s and %s is refused: %s", (name, A, B, refusal) => {
-  expect(run(name, A, B).refusal).toBe(refusal);
+  expect(run(name, A, B).key).toBe(`matrices.refusals.${refusal}`);
 });
 
 test("numbers past the limit are an error, not a crash", () => {
@@ -83,12 +83,14 @@ test.each([
   [{ kind: "add", row: 1, other: 0, factor: "0" }, "addNothing"],
   [{ kind: "swap", row: 0, other: 2, factor: "" }, "noSuchRow"],
 ])("the step %j is refused: %s", (step, refusal) => {
-  expect(applyStep(matrix("1 2; 3 4"), step).refusal).toBe(refusal);
+  expect(applyStep(matrix("1 2; 3 4"), step).key).toBe(
+    `matrices.refusals.${refusal}`,
+  );
 });
 
 test("a step that no longer fits a smaller matrix is named", () => {
   expect(applySteps(matrix("1 2"), STEPS)).toMatchObject({
-    refusal: "noSuchRow",
+    key: "matrices.refusals.noSuchRow",
     step: 1,
   });
 });

@@ -4,9 +4,7 @@ import {
   inverseOf,
   Rational,
 } from "../../engine/index.js";
-
-// Each operation returns `{ exact }`, a failure of the engine, or a `refusal`,
-// which names its message.
+import { refusal } from "./refusal.js";
 
 const sizeOf = (rows) => `${rows.length} × ${rows[0].length}`;
 
@@ -15,16 +13,16 @@ const ifSquare =
   ({ A }) =>
     A.length === A[0].length
       ? operate(A)
-      : { refusal: "notSquare", size: sizeOf(A) };
+      : refusal("notSquare", { size: sizeOf(A) });
 
 const invert = (rows) => {
   const outcome = inverseOf(rows);
-  return outcome.reason === "singular" ? { refusal: "singular" } : outcome;
+  return outcome.reason === "singular" ? refusal("singular") : outcome;
 };
 
 const add = ({ A, B }) => {
   if (sizeOf(A) !== sizeOf(B))
-    return { refusal: "unequalSizes", first: sizeOf(A), second: sizeOf(B) };
+    return refusal("unequalSizes", { first: sizeOf(A), second: sizeOf(B) });
   return attempt(() => ({
     exact: A.map((row, i) => row.map((cell, j) => Rational.add(cell, B[i][j]))),
   }));
@@ -34,7 +32,7 @@ const multiply = (first, second) => (matrices) => {
   const [left, right] = [matrices[first], matrices[second]];
   const [cols, rows] = [left[0].length, right.length];
   if (cols !== rows)
-    return { refusal: "unfitSizes", first, second, cols, rows };
+    return refusal("unfitSizes", { first, second, cols, rows });
   const entry = (row, j) =>
     row
       .map((cell, k) => Rational.multiply(cell, right[k][j]))

@@ -5,24 +5,25 @@ import {
   scaleRow,
   swapRows,
 } from "../../engine/index.js";
-import { readNumber } from "./cells.js";
+import { readEntry } from "./cells.js";
+import { refusal } from "./refusal.js";
 
 // A step is `{ kind, row, other, factor }`: rows count from 0, `factor` is text.
 
 export const STEP_KINDS = ["swap", "scale", "add"];
 export const MOST_STEPS = 200;
 
-/** Returns `{ exact: rows }`, a failure of the engine, or a `refusal`. */
+/** Returns `{ exact: rows }` or a failure. */
 export const applyStep = (rows, { kind, row, other, factor }) => {
   const last = kind === "scale" ? row : Math.max(row, other);
-  if (last >= rows.length) return { refusal: "noSuchRow", row: last + 1 };
-  if (kind !== "scale" && row === other) return { refusal: "sameRow" };
+  if (last >= rows.length) return refusal("noSuchRow", { row: last + 1 });
+  if (kind !== "scale" && row === other) return refusal("sameRow");
   if (kind === "swap") return { exact: swapRows(rows, row, other) };
 
-  const { exact } = readNumber(factor);
-  if (!exact) return { refusal: "noFactor" };
+  const { exact } = readEntry(factor);
+  if (!exact) return refusal("noFactor");
   if (Rational.isZero(exact))
-    return { refusal: kind === "scale" ? "scaleByZero" : "addNothing" };
+    return refusal(kind === "scale" ? "scaleByZero" : "addNothing");
   return attempt(() => ({
     exact:
       kind === "scale"

@@ -1,3 +1,5 @@
+import { readNumber } from "../../components/answers/readNumber.js";
+import { refuse } from "../../components/answers/refuse.js";
 import { attempt, evaluate, signOf, toFloat } from "../../engine/index.js";
 
 export const READING = { language: "neutral", angle: "rad" };
@@ -23,38 +25,31 @@ export const simplest = (input, scope) =>
 export const sign = (input, scope) =>
   proven(signOf(input, { ...READING, scope }));
 
-/** What `work` returns, or `{ failure }` if a step is unproven. All steps share one budget. */
+/** What `work` returns, or the failure of a step that is unproven. All steps share one budget. */
 export const whenProven = (work) =>
   attempt(() => {
     try {
       return work();
     } catch (thrown) {
-      if (thrown instanceof Unproven) return { failure: thrown.outcome };
+      if (thrown instanceof Unproven) return thrown.outcome;
       throw thrown;
     }
   });
 
-/** A field's value as `{ exact }`, an engine failure or `{ problem }`. */
-export const readNumber = (text) => {
-  const outcome = evaluate(text, READING);
-  const isTooLarge =
-    outcome.exact && !(Math.abs(toFloat(outcome.exact)) <= LARGEST);
-  return isTooLarge ? { problem: "outOfRange" } : outcome;
-};
+export const problem = (name) => refuse(`solids.problems.${name}`);
 
-export const readLength = (text) => {
-  const outcome = readNumber(text);
-  if (!outcome.exact) return outcome;
-  const side = signOf(outcome.exact);
+const checkSize = (exact) =>
+  !(Math.abs(toFloat(exact)) <= LARGEST) && problem("outOfRange");
+
+const checkLength = (exact) => {
+  const side = signOf(exact);
   if (side.exact === undefined) return side;
-  if (side.exact <= 0) return { problem: "notPositive" };
-  return toFloat(outcome.exact) < SMALLEST
-    ? { problem: "outOfRange" }
-    : outcome;
+  if (side.exact <= 0) return problem("notPositive");
+  return toFloat(exact) < SMALLEST ? problem("outOfRange") : checkSize(exact);
 };
 
-export const areAllRead = (outcomes) => outcomes.every(({ exact }) => exact);
+const reading = (check) => (text) =>
+  readNumber(text, { ...READING, isReal: true, check });
 
-/** Lengths typed as decimals get their results as decimals first. */
-export const hasDecimals = (outcomes) =>
-  outcomes.some(({ prefersDecimal }) => prefersDecimal);
+export const readCoordinate = reading(checkSize);
+export const readLength = reading(checkLength);

@@ -1,4 +1,5 @@
-import { useDeferredValue, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
+import { useAnswer } from "../../components/answers/deferred.js";
 import { sizeOf } from "./table/editTable.js";
 
 const MANY_ROWS = 500;
@@ -17,7 +18,7 @@ export const useSettled = (columns) => {
     return () => clearTimeout(timer);
   }, [held]);
 
-  const settled = useDeferredValue(held?.columns ?? columns);
+  const { settled } = useAnswer(held?.columns ?? columns);
   const holdWhileTyping = () => {
     if (sizeOf(columns).rows > MANY_ROWS)
       setHeld({ columns: held?.columns ?? columns });

@@ -5,7 +5,6 @@ import { FieldMessage } from "../../../components/field/FieldMessage.js";
 import { MathField } from "../../../components/field/MathField.js";
 import { KeyRow } from "../../../components/shortcuts/rows.js";
 import { useLanguage } from "../../../language/useLanguage.js";
-import { failureOf } from "../failureOf.js";
 import { MAX_LABEL } from "./editTree.js";
 import { branchName } from "./names.js";
 import { readProbability } from "./probabilities.js";
@@ -21,7 +20,7 @@ export const BranchRow = memo(function BranchRow({
 }) {
   const { t } = useLanguage();
   const name = branchName({ label }, index, t);
-  const failure = failureOf(probability, readProbability, t);
+  const outcome = readProbability(probability);
   const setProbability = (text) => onEdit(index, { probability: text });
 
   return (
@@ -44,7 +43,7 @@ export const BranchRow = memo(function BranchRow({
           hideMessage
           compact
           value={probability}
-          failure={failure}
+          failure={outcome}
           style={styles.probability}
           onChange={setProbability}
         />
@@ -55,10 +54,10 @@ export const BranchRow = memo(function BranchRow({
           onRemove={onRemove}
         />
       </View>
-      {failure && !failure.isUnfinished && (
+      {!outcome.exact && probability.trim() !== "" && !outcome.isUnfinished && (
         <FieldMessage
           value={probability}
-          failure={failure}
+          failure={outcome}
           onChange={setProbability}
         />
       )}

@@ -72,7 +72,9 @@ test("a missing probability deep in the tree gives no results", () => {
 });
 
 test.each(["3/2", "-0.1"])("%s is no probability", (text) => {
-  expect(readProbability(text)).toEqual({ problem: "notAProbability" });
+  expect(readProbability(text)).toMatchObject({
+    key: "counting.problems.notAProbability",
+  });
 });
 
 test("a chosen path stays chosen when another is removed, and is not copied", () => {

@@ -1,19 +1,17 @@
+import { readNumber } from "../../../components/answers/readNumber.js";
+import { refuse } from "../../../components/answers/refuse.js";
 import { evaluateRational, Expr, Rational } from "../../../engine/index.js";
 
 const LARGEST_DENOMINATOR = 1e15;
 
-/** Gives `{ exact }`, the engine's failure, or a `problem` of its own. */
-export const readProbability = (text) => {
-  const outcome = evaluateRational(text, { language: "neutral" });
-  const { exact } = outcome;
-  if (!exact) return outcome;
-  if (Rational.sign(exact) < 0 || Rational.compare(exact, Rational.ONE) > 0) {
-    return { problem: "notAProbability" };
-  }
-  return exact.denominator > LARGEST_DENOMINATOR
-    ? { problem: "tooPrecise" }
-    : outcome;
+const check = (value) => {
+  if (Rational.sign(value) < 0 || Rational.compare(value, Rational.ONE) > 0)
+    return refuse("counting.problems.notAProbability");
+  if (value.denominator > LARGEST_DENOMINATOR)
+    return refuse("counting.problems.tooPrecise");
 };
+
+export const readProbability = (text) => readNumber(text, { check });
 
 const hasProbability = ({ branches }) =>
   branches.some(

@@ -1,11 +1,8 @@
-import { memo } from "react";
 import { View } from "react-native";
+import { NumberFields } from "../../../components/answers/NumberFields.js";
 import { Choice, Notice, Row } from "../../../components/controls/index.js";
-import { MathField } from "../../../components/field/MathField.js";
-import { useSteady } from "../../../components/useSteady.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { Count } from "../Count.js";
-import { failureOf } from "../failureOf.js";
 import { VENN_INPUTS } from "../work.js";
 import { countName, explainConflict } from "./names.js";
 import { readCount, REGIONS, solveVenn } from "./regions.js";
@@ -25,9 +22,6 @@ export const Venn = ({ sets, diagrams, setWork }) => {
   const solved = solveVenn(input, diagram[input]);
   const change = (patch) =>
     setWork({ diagrams: { ...diagrams, [sets]: { ...diagram, ...patch } } });
-  const type = useSteady((name, text) =>
-    change({ [input]: { ...diagram[input], [name]: text } }),
-  );
   // The total is given first in a task, and what is outside is found last.
   const namesIn = (kind) =>
     kind === "totals" ? ["", ...REGIONS[sets].slice(0, -1)] : REGIONS[sets];
@@ -59,17 +53,19 @@ export const Venn = ({ sets, diagrams, setWork }) => {
           }
         />
       </Row>
-      <Row style={styles.fields}>
-        {namesIn(input).map((name) => (
-          <CountField
-            key={`${sets}${input}${name}`}
-            label={countName({ kind: input, name, sets }, t)}
-            name={name}
-            text={diagram[input][name]}
-            onChange={type}
-          />
-        ))}
-      </Row>
+      <NumberFields
+        key={`${sets}${input}`}
+        columns={2}
+        fields={namesIn(input).map((name) => ({
+          name,
+          label: countName({ kind: input, name, sets }, t),
+          value: diagram[input][name],
+          outcome: readCount(diagram[input][name]),
+        }))}
+        onChange={(name, text) =>
+          change({ [input]: { ...diagram[input], [name]: text } })
+        }
+      />
       {solved.conflict && (
         <Notice kind="error">{explainConflict(solved.conflict, t)}</Notice>
       )}
@@ -93,16 +89,3 @@ export const Venn = ({ sets, diagrams, setWork }) => {
     </>
   );
 };
-
-const CountField = memo(function CountField({ label, name, text, onChange }) {
-  const { t } = useLanguage();
-  return (
-    <MathField
-      label={label}
-      value={text}
-      failure={failureOf(text, readCount, t)}
-      style={styles.field}
-      onChange={(typed) => onChange(name, typed)}
-    />
-  );
-});

@@ -2,7 +2,12 @@
 // C, and "" is outside them all. As a total, "AB" counts all that are in both,
 // and "" counts everything.
 import { sum } from "d3-array";
-import { evaluateRational, Rational } from "../../../engine/index.js";
+import {
+  readFields,
+  readNumber,
+} from "../../../components/answers/readNumber.js";
+import { refuse } from "../../../components/answers/refuse.js";
+import { Rational } from "../../../engine/index.js";
 
 const MAX_COUNT = 999_999;
 
@@ -11,15 +16,13 @@ export const REGIONS = {
   3: ["A", "B", "C", "AB", "AC", "BC", "ABC", ""],
 };
 
-/** Gives `{ count }`, the engine's failure, or a `problem` of its own. */
-export const readCount = (text) => {
-  const outcome = evaluateRational(text, { language: "neutral" });
-  const { exact } = outcome;
-  if (!exact) return outcome;
-  const count = Rational.toNumber(exact);
-  const isCount = Rational.isInteger(exact) && count >= 0 && count <= MAX_COUNT;
-  return isCount ? { count } : { problem: "notACount" };
+const check = (value) => {
+  const count = Rational.toNumber(value);
+  const isCount = Rational.isInteger(value) && count >= 0 && count <= MAX_COUNT;
+  return !isCount && refuse("counting.problems.notACount");
 };
+
+export const readCount = (text) => readNumber(text, { check });
 
 const liesWithin = (inner, outer) =>
   [...outer].every((set) => inner.includes(set));
@@ -54,13 +57,11 @@ const regionsFrom = (totals) => {
  * `conflict`, or `isIncomplete`.
  */
 export const solveVenn = (input, texts) => {
-  const entries = Object.entries(texts).map(([name, text]) => [
-    name,
-    readCount(text).count,
-  ]);
-  if (entries.some(([, count]) => count === undefined))
-    return { isIncomplete: true };
-  const counts = Object.fromEntries(entries);
+  const { values } = readFields(texts, readCount);
+  if (!values) return { isIncomplete: true };
+  const counts = Object.fromEntries(
+    Object.keys(values).map((name) => [name, Rational.toNumber(values[name])]),
+  );
   if (input === "regions")
     return { regions: counts, totals: totalsFrom(counts) };
   const { regions, conflict } = regionsFrom(counts);

@@ -40,7 +40,7 @@ test.each([
 
 test("takes only whole counts, and needs them all", () => {
   expect(["2.5", "-1", "1000000"].map(readCount)).toEqual(
-    Array(3).fill({ problem: "notACount" }),
+    Array(3).fill({ error: "refused", key: "counting.problems.notACount" }),
   );
   expect(fromTotals(18, "", 7, 30)).toEqual({ isIncomplete: true });
 });

@@ -1,52 +1,59 @@
 import { memo } from "react";
-import { Choice, Heading, Stack } from "../../../components/controls/index.js";
+import { NumberFields } from "../../../components/answers/NumberFields.js";
+import { readFields } from "../../../components/answers/readNumber.js";
+import {
+  Choice,
+  Heading,
+  Notice,
+  Stack,
+} from "../../../components/controls/index.js";
+import { Result } from "../../../components/maths/Result.js";
 import { Wireframe } from "../../../components/wireframe/Wireframe.js";
 import { toFloat } from "../../../engine/index.js";
 import { useLanguage } from "../../../language/useLanguage.js";
-import { areAllRead, hasDecimals, readLength } from "../exactly.js";
+import { readLength } from "../exactly.js";
 import { Measure } from "../Measure.js";
-import { NumberRow } from "../NumberRow.js";
-import { Obstacle } from "../Obstacle.js";
 import { netModels } from "./netModels.js";
 import { netOf, NETS } from "./nets.js";
 
 export const Net = ({ solid, lengths, setWork }) => {
   const { t } = useLanguage();
   const { letters } = NETS[solid];
-  const outcomes = letters.map((letter) => readLength(lengths[letter]));
-  const byLetter = (convert) =>
-    Object.fromEntries(
-      letters.map((letter, i) => [letter, convert(outcomes[i].exact)]),
-    );
-  const net = areAllRead(outcomes)
-    ? netOf(
-        solid,
-        byLetter((exact) => exact),
-      )
-    : { problem: "incomplete" };
+  const { outcomes, values, prefersDecimal } = readFields(
+    Object.fromEntries(letters.map((letter) => [letter, lengths[letter]])),
+    readLength,
+  );
+  const net = values && netOf(solid, values);
 
   return (
     <>
       <SolidChoice solid={solid} setWork={setWork} />
-      <NumberRow
-        fields={letters.map((letter, i) => ({
+      <NumberFields
+        fields={letters.map((letter) => ({
           name: letter,
           label: t(`solids.nets.${solid}.${letter}`),
           value: lengths[letter],
-          outcome: outcomes[i],
+          outcome: outcomes[letter],
         }))}
         onChange={(letter, text) =>
           setWork({ lengths: { ...lengths, [letter]: text } })
         }
       />
-      <Obstacle {...net} />
-      {net.area && (
+      {!net && <Notice>{t("solids.problems.incomplete")}</Notice>}
+      {net?.area ? (
         <Unfolded
           solid={solid}
-          models={netModels(solid, byLetter(toFloat))}
-          prefersDecimal={hasDecimals(outcomes)}
+          models={netModels(
+            solid,
+            Object.fromEntries(
+              letters.map((letter) => [letter, toFloat(values[letter])]),
+            ),
+          )}
+          prefersDecimal={prefersDecimal}
           {...net}
         />
+      ) : (
+        <Result outcome={net} />
       )}
     </>
   );

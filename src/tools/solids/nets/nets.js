@@ -1,5 +1,5 @@
 import { Expr } from "../../../engine/index.js";
-import { sign, simplest, whenProven } from "../exactly.js";
+import { problem, sign, simplest, whenProven } from "../exactly.js";
 
 const piece = (count, shape, letters, area) => ({
   count,
@@ -64,13 +64,12 @@ const isTriangle = (sides) =>
   ["a+b-c", "a+c-b", "b+c-a"].every((slack) => sign(slack, sides) > 0);
 
 /**
- * `lengths` holds an Expr per letter. Gives `{ measures, pieces, area }`,
- * `{ problem }` or `{ failure }`; the cone's `angle` is in degrees.
+ * `lengths` holds an Expr per letter. Gives `{ measures, pieces, area }`
+ * or a failure; the cone's `angle` is in degrees.
  */
 export const netOf = (solid, lengths) =>
   whenProven(() => {
-    if (solid === "prism" && !isTriangle(lengths))
-      return { problem: "noTriangle" };
+    if (solid === "prism" && !isTriangle(lengths)) return problem("noTriangle");
 
     const scope = { ...lengths };
     const measures = {};

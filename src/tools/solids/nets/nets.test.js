@@ -40,7 +40,8 @@ test.each([
 
 test("sides that make no triangle make no prism", () => {
   expect(unfold("prism", { a: 0.1, b: 0.2, c: 0.3, h: 1 })).toEqual({
-    problem: "noTriangle",
+    error: "refused",
+    key: "solids.problems.noTriangle",
   });
 });
 
@@ -50,7 +51,7 @@ test.each([
   ["1E400", "outOfRange"],
   ["1E-400", "outOfRange"],
 ])("%s is no length", (text, problem) => {
-  expect(readLength(text)).toEqual({ problem });
+  expect(readLength(text)).toMatchObject({ key: `solids.problems.${problem}` });
 });
 
 const ROUND_SURFACES = {
@@ -72,8 +73,8 @@ test.each(Object.keys(NETS))(
           ),
         ),
         (lengths) => {
-          const { area, problem } = unfold(solid, lengths);
-          fc.pre(problem !== "noTriangle");
+          const { area, key } = unfold(solid, lengths);
+          fc.pre(key !== "solids.problems.noTriangle");
           const models = netModels(solid, lengths);
           const faces = models.net.parts
             .filter(({ kind }) => kind === "shade")

@@ -1,22 +1,20 @@
+import { NumberFields } from "../../../components/answers/NumberFields.js";
+import { readFields } from "../../../components/answers/readNumber.js";
 import { Notice, Stack, Text } from "../../../components/controls/index.js";
 import { MathField } from "../../../components/field/MathField.js";
 import { Result } from "../../../components/maths/Result.js";
 import { useMaths } from "../../../components/maths/useMaths.js";
 import { Wireframe } from "../../../components/wireframe/Wireframe.js";
 import { useLanguage } from "../../../language/useLanguage.js";
-import { areAllRead, readNumber } from "../exactly.js";
-import { NumberRow } from "../NumberRow.js";
-import { Obstacle } from "../Obstacle.js";
+import { readCoordinate } from "../exactly.js";
 import { readFormula, revolutionOf } from "./revolution.js";
 import { revolutionModel } from "./revolutionModel.js";
 
 export const SolidOfRevolution = ({ revolution, setWork }) => {
   const { t } = useLanguage();
-  const outcomes = {
-    formula: readFormula(revolution.formula),
-    from: readNumber(revolution.from),
-    to: readNumber(revolution.to),
-  };
+  const { outcomes, values } = readFields(revolution, (text, name) =>
+    name === "formula" ? readFormula(text) : readCoordinate(text),
+  );
   const field = (name) => ({
     label: t(`solids.${name}`),
     value: revolution[name],
@@ -33,7 +31,7 @@ export const SolidOfRevolution = ({ revolution, setWork }) => {
         failure={outcomes.formula}
         onChange={(text) => change("formula", text)}
       />
-      <NumberRow
+      <NumberFields
         fields={["from", "to"].map((name) => ({
           ...field(name),
           name,
@@ -41,14 +39,10 @@ export const SolidOfRevolution = ({ revolution, setWork }) => {
         }))}
         onChange={change}
       />
-      {areAllRead(Object.values(outcomes)) ? (
-        <Solid
-          formula={outcomes.formula.exact}
-          from={outcomes.from.exact}
-          to={outcomes.to.exact}
-        />
+      {values ? (
+        <Solid {...values} />
       ) : (
-        <Obstacle problem="incomplete" />
+        <Notice>{t("solids.problems.incomplete")}</Notice>
       )}
     </>
   );
@@ -57,9 +51,9 @@ export const SolidOfRevolution = ({ revolution, setWork }) => {
 const Solid = (given) => {
   const { t } = useLanguage();
   const { speak } = useMaths("rad");
-  const { volume, undefinedAt, ...obstacle } = revolutionOf(given);
+  const { volume, undefinedAt, ...failure } = revolutionOf(given);
   if (undefinedAt) return <Gap {...undefinedAt} />;
-  if (!volume) return <Obstacle {...obstacle} />;
+  if (!volume) return <Result outcome={failure} />;
 
   const model = revolutionModel(given);
   return (
@@ -81,7 +75,7 @@ const Solid = (given) => {
           </Text>
         </Stack>
       ) : (
-        <Obstacle problem="notDrawable" />
+        <Notice>{t("solids.problems.notDrawable")}</Notice>
       )}
     </>
   );

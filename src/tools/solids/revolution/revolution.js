@@ -4,7 +4,7 @@ import {
   integratePolynomial,
   resolve,
 } from "../../../engine/index.js";
-import { READING, sign, whenProven } from "../exactly.js";
+import { problem, READING, sign, whenProven } from "../exactly.js";
 
 const { difference, PI, power, product, TWO } = Expr;
 
@@ -13,16 +13,16 @@ export const readFormula = (text) =>
 
 /**
  * The volume π∫f² of the solid round the x-axis, from three Exprs. Gives
- * `{ volume }` (an outcome), `{ undefinedAt }`, `{ problem }` or `{ failure }`.
+ * `{ volume }` (an outcome), `{ undefinedAt }`, or a failure.
  */
 export const revolutionOf = ({ formula, from, to }) =>
   whenProven(() => {
-    if (sign(difference(to, from)) <= 0) return { problem: "emptyInterval" };
+    if (sign(difference(to, from)) <= 0) return problem("emptyInterval");
 
     // Squaring hides gaps: (√x)² would be integrated where √x does not exist.
     const domain = checkDomain(formula, { ...READING, from, to });
     if (domain.at) return { undefinedAt: domain.at };
-    if (!domain.exact) return { failure: domain };
+    if (!domain.exact) return domain;
 
     return {
       volume: integratePolynomial(

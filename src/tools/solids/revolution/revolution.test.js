@@ -56,8 +56,12 @@ test("an integral without a closed form has no exact answer", () => {
 });
 
 test("the interval must run upwards", () => {
-  expect(revolutionOf(read("x", 2, 2))).toEqual({ problem: "emptyInterval" });
-  expect(revolutionOf(read("x", 2, 1))).toEqual({ problem: "emptyInterval" });
+  expect(revolutionOf(read("x", 2, 2))).toMatchObject({
+    key: "solids.problems.emptyInterval",
+  });
+  expect(revolutionOf(read("x", 2, 1))).toMatchObject({
+    key: "solids.problems.emptyInterval",
+  });
 });
 
 test("a polynomial's volume is that of a stack of thin discs", () => {

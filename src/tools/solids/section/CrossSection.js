@@ -1,30 +1,31 @@
 import { memo, useMemo } from "react";
-import { Heading, Stack } from "../../../components/controls/index.js";
+import { NumberFields } from "../../../components/answers/NumberFields.js";
+import { readFields } from "../../../components/answers/readNumber.js";
+import { Heading, Notice, Stack } from "../../../components/controls/index.js";
 import { useLanguage } from "../../../language/useLanguage.js";
-import { areAllRead, hasDecimals, readLength, readNumber } from "../exactly.js";
-import { NumberRow } from "../NumberRow.js";
-import { Obstacle } from "../Obstacle.js";
+import { readCoordinate, readLength } from "../exactly.js";
 import { POINT_NAMES, replaced } from "./section.js";
 import { AXIS_NAMES } from "./sectionModel.js";
 import { SectionResult } from "./SectionResult.js";
 
-const exactOf = (outcomes) => outcomes.map(({ exact }) => exact);
+const exactOf = ({ values }) => Object.values(values);
 
-const useRead = (texts, read) => useMemo(() => texts.map(read), [texts, read]);
+const useRead = (texts, read) =>
+  useMemo(() => readFields(texts, read), [texts, read]);
 
 export const CrossSection = ({ size, points, setWork }) => {
   const { t } = useLanguage();
   const readSize = useRead(size, readLength);
   const readPoints = [
-    useRead(points[0], readNumber),
-    useRead(points[1], readNumber),
-    useRead(points[2], readNumber),
+    useRead(points[0], readCoordinate),
+    useRead(points[1], readCoordinate),
+    useRead(points[2], readCoordinate),
   ];
-  const outcomes = [...readSize, ...readPoints.flat()];
+  const rows = [readSize, ...readPoints];
 
   return (
     <>
-      <SizeRow texts={size} outcomes={readSize} setWork={setWork} />
+      <SizeRow texts={size} outcomes={readSize.outcomes} setWork={setWork} />
       <Stack>
         <Heading variant="heading3">{t("solids.threePoints")}</Heading>
         {points.map((texts, index) => (
@@ -32,19 +33,19 @@ export const CrossSection = ({ size, points, setWork }) => {
             key={index}
             index={index}
             texts={texts}
-            outcomes={readPoints[index]}
+            outcomes={readPoints[index].outcomes}
             setWork={setWork}
           />
         ))}
       </Stack>
-      {areAllRead(outcomes) ? (
+      {rows.every(({ values }) => values) ? (
         <SectionResult
           size={exactOf(readSize)}
           points={readPoints.map(exactOf)}
-          prefersDecimal={hasDecimals(outcomes)}
+          prefersDecimal={rows.some(({ prefersDecimal }) => prefersDecimal)}
         />
       ) : (
-        <Obstacle problem="incomplete" />
+        <Notice>{t("solids.problems.incomplete")}</Notice>
       )}
     </>
   );
@@ -63,7 +64,7 @@ const SizeRow = memo(function SizeRow({ setWork, ...row }) {
   return (
     <Stack>
       <Heading variant="heading3">{t("solids.cuboidSize")}</Heading>
-      <NumberRow
+      <NumberFields
         fields={fieldsOf(row, (axis) => t("solids.along", { axis }))}
         onChange={(i, text) => setWork({ size: replaced(row.texts, i, text) })}
       />
@@ -75,7 +76,7 @@ const PointRow = memo(function PointRow({ index, setWork, ...row }) {
   const { t } = useLanguage();
   const name = POINT_NAMES[index];
   return (
-    <NumberRow
+    <NumberFields
       title={name}
       fields={fieldsOf(row, (axis) => t("solids.coordinate", { name, axis }))}
       onChange={(i, text) =>

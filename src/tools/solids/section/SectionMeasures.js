@@ -1,41 +1,33 @@
 import isEqual from "lodash.isequal";
-import { memo, useDeferredValue } from "react";
+import { memo } from "react";
 import { View } from "react-native";
+import { deferred } from "../../../components/answers/deferred.js";
 import {
   Heading,
   Row,
   Stack,
   Text,
 } from "../../../components/controls/index.js";
-import { Pending } from "../../../components/maths/Pending.js";
+import { Result } from "../../../components/maths/Result.js";
 import { useMaths } from "../../../components/maths/useMaths.js";
-import { evaluateRational, marksOf } from "../../../engine/index.js";
+import { marksOf } from "../../../engine/index.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { Measure } from "../Measure.js";
-import { Obstacle } from "../Obstacle.js";
 import { measureSection } from "./measureSection.js";
 import { styles } from "./SectionMeasures.style.js";
 
-/** Roots of roots are slow to simplify, so then the key and the drawing show first. */
-export const SectionMeasures = ({ section }) => {
-  const deferred = useDeferredValue(section);
-  const isQuick = section.squares.every((it) => evaluateRational(it).exact);
-  const measured = isQuick ? section : deferred;
-  return (
-    <Pending isPending={measured !== section}>
-      <Measures {...measured} />
-    </Pending>
-  );
-};
-
-const Measures = memo(function Measures({ prefersDecimal, ...section }) {
+/** Roots of roots are slow to simplify, so the key and the drawing show first. */
+export const SectionMeasures = deferred(function SectionMeasures({
+  prefersDecimal,
+  ...section
+}) {
   const { t } = useLanguage();
-  const { sides = [], area, failure } = measureSection(section);
+  const { sides = [], area, ...failure } = measureSection(section);
 
   return (
     <>
       <Stack>
-        <Obstacle failure={failure} />
+        {!area && <Result outcome={failure} />}
         {area && (
           <Measure
             label={t("solids.area")}

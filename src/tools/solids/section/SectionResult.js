@@ -1,7 +1,7 @@
 import { Heading } from "../../../components/controls/index.js";
+import { Result } from "../../../components/maths/Result.js";
 import { Wireframe } from "../../../components/wireframe/Wireframe.js";
 import { useLanguage } from "../../../language/useLanguage.js";
-import { Obstacle } from "../Obstacle.js";
 import { sectionOf } from "./section.js";
 import { SectionMeasures } from "./SectionMeasures.js";
 import { sectionModel } from "./sectionModel.js";
@@ -16,7 +16,7 @@ export const SectionResult = ({ size, points, prefersDecimal }) => {
 
   return (
     <>
-      <Obstacle {...section} />
+      {!shape && <Result outcome={section} />}
       <Wireframe
         model={sectionModel({ size, points, corners })}
         height={300}
@@ -27,7 +27,7 @@ export const SectionResult = ({ size, points, prefersDecimal }) => {
       {shape && (
         <>
           <Heading>{title}</Heading>
-          <SectionMeasures section={{ ...section, prefersDecimal }} />
+          <SectionMeasures {...section} prefersDecimal={prefersDecimal} />
         </>
       )}
     </>

@@ -40,7 +40,7 @@ const groupSides = (corners, squares) => {
   }));
 };
 
-/** `{ sides, area }` of what `sectionOf` found, or `{ failure }`. */
+/** `{ sides, area }` of what `sectionOf` found, or a failure. */
 export const measureSection = ({ corners, normal, squares }) =>
   whenProven(() => ({
     sides: groupSides(corners, squares),

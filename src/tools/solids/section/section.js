@@ -1,7 +1,7 @@
 import { cross } from "d3-array";
 import { sidesOf } from "../../../components/wireframe/vectors.js";
 import { Expr } from "../../../engine/index.js";
-import { sign, simplest, whenProven } from "../exactly.js";
+import { problem, sign, simplest, whenProven } from "../exactly.js";
 import {
   crossProduct,
   dotProduct,
@@ -93,20 +93,20 @@ const NO_POLYGON = ["misses", "touchesVertex", "touchesEdge"];
 /**
  * Where the plane through three `points` cuts the cuboid from the origin to
  * `size`: `{ shape, corners, normal, squares }`, with the square of each side's
- * length, or else `{ problem }` or `{ failure }`.
+ * length, or else a failure.
  */
 export const sectionOf = ({ size, points }) =>
   whenProven(() => {
     if (sidesOf(points).some(([a, b]) => isSamePoint(a, b)))
-      return { problem: "samePoint" };
+      return problem("samePoint");
     const normal = crossProduct(
       fromTo(points[0], points[1]),
       fromTo(points[0], points[2]),
     );
-    if (isZeroVector(normal)) return { problem: "collinear" };
+    if (isZeroVector(normal)) return problem("collinear");
 
     const found = cornersOf(size, normal, dotProduct(normal, points[0]));
-    if (found.length < 3) return { problem: NO_POLYGON[found.length] };
+    if (found.length < 3) return problem(NO_POLYGON[found.length]);
 
     const corners = nameCorners(found, points);
     const positions = corners.map(({ position }) => position);

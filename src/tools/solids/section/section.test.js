@@ -77,7 +77,9 @@ test.each([
   ["12,0,0 0,12,0 0,0,12", "touchesVertex"],
   ["8,0,0 0,8,0 8,0,1", "touchesEdge"],
 ])("%s gives no section", (points, problem) => {
-  expect(sectionOf(read(points))).toEqual({ problem });
+  expect(sectionOf(read(points))).toMatchObject({
+    key: `solids.problems.${problem}`,
+  });
 });
 
 test("corners lie on the plane and on the cuboid's edges, and go round a convex polygon", () => {
@@ -91,17 +93,17 @@ test("corners lie on the plane and on the cuboid's edges, and go round a convex 
         const points = quarters.map((point) =>
           point.map((count, i) => (count * size[i]) / 4),
         );
-        const { corners, sides, area, problem } = measured(
+        const { corners, sides, area, key } = measured(
           read(points.join(" "), String(size)),
         );
         const normal = cross(
           minus(points[1], points[0]),
           minus(points[2], points[0]),
         );
-        expect(["samePoint", "collinear"].includes(problem)).toBe(
+        expect(/samePoint|collinear/.test(key)).toBe(
           normal.every((part) => part === 0),
         );
-        if (problem) return;
+        if (key) return;
 
         sections++;
         for (const { position } of corners) {

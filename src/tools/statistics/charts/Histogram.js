@@ -1,8 +1,9 @@
 import { max } from "d3-array";
 import { View } from "react-native";
 import { Path } from "react-native-svg";
-import { Row, Text } from "../../../components/controls/index.js";
-import { MathField } from "../../../components/field/MathField.js";
+import { NumberFields } from "../../../components/answers/NumberFields.js";
+import { readFields } from "../../../components/answers/readNumber.js";
+import { Text } from "../../../components/controls/index.js";
 import { boxPath } from "../../../components/plot/paths.js";
 import { Rational } from "../../../engine/index.js";
 import { useColours } from "../../../theme.js";
@@ -13,6 +14,7 @@ import { axisAround } from "./geometry.js";
 import { useWording } from "./useWording.js";
 
 const MOST_TICKS = 12;
+const SETTINGS = { start: "classStart", width: "classWidth" };
 
 export const Histogram = ({
   name,
@@ -22,36 +24,29 @@ export const Histogram = ({
   setWork,
 }) => {
   const { t, write } = useWording();
-  const start = readClassSetting(classStart);
-  const width = readClassSetting(classWidth);
-  const isRead = !start.failure && !width.failure;
-  const histogram = isRead
-    ? classify(summary, { start: start.value, width: width.value })
+  const texts = { start: classStart, width: classWidth };
+  const { outcomes, values } = readFields(
+    texts,
+    readClassSetting,
+    Object.keys(texts),
+  );
+  const { classes, failures, ...used } = values
+    ? classify(summary, values)
     : {};
-  const { classes, problem } = histogram;
-  const message = problem && { message: t(`statistics.problems.${problem}`) };
-  const isStartWrong = problem === "startTooHigh";
 
   return (
     <>
-      <Row style={styles.pair}>
-        <MathField
-          label={t("statistics.classStart")}
-          value={classStart}
-          placeholder={classes && write(histogram.start)}
-          failure={start.failure ?? (isStartWrong ? message : undefined)}
-          style={styles.half}
-          onChange={(text) => setWork({ classStart: text })}
-        />
-        <MathField
-          label={t("statistics.classWidth")}
-          value={classWidth}
-          placeholder={classes && write(histogram.width)}
-          failure={width.failure ?? (isStartWrong ? undefined : message)}
-          style={styles.half}
-          onChange={(text) => setWork({ classWidth: text })}
-        />
-      </Row>
+      <NumberFields
+        minWidth={120}
+        fields={Object.entries(SETTINGS).map(([name, setting]) => ({
+          name,
+          label: t(`statistics.${setting}`),
+          value: texts[name],
+          placeholder: classes && write(used[name]),
+          outcome: failures?.[name] ?? outcomes[name],
+        }))}
+        onChange={(name, text) => setWork({ [SETTINGS[name]]: text })}
+      />
       {classes && <Bars name={name} classes={classes} />}
       {classes && <Classes classes={classes} />}
     </>

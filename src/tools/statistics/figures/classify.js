@@ -1,19 +1,18 @@
 import { bisector, range, tickStep } from "d3-array";
-import { evaluateRational, Rational } from "../../../engine/index.js";
+import { readNumber } from "../../../components/answers/readNumber.js";
+import { Rational } from "../../../engine/index.js";
+import { problem } from "../problem.js";
 
 const MAX_CLASSES = 100;
 const LARGEST_PART = 10n ** 120n;
 
-/** A typed start or width as `{ value }` or `{ failure }`; blank is neither. */
-export const readClassSetting = (text) => {
-  if (text.trim() === "") return {};
-  const outcome = evaluateRational(text, { language: "neutral" });
-  if (!outcome.exact) return { failure: outcome };
-  const { numerator, denominator } = Rational.abs(outcome.exact);
-  return numerator > LARGEST_PART || denominator > LARGEST_PART
-    ? { failure: { error: "tooLarge" } }
-    : { value: outcome.exact };
+const check = (value) => {
+  const { numerator, denominator } = Rational.abs(value);
+  const isTooLarge = numerator > LARGEST_PART || denominator > LARGEST_PART;
+  return isTooLarge && { error: "tooLarge" };
 };
+
+export const readClassSetting = (text) => readNumber(text, { check });
 
 const countBelow = (sorted, bound) =>
   bisector((value) =>
@@ -32,18 +31,22 @@ const stepsIn = (length, width) =>
   Rational.floor(Rational.divide(length, width));
 
 /**
- * Counts the values in each class `from` ≤ x < `to`, or names the `problem`.
+ * Counts the values in each class `from` ≤ x < `to`, or gives the
+ * `failures` by setting.
  * `start` and `width` are Rationals, and are chosen here when left out.
  */
 export const classify = (summary, { width = usualWidth(summary), start }) => {
   const { sorted, minimum, maximum } = summary;
-  if (Rational.sign(width) <= 0) return { problem: "widthNotPositive" };
+  if (Rational.sign(width) <= 0)
+    return { failures: { width: problem("widthNotPositive") } };
   const first = start ?? Rational.multiply(stepsIn(minimum, width), width);
-  if (Rational.compare(first, minimum) > 0) return { problem: "startTooHigh" };
+  if (Rational.compare(first, minimum) > 0)
+    return { failures: { start: problem("startTooHigh") } };
   const last = Rational.toNumber(
     stepsIn(Rational.subtract(maximum, first), width),
   );
-  if (last >= MAX_CLASSES) return { problem: "tooManyClasses" };
+  if (last >= MAX_CLASSES)
+    return { failures: { width: problem("tooManyClasses") } };
 
   const bounds = range(last + 2).map((index) =>
     Rational.add(first, Rational.multiply(Rational.of(index), width)),

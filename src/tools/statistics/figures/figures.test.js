@@ -20,8 +20,8 @@ const lineOf = ({ slope, intercept }) =>
   toText(lineExpr(Rational.toExpr(slope), Rational.toExpr(intercept)));
 const histogram = (values, start, width) =>
   classify(summarise(values), {
-    start: readClassSetting(start).value,
-    width: readClassSetting(width).value,
+    start: readClassSetting(start).exact,
+    width: readClassSetting(width).exact,
   });
 
 describe("summary", () => {
@@ -178,7 +178,10 @@ describe("histogram", () => {
     ["2", "1", "startTooHigh"],
     ["0", "0.001", "tooManyClasses"],
   ])("refuses start %s and width %s", (start, width, problem) => {
-    expect(histogram([1, 5], start, width)).toEqual({ problem });
+    const { failures } = histogram([1, 5], start, width);
+    expect(Object.values(failures)).toMatchObject([
+      { key: `statistics.problems.${problem}` },
+    ]);
   });
 
   test("chooses classes that hold every value", () => {

@@ -46,10 +46,7 @@ export const CellEditor = ({
   };
 
   const label = placeName(columns, cell, t);
-  const failure = reading.problem
-    ? { message: t(`statistics.problems.${reading.problem}`) }
-    : reading;
-  const showsFailure = !isValid && (edit.isSubmitted || !failure.isUnfinished);
+  const showsFailure = !isValid && (edit.isSubmitted || !reading.isUnfinished);
 
   return (
     <View style={styles.editor}>
@@ -64,7 +61,7 @@ export const CellEditor = ({
           hideLabel
           hideMessage
           value={text}
-          failure={isValid ? undefined : failure}
+          failure={isValid ? undefined : reading}
           autoFocus={autoFocus}
           style={styles.field}
           onChange={type}
@@ -75,7 +72,7 @@ export const CellEditor = ({
         {children}
       </Row>
       {showsFailure && (
-        <FieldMessage value={text} failure={failure} onChange={type} />
+        <FieldMessage value={text} failure={reading} onChange={type} />
       )}
     </View>
   );

@@ -39,10 +39,10 @@ test.each([
   ["-2.50", { value: -2.5 }],
   ["3/8", { value: 0.375 }],
   ["6.02E-34", { value: 6.02e-34 }],
-  ["1/3", { problem: "notDecimal" }],
-  ["√2", { problem: "notDecimal" }],
-  ["0.12345678901234567891", { problem: "tooManyDigits" }],
-  ["1E200", { problem: "outOfRange" }],
+  ["1/3", { key: "statistics.problems.notDecimal" }],
+  ["√2", { key: "statistics.problems.notDecimal" }],
+  ["0.12345678901234567891", { key: "statistics.problems.tooManyDigits" }],
+  ["1E200", { key: "statistics.problems.outOfRange" }],
   ["2+", { error: "syntax" }],
 ])("reads the typed cell %j", (text, reading) => {
   expect(readCell(text)).toMatchObject(reading);

@@ -1,13 +1,14 @@
-import { evaluateRational } from "../../../engine/index.js";
+import { readNumber } from "../../../components/answers/readNumber.js";
 import { decimalText } from "../figures/toExpr.js";
+import { problem } from "../problem.js";
 import { toStored } from "../storedNumber.js";
 
-/** Typed text as `{ value }`, the engine's failure, or a `problem` of its own. */
+/** Typed text as `{ value }`, which is null when blank, or a failure. */
 export const readCell = (text) => {
   if (text.trim() === "") return { value: null };
-  const outcome = evaluateRational(text, { language: "neutral" });
-  if (outcome.reason === "notRational") return { problem: "notDecimal" };
-  if (!outcome.exact) return outcome;
-  const decimal = decimalText(outcome.exact);
-  return decimal === undefined ? { problem: "notDecimal" } : toStored(decimal);
+  const outcome = readNumber(text);
+  if (!outcome.exact && outcome.reason !== "notRational") return outcome;
+  const decimal = outcome.exact && decimalText(outcome.exact);
+  const stored = decimal ? toStored(decimal) : { problem: "notDecimal" };
+  return stored.problem ? problem(stored.problem) : stored;
 };

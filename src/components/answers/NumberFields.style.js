@@ -1,8 +1,6 @@
 import { StyleSheet } from "react-native";
 import { GAP } from "../../theme.js";
 
-export const LABEL_WIDTH = 64;
-
 export const styles = StyleSheet.create({
   group: { gap: 4 },
   row: {
@@ -11,6 +9,7 @@ export const styles = StyleSheet.create({
     alignItems: "flex-end",
     gap: GAP / 2,
   },
+  cells: { gap: 4 },
   title: { alignSelf: "center", minWidth: 24 },
-  field: { flex: 1, minWidth: 0 },
+  field: { flex: 1 },
 });
