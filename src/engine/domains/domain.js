@@ -1,3 +1,4 @@
+import * as Value from "../numbers/value.js";
 import { attempt, giveUp } from "../outcome.js";
 import { isConstant } from "../trees/shapes.js";
 import { guardsOf } from "./guards.js";
@@ -11,6 +12,9 @@ export const ifDefined = (work) => {
   const outcome = attempt(() => ({ result: work() }));
   return isUndefined(outcome) ? undefined : (outcome.result ?? giveUp());
 };
+
+export const valueIfDefined = (expr, values) =>
+  ifDefined(() => Value.fromExpr(expr, values));
 
 const isAlwaysDefined = ({ type, args }) =>
   type === "ceil" || (type === "round" && args.length === 1);

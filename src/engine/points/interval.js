@@ -31,7 +31,7 @@ const widened = (low, high, slack, side = 0, sign = 0) => {
 
 const sideOf = ({ low, high }) => (low >= 0 ? 1 : high <= 0 ? -1 : 0);
 
-const EVERYTHING = make(-Infinity, Infinity);
+export const EVERYTHING = make(-Infinity, Infinity);
 
 export const exactly = (value) => make(value, value);
 

@@ -1,56 +1,55 @@
+import { rationalKey } from "../numbers/canonical/terms.js";
+import * as Integer from "../numbers/integer.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
 import { giveUp } from "../outcome.js";
+import { endsOf, onGrid, refine } from "../polynomials/bracket.js";
 import { rootBounds } from "../polynomials/root.js";
+import { exactOf } from "./real.js";
 
+const FLOAT_BITS = 52;
+// The floats are already close, so the secant is too.
 const FIRST_LEAP = 32;
 
+const exactHeightAt = (expr, x) =>
+  Value.fromExpr(expr, { x: Value.fromRational(x) });
+
 /** `expr` at a Rational, worked out exactly and then rounded, so its sign is right. */
-export const heightAt = (expr, x) =>
-  Value.toNumber(Value.fromExpr(expr, { x: Value.fromRational(x) }));
+export const heightAt = (expr, x) => Value.toNumber(exactHeightAt(expr, x));
 
-/** The one of 2^leap equal cells in which the secant meets the axis. */
-const secantCell = ([left, right], leap) => {
-  const cells = 2 ** leap;
-  const share = left.height / (left.height - right.height) || 0;
-  const index = Math.min(Math.floor(share * cells), cells - 1);
-  const width = Rational.subtract(right.x, left.x);
-  return [index, index + 1].map((i) =>
-    Rational.add(left.x, Rational.multiply(width, Rational.of(i, cells))),
-  );
+const bracketOf = ({ low, high }) => {
+  const bits = FLOAT_BITS - Math.ceil(Math.log2(Math.max(-low, high)));
+  const start = Math.floor(low * 2 ** bits);
+  const width = Math.ceil(high * 2 ** bits) - start;
+  return width < Infinity
+    ? { low: start, width, bits, leap: FIRST_LEAP }
+    : giveUp();
 };
 
-const shareBits = ([left, right], bits) => {
-  const size = Math.min(
-    ...[left, right].map(({ x }) => Math.abs(Rational.toNumber(x))),
-  );
-  return (
-    Rational.toNumber(Rational.subtract(right.x, left.x)) < size * 2 ** -bits
-  );
+const narrowZero = (point, bits) => {
+  const { expr } = point.source ?? giveUp();
+  const heights = new Map();
+  const heightOnGrid = (whole, gridBits) => {
+    const x = Rational.of(...onGrid(whole, gridBits));
+    const key = rationalKey(x);
+    if (!heights.has(key))
+      heights.set(key, Value.enclose(exactHeightAt(expr, x), FLOAT_BITS).low);
+    return heights.get(key);
+  };
+  let bracket = bracketOf(point);
+  const signAt = (offset) =>
+    Rational.sign(heightOnGrid(bracket.low + offset, bracket.bits));
+  if (signAt(0) * signAt(bracket.width) >= 0) giveUp();
+  const wanted = bits + Integer.bitLength(bracket.width);
+  while (Integer.bitLength(bracket.low) <= wanted)
+    bracket = refine(bracket, heightOnGrid);
+  return endsOf(bracket);
 };
 
-/** Two Rationals around a zero without a closed form that share `bits` bits. */
+/** Two Rationals around any point that share about `bits` leading bits. */
 export const narrow = (point, bits) => {
   if (point.root) return rootBounds(point.root, bits);
-  const { expr } = point.source ?? giveUp();
-  const visit = (x) => ({ x, height: heightAt(expr, x) });
-  const holdsZero = ([a, b]) => Math.sign(a.height) * Math.sign(b.height) < 0;
-  let ends = [point.low, point.high].map(Rational.fromDecimal).map(visit);
-  if (!holdsZero(ends)) giveUp();
-
-  for (let leap = FIRST_LEAP; !shareBits(ends, bits);) {
-    const cell = secantCell(ends, leap).map(visit);
-    if (holdsZero(cell)) {
-      ends = cell;
-      leap = Math.min(2 * leap, FIRST_LEAP);
-    } else if (leap > 1) leap /= 2;
-    else {
-      ends =
-        [
-          [ends[0], cell[0]],
-          [cell[1], ends[1]],
-        ].find(holdsZero) ?? giveUp();
-    }
-  }
-  return ends.map(({ x }) => x);
+  if (!exactOf(point)) return narrowZero(point, bits);
+  const { low, high } = Value.enclose(exactOf(point), bits);
+  return [low, high];
 };

@@ -1,15 +1,55 @@
-// A point on the x-axis is a Real. One found as a zero lists in `sources` bases
-// that are known to vanish there. A zero of a polynomial has its `root`; one
-// found numerically is the only zero of its `source` between the points `within`.
+// The one type for a point on the line: a Real, with or without a closed form.
+// One found as a zero lists in `sources` bases that are known to vanish there.
+// A zero of a polynomial has its `root`; one found numerically is the only zero
+// of its `source` between the points `within`.
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
 import { attempt, giveUp, spend, unlessStopped } from "../outcome.js";
-import { compareRoots } from "../polynomials/root.js";
+import { closedForm } from "../polynomials/closedForm.js";
+import { isInFloats } from "../polynomials/polynomial.js";
+import { realRoots } from "../polynomials/realRoots.js";
+import {
+  compareRoots,
+  floatBracket,
+  rootToNumber,
+} from "../polynomials/root.js";
 import { valueAt } from "./atPoint.js";
+import { floatRoot } from "./floatRoot.js";
 import * as Interval from "./interval.js";
+import { narrow } from "./narrow.js";
 import * as Real from "./real.js";
 
 const STRIDE = 6;
+const PRECISIONS = [16, 64, 256, 1024];
+
+/** Enclosing costs more than most equations do, so this point answers from its exact value alone. */
+export const exactly = (value) =>
+  Value.asRational(value)
+    ? Real.fromValue(value)
+    : Real.fromInterval(Interval.EVERYTHING, () => value);
+
+/** The same point with a narrow interval. */
+export const enclosed = (point) =>
+  point.low === -Infinity && !point.root
+    ? Real.fromValue(Real.exactOf(point))
+    : point;
+
+const intervalOf = (root) => {
+  const bracket = isInFloats(root.polynomial) && floatBracket(root);
+  return (
+    (bracket && floatRoot(root.polynomial, ...bracket)) ||
+    Interval.around(rootToNumber(root))
+  );
+};
+
+const fromRoot = (root) => {
+  const point = root.rational
+    ? Real.fromRational(root.rational)
+    : Real.fromInterval(intervalOf(root), () => closedForm(root) ?? giveUp());
+  return Object.assign(point, { root, sources: [] });
+};
+
+export const rootsOf = (polynomial) => realRoots(polynomial).map(fromRoot);
 
 export const fromZero = (real, source, within) => ({
   ...real,
@@ -38,13 +78,27 @@ const isZeroOfSource = (point, { source, within }) =>
   source !== undefined &&
   attempt(() => isZeroWithin(point, source.expr, within)) === true;
 
+/** { order, gap }: how two unequal points lie, and Rationals [low, high] between them. */
+export const separate = (a, b) => {
+  for (const bits of PRECISIONS) {
+    const [[aLow, aHigh], [bLow, bHigh]] = [a, b].map((it) => narrow(it, bits));
+    if (Rational.compare(aHigh, bLow) < 0)
+      return { order: -1, gap: [aHigh, bLow] };
+    if (Rational.compare(bHigh, aLow) < 0)
+      return { order: 1, gap: [bHigh, aLow] };
+  }
+  return giveUp();
+};
+
 const compareOverlapping = (a, b) => {
   if (a.root && b.root) return compareRoots(a.root, b.root);
   if (a.within?.[0] === b || b.within?.[1] === a) return 1;
   if (a.within?.[1] === b || b.within?.[0] === a) return -1;
   const order = unlessStopped(() => Real.compare(a, b));
   if (order !== undefined) return order;
-  return isZeroOfSource(a, b) || isZeroOfSource(b, a) ? 0 : giveUp();
+  if (isZeroOfSource(a, b) || isZeroOfSource(b, a)) return 0;
+  // Zeros found numerically are likely to be equal, and slow to narrow.
+  return a.source || b.source ? giveUp() : separate(a, b).order;
 };
 
 const shareKnowledge = (a, b) => {
@@ -67,6 +121,12 @@ export const compare = (a, b) => {
   if (order === 0) shareKnowledge(a, b);
   return order;
 };
+
+/** Ascending and without repeats. */
+export const inOrder = (points) =>
+  [...points]
+    .sort(compare)
+    .filter((point, i, all) => i === 0 || compare(all[i - 1], point));
 
 /** Each cut of an unbounded span goes several times as far out as the last. */
 const farInside = ({ from, to }, share) => {

@@ -60,7 +60,9 @@ export const fromConstant = (expr) => {
 export const exactOf = (real) => {
   if (real.compute && !real.value) {
     const { compute } = real;
-    real.value = unlessStopped(compute, EXACT_STEPS);
+    real.value = real.rational
+      ? compute()
+      : unlessStopped(compute, EXACT_STEPS);
     real.compute = real.value && compute;
   }
   return real.value;

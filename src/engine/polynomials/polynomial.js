@@ -12,6 +12,8 @@ export const trim = (coefficients) => {
   return coefficients;
 };
 
+export const isInFloats = (p) => p.every((c) => typeof c === "number");
+
 export const equals = (p, q) =>
   p.length === q.length && p.every((c, i) => c === q[i]);
 

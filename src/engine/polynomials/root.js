@@ -1,62 +1,27 @@
 // A real root of an irreducible integer polynomial: { polynomial, index }, the
 // index counting that polynomial's real roots from the left. It has either a
-// `rational` value or a `bracket` { low, bits }: the root is the only one between
-// low / 2^bits and (low + 1) / 2^bits. Brackets only ever narrow, in place.
+// `rational` value or a `bracket` of width 1, which only ever narrows, in place.
 import { scaleFloat } from "../numbers/bits.js";
 import * as Integer from "../numbers/integer.js";
 import * as Rational from "../numbers/rational.js";
+import { endsOf, onGrid, refine } from "./bracket.js";
 import * as Polynomial from "./polynomial.js";
 
 const FLOAT_BITS = 56;
 const MAX_FLOAT_EXPONENT = 900;
-const FIRST_LEAP = 4;
-
-/** `whole`·2^`bits` as [numerator, denominator]. */
-const dyadic = (whole, bits) =>
-  bits < 0
-    ? [whole, Integer.power(2, -bits)]
-    : [Integer.multiply(whole, Integer.power(2, bits)), 1];
 
 const valueOnGrid = (p, whole, bits) =>
-  Polynomial.scaledValueAt(p, ...dyadic(whole, -bits));
+  Polynomial.scaledValueAt(p, ...onGrid(whole, bits));
 
-/** Abbott's refinement: the secant picks one of 2^leap cells, and success doubles the leap. */
 const narrow = (root) => {
-  const { polynomial, bracket } = root;
-  const { low, leap = FIRST_LEAP } = bracket;
-  const bits = bracket.bits + leap;
-  const cells = Integer.power(2, leap);
-  const start = Integer.multiply(low, cells);
-  const valueAt = (cell) =>
-    valueOnGrid(polynomial, Integer.add(start, cell), bits);
-
-  const first = valueAt(0);
-  const isLeftOfRoot = (cell) => valueAt(cell) < 0 === first < 0;
-  if (leap === 1) {
-    const half = isLeftOfRoot(1) ? 1 : 0;
-    root.bracket = { low: Integer.add(start, half), bits, leap: 2 };
-    return;
-  }
-  const guess = Integer.quotient(
-    Integer.multiply(first, cells),
-    Integer.subtract(first, valueAt(cells)),
-  );
-  const isBefore = isLeftOfRoot(guess);
-  const neighbour = Integer.add(guess, isBefore ? 1 : -1);
-  const cell = isBefore ? guess : neighbour;
-  root.bracket =
-    isLeftOfRoot(neighbour) === isBefore
-      ? { ...bracket, leap: leap / 2 }
-      : { low: Integer.add(start, cell), bits, leap: 2 * leap };
+  root.bracket = refine(root.bracket, (whole, bits) => ({
+    numerator: valueOnGrid(root.polynomial, whole, bits),
+    denominator: 1,
+  }));
 };
 
-const currentBounds = ({ rational, bracket }) => {
-  if (rational) return [rational, rational];
-  const { low, bits } = bracket;
-  return [low, Integer.add(low, 1)].map((end) =>
-    Rational.of(...dyadic(end, -bits)),
-  );
-};
+const currentBounds = ({ rational, bracket }) =>
+  rational ? [rational, rational] : endsOf(bracket);
 
 /** Rationals around the root that share about `bits` significant bits. */
 export const rootBounds = (root, bits) => {

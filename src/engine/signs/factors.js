@@ -4,18 +4,18 @@ import * as Integer from "../numbers/integer.js";
 import { signOrGiveUp } from "../numbers/operations/arithmetic.js";
 import * as Rational from "../numbers/rational.js";
 import { unlessStopped } from "../outcome.js";
+import * as Point from "../points/point.js";
 import { simplifyingDivisor } from "../points/products/divisor.js";
 import {
   factorise,
   isEvenRoot,
   withSameSign,
 } from "../points/products/factorise.js";
-import * as Real from "../points/real.js";
 import { toRationalFunction } from "../polynomials/rationalFunction.js";
 import { X, minus, times } from "../trees/build.js";
 import { differentiate } from "../trees/differentiate.js";
 import { isWave } from "../trees/shapes.js";
-import { exactZeros } from "../zeros/exactZeros.js";
+import { zeroSet } from "../zeros/zeroSet.js";
 import { rootsOf } from "./polynomials.js";
 
 const ROOT_STEPS = 80_000;
@@ -54,22 +54,15 @@ const isMixed = ({ terms = [] }) =>
     terms.flatMap(({ powers }) => powers.map(({ base }) => familyOf(base))),
   ).size > 1;
 
-const closedFormsOf = (base, { from, to }) => {
+const closedFormsOf = (base, window) => {
   if (isMixed(base)) return undefined;
-  const window =
-    from.infinity || to.infinity
-      ? undefined
-      : { from: Real.exactOf(from), to: Real.exactOf(to) };
-  const { zeros, stretches, isComplete } = exactZeros(
-    base.expr,
-    X.name,
-    window,
-  );
-  return {
-    zeros: zeros.map((zero) => ({ ...Real.fromValue(zero), sources: [base] })),
-    stretches,
-    isComplete: isComplete && stretches.length === 0,
-  };
+  const isBounded = !window.from.infinity && !window.to.infinity;
+  const found = zeroSet(base.expr, X.name, isBounded ? window : undefined);
+  const zeros = found.points.map((zero) => ({
+    ...Point.enclosed(zero),
+    sources: [base],
+  }));
+  return { ...found, zeros };
 };
 
 const slopeOf = (expr) => differentiate(expr, X.name);

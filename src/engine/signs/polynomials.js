@@ -1,15 +1,10 @@
 // Tables of integer polynomials and their quotients, from their exact roots.
 import * as Integer from "../numbers/integer.js";
-import { giveUp, unlessStopped } from "../outcome.js";
-import { floatRoot } from "../points/floatRoot.js";
+import { unlessStopped } from "../outcome.js";
 import * as Interval from "../points/interval.js";
 import * as Point from "../points/point.js";
-import * as Real from "../points/real.js";
-import { closedForm } from "../polynomials/closedForm.js";
-import { degree, lead } from "../polynomials/polynomial.js";
+import { degree, isInFloats, lead } from "../polynomials/polynomial.js";
 import { toRationalFunction } from "../polynomials/rationalFunction.js";
-import { realRoots } from "../polynomials/realRoots.js";
-import { floatBracket, rootToNumber } from "../polynomials/root.js";
 import { X } from "../trees/build.js";
 import { cutAt, uniform } from "./spans.js";
 
@@ -18,29 +13,12 @@ const STEPS_TO_MULTIPLY_OUT = 1500;
 const MAX_DEGREE = 6;
 const MAX_COEFFICIENT = 1000;
 
-const isInFloats = (p) => p.every((c) => typeof c === "number");
-
-const intervalOf = (root) => {
-  const bracket = isInFloats(root.polynomial) && floatBracket(root);
-  return (
-    (bracket && floatRoot(root.polynomial, ...bracket)) ||
-    Interval.around(rootToNumber(root))
-  );
-};
-
-const pointOf = (root) => {
-  const point = root.rational
-    ? Real.fromRational(root.rational)
-    : Real.fromInterval(intervalOf(root), () => closedForm(root) ?? giveUp());
-  return Object.assign(point, { root, sources: [] });
-};
-
 /** The `zeros` of a polynomial that is not 0, and its `finalSign` right of them all. */
 export const rootsOf = (polynomial, search) => {
   const key = polynomial.join();
   if (!search.roots.has(key))
     search.roots.set(key, {
-      zeros: realRoots(polynomial).map(pointOf),
+      zeros: Point.rootsOf(polynomial),
       finalSign: Integer.sign(lead(polynomial)),
     });
   return search.roots.get(key);

@@ -34,18 +34,15 @@ export const withPart = (table, { isSquared }, partTable) =>
       : partTable,
   );
 
-const covers = ({ from, to }, span) => {
-  const order = (end, point) => Point.compare(Real.fromValue(end), point);
-  return (
-    (!from || order(from, span.from) <= 0) && (!to || order(to, span.to) >= 0)
-  );
-};
+const covers = ({ from, to }, span) =>
+  (!from || Point.compare(from, span.from) <= 0) &&
+  (!to || Point.compare(to, span.to) >= 0);
 
 const fromClosedForms = (factor, span) => {
-  const { zeros, stretches = [], isComplete } = factor.closedForms() ?? {};
+  const { zeros, stretches = [], isListed } = factor.closedForms() ?? {};
   if (stretches.some((stretch) => covers(stretch, span)))
     return uniform(span, 0);
-  if (!isComplete) return undefined;
+  if (!isListed) return undefined;
   return cutAt(span, zeros).flatMap((part) => steadyTable(factor, part));
 };
 

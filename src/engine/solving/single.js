@@ -1,10 +1,11 @@
 import * as Expr from "../expr.js";
 import * as Value from "../numbers/value.js";
 import { giveUp, unlessStopped } from "../outcome.js";
+import { exactOf } from "../points/real.js";
 import { withCoefficient } from "../symbolic/write.js";
 import { describeSet } from "../zeros/describe.js";
 import { mergeFamilies } from "../zeros/periods.js";
-import { NEAR_ZERO, zeroSet } from "../zeros/zeroSet.js";
+import { nearZero, zeroSet } from "../zeros/zeroSet.js";
 
 const writeFamily = ({ offset, period }, name, options) => {
   const counter = name === "k" ? "n" : "k";
@@ -15,7 +16,7 @@ const writeFamily = ({ offset, period }, name, options) => {
   return { values: { [name]: Expr.sum([...start, steps]) }, counter };
 };
 
-const isMember = ({ value }, { offset, period }) =>
+const isMember = (value, { offset, period }) =>
   value &&
   Value.asRational(Value.divide(Value.subtract(value, offset), period))
     ?.denominator === 1;
@@ -25,7 +26,7 @@ const describe = (found, name, options) => {
     giveUp();
   const families = found.families.length ? mergeFamilies(found.families) : [];
   const lone = found.points.filter(
-    (point) => !families.some((family) => isMember(point, family)),
+    (point) => !families.some((family) => isMember(exactOf(point), family)),
   );
   const { points, intervals } = describeSet(
     { ...found, points: lone },
@@ -48,6 +49,6 @@ export const solveSingle = (expr, name, options) => {
   if (described) return { ...described, isInfinite: isEndless(found) };
   const isInfinite =
     isEndless(found) ||
-    (found.hasRegions && isEndless(zeroSet(expr, name, NEAR_ZERO)));
+    (found.hasRegions && isEndless(zeroSet(expr, name, nearZero())));
   return isInfinite ? { isInfinite } : giveUp();
 };

@@ -3,7 +3,8 @@
 // apply. A case is { name, value } for a solved unknown, or { equations }.
 import * as Expr from "../expr.js";
 import * as Value from "../numbers/value.js";
-import { attempt } from "../outcome.js";
+import { unlessStopped } from "../outcome.js";
+import { exactOf } from "../points/real.js";
 import { lettersOf } from "../reading/readChecked.js";
 import { factorSparse } from "../symbolic/factorSparse.js";
 import * as Fraction from "../symbolic/fraction.js";
@@ -11,7 +12,7 @@ import { kernelsOf } from "../symbolic/ring.js";
 import * as Sparse from "../symbolic/sparse.js";
 import { writeFraction, writePolynomial } from "../symbolic/write.js";
 import { replaceTrees } from "../trees/replaceTrees.js";
-import { exactZeros } from "../zeros/exactZeros.js";
+import { zeroSet } from "../zeros/zeroSet.js";
 
 const STEPS_PER_TRY = 100_000;
 
@@ -19,9 +20,9 @@ const lettersIn = (ring, p) =>
   lettersOf(kernelsOf(ring, p).map(({ expr }) => expr));
 
 const allZeros = (expr, name) => {
-  const found = attempt(() => exactZeros(expr, name), STEPS_PER_TRY);
-  return found.isComplete && found.stretches.length === 0
-    ? found.zeros.map((zero) => Value.toExpr(zero))
+  const found = unlessStopped(() => zeroSet(expr, name), STEPS_PER_TRY);
+  return found?.isListed && found.points.every(exactOf)
+    ? found.points.map((point) => Value.toExpr(exactOf(point)))
     : undefined;
 };
 

@@ -1,11 +1,10 @@
 import { expandTree } from "../algebra/expand.js";
-import { domainConditions } from "../domains/domain.js";
+import { domainConditions, valueIfDefined } from "../domains/domain.js";
 import * as Expr from "../expr.js";
 import * as Value from "../numbers/value.js";
 import { attempt, giveUp, unlessStopped } from "../outcome.js";
 import { compareValues, isProvenZero } from "../polynomials/values.js";
 import { isConstant } from "../trees/shapes.js";
-import { valueIfDefined } from "../zeros/points.js";
 import { samplePoints } from "../zeros/samples.js";
 import { passesCheck } from "../zeros/zeroSet.js";
 import { isOneCurve } from "./curve.js";

@@ -2,12 +2,12 @@
 import * as Expr from "../expr.js";
 import * as Value from "../numbers/value.js";
 import { spend } from "../outcome.js";
+import * as Point from "../points/point.js";
 import { signAt } from "../polynomials/polynomial.js";
 import { toRationalFunction } from "../polynomials/rationalFunction.js";
 import { replaceTrees } from "../trees/replaceTrees.js";
 import { cellsAround } from "./cells.js";
 import { restrict } from "./pieces.js";
-import { inOrder, rootPoints } from "./points.js";
 
 /** The absolute values of the unknown that hold no other. */
 const innermostBars = (expr, name, found = []) => {
@@ -27,13 +27,15 @@ const casesOf = (allBars, name) => {
   });
   if (polynomials.length < 2)
     return [1, -1].map((sign) => [{ bars: allBars[0], sign }]);
-  const roots = polynomials.flatMap(({ numerator }) => rootPoints(numerator));
-  return cellsAround(inOrder(roots))
+  const roots = polynomials.flatMap(({ numerator }) =>
+    Point.rootsOf(numerator),
+  );
+  return cellsAround(Point.inOrder(roots))
     .filter(({ point }) => !point)
     .map(({ sample }) =>
       polynomials.map(({ bars, numerator }) => ({
         bars,
-        sign: signAt(numerator, Value.asRational(sample.value)),
+        sign: signAt(numerator, sample.rational),
       })),
     );
 };

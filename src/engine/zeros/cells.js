@@ -1,17 +1,22 @@
 // The number line, cut at some points.
 import * as Rational from "../numbers/rational.js";
-import * as Value from "../numbers/value.js";
-import { boundsOf, separate } from "./points.js";
+import { narrow } from "../points/narrow.js";
+import * as Point from "../points/point.js";
+import * as Real from "../points/real.js";
+
+const COARSE_BITS = 16;
 
 const wholeAbove = (ratio) => Rational.add(Rational.floor(ratio), Rational.ONE);
 
 const wholeBelow = (ratio) =>
   Rational.negate(wholeAbove(Rational.negate(ratio)));
 
+/** A simple number strictly between two points; a missing one is infinitely far. */
 const rationalBetween = (left, right) => {
-  if (!left) return right ? wholeBelow(boundsOf(right)[0]) : Rational.ONE;
-  if (!right) return wholeAbove(boundsOf(left)[1]);
-  const [low, high] = separate(left, right).gap;
+  if (!left)
+    return right ? wholeBelow(narrow(right, COARSE_BITS)[0]) : Rational.ONE;
+  if (!right) return wholeAbove(narrow(left, COARSE_BITS)[1]);
+  const [low, high] = Point.separate(left, right).gap;
   for (let grid = Rational.ONE; ; grid = Rational.add(grid, grid)) {
     const next = Rational.divide(
       wholeAbove(Rational.multiply(low, grid)),
@@ -21,14 +26,13 @@ const rationalBetween = (left, right) => {
   }
 };
 
-/** A simple point strictly between two others; a missing one is infinitely far. */
-const pointBetween = (left, right) => ({
-  value: Value.fromRational(rationalBetween(left, right)),
-});
-
 /** Alternately an open gap { from, to } and a { point }, each with a `sample` in it. */
 export const cellsAround = (points, window) => {
-  const gap = (from, to) => ({ from, to, sample: pointBetween(from, to) });
+  const gap = (from, to) => ({
+    from,
+    to,
+    sample: Real.fromRational(rationalBetween(from, to)),
+  });
   const cells = points.flatMap((point, i) => [
     ...(i > 0 || !window ? [gap(points[i - 1], point)] : []),
     { point, sample: point },

@@ -14,6 +14,7 @@ import * as Value from "../numbers/value.js";
 import { around } from "../points/interval.js";
 import { prepare } from "../points/prepare.js";
 import { compileRange } from "../points/range.js";
+import { exactOf } from "../points/real.js";
 import {
   compareValues,
   FULL_TURN,
@@ -126,9 +127,7 @@ const WHOLE_LINE = around(-Infinity, Infinity);
 
 const rangeIn = (window, expr) =>
   compileRange(prepare(expr))(
-    window
-      ? around(Value.toNumber(window.from), Value.toNumber(window.to))
-      : WHOLE_LINE,
+    window ? around(window.from.low, window.to.high) : WHOLE_LINE,
   );
 
 /** A range leaves out the scattered points where x^x has a negative base. */
@@ -157,7 +156,7 @@ const ofAngle = (search, angle, start, turn) => {
   };
   const { window } = search;
   return window
-    ? membersWithin(family, window.from, window.to).map(at)
+    ? membersWithin(family, exactOf(window.from), exactOf(window.to)).map(at)
     : [family];
 };
 

@@ -3,6 +3,8 @@ import * as Integer from "../numbers/integer.js";
 import { abs } from "../numbers/operations/arithmetic.js";
 import * as Value from "../numbers/value.js";
 import { giveUp, spend } from "../outcome.js";
+import * as Point from "../points/point.js";
+import * as Real from "../points/real.js";
 import {
   compareValues,
   FULL_TURN,
@@ -10,7 +12,6 @@ import {
   rationalRatio,
 } from "../polynomials/values.js";
 import { asLinear } from "../symbolic/ring.js";
-import { inOrder } from "./points.js";
 
 const WAVES = ["sin", "cos", "tan"];
 const MAX_MEMBERS = 1000;
@@ -61,15 +62,17 @@ export const mergeFamilies = (families) => {
   if (!turn) return families;
   const inTurn = (family) =>
     membersWithin(family, Value.ZERO, turn, { isHalfOpen: true });
-  const members = inOrder(families.flatMap(inTurn).map((value) => ({ value })));
+  const members = Point.inOrder(
+    families.flatMap(inTurn).map(Point.exactly),
+  ).map(Real.exactOf);
   const indexOf = (value) =>
-    members.findIndex((it) => compareValues(it.value, value) === 0);
+    members.findIndex((it) => compareValues(it, value) === 0);
 
   const merged = [];
   const covered = new Set();
   for (let count = members.length; count > 0; count--) {
     const period = Value.divide(turn, ratioValue(count));
-    members.forEach(({ value: offset }, i) => {
+    members.forEach((offset, i) => {
       if (
         covered.has(i) ||
         (indexOf(Value.add(offset, period)) < 0 && count > 1)

@@ -1,5 +1,5 @@
 // Solutions are gathered as a list of pieces, each one of:
-//   { point }            see points.js
+//   { point }            see points/point.js
 //   { offset, period }   offset + k·period for every whole k; with `limits`, only
 //                        the infinitely many that meet those conditions
 //   { conditions }       every x that meets them all
@@ -11,15 +11,17 @@ import * as Integer from "../numbers/integer.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
 import { unlessStopped } from "../outcome.js";
+import { holdsAt } from "../points/holdsAt.js";
+import { narrow } from "../points/narrow.js";
+import * as Point from "../points/point.js";
 import { degree, lead } from "../polynomials/polynomial.js";
 import { toRationalFunction } from "../polynomials/rationalFunction.js";
 import { commonPeriod, membersWithin, periodOf } from "./periods.js";
-import { boundsOf, holdsAt, rootPoints } from "./points.js";
 
 export const UNKNOWN = {};
 export const EVERYWHERE = { conditions: [] };
 
-export const at = (value) => ({ point: { value } });
+export const at = (value) => ({ point: Point.exactly(value) });
 
 /** The pieces that `work` finds; if it is stopped, there may be any. */
 export const orUnknown = (work) => unlessStopped(work) ?? [UNKNOWN];
@@ -32,17 +34,17 @@ const signFarOut = ({ numerator, denominator }, side) =>
       side ** (degree(numerator) + degree(denominator));
 
 /** The members that meet all `limits`, which change sign only near zero and fail far out. */
-const membersMeeting = (family, limits, name) => {
+const membersMeeting = (family, limits) => {
   const ends = limits
     .flatMap(({ ratio }) => [ratio.numerator, ...ratio.excluded])
-    .flatMap(rootPoints)
-    .flatMap((point) => boundsOf(point))
+    .flatMap(Point.rootsOf)
+    .flatMap((point) => narrow(point, 1))
     .sort(Rational.compare)
     .map(Value.fromRational);
   if (ends.length === 0) return [];
   return membersWithin(family, ends[0], ends[ends.length - 1])
-    .filter((value) => limits.every((it) => holdsAt(it, name, { value })))
-    .map(at);
+    .map(at)
+    .filter(({ point }) => limits.every((it) => holdsAt(it, point)));
 };
 
 const restrictByRatio = (family, condition, name) => {
@@ -55,7 +57,7 @@ const restrictByRatio = (family, condition, name) => {
   if (isEndless) return [{ ...family, limits }];
   return limits.some(({ isPartial }) => isPartial)
     ? [UNKNOWN]
-    : membersMeeting(family, limits, name);
+    : membersMeeting(family, limits);
 };
 
 const restrictFamily = (family, condition, name) => {
@@ -65,12 +67,12 @@ const restrictFamily = (family, condition, name) => {
   const period = own && commonPeriod([family.period, own]);
   if (!period) return restrictByRatio(family, condition, name);
   return membersWithin(family, Value.ZERO, period, { isHalfOpen: true })
-    .filter((value) => holdsAt(condition, name, { value }))
+    .filter((value) => holdsAt(condition, Point.exactly(value)))
     .map((offset) => ({ ...family, offset, period }));
 };
 
 const restrictPiece = (piece, condition, name) => {
-  if (piece.point) return holdsAt(condition, name, piece.point) ? [piece] : [];
+  if (piece.point) return holdsAt(condition, piece.point) ? [piece] : [];
   if (piece.period) return restrictFamily(piece, condition, name);
   if (piece.conditions)
     return [{ conditions: [...piece.conditions, condition] }];

@@ -1,12 +1,12 @@
 // Points at which to try an expression, each { letter: Value }.
 import { guardsOf } from "../domains/guards.js";
 import * as Expr from "../expr.js";
-import * as Value from "../numbers/value.js";
 import { unlessStopped } from "../outcome.js";
+import * as Real from "../points/real.js";
 import { ratioValue } from "../polynomials/values.js";
 import { isConstant } from "../trees/shapes.js";
 import { periodOf } from "./periods.js";
-import { cellsOf, NEAR_ZERO } from "./zeroSet.js";
+import { cellsOf, nearZero } from "./zeroSet.js";
 
 const SURVEY_STEPS = 50_000;
 
@@ -44,9 +44,11 @@ export const survey = (exprs, name) => {
   const period = varying.length > 0 && periodOf(Expr.sum(varying), name);
   const within = (window) =>
     unlessStopped(() => cellsOf(varying, name, window), SURVEY_STEPS);
-  const cells = within(period ? { from: Value.ZERO, to: period } : undefined);
+  const cells = within(
+    period ? { from: Real.of(0), to: Real.fromValue(period) } : undefined,
+  );
   return {
-    cells: cells ?? within(NEAR_ZERO) ?? [],
+    cells: cells ?? within(nearZero()) ?? [],
     isExhaustive: Boolean(cells),
     isPeriodic: Boolean(period),
   };
@@ -62,6 +64,6 @@ export const pointsAlongAxes = (exprs, names, firstFixed) =>
       exprs.map((expr) => Expr.substitute(expr, trees)),
       name,
     ).cells.flatMap(({ sample }) =>
-      sample.value ? [{ ...fixed, [name]: sample.value }] : [],
+      Real.exactOf(sample) ? [{ ...fixed, [name]: Real.exactOf(sample) }] : [],
     );
   });

@@ -3,6 +3,7 @@
 import * as Expr from "../expr.js";
 import * as Value from "../numbers/value.js";
 import { spend } from "../outcome.js";
+import * as Point from "../points/point.js";
 import { degree } from "../polynomials/polynomial.js";
 import { toRationalFunction } from "../polynomials/rationalFunction.js";
 import { canonicalRing } from "../symbolic/canonical.js";
@@ -25,7 +26,6 @@ import { zerosByLogarithms, zerosWithLogarithms } from "./logarithms.js";
 import { zerosInOneKernel, zerosOfPolynomial } from "./oneKernel.js";
 import { peel } from "./peel.js";
 import { EVERYWHERE, orUnknown, UNKNOWN } from "./pieces.js";
-import { rootPoints } from "./points.js";
 import { zerosWithRoots } from "./radicals.js";
 import { zerosWithWaves } from "./waves.js";
 
@@ -88,7 +88,7 @@ const zerosOfMixture = (search, expr) => {
   const numerator = toRationalFunction(expr, name)?.numerator;
   if (numerator?.length === 0) return [EVERYWHERE];
   if (numerator && degree(numerator) <= MAX_DIRECT_DEGREE)
-    return rootPoints(numerator).map((point) => ({ point }));
+    return Point.rootsOf(numerator).map((point) => ({ point }));
   const bySign = zerosWithBars(search, expr);
   if (bySign) return bySign;
   const ring = canonicalRing([name]);

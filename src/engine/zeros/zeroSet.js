@@ -1,26 +1,20 @@
 // Applies the domain to what the search found, and turns conditions into stretches.
-import { domainConditions } from "../domains/domain.js";
+import { domainConditions, valueIfDefined } from "../domains/domain.js";
 import { dependsOn } from "../expr.js";
 import { quickSign } from "../numbers/canonical/signs.js";
 import { giveUp, unlessStopped } from "../outcome.js";
-import { ratioValue } from "../polynomials/values.js";
+import { holdsAt } from "../points/holdsAt.js";
+import * as Point from "../points/point.js";
+import * as Real from "../points/real.js";
+import { mayBeRough } from "../trees/shapes.js";
 import { cellsAround, joinCells } from "./cells.js";
 import { orUnknown, restrict, UNKNOWN } from "./pieces.js";
-import { comparePoints, holdsAt, inOrder, valueIfDefined } from "./points.js";
 import { searchZeros } from "./search.js";
 
-export const NEAR_ZERO = { from: ratioValue(-10), to: ratioValue(10) };
+export const nearZero = () => ({ from: Real.of(-10), to: Real.of(10) });
 
-const endsOf = (window) =>
-  window ? [{ value: window.from }, { value: window.to }] : [];
-
-const isInside = (point, window) => {
-  const [from, to] = endsOf(window);
-  return (
-    !window ||
-    (comparePoints(from, point) <= 0 && comparePoints(point, to) <= 0)
-  );
-};
+const isInside = (point, { from, to }) =>
+  Point.compare(from, point) <= 0 && Point.compare(point, to) <= 0;
 
 /** Whether `expr` as typed is defined at `values`, and no interval shows it to be nonzero. */
 export const passesCheck = (expr, values) => {
@@ -29,8 +23,9 @@ export const passesCheck = (expr, values) => {
 };
 
 const withinDomain = (piece, expr, name) => {
-  if (piece.point?.value)
-    return passesCheck(expr, { [name]: piece.point.value }) ? [piece] : [];
+  if (piece.point?.root && !mayBeRough(expr)) return [piece];
+  const value = piece.point && Real.exactOf(piece.point);
+  if (value) return passesCheck(expr, { [name]: value }) ? [piece] : [];
   return domainConditions(expr).reduce(
     (pieces, condition) => restrict(pieces, condition, name),
     [piece],
@@ -55,7 +50,11 @@ export const cellsOf = (exprs, name, window, extraPoints = []) => {
     })
     .filter(Boolean);
   return cellsAround(
-    inOrder([...cuts, ...extraPoints, ...endsOf(window)]),
+    Point.inOrder([
+      ...cuts,
+      ...extraPoints,
+      ...(window ? [window.from, window.to] : []),
+    ]),
     window,
   );
 };
@@ -66,35 +65,40 @@ const resolveRegions = (regions, points, name, window) => {
   return joinCells(
     cellsOf(exprs, name, window, points),
     ({ point, sample }) =>
-      (point && points.some((it) => comparePoints(it, point) === 0)) ||
+      (point && points.some((it) => Point.compare(it, point) === 0)) ||
       regions.some((region) =>
-        region.conditions.every((it) => holdsAt(it, name, sample)),
+        region.conditions.every((it) => holdsAt(it, sample)),
       ),
   );
 };
 
 /**
  * Where `expr` as typed is zero: { points, families, stretches, isComplete }.
+ * `isListed` tells that the points are all there is.
  * Inside a window there are no families, and stretches end at its edges.
  */
 export const zeroSet = (expr, name, window) => {
   const pieces = searchZeros(expr, name, window).flatMap((piece) =>
     orUnknown(() =>
-      piece.point && !isInside(piece.point, window)
+      window && piece.point && !isInside(piece.point, window)
         ? []
         : withinDomain(piece, expr, name),
     ),
   );
-  const points = inOrder(pieces.flatMap(({ point }) => point ?? []));
+  const points = Point.inOrder(pieces.flatMap(({ point }) => point ?? []));
   const regions = pieces.filter(({ conditions }) => conditions);
   const resolved = regions.length
     ? unlessStopped(() => resolveRegions(regions, points, name, window))
     : { points, stretches: [] };
+  const stretches = resolved?.stretches ?? [];
+  const families = pieces.filter(({ period }) => period);
+  const isComplete = Boolean(resolved) && !pieces.includes(UNKNOWN);
   return {
     points: resolved?.points ?? points,
-    stretches: resolved?.stretches ?? [],
-    families: pieces.filter(({ period }) => period),
+    stretches,
+    families,
     hasRegions: regions.length > 0,
-    isComplete: Boolean(resolved) && !pieces.includes(UNKNOWN),
+    isComplete,
+    isListed: isComplete && stretches.length + families.length === 0,
   };
 };

@@ -1,12 +1,12 @@
 import { attemptBriefly } from "../../budget.js";
-import { domainConditions } from "../../domains/domain.js";
+import { domainConditions, valueIfDefined } from "../../domains/domain.js";
 import { difference } from "../../expr.js";
 import * as Value from "../../numbers/value.js";
 import { attempt, giveUp, unlessStopped } from "../../outcome.js";
+import * as Real from "../../points/real.js";
 import { compareValues } from "../../polynomials/values.js";
 import { lettersOf, readChecked, readEach } from "../../reading/readChecked.js";
 import { describeSet } from "../../zeros/describe.js";
-import { valueIfDefined } from "../../zeros/points.js";
 import {
   cutsOf,
   pointsAlongAxes,
@@ -59,7 +59,9 @@ const counterexampleInCells = (sides, name) => {
   const exprs = [difference(...sides), ...sides.flatMap(cutsOf)];
   const { cells, isExhaustive } = survey(exprs, name);
   const tried = cells.map(({ sample }) =>
-    sample.value ? tryPoint(sides, { [name]: sample.value }) : {},
+    Real.exactOf(sample)
+      ? tryPoint(sides, { [name]: Real.exactOf(sample) })
+      : {},
   );
   const found = tried.find(({ kind }) => kind === "apart");
   const isScattered = sides

@@ -3,6 +3,7 @@ import { isSameTree } from "../../expr.js";
 import { abs } from "../../numbers/operations/arithmetic.js";
 import * as Value from "../../numbers/value.js";
 import { attempt } from "../../outcome.js";
+import { holdsAt } from "../../points/holdsAt.js";
 import { lettersOf } from "../../reading/readChecked.js";
 import { canonicalRing } from "../../symbolic/canonical.js";
 import * as Fraction from "../../symbolic/fraction.js";
@@ -15,7 +16,6 @@ import {
   termwiseSign,
 } from "../../symbolic/signs.js";
 import { joinCells } from "../../zeros/cells.js";
-import { holdsAt } from "../../zeros/points.js";
 import { survey } from "../../zeros/samples.js";
 
 const DEMAND_STEPS = 50_000;
@@ -72,7 +72,7 @@ export const compareDomains = (sides, name) => {
   const counted = cells.map((cell) => ({
     ...cell,
     defined: conditions.filter((list) =>
-      list.every((condition) => holdsAt(condition, name, cell.sample)),
+      list.every((condition) => holdsAt(condition, cell.sample)),
     ).length,
   }));
   return {
