@@ -160,8 +160,8 @@ function* cut(expr, { from, to }, inX, search) {
 const depthOf = (expr) =>
   mayBeRough(expr) ? 1 + Math.max(...expr.args.map(depthOf)) : 0;
 
-export function* piecesOf(expr, search) {
+export function* piecesOf(expr, search, { from, to } = search.window) {
   const depth = yield* search.step(() => depthOf(expr));
-  if (!(depth <= MAX_DEPTH)) return [{ ...search.window }];
-  return yield* cut(expr, search.window, (part) => part, search);
+  if (!(depth <= MAX_DEPTH)) return [{ from, to }];
+  return yield* cut(expr, { from, to }, (part) => part, search);
 }

@@ -20,8 +20,8 @@ const learnSign = (ring, { expr, relation, isPartial }) => {
 };
 
 /** Whether the laws of algebra make `expr` zero wherever it is defined. */
-export const isIdentity = (expr, names) => {
-  const ring = canonicalRing(names, { splitsRoots: true });
+export const isIdentity = (expr, names, { splitsRoots = true } = {}) => {
+  const ring = canonicalRing(names, { splitsRoots });
   for (const condition of domainConditions(expr)) learnSign(ring, condition);
   const { top } = simplify(ring, fromPolynomial(toFraction(ring, expr).top));
   const rules = [mergePowers, linearise, splitPhases];
