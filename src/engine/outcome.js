@@ -15,6 +15,9 @@ export const stopWith = (outcome) => {
   throw new Stop(outcome);
 };
 
+/** Inside an attempt: what a call found, or else the attempt ends with that call's failure. */
+export const exactOrStop = (outcome) => outcome.exact ?? stopWith(outcome);
+
 /** The outcome that a `catch` has caught. Anything else is thrown on. */
 export const failureOf = (thrown) => {
   if (thrown instanceof Stop) return thrown.outcome;

@@ -1,4 +1,4 @@
-import { ONE, PI, difference, node, product, sum } from "../expr.js";
+import { ONE, PI, difference, node, product } from "../expr.js";
 import * as Integer from "../numbers/integer.js";
 import {
   mayHideFraction,
@@ -7,13 +7,16 @@ import {
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
 import { giveUp } from "../outcome.js";
+import {
+  anySign,
+  argumentAmong,
+  FUNCTIONS,
+  nonNegative,
+  nonZero,
+  positive,
+} from "../trees/functions.js";
 import { isConstant, isCount } from "../trees/shapes.js";
 
-const guard = (relation) => (expr) => ({ expr, relation });
-const nonZero = guard("nonZero");
-const positive = guard("positive");
-const nonNegative = guard("nonNegative");
-const anySign = guard("anySign");
 const partial = (base) => ({ ...positive(base), isPartial: true });
 
 const ofConstantPower = (base, exponent) => {
@@ -38,16 +41,12 @@ const ofPower = (base, exponent) => {
   return isAlwaysPositive(base) ? [] : [partial(base)];
 };
 
-const withinOne = (u) => [difference(ONE, u), sum([ONE, u])].map(nonNegative);
 const none = () => [];
 
 const GUARDS = {
   sum: none,
   product: none,
   negate: none,
-  sin: none,
-  cos: none,
-  atan: none,
   degrees: none,
   inDegrees: none,
   percent: none,
@@ -57,15 +56,11 @@ const GUARDS = {
     nonZero(index),
     ...ofPower(radicand, node("quotient", ONE, index)),
   ],
-  ln: (u) => [positive(u)],
   log: (u, base) => [
     positive(u),
     positive(base),
     nonZero(difference(base, ONE)),
   ],
-  tan: (u) => [nonZero(node("cos", u))],
-  asin: withinOne,
-  acos: withinOne,
   abs: (u) => [anySign(u)],
   floor: (u) => [anySign(node("sin", product([PI, u])))],
 };
@@ -75,7 +70,10 @@ const GUARDS = {
  * whose zeros are the only places where it can fail to be smooth.
  * A guard that `isPartial` is enough but not needed, as x > 0 is for x^x.
  */
-export const guardsOf = (expr) => (GUARDS[expr.type] ?? giveUp)(...expr.args);
+export const guardsOf = (expr) =>
+  GUARDS[expr.type]?.(...expr.args) ??
+  (FUNCTIONS[expr.type] ?? giveUp()).guards?.(argumentAmong(expr.args)) ??
+  [];
 
 export const allows = ({ relation }, sign) =>
   relation === "anySign" ||

@@ -7,6 +7,7 @@ import * as Value from "../numbers/value.js";
 import { attempt, fail, giveUp, spend, unlessStopped } from "../outcome.js";
 import { X } from "../trees/build.js";
 import { atParameter, differentiate } from "../trees/differentiate.js";
+import { argumentAmong } from "../trees/functions.js";
 import { isConstant } from "../trees/shapes.js";
 import { isKnownZero } from "./knownZero.js";
 import * as Real from "./real.js";
@@ -40,7 +41,10 @@ const applyNode = (type, args, signs) => {
     return Real.of(isBelow ? whole - 1 : whole);
   }
   const edge = signs.indexOf(0);
-  return Real.apply(type, edge < 0 ? u : Real.of(edge === 0 ? 1 : -1));
+  return Real.apply(
+    type,
+    edge < 0 ? argumentAmong(args) : Real.of(edge === 0 ? 1 : -1),
+  );
 };
 
 const evaluate = (expr, point) => {

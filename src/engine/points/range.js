@@ -85,9 +85,11 @@ export const rangeCompiler = () => {
         Product.groupByRest(terms).flatMap(asPolynomials).map(ofGroup),
       );
     const [first, second] = expr.args.map((arg) => ofProduct(factorise(arg)));
-    if (second) return (x) => Interval.power(first(x), second(x));
+    if (expr.type === "power")
+      return (x) => Interval.power(first(x), second(x));
     const apply = Interval.FUNCTIONS[expr.type] ?? giveUp();
-    return (x) => apply(first(x));
+    const argument = second ?? first;
+    return (x) => apply(argument(x));
   };
 
   const remembered = (base) => {

@@ -4,6 +4,7 @@
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
 import { giveUp, spend, unlessStopped } from "../outcome.js";
+import { argumentsFor } from "../trees/functions.js";
 import * as Interval from "./interval.js";
 
 const EXACT_STEPS = 40_000;
@@ -137,7 +138,7 @@ export const power = (base, exponent) => {
 export const apply = (type, a) =>
   derived(
     Interval.FUNCTIONS[type](a),
-    (u) => Value.applyFunction(type, [u]),
+    (u) => Value.applyFunction(type, argumentsFor(type, u, Value.ZERO)),
     a,
   );
 

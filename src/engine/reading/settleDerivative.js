@@ -1,6 +1,6 @@
 import { isUndefined } from "../domains/domain.js";
 import { variablesOf } from "../expr.js";
-import { attempt, fail, giveUp } from "../outcome.js";
+import { attempt, exactOrStop, fail } from "../outcome.js";
 import { prepare } from "../points/prepare.js";
 import * as Real from "../points/real.js";
 
@@ -11,5 +11,5 @@ export const settleDerivative = (derivative) => {
   Real.fromConstant(prepare(derivative.args[1]));
   const outcome = attempt(() => ({ exact: prepare(derivative) }));
   if (isUndefined(outcome)) fail("doesNotExist");
-  return outcome.exact ?? (outcome.error ? fail(outcome.error) : giveUp());
+  return exactOrStop(outcome);
 };

@@ -1,15 +1,17 @@
+import { guessesAt } from "../numbers/canonical/guesses.js";
 import * as Rational from "../numbers/rational.js";
-import { attempt, giveUp, unlessStopped } from "../outcome.js";
+import { attempt, giveUp, spend, unlessStopped } from "../outcome.js";
 import * as Interval from "../points/interval.js";
 import { narrow } from "../points/narrow.js";
 import * as Point from "../points/point.js";
 import * as Real from "../points/real.js";
-import { guessesIn } from "./guess.js";
 
 const MAX_ROUNDS = 250;
 const GOOD_ENOUGH = 2 ** -37;
 const EXACT_BITS = 52;
 const NARROWING_STEPS = 50_000;
+const GUESS_TOLERANCE = 1e-12;
+const GUESSING_STEPS = 70;
 const PROOF_STEPS = 20_000;
 
 /** Halves the number of floats in between, so that a zero at 1E-200 is found as fast as any. */
@@ -64,6 +66,13 @@ const bracketZero = (factor, { from, to }, startSign) => {
     lastEnd = end;
   }
   return Interval.between(...bounds);
+};
+
+const guessesIn = (bracket) => {
+  spend(GUESSING_STEPS);
+  const x =
+    bracket.low <= 0 && bracket.high >= 0 ? 0 : Interval.middle(bracket);
+  return guessesAt(x, GUESS_TOLERANCE * Math.abs(x)).map(Real.fromValue);
 };
 
 const findClosedForm = (factor, within, bracket) => {

@@ -17,9 +17,9 @@ import {
   over,
   plus,
   raised,
-  squareRoot,
   times,
 } from "./build.js";
+import { argumentAmong, FUNCTIONS } from "./functions.js";
 import { isCount, mayBeRough } from "./shapes.js";
 
 const squared = (expr) => raised(expr, TWO);
@@ -81,15 +81,7 @@ const RULES = {
   power: ofPower,
   root: ofRoot,
   log: ofLog,
-  ln: (expr, [u], [slope]) => over(slope, u),
   abs: (expr, [u], [slope]) => over(times(u, slope), expr),
-  sin: (expr, [u], [slope]) => times(slope, node("cos", u)),
-  cos: (expr, [u], [slope]) => opposite(times(slope, node("sin", u))),
-  tan: (expr, [u], [slope]) => over(slope, squared(node("cos", u))),
-  asin: (expr, [u], [slope]) => over(slope, squareRoot(minus(ONE, squared(u)))),
-  acos: (expr, [u], [slope]) =>
-    opposite(over(slope, squareRoot(minus(ONE, squared(u))))),
-  atan: (expr, [u], [slope]) => over(slope, plus(ONE, squared(u))),
   degrees: linear,
   inDegrees: linear,
   percent: linear,
@@ -109,7 +101,10 @@ export const differentiate = (expr, name) => {
     return differentiate(expandDerivatives(expr), name);
   const slopes = expr.args.map((arg) => differentiate(arg, name));
   if (slopes.every(isWrittenZero)) return ZERO;
-  return (RULES[expr.type] ?? giveUp)(expr, expr.args, slopes);
+  const rule = RULES[expr.type];
+  if (rule) return rule(expr, expr.args, slopes);
+  const { slope } = FUNCTIONS[expr.type] ?? giveUp();
+  return slope(argumentAmong(expr.args), argumentAmong(slopes));
 };
 
 // A `derivative` node is [body, at]: the slope of `body` where its PARAMETER

@@ -1,6 +1,7 @@
 // Questions about the form of a tree.
 import { contains } from "../expr.js";
 import { spend } from "../outcome.js";
+import { FUNCTIONS } from "./functions.js";
 
 const isUnknown = ({ type }) =>
   type === "variable" || type === "parameter" || type === "derivative";
@@ -17,7 +18,12 @@ export const isWave = ({ type }) => type === "sin" || type === "cos";
 
 export const isCount = ({ text }) => /^[1-9]\d*$/.test(text);
 
-const SMOOTH = ["sum", "product", "negate", "sin", "cos", "atan"];
+const SMOOTH = [
+  "sum",
+  "product",
+  "negate",
+  ...Object.keys(FUNCTIONS).filter((type) => !FUNCTIONS[type].guards),
+];
 
 const isPlainlySmooth = ({ type, args }) =>
   !args ||

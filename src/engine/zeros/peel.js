@@ -1,6 +1,7 @@
 // Undoes the outermost operation: sin u = 1/2 becomes u = π/6 + 2kπ, and so on.
 // A rule gives pieces, or nothing if the unknown occurs in several operands.
 import { domainConditions } from "../domains/domain.js";
+import { allows } from "../domains/guards.js";
 import * as Expr from "../expr.js";
 import * as Integer from "../numbers/integer.js";
 import * as Angles from "../numbers/operations/angles.js";
@@ -20,10 +21,10 @@ import {
   FULL_TURN,
   isProvenZero,
   PI,
-  QUARTER_TURN,
   ratioValue,
 } from "../polynomials/values.js";
 import { asLinear, scaleOf } from "../symbolic/ring.js";
+import { argumentAmong, FUNCTIONS } from "../trees/functions.js";
 import { zerosByLogarithms } from "./logarithms.js";
 import { membersWithin } from "./periods.js";
 import { at, EVERYWHERE, UNKNOWN } from "./pieces.js";
@@ -172,13 +173,16 @@ const ofWave =
     return starts.flatMap((start) => ofAngle(search, angle, start, FULL_TURN));
   };
 
-/** `isReached` is told how the target compares with the ends of the range. */
-const ofInverse =
-  (forward, middle, isReached) =>
-  (search, [operand], target) =>
-    isReached(compareValues(QUARTER_TURN, abs(subtract(target, middle))))
-      ? search.preimage(operand, forward(target))
-      : [];
+const Y = Expr.variable("y");
+
+const ofOneToOne = (search, { type, args }, target) => {
+  const { inverse, reaches } = FUNCTIONS[type];
+  const atTarget = (expr) => fromExpr(expr, { y: target });
+  const isMet = (it) => allows(it, signOrGiveUp(atTarget(it.expr)));
+  return (reaches?.(Y) ?? []).every(isMet)
+    ? search.preimage(argumentAmong(args), atTarget(inverse(Y)))
+    : [];
+};
 
 const RULES = {
   variable: (search, args, target) => [at(target)],
@@ -191,21 +195,18 @@ const RULES = {
   root: (search, [radicand, index], target) =>
     ofPower(search, [radicand, Expr.quotient(Expr.ONE, index)], target),
   abs: ofAbs,
-  ln: (search, [operand], target) => ofLog(search, [operand, Expr.E], target),
   log: ofLog,
   sin: ofWave(Angles.asin, PI),
   cos: ofWave(Angles.acos, ZERO),
   tan: (search, [angle], target) =>
     ofAngle(search, angle, Angles.atan(target), PI),
-  asin: ofInverse(Angles.sin, ZERO, (room) => room >= 0),
-  acos: ofInverse(Angles.cos, QUARTER_TURN, (room) => room >= 0),
-  atan: ofInverse(Angles.tan, ZERO, (room) => room > 0),
 };
 
 export const peel = (search, expr, target) => {
   if (!varies(search, expr)) return whenEqual(fromExpr(expr), target);
   const scale = scaleOf(expr);
   if (scale) return search.preimage(expr.args[0], divide(target, scale));
+  if (FUNCTIONS[expr.type]?.inverse) return ofOneToOne(search, expr, target);
   const rule = RULES[expr.type];
   return rule ? rule(search, expr.args, target) : [UNKNOWN];
 };

@@ -1,32 +1,23 @@
-import { PI, mayHide } from "../canonical/atoms.js";
+import { mayHide } from "../canonical/atoms.js";
 import {
   cancelDivisors,
   joinNestedRoots,
   separateBases,
 } from "../canonical/cancel.js";
-import { estimateTerm, nearbyFraction } from "../canonical/estimate.js";
-import { squareRoot } from "../canonical/roots.js";
+import { estimateTerm } from "../canonical/estimate.js";
+import { guessesAt, PLAIN_SHAPES } from "../canonical/guesses.js";
 import * as Terms from "../canonical/terms.js";
 import { SMALL_PRIME_LIMIT } from "../primes.js";
-import * as Rational from "../rational.js";
 import { joinSquares, withKnownSquares } from "./trigIdentities.js";
 import { isProvenZero } from "./zero.js";
 
 const FLOAT_ERROR = 1e-13;
 
-/** A fraction, a multiple of π or a square root that the terms seem to add up to. */
 const guessSum = (terms) => {
   const floats = terms.map(estimateTerm);
   const total = floats.reduce((a, b) => a + b);
   const error = FLOAT_ERROR * floats.reduce((a, b) => a + Math.abs(b), 0);
-  const ratio = nearbyFraction(total, error);
-  if (ratio) return Terms.fromRational(ratio);
-  const multiple = nearbyFraction(total / Math.PI, error);
-  if (multiple) return Terms.scale(PI, multiple);
-  const square = nearbyFraction(total * total, 2 * Math.abs(total) * error);
-  if (!square || Rational.isZero(square)) return undefined;
-  const root = squareRoot(Terms.fromRational(square));
-  return total < 0 ? Terms.negate(root) : root;
+  return guessesAt(total, error, PLAIN_SHAPES)[0];
 };
 
 /** The value with a simple number in the place of `terms`, if they are proven to equal it. */

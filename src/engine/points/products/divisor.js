@@ -1,8 +1,7 @@
 import * as Rational from "../../numbers/rational.js";
+import { FUNCTIONS } from "../../trees/functions.js";
 import * as Product from "./product.js";
 import { writeTerms } from "./write.js";
-
-const WITH_ALGEBRAIC_SLOPE = ["ln", "atan", "asin", "acos"];
 
 const factorOfHighest = (terms, kernel) => {
   const exponentIn = (term) => Product.exponentOf(term, kernel);
@@ -34,7 +33,7 @@ const kindOf = ({ powers }) =>
 export const simplifyingDivisor = ({ terms = [] }) => {
   const logarithm = terms
     .flatMap(({ powers }) => powers)
-    .find(({ base }) => WITH_ALGEBRAIC_SLOPE.includes(base.expr.type));
+    .find(({ base }) => FUNCTIONS[base.expr.type]?.hasAlgebraicSlope);
   if (logarithm) return writeTerms(factorOfHighest(terms, logarithm.base));
   const kind = terms.map(kindOf).find(Boolean);
   return kind && writeTerms(terms.filter((term) => kindOf(term) === kind));

@@ -1,9 +1,9 @@
-import { ONE, difference } from "../../expr.js";
 import { keyOf } from "../../numbers/canonical/terms.js";
 import * as Integer from "../../numbers/integer.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
 import { giveUp, spend } from "../../outcome.js";
+import { argumentAmong, FUNCTIONS } from "../../trees/functions.js";
 import { isConstant } from "../../trees/shapes.js";
 import * as Real from "../real.js";
 import { addProducts } from "./addProducts.js";
@@ -118,13 +118,8 @@ export const factorise = (expr) => {
   return known.get(expr);
 };
 
-const SAME_SIGN_AS = {
-  ln: (u) => difference(u, ONE),
-  asin: (u) => u,
-  atan: (u) => u,
-  acos: (u) => difference(ONE, u),
-};
-
 /** A simpler product with the sign of `base`, such as u − 1 for ln u, if there is one. */
-export const withSameSign = ({ expr }) =>
-  SAME_SIGN_AS[expr.type] && factorise(SAME_SIGN_AS[expr.type](expr.args[0]));
+export const withSameSign = ({ expr }) => {
+  const simpler = FUNCTIONS[expr.type]?.sameSign?.(argumentAmong(expr.args));
+  return simpler && factorise(simpler);
+};
