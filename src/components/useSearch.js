@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 
 const SLICE_MS = 8;
 
@@ -28,4 +28,19 @@ export const useSearch = (search, request, delay = 0) => {
     outcome: last?.request === request ? last?.outcome : undefined,
     last,
   };
+};
+
+const remainderOf = (steps) => steps;
+
+/**
+ * The outcome of `search(request)`, whose first step runs while rendering: what
+ * is quick comes with its key. Undefined while the rest runs.
+ */
+export const useSearchAtOnce = (search, request) => {
+  const [steps, first] = useMemo(() => {
+    const started = search(request);
+    return [started, started.next()];
+  }, [search, request]);
+  const { outcome } = useSearch(remainderOf, first.done ? undefined : steps);
+  return first.done ? first.value : outcome;
 };

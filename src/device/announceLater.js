@@ -2,8 +2,8 @@ import { announce } from "./announce";
 
 const waiting = new Set();
 
-/** Speaks `text` after `ms`. Returns a function that calls it off. */
-export const announceLater = (text, ms) => {
+/** Speaks `text` after `ms`, then calls `onSpoken`. Returns a function that calls it off. */
+export const announceLater = (text, ms, onSpoken) => {
   const callOff = () => {
     clearTimeout(timer);
     waiting.delete(callOff);
@@ -11,6 +11,7 @@ export const announceLater = (text, ms) => {
   const timer = setTimeout(() => {
     callOff();
     announce(text);
+    onSpoken?.();
   }, ms);
   waiting.add(callOff);
   return callOff;

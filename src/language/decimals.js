@@ -1,8 +1,14 @@
 import { Expr, parse, toDecimal } from "../engine/index.js";
+import { roundingOf } from "./numberFormat.js";
 
-/** `{ expr, isExact }`, where `expr` is the rounded decimal; null if uncertain. */
-export const decimalOf = (expr, digits) => {
-  const decimal = toDecimal(expr, { digits, language: "en" });
+/**
+ * `{ expr, isExact }`, where `expr` is the rounded decimal; null if uncertain.
+ * `rounding` is the most significant digits to give, or options of toDecimal.
+ */
+export const decimalOf = (expr, rounding) => {
+  const options =
+    typeof rounding === "number" ? { digits: rounding } : rounding;
+  const decimal = toDecimal(expr, { ...options, language: "en" });
   return (
     decimal && { expr: parse(decimal.text).exact, isExact: decimal.isExact }
   );
@@ -27,6 +33,20 @@ export const approximation = (value, digits) => {
   const text = value.toPrecision(sure);
   // Written out, 2.71442e+6 would end in a zero that is no digit of the value.
   return text.includes("e+") ? treeOf(text) : roundedFloat(value, sure);
+};
+
+const FLOAT_DIGITS = 6;
+
+/** Such a float in a number format, or in six digits if it is not good enough for that. */
+export const approximationIn = (value, format) => {
+  const [low, high] = [-FLOAT_ERROR, FLOAT_ERROR].map(
+    (error) =>
+      format.kind !== "automatic" &&
+      decimalOf(treeOf(`${value * (1 + error)}`), roundingOf(format))?.expr,
+  );
+  return low && high && Expr.isSameTree(low, high)
+    ? low
+    : approximation(value, FLOAT_DIGITS);
 };
 
 /** 6.02E23 as the tree of 6.02 × 10²³. Any other tree stays as it is. */

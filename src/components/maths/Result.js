@@ -2,27 +2,31 @@ import { useMemo } from "react";
 import { Expr } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { Copyable, Notice, Text } from "../controls/index.js";
-import { formsOf } from "./formsOf.js";
 import { Maths } from "./Maths.js";
 import { styles } from "./Result.style.js";
+import { speakValue } from "./speakValue.js";
 import { useMaths } from "./useMaths.js";
 
 /**
- * Any engine outcome, or `{ approximately: float }`: the value, which copies on
- * a tap, or the message. An unfinished input shows nothing yet. `name` is the
- * letter that has the value; `outcome.decimalOnly` leaves out the exact form.
+ * Any engine outcome, `{ approximately: float }` or `{ rounded: tree }`: the
+ * value, which copies on a tap, or the message. An unfinished input shows nothing
+ * yet. `name` is the letter that has the value; `outcome.decimalOnly` leaves out
+ * the exact form.
  */
-export const Result = ({ label, name, outcome, angle, size = 24 }) => {
-  const { t } = useLanguage();
+export const Result = ({ label, name, outcome, angle, size }) => {
   const maths = useMaths(angle);
-  const { exact, prefersDecimal, decimalOnly, approximately } = outcome ?? {};
+  const { exact, prefersDecimal, decimalOnly, approximately, rounded } =
+    outcome ?? {};
   const forms = useMemo(
     () =>
-      formsOf(
-        { exact, prefersDecimal, decimalOnly, approximately },
-        t("maths.exactly"),
-      ),
-    [exact, prefersDecimal, decimalOnly, approximately, t],
+      maths.formsOf({
+        exact,
+        prefersDecimal,
+        decimalOnly,
+        approximately,
+        rounded,
+      }),
+    [exact, prefersDecimal, decimalOnly, approximately, rounded, maths],
   );
 
   if (!outcome || outcome.isUnfinished) return null;
@@ -33,18 +37,18 @@ export const Result = ({ label, name, outcome, angle, size = 24 }) => {
       </Notice>
     );
 
+  return <Value {...{ label, name, forms, angle, size }} />;
+};
+
+/** A result that is already in its `forms`. */
+export const Value = ({ label, name, forms, angle, size = 24 }) => {
+  const { t } = useLanguage();
+  const maths = useMaths(angle);
   const letter = name && Expr.variable(name);
-  const spoken = forms.map(({ expr, prefix }, i) =>
-    maths.speak(
-      expr,
-      letter && i === 0 && prefix === "≈"
-        ? t("speech.isApproximately")
-        : prefix,
-    ),
-  );
+
   return (
     <Copyable
-      label={[label, letter && maths.speak(letter), spoken.join(", ")]
+      label={[label, speakValue({ name, forms }, { ...maths, t })]
         .filter(Boolean)
         .join(" ")}
       style={styles.result}

@@ -11,11 +11,7 @@ import {
   Touchable,
   useCopy,
 } from "../../components/controls/index.js";
-import {
-  decimalForm,
-  exactForm,
-  USUAL_DIGITS,
-} from "../../components/maths/formsOf.js";
+import { decimalForm, exactForm } from "../../components/maths/formsOf.js";
 import { Maths } from "../../components/maths/Maths.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { useLanguage } from "../../language/useLanguage.js";
@@ -28,7 +24,7 @@ export const LineDialog = ({ line, angle, isMixed, onMixed, actions }) => {
   const { t } = useLanguage();
   const copy = useCopy();
   const maths = useMaths(angle);
-  const [digits, setDigits] = useState(USUAL_DIGITS);
+  const [digits, setDigits] = useState(10);
   const { exact, expression, failure } = line;
   const mixed = exact && mixedForm(exact);
   const decimal = exact && decimalForm(exact, digits);

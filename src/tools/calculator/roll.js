@@ -1,5 +1,4 @@
 import * as v from "valibot";
-import { USUAL_DIGITS } from "../../components/maths/formsOf.js";
 import { evaluate, isExpr, toDecimal } from "../../engine/index.js";
 import { isLong } from "./forms.js";
 
@@ -38,8 +37,7 @@ export const toEntry = ({
   input,
   expression,
   exactResult: exact && !isLong(exact, LONGEST_STORED_RESULT) ? exact : null,
-  decimalPreview:
-    (exact && toDecimal(exact, { digits: USUAL_DIGITS })?.text) ?? "",
+  decimalPreview: (exact && toDecimal(exact)?.text) ?? "",
   error: exact ? null : (failure.error ?? "noExactAnswer"),
   reason: failure?.reason,
   isDecimal: Boolean(isDecimal),
