@@ -1,68 +1,72 @@
-import { marksOf } from "../notation/marks.js";
-import { newPlaces, positionOf } from "../notation/places.js";
-import { readTree, resolve } from "../reading/readInput.js";
-import { attempt, fail } from "../outcome.js";
-import { roundValue, writeDecimal } from "../numbers/decimal.js";
-import { newTrail } from "../numbers/fromExpr.js";
+import { sizeOf } from "../expr.js";
+import { toText } from "../notation/toText.js";
+import { refineUntil } from "../numbers/canonical/enclose.js";
+import { holdsAny } from "../numbers/canonical/held.js";
+import * as Interval from "../numbers/intervals/interval.js";
 import { signOrGiveUp } from "../numbers/operations/arithmetic.js";
-import { asRational, fromExpr, toNumber } from "../numbers/value.js";
+import { asRational, toExpr, toNumber } from "../numbers/value.js";
 import { simplest } from "../numbers/writing/simplest.js";
+import { fail } from "../outcome.js";
+import { searchWithValue, withValue } from "./withValue.js";
 
-const DEFAULT_DIGITS = 10;
-const MAX_DIGITS = 1000;
+// A result is stored, and Ans used twice in a line doubles a kept expression.
+const MAX_KEPT_CHARACTERS = 20_000;
+const ROUGH_BITS = 36;
 
-/** The reader says more about an unknown name, such as whether it may become "sin". */
-const explainName = (failure, input, options) => {
-  const strict = resolve(input, { ...options, variables: [] });
-  return strict.error ? strict : failure;
+/** A long value stays as it was typed, unless most of that has cancelled. */
+const writeLong = (value, { tree, options }) => {
+  const canonical = toExpr(value, options);
+  if (!holdsAny(value)) return canonical;
+  const kept = 2 * sizeOf(canonical) < sizeOf(tree) ? canonical : tree;
+  return toText(kept).length > MAX_KEPT_CHARACTERS
+    ? fail("tooLarge", { reason: "tooLong" })
+    : kept;
 };
 
-/** Reads and works out `input`, and returns `finish(value, tree, trail, options)` or the failure. */
-const withValue = (input, options, finish) => {
-  const trail = newTrail();
-  const places = newPlaces();
-  const outcome = attempt(() => {
-    const tree = readTree(input, options, places);
-    const value = fromExpr(tree, undefined, trail);
-    trail.node = undefined;
-    return finish(value, tree, trail, options);
-  });
-  if (!trail.node || !outcome.error || typeof input !== "string")
-    return outcome;
-  outcome.position = positionOf(places, trail.node);
-  return outcome.name ? explainName(outcome, input, options) : outcome;
+const writeResult = (value, job) => {
+  const { tree, trail, options } = job;
+  return {
+    exact: trail.isLong
+      ? writeLong(value, job)
+      : simplest(tree, value, trail, options),
+    prefersDecimal:
+      trail.hasDecimal || (trail.known !== undefined && holdsAny(value)),
+  };
 };
-
-const writeResult = (value, tree, trail, options) => ({
-  exact: simplest(tree, value, trail, options),
-  prefersDecimal: trail.hasDecimal,
-});
 
 export const evaluate = (input, options) =>
   withValue(input, options, writeResult);
 
+/** `evaluate` in steps, for sums and integrals that take long. */
+export const searchValue = (input, options) =>
+  searchWithValue(input, options, writeResult);
+
+const writeRational = (value, { trail }) => ({
+  exact:
+    asRational(value) ??
+    (trail.isLong
+      ? fail("tooLarge")
+      : fail("domain", { reason: "notRational" })),
+});
+
 export const evaluateRational = (input, options) =>
-  withValue(input, options, (value) => ({
-    exact: asRational(value) ?? fail("domain", { reason: "notRational" }),
-  }));
+  withValue(input, options, writeRational);
 
 export const signOf = (input, options) =>
   withValue(input, options, (value) => ({ exact: signOrGiveUp(value) }));
 
-/** `{ text, isExact }` to `digits` significant digits, or null if they cannot be certified. */
-export const toDecimal = (input, options = {}) => {
-  const { digits = DEFAULT_DIGITS, language } = options;
-  if (!Number.isInteger(digits) || digits < 1 || digits > MAX_DIGITS)
-    return null;
-  const { rounded } = withValue(input, options, (value) => ({
-    rounded: roundValue(value, digits),
-  }));
-  if (!rounded) return null;
-  const text = writeDecimal(rounded).replace(".", marksOf(language).decimal);
-  return { text, isExact: rounded.isExact };
-};
+/** An integral may be known to fewer bits than a float has. */
+const roughly = (interval) =>
+  Interval.isNarrow(interval, ROUGH_BITS)
+    ? Interval.toNumber(interval)
+    : undefined;
+
+const writeFloat = (value) => ({
+  float: holdsAny(value)
+    ? refineUntil(value, roughly, 2 * ROUGH_BITS)
+    : toNumber(value),
+});
 
 /** A float for drawing and sorting; NaN if the value is undefined or out of reach. */
 export const toFloat = (input, options) =>
-  withValue(input, options, (value) => ({ float: toNumber(value) })).float ??
-  NaN;
+  withValue(input, options, writeFloat).float ?? NaN;

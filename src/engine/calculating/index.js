@@ -1,8 +1,9 @@
 export {
   evaluate,
   evaluateRational,
+  searchValue,
   signOf,
-  toDecimal,
   toFloat,
 } from "./evaluate.js";
+export { primeFactorsOf, recurringDecimalOf, toDecimal } from "./forms.js";
 export { isSameNumber } from "./isSameNumber.js";

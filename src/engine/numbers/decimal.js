@@ -1,14 +1,17 @@
 // A rounded number is { isNegative, digits, exponent, isExact }: digits "125"
 // with exponent −1 stand for 0.125. Halves round away from zero.
-import { refineUntil } from "./canonical/enclose.js";
-import { asRational } from "./canonical/terms.js";
+import { FIRST_BITS, encloseAt, refineUntil } from "./canonical/enclose.js";
+import { asRational, fromInteger } from "./canonical/terms.js";
 import * as Integer from "./integer.js";
 import * as Interval from "./intervals/interval.js";
+import { round } from "./operations/wholeNumbers.js";
 import { isProvenZero } from "./proofs/zero.js";
+import * as Rational from "./rational.js";
 
 const LOG10_2 = Math.log10(2);
 const SMALLEST_PLAIN_EXPONENT = -6;
 const LARGEST_PADDED_EXPONENT = 14;
+const LARGEST_FIXED_BITS = 100;
 const SPARE_DIGITS = 3;
 const ROUNDED_ZERO = {
   isNegative: false,
@@ -86,8 +89,36 @@ export const roundValue = (value, count) => {
   return refineUntil(value, settle, firstBits);
 };
 
+/** `{ text, isExact }` with this many decimals; undefined for a value too large to write so. */
+export const roundToPlaces = (value, places) => {
+  const size = encloseAt(value, FIRST_BITS);
+  if (size && Interval.magnitude(size) > LARGEST_FIXED_BITS) return undefined;
+  const rounded = asRational(round(value, fromInteger(places)));
+  const { numerator } = Rational.multiply(
+    rounded,
+    Rational.of(Integer.power(10, places)),
+  );
+  const digits = Integer.toText(Integer.abs(numerator)).padStart(
+    places + 1,
+    "0",
+  );
+  const point = digits.length - places;
+  const ratio = asRational(value);
+  return {
+    text: `${numerator < 0 ? "-" : ""}${digits.slice(0, point)}${places ? "." : ""}${digits.slice(point)}`,
+    isExact: Boolean(ratio) && Rational.equals(ratio, rounded),
+  };
+};
+
 /** With a point: "0.5", "-1200", "6.022E23". Only exact numbers are padded with zeros. */
-export const writeDecimal = ({ isNegative, digits, exponent, isExact }) => {
+export const writeDecimal = (
+  rounded,
+  fewestDigits = 0,
+  isScientific = false,
+) => {
+  const { isNegative, exponent, isExact } = rounded;
+  if (rounded.digits === "0") return "0";
+  const digits = rounded.digits.padEnd(fewestDigits, "0");
   const sign = isNegative ? "-" : "";
   const withPoint = (at) =>
     at < digits.length
@@ -96,7 +127,7 @@ export const writeDecimal = ({ isNegative, digits, exponent, isExact }) => {
   const isPlain =
     exponent < digits.length ||
     (isExact && exponent <= LARGEST_PADDED_EXPONENT);
-  if (!isPlain || exponent < SMALLEST_PLAIN_EXPONENT)
+  if (isScientific || !isPlain || exponent < SMALLEST_PLAIN_EXPONENT)
     return `${sign}${withPoint(1)}E${exponent}`;
   return exponent < 0
     ? `${sign}0.${"0".repeat(-exponent - 1)}${digits}`

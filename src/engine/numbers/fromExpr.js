@@ -1,4 +1,4 @@
-import { contains, isBinder } from "../expr.js";
+import { contains } from "../expr.js";
 import { meaningOf } from "../notation/meanings.js";
 import { fail, giveUp, spend } from "../outcome.js";
 import { E, PI } from "./canonical/atoms.js";
@@ -7,6 +7,8 @@ import * as Terms from "./canonical/terms.js";
 import * as Integer from "./integer.js";
 import * as Angles from "./operations/angles.js";
 import * as Arithmetic from "./operations/arithmetic.js";
+import { binomcdf, binompdf } from "./operations/binomial.js";
+import { invNorm, normalcdf } from "./operations/normal.js";
 import { ON_FRACTIONS } from "./operations/onFractions.js";
 import * as Whole from "./operations/wholeNumbers.js";
 import { tidy } from "./proofs/tidy.js";
@@ -18,27 +20,30 @@ const HUNDREDTH = Rational.of(1, 100);
 export const isDecimal = ({ text }) =>
   text?.length > 2 && (text.includes(".") || text.includes("E"));
 
-const { abs, add, divide, ln, log, multiply, power, root } = Arithmetic;
+const { abs, add, divide, ln, log, max, min, multiply, power, root } =
+  Arithmetic;
 const { sin, cos, tan, asin, acos, atan, degrees, inDegrees } = Angles;
-const { floor, ceil, round, factorial, nCr, nPr, gcd, lcm } = Whole;
+const { floor, ceil, round, factorial, nCr, nPr, gcd, lcm, mod } = Whole;
 
 const OPERATIONS = {
-  ...{ abs, ln, log, power, root },
+  ...{ abs, ln, log, max, min, power, root },
   ...{ sin, cos, tan, asin, acos, atan, degrees, inDegrees },
-  ...{ floor, ceil, round, factorial, nCr, nPr, gcd, lcm },
+  ...{ floor, ceil, round, factorial, nCr, nPr, gcd, lcm, mod },
+  ...{ binomcdf, binompdf, invNorm, normalcdf },
+  sum: (...terms) => tidy(Terms.addAll(terms)),
+  product: (...factors) => factors.reduce(multiply),
   quotient: divide,
   negate: Terms.negate,
   percent: (value) => Terms.scale(value, HUNDREDTH),
   mixed: (whole, above, below) => add(whole, divide(above, below)),
 };
 
+export const hasOperation = (type) => type in OPERATIONS;
+
 /** The value of a node of this type whose arguments have these values. */
 export const applyFunction = (type, args) => {
-  const operation = OPERATIONS[type];
-  if (operation)
-    return args.length === 1 ? operation(args[0]) : operation(...args);
-  if (type === "sum") return tidy(Terms.addAll(args));
-  return type === "product" ? args.reduce(multiply) : giveUp();
+  const operation = OPERATIONS[type] ?? giveUp();
+  return args.length === 1 ? operation(args[0]) : operation(...args);
 };
 
 const namedValue = ({ type, name }, values) => {
@@ -47,11 +52,12 @@ const namedValue = ({ type, name }, values) => {
   return values?.[name] ?? fail("syntax", { reason: "unknownName", name });
 };
 
-/** What `fromExpr` met: the node it stopped at, a decimal, and the values that are no fractions. */
+/** What `fromExpr` met: the node it stopped at, a decimal, and the `known` values that are no fractions. */
 export const newTrail = () => ({
   node: undefined,
   hasDecimal: false,
-  irrationals: undefined,
+  known: undefined,
+  isLong: false,
 });
 
 const readLeaf = (leaf, values, trail) => {
@@ -85,12 +91,16 @@ const applyToAny = (type, results) => {
 
 /** Returns a Rational where it can, else a value. */
 const walk = (expr, values, trail) => {
-  const known = trail.irrationals?.get(expr);
+  const known = trail.known?.get(expr);
   if (known) return known;
   const { args, type } = expr;
-  if (isBinder(expr)) giveUp();
-  const meaning = meaningOf(expr);
-  if (meaning) return walk(meaning, values, trail);
+  if (!OPERATIONS[type]) {
+    // A sum or integral stops here, unless the caller has made its value known.
+    trail.node = expr;
+    const value = walk(meaningOf(expr) ?? giveUp(), values, trail);
+    if (!value.denominator) (trail.known ??= new Map()).set(expr, value);
+    return value;
+  }
   const count = args.length;
   spend(3 * count);
   const inner = new Array(count);
@@ -109,7 +119,7 @@ const walk = (expr, values, trail) => {
   if (plain) return plain;
   if (areRational && args[0].args && Terms.findFactor(value, isUnsplit))
     value = splitAsTyped(value, expr);
-  (trail.irrationals ??= new Map()).set(expr, value);
+  (trail.known ??= new Map()).set(expr, value);
   return value;
 };
 

@@ -149,6 +149,14 @@ export const power = (base, exponent) => {
   return of(raise(BigInt(base), exponent));
 };
 
+/** `base` to a positive `exponent`, modulo a positive `modulus`. */
+export const powerModulo = (base, exponent, modulus) => {
+  if (exponent === 1) return modulo(base, modulus);
+  const half = powerModulo(base, quotient(exponent, 2), modulus);
+  const square = multiply(half, half);
+  return modulo(isOdd(exponent) ? multiply(square, base) : square, modulus);
+};
+
 /** Lehmer's step: a run of Euclid's steps, worked out on the leading bits alone. */
 const shrinkPair = (large, small) => {
   const bits = bitLength(large);

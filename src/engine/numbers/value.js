@@ -7,6 +7,7 @@ import { decideSign } from "./proofs/zero.js";
 import * as Rational from "./rational.js";
 
 export { ONE, ZERO, fromRational, negate } from "./canonical/terms.js";
+export { held, heldBetween } from "./canonical/held.js";
 export { applyFunction, fromExpr } from "./fromExpr.js";
 export {
   add,

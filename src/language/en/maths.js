@@ -85,6 +85,8 @@ export const maths = {
     undefinedInIntegral:
       "The formula is undefined somewhere between the bounds",
     nestedIntegral: "An integral inside an integral cannot be worked out",
+    integralInField:
+      "An integral cannot be used here. Work it out in the calculator",
     emptyWindow: "The window must run from a lower to a higher number",
     tooManyTerms: "The answer has too many terms to show",
     needsEquals: "An equation needs an equals sign",

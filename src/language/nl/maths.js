@@ -89,6 +89,8 @@ export const maths = {
     spread: "De standaardafwijking moet boven 0 liggen",
     undefinedInIntegral: "De formule bestaat niet overal tussen de grenzen",
     nestedIntegral: "Een integraal in een integraal is niet uit te rekenen",
+    integralInField:
+      "Een integraal kan hier niet. Reken die uit met de rekenmachine",
     emptyWindow: "Het venster moet van een lager naar een hoger getal lopen",
     tooManyTerms: "Het antwoord heeft te veel termen om te tonen",
     needsEquals: "Een vergelijking heeft een isgelijkteken nodig",

@@ -5,6 +5,7 @@
 //   pi
 //   group    a positive sum kept whole: under a root, in a divisor, or too long to expand
 //   exp ln sin cos tan asin acos atan   that function of `argument`
+//   held     a number without a closed form; see `heldAtom`
 //
 // `mayHide` marks atoms that can combine into something simpler unnoticed, as
 // in sin²1 + cos²1.
@@ -29,6 +30,7 @@ const atomOf = (type, key, argument, traits) => ({
   base: traits.base,
   multiple: traits.multiple,
   invert: traits.invert,
+  held: traits.held,
   isPositive: traits.isPositive ?? false,
   isAlgebraic: traits.isAlgebraic ?? false,
   mayHide: traits.mayHide ?? false,
@@ -80,6 +82,18 @@ export const groupAtom = (argument, invert) =>
     isAlgebraic: hasOnly(argument, isAlgebraic),
     mayHide: true,
   });
+
+/**
+ * `held.enclose(bits)` gives an interval around the number, and `held.write(writeValue)`
+ * its tree. It may say that it `isPositive`, and that its interval `isLoose`.
+ */
+export const heldAtom = (name, held) => {
+  const traits = { held, isPositive: held.isPositive, mayHide: true };
+  const atom = atomOf("held", `[${name}]`, undefined, traits);
+  // No simple number is sought behind it.
+  atom.estimate = NaN;
+  return atom;
+};
 
 export const PI = fromAtom(atomOf("pi", "Pi", undefined, { isPositive: true }));
 export const E_ATOM = functionAtom("exp", ONE, true);

@@ -4,15 +4,22 @@ import * as Functions from "../intervals/functions.js";
 import * as Interval from "../intervals/interval.js";
 import { pi } from "../intervals/pi.js";
 import * as Rational from "../rational.js";
+import { findFactor } from "./terms.js";
 
 export const FIRST_BITS = 64;
 export const MAX_BITS = 28_000;
+
+const MAX_LOOSE_BITS = 150;
+
+const isLoose = ({ atom }) =>
+  atom.held?.isLoose || (atom.argument && findFactor(atom.argument, isLoose));
 
 const { exp, ln, sin, cos, tan, asin, acos, atan } = Functions;
 const FUNCTIONS = { exp, ln, sin, cos, tan, asin, acos, atan };
 const PERIODIC = ["sin", "cos", "tan"];
 
-const computeAtom = ({ type, base, argument }, bits) => {
+const computeAtom = ({ type, base, argument, held }, bits) => {
+  if (held) return held.enclose(bits);
   if (type === "pi") return pi(bits);
   if (type === "radical") return Interval.fromRational(Rational.of(base), bits);
   let inner = encloseSum(argument, bits);
@@ -46,7 +53,8 @@ const encloseFactor = ({ atom, exponent }, bits) => {
   return Functions.power(base, exponent, bits);
 };
 
-const encloseSum = (value, bits) => {
+/** As `encloseAt`, for use inside another enclosure: it may throw `TOO_WIDE`. */
+export const encloseSum = (value, bits) => {
   let total = Interval.ZERO;
   for (const { coefficient, factors } of value) {
     let term = Interval.fromRational(coefficient, bits);
@@ -73,6 +81,7 @@ export const refineUntil = (value, settle, firstBits, maxBits = MAX_BITS) => {
     const interval = encloseAt(value, bits);
     const answer = interval && settle(interval, bits);
     if (answer !== undefined || bits >= maxBits) return answer;
+    if (bits > MAX_LOOSE_BITS && findFactor(value, isLoose)) return undefined;
   }
 };
 

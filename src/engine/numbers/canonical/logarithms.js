@@ -11,6 +11,7 @@ const { fromAtom, scale } = Terms;
 const logOfAtom = (atom) => {
   if (atom.type === "exp") return atom.argument;
   if (atom.type === "radical") return fromAtom(integerLogAtom(atom.base));
+  if (atom.held?.whole) return fromAtom(integerLogAtom(atom.held.whole));
   const argument = atom.type === "group" ? atom.argument : fromAtom(atom);
   return fromAtom(functionAtom("ln", argument, atom.type === "pi"));
 };

@@ -1,7 +1,7 @@
 // An interval is { low, high, exponent }: the reals from low·2^exponent to
 // high·2^exponent. Every operation rounds outwards to about `bits` bits.
 import { fail, spend } from "../../outcome.js";
-import { bitLength, checkBits, scaleFloat, shift } from "../bits.js";
+import { SAFE_BITS, bitLength, checkBits, scaleFloat, shift } from "../bits.js";
 import * as Integer from "../integer.js";
 
 const MAX_EXPONENT = 2 ** 42;
@@ -16,6 +16,15 @@ export const exactly = (whole, exponent = 0) => {
 
 export const ZERO = exactly(0);
 export const ONE = exactly(1);
+
+/** From −2^exponent to 2^exponent. */
+export const around = (exponent) => ({ low: -1n, high: 1n, exponent });
+
+export const fromFloat = (float) => {
+  if (float === 0) return ZERO;
+  const exponent = Math.floor(Math.log2(Math.abs(float))) - SAFE_BITS;
+  return exactly(scaleFloat(float, -exponent), exponent);
+};
 
 const shiftUp = (value, bits) => -shift(-value, bits);
 const width = ({ low, high }) => bitLength(-low > high ? low : high);
@@ -32,6 +41,16 @@ export const rescale = (a, exponent) =>
         high: shiftUp(a.high, a.exponent - exponent),
         exponent,
       };
+
+/** From the low end of `a` to the high end of `b`. */
+export const between = (a, b) => {
+  const exponent = Math.min(a.exponent, b.exponent);
+  return {
+    low: rescale(a, exponent).low,
+    high: rescale(b, exponent).high,
+    exponent,
+  };
+};
 
 const trim = (a, bits) => {
   if (Math.abs(a.exponent) > MAX_EXPONENT) fail("tooLarge");

@@ -35,6 +35,14 @@ export const subtract = (a, b) => add(a, negate(b));
 export const abs = (value) =>
   Terms.scale(value, Rational.of(signOrGiveUp(value)));
 
+const extreme =
+  (side) =>
+  (...values) =>
+    values.reduce((a, b) => (signOrGiveUp(subtract(b, a)) === side ? b : a));
+
+export const min = extreme(-1);
+export const max = extreme(1);
+
 /** A long sum as one factor, so that products of sums cannot grow without end. */
 const shorten = (value) => {
   if (value.length <= Product.MAX_TERMS) return value;

@@ -6,7 +6,13 @@ import { combinations, permutations } from "../counting.js";
 import * as Integer from "../integer.js";
 import * as Interval from "../intervals/interval.js";
 import * as Rational from "../rational.js";
-import { outsideDomain, signOrGiveUp } from "./arithmetic.js";
+import {
+  divide,
+  multiply,
+  outsideDomain,
+  signOrGiveUp,
+  subtract,
+} from "./arithmetic.js";
 
 const { asRational, fromInteger, negate, scale } = Terms;
 
@@ -33,6 +39,8 @@ export const floor = (value) => {
 
 export const ceil = (value) => negate(floor(negate(value)));
 
+export const mod = (a, b) => subtract(a, multiply(b, floor(divide(a, b))));
+
 export const asInteger = (value, reason) => {
   const ratio = asRational(value);
   if (ratio?.denominator === 1) return ratio.numerator;
@@ -41,7 +49,7 @@ export const asInteger = (value, reason) => {
   return asRational(whole).numerator;
 };
 
-const asCount = (value, reason) => {
+export const asCount = (value, reason) => {
   const count = asInteger(value, reason);
   return count < 0 ? outsideDomain(reason) : count;
 };

@@ -15,10 +15,10 @@ describe("counting", () => {
     ["lcm(0,5)", "0"],
     ["lcm(6,10,15)", "30"],
     ["nCr(0,0)+nPr(0,0)+nCr(7,7)", "3"],
-    ["nCr(26000,13000)", "tooLarge"],
-    ["1464!", "tooLarge"],
+    ["nCr(26000,13000)", "nCr(26000,13000)"],
+    ["1464!", "1464!"],
     ["(10^100)!", "tooLarge"],
-    ["nCr(10^9,10^8)", "tooLarge"],
+    ["nCr(10^19,10^18)", "tooLarge"],
     ["(-3)!", "factorialArgument"],
     ["e!", "factorialArgument"],
     ["nCr(-1,2)", "countArgument"],
@@ -40,7 +40,7 @@ describe("rounding", () => {
     ["floor(√(10^60-1))", "999999999999999999999999999999"],
     ["floor(10^25*e)", "27182818284590452353602874"],
     ["floor(cos(1E-150))", "0"],
-    ["floor(e^10000)", "tooLarge"],
+    ["floor(e^10000)", "floor(e^10000)"],
   ])("%s gives %s", (input, expected) => {
     expect(answer(input)).toBe(expected);
   });

@@ -6,7 +6,8 @@ import * as Rational from "../rational.js";
 
 /** π, or a function of an algebraic number (Lindemann). */
 const isTranscendental = ({ type, argument }) =>
-  type === "pi" || (type !== "group" && Terms.hasOnly(argument, isRadical));
+  type === "pi" ||
+  (type !== "group" && type !== "held" && Terms.hasOnly(argument, isRadical));
 
 const isOneLogarithm = ([{ atom, exponent }, ...others]) =>
   others.length === 0 &&

@@ -80,6 +80,7 @@ const shorten = (expr, trail, options) => {
     if (arg.type === "degrees") return asTyped(arg);
     if (isDecimal(arg)) return arg;
     const short = shortest(arg);
+    if (Expr.contains(arg, Expr.isBinder)) return short;
     // log(100!) and 10^(−7.4) read best as they are.
     const slack = isNegated(arg) && isDecimal(arg.args[0]) ? 0 : SHORT;
     return lengthOf(arg) + slack < lengthOf(short) ? arg : short;
@@ -100,6 +101,7 @@ const shorten = (expr, trail, options) => {
   const shortest = (node) => {
     const value = valueOf(node);
     if (isPlain(value)) return toExpr(value, options);
+    if (Expr.isBinder(node)) return toExpr(value, options);
     const isFew = value.length <= 2;
     const early = isFew ? writeCanonical(value) : undefined;
     if (early && lengthOf(early) <= SHORT) return early;

@@ -37,6 +37,7 @@ const writeAtom = (atom, angle) => {
   const { type, argument } = atom;
   if (type === "radical") return wholeExpr(atom.base);
   if (type === "pi") return Expr.PI;
+  if (type === "held") return atom.held.write((value) => write(value, angle));
   if (type === "group") return write(argument, angle);
   if (type === "exp") return Expr.E;
   if (type === "ln" || angle !== "deg")

@@ -1,0 +1,77 @@
+// Reads an input and works it out: at once where that is possible, else in steps.
+import { isBinder } from "../expr.js";
+import { newPlaces, positionOf } from "../notation/places.js";
+import { fromExpr, newTrail } from "../numbers/fromExpr.js";
+import { attempt } from "../outcome.js";
+import { readTree, resolve } from "../reading/readInput.js";
+import { Worker } from "./worker.js";
+
+/** One call. `finish(value, job)` makes its outcome. */
+const newJob = (input, options, finish) => ({
+  input,
+  options,
+  finish,
+  places: newPlaces(),
+  trail: newTrail(),
+  tree: undefined,
+});
+
+const finishWith = (value, job) => {
+  job.trail.node = undefined;
+  return job.finish(value, job);
+};
+
+const tryAtOnce = (job) =>
+  attempt(() => {
+    job.tree = readTree(job.input, job.options, job.places);
+    return finishWith(fromExpr(job.tree, undefined, job.trail), job);
+  });
+
+/** Whether the first try stopped at a long number, a sum or an integral. */
+const needsWorker = ({ error }, { trail: { node } }) =>
+  node !== undefined && (error === "tooLarge" || isBinder(node));
+
+const withoutLetters = (options) => ({ ...options, variables: [] });
+
+/** The failure with its place. A reading with a letter in it has no value, so it is not offered. */
+const explained = (outcome, { input, options, finish, places, trail }) => {
+  if (!outcome.error || typeof input !== "string") return outcome;
+  if (outcome.error === "ambiguous" && !options?.variables) {
+    const strict = withValue(input, withoutLetters(options), finish);
+    return strict.reason === "unknownName" ? outcome : strict;
+  }
+  if (!trail.node) return outcome;
+  outcome.position = positionOf(places, trail.node);
+  // The reader says more about an unknown name, such as whether it may become "sin".
+  const strict = outcome.name && resolve(input, withoutLetters(options));
+  return strict?.error ? strict : outcome;
+};
+
+function* searchOn({ error }, job) {
+  job.trail.isLong = error === "tooLarge";
+  const found = yield* new Worker().valueOf(job.tree, job.trail);
+  const outcome = found.exact
+    ? attempt(() => finishWith(found.exact, job))
+    : found;
+  return explained(outcome, job);
+}
+
+/** The outcome of `finish(value, job)` for the value of `input`, or the failure. */
+export const withValue = (input, options, finish) => {
+  const job = newJob(input, options, finish);
+  const outcome = tryAtOnce(job);
+  if (!needsWorker(outcome, job)) return explained(outcome, job);
+  const search = searchOn(outcome, job);
+  let step = search.next();
+  while (!step.done) step = search.next();
+  return step.value;
+};
+
+/** The same as a generator, which yields only during long work. */
+export function* searchWithValue(input, options, finish) {
+  const job = newJob(input, options, finish);
+  const outcome = tryAtOnce(job);
+  return needsWorker(outcome, job)
+    ? yield* searchOn(outcome, job)
+    : explained(outcome, job);
+}
