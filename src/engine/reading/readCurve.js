@@ -1,22 +1,25 @@
 import { isUndefined } from "../domains/domain.js";
-import { ONE, ZERO, product, quotient } from "../expr.js";
+import { ONE, ZERO, product, quotient, substitute } from "../expr.js";
+import { lower } from "../numbers/lower.js";
 import * as Rational from "../numbers/rational.js";
-import { attempt, fail } from "../outcome.js";
+import { attempt, fail, stopWith } from "../outcome.js";
 import { prepare } from "../points/prepare.js";
 import * as Real from "../points/real.js";
 import { X } from "../trees/build.js";
-import { readInput } from "./readInput.js";
+import { readInput, readTree } from "./readInput.js";
 
 const NOWHERE_DEFINED = quotient(ONE, product([ZERO, X]));
 
-const readEdge = (edge, options) => {
-  if (typeof edge === "number")
-    return Real.fromRational(Rational.fromDecimal(edge));
-  // A copy, because a search adds what it learns to its points.
-  return {
-    ...Real.fromConstant(readInput(edge, { ...options, variables: [] })),
-  };
-};
+/** The tree of a place on the x-axis, given as a float, text or a tree. */
+export const readPlace = (place, options) =>
+  typeof place === "number"
+    ? Rational.toExpr(Rational.fromDecimal(place))
+    : readInput(place, { ...options, variables: [] });
+
+// A copy, because a search adds what it learns to its points.
+const readEdge = (edge, options) => ({
+  ...Real.fromConstant(readPlace(edge, options)),
+});
 
 /** `{ from, to }` as exact points, or a failure. */
 export const readWindow = (options) =>
@@ -29,10 +32,20 @@ export const readWindow = (options) =>
     return { from, to };
   });
 
-/** `{ expr }`, prepared, or a failure. With a slider at 0, x/a is a curve that is defined nowhere. */
-export const readCurve = (input, { variable = X.name, ...options }) =>
-  attempt(() => {
-    const tree = readInput(input, { ...options, variables: [variable] });
-    const outcome = attempt(() => ({ expr: prepare(tree) }));
-    return isUndefined(outcome) ? { expr: NOWHERE_DEFINED } : outcome;
-  });
+/** With a slider at 0, x/a is a curve that is defined nowhere. */
+export const prepareCurve = (tree) => {
+  const outcome = attempt(() => ({ expr: prepare(tree) }));
+  if (isUndefined(outcome)) return NOWHERE_DEFINED;
+  return outcome.expr ?? stopWith(outcome);
+};
+
+/** The tree of a formula in `options.variable`, with that letter written as x. */
+export const readFormula = (input, { variable = X.name, ...options }) => {
+  const reading = { ...options, variables: [variable], allowRestriction: true };
+  const tree = readTree(input, reading);
+  return variable === X.name ? tree : substitute(tree, { [variable]: X });
+};
+
+/** `{ expr }`, prepared, or a failure. */
+export const readCurve = (input, options) =>
+  attempt(() => ({ expr: prepareCurve(lower(readFormula(input, options))) }));
