@@ -18,4 +18,5 @@ export * from "./integrating/index.js";
 export * from "./calculating/index.js";
 export { derivativeAt, derivativeOf } from "./derivatives/derivatives.js";
 export * from "./features/index.js";
+export * from "./investigating/index.js";
 export { solve } from "./solving/solve.js";

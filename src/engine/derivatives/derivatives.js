@@ -1,7 +1,16 @@
 import { attemptBriefly } from "../budget.js";
 import { evaluate } from "../calculating/evaluate.js";
-import { mapArgs, node, product, root, sizeOf } from "../expr.js";
+import {
+  mapArgs,
+  node,
+  product,
+  root,
+  sizeOf,
+  substitute,
+  variable,
+} from "../expr.js";
 import { isInverse } from "../notation/functions.js";
+import { lower } from "../numbers/lower.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
 import { attempt, fail, giveUp, unlessStopped } from "../outcome.js";
@@ -10,6 +19,7 @@ import { collect, multiplyOut } from "../points/products/addProducts.js";
 import { factorise } from "../points/products/factorise.js";
 import { writeProduct, writeTerms } from "../points/products/write.js";
 import * as Real from "../points/real.js";
+import { readFormula } from "../reading/readCurve.js";
 import { readInput } from "../reading/readInput.js";
 import { settleDerivative } from "../reading/settleDerivative.js";
 import { X, plus, raised } from "../trees/build.js";
@@ -24,9 +34,9 @@ import { isConstant } from "../trees/shapes.js";
 const MAX_FORMULA_NODES = 2000;
 const EXPANDING_STEPS = 20_000;
 
-const readFunction = (input, options) => {
+export const readFunction = (input, options) => {
   if (options.allowDerivatives === false) fail("notAllowed");
-  return readInput(input, { ...options, variables: [X.name] });
+  return lower(readFormula(input, options));
 };
 
 export const derivativeAt = (input, atInput, { order = 1, ...options } = {}) =>
@@ -104,5 +114,6 @@ export const derivativeOf = (input, { order = 1, ...options } = {}) =>
       formula = differentiate(formula, X.name);
     const tidied = tidy(withWholeAngles(formula));
     if (sizeOf(tidied) > MAX_FORMULA_NODES) giveUp();
-    return { exact: asPupilsWrite(tidied) };
+    const letter = variable(options.variable ?? X.name);
+    return { exact: substitute(asPupilsWrite(tidied), { x: letter }) };
   });

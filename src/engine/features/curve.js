@@ -29,6 +29,8 @@ const extremumAt = ({ value, left, right }, place) => {
 
 function* findAtJoint(expr, place, search) {
   const { point } = place;
+  if (point.infinity)
+    return { joint: { value: null }, findings: [], isComplete: true };
   const pieces = [place.left?.piece, place.right?.piece];
   const joint = yield* search.step(() => examineJoint(expr, point, pieces));
   if (!joint) return { findings: [], isComplete: false };
@@ -43,7 +45,10 @@ function* findAtJoint(expr, place, search) {
   if (joint.breakType && !isOneOfMany)
     findings.push({ type: joint.breakType, point, joint });
   return {
-    joint,
+    joint: {
+      ...joint,
+      hasTangent: bend === null || bend === "verticalTangent",
+    },
     findings,
     isComplete: extremum !== undefined && bend !== undefined,
   };
@@ -78,6 +83,17 @@ const domainOf = (pieces, joints) => {
     }));
 };
 
+export const hasAllSigns = (table) =>
+  table.every(
+    ({ sign, piece }) => sign !== undefined || piece.formula === null,
+  );
+
+/** The longest spans of a table with one proven sign, joined only where `canPass(point)`. */
+export const runsOf = (table, canPass) =>
+  joinSpans(table, (a, b) => a.sign === b.sign && canPass(a.to)).filter(
+    ({ sign }) => sign !== undefined,
+  );
+
 /** Everything about one prepared tree in the search's window. */
 export function* examineCurve(expr, search, stepsPerStage) {
   search.allow(stepsPerStage);
@@ -102,11 +118,8 @@ export function* examineCurve(expr, search, stepsPerStage) {
     })),
   ];
   const joints = new Map();
-  let isComplete =
-    zeros.isComplete &&
-    slopes.every(
-      ({ sign, piece }) => sign !== undefined || piece.formula === null,
-    );
+  const hasAllTrends = hasAllSigns(slopes);
+  let isComplete = zeros.isComplete && hasAllTrends;
   for (const place of pointsOf(slopes)) {
     const { point, left, right } = place;
     if (place.isJoint) {
@@ -122,16 +135,14 @@ export function* examineCurve(expr, search, stepsPerStage) {
 
   const isUnbroken = (point) =>
     !joints.has(point) || joints.get(point)?.breakType === null;
-  const trends = joinSpans(
-    slopes,
-    (a, b) => a.sign === b.sign && isUnbroken(a.to),
-  );
   return {
     expr,
     pieces,
     findings,
     isComplete,
     domain: domainOf(pieces, joints),
-    trends: trends.filter(({ sign }) => sign !== undefined),
+    joints,
+    trends: runsOf(slopes, isUnbroken),
+    hasAllTrends,
   };
 }

@@ -9,7 +9,7 @@ import { report } from "./report.js";
 const STEPS_PER_STAGE = 350_000;
 
 /** Stands in for a curve that could not be prepared; nothing about it can be proven. */
-const BEYOND_REACH = node("factorial", X);
+export const BEYOND_REACH = node("factorial", X);
 
 /** `findFeatures` in short steps: a generator that returns the same result. */
 export function* searchFeatures(inputs, options) {

@@ -8,7 +8,7 @@ import { holdsDerivative } from "../trees/shapes.js";
 
 const ORDER_AT_ONE_POINT = [
   ...["endpoint", "isolatedPoint", "asymptote", "hole", "jump"],
-  ...["zero", "zeroStretch", "minimum", "maximum"],
+  ...["zero", "zeroStretch", "minimum", "maximum", "inflection"],
   ...["corner", "cusp", "verticalTangent", "intersection", "coincidence"],
 ];
 
@@ -104,8 +104,10 @@ export const formulasOf = (expr, pieces) =>
     : undefined;
 
 export const yInterceptOf = (expr, { from, to }, coordinate) => {
-  const isInView = Real.signOf(from) <= 0 && Real.signOf(to) >= 0;
-  const height = isInView && valueAt(expr, Real.of(0));
+  const origin = Real.of(0);
+  const isInView =
+    Point.compare(from, origin) <= 0 && Point.compare(to, origin) >= 0;
+  const height = isInView && valueAt(expr, origin);
   return height ? coordinate(height) : undefined;
 };
 

@@ -1,5 +1,5 @@
 // Functions of a series. `setting` holds the `length` to keep and, once an
-// exponential has needed it, the quantity U as `unit`.
+// exponential has needed it, the series of U as `unit`.
 // A function that is undefined for all small t fails with `doesNotExist`.
 import { E, PI } from "../../expr.js";
 import * as Integer from "../../numbers/integer.js";
@@ -73,7 +73,7 @@ export const ln = (argument, { length, unit }) => {
   if (Real.signOf(r) !== 0) giveUp();
   const constant = Real.apply("ln", coefficient);
   return [
-    Series.single(w, unit),
+    unit ? Series.scale(unit, w) : Series.single(Real.ZERO),
     Series.single(p, LOGARITHM),
     Series.single(q, DOUBLE_LOGARITHM),
     Series.compose(
@@ -84,21 +84,57 @@ export const ln = (argument, { length, unit }) => {
   ].reduce((a, b) => Series.add(a, b, length));
 };
 
-/** Which part of an order e^term is a power of. */
-const placeOf = (order, setting) => {
-  if (Series.compareOrders(order, DOUBLE_LOGARITHM) === 0) return 2;
-  const comparison = Series.compareOrders(order, LOGARITHM);
-  if (comparison === 0) return 1;
-  if (comparison > 0 || !Real.isZero(order[0])) giveUp();
-  setting.unit ??= order;
-  return Series.compareOrders(order, setting.unit) === 0 ? 0 : giveUp();
+const outgrowsLogarithm = ({ order }) =>
+  Series.compareOrders(order, LOGARITHM) < 0;
+
+/** The w for which these terms are wU. The first exponential chooses U. */
+const multipleOfUnit = (terms, setting) => {
+  const [{ coefficient }] = terms;
+  if (terms.some(({ order }) => !Real.isZero(order[0]))) return undefined;
+  const own = Series.scale(
+    { terms, error: null },
+    Real.divide(Real.ONE, coefficient),
+  );
+  setting.unit ??= own;
+  const gap = Series.add(own, Series.negate(setting.unit), Infinity);
+  return own === setting.unit || Series.signOf(gap) === 0
+    ? coefficient
+    : undefined;
 };
 
-export const exp = (argument, setting) => {
-  const { large, constant, small } = Series.split(argument);
+/** The order of e to these terms without bound, or undefined if no order is that. */
+const orderOfExponential = (large, setting) => {
   const order = [...Series.CONSTANT_ORDER];
-  for (const term of large)
-    order[placeOf(term.order, setting)] = Real.negate(term.coefficient);
+  const fast = large.filter(outgrowsLogarithm);
+  if (fast.length > 0) {
+    const multiple = multipleOfUnit(fast, setting);
+    if (!multiple) return undefined;
+    order[0] = Real.negate(multiple);
+  }
+  for (const term of large.slice(fast.length)) {
+    const place = [LOGARITHM, DOUBLE_LOGARITHM].findIndex(
+      (it) => Series.compareOrders(term.order, it) === 0,
+    );
+    if (place < 0) return undefined;
+    order[1 + place] = Real.negate(term.coefficient);
+  }
+  return order;
+};
+
+/** What falls so fast lies below every power of t. */
+const belowEveryPower = (argument, { length }) =>
+  Series.signOf(argument) < 0 &&
+  outgrowsLogarithm(Series.trim(argument).terms[0])
+    ? Series.bounded(Series.orderOf(1, Real.of(length)))
+    : giveUp();
+
+export const exp = (argument, setting) => {
+  const { error } = argument;
+  if (error && Series.decayOf(error) <= 0)
+    return belowEveryPower(argument, setting);
+  const { large, constant, small } = Series.split(argument);
+  const order = orderOfExponential(large, setting);
+  if (!order) return belowEveryPower(argument, setting);
   return Series.scale(
     Series.compose(small, (k) => Real.of(1, factorial(k)), setting.length),
     Real.isZero(constant)

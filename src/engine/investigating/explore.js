@@ -1,0 +1,98 @@
+// Chooses the part of the line on which a curve is examined.
+import { domainConditions } from "../domains/domain.js";
+import { sum } from "../expr.js";
+import * as Rational from "../numbers/rational.js";
+import * as Value from "../numbers/value.js";
+import { unlessStopped } from "../outcome.js";
+import * as Real from "../points/real.js";
+import { piecesOf } from "../signs/pieces.js";
+import { startSearch, WHOLE_LINE } from "../signs/search.js";
+import { ratioValue } from "../polynomials/values.js";
+import { squareRoot } from "../trees/build.js";
+import { cyclesIn, evidentPeriod, mayCycle } from "./period.js";
+
+const STEPS_TO_CHOOSE = 15_000;
+// Most waves never end, so the attempt on the whole line is kept short.
+const STEPS_FOR_ENDLESS = 8000;
+const CYCLES_EACH_WAY = 2.2;
+const LEAST_REACH = 6;
+
+const isFence = ({ expr, relation, isPartial }) =>
+  relation !== "nonZero" && !isPartial && !mayCycle(expr);
+
+/** A span outside which a tree is undefined, judged by its parts without waves. */
+function* outerBounds(expr) {
+  const search = startSearch(WHOLE_LINE);
+  search.allow(STEPS_TO_CHOOSE);
+  const fences = yield* search.step(() =>
+    domainConditions(expr)
+      .filter(isFence)
+      .map((it) => squareRoot(it.expr)),
+  );
+  const pieces = fences ? yield* piecesOf(sum(fences), search) : [];
+  const edgeOf = (piece, inner, outer) => {
+    const value = piece?.formula === null && Real.exactOf(piece[inner]);
+    return value ? Real.fromValue(value) : WHOLE_LINE[outer];
+  };
+  // With one joint, both ends may fall on it.
+  if (pieces.length < 3 && pieces.every(({ formula }) => formula === null))
+    return WHOLE_LINE;
+  return {
+    from: edgeOf(pieces[0], "to", "from"),
+    to: edgeOf(pieces[pieces.length - 1], "from", "to"),
+  };
+}
+
+/** One period and a little more, since an extremum on an edge does not count. */
+const aroundPeriod = (period) => {
+  const [from, to] = [ratioValue(-1, 17), ratioValue(18, 17)].map((share) =>
+    Real.fromValue(Value.multiply(period, share)),
+  );
+  return { from, to };
+};
+
+/** A few cycles, from the end of the domain or else on both sides of 0. */
+const nearStart = (expr, { from, to }) => {
+  const cycles = cyclesIn(expr).map(Value.toNumber);
+  const reach = cycles.length
+    ? CYCLES_EACH_WAY * Math.max(...cycles)
+    : LEAST_REACH;
+  const shifted = (start, times) =>
+    Real.fromRational(Rational.fromDecimal(start + times * reach));
+  if (!from.infinity) return { from, to: shifted(from.high, 2) };
+  return to.infinity
+    ? { from: shifted(0, -1), to: shifted(0, 1) }
+    : { from: shifted(to.low, -2), to };
+};
+
+/**
+ * What the generator `examine(search, steps)` finds of a prepared tree, with its
+ * `search`. That covers all of the domain, or one `period`, or else `isPartial`
+ * and has a first look at the `whole` domain.
+ */
+export function* explore(expr, examine, steps) {
+  function* within(window, allowed) {
+    const search = startSearch(window);
+    return { ...(yield* examine(search, allowed)), search };
+  }
+  if (!unlessStopped(() => mayCycle(expr), STEPS_TO_CHOOSE))
+    return yield* within(WHOLE_LINE, steps);
+
+  const cycle = unlessStopped(() => {
+    const period = evidentPeriod(expr);
+    return period && { period, window: aroundPeriod(period) };
+  }, STEPS_TO_CHOOSE);
+  if (cycle)
+    return { ...(yield* within(cycle.window, steps)), period: cycle.period };
+
+  const bounds = yield* outerBounds(expr);
+  const isBounded = !bounds.from.infinity && !bounds.to.infinity;
+  const whole = yield* within(bounds, isBounded ? steps : STEPS_FOR_ENDLESS);
+  const near =
+    !isBounded &&
+    !whole.isComplete &&
+    unlessStopped(() => nearStart(expr, bounds), STEPS_TO_CHOOSE);
+  return near
+    ? { ...(yield* within(near, steps)), isPartial: true, whole }
+    : whole;
+}

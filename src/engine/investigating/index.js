@@ -1,0 +1,3 @@
+export { investigate, searchInvestigation } from "./investigate.js";
+export { tangentAt } from "./tangent.js";
+export { fitWindow, searchWindow } from "./windows/fitWindow.js";

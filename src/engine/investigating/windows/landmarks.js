@@ -1,0 +1,82 @@
+// What a window should hold, as floats. A landmark is { type, x, y }; an upright
+// asymptote has no y.
+import { difference } from "../../expr.js";
+import { compile } from "../../notation/compile.js";
+import * as Value from "../../numbers/value.js";
+import { middle } from "../../points/interval.js";
+import { findZeros } from "../../signs/findZeros.js";
+import { piecesOf } from "../../signs/pieces.js";
+import { examineWithBends } from "../bends.js";
+import { examineEnds } from "../ends.js";
+import { explore } from "../explore.js";
+
+const STEPS_PER_STAGE = 30_000;
+
+const isFinitePlace = ({ x, y = 0 }) => Number.isFinite(x + y);
+
+const heightsAt = ({ joint, height, point }, heightAt) => {
+  if (!joint) return [height ? middle(height) : heightAt(middle(point))];
+  const reached = [joint.value, joint.left, joint.right].filter(Boolean);
+  return [...new Set(reached)].map((it) =>
+    it.infinity ? undefined : middle(it),
+  );
+};
+
+const landmarksOf = (findings, heightAt) =>
+  findings
+    .flatMap((finding) => {
+      const { type, point, to } = finding;
+      if (to) return [point, to].map((end) => ({ type, x: middle(end), y: 0 }));
+      return heightsAt(finding, heightAt).map((y) => ({
+        type,
+        x: middle(point),
+        ...(y !== undefined && { y }),
+      }));
+    })
+    .filter(isFinitePlace);
+
+const lineOf = (line) =>
+  line && !line.isOwnLine
+    ? { slope: middle(line.slope), intercept: middle(line.intercept) }
+    : undefined;
+
+/** The `landmarks` of a prepared tree, the asymptotes at its two `ends`, and its `period`. */
+export function* outlineOf(expr) {
+  const curve = yield* explore(
+    expr,
+    (search, steps) => examineWithBends(expr, search, steps),
+    STEPS_PER_STAGE,
+  );
+  const { left, right } = yield* examineEnds(curve);
+  const heightAt = compile(expr);
+  return {
+    heightAt,
+    landmarks: landmarksOf(curve.findings, heightAt),
+    ends: [left.line, right.line].map(lineOf),
+    period: curve.period && Value.toNumber(curve.period),
+    isEndless: Boolean(curve.isPartial),
+    isKnown: curve.trends.length > 0 || curve.isComplete,
+    isStraight:
+      curve.hasAllBends && curve.bends.length === 1 && !curve.bends[0].sign,
+  };
+}
+
+/** Where two prepared trees meet, as far as that is proven. */
+export function* meetingsOf(first, second) {
+  const gap = difference(first, second);
+  function* examine(search, steps) {
+    search.allow(2 * steps);
+    return yield* findZeros(gap, yield* piecesOf(gap, search), search);
+  }
+  const { zeros, period, isPartial } = yield* explore(
+    gap,
+    examine,
+    STEPS_PER_STAGE,
+  );
+  const findings = zeros.map(({ point }) => ({ type: "intersection", point }));
+  return {
+    landmarks: landmarksOf(findings, compile(first)),
+    period: period && Value.toNumber(period),
+    isEndless: Boolean(isPartial),
+  };
+}
