@@ -1,7 +1,7 @@
 import { extent, max, min } from "d3-array";
 import { polygonContains, polygonHull } from "d3-polygon";
 import { placeLabels } from "./placeLabels.js";
-import { between, centreOf } from "./vectors.js";
+import { between, centreOf, dot } from "./vectors.js";
 import { cameraFor } from "./view.js";
 
 const STROKES = ["grid", "guide", "mark", "fine", "edge", "accent", "trace"];
@@ -11,6 +11,7 @@ const HIDDEN_STROKES = {
   accent: "hiddenAccent",
 };
 const INK_SPACING = 4;
+const EDGE_ON = 1e-9;
 
 const middleOfBox = (points) =>
   points[0].map((_, axis) => {
@@ -151,7 +152,10 @@ export const layOut = ({
     ],
   });
 
-  const labelled = parts.filter((part) => part.label);
+  const labelled = parts.filter(
+    ({ label, facing }) =>
+      label && (!facing || dot(facing, camera.eye) > -EDGE_ON),
+  );
   const labels = [
     ...labelled.filter((part) => !part.isLabelOnDemand),
     // Last, so that highlighting moves no other label.

@@ -61,8 +61,10 @@ export const point = (position, options) => ({
   ...options,
 });
 
-export const text = (position, label) => ({
+/** With `facing`, a direction, it shows only to an eye on that side. */
+export const text = (position, label, facing) => ({
   kind: "text",
+  facing,
   points: [position],
   anchor: position,
   label,

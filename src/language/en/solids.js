@@ -11,6 +11,8 @@ export const solids = {
   volume: "Volume",
   problems: {
     incomplete: "Complete or correct the fields above to see the result.",
+    volumeOff:
+      "A volume is an integral, and integrals are off during this assessment.",
     notPositive: "A length must be greater than 0.",
     outOfRange: "This number is too large or too small to draw.",
     samePoint:
@@ -42,6 +44,7 @@ export const solids = {
   plan: "Floor plan. Row 1 is at the back and column 1 on the left.",
   stack: "Row {{row}}, column {{column}}: {{cubes}}",
   front: "front",
+  back: "back",
   cubes_one: "{{count}} cube",
   cubes_other: "{{count}} cubes",
   squares_one: "{{count}} square",

@@ -12,6 +12,8 @@ export const solids = {
   problems: {
     incomplete:
       "Vul de velden hierboven in of verbeter ze om de uitkomst te zien.",
+    volumeOff:
+      "Een inhoud is een integraal, en integralen staan uit tijdens deze toets.",
     notPositive: "Een lengte moet groter zijn dan 0.",
     outOfRange: "Dit getal is te groot of te klein om te tekenen.",
     samePoint:
@@ -42,6 +44,7 @@ export const solids = {
   plan: "Plattegrond. Rij 1 ligt achteraan en kolom 1 links.",
   stack: "Rij {{row}}, kolom {{column}}: {{cubes}}",
   front: "voor",
+  back: "achter",
   cubes_one: "{{count}} kubus",
   cubes_other: "{{count}} kubussen",
   squares_one: "{{count}} vierkant",

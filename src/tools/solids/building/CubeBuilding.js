@@ -67,7 +67,10 @@ export const CubeBuilding = ({ heights, setWork }) => {
           <Plan heights={heights} step={STEPS[action]} setWork={setWork} />
         </>
         <Wireframe
-          model={buildingModel(heights, t("solids.front"))}
+          model={buildingModel(heights, {
+            front: t("solids.front"),
+            back: t("solids.back"),
+          })}
           height={240}
           label={t("solids.buildingDrawing", {
             cubes: t("solids.cubes", { count }),

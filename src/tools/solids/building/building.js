@@ -54,7 +54,7 @@ const GRID = range(SIZE + 1).flatMap((i) => [
   ],
 ]);
 
-export const buildingModel = (heights, frontLabel) => ({
+export const buildingModel = (heights, { front, back }) => ({
   body: blocks(
     stacksOf(heights).flatMap(({ row, column, height }) =>
       range(height).map((level) => [row, column, level]),
@@ -66,7 +66,8 @@ export const buildingModel = (heights, frontLabel) => ({
       [SIZE, 0, 0],
       [SIZE, SIZE, 0],
     ]),
-    text([SIZE + 0.2, SIZE / 2, 0], frontLabel),
+    text([SIZE + 0.2, SIZE / 2, 0], front, [1, 0, 0]),
+    text([-0.2, SIZE / 2, 0], back, [-1, 0, 0]),
   ],
   view: { tilt: 30 },
   lowestTilt: 0,

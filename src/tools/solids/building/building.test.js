@@ -1,5 +1,7 @@
 import * as fc from "fast-check";
+import { layOut } from "../../../components/wireframe/layOut.js";
 import {
+  buildingModel,
   countCubes,
   EMPTY_PLAN,
   sideViewModel,
@@ -60,4 +62,20 @@ test("a view shows a square exactly where a cube stands in that line of sight", 
     }),
     { seed: 1 },
   );
+});
+
+test.each([
+  [30, ["front"]],
+  [180, ["back"]],
+])("turned %d degrees, a building is labelled %j", (turn, wanted) => {
+  const { labels } = layOut({
+    model: buildingModel(
+      withHeight(EMPTY_PLAN, { row: 2, column: 2, height: 1 }),
+      { front: "front", back: "back" },
+    ),
+    view: { turn, tilt: 0 },
+    frame: { width: 300, height: 240 },
+    fontSize: 16,
+  });
+  expect(labels.map(({ text }) => text)).toEqual(wanted);
 });
