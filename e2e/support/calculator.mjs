@@ -38,6 +38,9 @@ export const openCalculator = async (
       angle: "rad",
       prefix,
     });
+  // A further form may follow, after a comma.
+  const leadingWith = (words) =>
+    page.getByRole("button", { name: new RegExp(`^${words}($|, )`) });
 
   return {
     page,
@@ -45,18 +48,18 @@ export const openCalculator = async (
     spoken,
     type: (text) => page.keyboard.type(text),
     press: (ids) => pressKeys(page, t, ids),
-    shows: (text) =>
-      button(
-        page,
-        t("calculator.result", { result: spoken(text, "=") }),
+    /** Waits until `text` is the main form of the result. */
+    shows: (text, prefix = "=") =>
+      leadingWith(
+        t("calculator.result", { result: spoken(text, prefix) }),
       ).waitFor(),
-    rollResult: (text) => button(page, spoken(text, "=")),
+    rollResult: (text, prefix = "=") => leadingWith(spoken(text, prefix)),
     /** Line 0 is the one being typed, and line 1 the newest on the roll. */
-    openLine: (line) => {
+    openLine: async (line) => {
       const all = page.getByRole("button", {
         name: t("calculator.moreAbout", { line: "" }),
       });
-      return (line ? all.nth(line - 1) : all.last()).click();
+      return all.nth(-1 - line + ((await input.inputValue()) ? 0 : 1)).click();
     },
   };
 };

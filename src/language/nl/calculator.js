@@ -1,17 +1,21 @@
 export const calculator = {
   expression: "Berekening",
-  readAs: "Gelezen als {{reading}}",
   result: "Uitkomst: {{result}}",
   noAnswerYet: "Er is nog geen eerdere uitkomst.",
+  working: "Bezig met rekenen…",
+  where: "waarbij {{maths}}",
   tooLongToSpeak: "lange waarde van {{count}} tekens",
 
   angle: "Graden of radialen",
   angles: { deg: "Hoeken in graden", rad: "Hoeken in radialen" },
+  inUnit: { deg: "{{words}}, in graden", rad: "{{words}}, in radialen" },
   scientific: "Wetenschappelijk",
   decimal: "Decimaal",
   answer: "Laatste uitkomst invoegen",
 
-  roll: "Geschiedenis, nieuwste eerst",
+  roll: "Geschiedenis",
+  earlier: "Eerdere regels",
+  kept: "Bewaard in de geschiedenis",
   emptyRoll:
     "Enter bewaart een berekening hier.\nTik erop om die opnieuw te gebruiken.",
   insertHint: "Voegt dit in bij de cursor",
@@ -21,13 +25,53 @@ export const calculator = {
   deleteLine: "Regel verwijderen",
   lineDeleted: "Regel verwijderd",
 
-  details: "Cijfers en kopiëren",
+  options: "Opties van de rekenmachine",
+  letters: "Opgeslagen letters",
+  lettersHint: "Voer v=72/3,6 in om die waarde onder v op te slaan.",
+  stored: "Opgeslagen onder {{name}}",
+  reservedLetter: "{{name}} heeft al een betekenis. Kies een andere letter.",
+  removeLetter: "Verwijder letter",
+  letterRemoved: "Letter {{name}} verwijderd",
+
+  format: "Getalnotatie",
+  formats: {
+    automatic: "Automatisch",
+    decimals: "Een aantal decimalen",
+    significant: "Significante cijfers",
+    scientific: "Wetenschappelijke notatie",
+  },
+  formatCount: "Aantal cijfers",
+  places: "Decimalen",
+  flatInput: "Typen op één regel",
+  flatInputDetail: "Toont wat je typt als gewone tekst, zoals (1+x)/2",
+
+  details: "Vormen en kopiëren",
   moreAbout: "Opties voor {{line}}",
   forms: {
     expression: "Berekening",
     exact: "Exact",
     mixed: "Gemengd getal",
     decimal: "Decimaal getal",
+    standard: "Wetenschappelijke notatie",
+    recurring: "Repeterende breuk",
+    primes: "Priemfactoren",
+    remainder: "Quotiënt en rest",
+    percentage: "Percentage",
+    degrees: "Graden, minuten en seconden",
+    hours: "Uren, minuten en seconden",
+  },
+  withRemainder: {
+    shown: "{{quotient}} rest {{left}}",
+    spoken: "{{quotient}} rest {{left}}",
+  },
+  inDegrees: {
+    shown: "{{sign}}{{whole}}°{{minutes}}′{{seconds}}″",
+    spoken:
+      "{{sign}}{{whole}} graden, {{minutes}} minuten, {{seconds}} seconden",
+  },
+  inHours: {
+    shown: "{{sign}}{{whole}} u {{minutes}} min {{seconds}} s",
+    spoken: "{{sign}}{{whole}} uur, {{minutes}} minuten, {{seconds}} seconden",
   },
   copyForm: "{{label}}: {{maths}}. Kopiëren",
   digits: "Significante cijfers",

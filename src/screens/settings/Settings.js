@@ -9,9 +9,10 @@ import {
 } from "../../components/controls/index.js";
 import { Page } from "../../components/frame/Page.js";
 import { useLoading } from "../../components/frame/useLoading.js";
+import { NumberFormatPicker } from "../../components/maths/NumberFormatPicker.js";
 import { runCommand } from "../../components/shortcuts/scopes.js";
 import { useLanguage } from "../../language/useLanguage.js";
-import { useSettings } from "../../state/settings.js";
+import { usePreference, useSettings } from "../../state/settings.js";
 import { switchSync } from "../../state/sync/synchronise.js";
 import { syncStore } from "../../state/sync/syncStore.js";
 import { Lockable } from "../Lockable.js";
@@ -27,6 +28,8 @@ export const Settings = () => {
         <LanguagePicker />
         <PackagePicker />
         <ThemePicker />
+        <NumberFormatPicker />
+        <FlatInputSwitch />
         <SyncSwitch />
         {/* eslint-disable-next-line no-restricted-syntax -- every screen binds its key */}
         <Button
@@ -44,6 +47,21 @@ export const Settings = () => {
         </Stack>
       </Page>
     </Lockable>
+  );
+};
+
+const FlatInputSwitch = () => {
+  const { t } = useLanguage();
+  const [isFlat, setFlat] = usePreference("flatInput", false);
+
+  return (
+    <Toggle
+      command="calculator.flatInput"
+      label={t("calculator.flatInput")}
+      detail={t("calculator.flatInputDetail")}
+      value={isFlat}
+      onChange={setFlat}
+    />
   );
 };
 

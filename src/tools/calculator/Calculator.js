@@ -29,15 +29,13 @@ const Body = ({ work, setWork }) => {
   const { isBeside } = usePadLayout();
   const { isInterrupted } = useRestrictions();
   const [wantsScientific, setScientific] = usePreference("scientificPad", true);
-  const [isMixed, setMixed] = usePreference("mixedNumbers", false);
   const isScientific = wantsScientific && !isInterrupted;
   const inputRef = useRef(null);
-  const { line, opened, isDecimal, actions } = useCalculator({
+  const { line, forms, opened, hasAnswer, actions } = useCalculator({
     work,
     setWork,
     inputRef,
   });
-  const view = { angle: work.angle, isMixed };
 
   return (
     <View
@@ -46,22 +44,22 @@ const Body = ({ work, setWork }) => {
     >
       <View style={styles.display}>
         <Roll
-          {...view}
           roll={work.roll}
           onInsert={actions.insertTree}
           onOpen={actions.open}
         />
         <CurrentLine
-          {...view}
           inputRef={inputRef}
           text={work.text}
           line={line}
+          forms={forms}
+          hasAnswer={hasAnswer}
           actions={actions}
         />
         <Modes
           angle={work.angle}
           isScientific={isScientific}
-          isDecimal={isDecimal}
+          letters={work.letters}
           hasRoll={work.roll.length > 0}
           onScientific={isInterrupted ? undefined : setScientific}
           actions={actions}
@@ -73,14 +71,7 @@ const Body = ({ work, setWork }) => {
           onPress={actions.press}
         />
       </View>
-      {opened && (
-        <LineDialog
-          {...view}
-          line={opened}
-          onMixed={setMixed}
-          actions={actions}
-        />
-      )}
+      {opened && <LineDialog line={opened} actions={actions} />}
     </View>
   );
 };

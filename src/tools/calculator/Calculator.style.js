@@ -4,6 +4,13 @@ import { COLUMN_WIDTH, GAP, RADIUS, TARGET } from "../../theme.js";
 // The edge of the keys' faces, which everything above them lines up with.
 const EDGE = 4;
 const part = { maxWidth: "100%", paddingHorizontal: 4, paddingVertical: 2 };
+const sideBySide = {
+  flexDirection: "row",
+  flexWrap: "wrap",
+  alignItems: "center",
+  alignContent: "center",
+  columnGap: GAP / 2,
+};
 
 export const styles = StyleSheet.create({
   calculator: { flex: 1, alignItems: "center" },
@@ -17,19 +24,22 @@ export const styles = StyleSheet.create({
   keys: { alignSelf: "stretch" },
 
   roll: { flex: 1, borderBottomWidth: 1 },
+  rollContent: { flexGrow: 1, justifyContent: "flex-end" },
+  earlier: { margin: 2 * EDGE },
   emptyRoll: { flex: 1, justifyContent: "center", overflow: "hidden" },
   hint: { paddingHorizontal: 2 * GAP, textAlign: "center" },
   line: { flexDirection: "row", alignItems: "center", paddingLeft: 2 * EDGE },
   rollLine: { borderTopWidth: 1 },
-  parts: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: GAP / 2,
+  parts: { ...sideBySide, flex: 1 },
+  expression: { ...part, ...sideBySide, justifyContent: "flex-start" },
+  unit: { fontSize: 12 },
+  named: { ...part, ...sideBySide, flexShrink: 1, columnGap: 4 },
+  result: {
+    ...part,
+    ...sideBySide,
+    marginLeft: "auto",
+    justifyContent: "flex-end",
   },
-  expression: { ...part, justifyContent: "center" },
-  result: { ...part, marginLeft: "auto", alignItems: "flex-end" },
   failure: { ...part, marginLeft: "auto" },
 
   field: { marginHorizontal: EDGE },
@@ -54,8 +64,14 @@ export const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS,
   },
-  clearRoll: { marginLeft: "auto" },
+  options: { marginLeft: "auto" },
 
+  letter: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
   form: { flexDirection: "row", alignItems: "flex-start", gap: GAP / 2 },
+  formWords: { fontSize: 20, lineHeight: 28 },
   formText: { flex: 1, gap: 2 },
 });

@@ -1,20 +1,26 @@
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
-import { Copyable } from "../../components/controls/index.js";
+import { Copyable, Text } from "../../components/controls/index.js";
 import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathInput } from "../../components/field/MathInput.js";
-import { useSpokenAfterPause } from "../../components/field/useSpokenAfterPause.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { styles } from "./Calculator.style.js";
-import { shownForm } from "./forms.js";
-import { Glance, Line } from "./Line.js";
-import { useSpeech } from "./useSpeech.js";
+import { Forms, Line } from "./Line.js";
+import { NamedValue } from "./NamedValue.js";
+import { useLineView } from "./useLineView.js";
 
-/** The field, and under it how the text was read and what it comes to. */
-export const CurrentLine = ({ inputRef, text, line, actions, ...view }) => {
+/** The field, and under it what the line comes to. */
+export const CurrentLine = ({
+  inputRef,
+  text,
+  line,
+  forms,
+  hasAnswer,
+  actions,
+}) => {
   const { t } = useLanguage();
-  const speech = useSpeech(view.angle);
+  const view = useLineView();
   const preview = useRef(null);
   const { failure } = line;
 
@@ -27,13 +33,17 @@ export const CurrentLine = ({ inputRef, text, line, actions, ...view }) => {
         autoFocus
         value={text}
         isInvalid={Boolean(failure)}
+        failure={failure}
+        continuesAnswer={hasAnswer}
         style={styles.field}
         onChange={actions.change}
         onSubmit={actions.submit}
+        onUp={() => actions.recall(-1)}
+        onDown={() => actions.recall(1)}
       />
       <ScrollView
         ref={preview}
-        // The result is last, and matters more than the top of a tall reading.
+        // The result is last, and matters more than the values that it uses.
         onContentSizeChange={() =>
           preview.current?.scrollToEnd({ animated: false })
         }
@@ -45,42 +55,45 @@ export const CurrentLine = ({ inputRef, text, line, actions, ...view }) => {
           <View style={styles.message}>
             <FieldMessage
               value={text}
-              failure={{ ...failure, message: speech.ofOutcome(line) }}
-              onChange={actions.change}
+              failure={{ ...failure, message: view.speakOutcome(line) }}
+              onChange={(reading) => {
+                actions.change(reading);
+                actions.focus();
+              }}
             />
           </View>
         )}
-        {line.exact && <Preview {...view} line={line} onOpen={actions.open} />}
+        {line.isPending && (
+          <Text variant="small" style={styles.message}>
+            {t("calculator.working")}
+          </Text>
+        )}
+        {line.exact && (
+          <Preview line={line} forms={forms} onOpen={actions.open} />
+        )}
       </ScrollView>
     </>
   );
 };
 
-const Preview = ({ line, angle, isMixed, onOpen }) => {
+const Preview = ({ line, forms, onOpen }) => {
   const { t } = useLanguage();
-  const maths = useMaths(angle);
-  const speech = useSpeech(angle);
-  const form = shownForm({ ...line, isMixed });
-  const reading = speech.ofTree(line.expression);
-  const result = speech.ofTree(form.expr, form.prefix);
-  useSpokenAfterPause(`${reading}, ${result}`);
+  const maths = useMaths(line.angle);
+  const view = useLineView();
 
   return (
-    <Line name={reading} onOpen={() => onOpen(line.id)}>
-      <View
-        accessible
-        role="note"
-        aria-label={t("calculator.readAs", { reading })}
-        style={styles.expression}
-      >
-        <Glance expr={line.expression} angle={angle} size={17} />
-      </View>
+    <Line name={view.speakEntered(line)} onOpen={() => onOpen(line.id)}>
+      {line.used.map((result) => (
+        <NamedValue key={result.name} result={result} size={15} />
+      ))}
       <Copyable
-        label={t("calculator.result", { result })}
+        label={t("calculator.result", {
+          result: view.speakOutcome(line, forms),
+        })}
         style={styles.result}
-        getText={() => maths.print(form.expr)}
+        getText={() => maths.print(forms[0].expr)}
       >
-        <Glance {...form} angle={angle} size={24} isResult />
+        <Forms forms={forms} angle={line.angle} size={24} />
       </Copyable>
     </Line>
   );

@@ -7,7 +7,9 @@ import { useColours } from "../../theme.js";
 import { styles } from "./Calculator.style.js";
 import { abridge } from "./forms.js";
 
-/** A row of the roll or the preview: what was read, its outcome, and a button for more. */
+const SECOND_FORM_SIZE = 17;
+
+/** A row of the roll or the preview: what was entered, its outcome, and a button for more. */
 export const Line = ({ name, onOpen, style, children }) => {
   const { t } = useLanguage();
 
@@ -48,3 +50,15 @@ export const Glance = ({ expr, prefix, angle, size, isResult }) => {
     />
   );
 };
+
+/** A result's forms side by side, the main one bold. */
+export const Forms = ({ forms, angle, size }) =>
+  forms.map((form, i) => (
+    <Glance
+      key={i}
+      {...form}
+      angle={angle}
+      size={i ? SECOND_FORM_SIZE : size}
+      isResult={i === 0}
+    />
+  ));

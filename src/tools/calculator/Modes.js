@@ -1,31 +1,37 @@
-import { memo } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import {
-  IconButton,
+  Dialog,
+  Menu,
   Text,
   Touchable,
 } from "../../components/controls/index.js";
+import { NumberFormatPicker } from "../../components/maths/NumberFormatPicker.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Calculator.style.js";
+import { LettersDialog } from "./LettersDialog.js";
+import { useDecimalFirst } from "./useLineView.js";
 
 /** The row of switches between the display and the keys. */
 export const Modes = memo(function Modes({
   angle,
   isScientific,
-  isDecimal,
+  letters,
   hasRoll,
   onScientific,
   actions,
 }) {
   const { t } = useLanguage();
+  const [isDecimalFirst, setDecimalFirst] = useDecimalFirst();
   const sign = angle.toUpperCase();
 
   return (
     <View style={styles.modes}>
       <Mode
         command="calculator.angle"
-        label={`${sign}: ${t(`calculator.angles.${angle}`)}`}
+        isSymbolic
+        label={t(`calculator.angles.${angle}`)}
         face={sign}
         isOn
         onPress={actions.toggleAngle}
@@ -39,19 +45,61 @@ export const Modes = memo(function Modes({
       )}
       <Switch
         command="calculator.decimal"
-        isOn={isDecimal}
-        onPress={actions.toggleDecimal}
+        isOn={isDecimalFirst}
+        onPress={() => setDecimalFirst(!isDecimalFirst)}
       />
-      <IconButton
-        command="calculator.clearRoll"
-        icon="delete-sweep-outline"
-        disabled={!hasRoll}
-        style={styles.clearRoll}
-        onPress={actions.clearRoll}
-      />
+      <Options letters={letters} hasRoll={hasRoll} actions={actions} />
     </View>
   );
 });
+
+const Options = ({ letters, hasRoll, actions }) => {
+  const { t } = useLanguage();
+  const [opened, setOpened] = useState(null);
+  const close = () => setOpened(null);
+
+  const items = [
+    {
+      command: "calculator.format",
+      icon: "decimal-increase",
+      onPress: () => setOpened("format"),
+    },
+    {
+      command: "calculator.letters",
+      icon: "variable",
+      onPress: () => setOpened("letters"),
+    },
+    {
+      command: "calculator.clearRoll",
+      icon: "delete-sweep-outline",
+      disabled: !hasRoll,
+      onPress: actions.clearRoll,
+    },
+  ];
+
+  return (
+    <>
+      <Menu
+        command="calculator.options"
+        icon="tune-variant"
+        items={items}
+        style={styles.options}
+      />
+      {opened === "format" && (
+        <Dialog title={t("calculator.format")} onClose={close}>
+          <NumberFormatPicker hideLabel />
+        </Dialog>
+      )}
+      {opened === "letters" && (
+        <LettersDialog
+          letters={letters}
+          onRemove={actions.removeLetter}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+};
 
 const Switch = (props) => {
   const { t } = useLanguage();

@@ -1,25 +1,34 @@
-import { memo, useEffect, useMemo, useRef } from "react";
-import { FlatList, View } from "react-native";
-import { Text, Touchable } from "../../components/controls/index.js";
+import { memo, useDeferredValue, useRef, useState } from "react";
+import { ScrollView, View } from "react-native";
+import { Button, Text, Touchable } from "../../components/controls/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Calculator.style.js";
-import { reusableValue, shownForm } from "./forms.js";
-import { Glance, Line } from "./Line.js";
+import { hasAngles, reusableValue } from "./forms.js";
+import { Forms, Glance, Line } from "./Line.js";
 import { fromEntry } from "./roll.js";
-import { useSpeech } from "./useSpeech.js";
+import { enteredTree, useLineView } from "./useLineView.js";
 
-/** The earlier lines, the newest at the bottom. Only those near the view are drawn. */
+const LINES_AT_FIRST_PAINT = 3;
+const LINES_AT_A_TIME = 20;
+
+/**
+ * The earlier lines, the newest last, so that it is next to the field for the
+ * eye and for Shift+Tab alike.
+ */
 export const Roll = memo(function Roll({ roll, ...lineProps }) {
   const { t } = useLanguage();
   const { grid } = useColours();
   const list = useRef(null);
-  const newestFirst = useMemo(() => [...roll].reverse(), [roll]);
-  const newestId = newestFirst[0]?.id;
-
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [newestId]);
+  // The height before earlier lines were added, which must not move the view.
+  const heights = useRef({ now: 0, beforeEarlier: null });
+  const newestId = roll.at(-1)?.id;
+  const [unrolled, setUnrolled] = useState(null);
+  const wanted =
+    unrolled && unrolled.newestId === newestId
+      ? unrolled.count
+      : LINES_AT_A_TIME;
+  const count = useDeferredValue(wanted, LINES_AT_FIRST_PAINT);
 
   if (roll.length === 0)
     return (
@@ -30,35 +39,57 @@ export const Roll = memo(function Roll({ roll, ...lineProps }) {
       </View>
     );
 
+  const showNewest = () => list.current?.scrollToEnd({ animated: false });
+
+  const follow = (width, height) => {
+    const { beforeEarlier } = heights.current;
+    heights.current = { now: height, beforeEarlier: null };
+    if (beforeEarlier === null) return showNewest();
+    return list.current?.scrollTo({
+      y: height - beforeEarlier,
+      animated: false,
+    });
+  };
+
+  const showEarlier = () => {
+    heights.current.beforeEarlier = heights.current.now;
+    setUnrolled({ newestId, count: wanted + LINES_AT_A_TIME });
+  };
+
   return (
-    <FlatList
+    <ScrollView
       ref={list}
-      inverted
       role="group"
       aria-label={t("calculator.roll")}
-      data={newestFirst}
-      initialNumToRender={8}
-      windowSize={5}
       keyboardShouldPersistTaps="always"
       style={[styles.roll, { borderColor: grid }]}
-      renderItem={({ item }) => <RollLine entry={item} {...lineProps} />}
-    />
+      contentContainerStyle={styles.rollContent}
+      onLayout={showNewest}
+      onContentSizeChange={follow}
+    >
+      {roll.length > wanted && (
+        <Button
+          command="calculator.earlier"
+          style={styles.earlier}
+          onPress={showEarlier}
+        />
+      )}
+      {roll.slice(-count).map((entry) => (
+        <RollLine key={entry.id} entry={entry} {...lineProps} />
+      ))}
+    </ScrollView>
   );
 });
 
-const RollLine = memo(function RollLine({
-  entry,
-  angle,
-  isMixed,
-  onInsert,
-  onOpen,
-}) {
+const RollLine = memo(function RollLine({ entry, onInsert, onOpen }) {
   const { t } = useLanguage();
   const { grid } = useColours();
-  const speech = useSpeech(angle);
+  const view = useLineView();
   const line = fromEntry(entry);
-  const name = speech.ofTree(line.expression);
-  const outcome = speech.ofOutcome({ ...line, isMixed });
+  const { angle } = line;
+  const forms = view.formsOf(line);
+  const name = view.speakEntered(line);
+  const outcome = view.speakOutcome(line, forms);
   const hint = t("calculator.insertHint");
 
   return (
@@ -74,7 +105,12 @@ const RollLine = memo(function RollLine({
         style={styles.expression}
         onPress={() => onInsert(line.expression)}
       >
-        <Glance expr={line.expression} angle={angle} size={17} />
+        <Glance expr={enteredTree(line)} angle={angle} size={17} />
+        {hasAngles(line.written) && (
+          <Text variant="small" style={styles.unit}>
+            {angle.toUpperCase()}
+          </Text>
+        )}
       </Touchable>
       {line.failure ? (
         <Text variant="small" colour="error" style={styles.failure}>
@@ -88,12 +124,7 @@ const RollLine = memo(function RollLine({
           style={styles.result}
           onPress={() => onInsert(reusableValue(line), line.isDecimal)}
         >
-          <Glance
-            {...shownForm({ ...line, isMixed })}
-            angle={angle}
-            size={19}
-            isResult
-          />
+          <Forms forms={forms} angle={angle} size={19} />
         </Touchable>
       )}
     </Line>

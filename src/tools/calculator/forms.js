@@ -6,24 +6,35 @@ import {
   toText,
 } from "../../engine/index.js";
 
-export const DIGIT_CHOICES = [3, 6, 10, 20, 50, 100];
-
 /** Past this many characters a tree is not read at a glance. */
 const LONGEST_READABLE = 60;
+/** Past this many digits in all, a fraction is not one to write down. */
+const MOST_FRACTION_DIGITS = 12;
 
-const FUNCTIONS = ["sin", "cos", "tan", "asin", "acos", "atan", "ln", "log"];
+const ANGLE_FUNCTION = /^(a?(sin|cos|tan)|sec|csc|cot)$/;
 const FRACTION_PARTS = ["number", "negate", "quotient"];
 
 export const isLong = (expr, limit = LONGEST_READABLE) =>
   toText(expr).length > limit;
 
-/** A result starts as a decimal where its exact form would tell the pupil nothing. */
-export const startsAsDecimal = (expression, { exact, prefersDecimal }) =>
-  Boolean(prefersDecimal) ||
-  Expr.contains(exact, ({ type }) => FUNCTIONS.includes(type)) ||
+export const hasAngles = (expr) =>
+  Expr.contains(expr, ({ type }) => ANGLE_FUNCTION.test(type));
+
+const isFraction = (expr) =>
+  !Expr.contains(expr, ({ type }) => !FRACTION_PARTS.includes(type));
+
+const isLongFraction = (expr) =>
+  isFraction(expr) &&
+  Expr.contains(expr, ({ type }) => type === "quotient") &&
+  toText(expr).replace(/\D/g, "").length > MOST_FRACTION_DIGITS;
+
+/** Whether the exact form would tell the pupil nothing, and so stays in the dialog. */
+const needsOnlyDecimal = ({ expression, exact }) =>
+  expression.type === "round" ||
+  hasAngles(exact) ||
   isLong(exact) ||
-  (Expr.isSameTree(expression, exact) &&
-    Expr.contains(exact, ({ type }) => !FRACTION_PARTS.includes(type)));
+  isLongFraction(exact) ||
+  (Expr.isSameTree(expression, exact) && !isFraction(exact));
 
 /** Undefined unless `exact` is an improper fraction. */
 export const mixedForm = (exact) => {
@@ -39,14 +50,27 @@ export const mixedForm = (exact) => {
   return exactForm(isNegative ? Expr.negate(mixed) : mixed);
 };
 
-export const shownForm = ({ exact, isDecimal, isMixed }) =>
-  (isDecimal ? decimalForm(exact) : isMixed && mixedForm(exact)) ||
-  exactForm(exact);
+/**
+ * The forms of a line's result, the main one first. `view` has the `formsOf` of
+ * useMaths and the switches `isDecimalFirst` and `isMixed`.
+ */
+export const shownForms = (line, view) => {
+  const { exact, isDecimal } = line;
+  const forms = view.formsOf({
+    exact,
+    prefersDecimal: isDecimal || view.isDecimalFirst,
+    decimalOnly: needsOnlyDecimal(line),
+  });
+  const mixed = view.isMixed && mixedForm(exact);
+  return forms.map((form) =>
+    mixed && form.expr === exact ? { ...form, expr: mixed.expr } : form,
+  );
+};
 
-/** The tree that stands for a result in a new line: as shown, unless that is rounded. */
-export const reusableValue = (result) => {
-  const { expr, prefix } = shownForm(result);
-  return prefix === "=" ? expr : result.exact;
+/** The tree that stands for a result in a new line: a decimal only if that is exact. */
+export const reusableValue = ({ exact, isDecimal }) => {
+  const decimal = isDecimal && decimalForm(exact);
+  return decimal?.prefix === "=" ? decimal.expr : exact;
 };
 
 const LONGEST_IN_FULL = 110;

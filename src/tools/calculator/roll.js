@@ -1,5 +1,6 @@
 import * as v from "valibot";
-import { evaluate, isExpr, toDecimal } from "../../engine/index.js";
+import { ANGLES } from "../../components/solutions/angles.js";
+import { evaluate, isExpr, toDecimal, toText } from "../../engine/index.js";
 import { isLong } from "./forms.js";
 
 const MOST_LINES = 1000;
@@ -10,7 +11,12 @@ const LONGEST_STORED_RESULT = 200;
 
 const entrySchema = v.object({
   id: v.string(),
+  input: v.string(),
   expression: v.custom(isExpr),
+  written: v.optional(v.custom(isExpr)),
+  values: v.optional(v.record(v.string(), v.custom(isExpr))),
+  letter: v.optional(v.string()),
+  angle: v.optional(v.picklist(ANGLES)),
   exactResult: v.nullable(v.custom(isExpr)),
   error: v.nullable(v.string()),
   reason: v.optional(v.string()),
@@ -28,6 +34,11 @@ export const toEntry = ({
   id,
   input,
   expression,
+  written,
+  used,
+  values = {},
+  letter,
+  angle,
   exact,
   failure,
   isDecimal,
@@ -36,6 +47,10 @@ export const toEntry = ({
   toolId: "calculator",
   input,
   expression,
+  written: used.length > 0 ? written : undefined,
+  values: Object.keys(values).length > 0 ? values : undefined,
+  letter,
+  angle,
   exactResult: exact && !isLong(exact, LONGEST_STORED_RESULT) ? exact : null,
   decimalPreview: (exact && toDecimal(exact)?.text) ?? "",
   error: exact ? null : (failure.error ?? "noExactAnswer"),
@@ -50,13 +65,21 @@ const outcomeOf = ({ expression, exactResult, error, reason }) => {
   return exactResult ? { exact: exactResult } : evaluate(expression);
 };
 
+const lengthIn = (angle, expr) => toText(expr, { angle }).length;
+
+/** For an entry that does not say: the unit in which it needs no conversion. */
+const likelyAngle = (expr) =>
+  lengthIn("rad", expr) < lengthIn("deg", expr) ? "rad" : "deg";
+
 /** An entry in the shape that workOut returns. */
 export const fromEntry = (entry) => {
-  const { id, expression, isDecimal } = entry;
+  const { id, expression, written = expression, letter, isDecimal } = entry;
+  const angle = entry.angle ?? likelyAngle(expression);
+  const line = { id, expression, written, letter, angle };
   const outcome = outcomeOf(entry);
   return outcome.exact
-    ? { id, expression, exact: outcome.exact, isDecimal }
-    : { id, expression, failure: outcome };
+    ? { ...line, exact: outcome.exact, isDecimal }
+    : { ...line, failure: outcome };
 };
 
 export const lastResultOf = (roll) => {

@@ -1,21 +1,30 @@
-import { useMemo, useState } from "react";
-import { insert, isUnfinished } from "../../components/field/editing.js";
+import { useMemo, useRef, useState } from "react";
+import {
+  insert,
+  isUnfinished,
+  lineAt,
+} from "../../components/field/editing.js";
 import { KEYS } from "../../components/field/keys.js";
 import {
   useCommand,
   useTyping,
 } from "../../components/shortcuts/useCommand.js";
+import { useSearchAtOnce } from "../../components/useSearch.js";
 import { useSteady } from "../../components/useSteady.js";
 import { announce } from "../../device/announce";
 import { newId } from "../../device/random.js";
 import { toNeutral } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
+import { useRestrictions } from "../../state/assessment/restrictions.js";
+import { enterLine } from "./enterLine.js";
 import { insertUnit } from "./insertUnit.js";
-import { addEntries, fromEntry, lastResultOf, toEntry } from "./roll.js";
-import { useRollActions } from "./useRollActions.js";
-import { useSpeech } from "./useSpeech.js";
+import { fromEntry, lastResultOf } from "./roll.js";
+import { useLineView } from "./useLineView.js";
+import { useRecall } from "./useRecall.js";
+import { useRemoving } from "./useRemoving.js";
+import { useSpokenResult } from "./useSpokenResult.js";
 import { EMPTY_LINE } from "./work.js";
-import { continuesAnswer, workOut } from "./workOut.js";
+import { ANSWER, continuesAnswer, searchLine, workOut } from "./workOut.js";
 
 /** The id under which the line being typed is opened. */
 export const CURRENT = "current";
@@ -34,73 +43,104 @@ const useSteadyActions = (actions) => {
   return steady;
 };
 
+/** Returns `press(key)`, which writes Ans before an operator on an empty line. */
+const useKeys = ({ inputRef, text, last }) => {
+  const { language } = useLanguage();
+  const previous = useRef({});
+
+  return (key) => {
+    const { key: before, addedAnswer } = previous.current;
+    const addsAnswer = Boolean(!text && last) && continuesAnswer(key);
+    previous.current = { key, addedAnswer: addsAnswer };
+    // Dutch writes the base before log, so that x² was no square of Ans.
+    const isBase = language === "nl" && before?.id === "square";
+    if (key.id === "log" && isBase && addedAnswer && text.startsWith(ANSWER))
+      inputRef.current.edit(() => lineAt("²"));
+    if (addsAnswer) inputRef.current.press(KEYS.answer);
+    inputRef.current.press(key);
+  };
+};
+
 /** What the calculator shows for `work`, and everything that its buttons do. */
 export const useCalculator = ({ work, setWork, inputRef }) => {
-  const { text, angle, values, roll } = work;
+  const { text, angle, values, letters, roll } = work;
   const { t, language } = useLanguage();
-  const speech = useSpeech(angle);
+  const view = useLineView();
+  const { allowDerivatives } = useRestrictions();
   const [refusedText, setRefusedText] = useState(null);
   const [openedId, setOpenedId] = useState(null);
-  const rollActions = useRollActions(roll, setWork);
+  const recall = useRecall(work);
 
   const last = useMemo(() => lastResultOf(roll), [roll]);
-  const worked = useMemo(
-    () => (text.trim() ? workOut({ text, angle, values, last }) : {}),
-    [text, angle, values, last],
+  const request = useMemo(
+    () => ({ text, angle, values, letters, last, allowDerivatives }),
+    [text, angle, values, letters, last, allowDerivatives],
   );
+  const found = useSearchAtOnce(searchLine, request);
+  const worked = found ?? { isPending: true };
   const isWaiting = isUnfinished(text, worked.failure) && text !== refusedText;
   const line = {
     ...(!isWaiting && worked),
     id: CURRENT,
-    isDecimal: work.isDecimal ?? worked.isDecimal ?? false,
+    isDecimal: Boolean(work.isDecimal || worked.isDecimal),
   };
-  // The decimal toggle acts on the newest result in sight.
+  const forms = view.formsOf(line);
   const newest = text || !last ? line : last;
+  const wasSpoken = useSpokenResult(line, forms);
+  const press = useKeys({ inputRef, text, last });
 
   const focus = () => inputRef.current.focus();
 
   const actions = useSteadyActions({
-    ...rollActions,
+    ...useRemoving(work, setWork),
     focus,
+    press,
     open: setOpenedId,
     change: (typed) => setWork(typed ? { text: typed } : EMPTY_LINE),
-    press: (key) => {
-      if (!text && last && continuesAnswer(key))
-        inputRef.current.press(KEYS.answer);
-      inputRef.current.press(key);
-    },
     submit: () => {
-      if (!worked.failure && !worked.exact) return undefined;
-      if (!worked.expression) {
-        setRefusedText(text);
-        return announce(speech.ofOutcome(worked));
-      }
-      const entry = toEntry({ ...line, id: newId(), input: text });
-      setWork((now) => ({
-        ...EMPTY_LINE,
-        roll: addEntries(now.roll, [entry]),
+      const entered = enterLine({
+        work,
+        line: found ?? workOut(request),
+        allowDerivatives,
+        id: newId(),
+      });
+      if (!entered) return undefined;
+      const { changes, result } = entered;
+      setWork(changes);
+      setRefusedText(result.failure ? text : null);
+      if (result.failure) return announce(view.speakOutcome(result));
+      if (!wasSpoken()) return announce(view.speakLine(result));
+      return announce(
+        result.letter
+          ? t("calculator.stored", { name: result.letter })
+          : t("calculator.kept"),
+      );
+    },
+    recall: (step) => {
+      const recalled = recall(step);
+      if (!recalled) return;
+      setWork({ values: recalled.values, isDecimal: null });
+      inputRef.current.edit(() => ({
+        ...lineAt(recalled.text),
+        hasMoved: true,
       }));
-      setRefusedText(null);
-      return announce(speech.ofLine(line));
+      if (recalled.entry)
+        announce(view.speakEntered(fromEntry(recalled.entry)));
     },
     insertTree: (tree, isDecimal) => {
+      focus();
       inputRef.current.edit((now) => {
         const inserted = insertUnit({ line: now, tree, angle, values });
         setWork({ values: inserted.values, ...(isDecimal && { isDecimal }) });
         return inserted.line;
       });
-      announce(t("calculator.inserted", { maths: speech.ofTree(tree) }));
+      const maths = view.speakTree(tree, { angle });
+      announce(t("calculator.inserted", { maths }));
     },
     toggleAngle: () => {
       const next = angle === "deg" ? "rad" : "deg";
       setWork({ angle: next });
       announce(t(`calculator.angles.${next}`));
-    },
-    toggleDecimal: () => {
-      const isDecimal = !newest.isDecimal;
-      if (newest === line) return setWork({ isDecimal });
-      rollActions.setEntryDecimal(last.id, isDecimal);
-      return announce(speech.ofLine({ ...last, isDecimal }));
     },
   });
 
@@ -120,5 +160,5 @@ export const useCalculator = ({ work, setWork, inputRef }) => {
   const openedEntry = openedId && roll.find(({ id }) => id === openedId);
   const opened =
     openedId === CURRENT ? line : openedEntry && fromEntry(openedEntry);
-  return { line, opened, isDecimal: newest.isDecimal, actions };
+  return { line, forms, opened, hasAnswer: Boolean(last), actions };
 };

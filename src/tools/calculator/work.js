@@ -8,11 +8,24 @@ export const schema = v.object({
   angle: v.picklist(ANGLES),
   /** The long values that `text` names. */
   values: v.record(v.string(), v.custom(isExpr)),
-  /** Null until the user chooses a form for this line. */
+  /** Whether `text` holds a result that was a decimal. */
   isDecimal: v.nullable(v.boolean()),
+  /** The results that `v=…` stored. */
+  letters: v.optional(
+    v.record(
+      v.string(),
+      v.object({ exact: v.custom(isExpr), isDecimal: v.boolean() }),
+    ),
+    {},
+  ),
   roll: rollSchema,
 });
 
 export const EMPTY_LINE = { text: "", values: {}, isDecimal: null };
 
-export const initialWork = { ...EMPTY_LINE, angle: "deg", roll: [] };
+export const initialWork = {
+  ...EMPTY_LINE,
+  angle: "deg",
+  letters: {},
+  roll: [],
+};

@@ -1,7 +1,7 @@
 import { decimalForm } from "../../components/maths/formsOf.js";
 import { toNeutral, toText } from "../../engine/index.js";
 import { abridge } from "./forms.js";
-import { lineOf, shown } from "./testing/lines.js";
+import { formsShown, lineOf, shown } from "./testing/lines.js";
 
 test.each([
   ["√50+√18", "= 8√2"],
@@ -74,7 +74,7 @@ test.each([
   ["6/3", "= 2"],
   ["√75/2", "= 5√3/2"],
 ])("%s as a mixed number is %s", (text, expected) => {
-  expect(shown({ ...lineOf(text), isMixed: true })).toBe(expected);
+  expect(shown(lineOf(text), { isMixed: true })).toBe(expected);
 });
 
 test("a decimal is rounded only while it has too few digits", () => {
@@ -90,3 +90,53 @@ test.each([
 ])("a long text is abridged without hiding its form (%#)", (text, expected) => {
   expect(abridge(text)).toBe(expected);
 });
+
+test.each([
+  ["137÷12", "= 137/12 ≈ 11.41666667"],
+  ["2000×(1+3%)^5", "≈ 2318.548149"],
+  ["round(2/3;2)", "= 0.67"],
+  ["3.75×87.79", "= 329.2125"],
+  ["0.5+0.25", "= 0.75 = 3/4"],
+  ["ln(8)", "= 3ln(2) ≈ 2.079441542"],
+  ["2sin(40)+3", "≈ 4.285575219"],
+  ["6×7", "= 42"],
+])("%s reads %s", (text, expected) =>
+  expect(formsShown(lineOf(text)).join(" ")).toBe(expected),
+);
+
+test("with the Decimal switch on, the decimal leads", () =>
+  expect(formsShown(lineOf("137÷12"), { isDecimalFirst: true })).toEqual([
+    "≈ 11.41666667",
+    "exactly 137/12",
+  ]));
+
+test.each([
+  ["137÷12", "decimals", 2, "= 137/12 ≈ 11.42"],
+  ["7×0.5", "decimals", 2, "= 3.50 = 7/2"],
+  ["7", "decimals", 2, "= 7"],
+  ["14×0.5", "decimals", 2, "= 7.00"],
+  ["12345", "significant", 3, "= 12345 ≈ 1.23E4"],
+  ["√2/100", "scientific", 3, "≈ 1.41E-2"],
+])("%s with %s %d reads %s", (text, kind, count, expected) =>
+  expect(formsShown(lineOf(text), { format: { kind, count } }).join(" ")).toBe(
+    expected,
+  ),
+);
+
+test("a line says which earlier result it uses", () => {
+  const { used, written } = lineOf("×2", { last: lineOf("7") });
+  expect(used).toMatchObject([{ name: "Ans", exact: { text: "7" } }]);
+  expect(toText(written)).toBe("Ans*2");
+});
+
+test("a fault after a letter's equals sign is placed, and its readings keep the letter", () => {
+  expect(lineOf("v=2#").failure.position).toEqual({ start: 3, end: 4 });
+  expect(lineOf("v=6/2(1+2)").failure.readings).toEqual([
+    expect.stringMatching(/^v=/),
+    expect.stringMatching(/^v=/),
+  ]);
+});
+
+test.each(["e=2", "E=2"])("%s is refused", (text) =>
+  expect(lineOf(text).failure.reason).toBe("reservedLetter"),
+);

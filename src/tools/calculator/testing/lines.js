@@ -1,13 +1,21 @@
+import { formsOf } from "../../../components/maths/formsOf.js";
 import { toText } from "../../../engine/index.js";
-import { shownForm } from "../forms.js";
+import { shownForms } from "../forms.js";
 import { workOut } from "../workOut.js";
 
 export const lineOf = (text, options) =>
   workOut({ text, angle: "deg", values: {}, ...options });
 
-/** What the screen shows for a line: "= 1/2", "≈ 1.414213562" or the error's code. */
-export const shown = (line) => {
-  if (line.failure) return line.failure.error;
-  const { expr, prefix } = shownForm(line);
-  return `${prefix} ${toText(expr, { angle: "deg" })}`;
-};
+/** Each form on the screen for a line, such as "= 1/2", or else the error's code. */
+export const formsShown = (line, { format, ...switches } = {}) =>
+  line.failure
+    ? [line.failure.error]
+    : shownForms(line, {
+        ...switches,
+        formsOf: (outcome) => formsOf(outcome, "exactly", format),
+      }).map(
+        ({ expr, prefix }) => `${prefix} ${toText(expr, { angle: "deg" })}`,
+      );
+
+/** The main one of those. */
+export const shown = (line, view) => formsShown(line, view)[0];
