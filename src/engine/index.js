@@ -1,5 +1,5 @@
 export * as Expr from "./expr.js";
-export { attempt } from "./outcome.js";
+export { attempt, exactOrStop } from "./outcome.js";
 export * from "./notation/index.js";
 export * as Rational from "./numbers/rational.js";
 export { resolve } from "./reading/readInput.js";
@@ -19,4 +19,4 @@ export * from "./calculating/index.js";
 export { derivativeAt, derivativeOf } from "./derivatives/derivatives.js";
 export * from "./features/index.js";
 export * from "./investigating/index.js";
-export { solve } from "./solving/solve.js";
+export { searchSolutions, solve } from "./solving/solve.js";

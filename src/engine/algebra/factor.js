@@ -3,12 +3,11 @@ import * as Expr from "../expr.js";
 import { isDecimal } from "../numbers/fromExpr.js";
 import * as Value from "../numbers/value.js";
 import { giveUp } from "../outcome.js";
-import { compareValues, ratioValue } from "../polynomials/values.js";
+import { ratioValue } from "../polynomials/values.js";
 import { lettersOf, readChecked } from "../reading/readChecked.js";
 import { factorSparse, mergeFactors } from "../symbolic/factorSparse.js";
 import { createRing, kernelsOf, opaque, toFraction } from "../symbolic/ring.js";
-import * as Sparse from "../symbolic/sparse.js";
-import { raised, withCoefficient, writePolynomial } from "../symbolic/write.js";
+import { writeFactors } from "../symbolic/write.js";
 import { isConstant } from "../trees/shapes.js";
 import { mayBeWider } from "./comparing/domains.js";
 
@@ -57,38 +56,6 @@ const readParts = (expr, options) => {
   return giveUp();
 };
 
-const degreeOf = (p) => Math.max(...p.map(Sparse.totalDegree));
-
-/** By the first term in which they differ. */
-const byTerms = ([a, ...p], [b, ...q]) =>
-  a && b
-    ? Sparse.byDescendingPowers(a, b) ||
-      compareValues(a.coefficient, b.coefficient) ||
-      byTerms(p, q)
-    : Number(Boolean(a)) - Number(Boolean(b));
-
-/** Letters first, then by degree, letter and size: x(x − 3)(x + 3)(x² + 1). */
-const inReadingOrder = ({ polynomial: p }, { polynomial: q }) =>
-  Math.min(p.length, 2) - Math.min(q.length, 2) ||
-  degreeOf(p) - degreeOf(q) ||
-  byTerms(p, q);
-
-const writeProduct = (ring, constant, factors) => {
-  const sorted = [...factors].sort(inReadingOrder);
-  const [above, below] = [1, -1].map((side) => {
-    const trees = sorted
-      .filter(({ multiplicity }) => multiplicity * side > 0)
-      .map(({ polynomial, multiplicity }) =>
-        raised(writePolynomial(ring, polynomial), multiplicity * side),
-      );
-    return [
-      ...trees.filter(isConstant),
-      ...trees.filter((it) => !isConstant(it)),
-    ];
-  });
-  return withCoefficient(Value.toExpr(constant), above, below);
-};
-
 const factorTree = (expr, options) => {
   const { ring, parts } = readParts(expr, options);
   if (parts.some(({ polynomial }) => polynomial.length === 0))
@@ -115,7 +82,7 @@ const factorTree = (expr, options) => {
   if (!isComplete && isWhole && Math.abs(Number(size.numerator)) === 1)
     giveUp();
   return {
-    exact: writeProduct(ring, constant, factors),
+    exact: writeFactors(ring, constant, factors),
     isComplete,
     isIrreducible: isComplete && isWhole,
   };

@@ -1,6 +1,7 @@
 // An interval is { low, high, sign }: floats rounded outwards, and a sign that
 // is 1 or −1 when proven, else 0. The sign outlives underflow, as in e^−1000.
 // Each function encloses its values on the part of the interval where it is defined.
+import { invNorm, normalcdf } from "../notation/distributions.js";
 
 const ROUNDING = 2 ** -52;
 // Math.sin, Math.exp and the like are trusted to four units in the last place.
@@ -125,7 +126,17 @@ const tan = (a) =>
     ? EVERYTHING
     : widened(Math.tan(a.low), Math.tan(a.high), LIBRARY);
 
-export const FUNCTIONS = { ln, sin, cos, tan, asin, acos, atan };
+/** For a rising function whose floats are good to `error`, times its size if that is above 1. */
+const risingWithin = (apply, error) => (a) => {
+  const [low, high] = [apply(a.low), apply(a.high)];
+  return make(below(low, error) - error, above(high, error) + error);
+};
+
+export const FUNCTIONS = {
+  ...{ ln, sin, cos, tan, asin, acos, atan },
+  normalcdf: risingWithin((z) => normalcdf(0, z), 1e-14),
+  invNorm: risingWithin(invNorm, 1e-12),
+};
 
 const positivePower = (a, top, bottom) => {
   const exponent = top / bottom;

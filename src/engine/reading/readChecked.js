@@ -6,8 +6,8 @@ import { isConstant } from "../trees/shapes.js";
 import { readInput } from "./readInput.js";
 
 /** Stops at a part that is undefined whatever the letters are, such as x/0. */
-const checkConstants = (expr) => {
-  if (expr.type !== "equation" && isConstant(expr)) return Value.fromExpr(expr);
+export const checkConstants = (expr) => {
+  if (isConstant(expr)) return Value.fromExpr(expr);
   const values = expr.args?.map(checkConstants);
   if (expr.type === "quotient" && values[1] && isProvenZero(values[1]))
     fail("divisionByZero");

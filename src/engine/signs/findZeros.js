@@ -49,7 +49,8 @@ const isTouching = (expr, { point, left, right, isJoint }) => {
 /**
  * Where a tree, cut into `pieces`, is zero: single `zeros` { point, isTouching }
  * and `stretches`; and the spans on which it has one sign, as `signs`.
- * `isTouching` is undefined where neither is proven.
+ * `isTouching` is undefined where neither is proven. `signAt` has the sign at
+ * each point of the `table`, and null where the tree is undefined.
  */
 export function* findZeros(expr, pieces, search) {
   const table = yield* tabulatePieces(pieces, ({ formula }) => formula, search);
@@ -89,6 +90,8 @@ export function* findZeros(expr, pieces, search) {
         includesEnds: signAt.get(from) === 0 && signAt.get(to) === 0,
       })),
     signs: spans.filter(({ sign }) => sign),
+    table,
+    signAt,
     isComplete,
   };
 }

@@ -1,54 +1,104 @@
-import * as Expr from "../expr.js";
-import * as Value from "../numbers/value.js";
-import { giveUp, unlessStopped } from "../outcome.js";
-import { exactOf } from "../points/real.js";
-import { withCoefficient } from "../symbolic/write.js";
-import { describeSet } from "../zeros/describe.js";
-import { mergeFamilies } from "../zeros/periods.js";
-import { nearZero, zeroSet } from "../zeros/zeroSet.js";
+// One equation or inequality in one letter. A task is { expr, relation, name, window }.
+import { attemptBriefly } from "../budget.js";
+import { contains } from "../expr.js";
+import * as Point from "../points/point.js";
+import { prepare } from "../points/prepare.js";
+import * as Real from "../points/real.js";
+import { startSearch, WHOLE_LINE } from "../signs/search.js";
+import { isConstant } from "../trees/shapes.js";
+import { periodOf } from "../zeros/periods.js";
+import { searchSet } from "./bySigns.js";
+import { exactSet, writeSet } from "./exactly.js";
+import { roundSet } from "./rounding.js";
 
-const writeFamily = ({ offset, period }, name, options) => {
-  const counter = name === "k" ? "n" : "k";
-  const steps = withCoefficient(Value.toExpr(period, options), [
-    Expr.variable(counter),
-  ]);
-  const start = Value.isZero(offset) ? [] : [Value.toExpr(offset, options)];
-  return { values: { [name]: Expr.sum([...start, steps]) }, counter };
+const STEPS_TO_SEARCH = 500_000;
+// Waves that go on for ever use up any budget.
+const STEPS_FOR_WAVES = 100_000;
+const STEPS_TO_ROUND = 500_000;
+
+const REPEATING = ["sin", "cos", "tan", "floor"];
+const NOTHING = { points: [], stretches: [], isComplete: false };
+const EVERYTHING = {
+  points: [],
+  stretches: [{ hasFrom: false, hasTo: false }],
+  isComplete: true,
 };
 
-const isMember = (value, { offset, period }) =>
-  value &&
-  Value.asRational(Value.divide(Value.subtract(value, offset), period))
-    ?.denominator === 1;
+const hasWaves = (expr) =>
+  contains(expr, (part) => REPEATING.includes(part.type) && !isConstant(part));
 
-const describe = (found, name, options) => {
-  if (!found.isComplete || found.families.some(({ limits }) => limits))
-    giveUp();
-  const families = found.families.length ? mergeFamilies(found.families) : [];
-  const lone = found.points.filter(
-    (point) => !families.some((family) => isMember(exactOf(point), family)),
+function* searchIn(window, task, steps = STEPS_TO_SEARCH) {
+  const search = startSearch(window);
+  search.allow(steps);
+  return yield* searchSet(task, search);
+}
+
+/** One period tells whether there is no solution, or no end to them. */
+function* searchPeriodic(task, period) {
+  const set = yield* searchIn({ from: Real.of(0), to: period }, task);
+  if (set.isEverywhere) return EVERYTHING;
+  const isEmpty = set.points.length + set.stretches.length === 0;
+  return isEmpty
+    ? set
+    : { ...set, isComplete: false, isInfinite: set.stretches.length > 0 };
+}
+
+function* searchWithWaves(task, search, { angle }) {
+  const period = yield* search.step(() => {
+    const value = periodOf(task.expr, "x");
+    return value && Real.fromValue(value);
+  });
+  if (period) return yield* searchPeriodic(task, period);
+  const whole = yield* searchIn(WHOLE_LINE, task, STEPS_FOR_WAVES);
+  if (whole.isComplete) return whole;
+  const reach = angle === "deg" ? 360 : 10;
+  const near = yield* searchIn(
+    { from: Real.of(-reach), to: Real.of(reach) },
+    task,
   );
-  const { points, intervals } = describeSet(
-    { ...found, points: lone },
-    options,
+  return { ...near, isComplete: false, isInfinite: near.stretches.length > 0 };
+}
+
+/** The set that sign tables prove, with the closed forms of the points already `known`. */
+function* provenSet(task, known, search, options) {
+  const expr = yield* search.step(() => prepare(task.expr));
+  if (!expr) return known;
+  const prepared = { ...task, expr };
+  const set =
+    !task.window && hasWaves(expr)
+      ? yield* searchWithWaves(prepared, search, options)
+      : yield* searchIn(search.window, prepared);
+  if (known.points.length === 0 || set.stretches.length > 0) return set;
+  const points = yield* search.step(() =>
+    Point.inOrder([...known.points.map(Point.enclosed), ...set.points]),
   );
+  return { ...set, points: points ?? set.points };
+}
+
+export function* searchSingle(task, options) {
+  const { name, window, relation } = task;
+  const { known = NOTHING, exact } = attemptBriefly(() => {
+    const set = exactSet(task);
+    return { known: set, exact: writeSet(set, name, options) };
+  });
+  if (exact) return { exact };
+
+  const needsInterval = !window && hasWaves(task.expr);
+  const unlisted = { exact: { isInfinite: true }, needsInterval };
+  if (known.isInfinite && needsInterval) return unlisted;
+  const search = startSearch(window ?? WHOLE_LINE);
+  search.allow(STEPS_TO_ROUND);
+  const set = known.isComplete
+    ? known
+    : yield* provenSet(task, known, search, options);
+  const written = yield* search.step(() => writeSet(set, name, options));
+  if (written) return { exact: written };
+  const rounded = yield* roundSet(set, Boolean(relation), search, options);
+  if (!rounded.roundedSet && (known.isInfinite || set.isInfinite))
+    return unlisted;
   return {
-    solutions: points.map((point) => ({ [name]: point })),
-    families: families.map((family) => writeFamily(family, name, options)),
-    intervals,
+    noExactAnswer: true,
+    ...rounded,
+    needsInterval: needsInterval && !set.isComplete,
   };
-};
-
-const isEndless = ({ families, stretches }) =>
-  families.length > 0 || stretches.length > 0;
-
-/** Solves `expr` = 0. Infinitely many solutions may come without a description. */
-export const solveSingle = (expr, name, options) => {
-  const found = zeroSet(expr, name);
-  const described = unlessStopped(() => describe(found, name, options));
-  if (described) return { ...described, isInfinite: isEndless(found) };
-  const isInfinite =
-    isEndless(found) ||
-    (found.hasRegions && isEndless(zeroSet(expr, name, nearZero())));
-  return isInfinite ? { isInfinite } : giveUp();
-};
+}

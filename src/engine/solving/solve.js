@@ -1,40 +1,42 @@
 import { attemptBriefly } from "../budget.js";
-import { contains, difference } from "../expr.js";
-import { isDecimal } from "../numbers/fromExpr.js";
-import { fail } from "../outcome.js";
-import { lettersOf, readChecked, readEach } from "../reading/readChecked.js";
-import { solveSingle } from "./single.js";
+import { runToEnd } from "../signs/search.js";
+import { solveForLetter } from "./formulas/solveForLetter.js";
+import { readTask } from "./readTask.js";
+import { searchSingle } from "./single.js";
 import { solveSystem } from "./system.js";
 
-const readEquation = (input, options) => {
-  const { type, args } = readChecked(input, {
-    ...options,
-    allowEquation: true,
-  });
-  return type === "equation"
-    ? difference(...args)
-    : fail("syntax", { reason: "needsEquals", isUnfinished: true });
+const solveSeveral = ({ lines, names }, options) => {
+  const exprs = lines.map(({ expr }) => expr);
+  return attemptBriefly(() => ({
+    exact: options.unknown
+      ? solveForLetter(exprs[0], options)
+      : solveSystem(exprs, names, options),
+  }));
 };
 
-/**
- * `exact` holds `unknowns`, `isInfinite` and all solutions: the lone ones in
- * `solutions`, the rest in `families` and `intervals`. If there are infinitely
- * many that cannot all be described, the three lists are empty.
- */
-export const solve = (inputs, options) =>
-  attemptBriefly(() => {
-    const exprs = readEach([inputs].flat(), (input) =>
-      readEquation(input, options),
-    );
-    const names = lettersOf(exprs);
-    if (names.length === 0) fail("syntax", { reason: "needsUnknown" });
-    const found =
-      exprs.length === 1 && names.length === 1
-        ? solveSingle(exprs[0], names[0], options)
-        : solveSystem(exprs, names, options);
-    const unknowns = [...names].sort();
-    return {
-      exact: { unknowns, solutions: [], families: [], intervals: [], ...found },
-      prefersDecimal: exprs.some((expr) => contains(expr, isDecimal)),
+/** `solve` in short steps: a generator that returns the same outcome. */
+export function* searchSolutions(inputs, options = {}) {
+  const task = attemptBriefly(() => readTask(inputs, options));
+  if (!task.lines) return task;
+  const { lines, names, window, isInequality, prefersDecimal } = task;
+  const { expr, relation } = lines[0];
+  const outcome =
+    lines.length === 1 && names.length === 1
+      ? yield* searchSingle({ expr, relation, name: names[0], window }, options)
+      : solveSeveral(task, options);
+  if (outcome.error) return outcome;
+  const unknowns = [...names].sort();
+  if (outcome.exact)
+    outcome.exact = {
+      unknowns,
+      solutions: [],
+      families: [],
+      intervals: [],
+      ...outcome.exact,
     };
-  });
+  return { ...outcome, unknowns, isInequality, prefersDecimal };
+}
+
+/** docs/engine/algebra.md lists the forms of the outcome. */
+export const solve = (inputs, options) =>
+  runToEnd(searchSolutions(inputs, options));

@@ -4,6 +4,7 @@ import * as Expr from "../expr.js";
 import * as Value from "../numbers/value.js";
 import { attempt, giveUp, unlessStopped } from "../outcome.js";
 import { compareValues, isProvenZero } from "../polynomials/values.js";
+import { positiveFirst } from "../symbolic/write.js";
 import { isConstant } from "../trees/shapes.js";
 import { samplePoints } from "../zeros/samples.js";
 import { passesCheck } from "../zeros/zeroSet.js";
@@ -38,17 +39,6 @@ const hasInnerSolution = (chain, exprs, names) => {
       limits.every(({ expr }) => !isProvenZero(Value.fromExpr(expr, values)))
     );
   });
-};
-
-/** 3 − 2y reads better than −2y + 3. */
-const positiveFirst = (expr) => {
-  const isNegative = ({ type }) => type === "negate";
-  if (expr.type !== "sum" || !isNegative(expr.args[0])) return expr;
-  const { args } = expr;
-  return Expr.sum([
-    ...args.filter((it) => !isNegative(it)),
-    ...args.filter(isNegative),
-  ]);
 };
 
 const writeFamily = (chain, names, options) => ({

@@ -102,9 +102,11 @@ export const toFraction = (ring, expr) => {
   // A ring that writes in degrees keeps asin(x) whole, as it was typed.
   const isKept = expr.type === "inDegrees" && ring.angle === "deg";
   const scale = !isKept && scaleOf(expr);
-  return scale
-    ? Fraction.scale(toFraction(ring, expr.args[0]), scale)
-    : ring.convert(ring, expr);
+  if (!scale) return ring.convert(ring, expr);
+  const factor = ring.keepsIrrationals
+    ? toFraction(ring, Value.toExpr(scale))
+    : Fraction.constant(scale);
+  return Fraction.multiply(toFraction(ring, expr.args[0]), factor);
 };
 
 /** { slope, offset } as Values if `expr` is linear in `name`, else undefined. */

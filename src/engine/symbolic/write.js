@@ -3,6 +3,7 @@ import * as Expr from "../expr.js";
 import { roundRational, writeDecimal } from "../numbers/decimal.js";
 import * as Value from "../numbers/value.js";
 import { spend } from "../outcome.js";
+import { compareValues } from "../polynomials/values.js";
 import { isConstant } from "../trees/shapes.js";
 import * as Fraction from "./fraction.js";
 import * as Sparse from "./sparse.js";
@@ -91,3 +92,47 @@ export const writeFraction = (ring, f) =>
         writePolynomial(ring, f.top),
         writePolynomial(ring, f.bottom),
       );
+
+const degreeOf = (p) => Math.max(...p.map(Sparse.totalDegree));
+
+/** By the first term in which they differ. */
+const byTerms = ([a, ...p], [b, ...q]) =>
+  a && b
+    ? Sparse.byDescendingPowers(a, b) ||
+      compareValues(a.coefficient, b.coefficient) ||
+      byTerms(p, q)
+    : Number(Boolean(a)) - Number(Boolean(b));
+
+/** Letters first, then by degree, letter and size: x(x − 3)(x + 3)(x² + 1). */
+const inReadingOrder = ({ polynomial: p }, { polynomial: q }) =>
+  Math.min(p.length, 2) - Math.min(q.length, 2) ||
+  degreeOf(p) - degreeOf(q) ||
+  byTerms(p, q);
+
+/** `factors` are { polynomial, multiplicity }; a negative multiplicity goes below the bar. */
+export const writeFactors = (ring, constant, factors) => {
+  const sorted = [...factors].sort(inReadingOrder);
+  const [above, below] = [1, -1].map((side) => {
+    const trees = sorted
+      .filter(({ multiplicity }) => multiplicity * side > 0)
+      .map(({ polynomial, multiplicity }) =>
+        raised(writePolynomial(ring, polynomial), multiplicity * side),
+      );
+    return [
+      ...trees.filter(isConstant),
+      ...trees.filter((it) => !isConstant(it)),
+    ];
+  });
+  return withCoefficient(Value.toExpr(constant), above, below);
+};
+
+/** 3 − 2y reads better than −2y + 3. */
+export const positiveFirst = (expr) => {
+  const isNegative = ({ type }) => type === "negate";
+  if (expr.type !== "sum" || !isNegative(expr.args[0])) return expr;
+  const { args } = expr;
+  return Expr.sum([
+    ...args.filter((it) => !isNegative(it)),
+    ...args.filter(isNegative),
+  ]);
+};

@@ -75,6 +75,25 @@ const ofDerivative = (args, { expand }) => {
   return unlessStopped(() => expand(expandDerivatives(derivative))) ?? giveUp();
 };
 
+/** Just the limit and how fast it is reached, for a function that is smooth there. */
+const toFirstOrder = (type, series) => {
+  const { constant, small } = Series.split(series);
+  return Series.compose(small, () => Real.apply(type, constant), 1);
+};
+
+const ofNormalArea = ([, z], { expand }) => {
+  if (!Series.isUnbounded(expand(z)))
+    return toFirstOrder("normalcdf", expand(z));
+  const half = Real.of(Series.signOf(expand(z)), 2);
+  return Series.compose(expand(quotient(ONE, z)), () => half, 1);
+};
+
+const ofInvNorm = ([p], { expand }) => {
+  const { large, constant } = Series.split(expand(p));
+  const isInside = !large.length && constant.low > 0 && constant.high < 1;
+  return isInside ? toFirstOrder("invNorm", expand(p)) : giveUp();
+};
+
 const folded =
   (combine) =>
   (args, { expand, length }) =>
@@ -95,6 +114,8 @@ const RULES = {
   atan: applied(Functions.atan),
   asin: inverseSine("asin", 1),
   acos: inverseSine("acos", -1),
+  normalcdf: ofNormalArea,
+  invNorm: ofInvNorm,
   power: ofPower,
   abs: ofAbs,
   floor: ofFloor,

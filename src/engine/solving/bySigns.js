@@ -1,0 +1,95 @@
+// Solutions from the sign tables that also prove a graph's features.
+import { allows, guardsOf } from "../domains/guards.js";
+import { contains, negate, node, power } from "../expr.js";
+import { signIfDefined } from "../points/holdsAt.js";
+import * as Point from "../points/point.js";
+import { findZeros, pointsOf } from "../signs/findZeros.js";
+import { piecesOf } from "../signs/pieces.js";
+import { replaceTrees } from "../trees/replaceTrees.js";
+import { isConstant } from "../trees/shapes.js";
+import { joinCells } from "../zeros/cells.js";
+
+function* zerosOn(span, expr, search) {
+  const pieces = yield* piecesOf(expr, search, span);
+  return { pieces, ...(yield* findZeros(expr, pieces, search)) };
+}
+
+/** The tree with ±|b|ᵉ for its one power bᵉ whose base may be negative. */
+const withEitherSign = (expr) => {
+  const powers = [];
+  contains(expr, (part) => {
+    const isPower = part.type === "power" && !isConstant(part);
+    if (isPower && guardsOf(part)[0]?.isPartial) powers.push(part);
+    return false;
+  });
+  if (powers.length !== 1) return undefined;
+  const [base, exponent] = powers[0].args;
+  const size = power(node("abs", base), exponent);
+  return [size, negate(size)].map((it) =>
+    replaceTrees(expr, [[powers[0], it]]),
+  );
+};
+
+/** All zeros on a piece where a tree is defined only at scattered points, or undefined. */
+function* scatteredZeros(piece, expr, search) {
+  const variants = yield* search.step(() => withEitherSign(expr));
+  if (!variants) return undefined;
+  const candidates = [];
+  for (const variant of variants) {
+    const { zeros, stretches, isComplete } = yield* zerosOn(
+      piece,
+      variant,
+      search,
+    );
+    if (!isComplete || stretches.length > 0) return undefined;
+    candidates.push(...zeros.map(({ point }) => point));
+  }
+  return yield* search.step(() =>
+    candidates.filter((point) => signIfDefined(expr, point) === 0),
+  );
+}
+
+const finite = (point) => (point.infinity ? undefined : point);
+
+const cellsOf = ({ table, signAt }) =>
+  pointsOf(table).flatMap(({ point, right }) => [
+    ...(point.infinity ? [] : [{ point, sign: signAt.get(point) }]),
+    ...(right
+      ? [{ from: finite(point), to: finite(right.to), sign: right.sign }]
+      : []),
+  ]);
+
+/**
+ * { points, stretches, isComplete } for a prepared tree in the search's window:
+ * where it is zero, or has the `relation`. What is listed is proven.
+ */
+export function* searchSet({ expr, relation }, search) {
+  const found = yield* zerosOn(search.window, expr, search);
+  const cells = cellsOf(found);
+  const isSolution = ({ sign }) =>
+    relation
+      ? Number.isInteger(sign) && allows({ relation }, sign)
+      : sign === 0;
+  const set = {
+    ...joinCells(cells, isSolution),
+    isEverywhere: cells.every(isSolution),
+  };
+  const scattered = found.pieces.filter(({ isScattered }) => isScattered);
+  if (relation || scattered.length === 0)
+    return { ...set, isComplete: found.isComplete };
+
+  let isComplete =
+    found.table.every(
+      ({ sign, piece }) => sign !== undefined || piece.formula === null,
+    ) && ![...found.signAt.values()].includes(undefined);
+  const points = [...set.points];
+  for (const piece of scattered) {
+    const zeros = yield* scatteredZeros(piece, expr, search);
+    isComplete &&= Boolean(zeros);
+    points.push(...(zeros ?? []));
+  }
+  const ordered = yield* search.step(() => Point.inOrder(points));
+  return ordered
+    ? { ...set, points: ordered, isComplete }
+    : { ...set, isComplete: false };
+}

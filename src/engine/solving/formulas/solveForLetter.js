@@ -1,0 +1,157 @@
+// Rearranges a formula. Every step keeps all solutions, except at values of the
+// other letters where the unknown drops out, as t does from 0·t = 0.
+import { domainConditions, ifDefined } from "../../domains/domain.js";
+import * as Expr from "../../expr.js";
+import * as Integer from "../../numbers/integer.js";
+import { isDecimal } from "../../numbers/fromExpr.js";
+import { giveUp } from "../../outcome.js";
+import { factorSparse } from "../../symbolic/factorSparse.js";
+import * as Sparse from "../../symbolic/sparse.js";
+import { raised, writePolynomial } from "../../symbolic/write.js";
+import {
+  fromGuard,
+  nonNegative,
+  nonZero,
+  positive,
+  simplifyConditions,
+  zero,
+} from "./conditions.js";
+import { asFraction, tidy } from "./tidy.js";
+import { special, undo, when } from "./undo.js";
+
+const { ZERO, dependsOn, difference, negate, product, quotient, sum } = Expr;
+
+const ARITHMETIC = ["sum", "product", "quotient"];
+const FACTOR_STEPS = 50_000;
+
+/** A power whose base may be negative is undone with conditions of its own. */
+const domainOf = (expr) =>
+  domainConditions(expr)
+    .filter(({ isPartial }) => !isPartial)
+    .map(fromGuard);
+
+const ofLinear = (c, b) => when(quotient(negate(c), b), nonZero(b));
+
+const ofQuadratic = (c, b, a) => {
+  const discriminant = difference(
+    raised(b, 2),
+    product([Expr.integer(4), a, c]),
+  );
+  const root = Expr.root(discriminant);
+  const rootWith = (part, condition) =>
+    when(
+      quotient(sum([negate(b), part]), product([Expr.TWO, a])),
+      nonZero(a),
+      condition(discriminant),
+    );
+  const linear = ofLinear(c, b);
+  return [
+    rootWith(negate(root), positive),
+    rootWith(root, nonNegative),
+    special(when(linear.value, zero(a), ...linear.conditions)),
+  ];
+};
+
+/** { operand, cases } for a polynomial that is linear or quadratic in a power of one kernel. */
+const undoPolynomial = (ring, p, index) => {
+  const terms = Sparse.termsIn(p, index);
+  const stride = terms.reduce((common, it) => Integer.gcd(common, it.power), 0);
+  const degree = terms[0].power / stride;
+  if (degree > 2) giveUp();
+  const coefficients = [0, 1, 2].map((times) =>
+    writePolynomial(
+      ring,
+      terms.find(({ power }) => power === times * stride)?.coefficient ?? [],
+    ),
+  );
+  return {
+    operand: raised(ring.kernels[index].expr, stride),
+    cases:
+      degree === 1 ? [ofLinear(...coefficients)] : ofQuadratic(...coefficients),
+  };
+};
+
+const followedBy = (first, next) => ({
+  value: next.value,
+  conditions: [...first.conditions, ...next.conditions],
+  isSpecial: first.isSpecial || next.isSpecial,
+  hasCounter:
+    first.hasCounter && next.hasCounter
+      ? giveUp()
+      : first.hasCounter || next.hasCounter,
+});
+
+const goOn = ({ operand, cases }, task) =>
+  cases.flatMap((first) =>
+    casesOf(operand, first.value, task).map((next) => followedBy(first, next)),
+  );
+
+/** The unknown is in several operands, so the equation is cleared of fractions and factored. */
+const byFactors = (expr, task) => {
+  const { name } = task;
+  const { ring, fraction } = asFraction(expr, task);
+  const unknownsIn = (p) =>
+    Sparse.kernelsIn(p).filter((i) => dependsOn(ring.kernels[i].expr, name));
+  const factors = factorSparse(fraction.top, FACTOR_STEPS).factors.map(
+    ({ polynomial }) => polynomial,
+  );
+  const known = factors.filter((p) => unknownsIn(p).length === 0);
+  const cases = factors.flatMap((p) => {
+    const [index, ...others] = unknownsIn(p);
+    if (others.length) giveUp();
+    return index === undefined
+      ? []
+      : goOn(undoPolynomial(ring, p, index), task);
+  });
+  const limits = domainOf(expr).filter((it) => dependsOn(it.expr, name));
+  return cases.map((found) => ({
+    ...found,
+    conditions: [
+      ...known.map((p) => nonZero(writePolynomial(ring, p))),
+      ...found.conditions,
+      ...limits.map((it) => ({
+        ...it,
+        expr: Expr.substitute(it.expr, { [name]: found.value }),
+      })),
+    ],
+  }));
+};
+
+/** The values of the unknown for which `expr` is `y`. */
+const casesOf = (expr, y, task) => {
+  if (!expr.args) return [when(y)];
+  const places = expr.args.flatMap((arg, i) =>
+    dependsOn(arg, task.name) ? [i] : [],
+  );
+  if (places.length === 1)
+    return goOn(undo(expr, places[0], y, task.turns), task);
+  return ARITHMETIC.includes(expr.type)
+    ? byFactors(difference(expr, y), task)
+    : giveUp();
+};
+
+/** The formulas for `options.unknown` that make `expr` zero, each with its conditions. */
+export const solveForLetter = (expr, { unknown: name, angle }) => {
+  const counter = [..."knmj"].find((it) => !dependsOn(expr, it)) ?? giveUp();
+  const prefersDecimal = Expr.contains(expr, isDecimal);
+  const task = { name, angle, prefersDecimal, turns: Expr.variable(counter) };
+  const given = domainOf(expr).filter((it) => !dependsOn(it.expr, name));
+
+  const familiesOf = ({ value, conditions: own, isSpecial, hasCounter }) => {
+    const conditions = simplifyConditions([...given, ...own], task);
+    if (!conditions) return [];
+    const values = { [name]: tidy(value, task) };
+    return [
+      {
+        values,
+        conditions,
+        ...(hasCounter && { counter }),
+        ...(isSpecial && { isSpecial }),
+      },
+    ];
+  };
+  const families = casesOf(expr, ZERO, task)
+    .flatMap((found) => ifDefined(() => familiesOf(found)) ?? [])
+    .sort((a, b) => Boolean(a.isSpecial) - Boolean(b.isSpecial));
+  return families.length > 0 ? { families, isInfinite: true } : giveUp();
+};

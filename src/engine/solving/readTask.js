@@ -1,0 +1,83 @@
+// A line is { expr, relation }: `expr` is to be zero, or has the `relation` of a condition.
+import { contains, difference, node } from "../expr.js";
+import { marginsOf } from "../notation/meanings.js";
+import { isDecimal } from "../numbers/fromExpr.js";
+import { lower } from "../numbers/lower.js";
+import { fail, stopWith } from "../outcome.js";
+import { checkConstants, lettersOf, readEach } from "../reading/readChecked.js";
+import { readWindow } from "../reading/readCurve.js";
+import { readTree } from "../reading/readInput.js";
+
+const ALLOWED = {
+  allowEquation: true,
+  allowInequality: true,
+  allowRestriction: true,
+};
+
+const restricted = (line, inequality) => ({
+  ...line,
+  expr: node("restriction", line.expr, inequality),
+});
+
+const lineOf = (tree) => {
+  const { type, args, relations } = tree;
+  if (type === "equation") return { expr: difference(...args) };
+  if (type === "restriction")
+    return { ...restricted(lineOf(args[0]), args[1]), bounds: args[1] };
+  if (type !== "inequality")
+    fail("syntax", { reason: "needsEquals", isUnfinished: true });
+  const [{ margin, mayBeZero }, second] = marginsOf(tree);
+  const line = {
+    expr: margin,
+    relation: mayBeZero ? "nonNegative" : "positive",
+  };
+  // The second half of a chain limits the domain of the first.
+  return second
+    ? restricted(line, { type, args: args.slice(1), relations: [relations[1]] })
+    : line;
+};
+
+const readLine = (input, options) => {
+  const line = lineOf(readTree(input, { ...options, ...ALLOWED }));
+  line.expr = lower(line.expr);
+  checkConstants(line.expr);
+  return line;
+};
+
+/** The window of a restriction such as {0≤x≤2π}, if it has one. */
+const windowWithin = ({ args: [first, , last], relations }) => {
+  const [from, to] = "<≤".includes(relations[0])
+    ? [first, last]
+    : [last, first];
+  const window = last && readWindow({ from, to });
+  return window?.from && window;
+};
+
+const readInterval = (options) => {
+  const window = readWindow(options);
+  return window.from ? window : stopWith({ ...window, isInInterval: true });
+};
+
+/** { lines, names, window, isInequality, prefersDecimal }, or it stops at a fault. */
+export const readTask = (inputs, options) => {
+  const lines = readEach([inputs].flat(), (input) => readLine(input, options));
+  const names = lettersOf(lines.map(({ expr }) => expr));
+  const { unknown, from } = options;
+  const isInequality = lines.some(({ relation }) => relation);
+  const isAlongLine = isInequality || from !== undefined;
+  const refuse = (reason) => fail("syntax", { reason });
+  if (!names.includes(unknown ?? names[0])) refuse("needsUnknown");
+  if ((isAlongLine || unknown) && lines.length > 1) refuse("needsOneLine");
+  if (isAlongLine && names.length > 1) refuse("needsOneUnknown");
+  const { bounds } = lines[0];
+  return {
+    lines,
+    names,
+    window:
+      from !== undefined
+        ? readInterval(options)
+        : bounds && windowWithin(bounds),
+    isInequality,
+    prefersDecimal: lines.some(({ expr }) => contains(expr, isDecimal)),
+  };
+};

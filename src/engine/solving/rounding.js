@@ -1,0 +1,81 @@
+// Solutions without a closed form, as floats that round as the solutions do.
+import * as Rational from "../numbers/rational.js";
+import { giveUp, unlessStopped } from "../outcome.js";
+import { coordinateOf } from "../points/coordinates.js";
+import * as Interval from "../points/interval.js";
+import { narrow } from "../points/narrow.js";
+import * as Point from "../points/point.js";
+import * as Real from "../points/real.js";
+
+const SAFE_DIGITS = 12;
+const CLOSE_BITS = 45;
+const NUDGE = 2 ** -50;
+// The most that is listed of solutions that may go on for ever.
+const FEW_SOLUTIONS = 20;
+
+const closeInterval = (point) =>
+  Interval.isNarrow(point, 2 ** -CLOSE_BITS)
+    ? Interval.around(point.low, point.high)
+    : Interval.around(...narrow(point, CLOSE_BITS).map(Rational.toNumber));
+
+const roundedCoordinate = (point, options) => {
+  if (Real.exactOf(point)) return coordinateOf(point, options);
+  const interval = closeInterval(point);
+  if (!Interval.isNarrow(interval, 2 ** (2 - CLOSE_BITS))) giveUp();
+  const value = Interval.middle(interval);
+  // Halfway between two roundings is always a decimal of one more digit.
+  const tie = Number(value.toPrecision(SAFE_DIGITS + 1));
+  if (tie < interval.low || tie > interval.high) return { value };
+  const exactTie = Real.fromRational(Rational.fromDecimal(tie));
+  const side =
+    unlessStopped(() => Point.compare(point, exactTie)) ??
+    Point.separate(point, exactTie).order;
+  return side
+    ? { value: tie + side * Math.abs(tie) * NUDGE }
+    : coordinateOf(exactTie, options);
+};
+
+const nearestZero = (points) => {
+  const sizeOf = (point) => Math.abs(Interval.middle(point));
+  const kept = [...points]
+    .sort((a, b) => sizeOf(a) - sizeOf(b))
+    .slice(0, FEW_SOLUTIONS);
+  return points.filter((point) => kept.includes(point));
+};
+
+/** { rounded, isComplete } for points; { roundedSet } for a complete set of an inequality, or with stretches. */
+export function* roundSet(set, isInequality, search, options) {
+  const points = set.isComplete ? set.points : nearestZero(set.points);
+  const ends = set.stretches
+    .flatMap(({ from, to }) => [from, to])
+    .filter(Boolean);
+  const coordinates = new Map();
+  for (const point of [...points, ...ends])
+    coordinates.set(
+      point,
+      yield* search.step(() => roundedCoordinate(point, options)),
+    );
+  const isComplete = set.isComplete && [...coordinates.values()].every(Boolean);
+
+  if (!isInequality && set.stretches.length === 0) {
+    const rounded = [...coordinates.values()].filter(Boolean);
+    return rounded.length > 0 ? { rounded, isComplete } : {};
+  }
+  if (!isComplete) return {};
+  const lone = points.map((it) => ({
+    from: it,
+    to: it,
+    hasFrom: true,
+    hasTo: true,
+  }));
+  const startOf = ({ from }) => from?.value ?? -Infinity;
+  const roundedSet = [...set.stretches, ...lone].map(
+    ({ from, to, hasFrom, hasTo }) => ({
+      from: coordinates.get(from),
+      to: coordinates.get(to),
+      includesFrom: hasFrom,
+      includesTo: hasTo,
+    }),
+  );
+  return { roundedSet: roundedSet.sort((a, b) => startOf(a) - startOf(b)) };
+}
