@@ -1,7 +1,7 @@
 import { attempt } from "./outcome.js";
 
 // A step is about a microsecond on Hermes.
-const STEPS_PER_KEY_PRESS = 300_000;
+export const STEPS_PER_KEY_PRESS = 300_000;
 
 /** `attempt` for the calls that a screen makes at every key press. */
 export const attemptBriefly = (work) => attempt(work, STEPS_PER_KEY_PRESS);

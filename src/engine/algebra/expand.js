@@ -18,6 +18,7 @@ import * as Sparse from "../symbolic/sparse.js";
 import { writeFraction, writeTerms } from "../symbolic/write.js";
 import { isConstant } from "../trees/shapes.js";
 import { mayBeWider } from "./comparing/domains.js";
+import { joinedPowers } from "./joinPowers.js";
 
 // More than anyone reads, and as many as a phone sets without a pause.
 const MAX_TERMS = 300;
@@ -71,6 +72,14 @@ const divideTermwise = ({ top, bottom }) => {
   }));
 };
 
+const withJoinedPowers = (ring, term) => {
+  const tree = joinedPowers(ring, term, (sum) => expandTree(sum, ring));
+  const joined = tree && simplify(ring, toFraction(ring, tree));
+  return joined?.bottom.length === 1
+    ? Sparse.scale(divideTermwise(joined), term.coefficient)
+    : [term];
+};
+
 const addLikeFractions = (fractions) => {
   if (fractions.length === 0) return [];
   const isLike = ({ bottom }) => Sparse.equals(bottom, fractions[0].bottom);
@@ -97,8 +106,14 @@ export const expandTree = (expr, options) => {
   const parts = (expr.type === "sum" ? expr.args : [expr]).map((term) =>
     simplify(ring, toFraction(ring, term)),
   );
+  const hasFunctions = ring.kernels.some(({ type }) => type !== "variable");
   const terms = Sparse.sum(
-    parts.filter(({ bottom }) => bottom.length === 1).map(divideTermwise),
+    parts
+      .filter(({ bottom }) => bottom.length === 1)
+      .map(divideTermwise)
+      .map((p) =>
+        hasFunctions ? p.flatMap((term) => withJoinedPowers(ring, term)) : p,
+      ),
   );
   const fractions = addLikeFractions(
     parts.filter(({ bottom }) => bottom.length > 1),

@@ -21,6 +21,20 @@ test.each([
   expect(mayBeWider).toBe(false);
 });
 
+test.each([
+  ["x^(2/3)/x^(1/6)", "√x"],
+  ["x^(1/4)*x^(5/4)", "x√x"],
+  ["√(x^3)/√x", "x"],
+  ["(x^(1/2))^(2/3)", "∛x"],
+  ["(x^3)^(1/3)", "x"],
+  ["(x^2)^(1/2)", "√(x^2)"],
+  ["3√x*y^(2/3)/(x^(3/2)*y^(1/6))", "3√y/x"],
+  ["a^m/a^n", "a^(m-n)"],
+  ["2^x*2^(3x)", "2^(4x)"],
+])("the powers in %s join to %s", (input, wanted) => {
+  expect(toText(expand(input, RADIANS).exact, RADIANS)).toBe(wanted);
+});
+
 test.each(["x*(1/x+1)", "(√x)^2"])(
   "expanding %s widens its domain",
   (input) => {

@@ -2,7 +2,7 @@ import { attemptBriefly } from "../budget.js";
 import * as Expr from "../expr.js";
 import { isDecimal } from "../numbers/fromExpr.js";
 import * as Value from "../numbers/value.js";
-import { giveUp } from "../outcome.js";
+import { giveUp, unlessStopped } from "../outcome.js";
 import { ratioValue } from "../polynomials/values.js";
 import { lettersOf, readChecked } from "../reading/readChecked.js";
 import { factorSparse, mergeFactors } from "../symbolic/factorSparse.js";
@@ -10,6 +10,11 @@ import { createRing, kernelsOf, opaque, toFraction } from "../symbolic/ring.js";
 import { writeFactors } from "../symbolic/write.js";
 import { isConstant } from "../trees/shapes.js";
 import { mayBeWider } from "./comparing/domains.js";
+import {
+  isExponential,
+  joinExponentials,
+  splitExponential,
+} from "./exponentialKernels.js";
 
 const MAX_MULTIPLICITY = 1e9;
 
@@ -33,7 +38,7 @@ const typedFactors = (expr, times = 1) => {
 const isRational = ({ coefficient }) => Value.asRational(coefficient);
 
 /** The first reading in which all coefficients are rational: { ring, parts }. */
-const readParts = (expr, options) => {
+const readParts = (expr, convert, options) => {
   const typed = typedFactors(expr);
   const readings = [
     [typed, false],
@@ -42,7 +47,7 @@ const readParts = (expr, options) => {
   ];
   for (const [trees, keepsIrrationals] of readings) {
     const settings = { angle: options?.angle, keepsIrrationals };
-    const ring = createRing(lettersOf([expr]).sort(), opaque, settings);
+    const ring = createRing(lettersOf([expr]).sort(), convert, settings);
     const parts = trees.flatMap(({ expr: tree, times }) => {
       const { top, bottom } = toFraction(ring, tree);
       return [
@@ -56,8 +61,8 @@ const readParts = (expr, options) => {
   return giveUp();
 };
 
-const factorTree = (expr, options) => {
-  const { ring, parts } = readParts(expr, options);
+const factorTree = (expr, convert, options) => {
+  const { ring, parts } = readParts(expr, convert, options);
   if (parts.some(({ polynomial }) => polynomial.length === 0))
     return { exact: Expr.ZERO, isComplete: true };
   const split = parts.map(({ polynomial, times }) => {
@@ -80,12 +85,29 @@ const factorTree = (expr, options) => {
   const isWhole = factors.length === 1 && factors[0].multiplicity === 1;
   const size = Value.asRational(constant);
   if (!isComplete && isWhole && Math.abs(Number(size.numerator)) === 1)
-    giveUp();
+    return undefined;
   return {
     exact: writeFactors(ring, constant, factors),
     isComplete,
     isIrreducible: isComplete && isWhole,
+    sumCount: factors.reduce(
+      (count, it) =>
+        count + (it.polynomial.length > 1) * Math.abs(it.multiplicity),
+      0,
+    ),
   };
+};
+
+/** Exponentials stay as typed, unless taking them apart gives more factors. */
+const bestFactors = (expr, options) => {
+  const plain = factorTree(expr, opaque, options);
+  const split =
+    Expr.contains(expr, isExponential) &&
+    unlessStopped(() => factorTree(expr, splitExponential, options));
+  const isBetter = split && (!plain || split.sumCount > plain.sumCount);
+  return isBetter
+    ? { ...split, exact: joinExponentials(split.exact, options) }
+    : (plain ?? giveUp());
 };
 
 /**
@@ -100,6 +122,6 @@ export const factor = (input, options) =>
         exact: Value.toExpr(Value.fromExpr(expr), options),
         isComplete: true,
       };
-    const found = factorTree(expr, options);
+    const { sumCount, ...found } = bestFactors(expr, options);
     return { ...found, mayBeWider: mayBeWider(expr, found.exact) };
   });

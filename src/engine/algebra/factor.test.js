@@ -34,12 +34,16 @@ test.each(["x²+1", "x^4+1", "x^5-x-1", "x^2+y^2+2x", "6x+9", "(x+√2)(x-√2)"
 test.each([
   ["π*r^2+π*r*l", "πr(l+r)"],
   ["sin(x)^2-1", "(sin(x)-1)(sin(x)+1)"],
+  ["e^(2x)-1", "(e^x-1)(e^x+1)"],
+  ["e^(3x)-1", "(e^x-1)(e^(2x)+e^x+1)"],
+  ["9^x-4*3^x+3", "(3^x-3)(3^x-1)"],
+  ["x*e^(-x)+e^(-x)", "e^(-x)*(x+1)"],
 ])("%s gives %s without claiming to be done", (input, wanted) => {
   expect(factored(input)).toBe(wanted);
   expect(factor(input, RADIANS).isComplete).toBe(false);
 });
 
-test.each(["x^2-2√2*x+2", "e^(2x)-1", "x^1000000-1", "x^200-x-1"])(
+test.each(["x^2-2√2*x+2", "e^x+1", "x^1000000-1", "x^200-x-1"])(
   "%s is never called irreducible without a proof",
   (input) => {
     expect(factor(input, RADIANS)).toEqual({ noExactAnswer: true });

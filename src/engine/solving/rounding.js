@@ -8,24 +8,32 @@ import * as Point from "../points/point.js";
 import * as Real from "../points/real.js";
 
 const SAFE_DIGITS = 12;
-const CLOSE_BITS = 45;
+const CLOSE_BITS = 40;
+const NARROWED_BITS = 52;
 const NUDGE = 2 ** -50;
 // The most that is listed of solutions that may go on for ever.
 const FEW_SOLUTIONS = 20;
 
-const closeInterval = (point) =>
-  Interval.isNarrow(point, 2 ** -CLOSE_BITS)
-    ? Interval.around(point.low, point.high)
-    : Interval.around(...narrow(point, CLOSE_BITS).map(Rational.toNumber));
+const DIGIT_COUNTS = Array.from({ length: SAFE_DIGITS }, (_, i) => i + 1);
+
+const isSettled = ({ low, high }) =>
+  DIGIT_COUNTS.every(
+    (count) => low.toPrecision(count) === high.toPrecision(count),
+  );
 
 const roundedCoordinate = (point, options) => {
   if (Real.exactOf(point)) return coordinateOf(point, options);
-  const interval = closeInterval(point);
-  if (!Interval.isNarrow(interval, 2 ** (2 - CLOSE_BITS))) giveUp();
-  const value = Interval.middle(interval);
-  // Halfway between two roundings is always a decimal of one more digit.
+  const floats = Interval.around(point.low, point.high);
+  if (Interval.isNarrow(floats, 2 ** -CLOSE_BITS) && isSettled(floats))
+    return { value: Interval.middle(floats) };
+  const closer = Interval.around(
+    ...narrow(point, NARROWED_BITS).map(Rational.toNumber),
+  );
+  if (!Interval.isNarrow(closer, 2 ** -CLOSE_BITS)) giveUp();
+  const value = Interval.middle(closer);
+  if (isSettled(closer)) return { value };
+  // Halfway between two roundings is a decimal of one more digit.
   const tie = Number(value.toPrecision(SAFE_DIGITS + 1));
-  if (tie < interval.low || tie > interval.high) return { value };
   const exactTie = Real.fromRational(Rational.fromDecimal(tie));
   const side =
     unlessStopped(() => Point.compare(point, exactTie)) ??

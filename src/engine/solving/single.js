@@ -1,6 +1,7 @@
 // One equation or inequality in one letter. A task is { expr, relation, name, window }.
-import { attemptBriefly } from "../budget.js";
+import { STEPS_PER_KEY_PRESS } from "../budget.js";
 import { contains } from "../expr.js";
+import { attempt, costOfLastAttempt } from "../outcome.js";
 import * as Point from "../points/point.js";
 import { prepare } from "../points/prepare.js";
 import * as Real from "../points/real.js";
@@ -11,6 +12,7 @@ import { searchSet } from "./bySigns.js";
 import { exactSet, writeSet } from "./exactly.js";
 import { roundSet } from "./rounding.js";
 
+const STEPS_FOR_ALGEBRA = 40_000;
 const STEPS_TO_SEARCH = 500_000;
 // Waves that go on for ever use up any budget.
 const STEPS_FOR_WAVES = 100_000;
@@ -75,27 +77,43 @@ function* provenSet(task, known, search, options) {
   return { ...set, points: points ?? set.points };
 }
 
-export function* searchSingle(task, options) {
-  const { name, window, relation } = task;
-  const { known = NOTHING, exact } = attemptBriefly(() => {
+/** { known, exact, isCutShort }: what algebra finds within `steps`. */
+const tryAlgebra = (task, options, steps) => {
+  const { known = NOTHING, exact } = attempt(() => {
     const set = exactSet(task);
-    return { known: set, exact: writeSet(set, name, options) };
-  });
-  if (exact) return { exact };
+    return { known: set, exact: writeSet(set, task.name, options) };
+  }, steps);
+  return { known, exact, isCutShort: costOfLastAttempt() >= steps };
+};
 
-  const needsInterval = !window && hasWaves(task.expr);
+export function* searchSingle(task, options) {
+  const { known, exact, isCutShort } = tryAlgebra(
+    task,
+    options,
+    STEPS_FOR_ALGEBRA,
+  );
+  if (exact) return { exact };
+  const needsInterval = !task.window && hasWaves(task.expr);
   const unlisted = { exact: { isInfinite: true }, needsInterval };
   if (known.isInfinite && needsInterval) return unlisted;
-  const search = startSearch(window ?? WHOLE_LINE);
+  if (isCutShort) yield;
+
+  const search = startSearch(task.window ?? WHOLE_LINE);
   search.allow(STEPS_TO_ROUND);
   const set = known.isComplete
     ? known
     : yield* provenSet(task, known, search, options);
-  const written = yield* search.step(() => writeSet(set, name, options));
+  const written = yield* search.step(() => writeSet(set, task.name, options));
   if (written) return { exact: written };
-  const rounded = yield* roundSet(set, Boolean(relation), search, options);
-  if (!rounded.roundedSet && (known.isInfinite || set.isInfinite))
-    return unlisted;
+  const rounded = yield* roundSet(set, Boolean(task.relation), search, options);
+  // The one long step, and so the last resort.
+  const retried =
+    isCutShort &&
+    !set.isComplete &&
+    tryAlgebra(task, options, STEPS_PER_KEY_PRESS);
+  if (retried?.exact) return { exact: retried.exact };
+  const isInfinite = [known, set, retried?.known].some((it) => it?.isInfinite);
+  if (isInfinite && !rounded.roundedSet) return unlisted;
   return {
     noExactAnswer: true,
     ...rounded,

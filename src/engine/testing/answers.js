@@ -15,14 +15,50 @@ const intervalText = ({ from, to, hasFrom, hasTo }, options) =>
 
 export const failureText = ({ error, reason }) => reason ?? error ?? "unknown";
 
+const digitsOf = (coordinate, options) => {
+  if (!coordinate) return "";
+  const { exact, value } = coordinate;
+  return exact ? toText(exact, options) : `≈${Number(value.toPrecision(10))}`;
+};
+
+const roundedText = ({ rounded, isComplete, roundedSet }, options) => {
+  const write = (coordinate) => digitsOf(coordinate, options);
+  const parts = roundedSet?.map(
+    ({ from, to, includesFrom, includesTo }) =>
+      `${includesFrom ? "[" : "("}${write(from)}..${write(to)}${includesTo ? "]" : ")"}`,
+  ) ?? [...rounded.map(write), ...(isComplete ? [] : ["…"])];
+  return parts.join(" or ");
+};
+
+const RELATIONS = {
+  1: ">",
+  "0,1": "≥",
+  "-1": "<",
+  "-1,0": "≤",
+  "-1,1": "≠",
+  0: "=",
+};
+
+const familyText = ({ values, conditions = [] }, options) => {
+  const demands = conditions.map(
+    ({ expr, signs }) => `${toText(expr, options)}${RELATIONS[signs]}0`,
+  );
+  return (
+    assignments(values, options) +
+    (demands.length ? ` if ${demands.join(", ")}` : "")
+  );
+};
+
 /** Equations are joined by " & ". */
 export const solved = (text, options = RADIANS) => {
   const outcome = solve(text.split(" & "), options);
+  if (outcome.rounded || outcome.roundedSet)
+    return roundedText(outcome, options);
   if (!outcome.exact) return failureText(outcome);
   const { solutions, families, intervals, isInfinite } = outcome.exact;
   const parts = [
     ...solutions.map((values) => assignments(values, options)),
-    ...families.map(({ values }) => assignments(values, options)),
+    ...families.map((family) => familyText(family, options)),
     ...intervals.map((interval) => intervalText(interval, options)),
   ];
   const listed = parts.join(" or ");
