@@ -1,4 +1,4 @@
-import Decimal from "decimal.js";
+import { Decimal } from "decimal.js";
 import * as fc from "fast-check";
 import { compile, parse, solve, toFloat } from "../index.js";
 import { RADIANS } from "../testing/answers.js";

@@ -28,6 +28,9 @@ describe("sign tables prove what algebra cannot", () =>
     ["2^x=x^2", "≈-0.766664696 or 2 or 4"],
     ["ln(x)=sin(x)", "≈2.219107149"],
     ["(x+1)^60=x+3", "-2 or ≈0.01858369605"],
+    ["1.001^x=x", "≈1.001001002 or ≈9123.12635"],
+    ["normalcdf(-1E99,x,178,8)=0.9", "≈188.2524125"],
+    ["invNorm(p)=1", "≈0.8413447461"],
     ["binomcdf(10,p,3)=0.5", "≈0.3550999679"],
     ["|x^3-x-1|=x^3-x-1", "[≈1.324717957..)"],
   ]));
@@ -89,7 +92,7 @@ test.each([
   expect(value.toPrecision(2)).toBe(wanted);
 });
 
-test.each(["tan(x)=x", "(x+1)^60=x+3", "1000((1+r)^30-1)/r=50000"])(
+test.each(["tan(x)=x", "(x+1)^60=x+3", "1000(1-(1+r)^-360)/r=200000"])(
   "%s is solved in short steps",
   (text) => {
     const steps = searchSolutions(text, RADIANS);

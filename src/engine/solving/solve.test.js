@@ -92,7 +92,7 @@ describe("the unknown in the base and the exponent", () =>
     ["x^x=-x", "none"],
     // x = −1 solves both, and lies outside the range of x^x for x > 0.
     ["sin(2atan(x^x))=-1", "unknown"],
-    ["cos(4atan(x^x))=-1", "unknown"],
+    ["cos(4atan(x^x))=-1", "1 or …"],
     ["(x^2-5x+5)^(x^2-9x+20)=1", "x=1 or x=2 or x=3 or x=4 or x=5"],
   ]));
 

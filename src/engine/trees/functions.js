@@ -5,6 +5,7 @@
 //   inverse(y)    for a one-to-one function, the u at which it is y,
 //   reaches(y)    and the conditions for there to be one
 //   sameSign(u)   a simpler tree with its sign
+//   isNumeric     its values are no closed forms, so its equations get decimals
 import {
   E,
   ONE,
@@ -101,6 +102,7 @@ export const FUNCTIONS = {
     slope: (u, du) => times(du, bellAt(u)),
     inverse: (y) => node("invNorm", sum([y, HALF])),
     reaches: within(HALF, positive),
+    isNumeric: true,
     sameSign: same,
   },
   invNorm: {
@@ -108,5 +110,6 @@ export const FUNCTIONS = {
     guards: (u) => [u, difference(ONE, u)].map(positive),
     inverse: (y) => sum([applied("normalcdf")(y), HALF]),
     sameSign: (u) => difference(u, HALF),
+    isNumeric: true,
   },
 };

@@ -176,7 +176,8 @@ const ofWave =
 const Y = Expr.variable("y");
 
 const ofOneToOne = (search, { type, args }, target) => {
-  const { inverse, reaches } = FUNCTIONS[type];
+  const { inverse, reaches, isNumeric } = FUNCTIONS[type];
+  if (isNumeric) return [UNKNOWN];
   const atTarget = (expr) => fromExpr(expr, { y: target });
   const isMet = (it) => allows(it, signOrGiveUp(atTarget(it.expr)));
   return (reaches?.(Y) ?? []).every(isMet)
