@@ -4,6 +4,7 @@ export * from "./notation/index.js";
 export * as Rational from "./numbers/rational.js";
 export { resolve } from "./reading/readInput.js";
 export { coefficientsOf } from "./algebra/coefficients.js";
+export { compareCoordinates } from "./algebra/compareCoordinates.js";
 export { compare } from "./algebra/comparing/compare.js";
 export {
   addRowMultiple,
