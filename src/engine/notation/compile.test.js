@@ -59,3 +59,26 @@ test("a derivative that grows past the limit is refused", () => {
   expect(secondOf("x^3")(2)).toBe(12);
   expect(secondOf(`${"sin(".repeat(60)}x`)).toBeUndefined();
 });
+
+test.each([
+  ["mod(x,3)+max(x,0,-x)+min(x,2)", -1, 2],
+  ["sec(x)^2-1/cot(x)^2", 1, 1],
+  ["sum(x^k/k!,k,1,20)", 1, Math.E - 1],
+  ["sum(k,k,1,x)", 4.5, NaN],
+  ["sum(k,k,1,10^9)+x", 0, NaN],
+  ["integral(x*e^(-t),t,0,x)", 2, 2 - 2 / Math.E ** 2],
+  ["integral(floor(x),x,0,x)", 2.5, 2],
+  ["integral(1/t,t,-1,x)", 2.1, NaN],
+  ["integral(1/t^2,t,-1,x)", 1.000001, NaN],
+  ["binompdf(4,0.5,x)", 2, 0.375],
+  ["binomcdf(4,0.5,x)", 2.5, NaN],
+  ["invNorm(normalcdf(-1E99,x,5,2),5,2)", 8, 8],
+  ["x^2 {0<x≤2}", 2, 4],
+  ["x^2 {0<x≤2}", 0, NaN],
+  ["ln(1+e^x)", 1000, 1000],
+  ["e^x/(1+e^x)", 1000, 1],
+  ["ln(-e^x)", 1000, NaN],
+])("%s at %d is %d", (input, x, wanted) => {
+  const value = compile(resolve(input, { allowRestriction: true }).exact)(x);
+  expect(value.toFixed(6)).toBe(wanted.toFixed(6));
+});
