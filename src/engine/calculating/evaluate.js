@@ -1,33 +1,19 @@
-import { sizeOf } from "../expr.js";
-import { toText } from "../notation/toText.js";
 import { refineUntil } from "../numbers/canonical/enclose.js";
 import { holdsAny } from "../numbers/canonical/held.js";
 import * as Interval from "../numbers/intervals/interval.js";
 import { signOrGiveUp } from "../numbers/operations/arithmetic.js";
-import { asRational, toExpr, toNumber } from "../numbers/value.js";
+import { writeLong } from "../numbers/long/writeLong.js";
+import { asRational, toNumber } from "../numbers/value.js";
 import { simplest } from "../numbers/writing/simplest.js";
 import { fail } from "../outcome.js";
 import { searchWithValue, withValue } from "./withValue.js";
 
-// A result is stored, and Ans used twice in a line doubles a kept expression.
-const MAX_KEPT_CHARACTERS = 20_000;
 const ROUGH_BITS = 36;
 
-/** A long value stays as it was typed, unless most of that has cancelled. */
-const writeLong = (value, { tree, options }) => {
-  const canonical = toExpr(value, options);
-  if (!holdsAny(value)) return canonical;
-  const kept = 2 * sizeOf(canonical) < sizeOf(tree) ? canonical : tree;
-  return toText(kept).length > MAX_KEPT_CHARACTERS
-    ? fail("tooLarge", { reason: "tooLong" })
-    : kept;
-};
-
-const writeResult = (value, job) => {
-  const { tree, trail, options } = job;
+const writeResult = (value, { tree, trail, options }) => {
   return {
     exact: trail.isLong
-      ? writeLong(value, job)
+      ? writeLong(tree, value, options)
       : simplest(tree, value, trail, options),
     prefersDecimal:
       trail.hasDecimal || (trail.known !== undefined && holdsAny(value)),

@@ -1,5 +1,11 @@
 import * as fc from "fast-check";
-import { evaluate, primeFactorsOf, recurringDecimalOf, toDecimal, toText } from "../index.js";
+import {
+  evaluate,
+  primeFactorsOf,
+  recurringDecimalOf,
+  toDecimal,
+  toText,
+} from "../index.js";
 
 const textOf = (tree) => tree && toText(tree);
 
@@ -26,16 +32,24 @@ test.each([
   ["3/8", undefined],
   ["1/1019", undefined],
   ["√2", undefined],
-])("%s recurs as %s", (input, wanted) => expect(textOf(recurringDecimalOf(input))).toBe(wanted));
+])("%s recurs as %s", (input, wanted) =>
+  expect(textOf(recurringDecimalOf(input))).toBe(wanted),
+);
 
 test("a recurring decimal reads back as its fraction", () =>
   fc.assert(
-    fc.property(fc.integer({ min: -500, max: 500 }), fc.integer({ min: 1, max: 100 }), (top, bottom) => {
-      const tree = recurringDecimalOf(`${top}/${bottom}`);
-      fc.pre(tree !== undefined);
-      const dutch = { language: "nl" };
-      expect(evaluate(toText(tree, dutch), dutch).exact).toEqual(evaluate(`${top}/${bottom}`).exact);
-    }),
+    fc.property(
+      fc.integer({ min: -500, max: 500 }),
+      fc.integer({ min: 1, max: 100 }),
+      (top, bottom) => {
+        const tree = recurringDecimalOf(`${top}/${bottom}`);
+        fc.pre(tree !== undefined);
+        const dutch = { language: "nl" };
+        expect(evaluate(toText(tree, dutch), dutch).exact).toEqual(
+          evaluate(`${top}/${bottom}`).exact,
+        );
+      },
+    ),
     { seed: 3 },
   ));
 
@@ -49,4 +63,6 @@ test.each([
   ["2^127-1", undefined],
   ["1", undefined],
   ["5/2", undefined],
-])("%s has the prime factors %s", (input, wanted) => expect(textOf(primeFactorsOf(input))).toBe(wanted));
+])("%s has the prime factors %s", (input, wanted) =>
+  expect(textOf(primeFactorsOf(input))).toBe(wanted),
+);

@@ -1,16 +1,31 @@
 import * as fc from "fast-check";
-import { compile, evaluate, parse, resolve, searchValue, toDecimal, toText } from "../index.js";
+import {
+  compile,
+  evaluate,
+  parse,
+  resolve,
+  searchValue,
+  toDecimal,
+  toText,
+} from "../index.js";
 import { RADIANS, answer, decimalOf } from "../numbers/testing/answer.js";
-import { Wide, areaBelow, binomialChances } from "../numbers/testing/distributions.js";
+import {
+  Wide,
+  areaBelow,
+  binomialChances,
+} from "../numbers/testing/distributions.js";
 import { normalise } from "../numbers/testing/reference.js";
 
 const DIGITS = 14;
 
 const whole = (min, max) => fc.integer({ min, max });
 const decimal = (min, max, places) =>
-  whole(min * 10 ** places, max * 10 ** places).map((n) => (n / 10 ** places).toFixed(places));
+  whole(...[min, max].map((end) => Math.round(end * 10 ** places))).map((n) =>
+    (n / 10 ** places).toFixed(places),
+  );
 
-const holds = (numRuns, ...property) => fc.assert(fc.property(...property), { seed: 13, numRuns });
+const holds = (numRuns, ...property) =>
+  fc.assert(fc.property(...property), { seed: 13, numRuns });
 
 const expectDigits = (input, reference) =>
   expect([input, normalise(decimalOf(input, DIGITS, RADIANS).text)]).toEqual([
@@ -19,7 +34,10 @@ const expectDigits = (input, reference) =>
   ]);
 
 const expectDrawn = (input, reference) =>
-  expect(compile(parse(input).exact)(0) / reference.toNumber()).toBeCloseTo(1, 6);
+  expect(compile(parse(input).exact)(0) / reference.toNumber()).toBeCloseTo(
+    1,
+    6,
+  );
 
 const factorial = (n) => {
   let product = new Wide(1);
@@ -53,30 +71,54 @@ describe("long values", () => {
   });
 
   test("powers agree with decimal.js", () =>
-    holds(60, decimal(0.9, 1.1, 5), whole(2000, 10 ** 9), whole(1, 5000), (base, times, other) => {
-      const power = new Wide(base).pow(times);
-      expectDigits(`${other}*(-${base})^${times}`, power.times(times % 2 ? -other : other));
-      expectDigits(`${other}/(1+${base}^${times})`, new Wide(other).div(power.plus(1)));
-      expectDigits(`ln(${base}^${times}+3)`, power.plus(3).ln());
-      expectDigits(`(√2+${base})^${times}`, Wide.sqrt(2).plus(base).pow(times));
-    }));
+    holds(
+      60,
+      decimal(0.9, 1.1, 5),
+      whole(2000, 10 ** 9),
+      whole(1, 5000),
+      (base, times, other) => {
+        const power = new Wide(base).pow(times);
+        expectDigits(
+          `${other}*(-${base})^${times}`,
+          power.times(times % 2 ? -other : other),
+        );
+        expectDigits(
+          `${other}/(1+${base}^${times})`,
+          new Wide(other).div(power.plus(1)),
+        );
+        expectDigits(`ln(${base}^${times}+3)`, power.plus(3).ln());
+        expectDigits(
+          `(√2+${base})^${times}`,
+          Wide.sqrt(2).plus(base).pow(times),
+        );
+      },
+    ));
 
   test("factorials agree with decimal.js", () =>
     holds(12, whole(1500, 6000), whole(0, 1500), (n, k) => {
       const [all, rest] = [factorial(n), factorial(n - k)];
       expectDigits(`${n}!`, all);
-      expectDigits(`nPr(${n},${k})/${n}^${k}`, all.div(rest).div(Wide.pow(n, k)));
-      expectDigits(`nCr(${n},${k})*0.3^${n}`, all.div(rest).div(factorial(k)).times(Wide.pow(0.3, n)));
+      expectDigits(
+        `nPr(${n},${k})/${n}^${k}`,
+        all.div(rest).div(Wide.pow(n, k)),
+      );
+      expectDigits(
+        `nCr(${n},${k})*0.3^${n}`,
+        all.div(rest).div(factorial(k)).times(Wide.pow(0.3, n)),
+      );
     }));
 
   test.each([
     ["Ans*(1+0.05/365)^365", (x) => x.times(Wide.div(7301, 7300).pow(365))],
     ["Ans*1.0001^365+100", (x) => x.times(Wide.pow(1.0001, 365)).plus(100)],
-    ["(Ans*1.0003^500-20)/1.02", (x) => x.times(Wide.pow(1.0003, 500)).minus(20).div(1.02)],
-    ["Ans+Ans*1.0001^-9000", (x) => x.times(Wide.pow(1.0001, -9000).plus(1))],
+    [
+      "(Ans*1.0003^500-20)/1.02",
+      (x) => x.times(Wide.pow(1.0003, 500)).minus(20).div(1.02),
+    ],
+    ["Ans+Ans*0.05/12+10", (x) => x.times(0.05).div(12).plus(x).plus(10)],
   ])("100 steps of %s", (step, next) => {
-    let tree = evaluate("1000").exact;
-    let reference = new Wide(1000);
+    let tree = evaluate("1000*1.0001^2000").exact;
+    let reference = Wide.pow(1.0001, 2000).times(1000);
     for (let count = 0; count < 100; count++) {
       const read = resolve(step, { scope: { Ans: tree } }).exact;
       tree = evaluate(read).exact;
@@ -109,7 +151,14 @@ describe("sums", () => {
   ])("%s gives %s", (input, wanted) => expect(answer(input)).toBe(wanted));
 
   test.each([
-    ["k^4/7-3k+0.5", (k) => Wide.pow(k, 4).div(7).minus(3 * k).plus(0.5)],
+    [
+      "k^4/7-3k+0.5",
+      (k) =>
+        Wide.pow(k, 4)
+          .div(7)
+          .minus(3 * k)
+          .plus(0.5),
+    ],
     ["50*1.0035^(2k-1)", (k) => Wide.pow(1.0035, 2 * k - 1).times(50)],
     ["(-3)^k/4^(k+1)", (k) => Wide.pow(-3, k).div(Wide.pow(4, k + 1))],
     ["k*0.997^k", (k) => Wide.pow(0.997, k).times(k)],
@@ -146,7 +195,10 @@ describe("distributions", () => {
   test.each([
     ["binompdf(6,1/3,2)", "80/243"],
     ["binomcdf(4,0.5,1)", "5/16"],
-    ["binompdf(7,1,7)+binomcdf(7,1,6)+binompdf(3,0.5,4)+binomcdf(3,0.5,-1)", "1"],
+    [
+      "binompdf(7,1,7)+binomcdf(7,1,6)+binompdf(3,0.5,4)+binomcdf(3,0.5,-1)",
+      "1",
+    ],
     ["binomcdf(10,0.5,2.5)", "binomialCounts"],
     ["binompdf(10,-0.1,2)", "chanceRange"],
     ["binomcdf(10^9,0.5,7)", "tooLarge"],
@@ -157,31 +209,51 @@ describe("distributions", () => {
   ])("%s gives %s", (input, wanted) => expect(answer(input)).toBe(wanted));
 
   test("binomial chances agree with decimal.js", () =>
-    holds(40, whole(2, 1500), decimal(0.001, 0.999, 3), whole(0, 999), (n, p, share) => {
-      const k = Math.floor((n * share) / 1000);
-      const chances = binomialChances(n, p);
-      const atMost = Wide.sum(...chances.slice(0, k + 1));
-      expectDigits(`binompdf(${n},${p},${k})`, chances[k]);
-      expectDigits(`binomcdf(${n},${p},${k})`, atMost);
-      expectDigits(`1-binomcdf(${n},${p},${k})`, Wide.sum(...chances.slice(k + 1)));
-      if (atMost.gt("1e-200")) expectDrawn(`binomcdf(${n},${p},${k})`, atMost);
-    }));
+    holds(
+      40,
+      whole(2, 1500),
+      decimal(0.001, 0.999, 3),
+      whole(0, 999),
+      (n, p, share) => {
+        const k = Math.floor((n * share) / 1000);
+        const chances = binomialChances(n, p);
+        const atMost = Wide.sum(...chances.slice(0, k + 1));
+        expectDigits(`binompdf(${n},${p},${k})`, chances[k]);
+        expectDigits(`binomcdf(${n},${p},${k})`, atMost);
+        expectDigits(
+          `1-binomcdf(${n},${p},${k})`,
+          Wide.sum(...chances.slice(k + 1)),
+        );
+        if (atMost.gt("1e-200"))
+          expectDrawn(`binomcdf(${n},${p},${k})`, atMost);
+      },
+    ));
 
   test("normal areas agree with decimal.js", () =>
-    holds(40, decimal(-12, 9, 2), decimal(0.01, 3, 2), whole(1, 30), (z, width, spread) => {
-      const end = Wide.add(z, width);
-      const [from, to] = [new Wide(z), end].map((it) => it.times(spread).plus(100));
-      const input = `normalcdf(${from},${to},100,${spread})`;
-      expectDigits(input, areaBelow(end).minus(areaBelow(z)));
-      expectDrawn(input, areaBelow(end).minus(areaBelow(z)));
-    }));
+    holds(
+      40,
+      decimal(-12, 9, 2),
+      decimal(0.01, 3, 2),
+      whole(1, 30),
+      (z, width, spread) => {
+        const end = Wide.add(z, width);
+        const [from, to] = [new Wide(z), end].map((it) =>
+          it.times(spread).plus(100),
+        );
+        const input = `normalcdf(${from},${to},100,${spread})`;
+        expectDigits(input, areaBelow(end).minus(areaBelow(z)));
+        expectDrawn(input, areaBelow(end).minus(areaBelow(z)));
+      },
+    ));
 
   test("invNorm lies within half a last digit of its area", () =>
     holds(30, whole(1, 9999), whole(4, 28), (count, tens) => {
       const p = `${count}E-${tens}`;
       const z = new Wide(decimalOf(`invNorm(${p})`, DIGITS).text);
       const half = new Wide(`5e${z.e - DIGITS}`);
-      expect(areaBelow(z.minus(half)).lt(p) && areaBelow(z.plus(half)).gt(p)).toBe(true);
+      expect(
+        areaBelow(z.minus(half)).lt(p) && areaBelow(z.plus(half)).gt(p),
+      ).toBe(true);
       expectDrawn(`invNorm(${p})`, z);
     }));
 

@@ -4,6 +4,7 @@ import { newPlaces, positionOf } from "../notation/places.js";
 import { fromExpr, newTrail } from "../numbers/fromExpr.js";
 import { attempt } from "../outcome.js";
 import { readTree, resolve } from "../reading/readInput.js";
+import { runToEnd } from "../signs/search.js";
 import { Worker } from "./worker.js";
 
 /** One call. `finish(value, job)` makes its outcome. */
@@ -60,11 +61,9 @@ function* searchOn({ error }, job) {
 export const withValue = (input, options, finish) => {
   const job = newJob(input, options, finish);
   const outcome = tryAtOnce(job);
-  if (!needsWorker(outcome, job)) return explained(outcome, job);
-  const search = searchOn(outcome, job);
-  let step = search.next();
-  while (!step.done) step = search.next();
-  return step.value;
+  return needsWorker(outcome, job)
+    ? runToEnd(searchOn(outcome, job))
+    : explained(outcome, job);
 };
 
 /** The same as a generator, which yields only during long work. */

@@ -1,5 +1,6 @@
 // The slow ways to a value: sums, integrals and long numbers, in steps under one budget.
 import { contains, isBinder, variablesOf } from "../expr.js";
+import { searchIntegral } from "../integrating/searchIntegral.js";
 import { toText } from "../notation/toText.js";
 import { fromExpr, isDecimal, newTrail } from "../numbers/fromExpr.js";
 import { fromLongExpr } from "../numbers/long/fromLongExpr.js";
@@ -61,7 +62,9 @@ export class Worker {
   *search(binder) {
     if (binder.type === "summation") return yield* searchSum(binder, this);
     this.spent += STEPS_PER_INTEGRAL;
-    return { noExactAnswer: true };
+    if (this.spent > ALL_STEPS) return { noExactAnswer: true };
+    const { value, ...failure } = yield* searchIntegral(binder);
+    return value ? { exact: value } : failure;
   }
 
   *totalOf(binder) {

@@ -7,7 +7,7 @@ import { SMALL_PRIME_LIMIT, splitInteger } from "./primes.js";
 const WITNESSES = [2, 3, 5, 7, 11, 13, 17, 19, 23, 29, 31, 37, 41];
 const PROVEN_LIMIT = 33n * 10n ** 23n;
 const STEPS_PER_GCD = 4;
-const SEARCH_STEPS = 200_000;
+const SEARCH_STEPS = 500_000;
 
 const squareModulo = (x, n) => Integer.modulo(Integer.multiply(x, x), n);
 

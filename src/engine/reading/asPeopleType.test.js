@@ -1,5 +1,12 @@
 import * as fc from "fast-check";
-import { evaluate, isExpr, parse, resolve, toNeutral, toText } from "../index.js";
+import {
+  evaluate,
+  isExpr,
+  parse,
+  resolve,
+  toNeutral,
+  toText,
+} from "../index.js";
 import { DEGREES, RADIANS, answer } from "../numbers/testing/answer.js";
 
 const DUTCH = { ...DEGREES, language: "nl" };
@@ -35,7 +42,9 @@ describe("text with one meaning", () => {
     ["bgtan(1)+som(k;k;1;3)", "51"],
   ])("Dutch %j is %s", (input, wanted) => {
     expect(answer(input, DUTCH)).toBe(wanted);
-    expect(answer(toNeutral(input, "nl"), { ...DEGREES, language: "neutral" })).toBe(wanted);
+    expect(
+      answer(toNeutral(input, "nl"), { ...DEGREES, language: "neutral" }),
+    ).toBe(wanted);
   });
 
   test("minutes are degrees in either mode", () =>
@@ -53,7 +62,10 @@ describe("text that is asked about or refused", () => {
     ["1/2π+1/3π", DEGREES, ["(1/2)π+(1/3)π", "1/(2π)+1/(3π)"]],
     ["1/2(3-3)", DEGREES, ["(1/2)(3-3)"]],
   ])("%s", (input, options, readings) =>
-    expect(evaluate(input, options)).toMatchObject({ error: "ambiguous", readings }),
+    expect(evaluate(input, options)).toMatchObject({
+      error: "ambiguous",
+      readings,
+    }),
   );
 
   test.each([
@@ -74,16 +86,30 @@ describe("text that is asked about or refused", () => {
     expect(evaluate("1,000,000+*2").position).toEqual({ start: 10, end: 11 }));
 
   test("no reading leads to an error", () => {
-    const pieces = [..."0123.,;/^+%()x°e√²π ", "000", "10", "sin", "log", "max("];
-    const anyText = fc.array(fc.constantFrom(...pieces), { minLength: 3, maxLength: 9 });
+    const pieces = [
+      ..."0123.,;/^+%()x°e√²π ",
+      "000",
+      "10",
+      "sin",
+      "log",
+      "max(",
+    ];
+    const anyText = fc.array(fc.constantFrom(...pieces), {
+      minLength: 3,
+      maxLength: 9,
+    });
     let asked = 0;
     fc.assert(
-      fc.property(anyText, fc.constantFrom(DEGREES, DUTCH), (parts, reading) => {
-        const options = { ...reading, variables: [] };
-        const { readings = [] } = resolve(parts.join(""), options);
-        asked += readings.length;
-        return readings.every((text) => !evaluate(text, options).error);
-      }),
+      fc.property(
+        anyText,
+        fc.constantFrom(DEGREES, DUTCH),
+        (parts, reading) => {
+          const options = { ...reading, variables: [] };
+          const { readings = [] } = resolve(parts.join(""), options);
+          asked += readings.length;
+          return readings.every((text) => !evaluate(text, options).error);
+        },
+      ),
       { seed: 12, numRuns: 20_000 },
     );
     expect(asked).toBeGreaterThan(300);
@@ -91,7 +117,12 @@ describe("text that is asked about or refused", () => {
 });
 
 describe("lines", () => {
-  const options = { ...RADIANS, allowEquation: true, allowInequality: true, allowRestriction: true };
+  const options = {
+    ...RADIANS,
+    allowEquation: true,
+    allowInequality: true,
+    allowRestriction: true,
+  };
 
   test.each([
     ["-1 <= 2x < 3", "-1≤2x<3"],
@@ -108,11 +139,15 @@ describe("lines", () => {
     ["1<x>0", "relationChain"],
     ["1<x<2<3", "relationChain"],
     ["x {x=1}", "needsInequality"],
-  ])("%s: %s", (input, reason) => expect(parse(input, options).reason).toBe(reason));
+  ])("%s: %s", (input, reason) =>
+    expect(parse(input, options).reason).toBe(reason),
+  );
 
   test("integrals are off with derivatives, also in a stored tree", () => {
     const input = "1+integral(x,x,0,1)";
     for (const given of [input, parse(input).exact])
-      expect(evaluate(given, { allowDerivatives: false }).error).toBe("notAllowed");
+      expect(evaluate(given, { allowDerivatives: false }).error).toBe(
+        "notAllowed",
+      );
   });
 });

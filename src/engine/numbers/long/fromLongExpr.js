@@ -98,6 +98,8 @@ const heldPower = (expr, base, exponent) => {
   const held = hold(isNegative ? negate(expr) : expr, enclose, {
     isPositive: true,
   });
+  // Stops here if even its decimal is out of range.
+  encloseAt(held, FIRST_BITS);
   return isNegative ? Terms.negate(held) : held;
 };
 
@@ -158,8 +160,21 @@ const remainder = (expr, value, divisor) => {
     : applyFunction("mod", [value, divisor]);
 };
 
+/** Short fractions can still add or multiply up to a long one. */
+const joining = (expr, ...args) =>
+  unlessTooLong(
+    () => applyFunction(expr.type, args),
+    () =>
+      applyFunction(
+        expr.type,
+        args.map((arg, i) => asOneAtom(expr.args[i], arg)),
+      ),
+  );
+
 /** Each takes the node and the values of its arguments. */
 const OPERATIONS = {
+  sum: joining,
+  product: joining,
   power: longPower,
   factorial: (expr, n) => factorialOf(asCount(n, "factorialArgument")),
   nCr: counting,
@@ -169,17 +184,6 @@ const OPERATIONS = {
   round: rounding,
   mod: remainder,
 };
-
-const applyLong = (expr, args) =>
-  OPERATIONS[expr.type]?.(expr, ...args) ??
-  unlessTooLong(
-    () => applyFunction(expr.type, args),
-    () =>
-      applyFunction(
-        expr.type,
-        args.map((arg, i) => asOneAtom(expr.args[i], arg)),
-      ),
-  );
 
 const readLeaf = (leaf, trail) => {
   const [digits, tens] = leaf.text?.split("E") ?? [];
@@ -204,7 +208,8 @@ const walk = (expr, trail) => {
     const args = [];
     for (const arg of expr.args) args.push(walk(arg, trail));
     trail.node = expr;
-    value = applyLong(expr, args);
+    value =
+      OPERATIONS[expr.type]?.(expr, ...args) ?? applyFunction(expr.type, args);
   }
   value = shrink(value, SHORT_BITS);
   if (isBulky(value)) value = asOneAtom(expr, value);

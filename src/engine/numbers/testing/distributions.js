@@ -1,14 +1,22 @@
 // The distributions straight from their definitions, in decimal.js.
 import { Decimal } from "decimal.js";
 
-export const Wide = Decimal.clone({ precision: 120, rounding: Decimal.ROUND_HALF_UP });
+export const Wide = Decimal.clone({
+  precision: 120,
+  rounding: Decimal.ROUND_HALF_UP,
+});
 
 /** P(X = k) for k from 0 to n. */
 export const binomialChances = (n, p) => {
   const miss = new Wide(1).minus(p);
   const chances = [miss.pow(n)];
   for (let k = 1; k <= n; k++)
-    chances.push(chances[k - 1].times(p).times(n - k + 1).div(miss.times(k)));
+    chances.push(
+      chances[k - 1]
+        .times(p)
+        .times(n - k + 1)
+        .div(miss.times(k)),
+    );
   return chances;
 };
 
