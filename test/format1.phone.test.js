@@ -14,13 +14,14 @@ const launchOnSample = () => {
   for (const [key, value] of Object.entries(values))
     phone.values.set(key, JSON.stringify(value));
   phone.secrets.set("salt", secrets.salt);
+  jest.setSystemTime(Date.parse(values.lastSeenAt) + 1000);
   return launch(phone);
 };
 
 const workOpenedIn = async (app, toolId) => {
   const place = { prefix: "", toolId };
   const { schema } = require(`../src/tools/${toolId}/work.js`);
-  await app.openDraft(place, { schema, initialWork: {} });
+  await app.openWork(place, { schema, initialWork: {} });
   return (await app.readDraft(place)).content;
 };
 
@@ -36,8 +37,8 @@ test("the assessment goes on, ends with its code and keeps its work and logs", a
   expect(app.kindOf(app.activeSession())).toBe("assessment");
   expect(await app.endAssessment(CODE)).toBe("ended");
   await app.keepAssessmentWork();
-  const kept = (await app.documents()).filter(
-    ({ title }) => title === "Hoofdstuk 3",
+  const kept = (await app.documents()).filter(({ title }) =>
+    title.startsWith("Hoofdstuk 3"),
   );
   expect(kept.map(({ content }) => content.roll.length)).toEqual([1, 1]);
   const [earlier] = app.useSessions.getState().sessions;
@@ -59,7 +60,7 @@ test.each(TOOL_IDS)(
     );
     expect(documents).not.toEqual([]);
     for (const document of documents) {
-      await app.openDocument(document);
+      await app.sendToTool(document);
       expect(await workOpenedIn(app, toolId)).toMatchObject(
         values[document.contentKey],
       );

@@ -12,3 +12,6 @@ export const watchPresence = (onChange) => {
   if (!document.hasFocus()) onChange(false);
   return () => listening.abort();
 };
+
+/** A browser's dialogs are part of the page. */
+export const enterOwnWindow = () => {};

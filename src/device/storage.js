@@ -88,3 +88,6 @@ export const removeKey = (key) =>
 
 export const storedKeys = async () =>
   (await AsyncStorage.getAllKeys()).filter((key) => !key.includes(PART_MARK));
+
+/** Only a browser has a second place for long text. */
+export const moveLongTexts = async () => {};

@@ -3,7 +3,7 @@ import { Button, Notice } from "../components/controls/index.js";
 import { Page } from "../components/frame/Page.js";
 import { ReadFailure } from "../components/frame/ReadFailure.js";
 import { useLoading } from "../components/frame/useLoading.js";
-import { reloadPage } from "../device/page";
+import { reloadTab } from "../device/tab";
 import { useLanguage } from "../language/useLanguage.js";
 import { useSessions } from "../state/assessment/sessions.js";
 import { useSettings } from "../state/settings.js";
@@ -30,7 +30,7 @@ export const Navigation = () => {
     return (
       <Page title={t("app.name")}>
         <Notice>{t("frame.elsewhere")}</Notice>
-        <Button primary command="frame.continueHere" onPress={reloadPage} />
+        <Button primary command="frame.continueHere" onPress={reloadTab} />
       </Page>
     );
   if (retry)

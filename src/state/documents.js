@@ -1,20 +1,24 @@
+import isEqual from "lodash.isequal";
 import * as v from "valibot";
 import { create } from "zustand";
 import { TOOL_IDS } from "../catalogue.js";
 import { newId } from "../device/random.js";
 import { createQueue } from "../queue.js";
-import { read, readAll, remove, timestamp, write } from "./records.js";
+import {
+  now,
+  read,
+  readAll,
+  remove,
+  timestamp,
+  writeOrFail,
+  writeOrHold,
+} from "./records.js";
+import { distinctTitle, titleSchema } from "./titles.js";
 
-export const MAX_TITLE_LENGTH = 60;
-
-export const titleSchema = v.pipe(
-  v.string(),
-  v.trim(),
-  v.nonEmpty(),
-  v.maxLength(MAX_TITLE_LENGTH),
-);
-
-/** The content has a key of its own, so that the list opens without it. */
+/**
+ * The content has a key of its own, so that the list opens without it. A
+ * tombstone that still has its content is under Recently deleted.
+ */
 export const documentSchema = v.object({
   id: v.string(),
   toolId: v.picklist(TOOL_IDS),
@@ -27,6 +31,8 @@ export const documentSchema = v.object({
   syncVersion: v.number(),
   pushedVersion: v.number(),
   contentKey: v.nullable(v.string()),
+  // The message of the command that removed work which was no document.
+  removedBy: v.optional(v.string()),
 });
 
 /** `byId` is null until the list is first needed. Tombstones are in it. */
@@ -47,10 +53,15 @@ export const withDocuments = (job) =>
     return job(useDocuments.getState().byId);
   });
 
-export const loadDocuments = () => withDocuments(() => {});
+export const findDocument = (id) =>
+  withDocuments((byId) => (byId[id]?.deleted ? undefined : byId[id]));
 
-export const findDocument = async (id) =>
-  id && withDocuments((byId) => (byId[id]?.deleted ? undefined : byId[id]));
+/** The titles in a tool, but for that of the document `id`. */
+export const otherTitles = (byId, { id, toolId }) =>
+  Object.values(byId)
+    .filter((other) => !other.deleted && other.toolId === toolId)
+    .filter((other) => other.id !== id)
+    .map(({ title }) => title);
 
 export const readContent = async ({ contentKey }) =>
   contentKey ? read(contentKey) : undefined;
@@ -59,49 +70,80 @@ export const readContent = async ({ contentKey }) =>
 export const contentOf = ({ id }) =>
   withDocuments((byId) => readContent(byId[id]));
 
-// Content that nothing points to only takes room.
-const discard = (contentKey) => remove(contentKey).catch(() => {});
+export const recordKey = ({ id }) => `doc:${id}`;
+
+export const newContentKey = () => `content:${newId()}`;
+
+/** Call inside `withDocuments`. */
+export const listDocument = (record) =>
+  useDocuments.setState(({ byId }) => ({
+    byId: { ...byId, [record.id]: record },
+  }));
+
+/** A tombstone for content that no document holds any more. It is never synced. */
+export const tombstoneFor = ({ toolId, title, contentKey, removedBy }) => ({
+  id: newId(),
+  toolId,
+  title,
+  isDraft: false,
+  updatedAt: now(),
+  editId: "",
+  deleted: true,
+  syncVersion: 0,
+  pushedVersion: 0,
+  contentKey,
+  removedBy,
+});
+
+// Deleting makes room, so it must not fail for the lack of it.
+const putRecord = async (record) => {
+  await (record.deleted ? writeOrHold : writeOrFail)(recordKey(record), record);
+  listDocument(record);
+};
 
 /**
  * Call inside `withDocuments`. New content gets a new key and the record is
  * written last, so that a failure leaves the earlier document whole.
  */
 export const putDocument = async ({ content, ...fields }) => {
-  const earlierKey = useDocuments.getState().byId[fields.id]?.contentKey;
-  const newKey = content && `content:${newId()}`;
-  const contentKey = fields.deleted ? null : (newKey ?? earlierKey ?? null);
+  const earlier = useDocuments.getState().byId[fields.id];
+  const earlierKey = earlier?.contentKey ?? null;
+  const isNew = content && !isEqual(content, await readContent(earlier ?? {}));
+  const contentKey = isNew ? newContentKey() : earlierKey;
   const record = v.parse(documentSchema, { ...fields, contentKey });
-  if (newKey) await write(newKey, content);
+  if (isNew) await writeOrFail(contentKey, content);
   try {
-    await write(`doc:${record.id}`, record);
+    await putRecord(record);
   } catch (error) {
-    if (newKey) await discard(newKey);
+    // Content that nothing points to only takes room.
+    if (isNew) await remove(contentKey).catch(() => {});
     throw error;
   }
-  useDocuments.setState(({ byId }) => ({
-    byId: { ...byId, [record.id]: record },
-  }));
-  if (earlierKey && earlierKey !== contentKey) await discard(earlierKey);
+  if (isNew && earlierKey) await putRecord(tombstoneFor(earlier));
   return record;
 };
 
 const edit = (id, changes) =>
-  withDocuments(({ [id]: earlier }) => {
+  withDocuments((byId) => {
+    const { removedBy, ...earlier } = byId[id] ?? {};
+    const changed = { id, ...earlier, deleted: false, ...changes };
     // An edit comes after the version it changed, whatever the clocks say.
-    const after = earlier ? Date.parse(earlier.updatedAt) + 1 : 0;
+    const after = byId[id] ? Date.parse(earlier.updatedAt) + 1 : 0;
+    const keepsTitle = changed.title === earlier.title && !earlier.deleted;
     return putDocument({
-      id,
       isDraft: false,
       pushedVersion: 0,
-      ...earlier,
-      deleted: false,
-      ...changes,
+      ...changed,
+      title: keepsTitle
+        ? changed.title
+        : distinctTitle(changed.title, otherTitles(byId, changed)),
       updatedAt: new Date(Math.max(Date.now(), after)).toISOString(),
       editId: newId(),
-      syncVersion: (earlier?.syncVersion ?? 0) + 1,
+      syncVersion: (earlier.syncVersion ?? 0) + 1,
     });
   });
 
+/** A title that the tool has already gets a number. */
 export const saveDocument = ({ id = newId(), toolId, title, content }) =>
   edit(id, { toolId, title, content });
 
@@ -114,13 +156,11 @@ export const duplicateDocument = async (document, title) =>
     content: await contentOf(document),
   });
 
-/** Resolves to a function that brings the document back. */
-export const deleteDocument = async (document) => {
-  const content = await contentOf(document);
-  await edit(document.id, { deleted: true });
-  return () => saveDocument({ ...document, content });
-};
+export const deleteDocument = ({ id }) => edit(id, { deleted: true });
 
-/** Shortens a title that the app made up, without cutting through a character. */
-export const fitTitle = (text) =>
-  text.slice(0, MAX_TITLE_LENGTH).replace(/[\ud800-\udbff]$/, "");
+/** Rejects once Recently deleted no longer has it. */
+export const restoreDocument = async ({ id }) => {
+  if (!(await withDocuments((byId) => byId[id].contentKey)))
+    throw new Error("Erased");
+  return edit(id, {});
+};

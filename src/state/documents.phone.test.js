@@ -1,4 +1,4 @@
-import { EMPTY_WORK, launch, withEveryFault } from "./testing/device.js";
+import { launch, withEveryFault } from "./testing/device.js";
 
 jest.useFakeTimers();
 
@@ -18,6 +18,7 @@ test("the same title updates a document; another title makes a new one", async (
   await save(app, "A", "2");
   await save(app, "B", "3");
   expect(await texts(await launch(app.phone))).toEqual({ A: "2", B: "3" });
+  await app.emptyRecentlyDeleted();
   expect(await app.keysStartingWith("content:")).toHaveLength(2);
 });
 
@@ -35,9 +36,9 @@ test("rename, duplicate, delete and its undo keep the content", async () => {
   await save(app, "A", "1");
   const renamed = await app.renameDocument((await app.documents())[0], "B");
   await app.duplicateDocument(renamed, "C");
-  const restore = await app.deleteDocument(renamed);
+  await app.deleteDocument(renamed);
   expect(await texts(app)).toEqual({ C: "1" });
-  await restore();
+  await app.restoreDocument(renamed);
   expect(await texts(await launch(app.phone))).toEqual({ B: "1", C: "1" });
 });
 
@@ -52,16 +53,62 @@ test("work is unsaved after a change, and after its document is deleted", async 
   expect(await app.hasUnsavedWork("graph")).toBe(true);
 });
 
-test("opening a document puts it in its tool; a damaged one opens empty", async () => {
+test("titles within a tool stay distinct", async () => {
+  const app = await launch();
+  const add = (title, toolId = "graph") =>
+    app.saveDocument({ toolId, title, content: { text: "" } });
+  const long = "x".repeat(60);
+  const first = await add("A");
+  await add("a");
+  await add("A", "algebra");
+  await app.deleteDocument(first);
+  await add("A");
+  await app.restoreDocument(first);
+  await app.duplicateDocument(await add(long), long);
+  expect((await app.documents()).map(({ title }) => title).sort()).toEqual([
+    "A",
+    "A",
+    "A (3)",
+    "a (2)",
+    `${"x".repeat(56)} (2)`,
+    long,
+  ]);
+});
+
+test("opening a document puts it in its tool", async () => {
   const app = await launch();
   await save(app, "A", "1");
   await save(app, "B", "2");
-  const [a, b] = await app.documents();
-  await app.openDocument(a);
+  const [a] = await app.documents();
+  expect(await app.open(a)).toEqual({ title: "A", state: "whole" });
   expect((await app.workIn("graph")).text).toBe("1");
-  app.phone.values.set(b.contentKey, "[");
-  await app.openDocument(b);
-  expect(await app.workIn("graph")).toEqual(EMPTY_WORK);
+  expect(await app.sourceOfWork("graph")).toMatchObject({ title: "A" });
+});
+
+test.each(["[", "null", "{}", '{"text":5,"roll":[]}'])(
+  "the damaged document %s says so, and leaves the draft",
+  async (damaged) => {
+    const app = await launch();
+    await save(app, "A", "1");
+    await app.type("graph", { text: "unsaved" });
+    const [a] = await app.documents();
+    app.phone.values.set(a.contentKey, damaged);
+    expect(await app.open(a)).toEqual({ title: "A", state: "damaged" });
+    expect((await app.workIn("graph")).text).toBe("unsaved");
+    expect(await app.hasUnsavedWork("graph")).toBe(true);
+  },
+);
+
+test("a document that has only its roll opens that, and says so", async () => {
+  const app = await launch();
+  const content = { text: 5, roll: ["a"] };
+  const document = await app.saveDocument({
+    toolId: "calculator",
+    title: "A",
+    content,
+  });
+  expect((await app.open(document)).state).toBe("partlyDamaged");
+  expect(await app.workIn("calculator")).toEqual({ text: "", roll: ["a"] });
 });
 
 test("start-up reads no document, and the list reads no content", async () => {
@@ -71,7 +118,7 @@ test("start-up reads no document, and the list reads no content", async () => {
   phone.beforeRead = (key) => read.push(key.split(":")[0]);
   const app = await launch(phone);
   expect(read).not.toContain("doc");
-  await app.loadDocuments();
+  await app.eraseExpired();
   expect(read).toContain("doc");
   expect(read).not.toContain("content");
 });
@@ -102,7 +149,7 @@ test("a document opens in a full store", async () => {
   await save(app, "A", "a long text");
   await save(app, "B", "1");
   app.phone.totalBytes = app.phone.usedBytes();
-  await app.openDocument((await app.documents())[0]);
+  await app.open((await app.documents())[0]);
   expect((await app.workIn("graph")).text).toBe("a long text");
 });
 
@@ -112,10 +159,9 @@ test("a row that was listed before a save acts on the newest content", async () 
   const [listed] = await app.documents();
   await save(app, "A", "2");
   await app.duplicateDocument(listed, "B");
-  await (
-    await app.deleteDocument(listed)
-  )();
-  await app.openDocument(listed);
+  await app.deleteDocument(listed);
+  await app.restoreDocument(listed);
+  await app.open(listed);
   expect(await texts(app)).toEqual({ A: "2", B: "2" });
   expect((await app.workIn("graph")).text).toBe("2");
 });
@@ -125,7 +171,7 @@ test("a draft that is being written does not undo opening a document", async () 
   await save(app, "A", "1");
   const [document] = await app.documents();
   await app.type("graph", { text: "2" });
-  await Promise.all([app.openDocument(document), app.writePendingDrafts()]);
+  await Promise.all([app.open(document), app.writePendingDrafts()]);
   await jest.advanceTimersByTimeAsync(1000);
   expect((await (await launch(app.phone)).workIn("graph")).text).toBe("1");
 });

@@ -2,14 +2,13 @@ import isEqual from "lodash.isequal";
 import * as v from "valibot";
 import { create } from "zustand";
 import { TOOLS } from "../catalogue.js";
-import { keep, read, remove, retryUnwritten } from "./records.js";
+import { writeOrHold, read, remove, retryUnwritten } from "./records.js";
 
 const DEBOUNCE_MS = 1000;
-
-const workSchema = v.looseObject({});
+const LONGEST_WAIT_MS = 4000;
 
 const draftSchema = v.object({
-  content: workSchema,
+  content: v.looseObject({}),
   documentId: v.nullable(v.string()),
   isChanged: v.boolean(),
 });
@@ -24,7 +23,8 @@ export const useDrafts = create(() => ({}));
 
 const written = new Map();
 const pending = new Map();
-let timer;
+let pauseTimer;
+let longestWaitTimer;
 
 export const draftKey = ({ prefix, toolId }) => `${prefix}draft:${toolId}`;
 
@@ -58,41 +58,53 @@ export const readDraft = async (place) => {
   };
 };
 
-/** Damaged work opens as `initialWork`; a part kept apart survives the other's damage. */
-const repair = (draft, { schema, initialWork, name }) => {
-  const { content } = draft;
+/**
+ * `{ content, isWhole }`: what a tool can open of stored `content`, if anything.
+ * A part that is kept apart survives damage to the rest, and the reverse.
+ */
+export const salvage = (place, content, { schema, initialWork }) => {
+  const name = partApart(place);
   const candidates = [content];
+  if (name && content?.[name]?.length)
+    candidates.push({ ...initialWork, [name]: content[name] });
   if (name && content)
-    candidates.push(
-      { ...initialWork, [name]: content[name] },
-      { ...content, [name]: initialWork[name] },
-    );
+    candidates.push({ ...content, [name]: initialWork[name] });
   for (const candidate of candidates) {
     const { success, output } = v.safeParse(schema, candidate);
-    if (success) return { ...draft, content: output };
+    if (success) return { content: output, isWhole: candidate === content };
   }
-  return { ...NO_DRAFT, content: initialWork };
 };
 
-/** Rejects if the store cannot be read; nothing is then opened or overwritten. */
-export const openDraft = async (place, { schema, initialWork }) => {
+/**
+ * Damaged work opens as the tool's `initialWork`. Rejects if the store cannot
+ * be read; nothing is then opened or overwritten.
+ */
+export const openDraft = async (place, tool) => {
   const key = draftKey(place);
   if (openedDraft(place)) return;
-  const name = partApart(place);
-  const draft = repair(await readDraft(place), { schema, initialWork, name });
+  const stored = await readDraft(place);
+  const { content } = salvage(place, stored.content, tool) ?? {};
+  const draft = content
+    ? { ...stored, content }
+    : { ...NO_DRAFT, content: tool.initialWork };
   useDrafts.setState((drafts) => ({ [key]: drafts[key] ?? draft }));
 };
 
 /** Also tries again whatever the store refused before. */
 export const writePendingDrafts = async () => {
-  clearTimeout(timer);
+  clearTimeout(pauseTimer);
+  clearTimeout(longestWaitTimer);
+  longestWaitTimer = undefined;
   const retrying = retryUnwritten();
   const changed = [...pending].filter(
     ([key, record]) => !isEqual(record, written.get(key)),
   );
   pending.clear();
   for (const [key, record] of changed) written.set(key, record);
-  await Promise.all([retrying, ...changed.map((entry) => keep(...entry))]);
+  await Promise.all([
+    retrying,
+    ...changed.map((entry) => writeOrHold(...entry)),
+  ]);
 };
 
 export const changeDraft = (place, changes) => {
@@ -103,8 +115,9 @@ export const changeDraft = (place, changes) => {
   const draft = { ...opened, ...changes(opened) };
   useDrafts.setState({ [key]: draft });
   for (const record of toRecords(place, draft)) pending.set(...record);
-  clearTimeout(timer);
-  timer = setTimeout(writePendingDrafts, DEBOUNCE_MS);
+  clearTimeout(pauseTimer);
+  pauseTimer = setTimeout(writePendingDrafts, DEBOUNCE_MS);
+  longestWaitTimer ??= setTimeout(writePendingDrafts, LONGEST_WAIT_MS);
 };
 
 /** `change` is a part of the work, or a function from the work to such a part. */
@@ -127,15 +140,17 @@ const forget = (place) => {
   useDrafts.setState({ [draftKey(place)]: undefined });
 };
 
-/** Puts a document's content in the tool, which checks it when it opens. */
+/** Leaves the draft in the store only, until its tool opens again. */
+export const closeDraft = async (place) => {
+  const writing = writePendingDrafts();
+  forget(place);
+  await writing;
+};
+
 export const replaceDraft = async (place, { content, documentId }) => {
   forget(place);
-  const records = toRecords(place, {
-    content: v.is(workSchema, content) ? content : {},
-    documentId,
-    isChanged: false,
-  });
-  await Promise.all(records.map((entry) => keep(...entry)));
+  const records = toRecords(place, { content, documentId, isChanged: false });
+  await Promise.all(records.map((entry) => writeOrHold(...entry)));
 };
 
 export const removeDraft = async (place) => {

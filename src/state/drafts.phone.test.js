@@ -18,6 +18,21 @@ test("a draft is written once, a second after the last change", async () => {
   expect((await afterRestart(app, "statistics")).text).toBe("12");
 });
 
+test("steady typing is written at least every 5 seconds", async () => {
+  const app = await launch();
+  const writtenAt = [Date.now()];
+  app.phone.beforeWrite = () => writtenAt.push(Date.now());
+  for (let key = 0; key < 60; key++) {
+    await app.type("statistics", { text: `${key}` });
+    await jest.advanceTimersByTimeAsync(300);
+  }
+  const gaps = [...writtenAt.slice(1), Date.now()].map(
+    (time, index) => time - writtenAt[index],
+  );
+  expect(Math.max(...gaps)).toBeLessThanOrEqual(5000);
+  expect(gaps.length).toBeLessThan(10);
+});
+
 test("only what changed is written", async () => {
   const app = await launch();
   await app.type("calculator", { text: "1", roll: ["a"] });

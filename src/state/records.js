@@ -1,15 +1,16 @@
 import * as v from "valibot";
 import { create } from "zustand";
 import {
+  moveLongTexts,
   readText,
   readTexts,
   removeKey,
   storedKeys,
   writeText,
-} from "../device/storage.js";
+} from "../device/storage";
 import { createQueue } from "../queue.js";
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 export const timestamp = v.pipe(
   v.string(),
@@ -52,10 +53,13 @@ export const keysStartingWith = (prefix) =>
     ),
   );
 
-/** The stored values under `prefix` that are not damaged. */
+/** The values under `prefix` that are not damaged. */
 export const readAll = async (prefix, schema) => {
   const keys = await keysStartingWith(prefix);
-  const texts = await inTurn(() => readTexts(keys));
+  const texts = await inTurn(async () => [
+    ...(await readTexts(keys.filter((key) => !unwritten.has(key)))),
+    ...keys.map((key) => unwritten.get(key)).filter(Boolean),
+  ]);
   return texts.map((text) => decode(text, schema)).filter(Boolean);
 };
 
@@ -65,19 +69,40 @@ const store = async (key, text) => {
 };
 
 const storeOrHold = (key, text) =>
-  store(key, text).catch(() => unwritten.set(key, text));
+  store(key, text).catch(() => void unwritten.set(key, text));
 
 const storeUnwritten = async () => {
   for (const [key, text] of [...unwritten]) await storeOrHold(key, text);
 };
 
-/** Rejects if the store fails, which leaves the earlier value. */
-export const write = (key, value) =>
-  change(() => store(key, JSON.stringify(value)));
+let writesUnderWay = 0;
 
-/** Never rejects. A failure shows on every screen until a later try succeeds. */
-export const keep = (key, value) =>
-  change(() => storeOrHold(key, JSON.stringify(value)));
+const write = (job) => {
+  writesUnderWay++;
+  return change(job).finally(() => writesUnderWay--);
+};
+
+/** Whether closing the app now would lose a value. */
+export const isAnythingUnstored = () => writesUnderWay + unwritten.size > 0;
+
+/** Rejects if the store refuses, which leaves the earlier value. */
+export const writeOrFail = (key, value) =>
+  write(() => store(key, JSON.stringify(value)));
+
+/**
+ * Never rejects. A refused value is held in memory, which every screen shows,
+ * until a later try succeeds. `markOutdated` can meanwhile change the value that
+ * is in the store; a full store takes that only if it is no longer.
+ */
+export const writeOrHold = (key, value, markOutdated) =>
+  write(async () => {
+    await storeOrHold(key, JSON.stringify(value));
+    if (!markOutdated || !unwritten.has(key)) return;
+    await readText(key)
+      .then((text) => JSON.stringify(markOutdated(JSON.parse(text))))
+      .then((text) => writeText(key, text))
+      .catch(() => {});
+  });
 
 export const retryUnwritten = () => change(storeUnwritten);
 
@@ -89,9 +114,26 @@ export const remove = (key) =>
     await storeUnwritten();
   });
 
-/** Finishes what was asked so far. Whatever is asked later waits for ever. */
-export const closeRecords = () => void inTurn(() => new Promise(() => {}));
+/**
+ * Finishes what was asked so far, and resolves to what is still unwritten.
+ * Whatever is asked later waits for ever.
+ */
+export const closeRecords = () => {
+  const left = inTurn(() => [...unwritten]);
+  inTurn(() => new Promise(() => {}));
+  return left;
+};
 
-export const stampFormat = async () => {
-  if (!(await read("format"))) await keep("format", FORMAT_VERSION);
+/** Takes over what `closeRecords` left in another browser tab. */
+export const adoptUnwritten = (left) =>
+  change(async () => {
+    for (const [key, text] of left) await storeOrHold(key, text);
+  });
+
+/** Format 1 can be read as it is, so a failure only waits for the next start. */
+export const upgradeFormat = async () => {
+  if ((await read("format")) >= FORMAT_VERSION) return;
+  await inTurn(moveLongTexts)
+    .then(() => writeOrFail("format", FORMAT_VERSION))
+    .catch(() => {});
 };

@@ -5,7 +5,7 @@ import { PACKAGES } from "../catalogue.js";
 import { deviceLanguages } from "../device/locale.js";
 import { i18n, LANGUAGES } from "../language/i18n.js";
 import { THEMES } from "../theme.js";
-import { keep, read } from "./records.js";
+import { writeOrHold, read } from "./records.js";
 
 const PACKAGE_IDS = PACKAGES.map(({ id }) => id);
 
@@ -36,7 +36,7 @@ export const loadSettings = async () =>
 
 export const changeSettings = (changes) => {
   apply(changes);
-  return keep("settings", useSettings.getState());
+  return writeOrHold("settings", useSettings.getState());
 };
 
 /** A small choice inside a tool that outlives its work, such as a sweep's speed. */

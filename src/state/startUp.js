@@ -1,12 +1,24 @@
 import { create } from "zustand";
-import { claimFromOtherTabs, keepForOffline } from "../device/page";
+import { keepForOffline } from "../device/page";
 import { watchPresence } from "../device/presence";
+import {
+  askForLastingStorage,
+  claimFromOtherTabs,
+  guardClosing,
+} from "../device/tab";
 import { resumeAssessment } from "./assessment/lifecycle.js";
 import { logPresence, logStillRunning } from "./assessment/log.js";
 import { useSessions } from "./assessment/sessions.js";
+import { followClock } from "./assessment/waits.js";
 import { useDocuments } from "./documents.js";
 import { writePendingDrafts } from "./drafts.js";
-import { closeRecords, retryUnwritten, stampFormat } from "./records.js";
+import {
+  adoptUnwritten,
+  closeRecords,
+  isAnythingUnstored,
+  retryUnwritten,
+  upgradeFormat,
+} from "./records.js";
 import { loadSettings, useSettings } from "./settings.js";
 import { synchronise } from "./sync/synchronise.js";
 import { syncStore } from "./sync/syncStore.js";
@@ -19,8 +31,8 @@ export const useIsElsewhere = create(() => false);
 // Two tabs would overwrite each other's work, and an assessment's log.
 const giveWay = () => {
   writePendingDrafts();
-  closeRecords();
   useIsElsewhere.setState(true);
+  return closeRecords();
 };
 
 // What a round could not send stays queued.
@@ -28,12 +40,17 @@ const sync = () => synchronise(syncStore).catch(() => {});
 
 const keepWatch = () => {
   keepForOffline();
+  askForLastingStorage();
+  guardClosing({ store: writePendingDrafts, isWorkAtRisk: isAnythingUnstored });
   const timer = setInterval(() => {
     if (useIsElsewhere.getState()) return clearInterval(timer);
+    followClock();
     logStillRunning();
     retryUnwritten();
   }, WATCH_MS);
   watchPresence((isPresent) => {
+    if (useIsElsewhere.getState()) return;
+    followClock();
     logPresence(isPresent);
     if (isPresent) sync();
     else writePendingDrafts();
@@ -43,9 +60,13 @@ const keepWatch = () => {
   sync();
 };
 
+let claimed;
+
 const start = async () => {
-  claimFromOtherTabs(giveWay);
-  await Promise.all([loadSettings(), resumeAssessment(), stampFormat()]);
+  await (claimed ??= claimFromOtherTabs(giveWay).then(
+    (left) => left && adoptUnwritten(left),
+  ));
+  await Promise.all([upgradeFormat(), loadSettings(), resumeAssessment()]);
   keepWatch();
 };
 

@@ -2,52 +2,98 @@ import { View } from "react-native";
 import { formatMoment } from "../../language/dates.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
-import { kindOf, sessionTitle } from "../../state/assessment/sessions.js";
+import { rulesCodeOf } from "../../state/assessment/rulesCode.js";
+import {
+  kindOf,
+  sessionTitle,
+  useSessions,
+} from "../../state/assessment/sessions.js";
+import { markedAtOf, selectMarked } from "../../state/assessment/waits.js";
 import { useHasUnwritten } from "../../state/records.js";
 import { useColours } from "../../theme.js";
-import { Icon, Text } from "../controls/index.js";
-import { styles } from "./frame.style.js";
+import { Icon, Text, useAnnounced } from "../controls/index.js";
+import { styles } from "./Banners.style.js";
+import { EmptyDeletedButton } from "./EmptyDeletedButton.js";
 
-const SESSION_LOOKS = {
-  assessment: { icon: "lock", ground: "brand" },
-  practice: { icon: "school-outline", ground: "muted" },
-  interrupted: { icon: "alert", ground: "error" },
-};
+const SESSION_GROUNDS = { assessment: "brand", practice: "muted" };
 
 export const Banners = () => {
-  const { t } = useLanguage();
   const { session } = useRestrictions();
   const hasUnwritten = useHasUnwritten();
 
   return (
     <>
       {session && (
-        <Banner role="banner" {...SESSION_LOOKS[kindOf(session)]}>
-          {sessionTitle(session)}, {formatMoment(session.startedAt)}
-        </Banner>
+        <View role="banner">
+          <SessionBanner session={session} />
+          <EndingMark />
+        </View>
       )}
-      {hasUnwritten && (
-        <Banner role="alert" aria-live="assertive" icon="alert" ground="error">
-          {t("frame.notStored")}
-        </Banner>
-      )}
+      {hasUnwritten && <NotStored isRestricted={Boolean(session)} />}
     </>
   );
 };
 
-const Banner = ({ icon, ground, children, ...props }) => (
-  <View
-    style={[styles.banner, { backgroundColor: useColours()[ground] }]}
-    {...props}
-  >
-    <Icon name={icon} size={16} colour="page" />
-    <Text
-      variant="label"
-      maxFontSizeMultiplier={1.3}
-      colour="page"
-      style={styles.bannerText}
+/** The rules are large, so that a teacher can check them in passing. */
+const SessionBanner = ({ session }) => {
+  const { t } = useLanguage();
+  const colours = useColours();
+  const { profile, startedAt } = session;
+  const ground = SESSION_GROUNDS[kindOf(session)];
+  const title = `${sessionTitle(session)}, ${formatMoment(startedAt)}`;
+  if (!ground) return <Warning>{title}</Warning>;
+
+  return (
+    <View style={[styles.banner, { backgroundColor: colours[ground] }]}>
+      <BannerText style={styles.rulesCode}>{rulesCodeOf(profile)}</BannerText>
+      <View style={styles.text}>
+        <BannerText style={styles.derivatives}>
+          {t(`assessment.banner.${profile.derivativesAllowed ? "on" : "off"}`)}
+        </BannerText>
+        <BannerText variant="label" style={styles.session}>
+          {title}
+        </BannerText>
+      </View>
+    </View>
+  );
+};
+
+/** Shows for 7 days that an assessment was ended without its code. */
+export const EndingMark = () => {
+  const { t } = useLanguage();
+  const marked = useSessions(selectMarked);
+  if (!marked) return null;
+  const moment = formatMoment(markedAtOf(marked));
+
+  return <Warning>{t("assessment.banner.mark", { moment })}</Warning>;
+};
+
+const NotStored = ({ isRestricted }) => {
+  const { t } = useLanguage();
+  const text = t(isRestricted ? "assessment.notStored" : "saved.notStored");
+  useAnnounced(text);
+
+  return (
+    <View
+      role="region"
+      aria-label={t("saved.storage")}
+      style={{ backgroundColor: useColours().error }}
     >
+      <Warning>{text}</Warning>
+      {!isRestricted && <EmptyDeletedButton style={styles.action} />}
+    </View>
+  );
+};
+
+const Warning = ({ children }) => (
+  <View style={[styles.banner, { backgroundColor: useColours().error }]}>
+    <Icon name="alert" size={16} colour="page" />
+    <BannerText variant="label" style={styles.text}>
       {children}
-    </Text>
+    </BannerText>
   </View>
+);
+
+const BannerText = (props) => (
+  <Text variant="strong" colour="page" maxFontSizeMultiplier={1.3} {...props} />
 );

@@ -1,24 +1,23 @@
 import { useState } from "react";
 import { useLanguage } from "../../language/useLanguage.js";
-import { findDocument } from "../../state/documents.js";
-import { saveWork } from "../../state/work.js";
+import { saveWork, sourceOfWork } from "../../state/work.js";
 import { IconButton, useNotify } from "../controls/index.js";
 import { TitleDialog } from "./TitleDialog.js";
 
-export const SaveButton = ({ toolId, documentId }) => {
+export const SaveButton = ({ toolId }) => {
   const { t } = useLanguage();
   const notify = useNotify();
   const [asking, setAsking] = useState(null);
 
   const ask = () =>
-    findDocument(documentId).then(
-      (document) => setAsking({ initialTitle: document?.title }),
+    sourceOfWork(toolId).then(
+      (source) => setAsking({ source }),
       () => notify(t("frame.notRead")),
     );
 
   const save = async (title) => {
-    await saveWork(toolId, { title });
-    notify(t("saved.savedAs", { title }));
+    const saved = await saveWork(toolId, { title });
+    notify(t("saved.savedAs", { title: saved.title }));
   };
 
   return (
@@ -30,7 +29,9 @@ export const SaveButton = ({ toolId, documentId }) => {
       />
       {asking && (
         <TitleDialog
-          {...asking}
+          replaces
+          toolId={toolId}
+          document={asking.source}
           heading={t("saved.saveWork")}
           onSave={save}
           onClose={() => setAsking(null)}

@@ -1,26 +1,41 @@
 import { useState } from "react";
 import * as v from "valibot";
 import { useLanguage } from "../../language/useLanguage.js";
-import { MAX_TITLE_LENGTH, titleSchema } from "../../state/documents.js";
-import { Button, Dialog, TextField } from "../controls/index.js";
+import { otherTitles, useDocuments } from "../../state/documents.js";
+import { DAYS_KEPT } from "../../state/recentlyDeleted.js";
+import { isTaken, MAX_TITLE_LENGTH, titleSchema } from "../../state/titles.js";
+import { Button, Dialog, Notice, TextField } from "../controls/index.js";
+import { EmptyDeletedButton } from "./EmptyDeletedButton.js";
 
-/** Asks for a document's title. It stays open, with the reason, if `onSave` fails. */
+/**
+ * Asks for a title that no other document of the tool has, starting from that of
+ * `document`. `replaces` says that keeping it overwrites that document. It stays
+ * open, with the reason, if `onSave` fails.
+ */
 export const TitleDialog = ({
   heading,
-  initialTitle = "",
+  toolId,
+  document,
+  replaces,
   onSave,
   onClose,
 }) => {
   const { t } = useLanguage();
-  const [title, setTitle] = useState(initialTitle);
+  const [title, setTitle] = useState(document?.title ?? "");
   const [error, setError] = useState();
   const [isSaving, setSaving] = useState(false);
+  const isOwnTitle = title.trim() === document?.title;
 
   const save = async () => {
     if (isSaving) return;
     const { success, output } = v.safeParse(titleSchema, title);
     if (!success)
       return setError(t("saved.titleRule", { most: MAX_TITLE_LENGTH }));
+    const { byId } = useDocuments.getState();
+    // Under another title the saved document stays, and keeps its own.
+    const id = replaces ? undefined : document.id;
+    if (!isOwnTitle && isTaken(output, otherTitles(byId, { id, toolId })))
+      return setError(t("saved.titleTaken"));
     setSaving(true);
     await onSave(output).then(onClose, () => setError(t("saved.notSaved")));
     setSaving(false);
@@ -37,7 +52,13 @@ export const TitleDialog = ({
         onChangeText={setTitle}
         onSubmitEditing={save}
       />
+      {replaces && isOwnTitle && (
+        <Notice>
+          {t("saved.replaces", { title: document.title, days: DAYS_KEPT })}
+        </Notice>
+      )}
       <Button primary command="frame.save" onPress={save} />
+      {error === t("saved.notSaved") && <EmptyDeletedButton />}
     </Dialog>
   );
 };

@@ -5,6 +5,7 @@ import { useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { useDrafts } from "../../state/drafts.js";
 import { KeyPadDock } from "../field/KeyPadDock.js";
+import { Arrival } from "./Arrival.js";
 import { Column, Screen } from "./Page.js";
 import { ReadFailure } from "./ReadFailure.js";
 import { ToolBoundary } from "./ToolBoundary.js";
@@ -36,7 +37,7 @@ export const ToolFrame = ({ toolId, ...props }) => {
 const OpenTool = ({ place, body, layout, title, ...tool }) => {
   const { t } = useLanguage();
   const markUndoPoint = useUndoPoints();
-  const { key, isOpen, documentId, retry, setWork, startAfresh } = useToolDraft(
+  const { key, isOpen, arrival, retry, setWork, startAfresh } = useToolDraft(
     place,
     tool,
   );
@@ -52,9 +53,9 @@ const OpenTool = ({ place, body, layout, title, ...tool }) => {
         toolId={place.toolId}
         title={title}
         isOpen={isOpen}
-        documentId={documentId}
         onStartAfresh={clear}
       />
+      {arrival && <Arrival {...arrival} />}
       {retry && (
         <Column>
           <ReadFailure retry={retry} />

@@ -1,14 +1,16 @@
 import { createContext, useCallback, useContext } from "react";
 import { useLanguage } from "../../language/useLanguage.js";
 import { changeDraft, openedDraft } from "../../state/drafts.js";
+import { keepRemovedWork } from "../../state/recentlyDeleted.js";
 import { useNotify } from "../controls/index.js";
 
 /** Holds the `place` of the open tool's draft. */
 export const PlaceContext = createContext(null);
 
 /**
- * Returns `markUndoPoint()`, to call before a change. That returns
- * `offerUndo(message)`, to call after it, which offers to go back to the point.
+ * Returns `markUndoPoint()`, to call before a change that removes work. That
+ * returns `offerUndo(message, { undo })`, to call after it, which puts the earlier
+ * work under Recently deleted and offers `undo`, or else to go back to the point.
  */
 export const useUndoPoints = () => {
   const place = useContext(PlaceContext);
@@ -16,17 +18,21 @@ export const useUndoPoints = () => {
   const { t } = useLanguage();
 
   return useCallback(() => {
-    const offer = (point, message) => {
+    const offer = (point, message, { undo } = {}) => {
       const changed = openedDraft(place);
-      const undo = () => {
+      const goBack = () => {
         const latest = openedDraft(place);
-        changeDraft(place, () => point);
+        if (latest === changed) return changeDraft(place, () => point);
+        // Its document may have been saved over since.
+        changeDraft(place, () => ({ ...point, isChanged: true }));
         // What was typed since goes too, so that can be undone in its turn.
-        if (latest !== changed) offer(latest, t("frame.laterChangesUndone"));
+        if (latest?.content !== changed.content)
+          offer(latest, t("frame.laterChangesUndone"));
       };
-      notify(message, { undo });
+      if (point) keepRemovedWork(place.toolId, point, message);
+      notify(message, { undo: undo ?? goBack });
     };
     const point = openedDraft(place);
-    return (message) => offer(point, message);
+    return (message, options) => offer(point, message, options);
   }, [place, notify, t]);
 };

@@ -1,13 +1,13 @@
-import { useCallback, useEffect } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { logToolClosed, logToolOpened } from "../../state/assessment/log.js";
 import {
   changeDraft,
   changeWork,
   draftKey,
-  openDraft,
   useDrafts,
   writePendingDrafts,
 } from "../../state/drafts.js";
+import { openWork } from "../../state/work.js";
 import { useLoading } from "./useLoading.js";
 
 /** A tool's draft while the tool is open, which an assessment's log records. */
@@ -15,12 +15,12 @@ export const useToolDraft = (place, { schema, initialWork }) => {
   const { toolId } = place;
   const key = draftKey(place);
   const isOpen = useDrafts((drafts) => Boolean(drafts[key]));
-  const documentId = useDrafts((drafts) => drafts[key]?.documentId);
+  const [arrival, setArrival] = useState();
   const { retry } = useLoading(
-    useCallback(
-      () => openDraft(place, { schema, initialWork }),
-      [place, schema, initialWork],
-    ),
+    useCallback(async () => {
+      const arrived = await openWork(place, { schema, initialWork });
+      if (arrived) setArrival(arrived);
+    }, [place, schema, initialWork]),
   );
 
   useEffect(() => {
@@ -41,5 +41,5 @@ export const useToolDraft = (place, { schema, initialWork }) => {
     }));
   }, [place, initialWork]);
 
-  return { key, isOpen, documentId, retry, setWork, startAfresh };
+  return { key, isOpen, arrival, retry, setWork, startAfresh };
 };

@@ -11,38 +11,58 @@ export const assessment = {
   startHeading: "Start",
   code: "Teacher code",
   repeatCode: "Repeat teacher code",
-  codeHint: "Choose 4 digits. The same code ends the assessment.",
+  codeHint:
+    "The teacher chooses 4 secret digits. The same code ends the assessment.",
   codeRule: "The code has 4 digits.",
   codesDiffer: "The two codes are not the same.",
   noTools: "Allow at least one tool.",
   start: "Start assessment",
   practise: "Practise without a code",
-  notStarted: "Could not start. Storage may be full: delete some saved work.",
+  notStarted:
+    "Could not start. Storage may be full: delete some saved work and empty Recently deleted.",
   end: "End assessment",
   endPractice: "End practice",
   endWithoutCode: "End without code",
-  ended: "Ended. Its work is under Saved work.",
+  ended: "Ended",
   notEnded: "Could not end, because storage failed. Try again.",
   wrongCode: "That is not the code. The attempt is in the log.",
   locked: "Three wrong codes. Ending is locked until {{time}}.",
   interrupted:
-    "This app’s storage was cleared during an assessment, so its code is gone. Only the simple calculator works. From {{moment}} it can be ended without a code, which the log will show.",
+    "This app’s storage was cleared during an assessment, so its code is gone. Only the simple calculator works.",
   noPasting: "Pasting is off. Type one character at a time.",
   lockedPage: "Locked until the assessment or practice has ended.",
+  nameTaken: "Another profile has this name.",
+  economicsDraws: "Also draws functions that are typed in.",
+  integralsToo:
+    "Off also means no integrals, tangents, areas under a graph or volumes of revolution.",
+  rulesCode: "Rules code",
+  rulesCodeIs: "Rules code: {{code}}",
+  rulesCodeHint:
+    "Type the rules code from the board, or set the switches below.",
+  rulesCodeRule: "That is not a rules code. Check its 4 characters.",
+  notStored:
+    "Your latest changes could not be stored. Keep the app open and tell your teacher.",
+  endedWithWork: "Ended. Its work is under Saved work.",
+  withoutCode:
+    "From {{moment}} it can be ended without the code. The log then shows that for good, and the app has a red mark for 7 days.",
   kinds: {
     assessment: "Assessment: {{name}}",
     practice: "Practice: {{name}}",
     interrupted: "Assessment interrupted",
   },
   rules: "Allowed: {{tools}}.",
-  derivativesOn: "Derivatives on.",
-  derivativesOff: "Derivatives off.",
+  derivativesOn: "Derivatives and integrals on.",
+  derivativesOff: "Derivatives and integrals off.",
+  banner: {
+    on: "Derivatives ON",
+    off: "Derivatives off",
+    mark: "Ended without code: {{moment}}",
+  },
   log: {
     latest: "Latest log",
     earlier: "Earlier logs",
-    period: "From {{start}} to {{end}}",
-    endedWithoutCode:
-      "This assessment was interrupted because storage was cleared, and was ended without the code.",
+    period: "From {{start}} to {{end}}.",
+    endedWithoutCode: "This assessment was ended without the code.",
     missing: "This log is missing or damaged.",
     empty: "No tool was opened.",
     times: "{{opened}} to {{closed}}",
@@ -50,17 +70,35 @@ export const assessment = {
     closed: "App was closed",
     wrongCode: "Wrong code",
     logLost: "Part of the log was lost",
+    interrupted:
+      "This assessment was interrupted because storage was cleared, and was ended without the code.",
+    clockAhead: "Clock jumped ahead, or the phone slept",
+    clockBack: "Clock was set back",
+    used: "Tools used: {{tools}}",
+    noAbsences: "Never away from the app",
+    absences_one: "Away {{count}} time, for {{duration}}",
+    absences_other: "Away {{count}} times, {{duration}} in all",
+    wrongCodes: "Wrong codes: {{amount}}",
+    hours: "{{amount}} h",
+    minutes: "{{amount}} min",
+    seconds: "{{amount}} s",
   },
   guide: {
     title: "For teachers",
     prevents: "What it prevents",
     preventsText:
-      "Tools that are off cannot be opened. Saved work and settings are locked and sync is paused. Every tool starts empty; earlier work is hidden and comes back afterwards. Importing and pasting are off. With derivatives off, nothing draws, shows or speaks one. Three wrong codes lock ending for a minute.",
+      "Tools that are off cannot be opened. Saved work and settings are locked and sync is paused. Every tool starts empty; earlier work is hidden and comes back afterwards. Importing and pasting are off. With derivatives off, nothing draws, shows or speaks a derivative, tangent, integral or volume of revolution; a difference quotient that a pupil types is still worked out. Three wrong codes lock ending for a minute.",
     records: "What it only records",
     recordsText:
-      "The app cannot stop a pupil from leaving it. The log lists each tool with its times, every absence, a forced close and every wrong code. It does not see another app in split screen or another device, and its times follow the phone’s clock.",
+      "The app cannot stop a pupil from leaving it. The log lists each tool with its times, every absence, a forced close, every wrong code and every jump of the clock. It does not see another device, an app beside this one on an iPad, or Android’s notifications while a dialog of this app is open.",
     wiping: "If the app is wiped",
     wipingText:
       "Wiping the whole app (Android’s “Clear storage”, a browser’s site data) does end an assessment, but leaves no log and no banner. That is the evidence: check the start time in the banner, and end each assessment yourself. If only part of the storage is cleared, just the simple calculator works for 8 hours.",
+    class: "Starting a class",
+    classText:
+      "Set the switches on one phone and write its rules code on the board. The pupils type that code, which sets every switch. Then type your teacher code on each phone and start. Every banner now shows the same rules code.",
+    forgotten: "If the code is forgotten",
+    forgottenText:
+      "End without code appears 8 hours after the start. The log shows such an ending for good, and Home and every new banner have a red mark for 7 days.",
   },
 };

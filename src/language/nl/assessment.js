@@ -11,40 +11,59 @@ export const assessment = {
   startHeading: "Starten",
   code: "Docentcode",
   repeatCode: "Herhaal de docentcode",
-  codeHint: "Kies 4 cijfers. Met dezelfde code beëindig je de toets.",
+  codeHint:
+    "De docent kiest 4 geheime cijfers. Dezelfde code beëindigt de toets.",
   codeRule: "De code heeft 4 cijfers.",
   codesDiffer: "De twee codes zijn niet gelijk.",
   noTools: "Sta minstens één hulpmiddel toe.",
   start: "Toets starten",
   practise: "Oefenen zonder code",
   notStarted:
-    "Starten is niet gelukt. Misschien is de opslag vol: verwijder opgeslagen werk.",
+    "Starten is niet gelukt. Misschien is de opslag vol: verwijder opgeslagen werk en leeg Onlangs verwijderd.",
   end: "Toets beëindigen",
   endPractice: "Oefenen beëindigen",
   endWithoutCode: "Beëindigen zonder code",
-  ended: "Beëindigd. Het werk staat bij Opgeslagen werk.",
+  ended: "Beëindigd",
   notEnded:
     "Beëindigen is niet gelukt door een opslagfout. Probeer het opnieuw.",
   wrongCode: "Dat is niet de code. De poging staat in het logboek.",
   locked: "Drie verkeerde codes. Beëindigen kan weer om {{time}}.",
   interrupted:
-    "De opslag van deze app is tijdens een toets gewist, dus de code is weg. Alleen de eenvoudige rekenmachine werkt. Vanaf {{moment}} kun je de toets zonder code beëindigen; dat komt in het logboek.",
+    "De opslag van deze app is tijdens een toets gewist, dus de code is weg. Alleen de eenvoudige rekenmachine werkt.",
   noPasting: "Plakken staat uit. Typ teken voor teken.",
   lockedPage: "Vergrendeld tot de toets of het oefenen is beëindigd.",
+  nameTaken: "Een ander profiel heeft deze naam al.",
+  economicsDraws: "Tekent ook functies die je intypt.",
+  integralsToo:
+    "Uit betekent ook: geen integralen, raaklijnen, oppervlakten onder een grafiek of inhouden van omwentelingslichamen.",
+  rulesCode: "Regelcode",
+  rulesCodeIs: "Regelcode: {{code}}",
+  rulesCodeHint:
+    "Typ de regelcode van het bord, of stel hieronder de schakelaars in.",
+  rulesCodeRule: "Dat is geen regelcode. Controleer de 4 tekens.",
+  notStored:
+    "Je laatste wijzigingen konden niet worden bewaard. Houd de app open en zeg het tegen je docent.",
+  endedWithWork: "Beëindigd. Het werk staat bij Opgeslagen werk.",
+  withoutCode:
+    "Vanaf {{moment}} kan de toets zonder code worden beëindigd. Dat blijft in het logboek staan, en de app krijgt 7 dagen een rode markering.",
   kinds: {
     assessment: "Toets: {{name}}",
     practice: "Oefenen: {{name}}",
     interrupted: "Toets onderbroken",
   },
   rules: "Toegestaan: {{tools}}.",
-  derivativesOn: "Afgeleiden aan.",
-  derivativesOff: "Afgeleiden uit.",
+  derivativesOn: "Afgeleiden en integralen aan.",
+  derivativesOff: "Afgeleiden en integralen uit.",
+  banner: {
+    on: "Afgeleiden AAN",
+    off: "Afgeleiden uit",
+    mark: "Beëindigd zonder code: {{moment}}",
+  },
   log: {
     latest: "Laatste logboek",
     earlier: "Eerdere logboeken",
-    period: "Van {{start}} tot {{end}}",
-    endedWithoutCode:
-      "Deze toets is onderbroken doordat de opslag is gewist, en is zonder code beëindigd.",
+    period: "Van {{start}} tot {{end}}.",
+    endedWithoutCode: "Deze toets is zonder code beëindigd.",
     missing: "Dit logboek ontbreekt of is beschadigd.",
     empty: "Er is geen hulpmiddel geopend.",
     times: "{{opened}} tot {{closed}}",
@@ -52,17 +71,35 @@ export const assessment = {
     closed: "App was afgesloten",
     wrongCode: "Verkeerde code",
     logLost: "Een deel van het logboek is verloren gegaan",
+    interrupted:
+      "Deze toets is onderbroken doordat de opslag is gewist, en is zonder code beëindigd.",
+    clockAhead: "Klok sprong vooruit, of de telefoon sliep",
+    clockBack: "Klok is teruggezet",
+    used: "Gebruikt: {{tools}}",
+    noAbsences: "Nooit buiten de app",
+    absences_one: "{{count}} keer buiten de app, {{duration}}",
+    absences_other: "{{count}} keer buiten de app, samen {{duration}}",
+    wrongCodes: "Verkeerde codes: {{amount}}",
+    hours: "{{amount}} uur",
+    minutes: "{{amount}} min",
+    seconds: "{{amount}} s",
   },
   guide: {
     title: "Voor docenten",
     prevents: "Wat de toetsmodus voorkomt",
     preventsText:
-      "Hulpmiddelen die uit staan, kunnen niet worden geopend. Opgeslagen werk en instellingen zijn vergrendeld en synchroniseren is gepauzeerd. Elk hulpmiddel begint leeg; eerder werk is verborgen en komt daarna terug. Importeren en plakken staan uit. Staan afgeleiden uit, dan wordt er geen getekend, getoond of uitgesproken. Na drie verkeerde codes kan de toets een minuut lang niet worden beëindigd.",
+      "Hulpmiddelen die uit staan, kunnen niet worden geopend. Opgeslagen werk en instellingen zijn vergrendeld en synchroniseren is gepauzeerd. Elk hulpmiddel begint leeg; eerder werk is verborgen en komt daarna terug. Importeren en plakken staan uit. Staan afgeleiden uit, dan wordt geen afgeleide, raaklijn, integraal of inhoud van een omwentelingslichaam getekend, getoond of uitgesproken; een differentiequotiënt dat een leerling zelf typt, wordt wel berekend. Na drie verkeerde codes kan de toets een minuut lang niet worden beëindigd.",
     records: "Wat alleen wordt vastgelegd",
     recordsText:
-      "De app kan niet verhinderen dat een leerling de app verlaat. Het logboek toont elk hulpmiddel met de tijden, elke afwezigheid, geforceerd afsluiten en elke verkeerde code. Een andere app in een gesplitst scherm of een ander apparaat ziet het niet, en de tijden volgen de klok van de telefoon.",
+      "De app kan niet verhinderen dat een leerling de app verlaat. Het logboek toont elk hulpmiddel met de tijden, elke afwezigheid, geforceerd afsluiten, elke verkeerde code en elke sprong van de klok. Het ziet geen ander apparaat, geen app naast deze op een iPad, en geen meldingen van Android terwijl een venster van deze app openstaat.",
     wiping: "Als de app wordt gewist",
     wipingText:
       "Wie de hele app wist (‘Opslag wissen’ op Android, de sitegegevens in een browser), beëindigt de toets wel, maar houdt geen logboek en geen balk over. Dat is het bewijs: controleer de starttijd in de balk en beëindig elke toets zelf. Wordt maar een deel van de opslag gewist, dan werkt 8 uur lang alleen de eenvoudige rekenmachine.",
+    class: "Een klas starten",
+    classText:
+      "Stel op één telefoon de schakelaars in en schrijf de regelcode op het bord. De leerlingen typen die code, die alle schakelaars instelt. Typ daarna op elke telefoon je docentcode en start. Elke balk toont nu dezelfde regelcode.",
+    forgotten: "Als de code vergeten is",
+    forgottenText:
+      "8 uur na de start verschijnt Beëindigen zonder code. Dat blijft in het logboek staan, en het startscherm en elke nieuwe balk hebben 7 dagen een rode markering.",
   },
 };

@@ -17,22 +17,28 @@ import { Logs } from "./Logs.js";
 import { ProfileEditor } from "./ProfileEditor.js";
 import { StartForm } from "./StartForm.js";
 
-const GUIDE_PARTS = ["prevents", "records", "wiping"];
+const GUIDE_PARTS = ["class", "prevents", "records", "forgotten", "wiping"];
 
 export const Assessment = () => {
   const { t } = useLanguage();
   const { session } = useRestrictions();
+  const [hasSeenSession, setSeenSession] = useState(false);
+  if (session && !hasSeenSession) setSeenSession(true);
 
   // The key scrolls back to the top, where the log of an ended assessment is.
   return (
     <Page key={session?.id} title={t("tabs.assessment")}>
-      {session ? <EndForm session={session} /> : <Preparation />}
+      {session ? (
+        <EndForm session={session} />
+      ) : (
+        <Preparation hasJustEnded={hasSeenSession} />
+      )}
       <TeacherGuide />
     </Page>
   );
 };
 
-const Preparation = () => {
+const Preparation = ({ hasJustEnded }) => {
   const { retry } = useLoading(loadProfiles);
   const { profiles } = useProfiles();
 
@@ -41,9 +47,10 @@ const Preparation = () => {
 
   return (
     <>
-      <Logs />
-      <ProfileEditor profiles={profiles} />
+      {hasJustEnded && <Logs />}
       <StartForm profile={profiles[0]} />
+      <ProfileEditor profiles={profiles} />
+      {!hasJustEnded && <Logs />}
     </>
   );
 };

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import {
   Icon,
   Notice,
-  Row,
+  Spoken,
   Stack,
   Text,
 } from "../../components/controls/index.js";
@@ -12,9 +12,12 @@ import { useLoading } from "../../components/frame/useLoading.js";
 import { formatMoment, formatTimeSince } from "../../language/dates.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { readLog } from "../../state/assessment/log.js";
+import { rulesCodeOf } from "../../state/assessment/rulesCode.js";
 import { sessionTitle } from "../../state/assessment/sessions.js";
+import { markedAtOf } from "../../state/assessment/waits.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Log.style.js";
+import { LogSummary } from "./LogSummary.js";
 import { Rules } from "./Rules.js";
 
 export const Log = ({ session }) => {
@@ -25,34 +28,38 @@ export const Log = ({ session }) => {
     retry,
   } = useLoading(useCallback(() => readLog(session), [session]));
   const endedAt = session.endedAt ?? log?.lastSeenAt ?? session.startedAt;
+  const entries = log?.entries.map((entry) => ({
+    ...entry,
+    closedAt: entry.closedAt ?? endedAt,
+  }));
 
   return (
     <Stack>
       <Text variant="strong">{sessionTitle(session)}</Text>
-      <Text>
-        {t("assessment.log.period", {
-          start: formatMoment(session.startedAt),
-          end: formatMoment(endedAt),
-        })}
-      </Text>
-      <Rules profile={session.profile} />
-      {session.interruptedAt && (
-        <Notice kind="error">{t("assessment.log.endedWithoutCode")}</Notice>
+      {markedAtOf(session) && (
+        <Notice kind="error">
+          {t(
+            `assessment.log.${session.interruptedAt ? "interrupted" : "endedWithoutCode"}`,
+          )}
+        </Notice>
       )}
       {retry && <ReadFailure retry={retry} />}
       {isLoaded && !log && (
         <Notice kind="error">{t("assessment.log.missing")}</Notice>
       )}
-      {log?.entries.length === 0 && <Text>{t("assessment.log.empty")}</Text>}
-      {log?.entries.length > 0 && (
+      {entries && <LogSummary entries={entries} />}
+      <Text>
+        {t("assessment.log.period", {
+          start: formatMoment(session.startedAt),
+          end: formatMoment(endedAt),
+        })}{" "}
+        {t("assessment.rulesCodeIs", { code: rulesCodeOf(session.profile) })}
+      </Text>
+      <Rules profile={session.profile} />
+      {entries?.length > 0 && (
         <View role="list">
-          {log.entries.map((entry, index) => (
-            <Entry
-              key={index}
-              {...entry}
-              start={session.startedAt}
-              closedAt={entry.closedAt ?? endedAt}
-            />
+          {entries.map((entry, index) => (
+            <Entry key={index} {...entry} start={session.startedAt} />
           ))}
         </View>
       )}
@@ -69,11 +76,7 @@ const Entry = ({ type, toolId, start, openedAt, closedAt }) => {
   );
 
   return (
-    <Row
-      accessible
-      role="listitem"
-      style={[styles.entry, { borderColor: grid }]}
-    >
+    <Spoken role="listitem" style={[styles.entry, { borderColor: grid }]}>
       {!isTool && <Icon name="alert-outline" size={20} colour="error" />}
       <Text colour={isTool ? "text" : "error"} style={styles.what}>
         {t(isTool ? `tools.${toolId}` : `assessment.log.${type}`)}
@@ -83,6 +86,6 @@ const Entry = ({ type, toolId, start, openedAt, closedAt }) => {
           ? opened
           : t("assessment.log.times", { opened, closed })}
       </Text>
-    </Row>
+    </Spoken>
   );
 };

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { TOOL_IDS } from "../../catalogue.js";
 import {
@@ -5,6 +6,7 @@ import {
   Choice,
   Heading,
   Row,
+  Text,
   TextField,
   Toggle,
   useNotify,
@@ -12,10 +14,13 @@ import {
 import { useLanguage } from "../../language/useLanguage.js";
 import {
   newProfile,
+  otherProfileNames,
   profileName,
   putProfile,
   removeProfile,
 } from "../../state/assessment/profiles.js";
+import { rulesCodeOf } from "../../state/assessment/rulesCode.js";
+import { isTaken } from "../../state/titles.js";
 
 const MAX_NAME_LENGTH = 30;
 
@@ -35,20 +40,18 @@ export const ProfileEditor = ({ profiles }) => {
     <>
       <Heading>{t("assessment.profile")}</Heading>
       <ProfilePicker profiles={profiles} />
-      <TextField
-        label={t("assessment.profileName")}
-        placeholder={t("assessment.defaultName")}
-        autoCapitalize="sentences"
-        maxLength={MAX_NAME_LENGTH}
-        value={profile.name}
-        onChangeText={(name) => change({ name })}
-      />
+      <NameField key={profile.id} profile={profile} />
       <View role="group" aria-label={t("assessment.allowed")}>
         <Heading level={3}>{t("assessment.allowed")}</Heading>
         {TOOL_IDS.map((toolId) => (
           <Toggle
             key={toolId}
             label={t(`tools.${toolId}`)}
+            detail={
+              toolId === "economics"
+                ? t("assessment.economicsDraws")
+                : undefined
+            }
             value={profile.allowedToolIds.includes(toolId)}
             onChange={(isAllowed) => allow(toolId, isAllowed)}
           />
@@ -56,11 +59,39 @@ export const ProfileEditor = ({ profiles }) => {
         <Toggle
           command="assessment.derivatives"
           label={t("assessment.derivatives")}
+          detail={t("assessment.integralsToo")}
           value={profile.derivativesAllowed}
           onChange={(derivativesAllowed) => change({ derivativesAllowed })}
         />
       </View>
+      <Text variant="strong">
+        {t("assessment.rulesCodeIs", { code: rulesCodeOf(profile) })}
+      </Text>
     </>
+  );
+};
+
+/** While the typed name is another profile's, this one keeps its last. */
+const NameField = ({ profile }) => {
+  const { t } = useLanguage();
+  const [takenName, setTakenName] = useState(null);
+
+  const rename = (name) => {
+    const isFree = !isTaken(profileName({ name }), otherProfileNames(profile));
+    setTakenName(isFree ? null : name);
+    if (isFree) putProfile({ ...profile, name });
+  };
+
+  return (
+    <TextField
+      label={t("assessment.profileName")}
+      placeholder={t("assessment.defaultName")}
+      autoCapitalize="sentences"
+      maxLength={MAX_NAME_LENGTH}
+      value={takenName ?? profile.name}
+      error={takenName !== null && t("assessment.nameTaken")}
+      onChangeText={rename}
+    />
   );
 };
 
@@ -83,7 +114,6 @@ const ProfilePicker = ({ profiles }) => {
   const remove = () => {
     removeProfile(chosen);
     notify(t("assessment.profileDeleted", { name: profileName(chosen) }), {
-      placement: "bottom",
       undo: () => putProfile(chosen),
     });
   };

@@ -6,6 +6,7 @@ import {
   Heading,
   Notice,
   Text,
+  TextField,
 } from "../../components/controls/index.js";
 import { announce } from "../../device/announce";
 import { useLanguage } from "../../language/useLanguage.js";
@@ -13,21 +14,54 @@ import {
   codeSchema,
   startAssessment,
 } from "../../state/assessment/lifecycle.js";
+import { putProfile } from "../../state/assessment/profiles.js";
+import {
+  readRulesCode,
+  RULES_CODE_LENGTH,
+  rulesCodeOf,
+} from "../../state/assessment/rulesCode.js";
 import {
   activeSession,
   sessionTitle,
 } from "../../state/assessment/sessions.js";
 import { CodeField } from "./CodeField.js";
+import { describeRules, Rules } from "./Rules.js";
+
+/** The rules code of `profile`, or what was typed over it while that is no code. */
+const useRulesCode = (profile) => {
+  const code = rulesCodeOf(profile);
+  const [typed, setTyped] = useState(null);
+  if (typed && typed.over !== code) setTyped(null);
+
+  const type = (text) => {
+    const rules = readRulesCode(text);
+    const over = rules ? rulesCodeOf(rules) : code;
+    // Kept as typed: Android repeats letters if a field changes under its keyboard.
+    setTyped({ text, over });
+    if (!rules) return;
+    putProfile({ ...profile, ...rules });
+    announce(describeRules(rules));
+  };
+
+  const text = typed?.text ?? code;
+  return { text, type, isValid: Boolean(readRulesCode(text)) };
+};
 
 export const StartForm = ({ profile }) => {
   const { t } = useLanguage();
   const [code, setCode] = useState("");
   const [repeated, setRepeated] = useState("");
   const [problem, setProblem] = useState(null);
+  const rulesCode = useRulesCode(profile);
+  const isMistyped =
+    !rulesCode.isValid &&
+    (problem === "rulesCodeRule" ||
+      rulesCode.text.trim().length >= RULES_CODE_LENGTH);
   const errorIf = (...problems) =>
     problems.includes(problem) && t(`assessment.${problem}`);
 
   const start = (options) => {
+    if (!rulesCode.isValid) return setProblem("rulesCodeRule");
     if (!profile.allowedToolIds.length) return setProblem("noTools");
     startAssessment({ profile, ...options }).then(
       () => {
@@ -54,6 +88,15 @@ export const StartForm = ({ profile }) => {
   return (
     <>
       <Heading>{t("assessment.startHeading")}</Heading>
+      <Text>{t("assessment.rulesCodeHint")}</Text>
+      <TextField
+        label={t("assessment.rulesCode")}
+        autoCapitalize="characters"
+        value={rulesCode.text}
+        error={isMistyped && t("assessment.rulesCodeRule")}
+        onChangeText={typing(rulesCode.type)}
+      />
+      {rulesCode.isValid && <Rules profile={profile} />}
       <Text>{t("assessment.codeHint")}</Text>
       <CodeField
         label={t("assessment.code")}

@@ -14,16 +14,23 @@ import { useLanguage } from "../../language/useLanguage.js";
 import {
   deleteDocument,
   duplicateDocument,
-  fitTitle,
   renameDocument,
+  restoreDocument,
 } from "../../state/documents.js";
-import { hasUnsavedWork, openDocument, saveWork } from "../../state/work.js";
+import { fitTitle } from "../../state/titles.js";
+import {
+  hasUnsavedWork,
+  saveWork,
+  sendToTool,
+  sourceOfWork,
+} from "../../state/work.js";
 import { ListRow } from "../ListRow.js";
 
 export const DocumentRow = memo(function DocumentRow({ document }) {
   const { t } = useLanguage();
   const notify = useNotify();
   const [dialog, setDialog] = useState(null);
+  const [unsavedTitle, setUnsavedTitle] = useState();
   const { title, toolId } = document;
 
   const close = () => setDialog(null);
@@ -35,30 +42,30 @@ export const DocumentRow = memo(function DocumentRow({ document }) {
     };
 
   const open = async () => {
-    await openDocument(document);
+    await sendToTool(document);
     router.navigate(`/${toolId}`);
   };
-  const askOrOpen = async () =>
-    (await hasUnsavedWork(toolId)) ? setDialog("unsaved") : open();
+  const askOrOpen = async () => {
+    if (!(await hasUnsavedWork(toolId))) return open();
+    const source = await sourceOfWork(toolId);
+    setUnsavedTitle(source?.title);
+    setDialog("unsaved");
+  };
   const saveAndOpen = async () => {
-    const earlier = t("saved.earlierWork");
-    await saveWork(toolId, { title: earlier, asCopy: true });
-    notify(t("saved.savedAs", { title: earlier }));
+    await saveWork(toolId, { title: unsavedTitle ?? t("saved.earlierWork") });
     await open();
   };
   const duplicate = async () => {
-    const copy = fitTitle(t("saved.copyTitle", { title }));
-    await duplicateDocument(document, copy);
-    notify(t("saved.savedAs", { title: copy }));
+    const wanted = fitTitle(t("saved.copyTitle", { title }));
+    const copy = await duplicateDocument(document, wanted);
+    notify(t("saved.savedAs", { title: copy.title }));
   };
   const remove = async () => {
-    const restore = await deleteDocument(document);
-    // The content is only in memory now, so a failed undo is offered again.
-    const offer = {
-      placement: "bottom",
-      undo: () => restore().catch(() => notify(t("saved.notRestored"), offer)),
-    };
-    notify(t("saved.deleted", { title }), offer);
+    await deleteDocument(document);
+    notify(t("saved.deleted", { title }), {
+      undo: () =>
+        restoreDocument(document).catch(() => notify(t("saved.notRestored"))),
+    });
   };
 
   const items = [
@@ -95,7 +102,8 @@ export const DocumentRow = memo(function DocumentRow({ document }) {
         {dialog === "rename" && (
           <TitleDialog
             heading={t("saved.rename")}
-            initialTitle={title}
+            toolId={toolId}
+            document={document}
             onSave={(changed) => renameDocument(document, changed)}
             onClose={close}
           />
@@ -106,6 +114,9 @@ export const DocumentRow = memo(function DocumentRow({ document }) {
               {t("saved.unsavedQuestion", {
                 tool: t(`tools.${toolId}`),
                 title,
+              })}{" "}
+              {t(unsavedTitle ? "saved.savesOver" : "saved.savesAs", {
+                title: unsavedTitle ?? t("saved.earlierWork"),
               })}
             </Text>
             <Button

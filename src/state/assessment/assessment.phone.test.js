@@ -14,7 +14,7 @@ const started = async (options) => {
   return app;
 };
 
-const wait = (ms) => jest.setSystemTime(Date.now() + ms);
+const wait = (ms) => jest.advanceTimersByTime(ms);
 const lastSession = (app) => app.useSessions.getState().sessions.at(-1);
 const kindNow = (app) => app.activeSession() && app.kindOf(app.activeSession());
 const entriesOf = async (app) => (await app.readLog(lastSession(app))).entries;
@@ -83,7 +83,7 @@ test("earlier work is hidden and comes back; the assessment's work is kept", asy
 test("the log has tools, absences, a forced close and wrong codes, with times", async () => {
   jest.setSystemTime(0);
   const first = await started();
-  const at = (seconds) => jest.setSystemTime(seconds * 1000);
+  const at = (seconds) => wait(seconds * 1000 - Date.now());
   at(1);
   await first.logToolOpened("graph");
   at(2);
@@ -210,6 +210,54 @@ test("a log and work that a full store refused are stored once there is room", a
   expect(await later.keysStartingWith("session:")).toEqual([]);
 });
 
+test.each([false, true])(
+  "a log that a full store cut short shows the gap (ended first: %s)",
+  async (isEnded) => {
+    const app = await started();
+    await app.logToolOpened("graph");
+    const lostFrom = new Date().toISOString();
+    app.phone.totalBytes = app.phone.usedBytes();
+    wait(1000);
+    await app.logToolOpened("algebra");
+    await app.logPresence(false);
+    wait(1000);
+    await app.logStillRunning();
+    if (isEnded) await app.endAssessment(CODE);
+
+    await launch(app.phone);
+    app.phone.totalBytes = Infinity;
+    expect(
+      (await entriesOf(await launch(app.phone))).slice(0, 2),
+    ).toMatchObject([
+      { toolId: "graph" },
+      { type: "logLost", openedAt: lostFrom },
+    ]);
+  },
+);
+
+test("only an assessment in which something was typed has work to show", async () => {
+  const app = await launch();
+  for (const toolIds of [["graph"], []]) {
+    await start(app);
+    for (const toolId of toolIds) await app.type(toolId, { text: "answer" });
+    await app.endAssessment(CODE);
+    await app.keepAssessmentWork();
+    expect(await app.hasKeptWork(lastSession(app))).toBe(toolIds.length > 0);
+  }
+});
+
+test("profile names stay distinct", async () => {
+  const app = await launch();
+  await app.loadProfiles();
+  for (const name of ["", "B", "b"]) await app.putProfile(app.newProfile(name));
+  expect(app.useProfiles.getState().profiles.map(app.profileName)).toEqual([
+    "b (2)",
+    "B",
+    "Class test (2)",
+    "Class test",
+  ]);
+});
+
 test("an assessment's roll is kept without its draft, and stays deleted", async () => {
   const first = await started();
   const prefix = first.workPrefix(first.activeSession());
@@ -238,15 +286,17 @@ describe.each([
     wait(8 * HOUR - 1);
     const app = await launch(phone);
     expect(await app.endAssessment(CODE)).toBe("locked");
+    expect(await app.endWithoutCode()).toBe("locked");
     wait(1);
-    expect(await app.endAssessment()).toBe("ended");
+    expect(await app.endWithoutCode()).toBe("ended");
     const later = await launch(phone);
     expect(kindNow(later)).toBeUndefined();
     expect(later.kindOf(lastSession(later))).toBe("interrupted");
+    expect(later.selectMarked(later.useSessions.getState())).toBeDefined();
   });
 });
 
-test("an assessment that is not interrupted never ends without its code", async () => {
+test("after 8 hours a wrong code still does not end it", async () => {
   const app = await started();
   wait(100 * HOUR);
   expect(await (await launch(app.phone)).endAssessment()).toBe("wrongCode");

@@ -1,8 +1,9 @@
 import { TOOL_IDS } from "../../catalogue.js";
 import { createQueue } from "../../queue.js";
-import { fitTitle, saveDocument, withDocuments } from "../documents.js";
+import { saveDocument, withDocuments } from "../documents.js";
 import { draftKey, readDraft, removeDraft } from "../drafts.js";
 import { keysStartingWith } from "../records.js";
+import { fitTitle } from "../titles.js";
 import { profileName } from "./profiles.js";
 import { activeSession, useSessions, workPrefix } from "./sessions.js";
 
@@ -34,3 +35,9 @@ export const keepAssessmentWork = () =>
     for (const sessionId of sessionIds)
       for (const toolId of TOOL_IDS) await keepDraft(sessionId, toolId);
   });
+
+/** Whether any work of an ended session has become a document. */
+export const hasKeptWork = (session) =>
+  withDocuments((byId) =>
+    Object.keys(byId).some((id) => id.startsWith(workPrefix(session))),
+  );

@@ -24,12 +24,18 @@ import {
   readSessions,
   useSessions,
 } from "./sessions.js";
+import {
+  endableWithoutCodeFrom,
+  followClock,
+  isLocked,
+  lock,
+  noteClockJump,
+  readLock,
+  removeLock,
+} from "./waits.js";
 
 const SALT = "salt";
-const LOCKED_UNTIL = "lockedUntil";
 const TRIES_BEFORE_LOCK = 3;
-const LOCK_MS = 60_000;
-const INTERRUPTION_WAIT_MS = 8 * 60 * 60 * 1000;
 
 export const CODE_LENGTH = 4;
 
@@ -56,7 +62,7 @@ const withoutUnstarted = (sessions) =>
   sessions.filter(({ state }) => state !== "starting");
 
 const finishEnding = async (session, endedAt) => {
-  await removeSecret(LOCKED_UNTIL);
+  await removeLock();
   await removeSecret(SALT);
   await keepSession({ ...session, state: "ended", endedAt });
 };
@@ -65,7 +71,7 @@ const finishEnding = async (session, endedAt) => {
 export const startAssessment = ({ profile, code }) =>
   inTurn(async () => {
     if (activeSession()) return;
-    await writePendingDrafts();
+    await Promise.all([writePendingDrafts(), followClock()]);
     const sessions = withoutUnstarted(useSessions.getState().sessions);
     useSessions.setState({ sessions, lockedUntil: 0 });
     const last = sessions.at(-1);
@@ -81,46 +87,49 @@ export const startAssessment = ({ profile, code }) =>
     await keepSession(session);
   });
 
-const end = async (session) => {
+const end = async ({ waitingSince, ...session }) => {
   await Promise.all([writePendingDrafts(), logEnding(session)]);
   // This record is no longer than before, so a full store still takes it.
   await commitSession({ ...session, state: "ending" });
   // It has ended now; what fails below is done at the next start.
   await finishEnding(session, now()).catch(() => {});
+  return "ended";
 };
 
 const countWrongCode = async (session) => {
   const wrongCodes = session.wrongCodes + 1;
   const locks = wrongCodes % TRIES_BEFORE_LOCK === 0;
-  const lockedUntil = locks ? Date.now() + LOCK_MS : 0;
-  useSessions.setState({ lockedUntil });
   await Promise.all([
-    locks && writeSecret(LOCKED_UNTIL, `${lockedUntil}`),
+    locks && lock(),
     keepSession({ ...session, wrongCodes }),
     logWrongCode(),
   ]);
   return locks ? "locked" : "wrongCode";
 };
 
-/** From when `session` can be ended, in milliseconds since 1970. */
-export const endableFrom = ({ interruptedAt }, lockedUntil) =>
-  interruptedAt
-    ? Date.parse(interruptedAt) + INTERRUPTION_WAIT_MS
-    : lockedUntil;
-
-/** Resolves to "ended", "wrongCode" or "locked". */
-export const endAssessment = (code) =>
+const withActiveSession = (job) =>
   inTurn(async () => {
+    await followClock();
     const session = activeSession();
-    if (!session) return "ended";
-    const { lockedUntil } = useSessions.getState();
-    if (Date.now() < endableFrom(session, lockedUntil)) return "locked";
-    if (kindOf(session) === "assessment") {
-      const typed = hashCode(await readSecret(SALT), code);
-      if (typed !== session.codeHash) return countWrongCode(session);
-    }
-    await end(session);
-    return "ended";
+    return session ? job(session) : "ended";
+  });
+
+/** Resolves to "ended", "wrongCode" or "locked". Practice needs no `code`. */
+export const endAssessment = (code) =>
+  withActiveSession(async (session) => {
+    if (kindOf(session) === "practice") return end(session);
+    if (session.interruptedAt || isLocked()) return "locked";
+    const typed = hashCode(await readSecret(SALT), code);
+    return typed === session.codeHash ? end(session) : countWrongCode(session);
+  });
+
+/** Resolves to "ended", or to "locked" in the first 8 hours. */
+export const endWithoutCode = () =>
+  withActiveSession((session) => {
+    if (Date.now() < endableWithoutCodeFrom(session)) return "locked";
+    // The mark takes the hash's room. Without a hash, the interruption is the mark.
+    const mark = session.codeHash && { codeHash: null, markedAt: now() };
+    return end({ ...session, ...mark });
   });
 
 const interrupt = async () => {
@@ -130,15 +139,15 @@ const interrupt = async () => {
   await keepSession(session);
 };
 
-/** At start-up. Rejects if a store cannot be read, so that nothing unlocks. */
-export const resumeAssessment = async () => {
+/** Resolves to the milliseconds since a running session was last seen, if there is one. */
+const resume = async () => {
   const [stored, salt, lockedUntil] = await Promise.all([
     readSessions(),
     readSecret(SALT),
-    readSecret(LOCKED_UNTIL),
+    readLock(),
   ]);
   const sessions = salt ? stored : withoutUnstarted(stored);
-  useSessions.setState({ sessions, lockedUntil: Number(lockedUntil) || 0 });
+  useSessions.setState({ sessions, lockedUntil });
 
   const last = sessions.at(-1);
   if (last?.state === "ending")
@@ -149,10 +158,18 @@ export const resumeAssessment = async () => {
     return interrupt();
   }
 
-  await resumeLog(last);
+  const closedMs = await resumeLog(last);
   // Without its salt no code can be checked, as when the session is lost.
   if (!salt && kindOf(last) === "assessment")
     await keepSession({ ...last, interruptedAt: now() });
   else if (last.state === "starting")
     await keepSession({ ...last, state: "active" });
+  return closedMs;
+};
+
+/** At start-up. Rejects if a store cannot be read, so that nothing unlocks. */
+export const resumeAssessment = async () => {
+  const closedMs = (await resume()) ?? 0;
+  // A clock that was set ahead meanwhile cannot be told from time passing.
+  await noteClockJump(Math.min(0, closedMs));
 };

@@ -1,7 +1,7 @@
 import isEqual from "lodash.isequal";
 import * as v from "valibot";
 import { TOOL_IDS } from "../../catalogue.js";
-import { keep, now, read, timestamp } from "../records.js";
+import { writeOrHold, now, read, timestamp } from "../records.js";
 import { activeSession } from "./sessions.js";
 
 const LAST_SEEN_KEY = "lastSeenAt";
@@ -9,7 +9,15 @@ const REMOUNT_MS = 100;
 
 const entrySchema = v.pipe(
   v.object({
-    type: v.picklist(["tool", "absence", "closed", "wrongCode", "logLost"]),
+    type: v.picklist([
+      "tool",
+      "absence",
+      "closed",
+      "wrongCode",
+      "clockAhead",
+      "clockBack",
+      "logLost",
+    ]),
     toolId: v.optional(v.picklist(TOOL_IDS)),
     openedAt: timestamp,
     closedAt: v.nullable(timestamp),
@@ -19,6 +27,8 @@ const entrySchema = v.pipe(
 
 const logSchema = v.object({
   lastSeenAt: v.fallback(timestamp, null),
+  // In place of lastSeenAt, once the store has refused later entries.
+  lostFrom: v.fallback(timestamp, null),
   entries: v.array(v.fallback(entrySchema, null)),
 });
 
@@ -28,7 +38,15 @@ const logKey = ({ id }) => `log:${id}`;
 
 const moment = (type, at = now()) => ({ type, openedAt: at, closedAt: at });
 
-/** A damaged entry reads as "logLost", at the time of the one before it. */
+const closing = (list, test, closedAt = now()) =>
+  list.map((entry) => (test(entry) ? { ...entry, closedAt } : entry));
+
+const isUnclosed = ({ closedAt }) => !closedAt;
+
+/**
+ * A damaged entry reads as "logLost", at the time of the one before it. So does
+ * everything from where the store refused the log.
+ */
 export const readLog = async (session) => {
   const log = await read(logKey(session), logSchema);
   if (!log) return;
@@ -37,12 +55,21 @@ export const readLog = async (session) => {
     latest = entry?.openedAt ?? latest;
     return entry ?? moment("logLost", latest);
   });
-  return { lastSeenAt: log.lastSeenAt ?? latest, entries: mended };
+  const { lastSeenAt, lostFrom } = log;
+  if (!lostFrom) return { lastSeenAt: lastSeenAt ?? latest, entries: mended };
+  const gap = { type: "logLost", openedAt: lostFrom, closedAt: null };
+  return {
+    lastSeenAt: lostFrom,
+    entries: [...closing(mended, isUnclosed, lostFrom), gap],
+  };
 };
+
+// The shorter name lets a full store take it.
+const markGap = ({ lastSeenAt, ...log }) => ({ lostFrom: lastSeenAt, ...log });
 
 const store = (session, changed) => {
   entries = changed;
-  return keep(logKey(session), { lastSeenAt: now(), entries });
+  return writeOrHold(logKey(session), { lastSeenAt: now(), entries }, markGap);
 };
 
 const change = async (edit) => {
@@ -54,9 +81,6 @@ const change = async (edit) => {
 
 const isOpen = (type) => (entry) => entry.type === type && !entry.closedAt;
 
-const closing = (list, test, closedAt = now()) =>
-  list.map((entry) => (test(entry) ? { ...entry, closedAt } : entry));
-
 const opened = (type, details) => ({
   type,
   openedAt: now(),
@@ -64,21 +88,28 @@ const opened = (type, details) => ({
   ...details,
 });
 
-export const startLog = (session) => store(session, []);
+const stampLastSeen = () => writeOrHold(LAST_SEEN_KEY, now());
 
-/** After a restart: the time since the app was last seen is an absence. */
+export const startLog = (session) =>
+  Promise.all([store(session, []), stampLastSeen()]);
+
+/**
+ * After a restart: the time since the app was last seen is an absence. Resolves
+ * to its milliseconds, which are negative if the clock was set back.
+ */
 export const resumeLog = async (session) => {
   const log = await readLog(session);
-  if (!log) return store(session, [moment("logLost")]);
+  if (!log) return store(session, [moment("logLost")]).then(() => 0);
   const left = log.entries.find(isOpen("absence"));
-  const seenAt = await read(LAST_SEEN_KEY, timestamp);
-  const openedAt =
-    left?.openedAt ?? (seenAt > log.lastSeenAt ? seenAt : log.lastSeenAt);
+  const stamp = await read(LAST_SEEN_KEY, timestamp);
+  const seenAt = stamp > log.lastSeenAt ? stamp : log.lastSeenAt;
+  const openedAt = left?.openedAt ?? seenAt;
   const earlier = log.entries.filter((entry) => entry !== left);
-  return store(session, [
-    ...closing(earlier, ({ closedAt }) => !closedAt, openedAt),
+  await store(session, [
+    ...closing(earlier, isUnclosed, openedAt),
     { ...moment("closed"), openedAt },
   ]);
+  return Date.now() - Date.parse(seenAt);
 };
 
 /** A tool that is mounted again at once, as in strict mode, was never left. */
@@ -110,5 +141,18 @@ export const logEnding = (session) => store(session, entries);
 
 /** Dates a forced close. Its own key spares the log a rewrite every few seconds. */
 export const logStillRunning = async () => {
-  if (activeSession()) await keep(LAST_SEEN_KEY, now());
+  if (activeSession()) await stampLastSeen();
 };
+
+/** The entry runs from what the clock should read to what it reads. */
+export const logClockJump = (jumpMs) =>
+  Promise.all([
+    change((list) => [
+      ...list,
+      {
+        ...moment(jumpMs > 0 ? "clockAhead" : "clockBack"),
+        openedAt: new Date(Date.now() - jumpMs).toISOString(),
+      },
+    ]),
+    logStillRunning(),
+  ]);

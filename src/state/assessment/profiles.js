@@ -3,7 +3,8 @@ import { create } from "zustand";
 import { TOOL_IDS } from "../../catalogue.js";
 import { newId } from "../../device/random.js";
 import { i18n } from "../../language/i18n.js";
-import { keep, read } from "../records.js";
+import { writeOrHold, read } from "../records.js";
+import { distinctTitle } from "../titles.js";
 
 export const profileSchema = v.object({
   id: v.string(),
@@ -37,11 +38,17 @@ const others = ({ id }) =>
 
 const setProfiles = (profiles) => {
   useProfiles.setState({ profiles });
-  return keep("profiles", profiles);
+  return writeOrHold("profiles", profiles);
 };
 
-/** Adds or changes `profile`, and chooses it. */
-export const putProfile = (profile) =>
-  setProfiles([profile, ...others(profile)]);
+export const otherProfileNames = (profile) => others(profile).map(profileName);
+
+/** Adds or changes `profile`, and chooses it. A name that is taken gets a number. */
+export const putProfile = (profile) => {
+  const shown = profileName(profile);
+  const distinct = distinctTitle(shown, otherProfileNames(profile));
+  const name = distinct === shown ? profile.name : distinct;
+  return setProfiles([{ ...profile, name }, ...others(profile)]);
+};
 
 export const removeProfile = (profile) => setProfiles(others(profile));

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { create } from "zustand";
 import { i18n } from "../../language/i18n.js";
-import { keep, read, timestamp, write } from "../records.js";
+import { writeOrHold, read, timestamp, writeOrFail } from "../records.js";
 import { profileName, profileSchema } from "./profiles.js";
 
 const SESSIONS_KEY = "sessions";
@@ -11,13 +11,17 @@ const sessionSchema = v.object({
   profileId: v.string(),
   // A copy: the log shows the rules that applied, however the profile changes.
   profile: profileSchema,
-  // Null in practice, which has no code.
+  // Null in practice, which has no code, and once ended without it.
   codeHash: v.nullable(v.string()),
   startedAt: timestamp,
   endedAt: v.nullable(timestamp),
   state: v.picklist(["starting", "active", "ending", "ended"]),
   wrongCodes: v.number(),
   interruptedAt: v.nullable(timestamp),
+  // Stands in for the start, if the clock was set back to before that.
+  waitingSince: v.optional(timestamp),
+  // When it was ended without its code.
+  markedAt: v.optional(timestamp),
 });
 
 /** Oldest first. Only the last one can be unfinished. */
@@ -28,9 +32,9 @@ export const selectActive = ({ sessions }) =>
 
 export const activeSession = () => selectActive(useSessions.getState());
 
-export const kindOf = ({ codeHash, interruptedAt }) => {
+export const kindOf = ({ codeHash, markedAt, interruptedAt }) => {
   if (interruptedAt) return "interrupted";
-  return codeHash ? "assessment" : "practice";
+  return codeHash || markedAt ? "assessment" : "practice";
 };
 
 export const sessionTitle = (session) =>
@@ -44,15 +48,17 @@ export const readSessions = async () => {
   return (await read(SESSIONS_KEY, schema))?.filter(Boolean) ?? [];
 };
 
-const including = (session) => [
-  ...useSessions.getState().sessions.filter(({ id }) => id !== session.id),
-  session,
-];
+const including = (session) => {
+  const { sessions } = useSessions.getState();
+  return sessions.some(({ id }) => id === session.id)
+    ? sessions.map((other) => (other.id === session.id ? session : other))
+    : [...sessions, session];
+};
 
 /** Takes effect only once it is stored. */
 export const commitSession = async (session) => {
   const sessions = including(session);
-  await write(SESSIONS_KEY, sessions);
+  await writeOrFail(SESSIONS_KEY, sessions);
   useSessions.setState({ sessions });
 };
 
@@ -60,7 +66,7 @@ export const commitSession = async (session) => {
 export const keepSession = (session) => {
   const sessions = including(session);
   useSessions.setState({ sessions });
-  return keep(SESSIONS_KEY, sessions);
+  return writeOrHold(SESSIONS_KEY, sessions);
 };
 
 /** What an assessment's roll and drafts are stored under. */

@@ -7,14 +7,15 @@ import {
   readContent,
   withDocuments,
 } from "../documents.js";
-import { read, write } from "../records.js";
+import { read, writeOrFail } from "../records.js";
 import { changeSettings, useSettings } from "../settings.js";
 
 const CURSOR_KEY = "syncCursor";
 
 /** What travels: a document without this device's own bookkeeping. */
 const sharedSchema = v.object({
-  ...v.omit(documentSchema, ["pushedVersion", "contentKey"]).entries,
+  ...v.omit(documentSchema, ["pushedVersion", "contentKey", "removedBy"])
+    .entries,
   content: v.optional(v.looseObject({})),
 });
 
@@ -45,11 +46,14 @@ const pull = async (store) => {
     if (isPaused()) return;
     if (v.is(sharedSchema, remote)) await receive(remote);
   }
-  await write(CURSOR_KEY, cursor);
+  await writeOrFail(CURSOR_KEY, cursor);
 };
 
 const toShared = async (document) =>
-  v.parse(sharedSchema, { ...document, content: await readContent(document) });
+  v.parse(sharedSchema, {
+    ...document,
+    content: document.deleted ? undefined : await readContent(document),
+  });
 
 const push = async (store) => {
   const queued = await withDocuments((byId) =>

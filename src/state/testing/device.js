@@ -14,8 +14,10 @@ const loadModules = () => ({
   ...require("../assessment/log.js"),
   ...require("../assessment/profiles.js"),
   ...require("../assessment/sessions.js"),
+  ...require("../assessment/waits.js"),
   ...require("../documents.js"),
   ...require("../drafts.js"),
+  ...require("../recentlyDeleted.js"),
   ...require("../records.js"),
   ...require("../settings.js"),
   ...require("../sync/synchronise.js"),
@@ -38,18 +40,17 @@ export const launch = async (phone = createPhone()) => {
     toolId,
   });
   const workIn = async (toolId) => {
-    await app.openDraft(placeOf(toolId), TOOL);
+    await app.openWork(placeOf(toolId), TOOL);
     return (await app.readDraft(placeOf(toolId))).content;
   };
   const type = async (toolId, change) => {
     await workIn(toolId);
     app.changeWork(placeOf(toolId), change);
   };
-  const documents = () =>
+  const withContents = (select) =>
     app.withDocuments((byId) =>
       Promise.all(
-        Object.values(byId)
-          .filter(({ deleted }) => !deleted)
+        select(byId)
           .sort((a, b) => a.title.localeCompare(b.title))
           .map(async (document) => ({
             ...document,
@@ -57,7 +58,14 @@ export const launch = async (phone = createPhone()) => {
           })),
       ),
     );
-  return { ...app, phone, workIn, type, documents };
+  const documents = () =>
+    withContents((byId) => Object.values(byId).filter((it) => !it.deleted));
+  const recentlyDeleted = () => withContents(app.recentlyDeletedIn);
+  const open = async (document) => {
+    await app.sendToTool(document);
+    return app.openWork(placeOf(document.toolId), TOOL);
+  };
+  return { ...app, phone, workIn, type, documents, recentlyDeleted, open };
 };
 
 const FAULTS = {

@@ -7,4 +7,8 @@ export const saved = {
   "saved.delete": [DELETE],
   "saved.saveAndOpen": ["s"],
   "saved.discardAndOpen": ["d"],
+  "saved.list": ["l"],
+  // The red bar offers this on every screen.
+  "saved.emptyDeleted": ["Q"],
+  "saved.deleteForGood": ["y"],
 };

@@ -1,0 +1,17 @@
+import { StyleSheet } from "react-native";
+
+export const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+  },
+  text: { flexShrink: 1 },
+  rulesCode: { fontSize: 28, letterSpacing: 1 },
+  derivatives: { fontSize: 18 },
+  session: { fontSize: 12 },
+  action: { alignSelf: "center", marginBottom: 4 },
+});
