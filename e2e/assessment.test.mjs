@@ -9,6 +9,7 @@ import {
   toggle,
 } from "./support/find.mjs";
 import { goBack } from "./support/screens.mjs";
+import { fillStore } from "./support/stored.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
 const CODE = "4821";
@@ -58,6 +59,77 @@ inBothLanguages(
       new RegExp(`^${t("tools.calculator")}\\s+${TIME} \\w+ ${TIME}$`),
     );
     assert.equal(await page.getByRole("banner").count(), 0);
+    await see(page, t("assessment.log.used", { tools: t("tools.calculator") }));
+    await page
+      .getByText(t("assessment.ended"), { exact: true })
+      .first()
+      .waitFor();
+  },
+);
+
+appTest(
+  "a rules code sets every switch, and the banner shows it",
+  async ({ open, t }) => {
+    const page = await open({ path: "/assessment" });
+    await see(page, t("assessment.integralsToo"));
+    await see(page, t("assessment.economicsDraws"));
+    await field(page, "Rules code").fill("443D");
+    await button(page, "Practise without a code").click();
+    await see(page, t("assessment.rulesCodeRule"));
+    await field(page, "Rules code").fill("443c");
+    await see(page, "Allowed: Calculator, Statistics.");
+    assert.equal(await page.getByRole("switch", { checked: true }).count(), 2);
+    await toggle(page, "Derivatives").click();
+    const code = await field(page, "Rules code").inputValue();
+    await start(page, t);
+    assert.match(
+      await page.getByRole("banner").innerText(),
+      new RegExp(`^${code}\\s+Derivatives ON`),
+    );
+
+    await end(page, t);
+    const headings = page.getByRole("heading", { level: 2 });
+    await headings.first().getByText("Latest log").waitFor();
+    await page.reload();
+    await headings.first().getByText("Start").waitFor();
+  },
+);
+
+appTest("a profile cannot take another's name", async ({ open, t }) => {
+  const page = await open({ path: "/assessment" });
+  await button(page, "New profile").click();
+  await field(page, "Profile name").fill("class test");
+  await see(page, t("assessment.nameTaken"));
+  await radio(page, "Class test 2").waitFor();
+});
+
+appTest("ending without the code is never quiet", async ({ open, t }) => {
+  const page = await open({ prepare: (fresh) => fresh.clock.install() });
+  await start(page, t);
+  await tab(page, "Assessment").click();
+  await see(page, "can be ended without the code");
+  assert.equal(await button(page, "End without code").count(), 0);
+  await page.clock.setSystemTime(Date.now() + 9 * 3_600_000);
+  await button(page, "End without code").click();
+  await see(page, t("assessment.log.endedWithoutCode"));
+  assert.match(await logLines(page), /Clock jumped ahead/);
+  await tab(page, "Home").click();
+  await page.getByRole("main").getByText("Ended without code").waitFor();
+  await start(page, t);
+  await page.getByRole("banner").getByText("Ended without code").waitFor();
+});
+
+appTest(
+  "a log that a full store cut short shows the gap",
+  async ({ open, t }) => {
+    const page = await open();
+    await start(page, t);
+    await fillStore(page);
+    await button(page, "Algebra").click();
+    await see(page, t("assessment.notStored"));
+    await page.goto("/");
+    await end(page, t);
+    assert.match(await logLines(page), /Part of the log was lost/);
   },
 );
 
@@ -264,6 +336,8 @@ appTest(
       await logLines(page),
       /Away from the app.*(Wrong code.*){2}App was closed.*Wrong code/s,
     );
+    await see(page, /Away 3 times, .*s in all/);
+    await see(page, "Wrong codes: 3");
   },
 );
 
@@ -287,7 +361,7 @@ appTest(
     assert.equal(await button(page, "End without code").count(), 0);
     await page.clock.fastForward("08:00:01");
     await button(page, "End without code").click();
-    await see(page, t("assessment.log.endedWithoutCode"));
+    await see(page, t("assessment.log.interrupted"));
   },
 );
 

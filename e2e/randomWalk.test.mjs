@@ -4,7 +4,9 @@ import { TOOL_IDS } from "../src/catalogue.js";
 import { SHORTCUTS } from "../src/components/shortcuts/table.js";
 import { LANGUAGES } from "../src/language/i18n.js";
 import { settle } from "./support/audit.mjs";
-import { button } from "./support/find.mjs";
+import { goToSaved, row, startAfresh } from "./support/documents.mjs";
+import { button, radio, see } from "./support/find.mjs";
+import { readStored } from "./support/stored.mjs";
 import { appTest } from "./support/tests.mjs";
 
 const SEED = Number(process.env.WALK_SEED ?? 1);
@@ -34,43 +36,86 @@ const SHORTCUT_KEYS = [...new Set(Object.values(SHORTCUTS).flat())]
   .filter((key) => key.length === 1)
   .map((key) => `Alt+${key}`);
 
+const KINDS = [
+  "tap",
+  "tap",
+  "tap",
+  "fill",
+  "fill",
+  "trace",
+  "remove",
+  "key",
+  "key",
+];
+
+// A "trace" types a number that no other step gives, so that it can be followed.
+const TRACES = /7391\d{3,}/g;
+const traceOf = (index) => `7391${`${index}`.padStart(3, "0")}`;
+
+const REMOVES =
+  "delete|remove|clear|afresh|verwijder|wis|opnieuw|options|opties";
+
 const step = fc.record({
-  kind: fc.constantFrom("tap", "tap", "tap", "fill", "fill", "key", "key"),
+  kind: fc.constantFrom(...KINDS),
   pick: fc.noBias(fc.nat(9999)),
   text: fc.constantFrom(...TEXTS),
   key: fc.noBias(fc.constantFrom(...KEYS, ...SHORTCUT_KEYS)),
 });
 
 // Runs in the page: one of the elements that a finger could reach.
-const pickElement = ({ selector, pick }) => {
+const pickElement = ({ selector, named, pick }) => {
   const layer = [...document.querySelectorAll("[role=dialog], main")].at(-1);
   const usable = [...layer.querySelectorAll(selector)].filter(
-    (element) => element.checkVisibility() && element.ariaDisabled !== "true",
+    (element) =>
+      element.checkVisibility() &&
+      element.ariaDisabled !== "true" &&
+      new RegExp(named, "i").test(element.ariaLabel),
   );
   return usable[pick % usable.length];
 };
 
-const take = async (page, { kind, pick, text, key }) => {
-  if (kind === "key") return page.keyboard.press(key);
-  const selector =
-    kind === "tap"
+// Runs in the page. Returns whether the control is a command, and not a key that edits.
+const tapElement = (found, padName) => {
+  const isCommand = !found?.closest(`[aria-label="${padName}"]`);
+  found?.click();
+  return isCommand;
+};
+
+/** Resolves to whether the step was a command, and not typing. */
+const take = async (page, t, { kind, pick, text, key }) => {
+  if (kind === "key") {
+    await page.keyboard.press(key);
+    return key.startsWith("Alt+");
+  }
+  const isTap = kind === "tap" || kind === "remove";
+  const element = await page.evaluateHandle(pickElement, {
+    selector: isTap
       ? "button, [role=radio], [role=switch], [role=checkbox]"
-      : "input, textarea";
-  const element = await page.evaluateHandle(pickElement, { selector, pick });
-  if (kind === "tap") return element.evaluate((found) => found?.click());
-  if (!element.asElement()) return;
+      : "input, textarea",
+    named: kind === "remove" ? REMOVES : "",
+    pick,
+  });
+  if (isTap) return element.evaluate(tapElement, t("field.pad"));
+  if (!element.asElement()) return false;
   await element.evaluate((found) => (found.focus(), found.select()));
   await page.keyboard.press("Delete");
   await page.keyboard.insertText(text);
+  return false;
 };
 
-const storedWork = (page) =>
-  page.evaluate(() =>
-    Object.entries(localStorage)
-      .filter(([key]) => key.startsWith("draft:") || key === "roll")
-      .map(([key, text]) => [key, JSON.parse(text).content ?? JSON.parse(text)])
-      .sort(),
-  );
+const workIn = (stored, toolId) => ({
+  ...stored[`draft:${toolId}`]?.content,
+  ...(stored.roll && { roll: stored.roll }),
+});
+
+const tracesIn = (value) => JSON.stringify(value).match(TRACES) ?? [];
+
+/** The traces in the tool's work `before` that are now in no draft or document. */
+const lostTraces = (before, stored, toolId) => {
+  const contents = Object.values(stored).map((it) => stored[it.contentKey]);
+  const kept = tracesIn([workIn(stored, toolId), contents]);
+  return tracesIn(workIn(before, toolId)).filter((it) => !kept.includes(it));
+};
 
 for (const [index, toolId] of TOOL_IDS.entries())
   appTest(
@@ -83,9 +128,19 @@ for (const [index, toolId] of TOOL_IDS.entries())
         seed: SEED * 100 + index,
         numRuns: STEPS,
       });
+      let stored = {};
       for (const [at, next] of walk.entries()) {
-        await take(page, next);
+        const text = next.kind === "trace" ? traceOf(at) : next.text;
+        const isCommand = await take(page, t, { ...next, text });
         await settle(page);
+        const before = stored;
+        stored = await readStored(page);
+        if (isCommand)
+          assert.deepEqual(
+            lostTraces(before, stored, toolId),
+            [],
+            `lost at step ${at}`,
+          );
         const hasFailed = await page.getByText(t("frame.toolFailed")).count();
         assert.equal(hasFailed, 0, `failed at step ${at}`);
         if (!page.url().endsWith(path)) await page.goto(path);
@@ -96,12 +151,23 @@ for (const [index, toolId] of TOOL_IDS.entries())
 
       // Saving writes the reopened work over the draft, so any loss would show.
       await page.reload();
-      const before = await storedWork(page);
+      const work = workIn(await readStored(page), toolId);
       await button(page, t("frame.save")).click();
       await page.getByRole("dialog").getByRole("textbox").fill("Walk");
       await page.keyboard.press("Enter");
       await page.getByRole("dialog").waitFor({ state: "detached" });
-      assert.deepEqual(await storedWork(page), before);
+      assert.deepEqual(workIn(await readStored(page), toolId), work);
+
+      await startAfresh(page, t);
+      await goToSaved(page, t);
+      await button(page, t("saved.options", { title: "Walk" })).click();
+      await button(page, t("saved.delete")).click();
+      await radio(page, t("saved.recentlyDeleted")).click();
+      await row(page, "Walk").click();
+      await see(page, t("saved.restored", { title: "Walk" }));
+      await row(page, "Walk").click();
+      await see(page, t("saved.opened", { title: "Walk" }));
+      assert.deepEqual(workIn(await readStored(page), toolId), work);
     },
     LANGUAGES[(index + SEED) % LANGUAGES.length],
   );
