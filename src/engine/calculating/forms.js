@@ -2,7 +2,7 @@
 import * as Expr from "../expr.js";
 import { marksOf } from "../notation/marks.js";
 import { roundToPlaces, roundValue, writeDecimal } from "../numbers/decimal.js";
-import { primeFactors } from "../numbers/factoring.js";
+import { writePrimeFactors } from "../numbers/factoring.js";
 import * as Integer from "../numbers/integer.js";
 import { asRational } from "../numbers/value.js";
 import { withValue } from "./withValue.js";
@@ -74,15 +74,7 @@ const writeRecurring = (numerator, denominator) => {
 };
 
 const writeFactors = (numerator, denominator) =>
-  denominator === 1 && numerator > 1
-    ? Expr.product(
-        primeFactors(numerator).map(({ base, count }) =>
-          count === 1
-            ? Integer.toExpr(base)
-            : Expr.power(Integer.toExpr(base), Expr.integer(count)),
-        ),
-      )
-    : undefined;
+  denominator === 1 && numerator > 1 ? writePrimeFactors(numerator) : undefined;
 
 /** The tree of a fraction whose decimals repeat within 100 places; else undefined. */
 export const recurringDecimalOf = formOfFraction(writeRecurring);

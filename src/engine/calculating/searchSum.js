@@ -28,7 +28,7 @@ const isShort = (value) =>
 
 /** Adds `term` to the last of `parts` while that stays short. */
 const addToParts = (parts, term) => {
-  const last = parts.at(-1);
+  const last = parts[parts.length - 1];
   const joined =
     last && isShort(term) && unlessStopped(() => Terms.add(last, term));
   if (joined && isShort(joined)) parts[parts.length - 1] = joined;

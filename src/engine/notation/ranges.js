@@ -21,7 +21,7 @@ const integral = (heightAt, from, to) => {
   const ys = xs.map((x) => heightAt(x));
   // The median, because a sample next to a pole would excuse any error.
   const sizes = ys.map(Math.abs).sort((a, b) => a - b);
-  const typical = Math.max(sizes[FIRST_PANELS], sizes.at(-3) / 1000);
+  const typical = Math.max(sizes[FIRST_PANELS], sizes[sizes.length - 3] / 1000);
   const allowed = TOLERANCE * Math.abs(to - from) * (typical || 1);
 
   const area = (a, b, left, middle, right, depth) => {

@@ -54,7 +54,10 @@ export const failAsTyped = (failure, text, typed) => {
   let head = 0;
   while (head < shared && text[head] === typed[head]) head++;
   let tail = 0;
-  while (head + tail < shared && text.at(-1 - tail) === typed.at(-1 - tail))
+  while (
+    head + tail < shared &&
+    text[text.length - 1 - tail] === typed[typed.length - 1 - tail]
+  )
     tail++;
   const move = (at, ifChanged) => {
     if (at >= text.length - tail) return at + typed.length - text.length;

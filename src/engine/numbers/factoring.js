@@ -1,4 +1,5 @@
 // Full factoring, only for showing it. Values never depend on it.
+import { integer, power, product } from "../expr.js";
 import { giveUp, spend, unlessStopped } from "../outcome.js";
 import * as Integer from "./integer.js";
 import { SMALL_PRIME_LIMIT, splitInteger } from "./primes.js";
@@ -52,7 +53,7 @@ const primesOf = (n) => {
 };
 
 /** A whole number above 1 as [{ base, count }] with rising primes. It gives up on a hard one. */
-export const primeFactors = (n) => {
+const primeFactors = (n) => {
   const counts = new Map();
   for (const { base, count } of splitInteger(n)) {
     const primes =
@@ -64,3 +65,10 @@ export const primeFactors = (n) => {
     .map(([base, count]) => ({ base, count }))
     .sort((a, b) => (a.base < b.base ? -1 : 1));
 };
+
+export const writePrimeFactors = (whole) =>
+  product(
+    primeFactors(whole).map(({ base, count }) =>
+      count === 1 ? integer(base) : power(integer(base), integer(count)),
+    ),
+  );
