@@ -31,8 +31,22 @@
       textarea:focus-visible {
         outline: 2px solid var(--brand) !important;
       }
-      h1:focus-visible {
+      main:focus-visible {
         outline: none !important;
+      }
+      #splash {
+        position: fixed;
+        inset: 0;
+        display: flex;
+        flex-direction: column;
+        align-items: center;
+        justify-content: center;
+        gap: 16px;
+        background: #6f3de0;
+        color: #ffffff;
+        font:
+          bold 24px system-ui,
+          sans-serif;
       }
       #announcements {
         position: absolute;
@@ -55,6 +69,9 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="splash" aria-hidden="true">
+      <img src="/icon-192.png" alt="" width="128" height="128" />Maths Toolkit
+    </div>
     <div id="announcements" aria-live="polite"></div>
   </body>
 </html>

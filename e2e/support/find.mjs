@@ -17,10 +17,9 @@ export const see = (within, content) =>
     .first()
     .waitFor();
 
-/** Waits until the screen reader has been given `content`; resolves to all of it. */
+/** Waits until the screen reader has been given `content`; resolves to that announcement. */
 export const hear = async (page, content) => {
-  const region = page.locator("#announcements", { hasText: content });
-  await region.waitFor({ state: "attached" });
-  const lines = await region.locator("div").allTextContents();
-  return lines.join(" ").replaceAll("\u2060", "");
+  const line = page.locator("#announcements > *", { hasText: content }).last();
+  // A repeat ends in an invisible mark.
+  return (await line.textContent()).replace("\u2060", "");
 };

@@ -11,7 +11,7 @@ const toPress = (event) => ({
   hasControl: !isAltGr(event) && (event.ctrlKey || event.metaKey),
   hasAlt: !isAltGr(event) && event.altKey,
   hasAltGr: isAltGr(event),
-  field: event.target.closest("input, textarea"),
+  field: document.activeElement.closest("input, textarea"),
 });
 
 // A slider moves itself with the arrows.

@@ -51,5 +51,6 @@ export const announce = (text) => {
 };
 
 /** Has `text` spoken after what is being said. TalkBack always waits. */
-export const announceNext = (text) =>
+export const announceNext = (text) => {
   AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+};

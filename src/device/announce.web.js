@@ -2,6 +2,7 @@
 const CLEARED_MS = 50;
 // Orca drops text that equals the last even then, so a repeat ends in this.
 const UNHEARD_MARK = "\u2060";
+const KEPT_LINES = 3;
 
 let waiting = [];
 let timer;
@@ -22,6 +23,7 @@ const send = () => {
   const line = document.createElement("div");
   line.textContent = lastSent;
   region().append(line);
+  if (region().childElementCount > KEPT_LINES) region().firstChild.remove();
 };
 
 export const announceNext = (text) => {

@@ -1,2 +1,4 @@
-// A phone moves a lost focus itself; focus.web.js does so for a browser.
+// A phone moves the focus itself; focus.web.js does so for a browser.
 export const catchLostFocus = () => {};
+export const enterScreen = () => {};
+export const stepAmongTabs = () => {};

@@ -1,6 +1,6 @@
 // What a browser's page needs and a phone's screen has no use for.
 export const dressPage = () => {};
-export const enterPage = () => {};
+export const namePage = () => {};
 export const claimFromOtherTabs = () => {};
 export const reloadPage = () => {};
 export const keepForOffline = () => {};

@@ -8,13 +8,9 @@ export const dressPage = ({ language, colours }) => {
   documentElement.style.backgroundColor = colours.page;
 };
 
-/** Names the page and, if the focus was lost on the way, starts at its title. */
-export const enterPage = (title) => {
+export const namePage = (title) => {
   document.title = title;
-  const heading = document.querySelector("h1");
-  if (!heading || document.activeElement !== document.body) return;
-  heading.tabIndex = -1;
-  heading.focus();
+  document.getElementById("splash")?.remove();
 };
 
 // The router forgets the address once its screens are gone.

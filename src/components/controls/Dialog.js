@@ -90,6 +90,9 @@ export const Dialog = ({
           <AboveKeyboard style={styles.backdrop}>
             <View style={[styles.dialogRoom, insets]}>
               <View
+                // Orca names a group that the focus enters, but not a dialog.
+                role="group"
+                aria-label={Platform.OS === "web" ? title : undefined}
                 // Or React Native removes the view, and its handler with it.
                 collapsable={false}
                 onAccessibilityEscape={onClose}

@@ -1,6 +1,8 @@
-import { useEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import { SectionList, View } from "react-native";
-import { enterPage } from "../../device/page";
+import { announceNext } from "../../device/announce";
+import { enterScreen } from "../../device/focus";
+import { namePage } from "../../device/page";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { Heading, Scroller } from "../controls/index.js";
@@ -45,13 +47,23 @@ export const Screen = ({ title, children }) => {
   const { t } = useLanguage();
   const { page } = useColours();
   const [showsShortcuts, setShowsShortcuts] = useState(false);
+  const view = useRef(null);
 
   useUndoUntilLeft();
   useCommand("frame.shortcuts", () => setShowsShortcuts(true));
-  useEffect(() => enterPage(t("app.pageTitle", { title })), [t, title]);
+  useEffect(() => namePage(t("app.pageTitle", { title })), [t, title]);
+  // Screen readers can miss a focus that moves while the old screen goes.
+  useLayoutEffect(() => announceNext(title), [title]);
+  useEffect(() => enterScreen(view.current), []);
 
   return (
-    <View role="main" style={[styles.fill, { backgroundColor: page }]}>
+    <View
+      ref={view}
+      role="main"
+      aria-label={title}
+
+      style={[styles.fill, { backgroundColor: page }]}
+    >
       {children}
       {showsShortcuts && (
         <ShortcutSheet onClose={() => setShowsShortcuts(false)} />

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useLanguage } from "../../language/useLanguage.js";
 import {
   Dialog,
@@ -13,6 +13,8 @@ import { SHORTCUTS } from "../shortcuts/table.js";
 import { styles } from "./frame.style.js";
 
 const MOST_MATCHES = 30;
+// A phone does not tell Alt from AltGr, which types.
+const HINT = Platform.OS === "web" ? "frame.holdAlt" : "frame.escapeFirst";
 
 const nameKey = (key, t) => {
   if (/^[A-Z]$/.test(key)) return `Shift+${key}`;
@@ -62,7 +64,9 @@ export const ShortcutSheet = ({ onClose }) => {
         onSubmitEditing={() => search && shown[0] && closeAndRun(shown[0].run)}
       />
       <Text variant="small">
-        {t(shown.length ? "frame.shortcutsHint" : "frame.noSuchButton")}
+        {shown.length
+          ? `${t(HINT)} ${t("frame.shortcutsHint")}`
+          : t("frame.noSuchButton")}
       </Text>
       <View>
         {shown.map((action) => (

@@ -84,8 +84,11 @@ export const frame = {
   startedAfresh: "Started afresh",
   laterChangesUndone: "Undone, with your later changes",
   shortcuts: "Keyboard shortcuts",
+  holdAlt:
+    "Hold Alt with the key: that also works inside a field and with a screen reader.",
+  escapeFirst: "Inside a field, press Escape first.",
   shortcutsHint:
-    "Inside a field, hold Alt with the key or press Escape first. Tab moves between controls. A key for a row, such as Delete, acts on the row that you were last in.",
+    "Tab moves between controls. A key for a row, such as Delete, acts on the row that you were last in.",
   findButton: "Find a button by name, then press Enter",
   noSuchButton: "No button on this screen has that name.",
   or: "or",

@@ -84,8 +84,11 @@ export const frame = {
   startedAfresh: "Opnieuw begonnen",
   laterChangesUndone: "Ongedaan gemaakt, ook je latere wijzigingen",
   shortcuts: "Sneltoetsen",
+  holdAlt:
+    "Houd Alt ingedrukt bij de toets: dat werkt ook in een invoerveld en met een schermlezer.",
+  escapeFirst: "Druk in een invoerveld eerst op Escape.",
   shortcutsHint:
-    "Houd in een invoerveld Alt ingedrukt, of druk eerst op Escape. Met Tab ga je naar het volgende onderdeel. Een toets voor een rij, zoals Verwijderen, werkt op de rij waar je het laatst was.",
+    "Met Tab ga je naar het volgende onderdeel. Een toets voor een rij, zoals Verwijderen, werkt op de rij waar je het laatst was.",
   findButton: "Zoek een knop op naam en druk op Enter",
   noSuchButton: "Geen knop op dit scherm heeft die naam.",
   or: "of",

@@ -1,6 +1,7 @@
 import { Tabs } from "expo-router";
 import { View } from "react-native";
 import { Icon, Text, Touchable } from "../../components/controls/index.js";
+import { stepAmongTabs } from "../../device/focus";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { WhileShown } from "../WhileShown.js";
@@ -35,7 +36,7 @@ const TabBar = ({ state, navigation }) => {
       aria-label={t("tabs.label")}
       style={[styles.bar, { backgroundColor: page, borderColor: grid }]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" onKeyDown={stepAmongTabs} style={styles.tabs}>
         {TABS.map(({ route, command, icon }) => {
           const isShown = state.routes[state.index].name === route;
           const colour = isShown ? "brand" : "muted";
