@@ -1,6 +1,12 @@
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
-import { chownSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import {
+  chownSync,
+  mkdirSync,
+  mkdtempSync,
+  rmSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
 import { promisify } from "node:util";
@@ -46,7 +52,10 @@ export const startDesktop = async () => {
     for (const program of programs.toReversed()) {
       if (program.exitCode !== null || program.signalCode) continue;
       // Xvfb must remove its socket; the others leave nothing outside the home.
-      process.kill(-program.pid, program === programs[0] ? "SIGTERM" : "SIGKILL");
+      process.kill(
+        -program.pid,
+        program === programs[0] ? "SIGTERM" : "SIGKILL",
+      );
       await once(program, "exit");
     }
     rmSync(home, { recursive: true, force: true, maxRetries: 3 });
@@ -54,8 +63,18 @@ export const startDesktop = async () => {
 
   try {
     env.DISPLAY = `:${await firstLineOf("Xvfb", "-displayfd", "1", "-noreset", "-screen", "0", "1280x900x24")}`;
-    env.DBUS_SESSION_BUS_ADDRESS = await firstLineOf("dbus-daemon", "--session", "--print-address");
-    await launch("pulseaudio", "-n", "--exit-idle-time=-1", "--load=module-null-sink", "--load=module-native-protocol-unix");
+    env.DBUS_SESSION_BUS_ADDRESS = await firstLineOf(
+      "dbus-daemon",
+      "--session",
+      "--print-address",
+    );
+    await launch(
+      "pulseaudio",
+      "-n",
+      "--exit-idle-time=-1",
+      "--load=module-null-sink",
+      "--load=module-native-protocol-unix",
+    );
     await launch("openbox");
   } catch (error) {
     await stop();

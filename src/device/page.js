@@ -1,7 +1,5 @@
 // What a browser's page needs and a phone's screen has no use for.
 export const dressPage = () => {};
 export const namePage = () => {};
-export const claimFromOtherTabs = () => {};
-export const reloadPage = () => {};
 export const keepForOffline = () => {};
 export const renderAtOnce = (change) => change();

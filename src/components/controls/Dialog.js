@@ -3,6 +3,7 @@ import { Modal, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyListener } from "../../device/KeyListener";
 import { renderAtOnce } from "../../device/page";
+import { enterOwnWindow } from "../../device/presence";
 import { useColours } from "../../theme.js";
 import {
   createScope,
@@ -70,6 +71,8 @@ export const Dialog = ({
     dialogScopes.add(scope);
     return () => dialogScopes.delete(scope);
   }, [scope]);
+
+  useLayoutEffect(enterOwnWindow, []);
 
   // Elsewhere Modal answers Escape itself.
   const pressKey = (press) =>

@@ -16,7 +16,6 @@ export const ToolHeader = memo(function ToolHeader({
   toolId,
   title,
   isOpen,
-  documentId,
   onStartAfresh,
 }) {
   const { t } = useLanguage();
@@ -46,9 +45,7 @@ export const ToolHeader = memo(function ToolHeader({
           {title}
         </Heading>
         {isWide && <UndoBar style={styles.undoInHeader} />}
-        {isOpen && !isRestricted && (
-          <SaveButton toolId={toolId} documentId={documentId} />
-        )}
+        {isOpen && !isRestricted && <SaveButton toolId={toolId} />}
         <Menu command="frame.more" title={title} items={items} />
       </View>
       {!isWide && <UndoBar />}

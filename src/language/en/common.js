@@ -98,8 +98,6 @@ export const frame = {
     ArrowUp: "Up arrow",
     ArrowDown: "Down arrow",
   },
-  notStored:
-    "Your latest changes could not be stored. Storage may be full: delete some saved work.",
   notRead: "Stored work could not be read. Nothing was changed.",
   elsewhere: "The app is open in another tab. It works in one at a time.",
   continueHere: "Continue here",

@@ -98,8 +98,6 @@ export const frame = {
     ArrowUp: "Pijl omhoog",
     ArrowDown: "Pijl omlaag",
   },
-  notStored:
-    "Je laatste wijzigingen zijn niet bewaard. Misschien is de opslag vol: verwijder opgeslagen werk.",
   notRead: "Je bewaarde werk kon niet worden gelezen. Er is niets gewijzigd.",
   elsewhere:
     "De app is open in een ander tabblad en werkt in één tabblad tegelijk.",

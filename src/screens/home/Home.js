@@ -7,6 +7,7 @@ import { useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { useSettings } from "../../state/settings.js";
 import { useColours } from "../../theme.js";
+import { EndingMark } from "../assessment/EndingMark.js";
 import { styles } from "./Home.style.js";
 
 export const Home = () => {
@@ -20,6 +21,7 @@ export const Home = () => {
 
   return (
     <Page title={t("app.name")}>
+      <EndingMark />
       <View style={styles.tiles}>
         {TOOLS.filter(({ id }) => toolIds.includes(id)).map((tool) => (
           <Tile key={tool.id} {...tool} />
