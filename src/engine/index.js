@@ -1,5 +1,6 @@
 export * as Expr from "./expr.js";
 export { attempt, exactOrStop } from "./outcome.js";
+export { runToEnd } from "./budget.js";
 export * from "./notation/index.js";
 export * as Rational from "./numbers/rational.js";
 export { resolve } from "./reading/readInput.js";

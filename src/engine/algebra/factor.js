@@ -1,6 +1,8 @@
 import { attemptBriefly } from "../budget.js";
 import * as Expr from "../expr.js";
+import { writePrimeFactors } from "../numbers/factoring.js";
 import { isDecimal } from "../numbers/fromExpr.js";
+import * as Integer from "../numbers/integer.js";
 import * as Value from "../numbers/value.js";
 import { giveUp, unlessStopped } from "../outcome.js";
 import { ratioValue } from "../polynomials/values.js";
@@ -110,6 +112,19 @@ const bestFactors = (expr, options) => {
     : (plain ?? giveUp());
 };
 
+/** A whole number falls apart into primes. Any other number stays as it is. */
+const factorNumber = (value, options) => {
+  const { numerator, denominator } = Value.asRational(value) ?? {};
+  const size = denominator === 1 && Integer.abs(numerator);
+  if (!(size > 1))
+    return { exact: Value.toExpr(value, options), isComplete: true };
+  const primes = writePrimeFactors(size);
+  return {
+    exact: numerator < 0 ? Expr.negate(primes) : primes,
+    isComplete: true,
+  };
+};
+
 /**
  * Factors over the rationals. `isComplete` tells that every factor is proven
  * irreducible, and `isIrreducible` that there is just one, a number aside.
@@ -117,11 +132,7 @@ const bestFactors = (expr, options) => {
 export const factor = (input, options) =>
   attemptBriefly(() => {
     const expr = readChecked(input, options);
-    if (isConstant(expr))
-      return {
-        exact: Value.toExpr(Value.fromExpr(expr), options),
-        isComplete: true,
-      };
+    if (isConstant(expr)) return factorNumber(Value.fromExpr(expr), options);
     const { sumCount, ...found } = bestFactors(expr, options);
     return { ...found, mayBeWider: mayBeWider(expr, found.exact) };
   });

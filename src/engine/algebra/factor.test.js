@@ -17,7 +17,9 @@ test.each([
   ["(x+y+z)^3-x^3-y^3-z^3", "3(x+y)(x+z)(y+z)"],
   ["a^2-b^2+c^2-d^2+2a*c-2b*d", "(a-b+c-d)(a+b+c+d)"],
   ["x-x", "0"],
-  ["12", "12"],
+  ["504", "2^3*3^2*7"],
+  ["-12", "-2^2*3"],
+  ["3/4", "3/4"],
 ])("%s factors into %s", (input, wanted) => {
   expect(factored(input)).toBe(wanted);
   expect(factor(input, RADIANS).isComplete).toBe(true);

@@ -46,6 +46,7 @@ export const between = (low, high) => make(low, high, sideOf({ low, high }));
 export const middle = ({ low, high }) => low / 2 + high / 2;
 
 export const isNarrow = ({ low, high }, tolerance) =>
+  high - low < Infinity &&
   high - low <= tolerance * Math.min(Math.abs(low), Math.abs(high));
 
 export const negate = (a) => make(-a.high, -a.low, -a.sign || 0);

@@ -40,9 +40,4 @@ export const startSearch = (window) => {
   return search;
 };
 
-export const runToEnd = (steps) => {
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-  }
-};
+export { runToEnd } from "../budget.js";

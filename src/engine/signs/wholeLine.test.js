@@ -1,8 +1,9 @@
+import { runToEnd } from "../budget.js";
 import * as Interval from "../points/interval.js";
 import { readCurve } from "../reading/readCurve.js";
 import { findZeros } from "./findZeros.js";
 import { piecesOf } from "./pieces.js";
-import { runToEnd, startSearch, WHOLE_LINE } from "./search.js";
+import { startSearch, WHOLE_LINE } from "./search.js";
 
 const zerosOf = (input) => {
   const { expr } = readCurve(input, { language: "en", angle: "rad" });

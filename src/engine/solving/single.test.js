@@ -65,12 +65,18 @@ describe("inequalities", () =>
     ["min(x,3)<2", "many (..2)"],
     ["x^3>x+1", "(≈1.324717957..)"],
     ["x^2*(x-cos(x))≥0", "[0..0] or [≈0.7390851332..)"],
+    ["(x^3-x-1)/(x^2-5)≥0", "(-√5..≈1.324717957] or (√5..)"],
     ["sin(x)<2", "many (..)"],
     ["sin(x)>1/2", "many"],
     ["sin(x)≥1/2", "many [30..150]", { ...DEGREES, from: 0, to: 360 }],
     // It also holds at scattered points left of 0.
     ["x^x<4", "unknown"],
   ]));
+
+test("an exact end of a rounded set has its float too", () => {
+  const [{ from }] = solve("(x^3-x-1)/(x-∛7)>0 {x>ln(2)}", RADIANS).roundedSet;
+  expect(from.value).toBeCloseTo(Math.LN2, 12);
+});
 
 test("the cosine rule ends in an angle in degrees", () => {
   const digitsOf = (tree) => toDecimal(tree, { digits: 4 }).text;

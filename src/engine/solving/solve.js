@@ -1,5 +1,4 @@
-import { attemptBriefly } from "../budget.js";
-import { runToEnd } from "../signs/search.js";
+import { attemptBriefly, runToEnd } from "../budget.js";
 import { solveForLetter } from "./formulas/solveForLetter.js";
 import { readTask } from "./readTask.js";
 import { searchSingle } from "./single.js";
