@@ -17,10 +17,16 @@ export const styles = StyleSheet.create({
   },
   fraction: { ...fits, alignItems: "center" },
   radical: { ...fits, flexDirection: "row", alignItems: "flex-start" },
+  limits: {
+    ...fits,
+    alignItems: "flex-start",
+    justifyContent: "space-between",
+  },
   bar: { alignSelf: "stretch", alignItems: "center", textAlign: "center" },
   unwrapped: { flexWrap: "nowrap" },
   rigid: { flexShrink: 0 },
   text: { ...fits, includeFontPadding: false },
   bold: { fontWeight: "700" },
+  sizer: { opacity: 0 },
   italic: { fontStyle: "italic" },
 });

@@ -81,6 +81,34 @@ export const radical = (inner, index, size) => ({
   below: inner.below,
 });
 
+/** The repeating digits of a decimal, under their bar. */
+export const overlined = (digits, size) => ({
+  ...text(digits, size),
+  kind: "overlined",
+});
+
+/** A `sign` from signs.js, on the axis, with a box above and below it. */
+export const withLimits = (sign, top, bottom, size) => ({
+  kind: "limits",
+  sign,
+  top,
+  bottom,
+  size,
+  above: sign.height / 2 + heightOf(top),
+  below: sign.height / 2 + heightOf(bottom),
+});
+
+/** The same, with the boxes at its upper and lower right. */
+export const withLimitsBeside = (sign, top, bottom, size) => ({
+  kind: "limitsBeside",
+  sign,
+  top,
+  bottom,
+  size,
+  above: Math.max(sign.height / 2, heightOf(top)),
+  below: Math.max(sign.height / 2, heightOf(bottom)),
+});
+
 /** A coefficient and its radical on one line: wrapped, the number would pass for an index. */
 export const pair = (first, second) => ({
   kind: "pair",

@@ -1,7 +1,8 @@
 // Plain functions, not components: a box has no state, and a roll has thousands.
 import { LINE_HEIGHT, ruleWidth } from "./boxes.js";
-import { Path, Svg, Text, View } from "./elements";
+import { Path, Span, Svg, Text, View } from "./elements";
 import { styles } from "./Maths.style.js";
+import { fenceSign, radicalSign } from "./signs.js";
 
 // Phones leave a space at the end of a text out of its width.
 const keepLastSpace = (value, isLast) =>
@@ -10,7 +11,6 @@ const keepLastSpace = (value, isLast) =>
 const drawText = ({ spans, size }, pen, key, place) => (
   <Text
     key={key}
-    allowFontScaling={false}
     style={[
       styles.text,
       pen.isBold && styles.bold,
@@ -20,9 +20,9 @@ const drawText = ({ spans, size }, pen, key, place) => (
   >
     {spans.map(({ value, isItalic }, i) =>
       isItalic ? (
-        <Text key={i} allowFontScaling={false} style={styles.italic}>
+        <Span key={i} style={styles.italic}>
           {value}
-        </Text>
+        </Span>
       ) : (
         keepLastSpace(value, i === spans.length - 1)
       ),
@@ -86,22 +86,58 @@ const drawStroke = ({ path, width, height, size }, pen, key, place) => (
   </Svg>
 );
 
-const drawFence = ({ sign, size, above, below }, pen, key, place) => {
-  const [width, height] = [size * 0.4, above + below];
-  const [tip, bulge] = {
-    "(": [0.85, -0.35],
-    ")": [0.15, 1.35],
-    "|": [0.5, 0.5],
-  }[sign].map((share) => share * width);
-  const path = `M${tip} 2Q${bulge} ${height / 2} ${tip} ${height - 2}`;
-  return drawStroke({ path, width, height, size }, pen, key, place);
+const drawFence = ({ sign, size, above, below }, pen, key, place) =>
+  drawStroke(
+    { ...fenceSign(sign, size, above + below), size },
+    pen,
+    key,
+    place,
+  );
+
+const drawOverlined = (box, pen, key, place) =>
+  drawText(box, pen, key, [
+    place,
+    {
+      borderTopWidth: ruleWidth(box.size),
+      borderColor: pen.colour,
+      lineHeight: box.size * LINE_HEIGHT - 2 * ruleWidth(box.size),
+    },
+    { paddingBottom: ruleWidth(box.size) },
+  ]);
+
+const drawLimits = ({ sign, top, bottom, size }, pen, key, place) => (
+  <View
+    key={key}
+    style={[styles.fraction, { marginInline: size * 0.1 }, place]}
+  >
+    {drawBox(top, pen, "top")}
+    {drawStroke({ ...sign, size }, pen, "sign")}
+    {drawBox(bottom, pen, "bottom")}
+  </View>
+);
+
+const drawLimitsBeside = (box, pen, key, place) => {
+  const { sign, top, bottom, size, above, below } = box;
+  return (
+    <View
+      key={key}
+      style={[styles.radical, { marginRight: size * 0.15 }, place]}
+    >
+      {drawStroke({ ...sign, size }, pen, "sign", {
+        marginTop: above - sign.height / 2,
+      })}
+      <View style={[styles.limits, { minHeight: above + below }]}>
+        {drawBox(top, pen, "top", { marginLeft: size * 0.08 })}
+        {drawBox(bottom, pen, "bottom", { marginLeft: -size * 0.15 })}
+      </View>
+    </View>
+  );
 };
 
 const drawRadical = ({ inner, index, size, above, below }, pen, key, place) => {
   const rule = ruleWidth(size);
-  const [width, height] = [size * 0.6, above + below - rule];
-  const [foot, hook] = [height - size * 0.18, height - size * 0.62];
-  const path = `M0 ${hook + size * 0.08}L${width * 0.24} ${hook}L${width * 0.52} ${foot}L${width - rule / 2} ${rule / 2}H${width}`;
+  const sign = radicalSign(size, above + below - rule);
+  const { width, hook } = sign;
   const roof = {
     marginTop: rule,
     borderTopWidth: rule,
@@ -116,7 +152,7 @@ const drawRadical = ({ inner, index, size, above, below }, pen, key, place) => {
           marginTop: hook + rule - index.above - index.below,
           marginRight: -width * 0.45,
         })}
-      {drawStroke({ path, width, height, size }, pen, "sign", {
+      {drawStroke({ ...sign, size }, pen, "sign", {
         marginTop: rule,
       })}
       {drawBox(inner, pen, "inner", roof)}
@@ -131,6 +167,9 @@ const DRAWERS = {
   fraction: drawFraction,
   fence: drawFence,
   radical: drawRadical,
+  overlined: drawOverlined,
+  limits: drawLimits,
+  limitsBeside: drawLimitsBeside,
   shifted: ({ inner }, pen, key, place) => drawBox(inner, pen, key, place),
 };
 

@@ -34,7 +34,11 @@ export const Text = ({ style, children }) => {
 };
 
 export const Svg = ({ style, ...props }) => (
-  <svg {...props} style={StyleSheet.flatten(style)} />
+  <svg fontFamily={FONT_FAMILY} {...props} style={StyleSheet.flatten(style)} />
 );
 
+export const Span = Text;
+export const G = "g";
+export const Glyph = "text";
 export const Path = "path";
+export const Rect = "rect";

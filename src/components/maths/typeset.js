@@ -1,16 +1,26 @@
-import { asWritten, marksOf, spellingOf, toText } from "../../engine/index.js";
+import {
+  asWritten,
+  Expr,
+  marksOf,
+  spellingOf,
+  toText,
+} from "../../engine/index.js";
 import { inStandardForm } from "../../language/decimals.js";
 import { loweredDigits, PRIMES, raisedDigits } from "../../language/scripts.js";
 import {
   fenced,
   fraction,
+  overlined,
   pair,
   radical,
   row,
   shifted,
   smaller,
   text,
+  withLimits,
+  withLimitsBeside,
 } from "./boxes.js";
+import { integralSign, sumSign } from "./signs.js";
 
 const NO_BREAK = "\u00a0";
 const THIN = "\u2009";
@@ -22,6 +32,7 @@ const LONGEST_UNGROUPED = 12;
 const LONGEST_UNBROKEN = 18;
 
 const SUFFIXES = { factorial: "!", percent: "%", degrees: "°" };
+const ANGLE_MARKS = "°′″";
 const NAMES = { asin: "sin⁻¹", acos: "cos⁻¹", atan: "tan⁻¹" };
 
 const isShortWhole = (expr) => /^\d{1,6}$/.test(expr.text);
@@ -51,13 +62,21 @@ const leading = (expr) =>
 const isLongName = (expr) =>
   expr.type === "variable" && /^.[^₀-₉]/.test(expr.name);
 
-const NEEDS_SIGN_BEFORE = ["number", "quotient", "mixed", "log"];
+const NEEDS_SIGN_BEFORE = [
+  "number",
+  "quotient",
+  "mixed",
+  "log",
+  "recurring",
+  "dms",
+];
 
 /** Whether two factors would be misread with nothing between them. */
 const needsTimes = (left, right) => {
   if (left.type === "negate") return needsTimes(left.args[0], right);
   const start = leading(right);
   if (NEEDS_SIGN_BEFORE.includes(start.type)) return true;
+  if (left.type === "dms") return true;
   if (SUFFIXES[left.type] || left.text?.includes("E")) return true;
   if (isLongName(left) || isLongName(start)) return true;
   if (start.type === "brackets") return start.args[0].type === "negate";
@@ -150,7 +169,9 @@ const typesetter = (language) => {
   };
 
   const setPower = ([base, exponent], size) => {
-    const isTrigonometric = ["sin", "cos", "tan"].includes(base.type);
+    const isTrigonometric = ["sin", "cos", "tan", "sec", "csc", "cot"].includes(
+      base.type,
+    );
     if (isTrigonometric && isShortWhole(exponent)) {
       const name = text(base.type + superscriptOf(exponent), size);
       return setCall([name], base.args, size);
@@ -162,6 +183,41 @@ const typesetter = (language) => {
     return [...boxes, setRaised(exponent, boxes, size)];
   };
 
+  const setRecurring = ([start, period], size) => [
+    ...setNumber(start, size),
+    text(start.text.includes(".") ? "" : decimal, size),
+    overlined(period.text, size),
+  ];
+
+  const setSummation = ([term, counter, from, to], size) => {
+    const small = smaller(size, 0.6);
+    const start = row([
+      ...set(counter, small),
+      text("=", small),
+      ...set(from, small),
+    ]);
+    // The brackets tell Σ(k) + 1 from Σ(k + 1).
+    return [
+      withLimits(sumSign(size), block(to, small), start, size),
+      ...fenced(block(term, size), "()", size),
+    ];
+  };
+
+  const setIntegral = ([integrand, variable, from, to], size) => {
+    const [bottom, top] = [from, to].map((limit) =>
+      block(limit, smaller(size, 0.6)),
+    );
+    return [
+      withLimitsBeside(integralSign(size), top, bottom, size),
+      ...set(
+        integrand.type === "sum" ? Expr.node("brackets", integrand) : integrand,
+        size,
+      ),
+      text(`${THIN}d`, size),
+      ...set(variable, size),
+    ];
+  };
+
   const setFunction = ({ type, args, name, order }, size) => {
     if (SUFFIXES[type])
       return [...set(args[0], size), text(SUFFIXES[type], size)];
@@ -171,7 +227,7 @@ const typesetter = (language) => {
       type === "apply"
         ? text(name + PRIMES[order], size, true)
         : text(NAMES[type] ?? spellingOf(type, language), size);
-    return setCall([label], args, size);
+    return setCall([label], args ?? [], size);
   };
 
   const set = (expr, size) => {
@@ -209,6 +265,29 @@ const typesetter = (language) => {
       }
       case "equation":
         return [...set(args[0], size), sign("=", size), ...set(args[1], size)];
+      case "inequality":
+        return args.flatMap((side, i) => [
+          ...(i ? [sign(expr.relations[i - 1], size)] : []),
+          ...set(side, size),
+        ]);
+      case "restriction":
+        return [
+          ...set(args[0], size),
+          text(" {", size),
+          ...set(args[1], size),
+          text("}", size),
+        ];
+      case "recurring":
+        return setRecurring(args, size);
+      case "dms":
+        return args.flatMap((amount, i) => [
+          ...set(amount, size),
+          text(ANGLE_MARKS[i], size),
+        ]);
+      case "summation":
+        return setSummation(args, size);
+      case "integral":
+        return setIntegral(args, size);
       default:
         return setFunction(expr, size);
     }

@@ -5,7 +5,7 @@ import { inStandardForm } from "../decimals.js";
 import { speech as en } from "../en/speech.js";
 import { speech as nl } from "../nl/speech.js";
 
-const TRIGONOMETRIC = ["sin", "cos", "tan"];
+const TRIGONOMETRIC = ["sin", "cos", "tan", "sec", "csc", "cot"];
 
 const isAtom = (expr) => !expr.args && !expr.text?.includes("E");
 const isLetter = (expr) => !expr.args && expr.type !== "number";
@@ -49,6 +49,7 @@ const speaker = (words) => {
 
   const nameOfFraction = (top, bottom) => {
     if (!/^\d+$/.test(`${top.text}${bottom.text}`)) return undefined;
+    if (isHalf(top, bottom)) return words.oneHalf;
     const count = numerators[top.text - 1];
     const part = (top.text === "1" ? onePart : parts)[bottom.text - 2];
     return count && part && `${count} ${part}`;
@@ -99,7 +100,7 @@ const speaker = (words) => {
   };
 
   const sayArgument = (expr) =>
-    expr.type === "degrees" && isAtom(expr.args[0])
+    expr.type === "dms" || (expr.type === "degrees" && isAtom(expr.args[0]))
       ? say(expr)
       : asOperand(expr);
 
@@ -123,6 +124,48 @@ const speaker = (words) => {
     words.roots[index.text] ??
     `${words.rootWithIndex} ${asOperand(index)} ${words.of}`;
 
+  const sayRecurring = ([{ text }, period], isLast) => {
+    const [whole, decimals = ""] = text.split(".");
+    const digits = [
+      whole,
+      words.point,
+      ...decimals,
+      words.repeating,
+      ...period.text,
+    ].join(" ");
+    return isLast ? digits : `${digits}, ${words.endRepeating},`;
+  };
+
+  const sayAngle = (amounts) =>
+    each(amounts, (amount, i) => {
+      const units = amount.text === "1" ? words.angleUnit : words.angleUnits;
+      return `${say(amount)} ${units.split(" ")[i]}`;
+    }).join(" ");
+
+  const sayDistribution = (type, args) => {
+    const labels = words.distributions[type].split("|");
+    return `${each(args, (arg, i) => `${labels[i]} ${asOperand(arg)}`).join(", ")},`;
+  };
+
+  const saySummation = ([term, counter, from, to]) => {
+    const { opening, end } = words.summation;
+    const limits = `${say(counter)} ${words.equals} ${say(from)} ${words.upToAndIncluding} ${say(to)}`;
+    return `${opening} ${limits}, ${words.of} ${say(term)}, ${end},`;
+  };
+
+  const sayIntegral = ([integrand, variable, from, to]) => {
+    const { opening, end } = words.integral;
+    const limits = `${say(from)} ${words.to} ${say(to)}`;
+    return `${opening} ${limits}, ${words.of} ${say(integrand)}, d ${say(variable)}, ${end},`;
+  };
+
+  const sayInequality = ({ args, relations }, isLast) =>
+    each(args, (side, i) =>
+      i < relations.length
+        ? `${say(side)} ${words.relations[relations[i]]}`
+        : say(side, isLast),
+    ).join(" ");
+
   const sayFunction = ({ type, args, name, order }) => {
     const [first, second] = args;
     if (words.suffixes[type])
@@ -132,7 +175,8 @@ const speaker = (words) => {
     if (type === "apply") return sayCall(sayName(name, order), args);
     if (type === "round" && second)
       return `${sayCall(words.functions.round, [first])} ${words.toPlaces} ${asOperand(second)} ${words.places}`;
-    return sayCall(words.functions[type], args);
+    if (words.distributions[type]) return sayDistribution(type, args);
+    return sayCall(words.functions[type] ?? type, args ?? []);
   };
 
   const sayName = (name, order = 0) => {
@@ -151,7 +195,9 @@ const speaker = (words) => {
       case "number":
         return sayNumber(expr, isLast);
       case "variable":
-        return sayName(expr.name);
+        return words.wordLikeLetters.includes(expr.name)
+          ? `${expr.name},`
+          : sayName(expr.name);
       case "pi":
       case "e":
         return type;
@@ -177,6 +223,18 @@ const speaker = (words) => {
         return closed(words.abs, args[0], words.endAbs, isLast);
       case "equation":
         return `${say(args[0])} ${words.equals} ${say(args[1], isLast)}`;
+      case "inequality":
+        return sayInequality(expr, isLast);
+      case "restriction":
+        return `${say(args[0])}, ${words.where} ${say(args[1], isLast)},`;
+      case "recurring":
+        return sayRecurring(args, isLast);
+      case "dms":
+        return sayAngle(args);
+      case "summation":
+        return saySummation(args);
+      case "integral":
+        return sayIntegral(args);
       default:
         return sayFunction(expr);
     }
