@@ -100,10 +100,12 @@ inBothLanguages(
   },
 );
 
-appTest("a long line scrolls to keep the caret in view", async (test) => {
-  const { input, press } = await openCalculator(test);
+appTest("a flat line is not drawn, and scrolls to its caret", async (test) => {
+  const settings = { firstRunDone: true, preferences: { flatInput: true } };
+  const { input, press } = await openCalculator(test, { stored: { settings } });
   await input.fill("1+".repeat(40));
   await press("7");
+  assert.equal(await input.locator("../..").locator("svg").count(), 0);
   const hidden = await input.evaluate(
     (node) => node.scrollWidth - node.clientWidth - node.scrollLeft,
   );

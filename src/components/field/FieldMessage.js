@@ -3,7 +3,7 @@ import { fromNeutral } from "../../engine/index.js";
 import { shorten } from "../../language/shorten.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
-import { Icon, Row, Text, Touchable } from "../controls/index.js";
+import { Icon, Row, Spoken, Text, Touchable } from "../controls/index.js";
 import { useMaths } from "../maths/useMaths.js";
 import { speakKeys } from "./keys.js";
 import { styles } from "./MathField.style.js";
@@ -36,7 +36,7 @@ export const FieldMessage = ({ label, value, failure, onChange }) => {
 
   return (
     <View style={styles.field}>
-      <View accessible role="note" aria-label={spoken} style={styles.message}>
+      <Spoken role="note" label={spoken} style={styles.message}>
         <Icon name="alert-circle-outline" size={18} colour="error" />
         <View style={styles.explanation}>
           <Text variant="small" colour="error">
@@ -44,7 +44,7 @@ export const FieldMessage = ({ label, value, failure, onChange }) => {
           </Text>
           {position && !readings && <Place value={value} {...position} />}
         </View>
-      </View>
+      </Spoken>
       {readings && (
         <Row>
           {readings.map((reading) => (

@@ -1,9 +1,14 @@
 import { memo } from "react";
 import { Platform, Pressable, View } from "react-native";
-import { fromNeutral, spellingOf } from "../../engine/index.js";
+import { fromNeutral } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
-import { Icon, Text } from "../controls/index.js";
+import {
+  Icon,
+  Text,
+  useMeantPress,
+  useSpokenLanguage,
+} from "../controls/index.js";
 import { styles } from "./KeyPad.style.js";
 import { nameOfKey } from "./keys.js";
 
@@ -23,18 +28,26 @@ const LARGEST_SCALE = 1.25;
 const IS_PICTURE = Platform.OS === "web";
 
 /** The whole cell takes the tap; the gap between keys is only drawn. */
-export const Key = memo(function Key({ definition, span, isOn, onPress }) {
+export const Key = memo(function Key({
+  definition,
+  second,
+  span,
+  isOn,
+  onPress,
+}) {
   const { t } = useLanguage();
   const colours = useColours();
   const look = LOOKS[definition.look ?? "plain"];
   const name = nameOfKey(definition, t);
+  const press = useMeantPress(() => onPress(definition));
 
   return (
     <Pressable
+      {...useSpokenLanguage()}
       role="button"
       aria-label={IS_PICTURE ? undefined : name}
       aria-expanded={definition.layer ? isOn : undefined}
-      onPress={() => onPress(definition)}
+      onPress={press}
       style={[styles.key, { flex: span }]}
     >
       {({ pressed }) => {
@@ -47,6 +60,9 @@ export const Key = memo(function Key({ definition, span, isOn, onPress }) {
               { backgroundColor: colours[ground], borderColor: colours[edge] },
             ]}
           >
+            {second && (
+              <Face {...second} ink={pressed ? ink : "brand"} isHint />
+            )}
             <Face {...definition} ink={ink} type={look.type} />
           </View>
         );
@@ -55,22 +71,36 @@ export const Key = memo(function Key({ definition, span, isOn, onPress }) {
   );
 });
 
-const Face = ({ icon, face, raised, ink, type }) => {
+/** Small signs are plain letters moved up or down, which every font has. */
+const Face = ({ icon, face, index, raised, lowered, ink, type, isHint }) => {
   const { language } = useLanguage();
   if (icon) return <Icon name={icon} colour={ink} />;
   const isLong = face.length + (raised?.length ?? 0) > 4;
-  const text = { colour: ink, maxFontSizeMultiplier: LARGEST_SCALE };
+  const text = {
+    colour: ink,
+    maxFontSizeMultiplier: isHint ? 1 : LARGEST_SCALE,
+  };
+  const small = (sign, style) =>
+    sign && (
+      <Text
+        {...text}
+        style={[isHint ? styles.hintScript : styles.script, style]}
+      >
+        {sign}
+      </Text>
+    );
 
   return (
-    <View aria-hidden style={styles.face}>
-      <Text {...text} style={[type, isLong && styles.tiny]}>
-        {fromNeutral(spellingOf(face, language), language)}
+    <View aria-hidden style={[styles.face, isHint && styles.hintFace]}>
+      {small(index, styles.index)}
+      <Text
+        {...text}
+        style={isHint ? styles.hint : [type, isLong && styles.tiny]}
+      >
+        {fromNeutral(face, language)}
       </Text>
-      {raised && (
-        <Text {...text} style={styles.raised}>
-          {raised}
-        </Text>
-      )}
+      {small(raised, styles.raised)}
+      {small(lowered, styles.lowered)}
     </View>
   );
 };

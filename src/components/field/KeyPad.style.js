@@ -26,5 +26,13 @@ export const styles = StyleSheet.create({
   medium: { fontSize: 20 },
   small: { fontSize: 16 },
   tiny: { fontSize: 14 },
-  raised: { fontSize: 11, marginTop: -2 },
+  script: { fontSize: 11 },
+  raised: { marginTop: -2 },
+  index: { marginTop: -2, marginRight: -2 },
+  lowered: { alignSelf: "flex-end", marginBottom: -2 },
+  hintFace: { marginBottom: -3 },
+  hint: { fontSize: 11, lineHeight: 13 },
+  hintScript: { fontSize: 9, lineHeight: 11 },
+
+  listed: { paddingVertical: 6 },
 });

@@ -31,9 +31,10 @@ export const KeyPadDock = ({ scrollRef, isInline, children }) => {
         inUse.current = null;
         setActive(null);
       },
+      isShown: () => inUse.current !== null,
       keepInView: () => {
-        const view = inUse.current?.current?.view;
-        if (view) reveal(view, scrollRef?.current);
+        const { view, around } = inUse.current?.current ?? {};
+        if (view) reveal(view, around ?? view, scrollRef?.current);
       },
     }),
     [scrollRef],

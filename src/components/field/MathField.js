@@ -1,5 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
+import { announceNext } from "../../device/announce";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Pending } from "../maths/Pending.js";
 import { FieldMessage } from "./FieldMessage.js";
 import { endsTyping } from "./caret";
@@ -8,6 +10,7 @@ import { isUnfinished } from "./editing.js";
 import { styles } from "./MathField.style.js";
 import { MathInput } from "./MathInput.js";
 import { formulaPad, NUMBER_PAD } from "./pads.js";
+import { speakText } from "./speakText.js";
 
 // Long enough for the tap that took the focus to end before anything moves.
 const TAP_MS = 250;
@@ -22,6 +25,7 @@ const TAP_MS = 250;
  * - `isPending` says that `failure` is still that of an earlier text.
  * - `hideMessage` only marks the field; a grid shows one FieldMessage below it,
  *   and hears from `onTyping(isTyping)` when an unfinished text is no fault yet.
+ * - `keepsInView` is a ref to a larger view to keep above the key pad.
  * - Without `onSubmit`, Enter closes the key pad.
  */
 export const MathField = ({
@@ -35,10 +39,12 @@ export const MathField = ({
   letters = "xy",
   onSubmit,
   onTyping,
+  keepsInView,
   style,
   ...props
 }) => {
   const dock = useDock();
+  const wording = useLanguage();
   const view = useRef(null);
   const input = useRef(null);
   const field = useRef(null);
@@ -56,6 +62,9 @@ export const MathField = ({
     focus: () => input.current.focus(),
     get view() {
       return view.current;
+    },
+    get around() {
+      return keepsInView?.current;
     },
   }));
   useEffect(
@@ -82,6 +91,18 @@ export const MathField = ({
     }, TAP_MS);
   };
 
+  const chooseReading = (reading) => {
+    onChange(reading);
+    input.current.focus();
+  };
+
+  const arrive = () => {
+    showPad();
+    // A screen reader skips signs such as ^ and − in the input's own text.
+    if (keys !== "number" && value.trim())
+      announceNext(speakText(value, wording));
+  };
+
   const isWaiting = isUnfinished(value, failure) && (isTyping || !value.trim());
   const isInvalid = Boolean(failure && !failure.exact) && !isWaiting;
 
@@ -89,15 +110,20 @@ export const MathField = ({
     <View
       ref={view}
       style={[styles.field, style]}
-      // Only a message changes the height.
-      onLayout={hideMessage ? undefined : () => isTyping && dock.keepInView()}
+      // A message or a fraction changes the height.
+      onLayout={
+        hideMessage && keys === "number"
+          ? undefined
+          : () => isTyping && dock.keepInView()
+      }
     >
       <MathInput
         {...props}
         ref={input}
         value={value}
+        holds={keys === "number" ? "number" : "formula"}
+        failure={failure}
         isInvalid={isInvalid}
-        selectsAll={keys === "number"}
         onChange={(text) => {
           setTyping(true);
           onChange(text);
@@ -107,13 +133,17 @@ export const MathField = ({
           if (onSubmit) onSubmit();
           else dock.hide(field);
         }}
-        onFocus={showPad}
+        onFocus={arrive}
         onTap={showPad}
         onBlur={leave}
       />
       {isInvalid && !hideMessage && (
         <Pending isPending={isPending}>
-          <FieldMessage value={value} failure={failure} onChange={onChange} />
+          <FieldMessage
+            value={value}
+            failure={failure}
+            onChange={chooseReading}
+          />
         </Pending>
       )}
     </View>

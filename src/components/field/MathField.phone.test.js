@@ -44,6 +44,7 @@ test("the pad comes with the focus and reaches every letter", async () => {
     "Capitals",
     "P",
     "Digits",
+    "Functions and signs",
     "prime",
   );
   expect(input.props.value).toBe("q²+aP′");

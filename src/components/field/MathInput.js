@@ -1,8 +1,12 @@
-import { useImperativeHandle, useRef } from "react";
-
+import { useImperativeHandle, useRef, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { usePreference } from "../../state/settings.js";
 import { TextField } from "../controls/index.js";
-import { padInputProps, selectAll } from "./caret";
-import { styles } from "./MathField.style.js";
+import { padInputProps } from "./caret";
+import { withOutline } from "./editing.js";
+import { COMPACT_SIZE, SIZE, styles } from "./MathField.style.js";
+import { TypesetLine } from "./textbook/TypesetLine.js";
+import { useTypesetLine } from "./textbook/useTypesetLine.js";
 import { useLine } from "./useLine.js";
 
 const doNothing = () => {};
@@ -11,52 +15,128 @@ const doNothing = () => {};
  * The bare input under MathField, for a tool that draws its own key pad. Its
  * ref has `press(key)`, `edit(line => line)`, `focus()`, which keeps the caret
  * where it was, and `enter()`, which arrives as a tap does.
+ *
+ * - `holds` is "calculation", "formula" or "number". A number is not typeset,
+ *   and is selected on arrival.
+ * - `failure.position` is marked in the typeset line.
+ * - `onUp` and `onDown` are called where no place lies above or below.
+ * - While it `continuesAnswer`, a keyboard's slash on an empty line stays a slash.
  */
 export const MathInput = ({
   ref,
   value,
-  onChange,
-  onSubmit,
-  onTap = doNothing,
-  selectsAll = false,
+  holds = "calculation",
+  continuesAnswer = true,
+  failure,
   isInvalid,
   compact,
+  style,
   inputStyle,
+  onChange,
+  onSubmit,
+  onUp,
+  onDown,
+  onFocus,
+  onBlur,
+  onTap = doNothing,
   ...props
 }) => {
   const inputRef = useRef(null);
-  const { inputProps, read, write, press } = useLine({
+  const screen = useWindowDimensions();
+  const [prefersFlat] = usePreference("flatInput", false);
+  const [width, setWidth] = useState(screen.width);
+  const [hasCaret, setHasCaret] = useState(false);
+  const selectsAll = holds === "number";
+  const field = {
+    isFlat: prefersFlat || selectsAll,
+    isFormula: holds === "formula",
+    continuesAnswer,
+  };
+  const {
+    line,
+    inputProps,
+    read,
+    write,
+    press,
+    pressOnKeyboard,
+    moveCaret,
+    selectAll,
+  } = useLine({
     inputRef,
     value,
     onChange,
+    field,
+    beyond: { up: onUp, down: onDown },
+  });
+  const shown = useTypesetLine({
+    line,
+    outline: withOutline(field, line).outline,
+    size: compact ? COMPACT_SIZE : SIZE,
+    width,
+    hasCaret,
   });
 
   useImperativeHandle(ref, () => ({
     focus: () => inputRef.current.focus(),
     enter: () => {
       inputRef.current.focus();
-      if (selectsAll) selectAll(inputRef.current);
+      if (selectsAll) selectAll();
     },
-    press: (key) => (key.action === "submit" ? onSubmit() : press(key)),
+    press: (key) => {
+      setHasCaret(true);
+      if (key.action === "submit") onSubmit();
+      else press(key);
+    },
     edit: (change) => write(change(read())),
   }));
 
   return (
-    <TextField
-      {...props}
-      {...inputProps}
-      {...padInputProps({ selectsAll, onTap })}
-      ref={inputRef}
-      isInvalid={isInvalid}
-      // Phones know only the first of these, browsers only the second.
-      submitBehavior="submit"
-      blurOnSubmit={false}
-      onSubmitEditing={() => onSubmit()}
-      inputStyle={[
-        compact && styles.compact,
-        isInvalid && styles.invalid,
-        inputStyle,
-      ]}
-    />
+    <View
+      style={style}
+      onLayout={
+        selectsAll
+          ? undefined
+          : ({ nativeEvent }) => setWidth(nativeEvent.layout.width)
+      }
+    >
+      <TextField
+        {...props}
+        {...inputProps}
+        {...padInputProps({
+          selectsAll,
+          onTap,
+          onKey: pressOnKeyboard,
+          onPoint: shown && ((point) => moveCaret(shown.stopOfTap(point))),
+        })}
+        ref={inputRef}
+        isInvalid={isInvalid}
+        selectTextOnFocus={selectsAll}
+        // Phones know only the first of these, browsers only the second.
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onSubmitEditing={() => onSubmit()}
+        onFocus={(event) => {
+          setHasCaret(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setHasCaret(false);
+          onBlur?.(event);
+        }}
+        inputStyle={[
+          compact && styles.compact,
+          isInvalid && styles.invalid,
+          inputStyle,
+          shown && [styles.covered, { height: shown.height }],
+        ]}
+      />
+      {shown && (
+        <TypesetLine
+          shown={shown}
+          line={line}
+          fault={isInvalid ? failure?.position : undefined}
+        />
+      )}
+    </View>
   );
 };

@@ -1,21 +1,32 @@
-import { GAP } from "../../theme.js";
+import { select } from "../../device/selection";
+import { shiftToShow } from "./shiftToShow.js";
 
 // The phones' side of the caret; caret.web.js is the browser's.
 
 /** `reported` is the input's last selection event. */
 export const readSelection = (_input, reported) => reported;
 
-export const placeCaret = (input, caret) => input.setSelection(caret, caret);
+export const placeCaret = (input, caret) => select(input, caret, caret);
 
-/** Here selectTextOnFocus has done it. */
-export const selectAll = () => {};
+/** After a change of text from outside, where iOS would keep its old caret. */
+export const resetCaret = placeCaret;
 
-/** Props for an input that is typed into with a key pad. */
-export const padInputProps = ({ selectsAll, onTap }) => ({
+/** Props for an input that is typed into with a key pad. `onPoint` gets a tap's `{ x, y }`. */
+export const padInputProps = ({ onTap, onPoint }) => ({
   showSoftInputOnFocus: false,
-  selectTextOnFocus: selectsAll,
+  // An input of one line turns a pasted line break into a space.
+  multiline: true,
+  textAlignVertical: "center",
   onPressIn: onTap,
+  ...(onPoint && {
+    selectionHandleColor: "transparent",
+    onPress: ({ nativeEvent }) =>
+      onPoint({ x: nativeEvent.locationX, y: nativeEvent.locationY }),
+  }),
 });
+
+/** Calls `listener` before text goes in. Here onChangeText gets it whole. */
+export const useInsertedText = () => {};
 
 /** Props for a view whose buttons leave the caret alone, as all do here. */
 export const keepCaretProps = () => ({});
@@ -23,16 +34,28 @@ export const keepCaretProps = () => ({});
 /** Here only another input, or a tap on the bare page, takes the focus. */
 export const endsTyping = () => true;
 
-/** Scrolls `view` back if it lies partly above or below `scroller`. */
-export const reveal = (view, scroller) =>
-  scroller?.getNativeScrollRef().measureInWindow((_x, roomTop, _width, room) =>
-    view.measureInWindow((_left, top, _wide, height) => {
-      if (top >= roomTop && top + height <= roomTop + room) return;
-      view.measureLayout(scroller.getInnerViewRef(), (_across, y) => {
-        const [atTop, atBottom] = [y - GAP / 2, y + height + GAP / 2 - room];
-        // Of a view taller than the room, the input at its top matters most.
-        const offset = top < roomTop ? atTop : Math.min(atTop, atBottom);
-        scroller.scrollTo({ y: Math.max(0, offset), animated: false });
-      });
-    }),
+const spanOf = (view) =>
+  new Promise((resolve) =>
+    view.measureInWindow((_x, top, _width, height) =>
+      resolve({ top, bottom: top + height }),
+    ),
   );
+
+/** Scrolls `scroller` to show as much of `around` as fits, and `view` in any case. */
+export const reveal = async (view, around, scroller) => {
+  if (!scroller) return;
+  const [room, content, ...wanted] = await Promise.all(
+    [
+      scroller.getNativeScrollRef(),
+      scroller.getInnerViewRef(),
+      around,
+      view,
+    ].map(spanOf),
+  );
+  const shift = shiftToShow(room, wanted);
+  if (shift)
+    scroller.scrollTo({
+      y: Math.max(0, room.top - content.top + shift),
+      animated: false,
+    });
+};

@@ -1,4 +1,7 @@
+import { useEffect } from "react";
+import { select } from "../../device/selection";
 import { GAP } from "../../theme.js";
+import { useSteady } from "../useSteady.js";
 
 // The browser's side of the caret; caret.js describes each export.
 
@@ -25,23 +28,39 @@ const scrollToCaret = (input, caret) => {
 };
 
 export const placeCaret = (input, caret) => {
-  input.setSelectionRange(caret, caret);
-  scrollToCaret(input, caret);
+  select(input, caret, caret);
+  if (!input.dataset.isTypeset) scrollToCaret(input, caret);
 };
 
-export const selectAll = (input) => input.select();
+// A browser puts the caret at the end by itself.
+export const resetCaret = () => {};
 
-export const padInputProps = ({ selectsAll, onTap }) => ({
+export const padInputProps = ({ selectsAll, onTap, onPoint, onKey }) => ({
   inputMode: "none",
-  selectTextOnFocus: false,
+  dataSet: onPoint && { isTypeset: true },
+  onKeyPress: onKey,
   onMouseDown: (event) => {
+    const { target, clientX, clientY, button } = event;
     onTap();
-    if (!selectsAll || document.activeElement === event.target) return;
+    const isArriving = document.activeElement !== target;
+    if (button !== 0 || !(onPoint || (selectsAll && isArriving))) return;
     event.preventDefault();
-    event.target.focus();
-    event.target.select();
+    const { left, top } = target.getBoundingClientRect();
+    target.focus();
+    onPoint?.({ x: clientX - left, y: clientY - top });
   },
 });
+
+// React's onBeforeInput does not get the text of a paste.
+export const useInsertedText = (inputRef, listener) => {
+  const onText = useSteady(listener);
+  useEffect(() => {
+    const input = inputRef.current;
+    const listen = (event) => event.data && onText(event);
+    input.addEventListener("beforeinput", listen);
+    return () => input.removeEventListener("beforeinput", listen);
+  }, [inputRef, onText]);
+};
 
 export const keepCaretProps = (focus) => ({
   onMouseDown: (event) => {
@@ -59,7 +78,9 @@ export const keepCaretProps = (focus) => ({
 export const endsTyping = (blur) =>
   blur.relatedTarget?.matches("input, textarea") ?? false;
 
-export const reveal = (view) => {
-  view.style.scrollMargin = `${GAP / 2}px`;
-  view.scrollIntoView({ block: "nearest" });
+export const reveal = (view, around) => {
+  for (const each of [around, view]) {
+    each.style.scrollMargin = `${GAP / 2}px`;
+    each.scrollIntoView({ block: "nearest" });
+  }
 };

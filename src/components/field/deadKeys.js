@@ -1,4 +1,4 @@
-import { caretAfterChange, lineAt } from "./editing.js";
+import { caretAfterChange, lineAt } from "./line.js";
 
 // On many layouts ^ and ' are dead keys, which the system merges with the next
 // key: ^ e gives ê, and ^ 1 0 gives ¹0. This undoes the merging.

@@ -1,76 +1,94 @@
-import { WORDS } from "./keys.js";
+import { FLAT_ACTIONS, typeFlat } from "./flatEditing.js";
+import { KEYS } from "./keys.js";
+import { lineAt } from "./line.js";
+import { backspace, deleteNext } from "./textbook/deleting.js";
+import { MOVES } from "./textbook/moving.js";
+import { bracketLastPower, keepPlaceOpen, type } from "./textbook/typing.js";
+import { lineOutline } from "./textbook/lineOutline.js";
 
-// A line is `{ text, start, end }`: neutral text and its selection.
+export { insert, lineAt } from "./line.js";
 
-export const lineAt = (text, caret = text.length) => ({
-  text,
-  start: caret,
-  end: caret,
+const TYPESET_ACTIONS = { ...MOVES, backspace, deleteNext };
+
+const ENDS_IN_NUMBER = /(^|[^\d.,E])[\d.,]+$/;
+const ENDS_IN_TENS_OR_MIXED = /(\dE[-−+]|\d \d+\/)\d+$/;
+const ENDS_IN_OPERATOR = /(^|[-−+*×·/÷:^([;=<≤>≥{√])\s*$/;
+
+/** 2E3 is one number, also after ÷. Anything else is multiplied by a power. */
+const powerOfTenAfter = (before, hasMoved) => {
+  const isNumber =
+    ENDS_IN_NUMBER.test(before) &&
+    !ENDS_IN_TENS_OR_MIXED.test(before) &&
+    !(hasMoved && /[/^][-−]?[\d.,]+$/.test(before));
+  if (isNumber) return "E";
+  return ENDS_IN_OPERATOR.test(before) ? "10^" : "×10^";
+};
+
+const angleMarkAfter = (before) => {
+  if (/°\s*[\d.,]+$/.test(before)) return "′";
+  return /°\s*[\d.,]+′\s*[\d.,]+$/.test(before) ? "″" : "°";
+};
+
+const BY_CONTEXT = { timesTenTo: powerOfTenAfter, degree: angleMarkAfter };
+
+/** What `key` types at the caret of `line`. */
+export const textAt = (line, key) =>
+  BY_CONTEXT[key.id]?.(line.text.slice(0, line.start), line.hasMoved) ??
+  key.text;
+
+/** `field` with the `outline` of `line`, unless that is shown flat. */
+export const withOutline = (field, line) => ({
+  ...field,
+  outline: field.isFlat ? undefined : lineOutline(line.text, field.isFormula),
 });
 
-/** Where the part of `after` that differs from `before` ends. */
-export const caretAfterChange = (before, after) => {
-  const shorter = Math.min(before.length, after.length);
-  let same = 0;
-  while (same < shorter && before[same] === after[same]) same += 1;
-  let kept = 0;
-  while (same + kept < shorter && before.at(-kept - 1) === after.at(-kept - 1))
-    kept += 1;
-  return after.length - kept;
+const typeKey = (given, field, key) => {
+  const raises = key.id === KEYS.square.id || key.id === KEYS.power.id;
+  const line = raises ? bracketLastPower(given) : given;
+  const typed = { ...key, text: textAt(line, key) };
+  const drawn = withOutline(field, line);
+  return drawn.outline
+    ? keepPlaceOpen(type(line, drawn, typed))
+    : typeFlat(line, typed);
 };
 
-// What one key types, the arrows and backspace treat as one piece.
-const pieceBefore = ({ text, start }) =>
-  WORDS.find((word) => text.endsWith(word, start)) ?? text.charAt(start - 1);
+/**
+ * The `line` after a key, with the `piece` that it deleted or moved over, or the
+ * stops that it went `from` and `to`. Nothing if the caret has nowhere to go.
+ * `field` says whether it `isFlat`, `isFormula` and `opensFraction` on a lone slash.
+ */
+export const applyKey = (line, key, field) => {
+  if (!key.action) return { line: typeKey(line, field, key) };
+  if (key.action === "clear") return { line: lineAt("") };
+  const drawn = withOutline(field, line);
+  if (!drawn.outline || line.start < line.end)
+    return FLAT_ACTIONS[key.action]?.(line) || undefined;
+  const done = TYPESET_ACTIONS[key.action](line, drawn);
+  return done?.piece ? { ...done, line: keepPlaceOpen(done.line) } : done;
+};
 
-const pieceAfter = ({ text, end }) =>
-  WORDS.find((word) => text.startsWith(word, end)) ?? text.charAt(end);
+const EMPTY_PLACE = /[(;][);]/;
+const CLOSER = /[);]/;
+const CUT_SHORT = [
+  "missingOperand",
+  "missingOperator",
+  "decimalMark",
+  "needsBrackets",
+];
 
-export const insert = ({ text, start, end }, inserted, after = "") =>
-  lineAt(
-    text.slice(0, start) + inserted + after + text.slice(end),
-    start + inserted.length,
+/** Whether more typing may mend `failure`: at the end of the line, or in one of its places. */
+export const isUnfinished = (text, failure) => {
+  if (failure?.error !== "syntax") return false;
+  const { reason, position } = failure;
+  const endsPlace =
+    CUT_SHORT.includes(reason) &&
+    CLOSER.test(
+      text.charAt(reason === "missingOperand" ? position.start : position.end),
+    );
+  return (
+    Boolean(failure.isUnfinished) ||
+    !text.trim() ||
+    endsPlace ||
+    EMPTY_PLACE.test(text)
   );
-
-const type = (line, key) => {
-  const isWaiting = key.text === ";" && line.text[line.start] === ";";
-  if (isWaiting) return lineAt(line.text, line.start + 1);
-  return insert(line, key.text, key.after);
 };
-
-const backspace = (line) => {
-  const { text, start, end } = line;
-  if (start < end)
-    return { line: insert(line, ""), piece: text.slice(start, end) };
-  const piece = pieceBefore(line);
-  const leavesSeparator = piece.length > 1 && text[end] === ";";
-  const removed = {
-    text,
-    start: start - piece.length,
-    end: leavesSeparator ? end + 1 : end,
-  };
-  return { line: insert(removed, ""), piece };
-};
-
-const left = (line) => {
-  const piece = line.start < line.end ? "" : pieceBefore(line);
-  return { line: lineAt(line.text, line.start - piece.length), piece };
-};
-
-const right = (line) => {
-  const piece = line.start < line.end ? "" : pieceAfter(line);
-  return { line: lineAt(line.text, line.end + piece.length), piece };
-};
-
-const clear = () => ({ line: lineAt("") });
-
-const ACTIONS = { backspace, left, right, clear };
-
-/** The `line` after a key, and the `piece` that it deleted or moved over. */
-export const applyKey = (line, key) =>
-  key.action ? ACTIONS[key.action](line) : { line: type(line, key) };
-
-/** Whether more typing may mend `failure`. A key for two arguments types "(;". */
-export const isUnfinished = (text, failure) =>
-  failure?.error === "syntax" &&
-  (Boolean(failure.isUnfinished) || text.includes("(;") || !text.trim());

@@ -1,13 +1,11 @@
 import { translator } from "../../language/i18n.js";
 import { mendDeadKeys } from "./deadKeys.js";
-import { applyKey, lineAt } from "./editing.js";
-import { KEYS, speakKeys } from "./keys.js";
+import { speakKeys } from "./keys.js";
+import { showLineBreaks } from "./lineBreaks.js";
+import { shiftToShow } from "./shiftToShow.js";
+import { FLAT, typeKeys, withCaret as show } from "./testing/typeKeys.js";
 
-const show = ({ text, start }) =>
-  `${text.slice(0, start)}‸${text.slice(start)}`;
-
-const afterKeys = (ids, line = lineAt("")) =>
-  show(ids.split(" ").reduce((now, id) => applyKey(now, KEYS[id]).line, line));
+const afterKeys = (ids, line) => show(typeKeys(ids, FLAT, line));
 
 test.each([
   ["1 plus 2 left left 5", "15‸+2"],
@@ -20,7 +18,12 @@ test.each([
   ["nCr 5 separator 2", "nCr(5;2‸"],
   ["1 plus nCr backspace", "1+‸"],
   ["1 2 left clear", "‸"],
-])("the keys %s give %s", (ids, expected) => {
+  ["summation k separator separator 1", "sum(k;k;1‸;"],
+  ["summation backspace", "‸"],
+  ["3 square square", "(3²)²‸"],
+  ["5 times timesTenTo 3", "5×10^3‸"],
+  ["fraction 2", "/2‸"],
+])("on a flat line the keys %s give %s", (ids, expected) => {
   expect(afterKeys(ids)).toBe(expected);
 });
 
@@ -56,6 +59,29 @@ test.each([
 ])("%s, then %s, is left as typed", (before, after) => {
   expect(mendDeadKeys(before, after)).toBeUndefined();
 });
+
+test("a pasted line break stays as a sign, unless it only ends the text", () => {
+  expect(showLineBreaks("125\r\n250")).toBe("125⏎250");
+  expect(showLineBreaks("125\n")).toBe("125");
+});
+
+test.each([
+  ["both fit", { top: 100, bottom: 190 }, { top: 110, bottom: 150 }, 0],
+  [
+    "the message is covered",
+    { top: 100, bottom: 240 },
+    { top: 110, bottom: 150 },
+    48,
+  ],
+  [
+    "only the field fits",
+    { top: 20, bottom: 500 },
+    { top: 400, bottom: 450 },
+    258,
+  ],
+])("the dock scrolls as little as it can when %s", (_, around, field, shift) =>
+  expect(shiftToShow({ top: 0, bottom: 200 }, [around, field])).toBe(shift),
+);
 
 test("text is spoken as the keys that type it", () => {
   expect(speakKeys("asin(12.5)-2*x", translator("en"))).toBe(

@@ -6,13 +6,19 @@ import { LANGUAGES } from "../../language/i18n.js";
 
 const literal = (text) => ({ text, isLiteral: true });
 
-const call = (name, face = name, raised) => ({
+/** `signature` names the string that lists its places in the list of functions. */
+const call = (name, more) => ({
   text: `${name}(`,
-  face,
-  raised,
+  face: name,
+  signature: "one",
+  ...more,
 });
 
-const callOfTwo = (...parts) => ({ ...call(...parts), after: ";" });
+/** `after` holds the places after the first. */
+const callOf = (name, signature, after = ";", more) =>
+  call(name, { signature, after, ...more });
+
+const inverse = (name) => call(`a${name}`, { face: name, raised: "−1" });
 
 const operator = (text) => ({ text, look: "operator" });
 
@@ -39,45 +45,67 @@ const DEFINITIONS = {
   close: { text: ")" },
   separator: { text: ";", face: "a; b" },
   equals: { text: "=" },
-  prime: { text: "′", face: "f′" },
+  less: operator("<"),
+  atMost: operator("≤"),
+  greater: operator(">"),
+  atLeast: operator("≥"),
+  openBrace: { text: "{" },
+  closeBrace: { text: "}" },
+  prime: { text: "′", face: "f′", isCalculus: true },
   percent: { text: "%" },
   factorial: { text: "!", face: "n!" },
-  degree: { text: "°", face: "x°" },
+  degree: { text: "°", face: "° ′ ″" },
   square: { text: "²", face: "x", raised: "2" },
   power: { text: "^", face: "x", raised: "n" },
   timesTenTo: { text: "E", face: "×10", raised: "n" },
   pi: { text: "π" },
   euler: { text: "e" },
-  sqrt: { ...call("√"), icon: "square-root" },
-  cbrt: call("∛", "³√x"),
-  root: callOfTwo("root", "ⁿ√x"),
-  abs: call("abs", "|x|"),
+  sqrt: call("√", { icon: "square-root" }),
+  cbrt: call("cbrt", { face: "√x", index: "3" }),
+  root: callOf("root", "root", ";", { face: "√x", index: "n" }),
+  abs: call("abs", { face: "|x|" }),
   sin: call("sin"),
   cos: call("cos"),
   tan: call("tan"),
-  asin: call("asin", "sin", "−1"),
-  acos: call("acos", "cos", "−1"),
-  atan: call("atan", "tan", "−1"),
+  asin: inverse("sin"),
+  acos: inverse("cos"),
+  atan: inverse("tan"),
+  sec: call("sec"),
+  csc: call("csc"),
+  cot: call("cot"),
   ln: call("ln"),
-  exp: call("exp", "e", "x"),
+  exp: { text: "e^(", face: "e", raised: "x" },
   log: call("log"),
-  logBase: callOfTwo("log", "logₐ"),
-  nCr: callOfTwo("nCr"),
-  nPr: callOfTwo("nPr"),
-  gcd: callOfTwo("gcd"),
-  lcm: callOfTwo("lcm"),
+  logBase: callOf("log", "log", ";", { lowered: "a" }),
+  nCr: callOf("nCr", "choice"),
+  nPr: callOf("nPr", "choice"),
+  gcd: callOf("gcd", "two"),
+  lcm: callOf("lcm", "two"),
+  mod: callOf("mod", "two"),
+  min: callOf("min", "two"),
+  max: callOf("max", "two"),
   round: call("round"),
-  floor: call("floor", "⌊x⌋"),
-  ceil: call("ceil", "⌈x⌉"),
-  left: { action: "left", icon: "chevron-left" },
-  right: { action: "right", icon: "chevron-right" },
+  roundTo: callOf("round", "round"),
+  floor: call("floor"),
+  ceil: call("ceil"),
+  binompdf: callOf("binompdf", "binomial", ";;"),
+  binomcdf: callOf("binomcdf", "binomial", ";;"),
+  normalcdf: callOf("normalcdf", "normal", ";;;"),
+  invNorm: callOf("invNorm", "inverseNormal", ";;"),
+  summation: callOf("summation", "summation", ";k;;"),
+  integral: callOf("integral", "integral", ";x;;", { isCalculus: true }),
+  left: { action: "left", icon: "arrow-left" },
+  right: { action: "right", icon: "arrow-right" },
+  up: { action: "up", icon: "arrow-up" },
+  down: { action: "down", icon: "arrow-down" },
+  list: { action: "list", face: "f(x)…" },
   backspace: { action: "backspace", icon: "backspace-outline" },
   clear: { action: "clear", face: "AC" },
   enter: { action: "submit", icon: "keyboard-return", look: "primary" },
   answer: { text: "Ans" },
   hide: { action: "hide", icon: "keyboard-close-outline" },
   second: { layer: "second", face: "2nd" },
-  functions: { layer: "functions", face: "sin…" },
+  functions: { layer: "functions", face: "sin <" },
   letters: { layer: "letters", face: "abc" },
   capitals: { layer: "capitals", icon: "apple-keyboard-shift" },
   digits: { layer: "main", face: "123" },
@@ -109,6 +137,9 @@ const BY_TEXT = new Map(
   .set("-", KEYS.minus)
   .set("'", KEYS.prime)
   .set("√", KEYS.sqrt)
+  .set("∛(", KEYS.cbrt)
+  .set("exp(", KEYS.exp)
+  .set("round(", KEYS.round)
   .set("log(", KEYS.log);
 
 /** The texts of several characters that one key types, longest first. */
@@ -117,14 +148,17 @@ export const WORDS = [...BY_TEXT.keys()]
   .sort((a, b) => b.length - a.length);
 
 const PIECE = new RegExp(
-  `${WORDS.join("|").replaceAll("(", "\\(")}|\\d+|\\S`,
+  `${WORDS.join("|").replace(/[(^]/g, "\\$&")}|\\d+|\\S`,
   "g",
 );
+
+const nameOfPiece = (piece, t) =>
+  BY_TEXT.has(piece) ? nameOfKey(BY_TEXT.get(piece), t) : piece;
 
 /** Speaks neutral text, which need not be valid, as the keys that type it. */
 export const speakKeys = (text, t) =>
   (text.match(PIECE) ?? [text])
-    .map((piece) =>
-      BY_TEXT.has(piece) ? nameOfKey(BY_TEXT.get(piece), t) : piece,
-    )
-    .join(" ");
+    .map((piece) => nameOfPiece(piece, t))
+    .join(" ")
+    // Before another word, a lone "a" would be read as the article.
+    .replace(/\b(a) /gi, "$1, ");

@@ -22,9 +22,10 @@ const pad = (layers) =>
     Object.entries(layers).map(([name, rows]) => [name, rows.map(toRow)]),
   );
 
-// Both calculator pads end in this block, so that no digit changes its row.
+// Both calculator pads have these keys, so that no digit changes its row.
+const EDITING = grid("up down left right clear backspace")[0];
+
 const ARITHMETIC = grid(`
-  left  right  clear     backspace
   open  close  fraction  divide
   7     8      9         times
   4     5      6         minus
@@ -32,37 +33,89 @@ const ARITHMETIC = grid(`
   0     point  sign      enter
 `);
 
-export const SIMPLE_PAD = pad({
-  main: beside(
-    [["answer"], ["mixed"], ["sqrt"], ["square"], ["pi"], ["percent"]],
-    ARITHMETIC,
-  ),
+const ALPHABET = grid(`
+  a     b     c      d       e       f         backspace
+  g     h     i      j       k       l         m
+  n     o     p      q       r       s         t
+  u     v     w      x       y       z         equals
+`);
+
+const capitalise = (id) => (KEYS[id].isLiteral ? id.toUpperCase() : id);
+
+const letterLayers = (rows) => ({
+  letters: rows,
+  capitals: rows.map((ids) => ids.map(capitalise)),
 });
 
-export const SCIENTIFIC_PAD = pad({
-  main: beside(
-    grid(`
-      second     separator   answer
-      abs        factorial   mixed
-      square     power       sqrt
-      sin        cos         tan
-      ln         log         euler
-      pi         timesTenTo  percent
-    `),
-    ARITHMETIC,
-  ),
-  second: beside(
-    grid(`
-      second  separator  answer
-      nCr     nPr        round
-      degree  root       cbrt
-      asin    acos       atan
-      exp     logBase    floor
-      gcd     lcm        ceil
-    `),
-    ARITHMETIC,
-  ),
+export const SIMPLE_PAD = pad({
+  main: [
+    ["answer", ...EDITING],
+    ...beside(
+      [["mixed"], ["sqrt"], ["square"], ["pi"], ["percent"]],
+      ARITHMETIC,
+    ),
+  ],
 });
+
+const SCIENTIFIC = [
+  ["second", ...EDITING],
+  ...beside(
+    grid(`
+      list    letters     answer
+      square  power       sqrt
+      sin     cos         tan
+      ln      log         separator
+      pi      timesTenTo  mixed
+    `),
+    ARITHMETIC,
+  ),
+];
+
+const SECOND = {
+  square: "factorial",
+  power: "root",
+  sqrt: "cbrt",
+  sin: "asin",
+  cos: "acos",
+  tan: "atan",
+  ln: "exp",
+  log: "logBase",
+  separator: "equals",
+  pi: "euler",
+  timesTenTo: "percent",
+  mixed: "degree",
+  open: "abs",
+  divide: "nCr",
+  times: "nPr",
+};
+
+export const SCIENTIFIC_PAD = pad({
+  main: SCIENTIFIC,
+  second: SCIENTIFIC.map((ids) => ids.map((id) => SECOND[id] ?? id)),
+  ...letterLayers([
+    ...ALPHABET,
+    ...grid(`
+      open      close   fraction  divide  times  minus  plus
+      capitals  digits  digits    left    right  clear  enter
+    `),
+  ]),
+});
+
+/** The key that 2nd puts in a place of the first layer, if that is another. */
+export const secondKeyAt = ({ main, second }, row, column) => {
+  const key = second?.[row][column].key;
+  return key === main[row][column].key ? undefined : key;
+};
+
+/** What the list of functions offers, under its headings. */
+export const FUNCTION_GROUPS = Object.fromEntries(
+  Object.entries({
+    chance: "nCr nPr binompdf binomcdf normalcdf invNorm",
+    sums: "summation integral",
+    numbers: "gcd lcm mod min max round roundTo floor ceil",
+    angles: "sec csc cot",
+  }).map(([group, ids]) => [group, ids.split(" ").map((id) => KEYS[id])]),
+);
 
 export const NUMBER_PAD = pad({
   main: grid(`
@@ -81,54 +134,43 @@ const FORMULA_DIGITS = grid(`
   0     point  separator  enter
 `);
 
-const ALPHABET = grid(`
-  a     b     c      d       e       f         backspace
-  g     h     i      j       k       l         m
-  n     o     p      q       r       s         t
-  u     v     w      x       y       z         equals
-  hide  left  right  digits  digits  capitals  enter
-`);
-
-const capitalise = (id) => (KEYS[id].isLiteral ? id.toUpperCase() : id);
-
 /**
  * `letters` are the one or two variables that get a key on the first layer.
  * `hasPrime` is for a formula that can name functions, as in f′(x).
  */
 export const formulaPad = (letters, hasPrime) => {
   const [first, second = first === "x" ? "y" : "x"] = letters;
-  const controls = [
-    ["functions", "letters", hasPrime ? "prime" : "degree"],
-    ["hide", "left", "right"],
-  ];
   return pad({
     main: beside(
-      [
-        [first, second, "equals"],
-        ["square", "power", "sqrt"],
-        ["pi", "euler", "abs"],
-        ...controls,
-      ],
+      grid(`
+        ${first}   ${second}  equals
+        square     power      sqrt
+        pi         euler      letters
+        functions  up         hide
+        left       down       right
+      `),
       FORMULA_DIGITS,
     ),
-    functions: beside(
-      [
-        ["sin", "cos", "tan"],
-        ["asin", "acos", "atan"],
-        ["ln", "log", "cbrt"],
-        ...controls,
-      ],
-      FORMULA_DIGITS,
-    ),
-    letters: ALPHABET,
-    capitals: ALPHABET.map((ids) => ids.map(capitalise)),
+    functions: grid(`
+      sin        cos   tan      less       atMost      greater  atLeast
+      asin       acos  atan     openBrace  closeBrace  abs      ${hasPrime ? "prime" : "percent"}
+      ln         log   logBase  exp        cbrt        root     degree
+      functions  up    hide     list       list        factorial  backspace
+      left       down  right    digits     digits      digits   enter
+    `),
+    ...letterLayers([
+      ...ALPHABET,
+      ...grid("hide left right digits digits capitals enter"),
+    ]),
   });
 };
 
 /** The layer that shows after `key` was pressed on `layer`. */
 export const layerAfter = (layer, key) => {
-  const isTyping = layer === "letters" || layer === "capitals";
   if (key.layer === layer) return layer === "capitals" ? "letters" : "main";
   if (key.layer) return key.layer;
-  return isTyping || key.action ? layer : "main";
+  if (key.action)
+    return ["list", "submit"].includes(key.action) ? "main" : layer;
+  const isSpelling = layer === "letters" || layer === "capitals";
+  return isSpelling && key.isLiteral ? layer : "main";
 };

@@ -1,82 +1,161 @@
 import { useLayoutEffect, useRef, useState } from "react";
 import { announce } from "../../device/announce";
+import { select } from "../../device/selection";
 import { fromNeutral, toNeutral } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
-import { placeCaret, readSelection } from "./caret";
+import {
+  placeCaret,
+  readSelection,
+  resetCaret,
+  useInsertedText,
+} from "./caret";
 import { mendDeadKeys } from "./deadKeys.js";
-import { applyKey, caretAfterChange, lineAt } from "./editing.js";
-import { KEYS, nameOfKey, speakKeys, textOfKey } from "./keys.js";
+import { describeKey } from "./describeKey.js";
+import { applyKey, withOutline } from "./editing.js";
+import { isSameAsInput, keyOfKeyboard } from "./keyboard.js";
+import { textOfKey } from "./keys.js";
+import { caretAfterChange, insert, lineAt } from "./line.js";
+import { showLineBreaks } from "./lineBreaks.js";
+import { moveTo } from "./textbook/moving.js";
 
-const describe = (key, piece, t) => {
-  if (!key.action) return nameOfKey(key, t);
-  if (key.action === "clear") return t("field.cleared");
-  if (!piece)
-    return t(key.action === "right" ? "field.atEnd" : "field.atStart");
-  const name = speakKeys(piece, t);
-  return key.action === "backspace" ? t("field.deleted", { name }) : name;
+// A phone answers a tap too, by its own flat text, and reports that within this time.
+const TAP_MS = 400;
+
+const withSelection = (line, selection) => {
+  const [start, end] = [selection.start, selection.end].map((offset) =>
+    Math.min(offset, line.text.length),
+  );
+  return start === line.start && end === line.end
+    ? line
+    : { text: line.text, start, end };
 };
 
 /**
  * Edits the neutral text `value` through a real text input, which a hardware
- * keyboard types into, and through `press`, which a key pad calls.
+ * keyboard types into, and through `press`, which a key pad calls. `field` is as
+ * for applyKey; `beyond` has what `up` and `down` do where no place lies.
  */
-export const useLine = ({ inputRef, value, onChange }) => {
-  const { t, language } = useLanguage();
-  const reported = useRef(lineAt(value));
+export const useLine = ({ inputRef, value, onChange, field, beyond }) => {
+  const wording = useLanguage();
+  const { language } = wording;
+  const [known, setKnown] = useState(() => lineAt(value));
+  const isFromOutside = known.text !== value;
+  const line = isFromOutside ? lineAt(value) : known;
   // Keys can come faster than renders, so the next one starts from here.
-  const pending = useRef(null);
-  const [edited, setEdited] = useState(null);
+  const latest = useRef(line);
+  const isUnplaced = useRef(false);
+  const tappedAt = useRef(-Infinity);
 
   useLayoutEffect(() => {
-    if (edited) placeCaret(inputRef.current, edited.start);
-    pending.current = null;
-  }, [edited, inputRef]);
+    latest.current = isFromOutside ? lineAt(value) : known;
+    if (isFromOutside) resetCaret(inputRef.current, value.length);
+    else if (isUnplaced.current) placeCaret(inputRef.current, known.start);
+    isUnplaced.current = false;
+  }, [known, value, isFromOutside, inputRef]);
 
-  const read = () => {
-    if (pending.current) return pending.current;
-    const { start, end } = readSelection(inputRef.current, reported.current);
-    return {
-      text: value,
-      start: Math.min(start, value.length),
-      end: Math.min(end, value.length),
-    };
+  const read = () =>
+    isUnplaced.current
+      ? latest.current
+      : withSelection(
+          latest.current,
+          readSelection(inputRef.current, latest.current),
+        );
+
+  const keep = (next) => {
+    const isChanged = next.text !== latest.current.text;
+    latest.current = next;
+    setKnown(next);
+    if (isChanged) onChange(next.text);
   };
 
-  const write = (line) => {
-    const isChanged = line.text !== read().text;
-    pending.current = reported.current = line;
-    setEdited(line);
-    if (isChanged) onChange(line.text);
+  const write = (next) => {
+    isUnplaced.current = true;
+    keep({ ...next });
   };
 
-  const press = (key) => {
-    const text = textOfKey(key, language);
-    const { line, piece } = applyKey(read(), { ...key, text });
-    write(line);
-    announce(describe(key, piece, t));
+  /** Returns whether it did more than the input does by itself with a keyboard's key. */
+  const run = (key, options, isFromKeyboard) => {
+    const before = read();
+    const done = applyKey(before, key, options);
+    if (!done && beyond[key.action]) {
+      beyond[key.action]();
+      return true;
+    }
+    const isLeftToInput =
+      isFromKeyboard && isSameAsInput(key, before, done, options);
+    const spoken = describeKey({ key, line: before, done, field }, wording);
+    if (spoken && !(isLeftToInput && key.action)) announce(spoken);
+    if (done && !isLeftToInput) write(done.line);
+    return !isLeftToInput;
   };
+
+  const press = (key) =>
+    run(
+      { ...key, text: textOfKey(key, language) },
+      { ...field, opensFraction: true },
+    );
+
+  const pressOnKeyboard = (event) => {
+    tappedAt.current = -Infinity;
+    const key = keyOfKeyboard(event, language);
+    const opensFraction =
+      field.isFormula || !field.continuesAnswer || value !== "";
+    if (key && run(key, { ...field, opensFraction }, true))
+      event.preventDefault();
+  };
+
+  const moveCaret = (stop) => {
+    tappedAt.current = Date.now();
+    write(moveTo(line, withOutline(field, line), stop).line);
+  };
+
+  // TextField does this on focus, but a field that has the focus can be entered again.
+  const selectAll = () => {
+    const { text } = latest.current;
+    isUnplaced.current = false;
+    select(inputRef.current, 0, text.length);
+    keep({ text, start: 0, end: text.length });
+  };
+
+  useInsertedText(inputRef, (event) => {
+    const shown = showLineBreaks(event.data);
+    if (shown === event.data) return;
+    event.preventDefault();
+    write(insert(read(), toNeutral(shown, language)));
+  });
 
   const inputProps = {
     value: fromNeutral(value, language),
-    onChangeText: (typed) => {
-      const text = toNeutral(typed, language);
+    onChangeText: (given) => {
+      const text = toNeutral(showLineBreaks(given), language);
       const mended = mendDeadKeys(value, text);
       if (mended) return write(mended);
-      if (fromNeutral(text, language) === typed) return onChange(text);
+      const guessed = lineAt(text, caretAfterChange(value, text));
+      const next = withSelection(
+        guessed,
+        readSelection(inputRef.current, guessed),
+      );
       // English shows a typed ; as a comma, which would send the caret to the end.
-      return write(lineAt(text, caretAfterChange(value, text)));
+      return fromNeutral(text, language) === given ? keep(next) : write(next);
     },
-    onSelectionChange: ({ nativeEvent }) => {
-      reported.current = nativeEvent.selection;
-    },
-    // This key types the layout's decimal sign, which may not be the language's.
-    onKeyPress: (event) => {
-      const { code, key } = event.nativeEvent;
-      if (code !== "NumpadDecimal" || key.length > 1) return;
-      event.preventDefault();
-      write(applyKey(read(), KEYS.point).line);
+    onSelectionChange: ({ nativeEvent: { selection } }) => {
+      const next = withSelection(latest.current, selection);
+      if (next === latest.current || isUnplaced.current) return;
+      const isFromTap =
+        Date.now() - tappedAt.current < TAP_MS && next.start === next.end;
+      if (isFromTap) placeCaret(inputRef.current, latest.current.start);
+      else keep(next);
     },
   };
 
-  return { inputProps, read, write, press };
+  return {
+    line,
+    inputProps,
+    read,
+    write,
+    press,
+    pressOnKeyboard,
+    moveCaret,
+    selectAll,
+  };
 };

@@ -1,0 +1,128 @@
+import { View } from "react-native";
+import { useColours } from "../../../theme.js";
+import { G, Glyph, Path, Rect, Svg } from "../../maths/elements";
+import { styles } from "../MathField.style.js";
+import { caretOf, frameOfPlace, framesOf } from "./geometry.js";
+import { isBracketed } from "./places.js";
+
+// The input's border stays in sight around the drawing.
+const INSET = 2;
+// From the axis down to the baseline, in ems.
+const BASELINE = 0.34;
+const CARET = { width: 2, height: 1.1 };
+const ELLIPSIS = { width: 20, size: 18 };
+
+const drawMark = (mark, colours, key) => {
+  const { x, y, width, above, below, size, text, path } = mark;
+  const colour = mark.isFaint ? colours.muted : colours.text;
+  if (text)
+    return (
+      <Glyph
+        key={key}
+        x={x + width / 2}
+        y={y + size * BASELINE}
+        fontSize={size}
+        fontStyle={mark.isItalic ? "italic" : "normal"}
+        textAnchor="middle"
+        fill={colour}
+      >
+        {text}
+      </Glyph>
+    );
+  const box = `M0 1h${width}v${above + below - 2}H0z`;
+  return (
+    <Path
+      key={key}
+      d={path ?? box}
+      transform={`translate(${x} ${y - above})`}
+      fill="none"
+      stroke={path && !mark.isFaint ? colour : colours.border}
+      strokeWidth={mark.weight ?? 1}
+      strokeDasharray={path ? undefined : "3 2"}
+      strokeLinejoin="round"
+    />
+  );
+};
+
+const drawCaret = ({ x, y, size }, colour) => (
+  <Rect
+    x={x - CARET.width / 2}
+    y={y - (size * CARET.height) / 2}
+    width={CARET.width}
+    height={size * CARET.height}
+    fill={colour}
+  />
+);
+
+const drawEllipsis = (x, height, colours) => (
+  <>
+    <Rect x={x} width={ELLIPSIS.width} height={height} fill={colours.page} />
+    <Glyph
+      x={x + ELLIPSIS.width / 2}
+      y={height / 2 + INSET}
+      fontSize={ELLIPSIS.size}
+      textAnchor="middle"
+      fill={colours.muted}
+    >
+      …
+    </Glyph>
+  </>
+);
+
+/**
+ * Covers the text of the input with its drawing, from useTypesetLine. The place
+ * that keeps whatever is typed is tinted, and `fault` is a range to mark.
+ */
+export const TypesetLine = ({ shown, line, fault }) => {
+  const colours = useColours();
+  const { drawing, origin, stop } = shown;
+  const [width, height] = [shown.width - 2 * INSET, shown.height - 2 * INSET];
+  const [left, top] = [origin.x - INSET, origin.y - INSET];
+  const isSelection = Boolean(stop) && line.start < line.end;
+  const isHeld = stop?.place.name && isBracketed(stop.place) && !isSelection;
+  const isInSight = ({ x, width: own }) =>
+    left + x + own > 0 && left + x < width;
+
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.typeset,
+        { margin: INSET, height, backgroundColor: colours.page },
+      ]}
+    >
+      <Svg width={width} height={height}>
+        <G transform={`translate(${left} ${top})`}>
+          {isHeld && (
+            <Rect
+              {...frameOfPlace(drawing, stop.place)}
+              rx={2}
+              fill={colours.brand}
+              opacity={0.16}
+            />
+          )}
+          {isSelection &&
+            framesOf(drawing, line).map((frame, i) => (
+              <Rect key={i} {...frame} fill={colours.brand} opacity={0.3} />
+            ))}
+          {fault &&
+            framesOf(drawing, fault).map((frame, i) => (
+              <G key={i} fill={colours.error}>
+                <Rect {...frame} opacity={0.16} />
+                <Rect {...frame} y={frame.y + frame.height} height={2} />
+              </G>
+            ))}
+          {drawing.marks.map(
+            (mark, i) => isInSight(mark) && drawMark(mark, colours, i),
+          )}
+          {stop &&
+            !isSelection &&
+            drawCaret(caretOf(drawing, stop), colours.brand)}
+        </G>
+        {left < 0 && drawEllipsis(0, height, colours)}
+        {left + drawing.width > width &&
+          drawEllipsis(width - ELLIPSIS.width, height, colours)}
+      </Svg>
+    </View>
+  );
+};

@@ -1,0 +1,47 @@
+import { useMemo } from "react";
+import { useWindowDimensions } from "react-native";
+import { useLanguage } from "../../../language/useLanguage.js";
+import { TARGET } from "../../../theme.js";
+import { caretOf, scrollFor, stopNear } from "./geometry.js";
+import { labelOfPlace } from "./places.js";
+import { setLine } from "./setLine.js";
+import { stopAt } from "./stops.js";
+
+const MARGIN = { x: 9, y: 7 };
+// A taller line scrolls, so that the key pad and the result keep their room.
+const MOST_OF_SCREEN = 0.26;
+
+/**
+ * How `line` is shown in a field that is `width` wide: the `drawing`, where its
+ * `origin` lies in the field, the field's `height` and the caret's `stop`.
+ * Nothing if there is no `outline` or no text.
+ */
+export const useTypesetLine = ({ line, outline, size, width, hasCaret }) => {
+  const { t, language } = useLanguage();
+  const { fontScale, height: screenHeight } = useWindowDimensions();
+  const drawing = useMemo(
+    () =>
+      outline?.items.length &&
+      setLine(outline, {
+        language,
+        size: size * fontScale,
+        labelOf: (name) => labelOfPlace(name, t),
+      }),
+    [outline, language, size, fontScale, t],
+  );
+  if (!drawing) return undefined;
+
+  const stop = hasCaret ? stopAt(outline, line) : undefined;
+  const caret = stop ? caretOf(drawing, stop) : { x: 0, y: 0 };
+  const tallest = Math.max(screenHeight * MOST_OF_SCREEN, 3 * size * fontScale);
+  const room = Math.min(drawing.height, tallest);
+  const height = Math.max(TARGET, Math.ceil(room + 2 * MARGIN.y));
+  const origin = {
+    x: MARGIN.x - scrollFor(caret.x, drawing.width, width - 2 * MARGIN.x),
+    y: (height - room) / 2 - scrollFor(caret.y, drawing.height, room),
+  };
+  const stopOfTap = ({ x, y }) =>
+    stopNear(drawing, outline, { x: x - origin.x, y: y - origin.y });
+
+  return { drawing, origin, width, height, stop, stopOfTap };
+};
