@@ -51,16 +51,38 @@ function* describePair({ functions, signs }, coordinate, search) {
   return { functions, stretches: yield* convertAll(signs, withHigher, search) };
 }
 
+/** With too many to list, a curve's own findings come first, and the fewest before the others. */
+const listable = (curves, pairs) => {
+  const fewestFirst = (parts) =>
+    [...parts].sort((a, b) => a.findings.length - b.findings.length);
+  return [curves, pairs]
+    .flatMap(fewestFirst)
+    .flatMap(({ findings, functions }) =>
+      findings.map((finding) => ({ ...finding, functions })),
+    )
+    .slice(0, MAX_FEATURES);
+};
+
+/** The curves' own features are written first, so that intersections cannot use up their steps. */
+function* writeFeatures(findings, write, search) {
+  const written = new Map();
+  for (const curveCount of [1, 2]) {
+    search.allow(STEPS_TO_REPORT);
+    for (const finding of findings)
+      if (finding.functions.length === curveCount)
+        written.set(finding, yield* search.step(() => write(finding)));
+  }
+  return findings.map((finding) => written.get(finding)).filter(Boolean);
+}
+
 /** What `findFeatures` returns for these examined curves and pairs. */
 export function* report(curves, pairs, search, options) {
   search.allow(STEPS_TO_REPORT);
   const coordinate = coordinateMaker(options);
   const parts = [...curves, ...pairs];
-  const findings = parts.flatMap(({ findings, functions }) =>
-    findings.map((finding) => ({ ...finding, functions })),
-  );
-  const features = yield* convertAll(
-    (yield* inOrder(findings, search)).slice(0, MAX_FEATURES),
+  const count = parts.reduce((sum, part) => sum + part.findings.length, 0);
+  const features = yield* writeFeatures(
+    yield* inOrder(listable(curves, pairs), search),
     (finding) => featureOf(finding, search.window, coordinate, options),
     search,
   );
@@ -73,10 +95,11 @@ export function* report(curves, pairs, search, options) {
   const result = {
     features,
     isComplete: parts.every(({ isComplete }) => isComplete),
-    isTooDetailed: search.isTooDetailed || findings.length > MAX_FEATURES,
+    isTooDetailed: search.isTooDetailed || count > MAX_FEATURES,
     curves: [],
     comparisons: [],
   };
+  search.allow(STEPS_TO_REPORT);
   for (const curve of curves)
     result.curves.push(yield* describeCurve(curve, coordinate, search));
   for (const pair of pairs)

@@ -1,14 +1,17 @@
 // From the search's Reals to the { value, exact } that leave the engine.
-import { sizeOf } from "../expr.js";
+import { negate, number, sizeOf } from "../expr.js";
+import { roundValue, writeDecimal } from "../numbers/decimal.js";
 import * as Value from "../numbers/value.js";
 import { giveUp, unlessStopped } from "../outcome.js";
 import { valueAt } from "./atPoint.js";
 import * as Interval from "./interval.js";
-import { heightAt, narrow } from "./narrow.js";
+import { narrow } from "./narrow.js";
 import * as Real from "./real.js";
 
 const TOLERANCE = 1e-10;
 const AS_GOOD_AS_EXACT = 2 ** -42;
+const SMALLEST_FULL_FLOAT = 1e-300;
+const NEAR_DIGITS = 12;
 const CLOSER_BITS = 90;
 // A longer formula tells a pupil less than its decimal does.
 const MAX_HEIGHT_NODES = 30;
@@ -38,13 +41,26 @@ export const coordinateOf = (real, options) =>
     ? { value: real.infinity * Infinity }
     : (knownCoordinate(real, options) ?? giveUp());
 
+const isTooSmall = (float) => Math.abs(float) < SMALLEST_FULL_FLOAT;
+
+/** No float holds a height such as −4E−350, so it also comes as a decimal tree, `near`. */
+const withoutExact = (value) => {
+  const float = Value.toNumber(value);
+  if (!isTooSmall(float))
+    return Number.isFinite(float) ? { value: float } : giveUp();
+  const rounded = roundValue(value, NEAR_DIGITS) ?? giveUp();
+  const size = number(writeDecimal({ ...rounded, isNegative: false }));
+  return { value: float, near: rounded.isNegative ? negate(size) : size };
+};
+
 /** Rounding has swamped the height, so it is worked out exactly just beside the point. */
 const heightNear = (formula, point) => {
-  const heights = narrow(point, CLOSER_BITS).map((x) => heightAt(formula, x));
-  return roundedCoordinate({
-    low: Math.min(...heights),
-    high: Math.max(...heights),
-  });
+  const [left, right] = narrow(point, CLOSER_BITS).map((x) =>
+    Value.fromExpr(formula, { x: Value.fromRational(x) }),
+  );
+  if (!Value.decideSign(right)) giveUp();
+  const ratio = Value.toNumber(Value.divide(left, right));
+  return Math.abs(ratio - 1) <= TOLERANCE ? withoutExact(left) : giveUp();
 };
 
 /** The height at a point, from the first of some `formulas`, equal there, that yields it. */
@@ -57,7 +73,10 @@ export const heightOf = (formulas, point, options) => {
     if (!coordinate) continue;
     const isUnwieldy =
       coordinate.exact && sizeOf(coordinate.exact) > MAX_HEIGHT_NODES;
-    return isUnwieldy ? { value: coordinate.value } : coordinate;
+    if (!isUnwieldy) return coordinate;
+    return isTooSmall(coordinate.value)
+      ? withoutExact(Value.fromExpr(coordinate.exact))
+      : { value: coordinate.value };
   }
-  return heightNear(formulas[0], point) ?? giveUp();
+  return heightNear(formulas[0], point);
 };

@@ -18,9 +18,6 @@ const exactHeightAt = (expr, x) =>
   unlessStopped(() => Value.fromExpr(expr, { x: Value.fromRational(x) })) ??
   fromLongExpr(substitute(expr, { x: Rational.toExpr(x) }), newTrail());
 
-/** `expr` at a Rational, worked out exactly and then rounded, so its sign is right. */
-export const heightAt = (expr, x) => Value.toNumber(exactHeightAt(expr, x));
-
 const bracketOf = ({ low, high }) => {
   const bits = FLOAT_BITS - Math.ceil(Math.log2(Math.max(-low, high)));
   const start = Math.floor(low * 2 ** bits);
