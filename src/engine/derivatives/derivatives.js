@@ -1,6 +1,8 @@
 import { attemptBriefly } from "../budget.js";
 import { evaluate } from "../calculating/evaluate.js";
 import {
+  contains,
+  isBinder,
   mapArgs,
   node,
   product,
@@ -10,7 +12,7 @@ import {
   variable,
 } from "../expr.js";
 import { isInverse } from "../notation/functions.js";
-import { lower } from "../numbers/lower.js";
+import { lower, lowerAround } from "../numbers/lower.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
 import { attempt, fail, giveUp, unlessStopped } from "../outcome.js";
@@ -36,7 +38,7 @@ const EXPANDING_STEPS = 20_000;
 
 export const readFunction = (input, options) => {
   if (options.allowDerivatives === false) fail("notAllowed");
-  return lower(readFormula(input, options));
+  return lowerAround(readFormula(input, options));
 };
 
 export const derivativeAt = (input, atInput, { order = 1, ...options } = {}) =>
@@ -109,8 +111,11 @@ const asPupilsWrite = (expr) => {
 export const derivativeOf = (input, { order = 1, ...options } = {}) =>
   attemptBriefly(() => {
     const body = expandDerivatives(readFunction(input, options));
-    let formula = withPlainConstants(prepare(body));
-    for (let taken = 0; taken < order; taken++)
+    // An integral has no place in a prepared tree, but its derivative has.
+    const early = contains(body, isBinder) ? 1 : 0;
+    const start = early ? differentiate(body, X.name) : body;
+    let formula = withPlainConstants(prepare(lower(start)));
+    for (let taken = early; taken < order; taken++)
       formula = differentiate(formula, X.name);
     const tidied = tidy(withWholeAngles(formula));
     if (sizeOf(tidied) > MAX_FORMULA_NODES) giveUp();

@@ -10,7 +10,7 @@ import { giveUp } from "../outcome.js";
 import {
   anySign,
   argumentAmong,
-  FUNCTIONS,
+  functionOf,
   nonNegative,
   nonZero,
   positive,
@@ -72,7 +72,7 @@ const GUARDS = {
  */
 export const guardsOf = (expr) =>
   GUARDS[expr.type]?.(...expr.args) ??
-  (FUNCTIONS[expr.type] ?? giveUp()).guards?.(argumentAmong(expr.args)) ??
+  (functionOf(expr) ?? giveUp()).guards?.(argumentAmong(expr.args)) ??
   [];
 
 export const allows = ({ relation }, sign) =>

@@ -1,28 +1,23 @@
-import { node } from "../expr.js";
-import { readCurve, readWindow } from "../reading/readCurve.js";
+import { searchCurves } from "../integrating/searchCurves.js";
+import { readWindow } from "../reading/readCurve.js";
 import { runToEnd, startSearch } from "../signs/search.js";
-import { X } from "../trees/build.js";
 import { examinePair } from "./crossings.js";
 import { examineCurve } from "./curve.js";
 import { report } from "./report.js";
 
 const STEPS_PER_STAGE = 350_000;
 
-/** Stands in for a curve that could not be prepared; nothing about it can be proven. */
-export const BEYOND_REACH = node("factorial", X);
-
 /** `findFeatures` in short steps: a generator that returns the same result. */
 export function* searchFeatures(inputs, options) {
   const window = readWindow(options);
   if (!window.from) return window;
-  const readings = [inputs].flat().map((input) => readCurve(input, options));
-  const index = readings.findIndex(({ error }) => error);
-  if (index >= 0) return { ...readings[index], index };
+  const { exprs, ...failure } = yield* searchCurves(inputs, options);
+  if (!exprs) return failure;
 
   const search = startSearch(window);
   const curves = [];
   const pairs = [];
-  for (const [i, { expr = BEYOND_REACH }] of readings.entries())
+  for (const [i, expr] of exprs.entries())
     curves.push({
       functions: [i],
       ...(yield* examineCurve(expr, search, STEPS_PER_STAGE)),

@@ -31,10 +31,11 @@ const riseOf = ({ formula, from, to }) => {
 };
 
 /**
- * The Value of the integral over these pieces, or undefined. An antiderivative
- * counts only on spans where it is smooth and its derivative is the integrand.
+ * A generator function that cuts a piece into parts, each with an antiderivative
+ * as its `formula`: one that is smooth there, and whose derivative is proven to
+ * be the integrand. It gives undefined if it finds none.
  */
-export function* closedIntegral(pieces, search) {
+export const antiderivativeFinder = (search) => {
   const suggest = rememberedByTree((formula) =>
     unlessStopped(
       () => prepare(suggestAntiderivative(formula) ?? giveUp()),
@@ -44,19 +45,29 @@ export function* closedIntegral(pieces, search) {
   const isSlopeOf = rememberedByTree((slope, formula) =>
     isZeroThroughout(difference(differentiate(formula, X.name), slope)),
   );
-
-  let total = Value.ZERO;
-  for (const piece of pieces) {
+  return function* partsOf(piece) {
     const suggested = yield* search.step(() => suggest(piece.formula));
     if (!suggested) return undefined;
-    for (const part of yield* piecesOf(suggested, search, piece)) {
-      const isProven =
-        part.formula &&
-        (yield* search.step(() => isSlopeOf(piece.formula, part.formula)));
-      total =
-        isProven && (yield* search.step(() => Value.add(total, riseOf(part))));
-      if (!total) return undefined;
-    }
+    const parts = yield* piecesOf(suggested, search, piece);
+    for (const { formula } of parts)
+      if (!(
+        formula && (yield* search.step(() => isSlopeOf(piece.formula, formula)))
+      ))
+        return undefined;
+    return parts;
+  };
+};
+
+/** The Value of the integral over these pieces, or undefined. */
+export function* closedIntegral(pieces, search) {
+  const partsOf = antiderivativeFinder(search);
+  let total = Value.ZERO;
+  for (const piece of pieces) {
+    const parts = yield* partsOf(piece);
+    total =
+      parts &&
+      (yield* search.step(() => parts.map(riseOf).reduce(Value.add, total)));
+    if (!total) return undefined;
   }
   return total;
 }

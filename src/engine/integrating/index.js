@@ -1,1 +1,1 @@
-export { integratePolynomial } from "./linearArguments.js";
+export { integratePolynomial } from "./integratePolynomial.js";

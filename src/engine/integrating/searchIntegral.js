@@ -1,6 +1,5 @@
 import { isZeroThroughout } from "../algebra/comparing/zeroThroughout.js";
 import { contains, dependsOn, difference, substitute, sum } from "../expr.js";
-import { definedPieces } from "../features/checkDomain.js";
 import * as Long from "../numbers/intervals/interval.js";
 import { lower } from "../numbers/lower.js";
 import * as Value from "../numbers/value.js";
@@ -9,6 +8,7 @@ import { mayJump, valueAt } from "../points/atPoint.js";
 import { coordinateOf } from "../points/coordinates.js";
 import * as Real from "../points/real.js";
 import { prepareCurve } from "../reading/readCurve.js";
+import { definedPieces } from "../signs/definedPieces.js";
 import { runToEnd, startSearch } from "../signs/search.js";
 import { X } from "../trees/build.js";
 import { closedIntegral } from "./closedIntegral.js";

@@ -3,7 +3,7 @@ import { domainConditions } from "../domains/domain.js";
 import { sum } from "../expr.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
-import { unlessStopped } from "../outcome.js";
+import { giveUp, unlessStopped } from "../outcome.js";
 import * as Real from "../points/real.js";
 import { piecesOf } from "../signs/pieces.js";
 import { startSearch, WHOLE_LINE } from "../signs/search.js";
@@ -15,7 +15,7 @@ const STEPS_TO_CHOOSE = 15_000;
 // Most waves never end, so the attempt on the whole line is kept short.
 const STEPS_FOR_ENDLESS = 8000;
 const CYCLES_EACH_WAY = 2.2;
-const LEAST_REACH = 6;
+const USUAL_REACH = 10;
 
 const isFence = ({ expr, relation, isPartial }) =>
   relation !== "nonZero" && !isPartial && !mayCycle(expr);
@@ -43,12 +43,13 @@ function* outerBounds(expr) {
   };
 }
 
-/** One period and a little more, since an extremum on an edge does not count. */
-const aroundPeriod = (period) => {
+/** A `period`, and a `window` a little longer, since an extremum on an edge does not count. */
+const aroundPeriod = (expr) => {
+  const period = evidentPeriod(expr) ?? giveUp();
   const [from, to] = [ratioValue(-1, 17), ratioValue(18, 17)].map((share) =>
     Real.fromValue(Value.multiply(period, share)),
   );
-  return { from, to };
+  return { period, window: { from, to } };
 };
 
 /** A few cycles, from the end of the domain or else on both sides of 0. */
@@ -56,7 +57,7 @@ const nearStart = (expr, { from, to }) => {
   const cycles = cyclesIn(expr).map(Value.toNumber);
   const reach = cycles.length
     ? CYCLES_EACH_WAY * Math.max(...cycles)
-    : LEAST_REACH;
+    : USUAL_REACH;
   const shifted = (start, times) =>
     Real.fromRational(Rational.fromDecimal(start + times * reach));
   if (!from.infinity) return { from, to: shifted(from.high, 2) };
@@ -75,24 +76,20 @@ export function* explore(expr, examine, steps) {
     const search = startSearch(window);
     return { ...(yield* examine(search, allowed)), search };
   }
-  if (!unlessStopped(() => mayCycle(expr), STEPS_TO_CHOOSE))
-    return yield* within(WHOLE_LINE, steps);
-
-  const cycle = unlessStopped(() => {
-    const period = evidentPeriod(expr);
-    return period && { period, window: aroundPeriod(period) };
-  }, STEPS_TO_CHOOSE);
+  const isCycling = unlessStopped(() => mayCycle(expr), STEPS_TO_CHOOSE);
+  const cycle =
+    isCycling && unlessStopped(() => aroundPeriod(expr), STEPS_TO_CHOOSE);
   if (cycle)
     return { ...(yield* within(cycle.window, steps)), period: cycle.period };
 
-  const bounds = yield* outerBounds(expr);
+  const bounds = isCycling ? yield* outerBounds(expr) : WHOLE_LINE;
   const isBounded = !bounds.from.infinity && !bounds.to.infinity;
-  const whole = yield* within(bounds, isBounded ? steps : STEPS_FOR_ENDLESS);
-  const near =
-    !isBounded &&
-    !whole.isComplete &&
-    unlessStopped(() => nearStart(expr, bounds), STEPS_TO_CHOOSE);
-  return near
-    ? { ...(yield* within(near, steps)), isPartial: true, whole }
-    : whole;
+  const mayBeEndless = isCycling && !isBounded;
+  const whole = yield* within(bounds, mayBeEndless ? STEPS_FOR_ENDLESS : steps);
+  if (isBounded || whole.isComplete) return whole;
+  const window = unlessStopped(() => nearStart(expr, bounds), STEPS_TO_CHOOSE);
+  const near = window && (yield* within(window, steps));
+  const isBetter =
+    near && (mayBeEndless || near.findings.length > whole.findings.length);
+  return isBetter ? { ...near, isPartial: true, mayBeEndless, whole } : whole;
 }

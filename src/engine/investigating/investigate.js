@@ -1,12 +1,11 @@
 import { domainConditions } from "../domains/domain.js";
 import { examineCurve } from "../features/curve.js";
-import { BEYOND_REACH } from "../features/findFeatures.js";
 import { report } from "../features/report.js";
+import { searchCurve } from "../integrating/searchCurves.js";
 import { unlessStopped } from "../outcome.js";
 import { valueAt } from "../points/atPoint.js";
 import { coordinateOf, heightOf } from "../points/coordinates.js";
 import * as Real from "../points/real.js";
-import { readCurve } from "../reading/readCurve.js";
 import { runToEnd } from "../signs/search.js";
 import { examineWithBends } from "./bends.js";
 import { examineEnds } from "./ends.js";
@@ -15,7 +14,7 @@ import { cutToPeriod } from "./onePeriod.js";
 import { rangeOf } from "./range.js";
 import { examineSymmetry } from "./symmetry.js";
 
-const STEPS_PER_STAGE = 200_000;
+const STEPS_PER_STAGE = 350_000;
 const BENDS = { 1: "up", 0: "straight", [-1]: "down" };
 const EVERYWHERE = [{ includesFrom: false, includesTo: false }];
 
@@ -91,9 +90,8 @@ const domainsOf = (explored, shown, write) => {
 
 /** `investigate` in short steps: a generator that returns the same result. */
 export function* searchInvestigation(input, options = {}) {
-  const reading = readCurve(input, options);
-  if (reading.error) return reading;
-  const { expr = BEYOND_REACH } = reading;
+  const { expr, ...failure } = yield* searchCurve(input, options);
+  if (!expr) return failure;
   const hasBends = options.allowDerivatives !== false;
   const examine = hasBends ? examineWithBends : examineCurve;
   const explored = yield* explore(

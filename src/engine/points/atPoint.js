@@ -80,7 +80,8 @@ const evaluate = (expr, point) => {
         return guard.isPartial ? exactPower(...args) : fail("doesNotExist");
       signs.push(sign);
     }
-    const value = applyNode(part.type, args, signs);
+    const value =
+      part.own?.valueAt(args[0]) ?? applyNode(part.type, args, signs);
     const isInDoubt = !value.sign && !value.rational && point.sources;
     return isInDoubt && isKnownZero(smoothed(part), point) ? Real.ZERO : value;
   };

@@ -83,5 +83,5 @@ export const prepare = (expr) => {
   const args = expr.args.map(prepare);
   if (expr.type === "derivative" && isConstant(args[1]))
     return constantAt({ type: expr.type, args }, Real.ZERO);
-  return REWRITES[expr.type]?.(...args) ?? { type: expr.type, args };
+  return REWRITES[expr.type]?.(...args) ?? { ...expr, args };
 };

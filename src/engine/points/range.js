@@ -87,7 +87,8 @@ export const rangeCompiler = () => {
     const [first, second] = expr.args.map((arg) => ofProduct(factorise(arg)));
     if (expr.type === "power")
       return (x) => Interval.power(first(x), second(x));
-    const apply = Interval.FUNCTIONS[expr.type] ?? giveUp();
+    const apply =
+      expr.own?.enclose ?? Interval.FUNCTIONS[expr.type] ?? giveUp();
     const argument = second ?? first;
     return (x) => apply(argument(x));
   };

@@ -8,7 +8,7 @@ import * as Real from "../points/real.js";
 import { X } from "../trees/build.js";
 import { readInput, readTree } from "./readInput.js";
 
-const NOWHERE_DEFINED = quotient(ONE, product([ZERO, X]));
+export const NOWHERE_DEFINED = quotient(ONE, product([ZERO, X]));
 
 /** The tree of a place on the x-axis, given as a float, text or a tree. */
 export const readPlace = (place, options) =>

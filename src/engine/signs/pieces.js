@@ -128,7 +128,7 @@ const withArg = ({ formula, isScattered }, part) => {
     return { formula: part.formula, isScattered: part.isScattered };
   spend(1 + formula.args.length / 50);
   return {
-    formula: { type: formula.type, args: formula.args.concat(part.formula) },
+    formula: { ...formula, args: formula.args.concat(part.formula) },
   };
 };
 
@@ -142,7 +142,7 @@ function* cut(expr, { from, to }, inX, search) {
       (piece) => cutDerivative(expr.args[0], piece, inX, search),
     );
 
-  let pieces = [{ from, to, formula: node(expr.type) }];
+  let pieces = [{ from, to, formula: { ...expr, args: [] } }];
   for (const arg of expr.args) {
     const defined = joinSpans(pieces, (a, b) => a.formula && b.formula);
     const parts = yield* refine(defined, (run) => cut(arg, run, inX, search));

@@ -2,11 +2,14 @@ import {
   ONE,
   TWO,
   ZERO,
+  contains,
   integer,
+  isBinder,
   mapArgs,
   node,
   product,
   quotient,
+  substitute,
   sum,
 } from "../expr.js";
 import { giveUp, spend } from "../outcome.js";
@@ -19,7 +22,7 @@ import {
   raised,
   times,
 } from "./build.js";
-import { argumentAmong, FUNCTIONS } from "./functions.js";
+import { argumentAmong, functionOf } from "./functions.js";
 import { isCount, mayBeRough } from "./shapes.js";
 
 const squared = (expr) => raised(expr, TWO);
@@ -64,6 +67,16 @@ const ofLog = (expr, [argument, base], [slope, baseSlope]) =>
     over(times(expr, baseSlope), times(base, ln(base))),
   );
 
+/** The fundamental theorem, for an integrand that does not move with `name` itself. */
+const ofIntegral = ([body, bound, ...ends], name) => {
+  if (bound.name !== name && contains(body, (part) => part.name === name))
+    giveUp();
+  const [start, end] = ends.map((at) =>
+    times(substitute(body, { [bound.name]: at }), differentiate(at, name)),
+  );
+  return minus(end, start);
+};
+
 const linear = (expr, args, slopes) => node(expr.type, ...slopes);
 const flat = () => ZERO;
 
@@ -99,11 +112,12 @@ export const differentiate = (expr, name) => {
   if (!expr.args) return expr.name === name ? ONE : ZERO;
   if (expr.type === "derivative")
     return differentiate(expandDerivatives(expr), name);
+  if (expr.type === "integral") return ofIntegral(expr.args, name);
   const slopes = expr.args.map((arg) => differentiate(arg, name));
   if (slopes.every(isWrittenZero)) return ZERO;
   const rule = RULES[expr.type];
   if (rule) return rule(expr, expr.args, slopes);
-  const { slope } = FUNCTIONS[expr.type] ?? giveUp();
+  const { slope } = functionOf(expr) ?? giveUp();
   return slope(argumentAmong(expr.args), argumentAmong(slopes));
 };
 
@@ -115,6 +129,10 @@ const PARAMETER = { type: "parameter", name: "#" };
 const replace = (expr, name, value) => {
   spend();
   if (!expr.args) return expr.name === name ? value : expr;
+  if (isBinder(expr) && expr.args[1].name === name) {
+    const ends = expr.args.slice(2).map((end) => replace(end, name, value));
+    return node(expr.type, ...expr.args.slice(0, 2), ...ends);
+  }
   if (expr.type !== "derivative")
     return mapArgs(expr, (arg) => replace(arg, name, value));
   const [body, at] = expr.args;

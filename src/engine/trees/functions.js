@@ -113,3 +113,9 @@ export const FUNCTIONS = {
     isNumeric: true,
   },
 };
+
+/**
+ * An `area` node, an integral without a closed form, brings its `own` entry. That
+ * also has `enclose(interval)` and `valueAt(real)`; its `name` tells it from others.
+ */
+export const functionOf = ({ type, own }) => own ?? FUNCTIONS[type];

@@ -81,14 +81,16 @@ export const ofGrowthAndWave = (product) => {
   const h = writeProduct(Product.fromPowers(others));
   if (isProvenZero(norm)) return undefined;
 
+  const integrated = (own, sloped) => {
+    if (Value.isZero(pace)) return [divide(own, rate), Value.ZERO];
+    const share = divide(own, norm);
+    return [add(multiply(add(rate, rate), share), sloped), negate(share)];
+  };
+
   const [ofValue, ofSlope] = [[], []];
   let [own, sloped] = [Value.ONE, Value.ZERO];
   for (let n = count; n >= 0; n--) {
-    const share = divide(own, norm);
-    [own, sloped] = [
-      add(multiply(add(rate, rate), share), sloped),
-      negate(share),
-    ];
+    [own, sloped] = integrated(own, sloped);
     const power = raised(X, toExpr(ratioValue(n)));
     ofValue.push(scaled(own, power));
     ofSlope.push(scaled(sloped, power));

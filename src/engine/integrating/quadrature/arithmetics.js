@@ -1,6 +1,5 @@
 // Two kinds of interval with one set of operations: quick floats, and long
 // numbers for the few places where rounding matters.
-import { scaleFloat } from "../../numbers/bits.js";
 import { encloseAt } from "../../numbers/canonical/enclose.js";
 import * as LongFunctions from "../../numbers/intervals/functions.js";
 import * as Long from "../../numbers/intervals/interval.js";
@@ -10,7 +9,6 @@ import * as Interval from "../../points/interval.js";
 import * as Real from "../../points/real.js";
 
 const LONG_BITS = 96;
-const FLOAT_BITS = 60;
 const ROUNDING = 2 ** -52;
 const UNDERFLOW = 1e-300;
 
@@ -50,19 +48,15 @@ export const FLOATS = {
   convolve: convolveFloats,
 };
 
-/** The long interval that holds a bounded float interval. */
-export const lengthen = ({ low, high }) => {
-  const size = Math.max(-low, high, UNDERFLOW);
-  const exponent = Math.ceil(Math.log2(size)) - FLOAT_BITS;
-  const [bottom, top] = [low, high].map((end) => scaleFloat(end, -exponent));
-  // An end that is far smaller than the other may have been scaled to 0.
-  const spare = low === high ? 0n : 1n;
-  return {
-    low: BigInt(Math.floor(bottom)) - spare,
-    high: BigInt(Math.ceil(top)) + spare,
-    exponent,
-  };
-};
+/** The long interval that is this bounded float interval. */
+export const lengthen = ({ low, high }) =>
+  Long.between(Long.fromFloat(low), Long.fromFloat(high));
+
+/** A float interval around a long one. */
+export const shorten = ({ low, high, exponent }) =>
+  Interval.around(
+    ...[low, high].map((end) => Long.toNumber(Long.exactly(end, exponent))),
+  );
 
 const longOfReal = (real) => {
   const exact = Real.exactOf(real);

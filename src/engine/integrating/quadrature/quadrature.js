@@ -94,9 +94,9 @@ const inLongNumbers = (cell) => {
 };
 
 /** Cells that say more than this one: its halves, or itself with less rounding. */
-const improve = (cell) => {
+const improve = (cell, isFloatEnough) => {
   if (!cell.isLong && cell.blur > widthOf(cell.bound))
-    return [inLongNumbers(cell)];
+    return isFloatEnough ? giveUp() : [inLongNumbers(cell)];
   const float = cell.from.high / 2 + cell.to.low / 2;
   if (!(cell.from.high < float && float < cell.to.low)) giveUp();
   const cut = atFloat(float);
@@ -107,9 +107,9 @@ const improve = (cell) => {
 };
 
 /** The index of the widest cell, or undefined once all together have `bits` bits. */
-const worstOf = (cells, bits) => {
+const worstOf = (cells, bits, addedTo) => {
   spend(cells.length / 3);
-  let [total, width, widest, worst] = [0, 0, -1, undefined];
+  let [total, width, widest, worst] = [addedTo, 0, -1, undefined];
   for (let i = 0; i < cells.length; i++) {
     const { middle, blur, bound } = cells[i];
     const own = blur + bound.high - bound.low;
@@ -127,8 +127,13 @@ const enclosureOf = ({ bound, polynomial = Long.ZERO }) =>
 /**
  * A generator function of `bits` that gives a long interval around the integral
  * over these pieces, as narrow as the search allows. Each call goes on from the last.
+ * The bits are those of the sum, if the integral will be `addedTo` a float.
  */
-export const startQuadrature = (pieces, search) => {
+export const startQuadrature = (
+  pieces,
+  search,
+  { isFloatEnough, addedTo = 0 } = {},
+) => {
   const waiting = [...pieces];
   const cells = [];
   return function* enclose(bits) {
@@ -138,9 +143,10 @@ export const startQuadrature = (pieces, search) => {
       cells.push(cell);
     }
     const improveWorst = () => {
-      const worst = worstOf(cells, bits);
+      const worst = worstOf(cells, bits, addedTo);
       return (
-        worst !== undefined && cells.splice(worst, 1, ...improve(cells[worst]))
+        worst !== undefined &&
+        cells.splice(worst, 1, ...improve(cells[worst], isFloatEnough))
       );
     };
     while (yield* search.step(improveWorst));

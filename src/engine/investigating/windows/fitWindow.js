@@ -1,6 +1,7 @@
+import { searchCurves } from "../../integrating/searchCurves.js";
 import { compile } from "../../notation/compile.js";
 import { unlessStopped } from "../../outcome.js";
-import { readCurve, readFormula } from "../../reading/readCurve.js";
+import { readFormula } from "../../reading/readCurve.js";
 import { runToEnd } from "../../signs/search.js";
 import { placesOf, spanOf } from "./frame.js";
 import { isGoodWindow } from "./isGoodWindow.js";
@@ -46,31 +47,29 @@ const withoutSwelling = (outline) => {
 };
 
 function* frameCurve(input, expr, options) {
-  const outline = expr && withoutSwelling(yield* outlineOf(expr));
-  if (outline?.isKnown) return { ...outline, places: placesOf(outline) };
   const heightAt =
     unlessStopped(() => compile(readFormula(input, options))) ?? (() => NaN);
-  const sampled = yield* sampleCurve(heightAt);
-  return { ...sampled, heightAt, landmarks: [], ends: [], isSampled: true };
+  const bare = { expr, heightAt, landmarks: [], ends: [] };
+  const curve = withoutSwelling({ ...bare, ...(yield* outlineOf(bare)) });
+  const places = curve.isKnown ? placesOf(curve) : [];
+  return places.length > 0
+    ? { ...curve, places }
+    : { ...bare, ...(yield* sampleCurve(heightAt)) };
 }
 
 /** `fitWindow` in short steps: a generator that returns the same result. */
 export function* searchWindow(inputs, options = {}) {
   const all = [inputs].flat();
-  const readings = all.map((input) => readCurve(input, options));
-  const index = readings.findIndex(({ error }) => error);
-  if (index >= 0) return { ...readings[index], index };
+  const { exprs, ...failure } = yield* searchCurves(all, options);
+  if (!exprs) return failure;
 
   const curves = [];
-  for (const [i, { expr }] of readings.entries())
+  for (const [i, expr] of exprs.entries())
     curves.push(yield* frameCurve(all[i], expr, options));
-  const exprs = readings
-    .filter((_, i) => !curves[i].isSampled)
-    .map(({ expr }) => expr)
-    .slice(0, MAX_CURVES_TO_PAIR);
+  const paired = curves.filter((it) => it.isKnown).slice(0, MAX_CURVES_TO_PAIR);
   const pairs = [];
-  for (const [i, first] of exprs.entries())
-    for (const second of exprs.slice(i + 1))
+  for (const [i, first] of paired.entries())
+    for (const second of paired.slice(i + 1))
       pairs.push(yield* meetingsOf(first, second));
 
   const places = [

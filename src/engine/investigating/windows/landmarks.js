@@ -1,7 +1,6 @@
 // What a window should hold, as floats. A landmark is { type, x, y }; an upright
-// asymptote has no y.
+// asymptote has no y. A curve is a prepared `expr` with its compiled `heightAt`.
 import { difference } from "../../expr.js";
-import { compile } from "../../notation/compile.js";
 import * as Value from "../../numbers/value.js";
 import { middle } from "../../points/interval.js";
 import { findZeros } from "../../signs/findZeros.js";
@@ -40,43 +39,46 @@ const lineOf = (line) =>
     ? { slope: middle(line.slope), intercept: middle(line.intercept) }
     : undefined;
 
-/** The `landmarks` of a prepared tree, the asymptotes at its two `ends`, and its `period`. */
-export function* outlineOf(expr) {
+/** The `landmarks` of a curve, the asymptotes at its two `ends`, and its `period`. */
+export function* outlineOf({ expr, heightAt }) {
   const curve = yield* explore(
     expr,
     (search, steps) => examineWithBends(expr, search, steps),
     STEPS_PER_STAGE,
   );
   const { left, right } = yield* examineEnds(curve);
-  const heightAt = compile(expr);
   return {
-    heightAt,
     landmarks: landmarksOf(curve.findings, heightAt),
     ends: [left.line, right.line].map(lineOf),
     period: curve.period && Value.toNumber(curve.period),
-    isEndless: Boolean(curve.isPartial),
-    isKnown: curve.trends.length > 0 || curve.isComplete,
+    isEndless: Boolean(curve.mayBeEndless),
+    isKnown: curve.trends.length > 0 || curve.findings.length > 0,
     isStraight:
       curve.hasAllBends && curve.bends.length === 1 && !curve.bends[0].sign,
   };
 }
 
-/** Where two prepared trees meet, as far as that is proven. */
+/** Where two curves meet, as far as that is proven. */
 export function* meetingsOf(first, second) {
-  const gap = difference(first, second);
+  const gap = difference(first.expr, second.expr);
   function* examine(search, steps) {
     search.allow(2 * steps);
-    return yield* findZeros(gap, yield* piecesOf(gap, search), search);
+    const pieces = yield* piecesOf(gap, search);
+    const { zeros, isComplete } = yield* findZeros(gap, pieces, search);
+    const type = "intersection";
+    return {
+      findings: zeros.map(({ point }) => ({ type, point })),
+      isComplete,
+    };
   }
-  const { zeros, period, isPartial } = yield* explore(
+  const { findings, period, mayBeEndless } = yield* explore(
     gap,
     examine,
     STEPS_PER_STAGE,
   );
-  const findings = zeros.map(({ point }) => ({ type: "intersection", point }));
   return {
-    landmarks: landmarksOf(findings, compile(first)),
+    landmarks: landmarksOf(findings, first.heightAt),
     period: period && Value.toNumber(period),
-    isEndless: Boolean(isPartial),
+    isEndless: Boolean(mayBeEndless),
   };
 }

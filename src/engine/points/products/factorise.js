@@ -71,14 +71,15 @@ const exponential = (radix, { coefficient, powers }) => {
   return Product.fromBase(base, rational);
 };
 
-const opaque = ({ type, args }) => {
+const opaque = (expr) => {
+  const { type, name = type, args } = expr;
   const keys = args.map((arg) => Product.keyOfProduct(factorise(arg)));
-  const key = `${type}(${keys.join("; ")})`;
+  const key = `${name}(${keys.join("; ")})`;
   spend(key.length / 8);
   const settled = args.map((arg) =>
     isConstant(arg) ? Value.toExpr(valueOf(arg)) : arg,
   );
-  return Product.fromBase({ key, expr: { type, args: settled } });
+  return Product.fromBase({ key, expr: { ...expr, args: settled } });
 };
 
 const ofPower = (expr) => {

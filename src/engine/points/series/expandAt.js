@@ -94,6 +94,17 @@ const ofInvNorm = ([p], { expand }) => {
   return isInside ? toFirstOrder("invNorm", expand(p)) : giveUp();
 };
 
+/** An area grows by the step times a height on the way, which is near its first. */
+const ofArea = ([u], { expand, length }, { own }) => {
+  const { large, constant, small } = Series.split(expand(u));
+  const height = Series.split(expand(own.slope(u, ONE)));
+  if (large.length > 0 || height.large.length > 0) giveUp();
+  const drift = height.small.terms[0]?.order ?? height.small.error;
+  const onTheWay = { ...Series.single(height.constant), error: drift };
+  const growth = Series.multiply(small, onTheWay, length);
+  return Series.add(Series.single(own.valueAt(constant)), growth, length);
+};
+
 const folded =
   (combine) =>
   (args, { expand, length }) =>
@@ -120,6 +131,7 @@ const RULES = {
   abs: ofAbs,
   floor: ofFloor,
   derivative: ofDerivative,
+  area: ofArea,
 };
 
 /** The k of an order t^k, if that is a safe whole number from 0 up. */
@@ -158,7 +170,7 @@ export const expandAt = (expr, { point, side, length, isFlat }) => {
     if (isConstant(part)) return Series.single(Real.fromConstant(part));
     if (!part.args) return x;
     if (!known.has(part)) {
-      const series = (RULES[part.type] ?? giveUp)(part.args, setting);
+      const series = (RULES[part.type] ?? giveUp)(part.args, setting, part);
       known.set(part, withoutKnownZeros(series, part));
     }
     return known.get(part);
