@@ -1,6 +1,7 @@
+import { runToEnd } from "../budget.js";
 import { readCurve, readWindow } from "../reading/readCurve.js";
 import { definedPieces } from "../signs/definedPieces.js";
-import { runToEnd, startSearch } from "../signs/search.js";
+import { startSearch } from "../signs/search.js";
 
 /** `{ exact: true }` if `input` is defined on all of the closed window; else as `definedPieces`. */
 export const checkDomain = (input, options) => {

@@ -1,6 +1,7 @@
+import { runToEnd } from "../budget.js";
 import { searchCurves } from "../integrating/searchCurves.js";
 import { readWindow } from "../reading/readCurve.js";
-import { runToEnd, startSearch } from "../signs/search.js";
+import { startSearch } from "../signs/search.js";
 import { examinePair } from "./crossings.js";
 import { examineCurve } from "./curve.js";
 import { report } from "./report.js";

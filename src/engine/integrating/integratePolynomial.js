@@ -1,9 +1,9 @@
+import { runToEnd } from "../budget.js";
 import { node } from "../expr.js";
 import { holdsAny } from "../numbers/canonical/held.js";
 import * as Value from "../numbers/value.js";
 import { attempt, giveUp, stopWith } from "../outcome.js";
 import { readFormula, readPlace } from "../reading/readCurve.js";
-import { runToEnd } from "../signs/search.js";
 import { X } from "../trees/build.js";
 import { searchIntegral } from "./searchIntegral.js";
 

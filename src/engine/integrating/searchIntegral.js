@@ -1,3 +1,4 @@
+import { runToEnd } from "../budget.js";
 import { isZeroThroughout } from "../algebra/comparing/zeroThroughout.js";
 import { contains, dependsOn, difference, substitute, sum } from "../expr.js";
 import * as Long from "../numbers/intervals/interval.js";
@@ -9,7 +10,7 @@ import { coordinateOf } from "../points/coordinates.js";
 import * as Real from "../points/real.js";
 import { prepareCurve } from "../reading/readCurve.js";
 import { definedPieces } from "../signs/definedPieces.js";
-import { runToEnd, startSearch } from "../signs/search.js";
+import { startSearch } from "../signs/search.js";
 import { X } from "../trees/build.js";
 import { closedIntegral } from "./closedIntegral.js";
 import { startQuadrature } from "./quadrature/quadrature.js";

@@ -1,3 +1,4 @@
+import { runToEnd } from "../budget.js";
 import { searchValue } from "../calculating/index.js";
 import {
   difference,
@@ -16,7 +17,7 @@ import {
   readWindow,
 } from "../reading/readCurve.js";
 import { definedPieces } from "../signs/definedPieces.js";
-import { runToEnd, startSearch } from "../signs/search.js";
+import { startSearch } from "../signs/search.js";
 import { X } from "../trees/build.js";
 
 const withoutRestrictions = (tree) =>

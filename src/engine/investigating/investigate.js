@@ -1,3 +1,4 @@
+import { runToEnd } from "../budget.js";
 import { domainConditions } from "../domains/domain.js";
 import { examineCurve } from "../features/curve.js";
 import { report } from "../features/report.js";
@@ -6,7 +7,6 @@ import { unlessStopped } from "../outcome.js";
 import { valueAt } from "../points/atPoint.js";
 import { coordinateOf, heightOf } from "../points/coordinates.js";
 import * as Real from "../points/real.js";
-import { runToEnd } from "../signs/search.js";
 import { examineWithBends } from "./bends.js";
 import { examineEnds } from "./ends.js";
 import { explore } from "./explore.js";

@@ -1,10 +1,11 @@
 // An antiderivative without a closed form, as a smooth function of its own.
+import { runToEnd } from "../../budget.js";
 import { substitute } from "../../expr.js";
 import { spend } from "../../outcome.js";
 import * as Interval from "../../points/interval.js";
 import { compileRange } from "../../points/range.js";
 import * as Real from "../../points/real.js";
-import { runToEnd, startSearch } from "../../signs/search.js";
+import { startSearch } from "../../signs/search.js";
 import { times } from "../../trees/build.js";
 import { shorten } from "./arithmetics.js";
 import { startQuadrature } from "./quadrature.js";

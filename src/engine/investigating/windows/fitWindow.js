@@ -1,8 +1,8 @@
+import { runToEnd } from "../../budget.js";
 import { searchCurves } from "../../integrating/searchCurves.js";
 import { compile } from "../../notation/compile.js";
 import { unlessStopped } from "../../outcome.js";
 import { readFormula } from "../../reading/readCurve.js";
-import { runToEnd } from "../../signs/search.js";
 import { placesOf, spanOf } from "./frame.js";
 import { isGoodWindow } from "./isGoodWindow.js";
 import { meetingsOf, outlineOf } from "./landmarks.js";
