@@ -86,7 +86,7 @@ appTest("the keys alone explore a curve", async ({ open }) => {
   await pressAndHear("l", "x equals 2, y equals 2.");
   await pressAndHear(
     "d",
-    "Decreasing from negative 10 to 0. Increasing from 0 to 10.",
+    "Decreasing: x is less than 0. Increasing: x is greater than 0.",
   );
   await page.keyboard.press("g");
   await field(page, "x").fill("1/2");
@@ -94,7 +94,7 @@ appTest("the keys alone explore a curve", async ({ open }) => {
     "Enter",
     "x equals one half, y equals negative seven quarters.",
   );
-  await pressAndHear("f", "The window now shows y from negative 10 to 110.");
+  await pressAndHear("f", "The window now shows x from");
 });
 
 appTest(

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { fromNeutral } from "../src/engine/index.js";
 import { PHONE, PHONE_SIDEWAYS, TABLET } from "./support/app.mjs";
 import { button, field, hear, see, tab, toggle } from "./support/find.mjs";
+import { tap } from "./support/touch.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
 const curves = (page) => page.getByTestId("curve");
@@ -116,6 +117,10 @@ inBothLanguages(
       "f(1)",
     );
     await waitForCount(page.getByTestId("mark"), 1);
+    await hear(
+      page,
+      t("audio.marked.point", { name: "A", x: "x", y: "" }).split(",")[0],
+    );
     await see(page, fromNeutral("1.3", language));
   },
 );
@@ -164,8 +169,8 @@ appTest(
     const page = await open({ path: "/graph" });
     await field(page, "f(x)").fill("x³−3x");
     await choose(page, t, "f", "graph.investigate");
-    await waitForCount(page.getByTestId("mark"), 5);
     await hear(page, /Zero at x equals the square root of 3/);
+    await see(page, "Increasing: x < −1, and where x > 1.");
     const last = await page.getByText("Minimum").first().boundingBox();
     assert.ok(last.y < PHONE.height, "the features are scrolled into view");
 
@@ -226,7 +231,7 @@ appTest("a pinch along the x-axis zooms x only", async ({ open, t }) => {
 });
 
 inBothLanguages(
-  "with derivatives off, neither the menu nor typing gives one",
+  "with derivatives off, no menu, key or typing gives one",
   async ({ open, t }) => {
     const page = await open({ path: "/assessment" });
     await button(page, t("assessment.practise")).click();
@@ -240,5 +245,80 @@ inBothLanguages(
     await button(page, t("graph.options", { name: "f" })).click();
     await button(page, t("graph.investigate")).waitFor();
     assert.equal(await button(page, t("graph.showD1.draw")).count(), 0);
+
+    await button(page, t("graph.investigate")).click();
+    const said = await hear(page, t("audio.parts.range"));
+    assert.doesNotMatch(said, /inflection|concav|buigpunt|hol|bol/i);
+    await tab(page, t("audio.explore")).click();
+    for (const key of ["T", "I"]) await page.keyboard.press(key);
+    await button(page, t("audio.describe")).click();
+    for (const command of ["audio.tangent", "audio.area"])
+      assert.equal(await page.getByText(t(command)).count(), 0);
+  },
+);
+
+appTest(
+  "typing fits the window until the pupil sets one, and no button covers it",
+  async ({ open, t }) => {
+    const page = await open({ path: "/graph" });
+    const line = page.getByRole("textbox").first();
+    await line.fill("x^2+a");
+    await hear(
+      page,
+      /^f of x equals x squared plus a,?\. Slider added: a,? equals 1\.$/,
+    );
+    await line.fill("y=20t-5t^2");
+    await hear(page, /The window now shows t from/);
+    await button(page, "Maximum at t equals 2, y equals 20.").waitFor();
+    await line.fill("x^2-4");
+    await hear(page, /x from negative 10 to 10, y from negative 10 to 10/);
+
+    const plot = await page.getByRole("img").first().boundingBox();
+    const zoom = await button(page, t("graph.zoomIn")).boundingBox();
+    assert.ok(zoom.x >= plot.x + plot.width);
+    await tap(button(page, t("graph.zoomIn")));
+    await line.fill("x-60");
+    await hear(page, /^f of x equals x minus 60\.$/);
+    await page.keyboard.press("Alt+r");
+    await hear(page, /No features in view.* Zero to the right, at x equals 60/);
+    await page.keyboard.press("Alt+n");
+    await hear(
+      page,
+      "Zero at x equals 60. The window now shows x from 55 to 65",
+    );
+    await tap(button(page, "Fit window"));
+    await hear(page, /^The window now shows/);
+  },
+);
+
+appTest("a tap moves the cursor that the keys use", async ({ open }) => {
+  const page = await open({ path: "/graph", viewport: TABLET });
+  await field(page, "f(x)").fill("x^2/4-4");
+  await page.keyboard.press("Enter");
+  await button(page, "Zero at x equals 4.").waitFor();
+  const plot = page.getByRole("img").first();
+  const { x, y, width, height } = await plot.boundingBox();
+  await page.touchscreen.tap(x + width * 0.7 + 6, y + height / 2 + 6);
+  await plot.getByText("(4, 0)").last().waitFor();
+  await page.keyboard.press("Alt+l");
+  await plot.getByText("(5, 9/4)").last().waitFor();
+});
+
+appTest(
+  "an inequality, an upright line and a chance are drawn and spoken",
+  async ({ open, t }) => {
+    const page = await open({ path: "/graph" });
+    await field(page, "f(x)").fill("x^2<4");
+    await hear(page, /x is greater than negative 2 and less than 2/);
+    await see(page, "−2 < x < 2");
+    await waitForCount(page.getByTestId("solution"), 1);
+
+    await field(page, "f(x)").fill("binompdf(10,0.5,x)");
+    await addFunction(page, t, "g", "x=3");
+    await page.keyboard.press("Alt+d");
+    assert.match(
+      await hear(page, "Dots at whole numbers"),
+      /g is the upright line x equals 3\..* Highest in view at x equals 5/,
+    );
   },
 );

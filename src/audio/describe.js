@@ -1,11 +1,12 @@
-import { extent, nice, quantile } from "d3-array";
+import { extent } from "d3-array";
+import { sayFindings } from "./investigation.js";
+import { sayMarked } from "./marked.js";
+import { edgeNumber, resolutionOf } from "./numberForms.js";
 import { samplesOf } from "./planSweep.js";
 import { areComparable, findType } from "./points.js";
-import { directionOf, sentences } from "./sentences.js";
-import { isUndefinedThroughout, sayLeftOut } from "./summary.js";
-import { edgeNumber, resolutionOf } from "./voice.js";
+import { directionOf, firstFew, sentences } from "./sentences.js";
+import { isUndefinedThroughout, notesOf, sayLeftOut } from "./summary.js";
 
-const MOST_STRETCHES = 8;
 const SMALL_SHARE = 1 / 6;
 
 const span = (key, axis, [from, to], voice, values) =>
@@ -20,11 +21,15 @@ const edgesOf = (window, axis) =>
     edgeNumber(edge, resolutionOf(window)[axis]),
   );
 
-const sayWidths = (window, voice) =>
-  span("windowX", "x", edgesOf(window, "x"), voice);
-
-export const sayHeights = (window, voice) =>
-  span("windowY", "y", edgesOf(window, "y"), voice);
+/** The string `key`, with the window's edges as its `edges`. */
+export const sayWindow = (key, window, voice) => {
+  const edges = ["x", "y"].map((axis) =>
+    span("axisSpan", axis, edgesOf(window, axis), voice, {
+      letter: voice.axes[axis],
+    }),
+  );
+  return voice.t(key, { edges: edges.join(", ") });
+};
 
 /** The ends of a stretch, which may be the edges of the window. */
 const endsOf = ({ from, to }, window) => {
@@ -35,22 +40,21 @@ const endsOf = ({ from, to }, window) => {
   ];
 };
 
-/** The curve, its formula and the window. */
-export const labelOf = ({ curve, window }, voice) =>
-  sentences([
-    curve
-      ? voice.t("graphOf", { name: voice.name(curve) })
-      : voice.t("emptyGraph"),
-    curve?.formula && !curve.order && voice.formula(curve),
-    `${sayWidths(window, voice)}, ${sayHeights(window, voice)}`,
+/** The curve, its formula, the window and what else is marked in it. */
+export const labelOf = (situation, voice) => {
+  const { curve, window } = situation;
+  const marked = sayMarked(situation, voice);
+  return sentences([
+    curve && voice.t("graphOf", { name: voice.name(curve) }),
+    !curve && marked.length === 0 && voice.t("emptyGraph"),
+    curve?.formula && voice.tree(curve.formula),
+    sayWindow("window", window, voice),
+    ...marked,
   ]);
-
-const firstFew = (stretches, say, voice) => {
-  const said = stretches.slice(0, MOST_STRETCHES).map(say);
-  return stretches.length > MOST_STRETCHES
-    ? [...said, voice.t("andSoOn")]
-    : said;
 };
+
+const sayEach = (stretches, say, voice) =>
+  firstFew(stretches.map(say), voice.t("andSoOn"));
 
 const sayInterval = (interval, window, voice) => {
   const { from, to, includesFrom, includesTo } = interval;
@@ -72,13 +76,13 @@ const sayDomain = ({ survey: { domain }, window }, voice) => {
     from.value <= window.xMin &&
     to.value >= window.xMax;
   if (isWhole) return voice.t("definedThroughout");
-  const intervals = firstFew(
+  const intervals = sayEach(
     domain,
     (part) => sayInterval(part, window, voice),
     voice,
   );
   return voice.t("domain", {
-    intervals: intervals.join(`, ${voice.t("or")} `),
+    intervals: intervals.join(`, ${voice.t("sets.or")} `),
   });
 };
 
@@ -96,67 +100,47 @@ const sayComparisons = ({ analysis, curves, curve, window }, voice) =>
       span("over", "x", endsOf(stretch, window), voice, {
         what: voice.t(curves[higher] === curve ? "above" : "below", { name }),
       });
-    return firstFew(stretches, say, voice);
+    return sayEach(stretches, say, voice);
   });
 
-const hasAsymptote = ({ points }) =>
-  points.some((point) => findType(point, "asymptote"));
-
-/** The lowest and highest y in view, without the tails near an asymptote. */
-const heightsOf = ({ curve, survey, window }) => {
-  const { points } = survey;
-  const edges = { from: window.xMin, to: window.xMax };
-  const ys = samplesOf({ curve, points, window, ...edges })
-    .map(({ y }) => y)
-    .filter(Number.isFinite);
-  if (ys.length === 0) return undefined;
-  if (!hasAsymptote(survey)) return extent(ys);
-  const turns = points.map(({ y }) => y?.value).filter(Number.isFinite);
-  return extent([quantile(ys, 0.1), quantile(ys, 0.9), ...turns]);
-};
-
-/** The window whose height the curve fills, or nothing if it has no values. */
-export const fittedWindow = (situation) => {
-  const heights = heightsOf(situation);
-  if (!heights) return undefined;
-  const [low, high] = heights;
-  const isFlat = high - low <= 1e-9 * Math.abs(high);
-  const margin = isFlat ? Math.abs(high) / 2 || 1 : (high - low) / 20;
-  const [yMin, yMax] = nice(low - margin, high + margin, 10);
-  return Number.isFinite(yMax - yMin)
-    ? { ...situation.window, yMin, yMax }
-    : undefined;
-};
-
-const needsFitting = (situation) => {
-  if (hasAsymptote(situation.survey)) return false;
-  const { yMin, yMax } = situation.window;
-  const [low, high] = heightsOf(situation) ?? [];
+const needsFitting = ({ curve, survey: { points }, window }) => {
+  if (points.some((point) => findType(point, "asymptote"))) return false;
+  const { xMin: from, xMax: to, yMin, yMax } = window;
+  const [low, high] = extent(
+    samplesOf({ curve, points, window, from, to }),
+    ({ y }) => y,
+  );
   const visible = Math.min(high, yMax) - Math.max(low, yMin);
   return (high > low || visible < 0) && visible < (yMax - yMin) * SMALL_SHARE;
 };
 
-/** The curve in words, as far as it is proven in this window. */
-export const describe = (situation, voice) => {
+const sayInView = (situation, voice) => {
   const { survey, window } = situation;
-  const label = labelOf(situation, voice);
-  if (isUndefinedThroughout(survey))
-    return sentences([label, voice.t("undefinedThroughout")]);
-  return sentences([
-    label,
+  if (isUndefinedThroughout(survey)) return [voice.t("undefinedThroughout")];
+  return [
     sayDomain(situation, voice),
     survey.yIntercept &&
+      !situation.outlook?.yIntercept &&
       voice.t("yIntercept", {
         place: voice.coordinate("y", survey.yIntercept),
       }),
-    ...firstFew(
-      survey.trends,
-      (trend) => sayTrend(trend, window, voice),
-      voice,
-    ),
-    ...sayComparisons(situation, voice),
+    ...sayEach(survey.trends, (trend) => sayTrend(trend, window, voice), voice),
     !survey.isComplete && voice.t("mayBeMore"),
+  ];
+};
+
+/** The curve in words: on the whole line, and else as far as it is proven in view. */
+export const describe = (situation, voice) => {
+  const { curve, outlook } = situation;
+  const label = labelOf(situation, voice);
+  if (curve.isDiscrete) return sentences([label, notesOf(situation, voice)]);
+  return sentences([
+    label,
+    outlook && sayFindings(situation, voice),
+    ...(outlook?.isComplete ? [] : sayInView(situation, voice)),
+    ...sayComparisons(situation, voice),
     ...sayLeftOut(situation, voice),
-    needsFitting(situation) && voice.t("tryFit"),
+    // Only a graph that has a whole line has a window to fit.
+    outlook && needsFitting(situation) && voice.t("tryFit"),
   ]);
 };

@@ -11,6 +11,9 @@ import { breakOf, cueOf } from "./points.js";
 
 const STEPS = 100;
 const NEAR_BREAK = [1 / 2, 1 / 4, 1 / 16];
+// Shares of a step that no round period divides.
+const PROBES = [Math.SQRT2 / 8, Math.LN2 * 0.6, Math.E / 4.3, Math.PI / 3.7];
+const AUDIBLE_SHARE = 1 / 50;
 const HOLD_SECONDS = 0.04;
 const GAP_SECONDS = 0.08;
 const TICK_SECONDS = 0.25;
@@ -24,7 +27,25 @@ const sampleAt = (valueAt, x, step) => {
   return { x, y: (left + right) / 2 };
 };
 
-/** Even samples, each feature, and more either side of each break. */
+/**
+ * Even samples can all fall on the zeros of a fast wave, or either side of a
+ * spike. These are the probes between them that their glide would not reach.
+ */
+const surprisesOf = ({ valueAt }, { xMin, yMin, yMax }, step) =>
+  range(STEPS).flatMap((i) => {
+    const start = xMin + i * step;
+    const [left, right] = [start, start + step].map((x) => valueAt(x));
+    const isSurprise = (share) => {
+      const y = valueAt(start + share * step);
+      const glide = left + (right - left) * share;
+      return Number.isNaN(glide)
+        ? Number.isNaN(left) && Number.isNaN(right) && !Number.isNaN(y)
+        : Math.abs(y - glide) > (yMax - yMin) * AUDIBLE_SHARE;
+    };
+    return PROBES.filter(isSurprise).map((share) => start + share * step);
+  });
+
+/** Even samples and their surprises, each feature, and more beside each break. */
 export const samplesOf = ({ curve, points, window, from, to }) => {
   const step = (window.xMax - window.xMin) / STEPS;
   const placed = points.filter((point) => !point.stretch);
@@ -38,7 +59,8 @@ export const samplesOf = ({ curve, points, window, from, to }) => {
   const grid = range(1, STEPS).map((i) => window.xMin + i * step);
   const isFree = (x) =>
     placed.every((point) => Math.abs(point.x.value - x) > step * 1e-9);
-  return [...new Set([from, to, ...grid, ...nearBreaks])]
+  const surprises = surprisesOf(curve, window, step);
+  return [...new Set([from, to, ...grid, ...surprises, ...nearBreaks])]
     .filter(isFree)
     .map((x) => sampleAt(curve.valueAt, x, step))
     .concat(

@@ -1,6 +1,11 @@
+import { evaluate, Expr, isSameNumber } from "../engine/index.js";
+import { inStyleOf, numberOf } from "./numberForms.js";
+
 const BREAKS = ["asymptote", "hole", "jump", "endpoint"];
 const STRETCHES = ["zeroStretch", "coincidence"];
 const CUES_BY_RANK = ["intersection", "maximum", "minimum", "zero"];
+// Two searches give one point floats that differ by less than this.
+const FLOAT_ERROR = 1e-9;
 
 export const findType = ({ features }, ...types) =>
   features.find(({ type }) => types.includes(type));
@@ -11,8 +16,22 @@ export const breakOf = (point) => findType(point, ...BREAKS);
 export const cueOf = (point) =>
   CUES_BY_RANK.find((type) => findType(point, type));
 
-/** A function and its own derivative have different units, so their meeting means nothing. */
-export const areComparable = (curve, other) => curve.name !== other.name;
+export const isNear = (a, b) =>
+  Math.abs(a.value - b.value) <= FLOAT_ERROR * Math.abs(a.value);
+
+/** A curve and the derivatives drawn from its menu share a `line`; where they meet is no feature. */
+export const areComparable = (curve, other) =>
+  (curve.line ?? curve.key) !== (other.line ?? other.key);
+
+/** The engine's outcome for the curve at the exact `x`, with the number `y` if it has one. */
+export const heightAt = ({ expr }, x, angle) => {
+  const [name = "x"] = Expr.variablesOf(expr);
+  const outcome = evaluate(expr, { angle, scope: { [name]: x.exact } });
+  return {
+    ...outcome,
+    y: inStyleOf(x, outcome.exact && numberOf(outcome.exact)),
+  };
+};
 
 const featuresOf = (analysis, curves, index) =>
   (analysis.features ?? [])
@@ -23,7 +42,8 @@ const featuresOf = (analysis, curves, index) =>
     }))
     .filter(({ other }) => !other || areComparable(curves[index], other));
 
-const mergeByX = (features) => {
+/** Points `{ x, y, features }`, one for each x; `stretch` marks one that has a length. */
+export const mergeByX = (features) => {
   const points = [];
   let open;
   for (const feature of features) {
@@ -40,15 +60,31 @@ const mergeByX = (features) => {
   return points;
 };
 
-/**
- * What the search proved of one curve. Its `points` are `{ x, y, features }`,
- * one for each x from left to right; `stretch` marks one that has a length.
- */
-export const surveyOf = (analysis, curves, index) => {
+/** `features` with the places where `curve` meets an upright line in view. */
+const withUprights = (features, { curve, marked, window, angle }) => {
+  const crossings = (marked?.uprights ?? [])
+    .filter(({ x }) => x.value >= window.xMin && x.value <= window.xMax)
+    .map((other) => ({
+      type: "intersection",
+      other,
+      x: features.find(({ x }) => isSameNumber(x, other.x))?.x ?? other.x,
+      y: heightAt(curve, other.x, angle).y,
+    }))
+    .filter(({ y }) => y);
+  return [...features, ...crossings].sort((a, b) => a.x.value - b.x.value);
+};
+
+/** What `analysis` proved of `curve` in the window, with its `points` from left to right. */
+export const surveyOf = (graph) => {
+  const { analysis, curves, curve, allowDerivatives = true } = graph;
+  const index = curves.indexOf(curve);
   const shape = analysis.curves?.[index] ?? { trends: [] };
-  const hasRivals = curves.some((other) => areComparable(curves[index], other));
+  const hasRivals = curves.some((other) => areComparable(curve, other));
+  const features = featuresOf(analysis, curves, index).filter(
+    ({ type }) => allowDerivatives || type !== "verticalTangent",
+  );
   return {
-    points: mergeByX(featuresOf(analysis, curves, index)),
+    points: mergeByX(withUprights(features, graph)),
     isComplete: Boolean(
       analysis.isComplete || (shape.isComplete && !hasRivals),
     ),

@@ -1,6 +1,7 @@
 import { Expr } from "../engine/index.js";
 import { breakOf, findType } from "./points.js";
 
+const MOST_NAMED = 8;
 const NEEDS_NO_HEIGHT = ["asymptote", "jump", "verticalTangent"];
 
 export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
@@ -15,10 +16,46 @@ export const sentences = (parts) =>
 export const directionOf = ({ trend, y }, voice) =>
   voice.t(`trends.${trend}`, { y: y && voice.number("y", y) });
 
-const listed = (items, voice) =>
+export const listed = (items, voice) =>
   items.length > 1
     ? `${items.slice(0, -1).join(", ")} ${voice.t("and")} ${items.at(-1)}`
     : items[0];
+
+/** The first few of `texts`, and then `andSoOn` if there are more. */
+export const firstFew = (texts, andSoOn) =>
+  texts.length > MOST_NAMED ? [...texts.slice(0, MOST_NAMED), andSoOn] : texts;
+
+const isPoint = ({ from, to }) => from && from.value === to?.value;
+
+/** The single numbers that `intervals` leave out, if they hold all others. */
+const gapsOf = (intervals) => {
+  const gaps = intervals.slice(1).map(({ from }) => from);
+  const holdsTheRest =
+    !intervals[0].from &&
+    !intervals.at(-1).to &&
+    gaps.every((gap, i) => gap.value === intervals[i].to.value);
+  return holdsTheRest ? gaps : undefined;
+};
+
+/** Intervals on the whole line as an exam writes them: "x ≤ 3", "all x except 3". */
+export const saySet = (axis, intervals, voice, joint = "or") => {
+  const letter = voice.axes[axis];
+  const gaps = gapsOf(intervals);
+  if (gaps?.length === 0) return voice.t("sets.all", { letter });
+  // A curve that falls either side of a gap does not fall across it.
+  if (gaps && joint === "or") {
+    const numbers = gaps.map((gap) => voice.number(axis, gap));
+    return voice.t("sets.allExcept", { letter, gaps: listed(numbers, voice) });
+  }
+  const parts = intervals.map((part) =>
+    isPoint(part)
+      ? voice.coordinate(axis, part.from)
+      : voice.interval(axis, part),
+  );
+  return firstFew(parts, voice.t("sets.more")).join(
+    `, ${voice.t(`sets.${joint}`)} `,
+  );
+};
 
 const kindOf = ({ type, other, isTouching }, isAlone, voice) => {
   const contact = isAlone ? "touches" : "contact";
@@ -63,10 +100,13 @@ const isConstant = ({ expr }) => Expr.variablesOf(expr).length === 0;
 
 const stretchTitle = ({ type, other, x, to, isWholeWindow }, curve, voice) => {
   const name = other && voice.name(other);
-  if (!isWholeWindow) {
-    const [from, end] = [x, to].map((edge) => voice.coordinate("x", edge));
-    return voice.t(`${type}.part`, { name, from, to: end });
-  }
+  const [from, end] = [x, to].map(
+    (edge) => Number.isFinite(edge.value) && voice.coordinate("x", edge),
+  );
+  if (!from && !end) return voice.t(`${type}.always`);
+  if (!from) return voice.t(`${type}.before`, { to: end });
+  if (!end) return voice.t(`${type}.after`, { from });
+  if (!isWholeWindow) return voice.t(`${type}.part`, { name, from, to: end });
   // The search proves nothing outside the window.
   return voice.t(
     `${type}.${isConstant(curve) && !other ? "always" : "whole"}`,

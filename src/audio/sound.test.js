@@ -1,8 +1,9 @@
 import { respond } from "./commands.js";
 import { LESSON_NAMES, planLesson } from "./lessons.js";
+import { planSweep } from "./planSweep.js";
 import { planValues } from "./planValues.js";
 import { listenTo } from "./testing/listen.js";
-import { situationOf } from "./testing/situationOf.js";
+import { WINDOW, situationOf } from "./testing/situationOf.js";
 import { wavOf } from "./wav.js";
 
 const planOf = (formula, options) =>
@@ -192,4 +193,16 @@ describe("a list of values", () => {
     expect(duration).toBeCloseTo(5.1);
     expect(strokes.filter(([{ height }]) => height === 1)).toHaveLength(1);
   });
+});
+
+test("a wave whose zeros fall on every even sample is still heard", () => {
+  const curve = { valueAt: (x) => 8 * Math.sin(100 * Math.PI * x) };
+  const { strokes } = planSweep({
+    curve,
+    points: [],
+    window: WINDOW,
+    seconds: 5,
+  });
+  const heights = strokes.flat().map(({ height }) => height);
+  expect(Math.max(...heights) - Math.min(...heights)).toBeGreaterThan(0.5);
 });

@@ -1,5 +1,7 @@
 import { rollup } from "d3-array";
+import { sayDots } from "./dots.js";
 import { directionOf, sentenceOf, sentences } from "./sentences.js";
+import { sayAsymptotes, sayBeyond } from "./wholeLine.js";
 
 const MOST_WITHOUT_COUNTS = 8;
 const MOST_IN_FULL = 20;
@@ -88,9 +90,18 @@ const sayLimits = (situation, voice) => {
   ]);
 };
 
-/** What the list of features leaves unsaid: why it is empty, or that it may be short. */
+/** What the list of features leaves unsaid: why it is empty or short, and what lies beyond it. */
 export const notesOf = (situation, voice) =>
-  sentences([sayLimits(situation, voice), ...sayLeftOut(situation, voice)]);
+  sentences([
+    ...(situation.curve.isDiscrete
+      ? sayDots(situation, voice)
+      : [
+          sayLimits(situation, voice),
+          ...sayBeyond(situation, voice),
+          ...sayAsymptotes(situation, voice),
+        ]),
+    ...sayLeftOut(situation, voice),
+  ]);
 
 const sayPoints = ({ curve, survey }, voice) => {
   const { points, isComplete } = survey;

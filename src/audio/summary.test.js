@@ -42,8 +42,8 @@ describe("after a sweep", () => {
     ["0", "Zero for every x.", "Nul voor elke x."],
     [
       "x³-2",
-      "Zero at x equals the cube root of 2.",
-      "Nulpunt bij x is de derdemachtswortel van 2.",
+      "Zero at x equals the cube root of 2, approximately 1 point 2 6.",
+      "Nulpunt bij x is de derdemachtswortel van 2, ongeveer 1 komma 2 6.",
     ],
     [
       "x-cos(x)",
@@ -201,8 +201,16 @@ describe("after a sweep", () => {
     expect(said("describe", situation, "nl")).toMatch(/g doet niet mee/);
   });
 
-  test("a curve that runs off along an asymptote needs no fitting", () => {
-    expect(said("describe", situationOf({ f: "1/(x-2)" }))).not.toMatch(/Fit/);
-    expect(said("describe", situationOf({ f: "x/20" }))).toMatch(/Fit y/);
-  });
+  test.each([
+    ["4x-33", "x equals 33 over 4, equals 8 point 2 5"],
+    ["0.4x-3.3", "x equals 8 point 2 5"],
+    ["0.3x-1", "x is approximately 3 point 3 3"],
+  ])("the zero of %s is said as %s", (f, place) =>
+    expect(said("play", situationOf({ f }))).toBe(`f. Zero at ${place}.`),
+  );
+
+  test("a model with decimals keeps them in its exact values", () =>
+    expect(said("nextFeature", situationOf({ f: "1.11^x-2" }))).toMatch(
+      /^Zero at x is approximately 6 point 6 4, exactly .*base 1 point 1 1 /,
+    ));
 });

@@ -3,8 +3,8 @@ import { cancelAnnouncement } from "../device/announce";
 import { watchPresence } from "../device/presence";
 import { useLanguage } from "../language/useLanguage.js";
 import { usePreference } from "../state/settings.js";
-import { perform } from "./performance.js";
 import { DURATIONS } from "./plan.js";
+import { playAndSpeak } from "./playback.js";
 import { USUAL_VOLUME, VOLUMES } from "./wav.js";
 
 const USUAL_SECONDS = 5;
@@ -20,8 +20,8 @@ export const useVolume = () => {
 };
 
 /**
- * Plays and speaks. Leaving the screen or the app cancels both, and so does a
- * change of `subject`, unless they are `about` the new one. `playing` is
+ * Plays and speaks; `play` returns a function that cancels both. So do leaving
+ * the screen or the app, and a change of `subject`. `playing` is
  * `{ plan, isSweep, startedAt }` meanwhile.
  */
 export const usePlayer = (subject) => {
@@ -29,11 +29,11 @@ export const usePlayer = (subject) => {
   const [volume] = useVolume();
   const [playing, setPlaying] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
-  const current = useRef();
+  const cancel = useRef();
 
   const play = useCallback(
-    ({ plan, speech, leadIn, isSweep, about }) => {
-      const cancel = perform({
+    ({ plan, speech, leadIn, isSweep }) => {
+      cancel.current = playAndSpeak({
         plan,
         volume,
         leadIn,
@@ -48,21 +48,17 @@ export const usePlayer = (subject) => {
           if (outcome === "failed") setHasFailed(true);
         },
       });
-      current.current = { cancel, about };
+      return cancel.current;
     },
     [t, volume],
   );
 
   const stop = useCallback(() => {
-    current.current?.cancel();
+    cancel.current?.();
     cancelAnnouncement();
   }, []);
 
-  useEffect(() => {
-    const { cancel, about } = current.current ?? {};
-    if (about !== subject) cancel?.();
-  }, [subject]);
-  useEffect(() => () => current.current?.cancel(), []);
+  useEffect(() => () => cancel.current?.(), [subject]);
   useEffect(() => watchPresence((isPresent) => isPresent || stop()), [stop]);
 
   return { play, stop, playing, hasFailed };

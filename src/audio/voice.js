@@ -1,134 +1,145 @@
 // One report can be spoken in words or written in signs. A voice holds all that
 // differs between the two. A number is `{ value, exact }`, as the engine gives it.
 import { Expr, toText } from "../engine/index.js";
-import {
-  approximation,
-  decimalOf,
-  roundedFloat,
-} from "../language/decimals.js";
+import { intervalParts, speakInterval } from "../language/intervals.js";
 import { PRIMES } from "../language/scripts.js";
 import { speak, speakName } from "../language/speech/speak.js";
+import { formsOfNumber, isMultipleOfPi } from "./numberForms.js";
 
-const LONGEST_EXACT_TEXT = 40;
-const LARGEST_NAMED_DENOMINATOR = 10;
-// Later digits of a proven feature's float could be wrong.
-const PROVEN_DIGITS = 8;
-const FLOAT_DIGITS = 15;
+// A slope or an area is not read off an axis, so it gets about five digits.
+const AMOUNT_SHARE = 1e-4;
+const LONGEST_IN_PAIR = 7;
 
-const unsigned = (expr) => (expr.type === "negate" ? expr.args[0] : expr);
+const isNegative = ({ type }) => type === "negate";
 
-const isRational = (expr) => {
-  const { type, args } = unsigned(expr);
-  return type === "quotient"
-    ? args.every((part) => part.type === "number")
-    : type === "number";
+const timesLetter = (size, letter) => {
+  if (size.type === "quotient")
+    return Expr.quotient(timesLetter(size.args[0], letter), size.args[1]);
+  if (size.text === "1") return letter;
+  return Expr.product(Expr.flatten("product", [size, letter]));
 };
 
-const hasLargeDenominator = (rational) =>
-  unsigned(rational).args?.[1].text > LARGEST_NAMED_DENOMINATOR;
-
-/** 1.37 rather than 137/100, and 1E30 rather than all its zeros. */
-const simplestOf = (exact) => {
-  const isAwkward =
-    isRational(exact) &&
-    (hasLargeDenominator(exact) || unsigned(exact).text?.length > FLOAT_DIGITS);
-  const decimal = isAwkward && decimalOf(exact, FLOAT_DIGITS);
-  return decimal?.isExact ? decimal.expr : exact;
-};
-
-/** Enough digits to tell `value` from another that is `resolution` away. */
-const digitsFor = (value, resolution) => {
-  const magnitude = (size) => Math.floor(Math.log10(Math.abs(size)));
-  const digits = magnitude(value) - magnitude(resolution) + 1;
-  return Math.min(FLOAT_DIGITS, Math.max(2, digits || 0));
-};
-
-/** The `exact` tree to give for a number and its `rounded` one; either may be absent. */
-export const formsOfNumber = ({ value, exact, isRounded }, resolution) => {
-  const simplest = exact && !isRounded && simplestOf(exact);
-  const isShort = simplest && toText(simplest).length <= LONGEST_EXACT_TEXT;
-  if (isShort && isRational(simplest) && !hasLargeDenominator(simplest))
-    return { exact: simplest };
-  const digits = digitsFor(value, resolution);
-  const rounded =
-    (exact && decimalOf(exact, digits)?.expr) ??
-    approximation(value, Math.min(digits, PROVEN_DIGITS));
-  return isShort ? { exact: simplest, rounded } : { rounded };
-};
-
-/** A float that is exactly its shortest decimal, such as a step of the grid. */
-export const roundNumber = (value) => {
-  const exact = roundedFloat(value, FLOAT_DIGITS);
-  return { value: Number(value.toPrecision(FLOAT_DIGITS)), exact };
-};
-
-/** An edge of the window. Dragging gives it more digits than are worth hearing. */
-export const edgeNumber = (value, resolution) => {
-  const edge = roundNumber(value);
-  const short = value.toPrecision(digitsFor(value, resolution / 100));
-  return { ...edge, isRounded: Number(short) !== edge.value };
+/** The tree of slope × letter + intercept, without a needless 1 or 0. */
+const lineOf = (slope, letter, intercept) => {
+  const size = isNegative(slope) ? slope.args[0] : slope;
+  const term = timesLetter(size, Expr.variable(letter));
+  const terms = [
+    size.text !== "0" && (isNegative(slope) ? Expr.negate(term) : term),
+    intercept.text !== "0" && intercept,
+  ];
+  return Expr.sum(Expr.flatten("sum", terms.filter(Boolean)));
 };
 
 /**
  * `axes` holds the name of each axis, and `resolution` the smallest difference
- * that matters on it. With `isDetailed`, a value such as √2 is followed by its decimal.
+ * that matters on it. `isBrief` is for the speech after a sweep.
  */
 export const createVoice = (settings) => {
-  const { t, language, angle, axes, isWritten, isDetailed, resolution } =
-    settings;
-  const [equals, about] = isWritten
-    ? ["=", "≈"]
-    : [t("speech.equals"), t("speech.approximately")];
-  const isAbout = isWritten ? about : t("audio.isApproximately");
+  const { t, language, angle, axes, resolution } = settings;
+  const { isWritten, isBrief, prefersDecimal, format } = settings;
+  const signs = isWritten
+    ? { equals: "=", about: "≈", isAbout: "≈", pause: "" }
+    : {
+        equals: t("speech.equals"),
+        about: t("speech.approximately"),
+        isAbout: t("audio.isApproximately"),
+        pause: ",",
+      };
 
   const tree = (expr) =>
     isWritten
-      ? toText(expr, { language, angle }).replace(/-/g, "−")
+      ? toText(expr, { language, angle }).replace(/-/g, "−").replace(/\*/g, "·")
       : speak(expr, { language, angle });
 
-  const phrase = (axis, number, [beforeExact, beforeRounded]) => {
-    const { exact, rounded } = formsOfNumber(number, resolution[axis]);
-    if (!exact) return `${beforeRounded} ${tree(rounded)}`;
-    const pause = isWritten ? "" : ",";
-    const decimal =
-      isDetailed && rounded ? `${pause} ${about} ${tree(rounded)}` : "";
-    return `${beforeExact} ${tree(exact)}${decimal}`.trim();
+  const formsOn = (axis, number, finer = 1) => {
+    const forms = formsOfNumber(number, {
+      resolution: (resolution[axis] ?? number.value * AMOUNT_SHARE) / finer,
+      prefersDecimal,
+      format,
+    });
+    const [main] = forms;
+    const isEnough = isBrief && (main.isRounded || isMultipleOfPi(main.expr));
+    return isEnough ? [main] : forms;
+  };
+
+  const follow = (main, second) => {
+    // An equals sign after a rounded value would be false.
+    if (main.isRounded) return `, ${t("maths.exactly")} ${tree(second.expr)}`;
+    const sign = second.isRounded ? signs.about : signs.equals;
+    return `${signs.pause} ${sign} ${tree(second.expr)}`;
+  };
+
+  const phrase = ([main, second], beforeExact, beforeRounded) => {
+    const opening = main.isRounded ? beforeRounded : beforeExact;
+    const rest = second ? follow(main, second) : "";
+    return `${opening} ${tree(main.expr)}${rest}`.trim();
+  };
+
+  const alone = (forms) => phrase(forms, "", signs.about);
+  const stated = (name, forms) =>
+    `${name} ${phrase(forms, signs.equals, signs.isAbout)}`;
+
+  const shortest = (forms) =>
+    alone([
+      tree(forms[0].expr).length > LONGEST_IN_PAIR ? forms.at(-1) : forms[0],
+    ]);
+
+  const interval = (axis, { from, to, includesFrom, includesTo }) => {
+    const ends = { from, to, hasFrom: includesFrom, hasTo: includesTo };
+    const say = (end) => {
+      const forms = formsOn(axis, end);
+      return alone(isWritten || forms[0].isRounded ? [forms[0]] : forms);
+    };
+    if (!isWritten) return speakInterval(axes[axis], ends, say, t);
+    return intervalParts(axes[axis], ends)
+      .map((part) => (typeof part === "string" ? part : say(part)))
+      .join(" ");
+  };
+
+  const line = ({ slope, intercept }) => {
+    const parts = [slope, intercept].map((part) => formsOn(undefined, part));
+    const formAt = (index) => {
+      const [a, b] = parts.map((forms) => forms.at(index));
+      const isRounded = a.isRounded || b.isRounded;
+      return { expr: lineOf(a.expr, axes.x, b.expr), isRounded };
+    };
+    const [first, last] = [formAt(0), formAt(-1)];
+    if (first.isRounded === last.isRounded) return stated(axes.y, [first]);
+    return stated(axes.y, [first, last]);
   };
 
   return {
-    resolution,
     axes,
+    /** The forms of a number on an axis, so many times `finer` than is spoken. */
+    formsOn,
+    /** The voice for a line or value that has letters or decimals of its own. */
+    about: (subject) =>
+      createVoice({
+        ...settings,
+        axes: subject.axes ?? axes,
+        prefersDecimal: subject.prefersDecimal,
+      }),
     t: (key, values) =>
       t(`audio.${key}`, { xAxis: axes.x, yAxis: axes.y, ...values }),
     /** "negative 2", or "approximately 0 point 7 4". */
-    number: (axis, number) => phrase(axis, number, ["", about]),
+    number: (axis, number) => alone(formsOn(axis, number)),
     /** "x equals negative 2". */
-    coordinate: (axis, number) =>
-      `${axes[axis]} ${phrase(axis, number, [equals, isAbout])}`,
-    name: ({ name, order }) =>
+    coordinate: (axis, number) => stated(axes[axis], formsOn(axis, number)),
+    /** "Slope equals 6". */
+    amount: (name, number) => stated(name, formsOn(undefined, number)),
+    /** "(2, ≈ 1.41)", short enough to stand beside a point. */
+    pair: (point) =>
+      t("audio.pair", {
+        x: shortest(formsOn("x", point.x)),
+        y: shortest(formsOn("y", point.y)),
+      }),
+    /** "x ≤ 3", for an interval with at least one end. */
+    interval,
+    /** "y equals 2 x plus 1". */
+    line,
+    name: ({ name, order = 0 }) =>
       isWritten ? name + PRIMES[order] : speakName(name, order, language),
-    formula: ({ name, order, formula }) => {
-      const left = {
-        type: "apply",
-        name,
-        order,
-        args: [Expr.variable(axes.x)],
-      };
-      return tree(
-        name.length > 1 ? formula : Expr.node("equation", left, formula),
-      );
-    },
+    /** Any tree, such as a curve's `formula`. */
+    tree,
   };
 };
-
-/** A two-thousandth of the window, or less where features lie closer together. */
-export const resolutionOf = ({ xMin, xMax, yMin, yMax }, points = []) => ({
-  x: points.reduce(
-    (finest, { x }, i) => {
-      const gap = x.value - points[i - 1]?.x.value;
-      return gap > 0 ? Math.min(finest, gap / 10) : finest;
-    },
-    (xMax - xMin) / 2000,
-  ),
-  y: (yMax - yMin) / 2000,
-});

@@ -1,8 +1,15 @@
-import { compile, findFeatures, parse, resolve } from "../../engine/index.js";
+import {
+  compile,
+  Expr,
+  findFeatures,
+  parse,
+  resolve,
+} from "../../engine/index.js";
 import { translator } from "../../language/i18n.js";
 import { respond } from "../commands.js";
+import { resolutionOf } from "../numberForms.js";
 import { surveyOf } from "../points.js";
-import { createVoice, resolutionOf } from "../voice.js";
+import { createVoice } from "../voice.js";
 
 export const WINDOW = { xMin: -10, xMax: 10, yMin: -10, yMax: 10 };
 
@@ -13,8 +20,19 @@ export const graphOf = (formulas, { window = WINDOW, sliders } = {}) => {
     const [name, order] = [key[0], key.length - 1];
     if (!order) scope[name] = { parameter: "x", body };
     const expr = resolve(`${key}(x)`, { scope }).exact;
-    const formula = parse(body, { scope }).exact;
-    return { key, name, order, formula, expr, valueAt: compile(expr) };
+    const right = parse(body, { scope }).exact;
+    const left = { type: "apply", name, order, args: [Expr.variable("x")] };
+    const formula = right && Expr.node("equation", left, right);
+    return {
+      key,
+      line: name,
+      name,
+      order,
+      formula,
+      expr,
+      valueAt: compile(expr),
+      prefersDecimal: body.includes("."),
+    };
   });
   const inputs = curves.map(({ expr }) => expr);
   const analysis = findFeatures(inputs, { from: window.xMin, to: window.xMax });
@@ -23,20 +41,21 @@ export const graphOf = (formulas, { window = WINDOW, sliders } = {}) => {
 
 export const situationOf = (formulas, { index = 0, ...options } = {}) => {
   const graph = graphOf(formulas, options);
-  const survey = surveyOf(graph.analysis, graph.curves, index);
-  return { ...graph, curve: graph.curves[index], survey, seconds: 5 };
+  const curve = graph.curves[index];
+  return { ...graph, curve, survey: surveyOf({ ...graph, curve }), seconds: 5 };
 };
 
-export const voiceFor = ({ window, survey }, language, manner) =>
+export const voiceFor = ({ window, survey, curve }, language, manner) =>
   createVoice({
     t: translator(language),
     language,
     axes: { x: "x", y: "y" },
+    prefersDecimal: curve?.prefersDecimal,
     resolution: resolutionOf(window, survey?.points),
     ...manner,
   });
 
 export const said = (command, situation, language = "en", argument) => {
   const { report, isSweep } = respond(command, situation, argument);
-  return report(voiceFor(situation, language, { isDetailed: !isSweep }));
+  return report(voiceFor(situation, language, { isBrief: isSweep }));
 };

@@ -1,5 +1,5 @@
 import isEqual from "lodash.isequal";
-import { memo, useState } from "react";
+import { memo, useCallback } from "react";
 import { useLanguage } from "../../language/useLanguage.js";
 import {
   Button,
@@ -11,10 +11,17 @@ import {
 } from "../controls/index.js";
 import { Shortcut, useCommand } from "../shortcuts/useCommand.js";
 import { styles } from "./AudioGraph.style.js";
-import { Explore, Readout } from "./Explore.js";
+import { AreaDialog, PlaceDialog } from "./dialogs.js";
+import { Explore, Fold, Readout } from "./Explore.js";
 import { FeatureList } from "./FeatureList.js";
-import { GoToDialog } from "./GoToDialog.js";
 import { LessonsDialog } from "./LessonsDialog.js";
+
+const DIALOGS = {
+  goTo: PlaceDialog,
+  tangent: PlaceDialog,
+  area: AreaDialog,
+  learn: LessonsDialog,
+};
 
 /** Play keeps its name and the focus, so Stop is a button of its own. */
 export const PlayAudioGraph = ({ audio: { run, player } }) => (
@@ -24,7 +31,7 @@ export const PlayAudioGraph = ({ audio: { run, player } }) => (
 const PlayRow = memo(function PlayRow({ run, hasFailed }) {
   const { t } = useLanguage();
   return (
-    <Stack onMagicTap={() => run("stop")}>
+    <Stack>
       <Row style={styles.playRow}>
         <Button
           primary
@@ -39,35 +46,37 @@ const PlayRow = memo(function PlayRow({ run, hasFailed }) {
           onPress={() => run("stop")}
         />
       </Row>
-      {hasFailed && <Notice>{t("audio.noSound")}</Notice>}
+      {hasFailed && <Notice isSilent>{t("audio.noSound")}</Notice>}
     </Stack>
   );
 });
 
-/** The features of the selected curve, and the ways to explore it by ear. */
-export const AudioGraph = ({ audio }) => {
-  const [isExploring, setExploring] = useState(false);
-  const [isLearning, setLearning] = useState(false);
-  const { situation, run } = audio;
-  const learn = () => setLearning(true);
-  useCommand("audio.learn", learn);
+/** The choice of curve above `children`, with the keys and dialogs of every command. */
+export const Controls = ({ audio, children }) => {
+  const { situation, dialog, setDialog } = audio;
+  const Dialog = DIALOGS[dialog];
+  const close = useCallback(() => setDialog(undefined), [setDialog]);
+  useCommand("audio.learn", () => setDialog("learn"));
 
   return (
-    <Stack onMagicTap={() => run("stop")}>
-      <Keys actions={audio.actions} run={run} />
+    <Stack>
+      <Keys actions={audio.actions} run={audio.run} />
       {situation.curves.length > 1 && <CurveChoice audio={audio} />}
-      {situation.curve && <FeatureList audio={audio} />}
-      <ExploreButton isOpen={isExploring} onChange={setExploring} />
-      {isExploring ? (
-        <Explore audio={audio} onLearn={learn} />
-      ) : (
-        <Readout audio={audio} />
-      )}
-      {isLearning && <LessonsDialog onClose={() => setLearning(false)} />}
-      {audio.isAskingX && <GoToDialog audio={audio} />}
+      {children}
+      {Dialog && <Dialog audio={audio} command={dialog} onClose={close} />}
     </Stack>
   );
 };
+
+/** The features, and the ways to explore the curve folded away below them. */
+export const AudioGraph = ({ audio }) => (
+  <Controls audio={audio}>
+    <FeatureList audio={audio} />
+    <Fold command="audio.explore" whenClosed={<Readout audio={audio} />}>
+      <Explore audio={audio} />
+    </Fold>
+  </Controls>
+);
 
 /** Keys work with the buttons folded away too. */
 const Keys = memo(function Keys({ actions, run }) {
@@ -79,18 +88,6 @@ const Keys = memo(function Keys({ actions, run }) {
       run={() => run(name)}
     />
   ));
-});
-
-const ExploreButton = memo(function ExploreButton({ isOpen, onChange }) {
-  return (
-    <Button
-      icon={isOpen ? "chevron-up" : "chevron-down"}
-      command="audio.explore"
-      aria-expanded={isOpen}
-      style={styles.start}
-      onPress={() => onChange(!isOpen)}
-    />
-  );
 });
 
 const SteadyChoice = memo(Choice, isEqual);

@@ -1,4 +1,4 @@
-import { Platform, View } from "react-native";
+import { useState } from "react";
 import { useVolume } from "../../audio/usePlayer.js";
 import { VOLUMES } from "../../audio/wav.js";
 import { useLanguage } from "../../language/useLanguage.js";
@@ -11,57 +11,86 @@ import {
   Text,
   Toggle,
 } from "../controls/index.js";
+import { Adjustable } from "./Adjustable.js";
 import { styles } from "./AudioGraph.style.js";
 import { useLinearNames } from "./FeatureList.js";
 
-const MOVES = {
+const FROM_CURSOR = {
   previousFeature: "skip-previous",
   nextFeature: "skip-next",
   stepLeft: "chevron-left",
   stepRight: "chevron-right",
+  tangent: "vector-line",
+  area: "chart-areaspline",
 };
 
 const OTHERS = {
   goTo: "crosshairs",
-  nextCurve: "chart-bell-curve-cumulative",
   describe: "text",
+  nextCurve: "chart-bell-curve-cumulative",
   repeat: "repeat",
-  slower: "tortoise",
-  faster: "rabbit",
-  fitY: "arrow-expand-vertical",
+  clear: "eraser",
 };
 
-const SWIPES = { increment: "nextFeature", decrement: "previousFeature" };
+const PACES = { slower: "tortoise", faster: "rabbit" };
 
-export const Explore = ({ audio, onLearn }) => {
+const Commands = ({ audio: { actions, run }, icons }) => (
+  <Row style={styles.commands}>
+    {Object.entries(icons)
+      .filter(([command]) => actions.some(({ name }) => name === command))
+      .map(([command, icon]) => (
+        <Button
+          key={command}
+          icon={icon}
+          command={`audio.${command}`}
+          style={styles.half}
+          onPress={() => run(command)}
+        />
+      ))}
+  </Row>
+);
+
+/** A button that shows and hides its children. */
+export const Fold = ({ command, whenClosed, children }) => {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        icon={isOpen ? "chevron-up" : "chevron-down"}
+        command={command}
+        aria-expanded={isOpen}
+        style={styles.start}
+        onPress={() => setOpen(!isOpen)}
+      />
+      {isOpen ? children : whenClosed}
+    </>
+  );
+};
+
+/** The ways to go along the selected curve and ask about it. */
+export const Explore = ({ audio }) => (
+  <Stack>
+    <Commands audio={audio} icons={FROM_CURSOR} />
+    <Readout audio={audio} isAlwaysShown />
+    <Commands audio={audio} icons={OTHERS} />
+    <Fold command="audio.sound">
+      <SoundSettings audio={audio} />
+    </Fold>
+  </Stack>
+);
+
+const SoundSettings = ({ audio }) => {
   const { t } = useLanguage();
   const [volume, setVolume] = useVolume();
   const [isLinear, setLinear] = useLinearNames();
-
-  const buttonsFor = (icons) =>
-    Object.entries(icons).map(([command, icon]) => (
-      <Button
-        key={command}
-        icon={icon}
-        command={`audio.${command}`}
-        style={styles.half}
-        onPress={() => audio.run(command)}
-      />
-    ));
-
   return (
-    <Stack>
-      <Row style={styles.commands}>{buttonsFor(MOVES)}</Row>
-      <Readout audio={audio} isAlwaysShown />
-      <Row style={styles.commands}>
-        {buttonsFor(OTHERS)}
-        <Button
-          icon="ear-hearing"
-          command="audio.learn"
-          style={styles.half}
-          onPress={onLearn}
-        />
-      </Row>
+    <>
+      <Commands audio={audio} icons={PACES} />
+      <Button
+        icon="ear-hearing"
+        command="audio.learn"
+        onPress={() => audio.setDialog("learn")}
+      />
       <Stepper
         command="audio.volume"
         label={t("audio.volume")}
@@ -76,7 +105,7 @@ export const Explore = ({ audio, onLearn }) => {
         value={isLinear}
         onChange={setLinear}
       />
-    </Stack>
+    </>
   );
 };
 
@@ -85,27 +114,24 @@ export const Readout = ({ audio, isAlwaysShown }) => {
   const { t } = useLanguage();
   const { fill } = useColours();
   const { lastResponse } = audio.situation;
-  // The list already holds all that follows a sweep.
-  const report = !lastResponse?.isSweep && lastResponse?.report;
+  const report = !lastResponse?.isListed && lastResponse?.report;
   if (!report && !isAlwaysShown) return null;
 
   const textIn = (manner) =>
-    report
-      ? report(audio.voiceOf({ isDetailed: true, ...manner }))
-      : t("audio.cursorHint");
-  const adjustable = Platform.OS !== "web" && {
-    accessible: true,
-    accessibilityRole: "adjustable",
-    accessibilityLabel: t("audio.cursor"),
-    accessibilityValue: { text: textIn() },
-    accessibilityActions: Object.keys(SWIPES).map((name) => ({ name })),
-    onAccessibilityAction: ({ nativeEvent }) =>
-      audio.moveQuietly(SWIPES[nativeEvent.actionName]),
-  };
+    report ? report(audio.voiceOf(manner)) : t("audio.cursorHint");
+  const move = (by) =>
+    audio.run(by > 0 ? "nextFeature" : "previousFeature", undefined, {
+      isQuiet: true,
+    });
 
   return (
-    <View {...adjustable} style={[styles.readout, { backgroundColor: fill }]}>
+    <Adjustable
+      label={t("audio.cursor")}
+      value={textIn()}
+      onStep={move}
+      style={[styles.readout, { backgroundColor: fill }]}
+    >
       <Text>{textIn({ isWritten: true })}</Text>
-    </View>
+    </Adjustable>
   );
 };

@@ -1,8 +1,8 @@
 import { memo, useState } from "react";
 import { View } from "react-native";
+import { indexAt } from "../../audio/cursor.js";
 import { capitalised, partsOf, sentenceOf } from "../../audio/sentences.js";
 import { notesOf } from "../../audio/summary.js";
-import { formsOfNumber } from "../../audio/voice.js";
 import { Expr } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { usePreference } from "../../state/settings.js";
@@ -21,7 +21,7 @@ export const useLinearNames = () => usePreference("linearFeatures", false);
 /** One voice for what is shown, and one for what a screen reader gets. */
 const voicesOf = (voiceOf, isLinear) => ({
   written: voiceOf({ isWritten: true }),
-  named: voiceOf({ isWritten: isLinear, isDetailed: true }),
+  named: voiceOf({ isWritten: isLinear }),
 });
 
 /** No platform guarantees that speech arrives, so every feature also has a row. */
@@ -29,8 +29,10 @@ export const FeatureList = ({ audio }) => {
   const { t } = useLanguage();
   const [showsAll, setShowsAll] = useState(false);
   const [isLinear] = useLinearNames();
-  const { situation, voiceOf, angle, run } = audio;
-  const { curve, survey, cursor } = situation;
+  const { situation, voiceOf, run } = audio;
+  const { curve, survey, angle } = situation;
+  if (!curve) return null;
+  const current = indexAt(situation);
   const { written, named } = voicesOf(voiceOf, isLinear);
   const points = survey?.points ?? [];
   const shown = showsAll ? points : points.slice(0, ROWS_AT_FIRST);
@@ -49,7 +51,7 @@ export const FeatureList = ({ audio }) => {
         <FeatureRow
           key={index}
           {...{ point, index, curve, angle, voiceOf, isLinear, run }}
-          isCurrent={cursor?.index === index}
+          isCurrent={index === current}
         />
       ))}
       {shown.length < points.length && (
@@ -110,10 +112,7 @@ const FeatureRow = memo(function FeatureRow({
               <Coordinate
                 key={axis}
                 name={voice.axes[axis]}
-                forms={formsOfNumber(
-                  parts[axis],
-                  voice.resolution[axis] / FINER,
-                )}
+                forms={voice.formsOn(axis, parts[axis], FINER)}
                 angle={angle}
               />
             ),
@@ -124,17 +123,28 @@ const FeatureRow = memo(function FeatureRow({
   );
 });
 
-const Coordinate = ({ name, forms: { exact, rounded }, angle }) => {
+const Coordinate = ({ name, forms: [main, second], angle }) => {
+  const { t } = useLanguage();
   const look = { angle, size: VALUE_SIZE, isSilent: true };
   const letter = Expr.variable(name);
+  const exactly = main.isRounded ? t("maths.exactly") : "=";
   return (
     <View style={styles.coordinate}>
       <Maths
         {...look}
         bold
-        expr={exact ? Expr.node("equation", letter, exact) : letter}
+        expr={
+          main.isRounded ? letter : Expr.node("equation", letter, main.expr)
+        }
       />
-      {rounded && <Maths {...look} bold={!exact} prefix="≈" expr={rounded} />}
+      {main.isRounded && <Maths {...look} bold prefix="≈" expr={main.expr} />}
+      {second && (
+        <Maths
+          {...look}
+          prefix={second.isRounded ? "≈" : exactly}
+          expr={second.expr}
+        />
+      )}
     </View>
   );
 };

@@ -12,7 +12,7 @@ export const LessonsDialog = ({ onClose }) => {
   return (
     <Dialog title={t("audio.learn")} onClose={onClose}>
       <Text>{t("audio.learnIntro")}</Text>
-      {hasFailed && <Notice>{t("audio.noSound")}</Notice>}
+      {hasFailed && <Notice isSilent>{t("audio.noSound")}</Notice>}
       <Stack>
         {LESSON_NAMES.map((name) => {
           const label = t(`audio.lessons.${name}`);

@@ -24,7 +24,7 @@ export const PlayValues = ({ values, positions, range, summary, label }) => {
     });
 
   return (
-    <Stack onMagicTap={stop}>
+    <Stack>
       <Row style={styles.playRow}>
         <Button
           command="audio.play"
@@ -36,7 +36,7 @@ export const PlayValues = ({ values, positions, range, summary, label }) => {
         />
         <IconButton command="audio.stop" icon="stop" onPress={stop} />
       </Row>
-      {hasFailed && <Notice>{t("audio.noSound")}</Notice>}
+      {hasFailed && <Notice isSilent>{t("audio.noSound")}</Notice>}
     </Stack>
   );
 };

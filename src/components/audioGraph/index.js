@@ -1,4 +1,9 @@
-export { AudioGraph, PlayAudioGraph } from "./AudioGraph.js";
+export { Adjustable } from "./Adjustable.js";
+export { AudioGraph, Controls, PlayAudioGraph } from "./AudioGraph.js";
 export { AudioMarker } from "./AudioMarker.js";
+export { Explore, Readout } from "./Explore.js";
+export { FeatureList } from "./FeatureList.js";
+export { Investigation } from "./Investigation.js";
+export { NumberDialog } from "./NumberDialog.js";
 export { PlayValues } from "./PlayValues.js";
-export { useAudioGraph } from "./useAudioGraph.js";
+export { selectedOf, useAudioGraph } from "./useAudioGraph.js";

@@ -1,39 +1,70 @@
-import { useEffect, useMemo, useRef, useState } from "react";
-import { respond } from "../../audio/commands.js";
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useReducer,
+  useState,
+} from "react";
 import { labelOf } from "../../audio/describe.js";
+import { resolutionOf } from "../../audio/numberForms.js";
 import { surveyOf } from "../../audio/points.js";
-import { countsOf } from "../../audio/summary.js";
+import {
+  follow,
+  NEW_SESSION,
+  reduce,
+  situationOf,
+} from "../../audio/session.js";
 import { usePlayer, useSeconds } from "../../audio/usePlayer.js";
-import { createVoice, resolutionOf } from "../../audio/voice.js";
+import { createVoice } from "../../audio/voice.js";
 import { watchPresence } from "../../device/presence";
 import { useLanguage } from "../../language/useLanguage.js";
+import { useNumberFormat } from "../maths/useNumberFormat.js";
 import { useSteady } from "../useSteady.js";
+import { actionProps, commandsFor } from "./actions.js";
 import { playheadOf } from "./playhead.js";
 
-/** In the order in which a screen reader offers them. */
-const COMMANDS = [
-  "play",
-  "stop",
-  "nextFeature",
-  "previousFeature",
-  "stepRight",
-  "stepLeft",
-  "goTo",
-  "nextCurve",
-  "describe",
-  "repeat",
-  "fitY",
-  "slower",
-  "faster",
-];
+const USUAL_AXES = { x: "x", y: "y" };
 
-const windowKey = ({ xMin, xMax, yMin, yMax }) => `${[xMin, xMax, yMin, yMax]}`;
+/** The curve with the key `selected`, or else the first. */
+export const selectedOf = (curves, selected) =>
+  curves.find(({ key }) => key === selected) ?? curves[0];
 
-/** Where the cursor is and what was last said, if that still holds. */
-const currentOf = (session, subject, curve) => {
-  if (session.subject !== subject) return {};
-  if (session.key === curve?.key) return session;
-  return { cursor: session.cursor && { x: session.cursor.x } };
+/** Returns `voiceOf(manner)`, for the selected curve. */
+const useVoices = ({ curve, survey, window, angle, axisNames }) => {
+  const { t, language } = useLanguage();
+  const [format] = useNumberFormat();
+  return useMemo(() => {
+    const resolution = resolutionOf(window, survey?.points);
+    return (manner) =>
+      createVoice({
+        ...{ t, language, format, angle, resolution },
+        axes: curve?.axes ?? axisNames ?? USUAL_AXES,
+        prefersDecimal: curve?.prefersDecimal,
+        ...manner,
+      });
+  }, [t, language, format, angle, axisNames, curve, window, survey]);
+};
+
+/** The session, and `send(event)`. A waiting command goes on when the search ends. */
+const useSession = (graph) => {
+  const [stored, dispatch] = useReducer(reduce, NEW_SESSION);
+  const send = useSteady((event) =>
+    dispatch({ ...event, graph, now: Date.now() }),
+  );
+  const session = follow(stored, graph);
+  const isOutdated = session !== stored;
+  const isDue = Boolean(session.waiting) && !graph.isSearching;
+
+  useLayoutEffect(() => {
+    if (isDue || isOutdated) send({ type: isDue ? "found" : "change" });
+  }, [isDue, isOutdated, send]);
+
+  useEffect(
+    () => watchPresence((isPresent) => isPresent || send({ type: "stop" })),
+    [send],
+  );
+
+  return [session, send];
 };
 
 /**
@@ -43,184 +74,99 @@ const currentOf = (session, subject, curve) => {
  *   which `analysis` (the engine's features, undefined while it searches) has them.
  * - `leftOut`: `{ name, reason }` for each line that is not among them.
  * - `selected` is the key of the curve that plays.
+ * - Optional: its `outlook` (audio/wholeLine.js), what else is `marked`
+ *   (audio/marked.js), `isPending` while either or the window is being found,
+ *   `allowDerivatives` for the tangent and area, and `onFit`.
  */
 export const useAudioGraph = ({
-  curves,
-  analysis,
-  window,
-  angle,
-  axisNames,
-  leftOut,
   selected,
+  isPending,
   onSelect,
   onWindowChange,
+  onFit,
+  ...given
 }) => {
-  const { t, language } = useLanguage();
+  const { t } = useLanguage();
+  const { curves, analysis, window, angle, marked, allowDerivatives } = given;
   const [seconds, setSeconds] = useSeconds();
-  const index = Math.max(
-    0,
-    curves.findIndex(({ key }) => key === selected),
-  );
-  const curve = curves[index];
-  const curvesKey = useMemo(
-    () =>
-      JSON.stringify([
-        curves.map(({ key, name, formula, expr }) => [
-          key,
-          name,
-          formula,
-          expr,
-        ]),
-        leftOut,
-      ]),
-    [curves, leftOut],
-  );
-  const subject = curvesKey + windowKey(window);
-  const player = usePlayer(subject + curve?.key);
-  const [session, setSession] = useState({});
-  const [isAskingX, setAskingX] = useState(false);
-  const heard = useRef({});
-  const waiting = useRef(null);
-
-  const actions = useMemo(
-    () => COMMANDS.map((name) => ({ name, label: t(`audio.${name}`) })),
-    [t],
-  );
+  const [dialog, setDialog] = useState();
+  const player = usePlayer();
+  const curve = selectedOf(curves, selected);
   const survey = useMemo(
-    () => analysis && curves[index] && surveyOf(analysis, curves, index),
-    [analysis, curves, index],
-  );
-  const { cursor, lastResponse } = currentOf(session, subject, curve);
-  const situation = {
-    curves,
-    curve,
-    analysis,
-    survey,
-    window,
-    angle,
-    seconds,
-    cursor,
-    lastResponse,
-    leftOut,
-  };
-
-  const { x = "x", y = "y" } = axisNames ?? {};
-  const voiceOf = useMemo(() => {
-    const resolution = resolutionOf(window, survey?.points);
-    return (manner) =>
-      createVoice({
-        t,
-        language,
+    () =>
+      analysis &&
+      curve &&
+      surveyOf({
+        analysis,
+        curves,
+        curve,
+        window,
         angle,
-        axes: { x, y },
-        resolution,
-        ...manner,
-      });
-  }, [t, language, angle, x, y, window, survey]);
+        marked,
+        allowDerivatives,
+      }),
+    [analysis, curves, curve, window, angle, marked, allowDerivatives],
+  );
+  const isSearching = Boolean(isPending || (curve && !survey));
+  const graph = { ...given, curve, survey, seconds, isSearching };
+  const [session, send] = useSession(graph);
+  const situation = situationOf(graph, session);
+  const voiceOf = useVoices(graph);
 
-  const sweepingAt = () =>
-    player.playing?.isSweep ? playheadOf(player.playing, window) : undefined;
-
-  // The same formula in the same window, so only a slider can have changed it.
-  const heardKey = () =>
-    JSON.stringify([
-      curves.map(({ key, formula }) => [key, formula]),
-      curve?.key,
-    ]) + windowKey(window);
-
-  const stateAfter = (response) => ({
-    subject: curvesKey + windowKey(response.window ?? window),
-    key: response.selected ?? curve?.key,
-  });
-
-  const remember = (response) =>
-    setSession({
-      ...stateAfter(response),
-      cursor: response.cursor === undefined ? cursor : response.cursor,
-      lastResponse: response.report
-        ? { report: response.report, isSweep: response.isSweep }
-        : lastResponse,
-    });
-
-  const stop = () => {
-    const value = sweepingAt();
-    waiting.current = null;
-    player.stop();
-    if (value !== undefined) remember({ cursor: { x: { value } } });
-  };
-
-  const answer = (command, argument, waited = 0) => {
-    const key = heardKey();
-    const heardCounts = heard.current.key === key ? heard.current.counts : null;
-    const response = respond(
-      command,
-      { ...situation, heardCounts, sweepingAt: sweepingAt() },
-      argument,
-    );
-    if (command === "play" && survey)
-      heard.current = survey.isComplete
-        ? { key, counts: countsOf(survey.points) }
-        : {};
-    remember(response);
+  const carryOut = useSteady((response) => {
     if (response.seconds) setSeconds(response.seconds);
     if (response.window) onWindowChange(response.window);
-    if (response.selected !== undefined) onSelect(response.selected);
-    const after = stateAfter(response);
-    player.play({
-      ...response,
-      about: after.subject + after.key,
-      leadIn: Math.max(0, (response.leadIn ?? 0) - waited),
-      speech: response.report(voiceOf({ isDetailed: !response.isSweep })),
-    });
-  };
+    if (response.selected) onSelect(response.selected);
+    if (response.isQuiet) return undefined;
+    const voice = voiceOf({ isBrief: response.isSweep }).about(
+      selectedOf(curves, response.selected ?? selected) ?? {},
+    );
+    return player.play({ ...response, speech: response.report(voice) });
+  });
+  const { response } = session;
+  // Before the paint, since Safari plays only what was loaded during the press.
+  useLayoutEffect(() => response && carryOut(response), [response, carryOut]);
 
-  const run = useSteady((command, argument) => {
-    if (command === "stop") return stop();
-    if (command === "goTo" && !argument && curve) return setAskingX(true);
-    if (survey || !curve) return answer(command, argument);
-    player.stop();
-    waiting.current = { subject, command, argument, since: Date.now() };
-    return undefined;
+  const run = useSteady((command, argument, { isQuiet } = {}) => {
+    const { playing } = player;
+    const sweepingAt = playing?.isSweep
+      ? playheadOf(playing, window)
+      : undefined;
+    const known =
+      command === "tangent"
+        ? (argument ?? situation.cursor?.x.exact)
+        : argument;
+    if (command === "fitWindow") onFit();
+    else if (command === "stop") {
+      player.stop();
+      send({ type: "stop", sweepingAt });
+    } else if (curve && !known && ["goTo", "tangent", "area"].includes(command))
+      setDialog(command);
+    else send({ type: "ask", command, argument: known, sweepingAt, isQuiet });
   });
 
-  /** For the adjustable cursor, whose own value the screen reader speaks. */
-  const moveQuietly = (command) => {
-    if (!survey) return;
-    player.stop();
-    remember(respond(command, situation));
-  };
-
-  useEffect(() => {
-    const asked = waiting.current;
-    if (asked?.subject !== subject) waiting.current = null;
-    else if (survey) {
-      waiting.current = null;
-      answer(asked.command, asked.argument, Date.now() - asked.since);
-    }
-  });
-
-  useEffect(
-    () => watchPresence((isPresent) => isPresent || (waiting.current = null)),
-    [],
+  const canFit = Boolean(onFit);
+  const actions = useMemo(
+    () =>
+      commandsFor({ allowDerivatives, canFit }).map((name) => ({
+        name,
+        label: t(`audio.${name}`),
+      })),
+    [t, allowDerivatives, canFit],
   );
 
   return {
     situation,
     actions,
-    angle,
     player,
     voiceOf,
     run,
-    moveQuietly,
     onSelect,
-    isAskingX,
-    stopAsking: () => setAskingX(false),
+    dialog,
+    setDialog,
     plotProps: {
       label: labelOf(situation, voiceOf()),
-      accessibilityActions: actions,
-      onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
-        COMMANDS.includes(actionName) && run(actionName),
-      onMagicTap: stop,
+      ...actionProps(actions, run),
     },
   };
 };

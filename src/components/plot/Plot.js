@@ -3,25 +3,29 @@ import { useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
+import { Spoken } from "../controls/index.js";
 import { labelDots } from "./labels.js";
 import { layOutPlot } from "./layOutPlot.js";
-import { boxPath, linesPath, segmentPath } from "./paths.js";
+import { boxPath, discsPath, linesPath, segmentPath } from "./paths.js";
 import { PlotLabels } from "./PlotLabels.js";
 import { styles } from "./Plot.style.js";
 import { colourOf, strokeOf } from "./strokeOf.js";
 import { traceCurve } from "./traceCurve.js";
 
 const FONT_SIZE = 13;
+const DOT_RADIUS = 4;
 const MAX_FONT_SCALE = 1.5;
 
 /**
  * Axes with curves and marks, `height` high or else filling its parent.
  *
  * - `axes`: "origin", or "edges" for a chart with its labels in the margin.
- * - `xTicks`, `yTicks`: false, "whole" or a list; round numbers by default.
+ * - `xTicks`, `yTicks`: false, "whole", "pi" or a list; round numbers by default.
  * - `curves`: `{ at, from, to, through, breaks }` for y = at(x), or
  *   `{ points: [{ x, y }] }` for straight lines; with `colour`, `dash`, `isThin`.
- * - `marks`: `{ x, y, colour, isOpen, label }`.
+ *   A `testID` other than "curve" tells a helping line from a curve.
+ * - `dots`: `{ points, colour }`, many plain dots at once.
+ * - `marks`: `{ x, y, colour, isOpen, label }`; `isRinged` keeps the label further off.
  * - `isDragged` leaves out the tick labels' halos, which cost frames.
  * - `children`: `({ toX, toY, left, right, top, bottom }) => svg`, drawn
  *   between the grid and the curves.
@@ -33,10 +37,9 @@ export const Plot = ({ label, height, onSize, viewProps, ...drawing }) => {
     onSize?.(layout);
   };
   return (
-    <View
-      accessible
+    <Spoken
       role="img"
-      aria-label={label}
+      label={label}
       onLayout={measure}
       style={[styles.plot, height ? { height } : styles.filling]}
       {...viewProps}
@@ -44,7 +47,7 @@ export const Plot = ({ label, height, onSize, viewProps, ...drawing }) => {
       {size?.width > 0 && size.height > 0 && (
         <Drawing {...drawing} width={size.width} height={size.height} />
       )}
-    </View>
+    </Spoken>
   );
 };
 
@@ -64,6 +67,7 @@ const usePlot = ({ window, axisNames = {}, ...options }) => {
 
 const Drawing = ({
   curves = [],
+  dots: dotSets = [],
   marks = [],
   axes = "origin",
   isDragged,
@@ -79,8 +83,9 @@ const Drawing = ({
       ? [curve.points.map(toPixels)]
       : traceCurve(curve, plot),
   }));
+  const isShown = (point) => isInside(point, plot.window);
   const dots = marks
-    .filter((mark) => isInside(mark, plot.window))
+    .filter(isShown)
     .map((mark) => ({ ...mark, ...toPixels(mark) }));
 
   return (
@@ -91,7 +96,7 @@ const Drawing = ({
         {curves.map((curve, index) => (
           <Path
             key={index}
-            testID="curve"
+            testID={curve.testID ?? "curve"}
             d={linesPath(traces[index].lines, plot)}
             {...strokeOf(curve, colours)}
           />
@@ -101,6 +106,14 @@ const Drawing = ({
           fontSize={plot.fontSize}
           hasHalo={axes === "origin" && !isDragged}
         />
+        {dotSets.map(({ points, colour }, index) => (
+          <Path
+            key={index}
+            testID="dots"
+            d={discsPath(points.filter(isShown).map(toPixels), DOT_RADIUS)}
+            fill={colourOf(colour, colours)}
+          />
+        ))}
         <PlotLabels
           labels={labelDots(dots, traces, plot)}
           fontSize={plot.fontSize}

@@ -1,6 +1,15 @@
-import { cueOf, surveyOf } from "../../audio/points.js";
+import { areComparable } from "../../audio/points.js";
 
 const BREAKS = ["asymptote", "jump"];
+const DOTTED = [
+  "zero",
+  "maximum",
+  "minimum",
+  "intersection",
+  "corner",
+  "cusp",
+  "inflection",
+];
 const FILLED = ["jump", "endpoint", "isolatedPoint"];
 
 const featuresOf = (features, index) =>
@@ -31,8 +40,15 @@ export const endMarks = (features, index) =>
     ],
   );
 
-/** Dots on the listed zeros, extrema and intersections of curve `index`. */
-export const pointMarks = (features, curves, index) =>
-  surveyOf({ features }, curves, index)
-    .points.filter(cueOf)
+/** The features of curve `index` that are listed and have a place to be marked. */
+export const placedFeatures = (features, curves, index) =>
+  featuresOf(features, index).filter(
+    ({ y, functions: [one, other] }) =>
+      y && (other === undefined || areComparable(curves[one], curves[other])),
+  );
+
+/** Those of `features` that get a plain dot; `endMarks` has the others. */
+export const dotsFor = (features) =>
+  features
+    .filter(({ type }) => DOTTED.includes(type))
     .map(({ x, y }) => ({ x: x.value, y: y.value }));

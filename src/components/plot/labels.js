@@ -63,8 +63,8 @@ const crosses = ([a, b], { left, right, top, bottom }) => {
   return sides.includes(true) && sides.includes(false);
 };
 
-const boxesAround = ({ px, py }, width, height) =>
-  DISTANCES.flatMap((distance) =>
+const boxesAround = ({ px, py, isRinged }, width, height) =>
+  DISTANCES.slice(isRinged ? 1 : 0).flatMap((distance) =>
     DIRECTIONS.map(([across, down]) => {
       const left = px + across * (distance + width / 2) - width / 2;
       const top = py + down * (distance + height / 2) - height / 2;

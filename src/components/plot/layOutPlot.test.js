@@ -19,6 +19,18 @@ test.each([
   expect(formatTick(value, ",")).toBe(text);
 });
 
+const xLabels = (xMin, xMax, xTicks) =>
+  layOutPlot({ ...BASE, window: { xMin, xMax, yMin: 0, yMax: 1 }, xTicks })
+    .xTicks.map(({ text }) => text)
+    .join(" ");
+
+test("an axis has one notation", () => {
+  expect(xLabels(0, 1.1e7)).toBe("0 2E6 4E6 6E6 8E6 1E7");
+  expect(xLabels(-10, 10, "pi")).toBe("−3π −2π −π 0 π 2π 3π");
+  expect(xLabels(-2, 7, "pi")).toBe("−π/2 0 π/2 π 3π/2 2π");
+  expect(xLabels(0, 0.1, "pi")).toBe("0 0,02 0,04 0,06 0,08 0,1");
+});
+
 test("a count is never ticked at a half", () => {
   const window = { xMin: 0, xMax: 1, yMin: 0, yMax: 2.2 };
   const plot = layOutPlot({ ...BASE, window, axes: "edges", yTicks: "whole" });

@@ -36,3 +36,12 @@ export const linesPath = (lines, { top, bottom }) => {
   }
   return path;
 };
+
+/** Discs of `radius` around `{ px, py }`, as one path: a frame affords no element for each. */
+export const discsPath = (centres, radius) => {
+  const half = `a${radius} ${radius} 0 1 0`;
+  const disc = `${half} ${2 * radius} 0${half} ${-2 * radius} 0`;
+  return centres
+    .map(({ px, py }) => `M${place(px - radius, py)}${disc}`)
+    .join("");
+};

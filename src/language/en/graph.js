@@ -21,6 +21,8 @@ export const graph = {
 
   decrease: "Decrease {{name}}",
   increase: "Increase {{name}}",
+  sliderValue: "Type a value for {{name}}",
+  sliderAdded: "Slider added: {{value}}",
   sliderSettings: "Range and step of {{name}}",
   slider: {
     min: "Lowest {{name}}",
@@ -28,7 +30,7 @@ export const graph = {
     step: "Step of {{name}}",
   },
 
-  table: { start: "Start at x", step: "Step" },
+  table: { start: "Start at {{letter}}", step: "Step" },
   tableEarlier: "Earlier rows",
   tableLater: "Later rows",
   undefined: "undefined",
@@ -51,7 +53,8 @@ export const graph = {
   panUp: "Move up",
   panDown: "Move down",
   resetWindow: "Reset",
-  windowNow: "x from {{xMin}} to {{xMax}}, y from {{yMin}} to {{yMax}}",
+  equalScale: "Equal scales",
+  windowNow: "{{x}} from {{xMin}} to {{xMax}}, {{y}} from {{yMin}} to {{yMax}}",
   edges: {
     xMin: "Lowest x",
     xMax: "Highest x",
@@ -62,6 +65,7 @@ export const graph = {
   errors: {
     cannotDraw: "This is too complicated to draw",
     nameTaken: "Another line is already called {{name}}",
+    isSlider: "{{name}} has a slider; set its value there",
     notAFunction: "Type one formula in {{name}}, such as 2{{name}}+1",
     reversed: "The lowest value must be below the highest",
     tooNarrow: "This window is too narrow to draw",

@@ -24,6 +24,8 @@ export const graph = {
 
   decrease: "{{name}} verlagen",
   increase: "{{name}} verhogen",
+  sliderValue: "Waarde voor {{name}} typen",
+  sliderAdded: "Schuifknop toegevoegd: {{value}}",
   sliderSettings: "Grenzen en stapgrootte van {{name}}",
   slider: {
     min: "Laagste {{name}}",
@@ -31,7 +33,7 @@ export const graph = {
     step: "Stapgrootte van {{name}}",
   },
 
-  table: { start: "Begin bij x", step: "Stapgrootte" },
+  table: { start: "Begin bij {{letter}}", step: "Stapgrootte" },
   tableEarlier: "Vorige rijen",
   tableLater: "Volgende rijen",
   undefined: "niet gedefinieerd",
@@ -54,7 +56,8 @@ export const graph = {
   panUp: "Omhoog",
   panDown: "Omlaag",
   resetWindow: "Standaard",
-  windowNow: "x van {{xMin}} tot {{xMax}}, y van {{yMin}} tot {{yMax}}",
+  equalScale: "Gelijke schaal",
+  windowNow: "{{x}} van {{xMin}} tot {{xMax}}, {{y}} van {{yMin}} tot {{yMax}}",
   edges: {
     xMin: "Laagste x",
     xMax: "Hoogste x",
@@ -65,6 +68,7 @@ export const graph = {
   errors: {
     cannotDraw: "Dit is te ingewikkeld om te tekenen",
     nameTaken: "Een andere regel heet al {{name}}",
+    isSlider: "{{name}} heeft een schuifknop; stel de waarde daar in",
     notAFunction: "Typ één formule in {{name}}, zoals 2{{name}}+1",
     reversed: "De laagste waarde moet onder de hoogste liggen",
     tooNarrow: "Dit venster is te smal om te tekenen",

@@ -2,27 +2,24 @@ import { memo } from "react";
 import { View } from "react-native";
 import { AudioMarker } from "../../components/audioGraph/index.js";
 import { IconButton, Text } from "../../components/controls/index.js";
+import { Plot } from "../../components/plot/Plot.js";
 import { Shortcut } from "../../components/shortcuts/useCommand.js";
 import { usesAngles } from "../../components/solutions/angles.js";
-import {
-  endMarks,
-  pointMarks,
-  tracingHints,
-} from "../../components/plot/featureDrawing.js";
-import { Plot } from "../../components/plot/Plot.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { buildGraph } from "./buildGraph.js";
 import { styles } from "./Graph.style.js";
+import { pick } from "./pick.js";
+import { sceneOf } from "./scene.js";
+import { AreaShading, SolutionBand } from "./Shading.js";
 import { useHeldSlider } from "./thumb.js";
 import { useDragging } from "./useDragging.js";
 import { MOVES } from "./viewWindow.js";
 import { withItem } from "./work.js";
 
-const AXIS_NAMES = { x: "x", y: "y" };
-const ZOOM_ICONS = { zoomOut: "minus", zoomIn: "plus" };
+const ZOOM_ICONS = { zoomIn: "plus", zoomOut: "minus" };
 // These keys work while the tab with their buttons is closed.
-const KEYS_ONLY = [...Object.keys(MOVES), "resetWindow"].filter(
+const KEYS_ONLY = [...Object.keys(MOVES), "resetWindow", "equalScale"].filter(
   (command) => !ZOOM_ICONS[command],
 );
 
@@ -30,35 +27,38 @@ const KEYS_ONLY = [...Object.keys(MOVES), "resetWindow"].filter(
 const angleOf = ({ read: { lines, options } }) =>
   usesAngles(lines.map(({ entry }) => entry.expr)) && options.angle;
 
-export const Canvas = ({ control, ...props }) => (
-  <>
-    <DraggedPlot {...props} onDrop={control.show} />
-    <Overlay angle={angleOf(props.graph)} run={control.run} />
-  </>
-);
-
-const Overlay = memo(function Overlay({ angle, run }) {
+export const Canvas = (props) => {
   const { t } = useLanguage();
-  const { page, border } = useColours();
-  const ground = { backgroundColor: page, borderColor: border };
+  const { page } = useColours();
+  const angle = angleOf(props.graph);
   return (
     <>
+      <DraggedPlot {...props} />
       {angle && (
         <Text variant="small" style={[styles.angle, { backgroundColor: page }]}>
           {t(`equations.angles.${angle}`)}
         </Text>
       )}
-      <View style={styles.zoom}>
-        {Object.entries(ZOOM_ICONS).map(([command, icon]) => (
-          <IconButton
-            key={command}
-            icon={icon}
-            command={`graph.${command}`}
-            style={[styles.outlined, ground]}
-            onPress={() => run(command)}
-          />
-        ))}
-      </View>
+    </>
+  );
+};
+
+export const WindowButtons = memo(function WindowButtons({ run, onFit }) {
+  return (
+    <>
+      <IconButton
+        icon="fit-to-screen-outline"
+        command="audio.fitWindow"
+        onPress={onFit}
+      />
+      {Object.entries(ZOOM_ICONS).map(([command, icon]) => (
+        <IconButton
+          key={command}
+          icon={icon}
+          command={`graph.${command}`}
+          onPress={() => run(command)}
+        />
+      ))}
       {KEYS_ONLY.map((command) => (
         <Shortcut
           key={command}
@@ -70,46 +70,71 @@ const Overlay = memo(function Overlay({ angle, run }) {
   );
 });
 
-const marksOf = ({ curves, features, points }, investigated) => [
-  ...curves.flatMap(({ key, look: { colour } }, index) =>
-    [
-      ...(key === investigated ? pointMarks(features, curves, index) : []),
-      ...endMarks(features, index),
-    ].map((mark) => ({ ...mark, colour })),
-  ),
-  ...points.map(({ mark }) => mark).filter(Boolean),
-];
-
 /** Nothing is proven yet about the curves at a thumb's newest place. */
 const withHeld = (graph, slider) => ({
   ...graph,
   ...buildGraph(graph.read, withItem(graph.sliders, slider)),
   features: [],
+  investigations: [],
+  inequalities: [],
 });
 
-const DraggedPlot = ({ graph: stored, audio, onDrop, investigated }) => {
+const cursorMarks = ({ situation: { cursor }, voiceOf }) =>
+  cursor?.y
+    ? [
+        {
+          x: cursor.x.value,
+          y: cursor.y.value,
+          label: voiceOf({ isWritten: true }).pair(cursor),
+          isRinged: true,
+        },
+      ]
+    : [];
+
+const DraggedPlot = ({ graph: stored, audio, control }) => {
   const held = useHeldSlider();
   const graph = held ? withHeld(stored, held) : stored;
-  const { shown, setSize, handlers } = useDragging(graph.window, onDrop);
+  const { shown, setSize, handlers } = useDragging(graph.window, {
+    onDrop: control.show,
+    onTap: (finger, size) => {
+      const place = pick(finger, graph, size);
+      if (place) audio.run("trace", place);
+    },
+  });
   const { label, ...actions } = audio.plotProps;
-  const curves = graph.curves.map(({ valueAt, look }, index) => ({
-    at: valueAt,
-    ...look,
-    ...tracingHints(graph.features, index),
-  }));
+  const drawn = audio.situation.drawn ?? {};
+  const { marks, ...scene } = sceneOf(graph, drawn, shown);
+
   return (
     <View style={styles.dragged} {...handlers}>
       <Plot
+        {...scene}
         window={shown}
         isDragged={shown !== graph.window}
         label={label}
         viewProps={actions}
-        axisNames={AXIS_NAMES}
-        curves={curves}
-        marks={marksOf(graph, investigated)}
-        onSize={setSize}
+        axisNames={graph.axes}
+        marks={[...cursorMarks(audio), ...marks]}
+        onSize={(size) => {
+          setSize(size);
+          control.onSize(size);
+        }}
       >
-        {({ toX, toY }) => <AudioMarker audio={audio} toX={toX} toY={toY} />}
+        {(plot) => (
+          <>
+            {drawn.area && (
+              <AreaShading
+                area={drawn.area}
+                curves={graph.curves}
+                plot={plot}
+              />
+            )}
+            {graph.inequalities.map((each) => (
+              <SolutionBand key={each.name} inequality={each} plot={plot} />
+            ))}
+            <AudioMarker audio={audio} toX={plot.toX} toY={plot.toY} />
+          </>
+        )}
       </Plot>
     </View>
   );

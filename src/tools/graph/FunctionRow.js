@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import {
   Icon,
@@ -11,10 +11,10 @@ import { LineSample } from "../../components/plot/LineSample.js";
 import { KeyRow } from "../../components/shortcuts/rows.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { styles } from "./Graph.style.js";
+import { retype } from "./retype.js";
 import { useListItem } from "./useListItem.js";
 
 const DERIVATIVE_SWITCHES = ["showD1", "showD2"];
-const OWN_REASONS = ["cannotDraw", "nameTaken", "notAFunction"];
 
 export const FunctionRow = memo(function FunctionRow({
   line: { entry, name, parameter },
@@ -24,10 +24,13 @@ export const FunctionRow = memo(function FunctionRow({
   allowDerivatives,
   isNew,
   setWork,
+  onEdit,
   onInvestigate,
 }) {
   const { t } = useLanguage();
   const title = `${name}(${parameter})`;
+  // 2s is a curve in s on the way to 2sin(x), and a screen reader says each new name.
+  const [titleWhileTyping, setTitleWhileTyping] = useState();
   const { change, remove } = useListItem({
     list: "functions",
     entry,
@@ -84,17 +87,22 @@ export const FunctionRow = memo(function FunctionRow({
           autoFocus={isNew}
           hideLabel
           compact
-          label={title}
+          label={titleWhileTyping ?? title}
+          onTyping={(isTyping) =>
+            setTitleWhileTyping((held) =>
+              isTyping ? (held ?? title) : undefined,
+            )
+          }
           keys="function"
           placeholder={index === 0 ? t("graph.example") : undefined}
           value={entry.expr}
-          failure={
-            OWN_REASONS.includes(failure?.reason)
-              ? { message: t(`graph.errors.${failure.reason}`, failure) }
-              : failure
-          }
+          letters={`${parameter}${parameter === "x" ? "y" : "x"}`}
+          failure={failure}
           style={styles.grow}
-          onChange={(expr) => change({ expr })}
+          onChange={(expr) => {
+            setWork((work) => ({ functions: retype(work, entry.name, expr) }));
+            onEdit("functions", entry.name);
+          }}
         />
         <Menu
           command="graph.options"

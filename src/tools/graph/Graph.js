@@ -1,19 +1,28 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
+import { sayWindow } from "../../audio/describe.js";
 import {
-  AudioGraph,
+  Controls,
+  Explore,
+  FeatureList,
+  Investigation,
   PlayAudioGraph,
+  Readout,
   useAudioGraph,
 } from "../../components/audioGraph/index.js";
 import { useDock } from "../../components/field/dock.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
-import { Canvas } from "./Canvas.js";
+import { useSteady } from "../../components/useSteady.js";
+import { announce } from "../../device/announce";
+import { Canvas, WindowButtons } from "./Canvas.js";
 import { FunctionList } from "./FunctionList.js";
 import { PointList } from "./PointList.js";
 import { SliderList } from "./SliderList.js";
 import { Split } from "./Split.js";
-import { Tabs, TABS } from "./Tabs.js";
+import { Tabs } from "./Tabs.js";
+import { useFitting } from "./useFitting.js";
 import { useGraph } from "./useGraph.js";
+import { useNews } from "./useNews.js";
 import { useWindowControl } from "./useWindowControl.js";
 import { ValueTable } from "./ValueTable.js";
 import { WindowPanel } from "./WindowPanel.js";
@@ -30,58 +39,57 @@ export const Graph = () => (
 );
 
 const Body = ({ work, setWork }) => {
-  const { scrollRef } = useDock();
-  const [tab, setTab] = useState(TABS[0]);
+  const [tab, setTab] = useState("functions");
   const [selected, setSelected] = useState();
-  const [isInvestigating, setInvestigating] = useState(false);
-  const features = useRef();
-  const isAnswerDue = useRef(false);
-  const graph = useGraph(work);
-  const control = useWindowControl(work.edges, setWork);
+  // A new object for each time that it is asked.
+  const [investigation, setInvestigation] = useState();
+  const graph = useGraph(work, selected);
+  const control = useWindowControl(work.edges, graph.axes, setWork);
+  const fitting = useFitting(graph, work, setWork, (window) =>
+    announce(sayWindow("windowNow", window, audio.voiceOf())),
+  );
   const audio = useAudioGraph({
     curves: graph.curves,
+    leftOut: graph.leftOut,
+    marked: graph.marked,
     analysis: graph.analysis,
+    outlook: graph.outlook,
     window: graph.window,
+    axisNames: graph.read.axes,
     angle: work.angle,
+    allowDerivatives: graph.options.allowDerivatives,
+    isPending: fitting.isPending || graph.isPending,
     selected,
     onSelect: setSelected,
     onWindowChange: control.show,
-    leftOut: graph.leftOut,
+    onFit: fitting.fitNow,
   });
-
+  const noteEdit = useNews(
+    graph,
+    audio.voiceOf,
+    fitting.isPending || graph.isSolving,
+  );
+  const onEdit = useSteady((list, name) => {
+    fitting.fitAfterPause(name);
+    noteEdit(list, name);
+  });
   const investigate = useCallback((key) => {
     setSelected(key);
-    setInvestigating(true);
-    isAnswerDue.current = true;
+    setInvestigation({});
   }, []);
-
-  // Waits a render, so that the newly selected curve is shown and spoken.
-  useEffect(() => {
-    if (!isAnswerDue.current) return;
-    isAnswerDue.current = false;
-    const scroller = scrollRef.current;
-    features.current.measureLayout(scroller.getInnerViewRef(), (_x, y) =>
-      scroller.scrollTo({ y, animated: false }),
-    );
-    audio.run("sayFeatures");
-  });
-
-  const canvas = (
-    <Canvas
-      graph={graph}
-      audio={audio}
-      control={control}
-      investigated={isInvestigating ? selected : undefined}
-    />
-  );
+  const editing = { graph, setWork, onEdit };
 
   return (
-    <Split canvas={canvas} toolbar={<PlayAudioGraph audio={audio} />}>
+    <Split
+      canvas={<Canvas graph={graph} audio={audio} control={control} />}
+      buttons={<WindowButtons run={control.run} onFit={fitting.fitNow} />}
+      toolbar={<PlayAudioGraph audio={audio} />}
+    >
       <Tabs tab={tab} onChange={setTab} />
       {tab === "functions" && (
         <FunctionList
-          graph={graph}
-          setWork={setWork}
+          {...editing}
+          voiceOf={audio.voiceOf}
           onInvestigate={investigate}
         >
           <SliderList graph={graph} setWork={setWork} />
@@ -90,13 +98,49 @@ const Body = ({ work, setWork }) => {
       {tab === "table" && (
         <ValueTable graph={graph} table={work.table} setWork={setWork} />
       )}
-      {tab === "points" && <PointList graph={graph} setWork={setWork} />}
+      {tab === "points" && <PointList {...editing} />}
       {tab === "window" && (
-        <WindowPanel work={work} setWork={setWork} control={control} />
+        <WindowPanel {...{ work, setWork, control, onEdit }} />
       )}
-      <View ref={features} collapsable={false}>
-        <AudioGraph audio={audio} />
-      </View>
+      {tab === "explore" && <Explore audio={audio} />}
+      <Controls audio={audio}>
+        {investigation && audio.situation.curve ? (
+          <Investigated
+            audio={audio}
+            asked={investigation}
+            onClose={() => setInvestigation(undefined)}
+          />
+        ) : (
+          <FeatureList audio={audio} />
+        )}
+        {tab !== "explore" && <Readout audio={audio} />}
+      </Controls>
     </Split>
+  );
+};
+
+/** Is spoken each time that it is `asked`, and scrolls into view once it has its length. */
+const Investigated = ({ asked, ...props }) => {
+  const { scrollRef } = useDock();
+  const { run, situation } = props.audio;
+  const view = useRef();
+  const shown = useRef();
+  const isReady = Boolean(situation.outlook);
+
+  useEffect(() => run("investigate"), [asked, run]);
+
+  useEffect(() => {
+    if (!isReady || shown.current === asked) return;
+    shown.current = asked;
+    const scroller = scrollRef.current;
+    view.current.measureLayout(scroller.getInnerViewRef(), (_x, y) =>
+      scroller.scrollTo({ y, animated: false }),
+    );
+  }, [asked, isReady, scrollRef]);
+
+  return (
+    <View ref={view} collapsable={false}>
+      <Investigation {...props} />
+    </View>
   );
 };

@@ -17,7 +17,11 @@ test("on a phone a slider moves the curve and its open circle", async () => {
     "(x²−a²)/(x−a)",
   );
   fireEvent(screen.getByLabelText(/^Grafiek van f/), "layout", SIZE);
-  fireEvent(screen.getByLabelText("a"), "valueChange", 75);
+  fireEvent(
+    screen.getByTestId("slider", { includeHiddenElements: true }),
+    "valueChange",
+    75,
+  );
   expect(screen.getByText("a = 2,5")).toBeTruthy();
 
   const circle = await screen.findByTestId(
@@ -26,4 +30,14 @@ test("on a phone a slider moves the curve and its open circle", async () => {
     PATIENT,
   );
   expect(circle.props).toMatchObject({ cx: 125, cy: 50 });
+});
+
+test("a screen reader gets a slider by its letter, and swipes it a step", async () => {
+  renderInApp(<Graph />);
+  fireEvent.changeText(await screen.findByLabelText("f(x)", {}, PATIENT), "bx");
+  const slider = () => screen.getByRole("adjustable", { name: "b" });
+  fireEvent(slider(), "accessibilityAction", {
+    nativeEvent: { actionName: "increment" },
+  });
+  expect(slider().props.accessibilityValue.text).toBe("1 point 1");
 });

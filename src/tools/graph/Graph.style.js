@@ -8,9 +8,16 @@ const across = { flexDirection: "row", alignItems: "center" };
 export const styles = StyleSheet.create({
   wide: { flexDirection: "row" },
   panelBelow: { flex: 1.15, borderTopWidth: 1 },
-  panelBeside: { width: "44%", maxWidth: 420, borderLeftWidth: 1 },
+  panelBeside: {
+    width: "44%",
+    minWidth: 316,
+    maxWidth: 420,
+    borderLeftWidth: 1,
+  },
   folded: { display: "none" },
-  fold: { position: "absolute", top: HALF, right: HALF },
+  strip: { width: TARGET + 2, flexGrow: 0, flexShrink: 0, borderLeftWidth: 1 },
+  stripContent: { flexGrow: 1, justifyContent: "flex-end" },
+  fold: { marginBottom: "auto" },
   toolbar: { padding: HALF, paddingBottom: 4 },
   panel: { gap: HALF, paddingHorizontal: HALF, paddingBottom: GAP },
 
@@ -33,7 +40,6 @@ export const styles = StyleSheet.create({
     paddingHorizontal: HALF,
     pointerEvents: "none",
   },
-  zoom: { ...across, position: "absolute", right: HALF, bottom: HALF, gap: 4 },
   outlined: { borderWidth: 1, borderRadius: RADIUS },
 
   grow: { flex: 1 },
@@ -54,9 +60,8 @@ export const styles = StyleSheet.create({
   slider: { ...across, flexWrap: "wrap" },
   sliderValue: { minWidth: LEGEND_WIDTH + HALF },
   sliderControls: { ...across, flexGrow: 1, flexBasis: 200 },
-  track: { flex: 1, height: TARGET },
+  track: { height: TARGET },
 
-  fields: { flexDirection: "row", flexWrap: "wrap", gap: HALF },
   field: { flexGrow: 1, flexBasis: "40%" },
   point: { flexDirection: "row", alignItems: "flex-end" },
 

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { NumberFields } from "../../components/answers/NumberFields.js";
 import {
   Button,
   IconButton,
@@ -8,14 +9,14 @@ import {
 import { Result } from "../../components/maths/Result.js";
 import { KeyRow } from "../../components/shortcuts/rows.js";
 import { useLanguage } from "../../language/useLanguage.js";
+import { fieldsOf } from "./fieldsOf.js";
 import { styles } from "./Graph.style.js";
-import { NumberFields } from "./NumberFields.js";
 import { useListItem } from "./useListItem.js";
 import { blankPoint, withItem } from "./work.js";
 
 const HAS_LETTER = /[a-z]/i;
 
-export const PointList = ({ graph: { points, options }, setWork }) => {
+export const PointList = ({ graph: { points, options }, setWork, onEdit }) => {
   const { t } = useLanguage();
   const next = blankPoint(points.map(({ entry }) => entry));
   return (
@@ -30,6 +31,7 @@ export const PointList = ({ graph: { points, options }, setWork }) => {
           index={index}
           angle={options.angle}
           setWork={setWork}
+          onEdit={onEdit}
         />
       ))}
       <Button
@@ -45,7 +47,7 @@ export const PointList = ({ graph: { points, options }, setWork }) => {
   );
 };
 
-const PointRow = ({ point, index, angle, setWork }) => {
+const PointRow = ({ point, index, angle, setWork, onEdit }) => {
   const { t } = useLanguage();
   const { entry } = point;
   const { name, ...texts } = entry;
@@ -68,10 +70,12 @@ const PointRow = ({ point, index, angle, setWork }) => {
           <View style={styles.grow}>
             <NumberFields
               keys="function"
-              texts={texts}
-              labelOf={labelOf}
-              failures={point}
-              onChange={change}
+              compact
+              fields={fieldsOf(texts, point, labelOf)}
+              onChange={(axis, text) => {
+                change({ [axis]: text });
+                onEdit("points", name);
+              }}
             />
           </View>
           <IconButton

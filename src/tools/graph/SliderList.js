@@ -1,7 +1,14 @@
 import Slider from "@react-native-community/slider";
 import { memo, useState } from "react";
 import { View } from "react-native";
-import { IconButton, Stack, Text } from "../../components/controls/index.js";
+import { NumberFields } from "../../components/answers/NumberFields.js";
+import { Adjustable, NumberDialog } from "../../components/audioGraph/index.js";
+import {
+  IconButton,
+  Stack,
+  Text,
+  Touchable,
+} from "../../components/controls/index.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { KeyRow } from "../../components/shortcuts/rows.js";
 import { announce } from "../../device/announce";
@@ -9,12 +16,14 @@ import { Expr } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Graph.style.js";
-import { NumberFields } from "./NumberFields.js";
+import { asTyped } from "./asTyped.js";
+import { fieldsOf } from "./fieldsOf.js";
 import {
   exactValueOf,
   MAX_STEPS,
   positionOf,
   readSettings,
+  readValue,
   settingTexts,
   slideTo,
   stepCount,
@@ -50,7 +59,7 @@ const SliderValue = ({ stored }) => {
   const slider = useHeldSlider(stored.name) ?? stored;
   const { text } = useMaths().decimal(exactValueOf(slider), ALL_DIGITS);
   return (
-    <Text variant="strong" style={styles.sliderValue}>
+    <Text variant="strong" colour="brand">
       {`${slider.name} = ${text.replace("-", "−")}`}
     </Text>
   );
@@ -61,6 +70,7 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
   const { brand, border } = useColours();
   const { decimal, speak } = useMaths();
   const [isSetting, setSetting] = useState(false);
+  const [isTyping, setTyping] = useState(false);
   const { name } = slider;
   const value = decimal(exactValueOf(slider), ALL_DIGITS);
   const spoken = speak(value.expr);
@@ -70,12 +80,12 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
 
   const movedBy = (steps) => slideTo(slider, positionOf(slider) + steps);
 
-  const step = (steps) => {
-    const next = movedBy(steps);
+  const storeAndSay = (next) => {
     const { expr } = decimal(exactValueOf(next), ALL_DIGITS);
     store(next);
     announce(speak(Expr.node("equation", Expr.variable(name), expr)));
   };
+  const step = (steps) => storeAndSay(movedBy(steps));
 
   // A phone's slider answers the keyboard itself; the browser's does not.
   const slideByKey = (event) => {
@@ -87,7 +97,15 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
   return (
     <Stack>
       <View style={styles.slider}>
-        <SliderValue stored={slider} />
+        <Touchable
+          isSymbolic
+          command="graph.sliderValue"
+          label={t("graph.sliderValue", { name })}
+          style={styles.sliderValue}
+          onPress={() => setTyping(true)}
+        >
+          <SliderValue stored={slider} />
+        </Touchable>
         <View style={styles.sliderControls}>
           <IconButton
             icon="minus"
@@ -95,26 +113,34 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
             label={t("graph.decrease", { name })}
             onPress={() => step(-1)}
           />
-          <Slider
-            aria-label={name}
-            aria-valuemin={slider.min}
-            aria-valuemax={slider.max}
-            aria-valuenow={slider.value}
-            aria-valuetext={spoken}
-            accessibilityValue={{ text: spoken }}
-            maximumValue={stepCount(slider)}
-            step={1}
-            value={positionOf(slider)}
-            thumbTintColor={brand}
-            minimumTrackTintColor={brand}
-            maximumTrackTintColor={border}
-            style={styles.track}
-            tabIndex={0}
-            onKeyDown={slideByKey}
-            onSlidingStart={thumb.hold}
-            onValueChange={(next) => thumb.move(slideTo(slider, next))}
-            onSlidingComplete={thumb.release}
-          />
+          <Adjustable
+            label={name}
+            value={spoken}
+            style={styles.grow}
+            onStep={(steps) => store(movedBy(steps))}
+          >
+            <Slider
+              testID="slider"
+              importantForAccessibility="no-hide-descendants"
+              aria-label={name}
+              aria-valuemin={slider.min}
+              aria-valuemax={slider.max}
+              aria-valuenow={slider.value}
+              aria-valuetext={spoken}
+              maximumValue={stepCount(slider)}
+              step={1}
+              value={positionOf(slider)}
+              thumbTintColor={brand}
+              minimumTrackTintColor={brand}
+              maximumTrackTintColor={border}
+              style={styles.track}
+              tabIndex={0}
+              onKeyDown={slideByKey}
+              onSlidingStart={thumb.hold}
+              onValueChange={(next) => thumb.move(slideTo(slider, next))}
+              onSlidingComplete={thumb.release}
+            />
+          </Adjustable>
           <IconButton
             icon="plus"
             command="graph.increase"
@@ -131,6 +157,22 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
         </View>
       </View>
       {isSetting && <Settings slider={slider} onChange={store} />}
+      {isTyping && (
+        <NumberDialog
+          title={t("graph.sliderValue", { name })}
+          labels={{ value: name }}
+          initial={{
+            value: asTyped(slideTo(slider, positionOf(slider)).value),
+          }}
+          read={(texts) => readValue(slider, texts)}
+          onClose={() => setTyping(false)}
+          onSubmit={(next) => {
+            setTyping(false);
+            setSetting(false);
+            storeAndSay(next);
+          }}
+        />
+      )}
     </Stack>
   );
 });
@@ -138,9 +180,10 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
 const Settings = ({ slider, onChange }) => {
   const { t } = useLanguage();
   const [texts, setTexts] = useState(() => settingTexts(slider));
-  const { failures, problem } = readSettings(texts);
+  const { outcomes } = readSettings(texts);
 
-  const change = (next) => {
+  const change = (key, text) => {
+    const next = { ...texts, [key]: text };
     setTexts(next);
     const { settings } = readSettings(next);
     if (settings) onChange({ ...slider, ...settings });
@@ -148,10 +191,10 @@ const Settings = ({ slider, onChange }) => {
 
   return (
     <NumberFields
-      texts={texts}
-      labelOf={(key) => t(`graph.slider.${key}`, { name: slider.name })}
-      failures={failures}
-      problem={problem && t(`graph.errors.${problem}`, { most: MAX_STEPS })}
+      compact
+      fields={fieldsOf(texts, outcomes, (key) =>
+        t(`graph.slider.${key}`, { name: slider.name }),
+      )}
       onChange={change}
     />
   );

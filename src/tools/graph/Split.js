@@ -8,11 +8,14 @@ import { styles } from "./Graph.style.js";
 
 const SIDE_BY_SIDE_WIDTH = 540;
 
-/** The canvas above a scrolling panel, or beside one that can be folded away. */
-export const Split = ({ canvas, toolbar, children }) => {
+/**
+ * The canvas above a scrolling panel, or beside one that can be folded away. Its
+ * `buttons` have a strip of their own, so that they cover no label or curve.
+ */
+export const Split = ({ canvas, buttons, toolbar, children }) => {
   const { t } = useLanguage();
   const { scrollRef, keepInView } = useDock();
-  const { grid, page, border } = useColours();
+  const { grid } = useColours();
   const [isWide, setWide] = useState(false);
   const [wantsRoom, setWantsRoom] = useState(false);
   const isFolded = isWide && wantsRoom;
@@ -21,21 +24,23 @@ export const Split = ({ canvas, toolbar, children }) => {
 
   return (
     <View style={[styles.grow, isWide && styles.wide]} onLayout={measure}>
-      <View style={styles.grow}>
-        {canvas}
-        {isWide && (
-          <IconButton
-            command="graph.fullWidth"
-            icon={isFolded ? "chevron-double-left" : "chevron-double-right"}
-            label={t(isFolded ? "graph.showPanel" : "graph.fullWidth")}
-            style={[
-              styles.fold,
-              styles.outlined,
-              { backgroundColor: page, borderColor: border },
-            ]}
-            onPress={() => setWantsRoom(!wantsRoom)}
-          />
-        )}
+      <View style={[styles.grow, styles.wide]}>
+        <View style={styles.grow}>{canvas}</View>
+        <Scroller
+          style={[styles.strip, { borderColor: grid }]}
+          contentContainerStyle={styles.stripContent}
+        >
+          {isWide && (
+            <IconButton
+              command="graph.fullWidth"
+              icon={isFolded ? "chevron-double-left" : "chevron-double-right"}
+              label={t(isFolded ? "graph.showPanel" : "graph.fullWidth")}
+              style={styles.fold}
+              onPress={() => setWantsRoom(!wantsRoom)}
+            />
+          )}
+          {buttons}
+        </Scroller>
       </View>
       <View
         style={[

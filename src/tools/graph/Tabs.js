@@ -5,7 +5,13 @@ import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Graph.style.js";
 
-export const TABS = ["functions", "table", "points", "window"];
+const COMMANDS = {
+  functions: "graph.tabs.functions",
+  table: "graph.tabs.table",
+  points: "graph.tabs.points",
+  window: "graph.tabs.window",
+  explore: "audio.explore",
+};
 
 /** Narrower than a Choice, so that the panel leaves the canvas its room. */
 export const Tabs = memo(function Tabs({ tab, onChange }) {
@@ -13,12 +19,12 @@ export const Tabs = memo(function Tabs({ tab, onChange }) {
   const { brand, grid } = useColours();
   return (
     <View role="tablist" aria-label={t("graph.show")} style={styles.tabs}>
-      {TABS.map((name) => (
+      {Object.entries(COMMANDS).map(([name, command]) => (
         <Touchable
           key={name}
           role="tab"
-          command={`graph.tabs.${name}`}
-          label={t(`graph.tabs.${name}`)}
+          command={command}
+          label={t(command)}
           aria-selected={name === tab}
           style={[
             styles.tab,
@@ -27,9 +33,7 @@ export const Tabs = memo(function Tabs({ tab, onChange }) {
           ]}
           onPress={() => onChange(name)}
         >
-          <Text colour={name === tab ? "brand" : "text"}>
-            {t(`graph.tabs.${name}`)}
-          </Text>
+          <Text colour={name === tab ? "brand" : "text"}>{t(command)}</Text>
         </Touchable>
       ))}
     </View>

@@ -1,19 +1,24 @@
 import { useMemo, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
-import { Button, Row, Stack, Text } from "../../components/controls/index.js";
-import { formsOf } from "../../components/maths/formsOf.js";
+import { NumberFields } from "../../components/answers/NumberFields.js";
+import {
+  Button,
+  Row,
+  Spoken,
+  Stack,
+  Text,
+} from "../../components/controls/index.js";
 import { Maths } from "../../components/maths/Maths.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { Expr, toText } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
+import { absenceOf } from "./buildGraph.js";
+import { fieldsOf } from "./fieldsOf.js";
 import { styles } from "./Graph.style.js";
-import { NumberFields } from "./NumberFields.js";
 import { tabulate } from "./tabulate.js";
 
-const X = Expr.variable("x");
 const COLUMN_WIDTHS = { number: 52, words: 96, decimal: 124 };
-const UNDEFINED = ["domain", "divisionByZero"];
 
 const isShort = (expr) => toText(expr).length <= 4;
 
@@ -26,30 +31,36 @@ const widthOf = ({ forms }) => {
 };
 
 /** The table's cells, each an `outcome` with the `forms` to show it in. */
-const cellsOf = ({ rows, prefersDecimal }, exactly) =>
+const cellsOf = ({ rows, prefersDecimal }, formsOf) =>
   rows.map(({ x, values }) =>
     [x, ...values].map((outcome) => ({
       outcome,
-      forms: formsOf(
-        {
-          ...outcome,
-          prefersDecimal: prefersDecimal || outcome.prefersDecimal,
-        },
-        exactly,
-      ),
+      forms: formsOf({
+        ...outcome,
+        prefersDecimal: prefersDecimal || outcome.prefersDecimal,
+      }),
     })),
   );
 
-export const ValueTable = ({ graph: { curves, options }, table, setWork }) => {
+export const ValueTable = ({
+  graph: { curves, options, axes },
+  table,
+  setWork,
+}) => {
   const { t } = useLanguage();
   const { grid } = useColours();
+  const { formsOf } = useMaths();
   const [page, setPage] = useState(0);
   const { fontScale } = useWindowDimensions();
   const { rows, start, step } = useMemo(() => {
     const values = tabulate({ curves, options }, table, page);
-    return { ...values, rows: cellsOf(values, t("maths.exactly")) };
-  }, [curves, options, table, page, t]);
-  const headings = [X, ...curves.map(({ input }) => input)];
+    return { ...values, rows: cellsOf(values, formsOf) };
+  }, [curves, options, table, page, formsOf]);
+  const x = Expr.variable(axes.x);
+  const headings = [
+    x,
+    ...curves.map(({ input }) => Expr.substitute(input, { x })),
+  ];
   const rowStyle = [styles.tableRow, { borderColor: grid }];
   const cellStyles = headings.map((_, column) => {
     const widths = rows.map((cells) => widthOf(cells[column]));
@@ -108,12 +119,13 @@ export const ValueTable = ({ graph: { curves, options }, table, setWork }) => {
         />
       </Row>
       <NumberFields
-        texts={table}
-        labelOf={(key) => t(`graph.table.${key}`)}
-        failures={{ start, step }}
-        onChange={(next) => {
+        compact
+        fields={fieldsOf(table, { start, step }, (key) =>
+          t(`graph.table.${key}`, { letter: axes.x }),
+        )}
+        onChange={(key, text) => {
           setPage(0);
-          setWork({ table: next });
+          setWork({ table: { ...table, [key]: text } });
         }}
       />
     </Stack>
@@ -124,12 +136,8 @@ export const ValueTable = ({ graph: { curves, options }, table, setWork }) => {
 const Cell = ({ heading, outcome, forms: [main, decimal], angle, style }) => {
   const { t } = useLanguage();
   const { speak, explain } = useMaths(angle);
-  const missing = () => {
-    if (UNDEFINED.includes(outcome.error)) return t("graph.undefined");
-    return outcome.error === "doesNotExist"
-      ? t("graph.doesNotExist")
-      : explain(outcome);
-  };
+  const missing = () =>
+    absenceOf(outcome) ? t(absenceOf(outcome)) : explain(outcome);
   const spoken = main
     ? [main, decimal]
         .filter(Boolean)
@@ -138,12 +146,7 @@ const Cell = ({ heading, outcome, forms: [main, decimal], angle, style }) => {
     : missing();
 
   return (
-    <View
-      accessible
-      role="cell"
-      aria-label={`${speak(heading)} ${spoken}`}
-      style={style}
-    >
+    <Spoken role="cell" label={`${speak(heading)} ${spoken}`} style={style}>
       {main ? (
         <Maths
           expr={main.expr}
@@ -158,6 +161,6 @@ const Cell = ({ heading, outcome, forms: [main, decimal], angle, style }) => {
       {decimal && isRounded(decimal) && (
         <Maths {...decimal} size={13} isSilent />
       )}
-    </View>
+    </Spoken>
   );
 };

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { NumberFields } from "../../components/answers/NumberFields.js";
 import {
   Button,
   IconButton,
@@ -8,8 +9,8 @@ import {
 import { AngleChoice } from "../../components/solutions/AngleChoice.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
+import { fieldsOf } from "./fieldsOf.js";
 import { styles } from "./Graph.style.js";
-import { NumberFields } from "./NumberFields.js";
 import { readWindow } from "./viewWindow.js";
 
 const ZOOMS = ["zoomInX", "zoomOutX", "zoomInY", "zoomOutY"];
@@ -20,7 +21,7 @@ const PAN_ICONS = {
   panDown: "arrow-down",
 };
 
-export const WindowPanel = ({ work, setWork, control }) => {
+export const WindowPanel = ({ work, setWork, control, onEdit }) => {
   const { border } = useColours();
   const propsOf = (command) => ({
     command: `graph.${command}`,
@@ -44,12 +45,19 @@ export const WindowPanel = ({ work, setWork, control }) => {
           />
         ))}
         <Button style={styles.stretch} {...propsOf("resetWindow")} />
+        <Button style={styles.stretch} {...propsOf("equalScale")} />
       </Row>
-      <Edges edges={work.edges} onChange={(edges) => setWork({ edges })} />
+      <Edges
+        edges={work.edges}
+        onChange={(edges) => setWork({ edges, isWindowSet: true })}
+      />
       <AngleChoice
         command="equations.angle"
         value={work.angle}
-        onChange={(angle) => setWork({ angle })}
+        onChange={(angle) => {
+          setWork({ angle });
+          onEdit();
+        }}
       />
     </Stack>
   );
@@ -60,9 +68,9 @@ const Edges = ({ edges, onChange }) => {
   const { t } = useLanguage();
   const [draft, setDraft] = useState();
   const texts = draft?.base === edges ? draft.texts : edges;
-  const { failures, problem } = readWindow(texts);
 
-  const change = (next) => {
+  const change = (edge, text) => {
+    const next = { ...texts, [edge]: text };
     const isPossible = Boolean(readWindow(next).window);
     setDraft(isPossible ? undefined : { base: edges, texts: next });
     if (isPossible) onChange(next);
@@ -70,10 +78,11 @@ const Edges = ({ edges, onChange }) => {
 
   return (
     <NumberFields
-      texts={texts}
-      labelOf={(edge) => t(`graph.edges.${edge}`)}
-      failures={failures}
-      problem={problem && t(`graph.errors.${problem}`)}
+      compact
+      columns={2}
+      fields={fieldsOf(texts, readWindow(texts).outcomes, (edge) =>
+        t(`graph.edges.${edge}`),
+      )}
       onChange={change}
     />
   );

@@ -1,9 +1,15 @@
 import { toText } from "../../engine/index.js";
+import { readLines } from "./readLines.js";
 import { tabulate } from "./tabulate.js";
 import { graphOf } from "./testing/graphOf.js";
+import { blankFunction, initialWork } from "./work.js";
 
 const failuresOf = (graph) =>
-  graph.rows.map(({ failure }) => failure && (failure.reason ?? failure.error));
+  graph.rows.map(
+    ({ failure }) =>
+      failure &&
+      (failure.key?.split(".").at(-1) ?? failure.reason ?? failure.error),
+  );
 
 const keysOf = (graph) => graph.curves.map(({ key }) => key);
 
@@ -34,7 +40,11 @@ describe("lines", () => {
   });
 
   test.each([
-    ["x=3", "notAFunction"],
+    ["xy=x", "notAFunction"],
+    ["x^2=4", "notAFunction"],
+    ["y<2x", "notAFunction"],
+    ["P=2P", "notAFunction"],
+    ["x {y>0}", "notAFunction"],
     ["x^2+y^2=25", "notAFunction"],
     ["y=2y+x", "notAFunction"],
     ["g(t)=t+x", "notAFunction"],
@@ -46,7 +56,7 @@ describe("lines", () => {
   });
 
   test("a line that uses a faulty one says so", () => {
-    expect(failuresOf(graphOf(["x=3", "f(x)"]))[1]).toBe("faultyDefinition");
+    expect(failuresOf(graphOf(["x+", "f(x)"]))[1]).toBe("faultyDefinition");
   });
 
   test("both readings of an ambiguous line keep its heading", () => {
@@ -75,14 +85,90 @@ describe("lines", () => {
       "x*".repeat(4000) + "x",
     ]);
     expect(keysOf(graph)).toEqual(["f"]);
-    expect(graph.rows[0].derivatives[0].failure.error).toBe("tooLarge");
-    expect(graph.rows[1].failure.error).toBe("tooLarge");
+    expect(graph.rows[0].derivatives[0].failure.key).toBe(
+      "graph.errors.cannotDraw",
+    );
+    expect(failuresOf(graph)[1]).toBe("cannotDraw");
   });
 
   test("degrees reach the drawing", () => {
     const { curves } = graphOf(["sin(x)"], { angle: "deg" });
     expect(curves[0].valueAt(30)).toBeCloseTo(0.5);
   });
+});
+
+describe("lines as written in class", () => {
+  test.each([
+    ["y=20t-5t^2", "f", "t", "y", 15],
+    ["h=20t−5t²", "h", "t", "h", 15],
+    ["E(v)=0.5v²", "E", "v", "E", 4.5],
+    ["TK=2q+5", "f", "q", "TK", 11],
+    ["A=x²", "A", "x", "A", 9],
+    ["2x+3y=12", "f", "x", "y", 2],
+    ["x=2y+1", "f", "x", "y", 1],
+    ["(y-1)/2=-x", "f", "x", "y", -5],
+    ["xy=12", "f", "x", "y", 4],
+    ["h=20t−5t² {0≤t≤4}", "h", "t", "h", 15],
+  ])(
+    "%s is the curve %s, with %s across and %s up",
+    (text, name, x, y, at3) => {
+      const { curves, letters } = graphOf([text]);
+      expect(curves).toMatchObject([{ name, axes: { x, y } }]);
+      expect([curves[0].valueAt(3), letters]).toEqual([at3, []]);
+    },
+  );
+
+  test.each([
+    [["y=a"], ["a"]],
+    [["y=2a+b"], ["a", "b"]],
+    [["ax", "y=2a"], ["a"]],
+    [["x^2", "f'(a)"], ["a"]],
+    [["h=vt-5t^2"], ["v"]],
+    [["h=5t", "h'(t)", "y=t"], []],
+  ])("%j has the sliders %j", (lines, letters) =>
+    expect(graphOf(lines).letters).toEqual(letters),
+  );
+
+  test("a stored line keeps its slider", () => {
+    const functions = [{ ...blankFunction([]), expr: "y=20t-5t^2" }];
+    expect(readLines({ ...initialWork, functions }).letters).toEqual(["t"]);
+  });
+
+  test.each([
+    [["x=3"], 3],
+    [["2x+1=6"], 2.5],
+    [["h=5t", "t=2"], 2],
+    [["2x+(b-1)y=8"], 4],
+  ])("%j ends in an upright line at %d", (lines, x) =>
+    expect(graphOf(lines).uprights).toMatchObject([{ x: { value: x } }]),
+  );
+
+  test("a level shares its letter with the curve, but not with a slider", () => {
+    const { curves } = graphOf(["h=15", "h=20t-5t^2"]);
+    expect(curves.map(({ name, axes }) => name + axes.x + axes.y)).toEqual([
+      "fth",
+      "hth",
+    ]);
+    expect(failuresOf(graphOf(["ax", "a=3"]))).toEqual([undefined, "isSlider"]);
+  });
+
+  test("two restricted lines make one graph, which has no values outside them", () => {
+    const graph = graphOf(["s=5t {0≤t<2}", "s=10 {2≤t≤4}", "s(3)"]);
+    expect(tableOf(graph, { start: "1", step: "1" }).slice(0, 2)).toEqual([
+      "1 5 domain",
+      "2 domain 10",
+    ]);
+    expect(graph.rows[2].value.error).toBe("domain");
+  });
+
+  test.each([
+    ["binompdf(10,0.5,x)", true],
+    ["x!", true],
+    ["floor(x)!", false],
+    ["binompdf(10,x,3)", false],
+  ])("%s has dots: %s", (text, isDiscrete) =>
+    expect(graphOf([text]).curves).toMatchObject([{ isDiscrete }]),
+  );
 });
 
 describe("letters", () => {
@@ -96,7 +182,10 @@ describe("letters", () => {
       points: [{ name: "A", x: "a", y: "f(a)" }],
     });
     expect(toText(graph.points[0].y.exact)).toBe("27/1000");
-    expect(graph.points[0].mark).toEqual({ x: 0.3, y: 0.027, label: "A" });
+    expect(graph.points[0].mark).toMatchObject({
+      x: { value: 0.3 },
+      y: { value: 0.027 },
+    });
   });
 });
 

@@ -1,6 +1,8 @@
+import { findType, surveyOf } from "../../audio/points.js";
 import {
+  dotsFor,
   endMarks,
-  pointMarks,
+  placedFeatures,
   tracingHints,
 } from "../../components/plot/featureDrawing.js";
 import { findFeatures, fromNeutral, toText } from "../../engine/index.js";
@@ -73,7 +75,7 @@ describe.each(LANGUAGES)("typed in %s", (language) => {
       ]),
     );
     expect(circlesOf(graph, 1)).toHaveLength(4);
-    expect(graph.rows[1].failure.error).toBe("doesNotExist");
+    expect(graph.rows[1].value.error).toBe("doesNotExist");
     expect(toText(graph.rows[2].value.exact)).toBe("-2");
   });
 
@@ -89,6 +91,20 @@ describe.each(LANGUAGES)("typed in %s", (language) => {
 
 test("only listed points get a dot, so none where f meets its derivative", () => {
   const graph = graphOf([{ expr: "x²−4", showD1: true }]);
-  const dots = pointMarks(featuresOf(graph), graph.curves, 0);
+  const dots = dotsFor(placedFeatures(featuresOf(graph), graph.curves, 0));
   expect(dots.map(({ x }) => x)).toEqual([-2, 0, 2]);
+});
+
+test("a derivative that is typed as a line has its intersections", () => {
+  const { curves } = graphOf(["x²", "f′(x)"]);
+  const analysis = { features: featuresOf({ curves }) };
+  const { points } = surveyOf({ analysis, curves, curve: curves[0] });
+  expect(
+    points
+      .filter((point) => findType(point, "intersection"))
+      .map(({ x, y }) => [x.value, y.value]),
+  ).toEqual([
+    [0, 0],
+    [2, 4],
+  ]);
 });

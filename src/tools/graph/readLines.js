@@ -1,71 +1,30 @@
-import { Expr, parse } from "../../engine/index.js";
-
-const HEADING = /^\s*(?:y|([a-df-wzA-DF-Z])\s*\(\s*([a-df-zA-DF-Z])\s*\))\s*=/;
-const USUAL_FUNCTIONS = ["f", "g", "h"];
-const X = Expr.variable("x");
-
-/** Splits off "y =" or "f(x) =". Spaces replace it, so that positions hold. */
-const splitHeading = (text) => {
-  const [heading = "", name, parameter = "x"] = HEADING.exec(text) ?? [];
-  const body = " ".repeat(heading.length) + text.slice(heading.length);
-  return { heading, typedName: name, parameter, body };
-};
+import { refuse } from "../../components/answers/refuse.js";
+import { Expr } from "../../engine/index.js";
+import { splitHeading } from "./heading.js";
+import { readFormula, readTree } from "./readFormula.js";
 
 /** A line takes the name in its heading, unless another line has that name. */
 const nameLines = (functions) => {
   const taken = new Set(functions.map(({ name }) => name));
   return functions.map((entry) => {
-    const { typedName = entry.name, ...parts } = splitHeading(entry.expr);
+    const { typedName = entry.name, ...parts } = splitHeading(entry);
     const isNameFree = typedName === entry.name || !taken.has(typedName);
     taken.add(typedName);
     return {
       ...parts,
       entry,
       name: isNameFree ? typedName : entry.name,
-      takenName: isNameFree ? undefined : typedName,
+      // Two pieces of one graph can both begin with "h =".
+      takenName: isNameFree || parts.isQuantity ? undefined : typedName,
       isBlank: parts.body.trim() === "",
     };
   });
 };
 
-const refusal = (reason, name) => ({ error: "syntax", reason, name });
-
-/** After f is deleted, f(x) must not quietly become a slider times x. */
-const missingFunction = (text, letters) =>
-  USUAL_FUNCTIONS.find(
-    (name) =>
-      letters.includes(name) &&
-      new RegExp(`${name}\\s*\\(`).test(text.replace(/log/gi, "")),
-  );
-
-const withHeading = (failure, heading) => ({
-  ...failure,
-  readings: failure.readings?.map(
-    (reading) => heading + reading.slice(heading.length),
-  ),
-});
-
-/** The tree of a formula in x as it was written, or its failure. */
-const readFormula = ({ body, heading, parameter, takenName }, options) => {
-  if (takenName) return { failure: refusal("nameTaken", takenName) };
-  const outcome = parse(body, { ...options, allowEquation: true });
-  if (!outcome.exact) return { failure: withHeading(outcome, heading) };
-  const letters = Expr.variablesOf(outcome.exact);
-  const isForeign = (name) => name !== parameter && letters.includes(name);
-  if (outcome.exact.type === "equation" || isForeign("y") || isForeign("x"))
-    return { failure: refusal("notAFunction", parameter) };
-  const missing = missingFunction(body, letters);
-  if (missing) return { failure: refusal("unknownFunction", missing) };
-  return { written: Expr.substitute(outcome.exact, { [parameter]: X }) };
-};
-
 const readCoordinate = (text, options) => {
   if (text.trim() === "") return {};
-  const outcome = parse(text, options);
-  if (!outcome.exact) return { failure: outcome };
-  const missing = missingFunction(text, Expr.variablesOf(outcome.exact));
-  if (missing) return { failure: refusal("unknownFunction", missing) };
-  return { written: outcome.exact };
+  const outcome = readTree(text, options);
+  return outcome.exact ? { written: outcome.exact } : { failure: outcome };
 };
 
 // A faulty line keeps its name, so that the lines that use it can say so.
@@ -79,35 +38,65 @@ const scopeOf = (lines) =>
       ]),
   );
 
+/** Whether the line has a letter of its own across. */
+export const varies = ({ typed, parameter }) =>
+  Boolean(typed) && Expr.dependsOn(typed, parameter);
+
+/** The letters of a line or coordinate that need a slider. */
+export const slidersOf = ({ typed, written, failure, parameter }) =>
+  (failure ? [] : Expr.variablesOf(typed ?? written ?? Expr.ZERO)).filter(
+    (letter) => !["x", "y", parameter].includes(letter),
+  );
+
+const axesOf = ({ parameter = "x", output = "y" } = {}) => ({
+  x: parameter,
+  y: output,
+});
+
+/** A line without a letter across gets its sense from the others: t = 3 stands upright beside h = 5t. */
+const placeLine = (line, axes, letters) => {
+  const { written, output, isQuantity, hasParameter } = line;
+  if (!written || varies(line) || hasParameter)
+    return { ...line, axes: axesOf(line) };
+  if (!isQuantity) return { ...line, axes };
+  const flat = { ...line, written: undefined, axes };
+  if (output === axes.x) return { ...flat, upright: written };
+  if (letters.includes(output))
+    return {
+      ...flat,
+      failure: refuse("graph.errors.isSlider", { name: output }),
+    };
+  return { ...line, axes: { ...axes, y: output } };
+};
+
 /**
  * Everything that does not depend on the sliders' values: the `lines` and
- * `points` as written, the `letters` that need a slider, and the engine's
- * `options` with the functions in scope.
+ * `points` as written, the `letters` that need a slider, the letters on the
+ * `axes`, and the engine's `options` with the functions in scope.
  */
 export const readLines = ({ functions, points, angle, allowDerivatives }) => {
   const named = nameLines(functions);
   const plain = { language: "neutral", angle, allowDerivatives };
   const naming = { ...plain, scope: scopeOf(named) };
-  const lines = named.map((line) => ({
-    entry: line.entry,
-    name: line.name,
-    parameter: line.parameter,
-    hasHeading: line.heading !== "",
-    isBlank: line.isBlank,
-    ...(line.isBlank ? {} : readFormula(line, naming)),
-  }));
+  const formulas = named.map((line) =>
+    line.isBlank ? line : { ...line, ...readFormula(line, naming) },
+  );
   const readPoints = points.map((entry) => ({
     entry,
     x: readCoordinate(entry.x, naming),
     y: readCoordinate(entry.y, naming),
   }));
-  const letters = [...lines, ...readPoints.flatMap(({ x, y }) => [x, y])]
-    .flatMap(({ written }) => (written ? Expr.variablesOf(written) : []))
-    .filter((letter) => letter !== "x" && letter !== "y");
+  const coordinates = readPoints.flatMap(({ x, y }) => [x, y]);
+  const letters = [
+    ...new Set([...formulas, ...coordinates].flatMap(slidersOf)),
+  ];
+  const axes = axesOf(formulas.find(varies));
+  const lines = formulas.map((line) => placeLine(line, axes, letters));
   return {
     lines,
     points: readPoints,
-    letters: [...new Set(letters)],
+    letters,
+    axes,
     options: { ...plain, scope: scopeOf(lines) },
   };
 };

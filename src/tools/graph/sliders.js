@@ -1,9 +1,12 @@
-import { evaluateRational, Rational } from "../../engine/index.js";
+import { readFields, readNumber } from "../../components/answers/readNumber.js";
+import { refuse } from "../../components/answers/refuse.js";
+import { Rational } from "../../engine/index.js";
 import { asTyped } from "./asTyped.js";
 
 export const MAX_STEPS = 10_000;
 
 const STANDARD = { min: -5, max: 5, step: 0.1, value: 1 };
+const STEPS_AROUND = 50;
 const SETTINGS = ["min", "max", "step"];
 
 const exactly = Rational.fromDecimal;
@@ -57,23 +60,62 @@ export const slideTo = (slider, position) => ({
 export const settingTexts = (slider) =>
   Object.fromEntries(SETTINGS.map((key) => [key, asTyped(slider[key])]));
 
-/** Gives `{ settings }`, or `{ failures }` by setting, or a `{ problem }`. */
+const refusal = (problem) =>
+  refuse(`graph.errors.${problem}`, { most: MAX_STEPS });
+
+const floatOf = (exact) => Number(Rational.toNumber(exact).toPrecision(15));
+
+const isDecimal = (exact) =>
+  Number.isFinite(floatOf(exact)) &&
+  Rational.equals(exactly(floatOf(exact)), exact);
+
+const readDecimals = (texts) =>
+  readFields(texts, (text) =>
+    readNumber(text, {
+      check: (exact) => !isDecimal(exact) && refusal("notDecimal"),
+    }),
+  );
+
+/** The `outcomes` by setting, and if none fails the `settings`. */
 export const readSettings = (texts) => {
-  const settings = {};
-  const failures = {};
-  let isDecimal = true;
-  for (const key of SETTINGS) {
-    const outcome = evaluateRational(texts[key], { language: "neutral" });
-    if (!outcome.exact) {
-      failures[key] = outcome;
-      continue;
-    }
-    settings[key] = Number(Rational.toNumber(outcome.exact).toPrecision(15));
-    isDecimal &&=
-      Number.isFinite(settings[key]) &&
-      Rational.equals(exactly(settings[key]), outcome.exact);
-  }
-  if (Object.keys(failures).length > 0) return { failures };
-  const problem = isDecimal ? problemOf(settings) : "notDecimal";
-  return problem ? { problem } : { settings };
+  const { outcomes, values } = readDecimals(texts);
+  if (!values) return { outcomes };
+  const settings = Object.fromEntries(
+    SETTINGS.map((key) => [key, floatOf(values[key])]),
+  );
+  const problem = problemOf(settings);
+  if (!problem) return { outcomes, settings };
+  const field = problem === "reversed" ? "max" : "step";
+  return { outcomes: { ...outcomes, [field]: refusal(problem) } };
+};
+
+/** `slider` with a range and step that reach `value`, and no more steps than it may have. */
+const reaching = (slider, value) => {
+  const range = {
+    min: Math.min(slider.min, value),
+    max: Math.max(slider.max, value),
+  };
+  const { denominator } = stepsBetween(range.min, value, slider.step);
+  const step = floatOf(
+    Rational.divide(exactly(slider.step), Rational.of(denominator)),
+  );
+  const wide = { ...slider, ...range, step, value };
+  if (isValidSlider(wide)) return wide;
+  const [min, max] = [-STEPS_AROUND, STEPS_AROUND].map((position) =>
+    floatOf(valueAt({ min: value, step }, position)),
+  );
+  return { ...wide, min, max };
+};
+
+/** The `outcomes` of a typed `value`, and as `values` the slider that has it. */
+export const readValue = (slider, texts) => {
+  const { outcomes, values } = readDecimals(texts);
+  if (!values) return { outcomes };
+  const next = reaching(slider, floatOf(values.value));
+  const isExact =
+    isValidSlider(next) &&
+    Rational.equals(valueAt(next, positionOf(next)), values.value);
+  return isExact
+    ? { outcomes, values: next }
+    : { outcomes: { value: refusal("notDecimal") } };
 };

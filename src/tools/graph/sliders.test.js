@@ -3,6 +3,7 @@ import {
   exactValueOf,
   positionOf,
   readSettings,
+  readValue,
   settingTexts,
   slideTo,
   stepCount,
@@ -25,7 +26,7 @@ test("the last step stays within the range", () => {
 
 test("settings are read back as they were written", () => {
   const settings = { min: 1e-9, max: 2.5e-8, step: 1e-9 };
-  expect(readSettings(settingTexts(settings))).toEqual({ settings });
+  expect(readSettings(settingTexts(settings)).settings).toEqual(settings);
 });
 
 test.each([
@@ -36,5 +37,25 @@ test.each([
   ["0", "1", "1/3", "notDecimal"],
   ["0", "1E400", "1", "notDecimal"],
 ])("from %s to %s by %s is refused as %s", (min, max, step, problem) => {
-  expect(readSettings({ min, max, step })).toEqual({ problem });
+  const { outcomes, settings } = readSettings({ min, max, step });
+  const keys = Object.values(outcomes).flatMap(({ key = [] }) => key);
+  expect([settings, keys]).toEqual([undefined, [`graph.errors.${problem}`]]);
 });
+
+test.each([
+  ["0.3", { min: -1, max: 1, step: 0.1 }],
+  ["0.35", { min: -1, max: 1, step: 0.05 }],
+  ["-12", { min: -12, max: 1, step: 0.1 }],
+  ["9.81", { min: -1, max: 9.81, step: 0.01 }],
+  ["250000", { min: 249_995, max: 250_005, step: 0.1 }],
+])("a typed %s is reached exactly, with %j", (value, settings) =>
+  expect(readValue(slider, { value }).values).toEqual({
+    ...settings,
+    name: "a",
+    value: Number(value),
+  }),
+);
+
+test.each(["1/3", "1E30"])("a typed %s is refused", (value) =>
+  expect(readValue(slider, { value }).outcomes.value.error).toBe("refused"),
+);

@@ -1,15 +1,18 @@
 import { useMemo } from "react";
+import { selectedOf } from "../../components/audioGraph/index.js";
 import { useFeatures } from "../../components/plot/useFeatures.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { buildGraph } from "./buildGraph.js";
 import { readLines } from "./readLines.js";
 import { slidersFor } from "./sliders.js";
 import { useIsSliding } from "./thumb.js";
+import { useWholeLine } from "./useWholeLine.js";
 import { readWindow } from "./viewWindow.js";
 import { withProofs } from "./withProofs.js";
 
-/** All that follows from the work. A slider's move parses nothing again. */
-export const useGraph = ({ functions, points, sliders, edges, angle }) => {
+/** All that follows from the work and the `selected` key. A slider's move parses nothing again. */
+export const useGraph = (work, selected) => {
+  const { functions, points, sliders, edges, angle } = work;
   const { allowDerivatives } = useRestrictions();
   const read = useMemo(
     () => readLines({ functions, points, angle, allowDerivatives }),
@@ -29,6 +32,22 @@ export const useGraph = ({ functions, points, sliders, edges, angle }) => {
     () => withProofs(graph.curves, known.curves),
     [graph.curves, known.curves],
   );
-  const { features } = known;
-  return { ...graph, curves, window, analysis: outcome, features };
+  const curve = selectedOf(curves, selected);
+  const whole = useWholeLine({ ...graph, curves, from, to }, curve, isSliding);
+  const marked = useMemo(
+    () => ({
+      uprights: graph.uprights,
+      inequalities: whole.inequalities,
+      points: graph.points.flatMap(({ mark }) => mark || []),
+    }),
+    [graph, whole.inequalities],
+  );
+  return {
+    ...graph,
+    ...whole,
+    ...{ curves, window, marked },
+    axes: curve?.axes ?? read.axes,
+    analysis: outcome,
+    features: known.features,
+  };
 };

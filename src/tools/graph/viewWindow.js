@@ -1,4 +1,6 @@
-import { evaluate, toFloat } from "../../engine/index.js";
+import { readFields, readNumber } from "../../components/answers/readNumber.js";
+import { refuse } from "../../components/answers/refuse.js";
+import { toFloat } from "../../engine/index.js";
 import { asTyped } from "./asTyped.js";
 
 export const STANDARD_EDGES = {
@@ -7,6 +9,9 @@ export const STANDARD_EDGES = {
   yMin: "-10",
   yMax: "10",
 };
+
+/** The window is fitted once no key has come for this long. */
+export const TYPING_PAUSE_MS = 300;
 
 const AXES = [
   ["xMin", "xMax"],
@@ -29,25 +34,24 @@ const problemOf = (min, max) => {
 
 /**
  * Edges are kept as text, so that a zero at a typed edge such as 2π counts.
- * Gives `{ window, from, to }`, or `{ failures }` by edge, or a `{ problem }`.
+ * Gives the `outcomes` by edge, and if none fails `{ window, from, to }`.
  */
 export const readWindow = (edges) => {
-  const window = {};
-  const exact = {};
-  const failures = {};
-  for (const edge of AXES.flat()) {
-    const outcome = evaluate(edges[edge], {
-      language: "neutral",
-      angle: "rad",
-    });
-    if (!outcome.exact) failures[edge] = outcome;
-    else [exact[edge], window[edge]] = [outcome.exact, toFloat(outcome.exact)];
+  const { outcomes, values } = readFields(edges, (text) =>
+    readNumber(text, { isReal: true, angle: "rad" }),
+  );
+  if (!values) return { outcomes };
+  const window = Object.fromEntries(
+    AXES.flat().map((edge) => [edge, toFloat(values[edge])]),
+  );
+  for (const [min, max] of AXES) {
+    const problem = problemOf(window[min], window[max]);
+    if (problem)
+      return {
+        outcomes: { ...outcomes, [max]: refuse(`graph.errors.${problem}`) },
+      };
   }
-  if (Object.keys(failures).length > 0) return { failures };
-  const problem = AXES.map(([min, max]) =>
-    problemOf(window[min], window[max]),
-  ).find(Boolean);
-  return problem ? { problem } : { window, from: exact.xMin, to: exact.xMax };
+  return { outcomes, window, from: values.xMin, to: values.xMax };
 };
 
 /** Short decimals around the same centre, so that zooming does not drift. */
@@ -105,6 +109,12 @@ export const MOVES = {
   panRight: { x: FORWARD },
   panUp: { y: FORWARD },
   panDown: { y: BACK },
+};
+
+/** The move that makes a unit equally long on both axes, and loses nothing from view. */
+export const equalScaled = ({ xMin, xMax, yMin, yMax }, { width, height }) => {
+  const ratio = (width / (xMax - xMin)) * ((yMax - yMin) / height);
+  return ratio > 1 ? { x: { zoom: 1 / ratio } } : { y: { zoom: ratio } };
 };
 
 // Fingers within 20° of an axis zoom that axis only.

@@ -1,5 +1,6 @@
 import {
   edgesFor,
+  equalScaled,
   moveOfFingers,
   MOVES,
   moveWindow,
@@ -47,10 +48,12 @@ test.each(["zoomIn", "zoomOut"])(
 test("a typed window is checked", () => {
   const typed = (xMin, xMax) => readWindow({ ...STANDARD_EDGES, xMin, xMax });
   expect(typed("1", "1+1E-12").window.xMin).toBe(1);
-  expect(typed("3", "3").problem).toBe("reversed");
-  expect(typed("1", "1+1E-14").problem).toBe("tooNarrow");
-  expect(typed("0", "1E400").problem).toBe("tooFar");
-  expect(typed("1/0", "3").failures.xMin.error).toBe("divisionByZero");
+  expect(typed("3", "3").outcomes.xMax.key).toBe("graph.errors.reversed");
+  expect(typed("1", "1+1E-14").outcomes.xMax.key).toBe(
+    "graph.errors.tooNarrow",
+  );
+  expect(typed("0", "1E400").outcomes.xMax.key).toBe("graph.errors.tooFar");
+  expect(typed("1/0", "3").outcomes.xMin.error).toBe("divisionByZero");
 });
 
 test("the graph stays under a dragging finger", () => {
@@ -95,4 +98,18 @@ test("a pinch zooms both axes, or the one that it runs along", () => {
       ],
     ),
   ).toEqual([-5, 5, -10, 10]);
+});
+
+test.each([
+  [
+    { width: 400, height: 200 },
+    { xMin: -20, xMax: 20, yMin: -10, yMax: 10 },
+  ],
+  [
+    { width: 200, height: 300 },
+    { xMin: -10, xMax: 10, yMin: -15, yMax: 15 },
+  ],
+])("equal scales on %j widen one axis", (size, wanted) => {
+  const { window } = readWindow(STANDARD_EDGES);
+  expect(moveWindow(window, equalScaled(window, size))).toEqual(wanted);
 });

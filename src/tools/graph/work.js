@@ -1,3 +1,4 @@
+import isEqual from "lodash.isequal";
 import * as v from "valibot";
 import { ANGLES } from "../../components/solutions/angles.js";
 import { DASHES } from "../../theme.js";
@@ -22,6 +23,8 @@ export const schema = v.object({
     v.object({
       name: v.picklist(FUNCTION_NAMES),
       expr: v.string(),
+      // The letter across, where that is not x and the heading does not name it.
+      letter: v.optional(name),
       visible: v.boolean(),
       colour: v.pipe(v.number(), v.integer(), v.minValue(0)),
       dashStyle: v.picklist(DASH_STYLES),
@@ -47,9 +50,14 @@ export const schema = v.object({
     }),
     v.check((edges) => Boolean(readWindow(edges).window)),
   ),
+  isWindowSet: v.optional(v.boolean()),
   table: v.object({ start: v.string(), step: v.string() }),
   angle: v.picklist(ANGLES),
 });
+
+/** Whether the window may be fitted unasked. Work that does not say counts any but the standard one as set. */
+export const isWindowFree = ({ edges, isWindowSet }) =>
+  !(isWindowSet ?? !isEqual(edges, STANDARD_EDGES));
 
 /** A blank line under the first name not in `taken`, if one is left. */
 export const blankFunction = (taken) => {

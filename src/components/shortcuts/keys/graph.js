@@ -12,6 +12,7 @@ export const graph = {
   "graph.panUp": ["ArrowUp"],
   "graph.panDown": ["ArrowDown"],
   "graph.resetWindow": ["0"],
+  "graph.equalScale": ["Q"],
   "graph.tabs.functions": ["1"],
   "graph.tabs.table": ["2"],
   "graph.tabs.points": ["3"],
@@ -29,5 +30,6 @@ export const graph = {
   "graph.delete": [DELETE],
   "graph.increase": ["m"],
   "graph.decrease": ["M"],
+  "graph.sliderValue": ["N"],
   "graph.sliderSettings": ["t"],
 };

@@ -1,6 +1,7 @@
 import { toNeutral } from "../../../engine/index.js";
 import { buildGraph } from "../buildGraph.js";
 import { readLines } from "../readLines.js";
+import { retype } from "../retype.js";
 import { slidersFor } from "../sliders.js";
 import { blankFunction, initialWork } from "../work.js";
 
@@ -9,11 +10,16 @@ export const graphOf = (
   lines,
   { language = "en", allowDerivatives = true, ...work } = {},
 ) => {
-  const functions = [];
+  let functions = [];
   for (const line of lines) {
     const { expr, ...rest } = typeof line === "string" ? { expr: line } : line;
     const blank = blankFunction(functions.map(({ name }) => name));
-    functions.push({ ...blank, ...rest, expr: toNeutral(expr, language) });
+    const before = [...functions, { ...blank, ...rest }];
+    functions = retype(
+      { ...initialWork, ...work, functions: before },
+      blank.name,
+      toNeutral(expr, language),
+    );
   }
   const read = readLines({
     ...initialWork,
@@ -22,5 +28,5 @@ export const graphOf = (
     allowDerivatives,
   });
   const sliders = slidersFor(read.letters, work.sliders ?? []);
-  return { ...buildGraph(read, sliders), letters: read.letters };
+  return { ...buildGraph(read, sliders), read, sliders, letters: read.letters };
 };

@@ -1,5 +1,8 @@
 import { announce, cancelAnnouncement } from "../device/announce";
-import { callOffLaterAnnouncements } from "../device/announceLater.js";
+import {
+  announceLater,
+  callOffLaterAnnouncements,
+} from "../device/announceLater.js";
 import { loadSound } from "../device/sound";
 import { wavOf } from "./wav.js";
 
@@ -15,7 +18,7 @@ let cancelCurrent = () => {};
  * when the sound begins and `onEnd("finished" | "failed" | "cancelled")` once.
  * Returns a function that cancels it and withdraws its speech.
  */
-export const perform = ({
+export const playAndSpeak = ({
   plan,
   volume,
   leadIn = 0,
@@ -28,7 +31,7 @@ export const perform = ({
   cancelAnnouncement();
   // What was asked for goes before a field's message that still waits.
   callOffLaterAnnouncements();
-  if (!plan) return announce(speech);
+  if (!plan) return leadIn ? announceLater(speech, leadIn) : announce(speech);
 
   let stage = "loading";
   let sound, leadInTimer, timer, withdraw;

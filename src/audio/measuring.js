@@ -1,0 +1,81 @@
+// The tangent and the area. What they leave `drawn` is in floats, for the plot.
+import { tangentAt, toDecimal } from "../engine/index.js";
+import { goTo, indexAt, isInView, saying } from "./cursor.js";
+import { inStyleOf, numberOf } from "./numberForms.js";
+import { findType } from "./points.js";
+import { sentences } from "./sentences.js";
+
+const BOUNDS = ["zero", "intersection", "endpoint"];
+const NEEDED_DIGITS = 8;
+
+export const tangent = (situation, at) => {
+  const { curve, angle, allowDerivatives } = situation;
+  const x = numberOf(at);
+  const { cursor } = goTo(situation, x);
+  const outcome = tangentAt(curve.expr, at, { angle, allowDerivatives });
+  if (!outcome.exact)
+    return {
+      report: (voice) =>
+        voice.t(outcome.error ? "noTangent" : "noExactTangent", {
+          place: voice.coordinate("x", x),
+        }),
+      cursor,
+    };
+  const [slope, intercept] = [outcome.slope, outcome.intercept].map((part) =>
+    inStyleOf(x, numberOf(part)),
+  );
+  return {
+    report: (voice) =>
+      sentences([
+        voice.t("tangentIs", {
+          name: voice.name(curve),
+          place: voice.coordinate("x", x),
+          line: voice.line({ slope, intercept }),
+        }),
+        voice.amount(voice.t("slope"), slope),
+      ]),
+    cursor,
+    drawn: { tangent: { key: curve.key, slope, intercept } },
+  };
+};
+
+/** From the cursor, or else from the first place where a region can begin, to the next. */
+export const likelyBounds = (situation) => {
+  const { survey, cursor, window } = situation;
+  const places = (survey?.points ?? [])
+    .filter(
+      (point, i) => findType(point, ...BOUNDS) && i !== indexAt(situation),
+    )
+    .map(({ x }) => x);
+  if (!cursor || !isInView(cursor.x, window)) return places.slice(0, 2);
+  const next = places.find(({ value }) => value > cursor.x.value);
+  return next || places.length === 0
+    ? [cursor.x, next]
+    : [places.at(-1), cursor.x];
+};
+
+const hasDigits = (expr) => Boolean(toDecimal(expr, { digits: NEEDED_DIGITS }));
+
+/** `outcome` is the engine's area between the exact `bounds`, up to `other` or the axis. */
+export const area = ({ curve }, { bounds, other, outcome }) => {
+  if (outcome.error === "domain") return saying("noArea");
+  if (!outcome.exact || !hasDigits(outcome.exact)) return saying("noExactArea");
+  const [from, to] = bounds.map(numberOf).sort((a, b) => a.value - b.value);
+  const size = numberOf(outcome.exact);
+  const signed = hasDigits(outcome.signed) && numberOf(outcome.signed);
+  const differs = signed && size.value - signed.value > size.value * 1e-9;
+  return {
+    report: (voice) =>
+      sentences([
+        voice.t(other ? "regionBetween" : "regionUnder", {
+          name: voice.name(curve),
+          other: other && voice.name(other),
+          from: voice.coordinate("x", from),
+          to: voice.coordinate("x", to),
+        }),
+        voice.amount(voice.t("area"), size),
+        differs && voice.amount(voice.t("integral"), signed),
+      ]),
+    drawn: { area: { keys: [curve.key, other?.key], from, to } },
+  };
+};

@@ -1,0 +1,132 @@
+// What a pupil hears of a model from class, through the engine's real answers.
+import { respond } from "../../audio/commands.js";
+import { likelyBounds } from "../../audio/measuring.js";
+import { surveyOf } from "../../audio/points.js";
+import { WINDOW, voiceFor } from "../../audio/testing/situationOf.js";
+import {
+  areaOf,
+  findFeatures,
+  investigate,
+  parse,
+} from "../../engine/index.js";
+import { graphOf } from "./testing/graphOf.js";
+
+const situationOf = (
+  lines,
+  { window = WINDOW, allowDerivatives = true } = {},
+) => {
+  const { curves, uprights } = graphOf(lines, { allowDerivatives });
+  const [curve] = curves;
+  const graph = {
+    ...{ curves, curve, window, allowDerivatives },
+    seconds: 5,
+    marked: { uprights },
+    outlook: investigate(curve.expr, { allowDerivatives }),
+    analysis: findFeatures(
+      curves.map(({ expr }) => expr),
+      { from: window.xMin, to: window.xMax },
+    ),
+  };
+  return { ...graph, survey: surveyOf(graph) };
+};
+
+const told = (command, situation, argument, language = "en") => {
+  const { report, isSweep } = respond(command, situation, argument);
+  const manner = { isWritten: true, isBrief: isSweep };
+  return report(voiceFor(situation, language, manner).about(situation.curve));
+};
+
+const tree = (text) => parse(text).exact;
+
+test.each([
+  [
+    "(2x+1)/(x-3)",
+    /x = 3, down.* Horizontal asymptote y = 2, on both sides\.$/,
+  ],
+  ["(x^2+1)/x", /Oblique asymptote y = x, on both sides\.$/],
+  ["2^x-1", /Horizontal asymptote y = −1, on the left\.$/],
+  ["|x-2|", /corner at x = 2\.$/],
+  ["sin(x)", /Repeats every 2π\.$/],
+  [
+    "-0.5x^2+60x-800",
+    /^f\. No features in view\..* Maximum to the right, at x = 60\./,
+  ],
+  ["(x-10)^2+1", /Minimum to the right, at x = 10\.$/],
+  [
+    "h=20t-5t^2 {0≤t≤4}",
+    /^h\. Endpoint and zero at t = 0\..* Maximum at t = 2, h = 20\./,
+  ],
+  ["binompdf(9,0.5,x)", /Highest in view at x = 4, .* at x = 5, /],
+])("Play of %s", (line, speech) =>
+  expect(told("play", situationOf([line]))).toMatch(speech),
+);
+
+test("an upright line has its intersections", () =>
+  expect(told("play", situationOf(["x^2+1", "x=3"]))).toContain(
+    "Intersection with g at x = 3, y = 10.",
+  ));
+
+test("a function of whole numbers is played as notes, and stepped by whole numbers", () => {
+  const window = { xMin: -0.5, xMax: 4.5, yMin: 0, yMax: 8 };
+  const situation = situationOf(["nCr(4,x)"], { window });
+  const { strokes } = respond("play", situation).plan;
+  expect(strokes.map(([{ height }]) => height * 8)).toEqual([1, 4, 6, 4, 1]);
+  const cursor = { x: { value: 1 } };
+  expect(told("stepRight", { ...situation, cursor })).toBe("x = 2, y = 6.");
+});
+
+test("Next feature leaves the window, also for a wave's next turn", () => {
+  const far = respond("nextFeature", situationOf(["100-(x-60)^2"]));
+  expect(far.window).toEqual({ ...WINDOW, xMin: 40, xMax: 60 });
+  const window = { ...WINDOW, xMin: 100, xMax: 100.2 };
+  expect(told("nextFeature", situationOf(["sin(x)"], { window }))).toMatch(
+    /^Zero at x = 32π/,
+  );
+});
+
+test.each([
+  ["√(3-x)", "Domain: x ≤ 3. Range: y ≥ 0."],
+  ["(2x+1)/(x-3)", "Domain: all x except 3. Range: all y except 2."],
+  ["(2x+1)/(x-3)", "Decreasing: x < 3, and where x > 3."],
+  ["x^3-3x", "Symmetric about the origin."],
+  ["x^3-3x", "Concave down: x < 0. Concave up: x > 0."],
+  ["e^x", "No zeros. No turning points. No inflection points."],
+  ["tan(x)", "Period π"],
+  ["x*sin(x)", "Not proven: that these are all the features"],
+])("Investigate of %s has: %s", (line, finding) =>
+  expect(told("investigate", situationOf([line]))).toContain(finding),
+);
+
+test("Describe suggests fitting only where that helps", () => {
+  expect(told("describe", situationOf(["1/(x-2)"]))).not.toMatch(/Fit/);
+  expect(told("describe", situationOf(["x/20"]))).toMatch(/Fit window/);
+});
+
+test.each([
+  ["x^2", "3", "Tangent to f at x = 3: y = 6x−9. Slope = 6."],
+  ["h=20t-5t^2", "2", "Tangent to h at t = 2: h = 20. Slope = 0."],
+  ["1/x", "2", "Tangent to f at x = 2: y = −x/4+1. Slope = −1/4."],
+  ["e^x", "1", "Tangent to f at x = 1: y = e·x ≈ 2.7183x. Slope = e ≈ 2.7183."],
+  ["|x|", "0", "The curve has no slope at x = 0."],
+])("the tangent to %s at %s", (line, x, report) =>
+  expect(told("tangent", situationOf([line]), tree(x))).toBe(report),
+);
+
+test("an area runs between likely bounds, and differs from the integral below the axis", () => {
+  const situation = situationOf(["x^2-1"]);
+  const bounds = likelyBounds(situation).map(({ exact }) => exact);
+  const [from, to] = bounds;
+  const outcome = areaOf([situation.curve.expr], { from, to });
+  expect(told("area", situation, { bounds, outcome })).toBe(
+    "Between f and the x-axis, from x = −1 to x = 1. Area = 4/3. Integral = −4/3.",
+  );
+});
+
+test("with derivatives off, nothing tells a slope or a bend", () => {
+  const situation = situationOf(["∛x+x"], { allowDerivatives: false });
+  const all = ["play", "describe", "investigate"].map((command) =>
+    told(command, situation),
+  );
+  expect(all.join()).not.toMatch(/tangent|inflection|concav/i);
+  expect(respond("tangent", situation, tree("1")).drawn).toBeUndefined();
+});
