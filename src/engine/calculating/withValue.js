@@ -1,10 +1,10 @@
 // Reads an input and works it out: at once where that is possible, else in steps.
+import { runToEnd } from "../budget.js";
 import { isBinder } from "../expr.js";
 import { newPlaces, positionOf } from "../notation/places.js";
 import { fromExpr, newTrail } from "../numbers/fromExpr.js";
 import { attempt } from "../outcome.js";
 import { readTree, resolve } from "../reading/readInput.js";
-import { runToEnd } from "../signs/search.js";
 import { Worker } from "./worker.js";
 
 /** One call. `finish(value, job)` makes its outcome. */

@@ -9,7 +9,7 @@ import { searchSum } from "./searchSum.js";
 
 const ALL_STEPS = 4_000_000;
 const STEPS_AT_ONCE = 1_000_000;
-const STEPS_BETWEEN_RESTS = 15_000;
+const STEPS_BETWEEN_RESTS = 10_000;
 const STEPS_PER_RUN = 30;
 const STEPS_PER_INTEGRAL = 100_000;
 const REMEMBERED = 32;

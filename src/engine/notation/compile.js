@@ -205,7 +205,7 @@ const pastOverflow = (expr, setting) => {
     const value = quick(x);
     return value - value === 0
       ? value
-      : (slow ??= compileWidely(expr, plainly))(x);
+      : (slow ??= compileWidely(expr, setting.mainName, plainly))(x);
   };
 };
 

@@ -77,6 +77,9 @@ test.each([
   ["x^2 {0<x≤2}", 0, NaN],
   ["ln(1+e^x)", 1000, 1000],
   ["e^x/(1+e^x)", 1000, 1],
+  ["2^x/√(x+2)", -3, NaN],
+  ["(-2)^x", 0.2, NaN],
+  ["2^x/(x-x)", 1, NaN],
   ["ln(-e^x)", 1000, NaN],
 ])("%s at %d is %d", (input, x, wanted) => {
   const value = compile(resolve(input, { allowRestriction: true }).exact)(x);

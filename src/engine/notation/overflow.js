@@ -1,5 +1,6 @@
 // ln(1+e^x) is an ordinary number where e^x is too large for a float. Such a value
 // is worked out again with each part as `{ sign, size }`, the logarithm of its size.
+import { dependsOn } from "../expr.js";
 import { power, signOfNegativePower } from "./floats.js";
 
 const fromFloat = (float) => ({
@@ -8,6 +9,10 @@ const fromFloat = (float) => ({
 });
 
 const toFloat = ({ sign, size }) => sign * Math.exp(size);
+
+const UNDEFINED = fromFloat(NaN);
+
+const isPower = ({ type }) => type === "power" || type === "root";
 
 const add = (a, b) => {
   if (a.size < b.size) return add(b, a);
@@ -41,18 +46,23 @@ const RULES = {
 };
 
 /** `compilePart(part)` gives a part's ordinary function, which is trusted while it is finite and not 0. */
-export const compileWidely = (expr, compilePart) => {
+export const compileWidely = (expr, name, compilePart) => {
   const widely = (part) => {
     const plain = compilePart(part);
     const rule = RULES[part.type];
     if (!rule) return (x) => fromFloat(plain(x));
     const args = [];
     for (const arg of part.args) args.push(widely(arg));
+    // A negative base has no curve under an exponent that moves.
+    const isMoving = isPower(part) && dependsOn(part.args[1], name);
     return (x) => {
       const float = plain(x);
-      return float && Number.isFinite(float)
-        ? fromFloat(float)
-        : rule(...args.map((arg) => arg(x)));
+      if (float && Number.isFinite(float)) return fromFloat(float);
+      const parts = args.map((arg) => arg(x));
+      const isUndefined =
+        parts.some(({ sign, size }) => Number.isNaN(sign + size)) ||
+        (isMoving && parts[0].sign < 0);
+      return isUndefined ? UNDEFINED : rule(...parts);
     };
   };
   const whole = widely(expr);

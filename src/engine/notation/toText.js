@@ -84,6 +84,7 @@ const printer = (language) => {
 
   const byType = {
     variable: ({ name }) => name,
+    parameter: ({ name }) => name,
     pi: () => "π",
     e: () => "e",
     brackets: ({ args }) => `(${print(args[0])})`,

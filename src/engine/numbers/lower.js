@@ -12,6 +12,7 @@ import { rangeOf } from "./operations/sums.js";
 const { ONE, ZERO, difference, integer, node, product, quotient, sum } = Expr;
 
 const MAX_TERMS = 200;
+const MAX_TRIALS = 1000;
 
 /** The terms of a short sum whose bounds are constant, added up. */
 export const writeOut = ({ args: [body, { name }, from, to] }) => {
@@ -36,16 +37,17 @@ const ofBinomial = (isCumulative) => (n, p, k) => {
   const raised = (base, times) =>
     times === 0 ? [] : [Expr.power(base, integer(times))];
   const terms = [domainOf(Expr.root(p)), domainOf(Expr.root(miss))];
-  if (trials > MAX_TERMS) return undefined;
-  for (let hits = 0; hits <= trials; hits++)
-    if (isCumulative ? hits <= most : hits === most)
-      terms.push(
-        product([
-          node("nCr", n, integer(hits)),
-          ...raised(p, hits),
-          ...raised(miss, trials - hits),
-        ]),
-      );
+  const fewest = isCumulative ? 0 : Math.max(Number(most), 0);
+  const last = Math.min(Number(most), Number(trials));
+  if (trials > MAX_TRIALS || last - fewest > MAX_TERMS) return undefined;
+  for (let hits = fewest; hits <= last; hits++)
+    terms.push(
+      product([
+        node("nCr", n, integer(hits)),
+        ...raised(p, hits),
+        ...raised(miss, trials - hits),
+      ]),
+    );
   return sum(terms);
 };
 

@@ -1,14 +1,17 @@
 // The canonical value, for the rest of the engine. Values are opaque, immutable
 // and always defined; an operation outside its domain stops the call.
+import { failureOf } from "../outcome.js";
 import { encloseTightly } from "./canonical/enclose.js";
 import { asRational } from "./canonical/terms.js";
+import * as Short from "./fromExpr.js";
 import * as Interval from "./intervals/interval.js";
+import { fromLongExpr } from "./long/fromLongExpr.js";
 import { decideSign } from "./proofs/zero.js";
 import * as Rational from "./rational.js";
 
 export { ONE, ZERO, fromRational, negate } from "./canonical/terms.js";
 export { held, heldBetween } from "./canonical/held.js";
-export { applyFunction, fromExpr } from "./fromExpr.js";
+export { applyFunction } from "./fromExpr.js";
 export {
   add,
   divide,
@@ -20,6 +23,16 @@ export { toExpr } from "./writing/toExpr.js";
 export { asRational, decideSign };
 
 const FLOAT_BITS = 56;
+
+/** The value of a tree, with `values` for its variables. What is too long to write out is held. */
+export const fromExpr = (expr, values) => {
+  try {
+    return Short.fromExpr(expr, values);
+  } catch (thrown) {
+    if (values || failureOf(thrown).error !== "tooLarge") throw thrown;
+    return fromLongExpr(expr, Short.newTrail());
+  }
+};
 
 /** Whether the value is written as 0; only `decideSign` can show that it is not zero. */
 export const isZero = (value) => value.length === 0;

@@ -85,7 +85,8 @@ export const groupAtom = (argument, invert) =>
 
 /**
  * `held.enclose(bits)` gives an interval around the number, and `held.write(writeValue)`
- * its tree. It may say that it `isPositive`, and that its interval `isLoose`.
+ * its tree. It may say that it `isPositive`, and that its interval `isLoose`. If
+ * it reads better as another value, `held.written()` gives that instead of a tree.
  */
 export const heldAtom = (name, held) => {
   const traits = { held, isPositive: held.isPositive, mayHide: true };

@@ -1,5 +1,5 @@
 // The binomial distribution: a fraction while that is short, else a held value.
-import { integer, node, ONE as ONE_EXPR, difference } from "../../expr.js";
+import { integer, node } from "../../expr.js";
 import { fail } from "../../outcome.js";
 import { heldAtom } from "../canonical/atoms.js";
 import { encloseSum } from "../canonical/enclose.js";
@@ -54,14 +54,14 @@ const exactChance = (n, { numerator: hit, denominator }, from, to) => {
   return Terms.fromRational(Rational.of(total, power(denominator, n)));
 };
 
-/** `enclose(n, p, q, k, bits)` as a value that `write(pTree)` writes. */
-const heldChance = (enclose, [n, p, k], write) =>
+/** `enclose(n, p, q, k, bits)` as a value. `writing` has its `write` or `written`. */
+const heldChance = (enclose, [n, p, k], writing) =>
   Terms.fromAtom(
     heldAtom(
       `${enclose === binomialPoint ? "=" : "≤"}${k} ${n} ${Terms.keyOf(p)}`,
       {
         isPositive: true,
-        write,
+        ...writing,
         enclose: (bits) => {
           const work = bits + 2 * Integer.bitLength(n) + 8;
           const chances = [p, subtract(ONE, p)].map((it) =>
@@ -73,8 +73,9 @@ const heldChance = (enclose, [n, p, k], write) =>
     ),
   );
 
-const writerOf = (type, n, p, k) => (write) =>
-  node(type, integer(n), write(p), integer(k));
+const writingOf = (type, n, p, k) => ({
+  write: (write) => node(type, integer(n), write(p), integer(k)),
+});
 
 export const binompdf = (trials, p, hits) => {
   const [n, k] = binomialCounts(trials, hits);
@@ -84,7 +85,7 @@ export const binompdf = (trials, p, hits) => {
   if (n > MAX_TRIALS) fail("tooLarge");
   const ratio = shortChance(n, p);
   if (ratio) return exactChance(n, ratio, k, k);
-  return heldChance(binomialPoint, [n, p, k], writerOf("binompdf", n, p, k));
+  return heldChance(binomialPoint, [n, p, k], writingOf("binompdf", n, p, k));
 };
 
 export const binomcdf = (trials, p, hits) => {
@@ -95,12 +96,16 @@ export const binomcdf = (trials, p, hits) => {
   if (n > MAX_SUMMED_TRIALS) fail("tooLarge");
   const ratio = shortChance(n, p);
   if (ratio) return exactChance(n, ratio, 0, k);
-  const typed = writerOf("binomcdf", n, p, k);
+  const typed = writingOf("binomcdf", n, p, k);
   const mode = Terms.scale(p, Rational.of(n + 1));
   if (signOrGiveUp(subtract(mode, fromInteger(k))) >= 0)
     return heldChance(binomialTail, [n, p, k], typed);
   // The smaller tail is held, so that 1 − binomcdf keeps its digits.
   const misses = [n, subtract(ONE, p), n - k - 1];
-  const writeRest = (write) => difference(ONE_EXPR, typed(write));
-  return subtract(ONE, heldChance(binomialTail, misses, writeRest));
+  const written = () =>
+    subtract(
+      ONE,
+      Terms.fromAtom(heldAtom(`≤${k} ${n} ${Terms.keyOf(p)}`, typed)),
+    );
+  return subtract(ONE, heldChance(binomialTail, misses, { written }));
 };

@@ -18,6 +18,14 @@ const { HALF, ONE, ZERO, fromAtom, keyOf, negate } = Terms;
 
 const GUARD = 16;
 
+/** Only for writing. */
+const areaFromMean = (z) =>
+  fromAtom(
+    heldAtom(`0…${keyOf(z)}`, {
+      write: (write) => Expr.node("normalcdf", Expr.ZERO, write(z)),
+    }),
+  );
+
 const areaBeyond = (z) => {
   const isBare = z.length === 1 && Rational.isOne(z[0].coefficient);
   return (
@@ -25,11 +33,7 @@ const areaBeyond = (z) => {
     fromAtom(
       heldAtom(`>${keyOf(z)}`, {
         isPositive: true,
-        write: (write) =>
-          Expr.difference(
-            write(HALF),
-            Expr.node("normalcdf", Expr.ZERO, write(z)),
-          ),
+        written: () => Terms.subtract(HALF, areaFromMean(z)),
         enclose: (bits) => normalTail((work) => encloseSum(z, work), bits),
       }),
     )

@@ -3,6 +3,7 @@
 import * as Expr from "../../expr.js";
 import { spend, unlessStopped } from "../../outcome.js";
 import { E_ATOM, isSquareRoot } from "../canonical/atoms.js";
+import { holdsAny } from "../canonical/held.js";
 import { multiply } from "../canonical/product.js";
 import * as Terms from "../canonical/terms.js";
 import { fromExpr, isDecimal } from "../fromExpr.js";
@@ -102,6 +103,8 @@ const shorten = (expr, trail, options) => {
     const value = valueOf(node);
     if (isPlain(value)) return toExpr(value, options);
     if (Expr.isBinder(node)) return toExpr(value, options);
+    // Without a closed form, what was typed is the clearest.
+    if (holdsAny(value)) return asTyped(node);
     const isFew = value.length <= 2;
     const early = isFew ? writeCanonical(value) : undefined;
     if (early && lengthOf(early) <= SHORT) return early;

@@ -3,7 +3,7 @@ import { spend } from "../../outcome.js";
 import { E_ATOM, isInverseTrig, isRadical } from "../canonical/atoms.js";
 import { isDivisor } from "../canonical/cancel.js";
 import { estimateTerm } from "../canonical/estimate.js";
-import { multiply } from "../canonical/product.js";
+import { multiply, rewrite } from "../canonical/product.js";
 import { rationalContent } from "../canonical/quotient.js";
 import { rationalPower } from "../canonical/roots.js";
 import * as Terms from "../canonical/terms.js";
@@ -37,6 +37,7 @@ const writeAtom = (atom, angle) => {
   const { type, argument } = atom;
   if (type === "radical") return wholeExpr(atom.base);
   if (type === "pi") return Expr.PI;
+  if (atom.held?.written) return write(atom.held.written(), angle);
   if (type === "held") return atom.held.write((value) => write(value, angle));
   if (type === "group") return write(argument, angle);
   if (type === "exp") return Expr.E;
@@ -233,10 +234,18 @@ const writeTerm = (value, angle) => {
   return withSign(coefficient, fractionOf(coefficient, [power], NONE));
 };
 
+const isWrittenOtherwise = ({ atom, exponent }) =>
+  atom.held?.written !== undefined && Rational.isOne(exponent);
+
+const asOtherValue = (factor) =>
+  isWrittenOtherwise(factor) && factor.atom.held.written();
+
 const write = (value, angle) => {
   const ratio = Terms.asRational(value);
   if (ratio) return Rational.toExpr(ratio);
   if (Terms.hasOnly(value, isRadical)) return writeSurd(value);
+  if (Terms.findFactor(value, isWrittenOtherwise))
+    return write(rewrite(value, asOtherValue), angle);
   if (value.length === 1) return writeTerm(value, angle);
   const fractions = Terms.groupBy(value, Terms.factorsWhere(isDivisor));
   return sumOf(fractions.flatMap((it) => writeOverDivisor(it, angle)));
