@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from "react-native";
 import { usePreference } from "../../state/settings.js";
 import { TextField } from "../controls/index.js";
 import { padInputProps } from "./caret";
-import { withOutline } from "./editing.js";
 import { COMPACT_SIZE, SIZE, styles } from "./MathField.style.js";
 import { TypesetLine } from "./textbook/TypesetLine.js";
 import { useTypesetLine } from "./textbook/useTypesetLine.js";
@@ -59,7 +58,7 @@ export const MathInput = ({
     write,
     press,
     pressOnKeyboard,
-    moveCaret,
+    writeTap,
     selectAll,
   } = useLine({
     inputRef,
@@ -70,7 +69,7 @@ export const MathInput = ({
   });
   const shown = useTypesetLine({
     line,
-    outline: withOutline(field, line).outline,
+    field,
     size: compact ? COMPACT_SIZE : SIZE,
     width,
     hasCaret,
@@ -106,7 +105,7 @@ export const MathInput = ({
           selectsAll,
           onTap,
           onKey: pressOnKeyboard,
-          onPoint: shown && ((point) => moveCaret(shown.stopOfTap(point))),
+          onPoint: shown && ((point) => writeTap(shown.lineAfterTap(point))),
         })}
         ref={inputRef}
         isInvalid={isInvalid}

@@ -11,12 +11,11 @@ import {
 } from "./caret";
 import { mendDeadKeys } from "./deadKeys.js";
 import { describeKey } from "./describeKey.js";
-import { applyKey, withOutline } from "./editing.js";
+import { applyKey } from "./editing.js";
 import { isSameAsInput, keyOfKeyboard } from "./keyboard.js";
 import { textOfKey } from "./keys.js";
 import { caretAfterChange, insert, lineAt } from "./line.js";
 import { showLineBreaks } from "./lineBreaks.js";
-import { moveTo } from "./textbook/moving.js";
 
 // A phone answers a tap too, by its own flat text, and reports that within this time.
 const TAP_MS = 400;
@@ -48,8 +47,10 @@ export const useLine = ({ inputRef, value, onChange, field, beyond }) => {
 
   useLayoutEffect(() => {
     latest.current = isFromOutside ? lineAt(value) : known;
-    if (isFromOutside) resetCaret(inputRef.current, value.length);
-    else if (isUnplaced.current) placeCaret(inputRef.current, known.start);
+    if (isFromOutside) {
+      resetCaret(inputRef.current, value.length);
+      setKnown(latest.current);
+    } else if (isUnplaced.current) placeCaret(inputRef.current, known.start);
     isUnplaced.current = false;
   }, [known, value, isFromOutside, inputRef]);
 
@@ -104,9 +105,9 @@ export const useLine = ({ inputRef, value, onChange, field, beyond }) => {
       event.preventDefault();
   };
 
-  const moveCaret = (stop) => {
+  const writeTap = (next) => {
     tappedAt.current = Date.now();
-    write(moveTo(line, withOutline(field, line), stop).line);
+    write(next);
   };
 
   // TextField does this on focus, but a field that has the focus can be entered again.
@@ -155,7 +156,7 @@ export const useLine = ({ inputRef, value, onChange, field, beyond }) => {
     write,
     press,
     pressOnKeyboard,
-    moveCaret,
+    writeTap,
     selectAll,
   };
 };

@@ -11,13 +11,15 @@ const outline = (box) => {
     return `{${outline(box.top)}}/{${outline(box.bottom)}}`;
   if (box.kind === "pair")
     return `[${outline(box.first)}${outline(box.second)}]`;
+  if (box.kind === "overlined") return `bar{${box.spans[0].value}}`;
+  if (box.sign?.path) return `${box.kind}{${outline(box.bottom)}}{${outline(box.top)}}`;
   if (box.kind === "fence") return `tall${box.sign}`;
   if (box.kind === "shifted") return `^{${outline(box.inner)}}`;
   return `${box.index ? outline(box.index) : ""}√{${outline(box.inner)}}`;
 };
 
 const boxOf = (input, language = "en") =>
-  typeset(parse(input).exact, { language, size: 20 });
+  typeset(parse(input, { allowInequality: true, allowRestriction: true }).exact, { language, size: 20 });
 const set = (input, language) =>
   outline(boxOf(input, language)).replace(/\s/g, " ");
 
@@ -38,9 +40,17 @@ test.each([
   ["(2E3)^2", "(2 × 10³)²"],
   ["log(8,2)+asin(x)", "log₂(8) + sin⁻¹(x)"],
   ["3sin(x)^2", "3 sin²(x)"],
+  ["2*0.(3)", "2 × 0.bar{3}"],
+  ["sin(40°30′15″)", "sin(40°30′15″)"],
+  ["sum(k^2,k,1,n)", "limits{k=1}{n}(k²)"],
+  ["integral(x+1,x,0,2)", "limitsBeside{0}{2}(x + 1) dx"],
+  ["5t {0≤t<4}", "5t {0 ≤ t < 4}"],
   ["ln(x)^2", "(ln(x))²"],
   ["1234567890123456", "1 234 567 890 123 456"],
 ])("%s is set as %s", (input, wanted) => expect(set(input)).toBe(wanted));
+
+test("a node of a later version is set as a function", () =>
+  expect(outline(typeset({ type: "gamma", args: [{ type: "pi" }] }, { language: "en", size: 20 }))).toBe("gamma(π)"));
 
 test("Dutch has its own comma, dot, logarithm and names", () => {
   expect(set("1.5*log(8,2)+gcd(4,6)", "nl")).toBe("1,5 · ²log(8) + ggd(4; 6)");

@@ -67,8 +67,8 @@ export const speech = {
   integral: { opening: "the integral from", end: "end integral" },
   // What stands before each argument.
   distributions: {
-    binompdf: "binomial probability with n|p|exactly k",
-    binomcdf: "binomial probability with n|p|at most k",
+    binompdf: "binomial probability with n equals|p equals|k exactly",
+    binomcdf: "binomial probability with n equals|p equals|k at most",
     normalcdf: "normal probability from|to|mean|standard deviation",
     invNorm: "inverse normal of|mean|standard deviation",
   },

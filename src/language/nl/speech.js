@@ -66,8 +66,8 @@ export const speech = {
   integral: { opening: "de integraal van", end: "einde integraal" },
   // What stands before each argument.
   distributions: {
-    binompdf: "binomiale kans met n|p|precies k",
-    binomcdf: "binomiale kans met n|p|hoogstens k",
+    binompdf: "binomiale kans met n is|p is|k precies",
+    binomcdf: "binomiale kans met n is|p is|k hoogstens",
     normalcdf: "normale kans van|tot|gemiddelde|standaardafwijking",
     invNorm: "grens bij normale kans|gemiddelde|standaardafwijking",
   },

@@ -2,6 +2,8 @@ import { Expr, compile, parse } from "../../engine/index.js";
 import { speak } from "./speak.js";
 
 const OPTIONS = {
+  allowInequality: true,
+  allowRestriction: true,
   allowEquation: true,
   scope: { f: { parameter: "x", body: "x" } },
 };
@@ -63,6 +65,14 @@ f″(x) | f double prime of x | f dubbel accent van x
 gcd(4,6) | greatest common divisor of 4 and 6 | grootste gemene deler van 4 en 6
 round(π,2) | rounding of pi to 2 decimal places | afronding van pi op 2 decimalen
 x=1 | x equals 1 | x is 1
+a+1/3 | a, plus one third | a plus één derde
+0.(3)+1 | 0 point followed by repeating 3, end repeating, plus 1 | 0 komma met repeterend 3, einde repeterend, plus 1
+sin(40°1′) | sine of 40 degrees 1 minute | sinus van 40 graden 1 minuut
+sum(k,k,1,n)+1 | the sum from k equals 1 to n, of k, end sum, plus 1 | de som van k is 1 tot en met n, van k, einde som, plus 1
+integral(x^2,x,0,1) | the integral from 0 to 1, of x squared, d x, end integral | de integraal van 0 tot 1, van x kwadraat, d x, einde integraal
+binomcdf(9,p,2) | binomial probability with n equals 9, p equals p, k at most 2 | binomiale kans met n is 9, p is p, k hoogstens 2
+normalcdf(1,2,0,3) | normal probability from 1, to 2, mean 0, standard deviation 3 | normale kans van 1, tot 2, gemiddelde 0, standaardafwijking 3
+5t {0≤t<4} | 5 t, where 0 is less than or equal to t is less than 4 | 5 t, waarbij 0 is kleiner dan of gelijk aan t is kleiner dan 4
 `;
 
 test.each(

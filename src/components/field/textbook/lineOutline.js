@@ -5,6 +5,9 @@ import { BARE } from "./places.js";
 
 const LONGEST = 1000;
 const DEEPEST = 24;
+const ANSWER = "Ans";
+const CONTINUED = /^\s*([*×·/÷:^!%]|[⁻⁰¹²³⁴-⁹]+(?![⁰¹²³⁴-⁹]|\s*[l√]))/;
+const PRIMES = /(?<=[a-z])['’′″]+/gi;
 
 const spellItem = (item, text) => {
   if (!item.places) return item.text;
@@ -27,18 +30,37 @@ export const readingOf = (place, text) =>
 const depthOf = ({ items }) =>
   1 + Math.max(0, ...items.flatMap(({ places }) => places?.map(depthOf) ?? []));
 
-const read = (text, isFormula) =>
-  parse(text, isFormula ? { ...ANY_LINE, scope: undefined } : ANY_LINE);
+/** Without its primes, f′(x) can be read by someone who does not know f. */
+const readFormula = (text) =>
+  parse(
+    text.replace(PRIMES, (primes) => " ".repeat(primes.length)),
+    { ...ANY_LINE, scope: undefined },
+  );
+
+const readCalculation = (text) => parse(text.replace(/=\s*$/, ""), ANY_LINE);
+
+/** The calculator puts Ans before a line that starts with an operator. */
+const readContinued = (text) => {
+  const outcome = readCalculation(ANSWER + text);
+  const { start, end } = outcome.position ?? {};
+  return { ...outcome, position: { start: start - ANSWER.length, end: end - ANSWER.length } };
+};
+
+const readerOf = (text, isFormula) => {
+  if (isFormula) return readFormula;
+  return CONTINUED.test(text) ? readContinued : readCalculation;
+};
 
 const checkedOutline = (text, isFormula) => {
-  const { exact, error, position } = read(text, isFormula);
+  const read = readerOf(text, isFormula);
+  const { exact, error, position } = read(text);
   if (error === "tooLarge") return undefined;
   const doubt = error === "ambiguous" ? position : undefined;
   const line = outline(text, { isFormula, doubt });
   if (depthOf(line) > DEEPEST) return undefined;
   const reading = readingOf(line, text);
   if (!exact || reading === text) return line;
-  const drawn = read(reading, isFormula).exact;
+  const drawn = read(reading).exact;
   return drawn && Expr.isSameTree(exact, drawn) ? line : undefined;
 };
 

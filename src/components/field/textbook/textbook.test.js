@@ -96,6 +96,8 @@ e^2x -> e^2x
 
 test("a line that the engine reads otherwise than its drawing is left flat", () => {
   expect(lineOutline("2^1 000", true)).toBeUndefined();
+  expect(lineOutline("f′(2^1 000)", true)).toBeUndefined();
+  expect(lineOutline("×2^1 000", false)).toBeUndefined();
   expect(lineOutline("1+".repeat(600), true)).toBeUndefined();
 });
 

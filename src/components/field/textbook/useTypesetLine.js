@@ -3,6 +3,8 @@ import { useWindowDimensions } from "react-native";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { TARGET } from "../../../theme.js";
 import { caretOf, scrollFor, stopNear } from "./geometry.js";
+import { lineOutline } from "./lineOutline.js";
+import { moveTo } from "./moving.js";
 import { labelOfPlace } from "./places.js";
 import { setLine } from "./setLine.js";
 import { stopAt } from "./stops.js";
@@ -14,11 +16,16 @@ const MOST_OF_SCREEN = 0.26;
 /**
  * How `line` is shown in a field that is `width` wide: the `drawing`, where its
  * `origin` lies in the field, the field's `height` and the caret's `stop`.
- * Nothing if there is no `outline` or no text.
+ * Nothing if there is no text, or it is shown flat.
  */
-export const useTypesetLine = ({ line, outline, size, width, hasCaret }) => {
+export const useTypesetLine = ({ line, field, size, width, hasCaret }) => {
   const { t, language } = useLanguage();
   const { fontScale, height: screenHeight } = useWindowDimensions();
+  const { isFlat, isFormula } = field;
+  const outline = useMemo(
+    () => (isFlat ? undefined : lineOutline(line.text, isFormula)),
+    [line.text, isFlat, isFormula],
+  );
   const drawing = useMemo(
     () =>
       outline?.items.length &&
@@ -40,8 +47,10 @@ export const useTypesetLine = ({ line, outline, size, width, hasCaret }) => {
     x: MARGIN.x - scrollFor(caret.x, drawing.width, width - 2 * MARGIN.x),
     y: (height - room) / 2 - scrollFor(caret.y, drawing.height, room),
   };
-  const stopOfTap = ({ x, y }) =>
-    stopNear(drawing, outline, { x: x - origin.x, y: y - origin.y });
+  const lineAfterTap = ({ x, y }) => {
+    const point = { x: x - origin.x, y: y - origin.y };
+    return moveTo(line, { outline, isFormula }, stopNear(drawing, outline, point)).line;
+  };
 
-  return { drawing, origin, width, height, stop, stopOfTap };
+  return { drawing, origin, width, height, stop, lineAfterTap };
 };
