@@ -3,7 +3,10 @@ import { useState } from "react";
 import { AccessibilityInfo, TextInput } from "react-native";
 import { renderInApp } from "../../../test/renderInApp.js";
 import { parse } from "../../engine/index.js";
-import { endAssessment, startAssessment } from "../../state/assessment/lifecycle.js";
+import {
+  endAssessment,
+  startAssessment,
+} from "../../state/assessment/lifecycle.js";
 import { newProfile } from "../../state/assessment/profiles.js";
 import { KeyPadDock } from "./KeyPadDock.js";
 import { MathField } from "./MathField.js";
@@ -64,12 +67,15 @@ test("an unfinished text is an error only once it is left", async () => {
   expect(screen.queryByLabelText("Key pad")).toBeNull();
 });
 
-const nativeSelection = () => screen.UNSAFE_getByType(TextInput).instance.selection;
+const nativeSelection = () =>
+  screen.UNSAFE_getByType(TextInput).instance.selection;
 
 test("after a reading is picked, the next key lands at its end", async () => {
   const input = await focusField();
   fireEvent.changeText(input, "1/2q");
-  fireEvent(input, "selectionChange", { nativeEvent: { selection: { start: 4, end: 4 } } });
+  fireEvent(input, "selectionChange", {
+    nativeEvent: { selection: { start: 4, end: 4 } },
+  });
   fireEvent.press(screen.getByText("1/(2q)"));
   expect(nativeSelection()).toEqual({ start: 6, end: 6 });
   pressKeys("plus");
@@ -95,8 +101,10 @@ test("pasted lines reach the field apart, and are refused", async () => {
 
 test("a tap goes by the drawing, not by the flat text under it", async () => {
   const input = await focusField({ initial: "1/3" });
-  fireEvent.press(input, { nativeEvent: { locationX: 22, locationY: 12 } });
-  fireEvent(input, "selectionChange", { nativeEvent: { selection: { start: 5, end: 5 } } });
+  fireEvent.press(input, { nativeEvent: { locationX: 44, locationY: 12 } });
+  fireEvent(input, "selectionChange", {
+    nativeEvent: { selection: { start: 5, end: 5 } },
+  });
   pressKeys("plus", "q");
   expect(input.props.value).toBe("(1+q)/3");
 });
@@ -104,18 +112,26 @@ test("a tap goes by the drawing, not by the flat text under it", async () => {
 test("a formula is said in words on arrival", async () => {
   await focusField({ initial: "q^2−1" });
   act(() => jest.advanceTimersByTime(3000));
-  const { announceForAccessibility, announceForAccessibilityWithOptions } = AccessibilityInfo;
-  const spoken = [announceForAccessibility, announceForAccessibilityWithOptions].flatMap(({ mock }) => mock.calls);
+  const { announceForAccessibility, announceForAccessibilityWithOptions } =
+    AccessibilityInfo;
+  const spoken = [
+    announceForAccessibility,
+    announceForAccessibilityWithOptions,
+  ].flatMap(({ mock }) => mock.calls);
   expect(spoken.map(([text]) => text)).toContain("q squared minus 1");
 });
 
 test("with derivatives off, the keys for f′ and integrals go", async () => {
   await focusField();
-  await act(() => startAssessment({ ...newProfile(), derivativesAllowed: false }, "1234"));
+  await act(() =>
+    startAssessment({
+      profile: { ...newProfile(), derivativesAllowed: false },
+    }),
+  );
   pressKeys("Functions and signs");
   expect(screen.queryByRole("button", { name: "prime" })).toBeNull();
   pressKeys("List of functions");
   expect(screen.getByRole("button", { name: /^sum / })).toBeTruthy();
   expect(screen.queryByRole("button", { name: /^integral/ })).toBeNull();
-  await act(() => endAssessment("1234"));
+  await act(() => endAssessment());
 });

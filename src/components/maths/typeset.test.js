@@ -12,14 +12,18 @@ const outline = (box) => {
   if (box.kind === "pair")
     return `[${outline(box.first)}${outline(box.second)}]`;
   if (box.kind === "overlined") return `bar{${box.spans[0].value}}`;
-  if (box.sign?.path) return `${box.kind}{${outline(box.bottom)}}{${outline(box.top)}}`;
+  if (box.sign?.path)
+    return `${box.kind}{${outline(box.bottom)}}{${outline(box.top)}}`;
   if (box.kind === "fence") return `tall${box.sign}`;
   if (box.kind === "shifted") return `^{${outline(box.inner)}}`;
   return `${box.index ? outline(box.index) : ""}√{${outline(box.inner)}}`;
 };
 
 const boxOf = (input, language = "en") =>
-  typeset(parse(input, { allowInequality: true, allowRestriction: true }).exact, { language, size: 20 });
+  typeset(
+    parse(input, { allowInequality: true, allowRestriction: true }).exact,
+    { language, size: 20 },
+  );
 const set = (input, language) =>
   outline(boxOf(input, language)).replace(/\s/g, " ");
 
@@ -50,7 +54,14 @@ test.each([
 ])("%s is set as %s", (input, wanted) => expect(set(input)).toBe(wanted));
 
 test("a node of a later version is set as a function", () =>
-  expect(outline(typeset({ type: "gamma", args: [{ type: "pi" }] }, { language: "en", size: 20 }))).toBe("gamma(π)"));
+  expect(
+    outline(
+      typeset(
+        { type: "gamma", args: [{ type: "pi" }] },
+        { language: "en", size: 20 },
+      ),
+    ),
+  ).toBe("gamma(π)"));
 
 test("Dutch has its own comma, dot, logarithm and names", () => {
   expect(set("1.5*log(8,2)+gcd(4,6)", "nl")).toBe("1,5 · ²log(8) + ggd(4; 6)");

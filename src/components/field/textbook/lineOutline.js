@@ -43,7 +43,10 @@ const readCalculation = (text) => parse(text.replace(/=\s*$/, ""), ANY_LINE);
 const readContinued = (text) => {
   const outcome = readCalculation(ANSWER + text);
   const { start, end } = outcome.position ?? {};
-  return { ...outcome, position: { start: start - ANSWER.length, end: end - ANSWER.length } };
+  return {
+    ...outcome,
+    position: { start: start - ANSWER.length, end: end - ANSWER.length },
+  };
 };
 
 const readerOf = (text, isFormula) => {

@@ -49,7 +49,11 @@ export const useTypesetLine = ({ line, field, size, width, hasCaret }) => {
   };
   const lineAfterTap = ({ x, y }) => {
     const point = { x: x - origin.x, y: y - origin.y };
-    return moveTo(line, { outline, isFormula }, stopNear(drawing, outline, point)).line;
+    return moveTo(
+      line,
+      { outline, isFormula },
+      stopNear(drawing, outline, point),
+    ).line;
   };
 
   return { drawing, origin, width, height, stop, lineAfterTap };
