@@ -1,6 +1,6 @@
 import { readNumber } from "../../components/answers/readNumber.js";
 import { refuse } from "../../components/answers/refuse.js";
-import { attempt, evaluate, signOf, toFloat } from "../../engine/index.js";
+import { evaluate, exactOrStop, signOf, toFloat } from "../../engine/index.js";
 
 export const READING = { language: "neutral", angle: "rad" };
 
@@ -8,33 +8,13 @@ export const READING = { language: "neutral", angle: "rad" };
 const SMALLEST = 1e-50;
 const LARGEST = 1e50;
 
-class Unproven {
-  constructor(outcome) {
-    this.outcome = outcome;
-  }
-}
-
-const proven = (outcome) => {
-  if (outcome.exact === undefined) throw new Unproven(outcome);
-  return outcome.exact;
-};
+// Inside the engine's `attempt`, a step that is unproven ends the whole work.
 
 export const simplest = (input, scope) =>
-  proven(evaluate(input, { ...READING, scope }));
+  exactOrStop(evaluate(input, { ...READING, scope }));
 
 export const sign = (input, scope) =>
-  proven(signOf(input, { ...READING, scope }));
-
-/** What `work` returns, or the failure of a step that is unproven. All steps share one budget. */
-export const whenProven = (work) =>
-  attempt(() => {
-    try {
-      return work();
-    } catch (thrown) {
-      if (thrown instanceof Unproven) return thrown.outcome;
-      throw thrown;
-    }
-  });
+  exactOrStop(signOf(input, { ...READING, scope }));
 
 export const problem = (name) => refuse(`solids.problems.${name}`);
 

@@ -1,5 +1,5 @@
-import { Expr } from "../../../engine/index.js";
-import { problem, sign, simplest, whenProven } from "../exactly.js";
+import { attempt, Expr } from "../../../engine/index.js";
+import { problem, sign, simplest } from "../exactly.js";
 
 const piece = (count, shape, letters, area) => ({
   count,
@@ -68,7 +68,7 @@ const isTriangle = (sides) =>
  * or a failure; the cone's `angle` is in degrees.
  */
 export const netOf = (solid, lengths) =>
-  whenProven(() => {
+  attempt(() => {
     if (solid === "prism" && !isTriangle(lengths)) return problem("noTriangle");
 
     const scope = { ...lengths };

@@ -1,19 +1,27 @@
+import { useMemo } from "react";
+import { deferred } from "../../../components/answers/deferred.js";
 import { NumberFields } from "../../../components/answers/NumberFields.js";
 import { readFields } from "../../../components/answers/readNumber.js";
 import { Notice, Stack, Text } from "../../../components/controls/index.js";
 import { MathField } from "../../../components/field/MathField.js";
 import { Result } from "../../../components/maths/Result.js";
 import { useMaths } from "../../../components/maths/useMaths.js";
+import { useSearchAtOnce } from "../../../components/useSearch.js";
 import { Wireframe } from "../../../components/wireframe/Wireframe.js";
 import { useLanguage } from "../../../language/useLanguage.js";
+import { useRestrictions } from "../../../state/assessment/restrictions.js";
 import { readCoordinate } from "../exactly.js";
-import { readFormula, revolutionOf } from "./revolution.js";
+import { readFormula, searchRevolution } from "./revolution.js";
 import { revolutionModel } from "./revolutionModel.js";
 
 export const SolidOfRevolution = ({ revolution, setWork }) => {
   const { t } = useLanguage();
-  const { outcomes, values } = readFields(revolution, (text, name) =>
-    name === "formula" ? readFormula(text) : readCoordinate(text),
+  const { outcomes, values, prefersDecimal } = useMemo(
+    () =>
+      readFields(revolution, (text, name) =>
+        name === "formula" ? readFormula(text) : readCoordinate(text),
+      ),
+    [revolution],
   );
   const field = (name) => ({
     label: t(`solids.${name}`),
@@ -40,7 +48,7 @@ export const SolidOfRevolution = ({ revolution, setWork }) => {
         onChange={change}
       />
       {values ? (
-        <Solid {...values} />
+        <Solid given={values} prefersDecimal={prefersDecimal} />
       ) : (
         <Notice>{t("solids.problems.incomplete")}</Notice>
       )}
@@ -48,17 +56,30 @@ export const SolidOfRevolution = ({ revolution, setWork }) => {
   );
 };
 
-const Solid = (given) => {
+const Solid = deferred(function Solid({ given, prefersDecimal }) {
   const { t } = useLanguage();
   const { speak } = useMaths("rad");
-  const { volume, undefinedAt, ...failure } = revolutionOf(given);
+  const { allowDerivatives } = useRestrictions();
+  const found = useSearchAtOnce(
+    searchRevolution,
+    useMemo(() => ({ ...given, allowDerivatives }), [given, allowDerivatives]),
+  );
+  if (!found) return <Text>{t("calculator.working")}</Text>;
+  const { volume, undefinedAt, ...failure } = found;
   if (undefinedAt) return <Gap {...undefinedAt} />;
   if (!volume) return <Result outcome={failure} />;
 
   const model = revolutionModel(given);
   return (
     <>
-      <Result label={t("solids.volume")} outcome={volume} angle="rad" />
+      <Result
+        label={t("solids.volume")}
+        outcome={{
+          ...volume,
+          prefersDecimal: prefersDecimal || volume.prefersDecimal,
+        }}
+        angle="rad"
+      />
       {model ? (
         <Stack>
           <Wireframe
@@ -79,7 +100,7 @@ const Solid = (given) => {
       )}
     </>
   );
-};
+});
 
 const Gap = ({ exact, value }) => {
   const { t } = useLanguage();

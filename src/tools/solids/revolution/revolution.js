@@ -1,35 +1,25 @@
-import {
-  checkDomain,
-  Expr,
-  integratePolynomial,
-  resolve,
-} from "../../../engine/index.js";
-import { problem, READING, sign, whenProven } from "../exactly.js";
+import { Expr, resolve, searchValue, signOf } from "../../../engine/index.js";
+import { problem, READING } from "../exactly.js";
 
-const { difference, PI, power, product, TWO } = Expr;
+const { difference, node, PI, power, product, TWO, variable } = Expr;
 
 export const readFormula = (text) =>
   resolve(text, { ...READING, variables: ["x"] });
 
 /**
- * The volume π∫f² of the solid round the x-axis, from three Exprs. Gives
- * `{ volume }` (an outcome), `{ undefinedAt }`, or a failure.
+ * The volume π∫f² of the solid round the x-axis, from three Exprs, in steps.
+ * Gives `{ volume }` (an outcome), `{ undefinedAt }`, or a failure.
  */
-export const revolutionOf = ({ formula, from, to }) =>
-  whenProven(() => {
-    if (sign(difference(to, from)) <= 0) return problem("emptyInterval");
+export function* searchRevolution({ formula, from, to, allowDerivatives }) {
+  const width = signOf(difference(to, from));
+  if (width.exact === undefined) return width;
+  if (width.exact <= 0) return problem("emptyInterval");
 
-    // Squaring hides gaps: (√x)² would be integrated where √x does not exist.
-    const domain = checkDomain(formula, { ...READING, from, to });
-    if (domain.at) return { undefinedAt: domain.at };
-    if (!domain.exact) return domain;
-
-    return {
-      volume: integratePolynomial(
-        product([PI, power(formula, TWO)]),
-        from,
-        to,
-        READING,
-      ),
-    };
-  });
+  const area = product([PI, power(formula, TWO)]);
+  const integral = node("integral", area, variable("x"), from, to);
+  // Also with derivatives off: it proves that there is a solid to draw.
+  const volume = yield* searchValue(integral, READING);
+  if (volume.at) return { undefinedAt: volume.at };
+  if (!volume.exact) return volume;
+  return { volume: allowDerivatives === false ? problem("volumeOff") : volume };
+}

@@ -5,10 +5,12 @@ import {
   labelFaults,
 } from "../../../components/wireframe/testing/measure.js";
 import { spread } from "../../../components/wireframe/vectors.js";
-import { toFloat } from "../../../engine/index.js";
+import { runToEnd, toDecimal, toFloat } from "../../../engine/index.js";
 import { exact, shown } from "../testing/exprs.js";
-import { readFormula, revolutionOf } from "./revolution.js";
+import { readFormula, searchRevolution } from "./revolution.js";
 import { revolutionModel } from "./revolutionModel.js";
+
+const revolutionOf = (solid) => runToEnd(searchRevolution(solid));
 
 const read = (formula, from, to) => ({
   formula: readFormula(formula).exact,
@@ -24,6 +26,7 @@ test.each([
   ["abs(x-1)", 0, 3, "3π"],
   ["1/x", 1, 2, "π/2"],
   ["sin(x)", 0, "π", "π^2/2"],
+  ["ln(x)", 1, "e", "π(e-2)"],
   ["0", 0, 1, "0"],
 ])("%s from %s to %s", (formula, from, to, volume) => {
   const given = read(formula, from, to);
@@ -38,6 +41,7 @@ test.each([
   ["1/x", 0, 1, "0"],
   ["x^2/x", -1, 2, "0"],
   ["tan(x)", 0, 2, "π/2"],
+  ["√(sin(x))", 0, 7, "4"],
 ])("%s from %s to %s is undefined at %s", (formula, from, to, place) => {
   expect(shown(revolutionOf(read(formula, from, to)).undefinedAt.exact)).toBe(
     place,
@@ -49,11 +53,15 @@ test("a root of a negative number is not squared away", () => {
   expect(revolutionOf(read("√(-1-x^2)", 0, 1)).volume).toBeUndefined();
 });
 
-test("an integral without a closed form has no exact answer", () => {
-  expect(revolutionOf(read("e^(x^2)", 0, 1))).toEqual({
-    volume: { noExactAnswer: true },
-  });
+test("an integral without a closed form has a proven decimal", () => {
+  const { volume } = revolutionOf(read("e^(x^2)", 0, 1));
+  expect(toDecimal(volume.exact, { digits: 6 }).text).toBe("7.42815");
 });
+
+test("with derivatives off there is no volume", () =>
+  expect(
+    revolutionOf({ ...read("x", 0, 1), allowDerivatives: false }).volume.key,
+  ).toBe("solids.problems.volumeOff"));
 
 test("the interval must run upwards", () => {
   expect(revolutionOf(read("x", 2, 2))).toMatchObject({

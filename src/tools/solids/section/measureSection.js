@@ -1,6 +1,6 @@
 import { sidesOf } from "../../../components/wireframe/vectors.js";
-import { Expr, isSameNumber, toFloat } from "../../../engine/index.js";
-import { sign, simplest, whenProven } from "../exactly.js";
+import { attempt, Expr, isSameNumber, toFloat } from "../../../engine/index.js";
+import { sign, simplest } from "../exactly.js";
 import { dotProduct } from "./exactVectors.js";
 import { AXES } from "./section.js";
 
@@ -42,7 +42,7 @@ const groupSides = (corners, squares) => {
 
 /** `{ sides, area }` of what `sectionOf` found, or a failure. */
 export const measureSection = ({ corners, normal, squares }) =>
-  whenProven(() => ({
+  attempt(() => ({
     sides: groupSides(corners, squares),
     area: areaOf(
       corners.map(({ position }) => position),

@@ -1,7 +1,7 @@
 import { cross } from "d3-array";
 import { sidesOf } from "../../../components/wireframe/vectors.js";
-import { Expr } from "../../../engine/index.js";
-import { problem, sign, simplest, whenProven } from "../exactly.js";
+import { attempt, Expr } from "../../../engine/index.js";
+import { problem, sign, simplest } from "../exactly.js";
 import {
   crossProduct,
   dotProduct,
@@ -96,7 +96,7 @@ const NO_POLYGON = ["misses", "touchesVertex", "touchesEdge"];
  * length, or else a failure.
  */
 export const sectionOf = ({ size, points }) =>
-  whenProven(() => {
+  attempt(() => {
     if (sidesOf(points).some(([a, b]) => isSamePoint(a, b)))
       return problem("samePoint");
     const normal = crossProduct(
