@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { KEYS, nameOfKey } from "../src/components/field/keys.js";
 import { translator } from "../src/language/i18n.js";
 import { SMALL_PHONE, SMALL_PHONE_SIDEWAYS } from "./support/app.mjs";
 import { openCalculator, pressKeys, rollOf } from "./support/calculator.mjs";
@@ -295,7 +296,11 @@ appTest(
   "the Dutch pad types ggd",
   async (test) => {
     const { page } = await openCalculator(test);
-    await pressKeys(page, test.t, "second gcd 8 separator 6");
+    await pressKeys(page, test.t, "list");
+    await page
+      .getByRole("button", { name: nameOfKey(KEYS.gcd, test.t) })
+      .click();
+    await pressKeys(page, test.t, "8 separator 6");
     const input = field(page, test.t("calculator.expression"));
     assert.equal(await input.inputValue(), "ggd(8;6");
     await button(page, "Uitkomst: is 2").waitFor();

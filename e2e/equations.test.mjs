@@ -54,7 +54,7 @@ appTest("the angle mode appears when it matters", async (test) => {
   await value("x", "1").waitFor();
   assert.equal(await radio(page, "Degrees").count(), 0);
   await line(1).fill("asin(x)=90");
-  await see(page, "No real solutions");
+  await see(page, "No real solutions (in radians)");
   await radio(page, "Degrees").click();
   await value("x", "1").waitFor();
 });
@@ -74,4 +74,27 @@ appTest("a removed equation comes back beside newer typing", async (test) => {
   await button(page, "Undo").click();
   assert.equal(await line(2).inputValue(), "x=1");
   await value("y", "2").waitFor();
+});
+
+appTest("the cosine rule asks for a unit, and ends in 78.46°", async (test) => {
+  const { page, line } = await openEquations(test);
+  await line(1).fill("49=25+36-60cos(a)");
+  await see(page, test.t("equations.chooseUnit"));
+  await radio(page, "Degrees").click();
+  await field(page, "List solutions from").fill("0");
+  await field(page, "Up to and including").fill("180");
+  await see(page, "1 solution for a from 0 to 180 (in degrees)");
+  await see(page, /approximately 78 point 4 6 3 0 4 0 9 7 degrees/);
+});
+
+appTest("roundings, an inequality and a chosen letter", async (test) => {
+  const { page, line } = await openEquations(test, ["x^3=x+1"]);
+  await see(page, "No exact solution found");
+  await button(page, "x is approximately 1 point 3 2 4 7 2").waitFor();
+  await line(1).fill("x^2+6x+2<9");
+  await button(page, "x is greater than negative 7 and less than 1").waitFor();
+  await line(1).fill("T=2π√(l/g)");
+  await radio(page, "l").click();
+  await see(page, "Solved for l");
+  await page.getByRole("note", { name: "if T is at least 0" }).waitFor();
 });

@@ -5,6 +5,10 @@ const relationOf = (isClosed, isUpper) => {
 
 const SIGNS = { atMost: "≤", below: "<", atLeast: "≥", above: ">" };
 
+/** "≈" for one of the interval's `roundedEnds`. */
+export const prefixOf = (end, { roundedEnds }) =>
+  roundedEnds?.includes(end) ? "≈" : undefined;
+
 /** An interval with at least one end, as a line of trees and signs: 2 ≤ x < 5. */
 export const intervalParts = (letter, { from, to, hasFrom, hasTo }) => {
   if (!to) return [letter, SIGNS[relationOf(hasFrom, false)], from];
@@ -13,11 +17,12 @@ export const intervalParts = (letter, { from, to, hasFrom, hasTo }) => {
 };
 
 /** "x is at least 2 and less than 5"; `speak` reads a tree aloud. */
-export const speakInterval = (name, { from, to, hasFrom, hasTo }, speak, t) => {
+export const speakInterval = (name, interval, speak, t) => {
+  const { from, to, hasFrom, hasTo } = interval;
   const bound = (end, isClosed, isUpper) =>
     end &&
     t(`equations.interval.${relationOf(isClosed, isUpper)}`, {
-      end: speak(end),
+      end: speak(end, prefixOf(end, interval)),
     });
   const [first, second] = [
     bound(from, hasFrom, false),

@@ -40,7 +40,7 @@ export const Result = ({ label, name, outcome, angle, size }) => {
   return <Value {...{ label, name, forms, angle, size }} />;
 };
 
-/** A result that is already in its `forms`. */
+/** A result that is already in its `forms`, each perhaps with an `angle` of its own. */
 export const Value = ({ label, name, forms, angle, size = 24 }) => {
   const { t } = useLanguage();
   const maths = useMaths(angle);
@@ -52,15 +52,15 @@ export const Value = ({ label, name, forms, angle, size = 24 }) => {
         .filter(Boolean)
         .join(" ")}
       style={styles.result}
-      getText={() => maths.print(forms[0].expr)}
+      getText={() => maths.print(forms[0].expr, forms[0].angle)}
     >
       {Boolean(label) && <Text style={styles.label}>{label}</Text>}
       {letter && <Maths expr={letter} size={size} bold isSilent />}
       {forms.map((form, i) => (
         <Maths
           key={i}
-          {...form}
           angle={angle}
+          {...form}
           size={i ? Math.max(16, size * 0.75) : size}
           bold={i === 0}
           isSilent

@@ -13,10 +13,12 @@ export const useMaths = (angle) => {
   const { t, language } = useLanguage();
   const [format] = useNumberFormat();
   return useMemo(() => {
-    const print = (expr) => toText(expr, { language, angle });
+    const print = (expr, unit = angle) =>
+      toText(expr, { language, angle: unit });
     return {
       print,
-      speak: (expr, prefix) => speak(expr, { language, angle, prefix }),
+      speak: (expr, prefix, unit = angle) =>
+        speak(expr, { language, angle: unit, prefix }),
       /** `{ text, expr, isExact }`, or null if the digits are uncertain. */
       decimal: (expr, digits = roundingOf(format)) => {
         const decimal = decimalOf(expr, digits);

@@ -1,5 +1,9 @@
 import { Expr } from "../../engine/index.js";
-import { intervalParts, speakInterval } from "../../language/intervals.js";
+import {
+  intervalParts,
+  prefixOf,
+  speakInterval,
+} from "../../language/intervals.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { Copyable, Row, Text } from "../controls/index.js";
 import { Maths } from "../maths/Maths.js";
@@ -8,11 +12,15 @@ import { styles } from "./solutions.style.js";
 
 const isText = (part) => typeof part === "string";
 
-/** One of the engine's intervals as a bold inequality, which copies on a tap. */
-export const Interval = ({ name, interval, angle }) => {
+/**
+ * One of the engine's intervals as a bold inequality, which copies on a tap.
+ * `isSecond` is for a further form of it.
+ */
+export const Interval = ({ name, interval, angle, isSecond }) => {
   const { t } = useLanguage();
   const { print, speak } = useMaths(angle);
   const parts = intervalParts(Expr.variable(name), interval);
+  const signStyle = isSecond ? styles.second : styles.large;
 
   return (
     <Copyable
@@ -22,11 +30,19 @@ export const Interval = ({ name, interval, angle }) => {
       <Row>
         {parts.map((part, i) =>
           isText(part) ? (
-            <Text key={i} style={styles.large}>
+            <Text key={i} style={signStyle}>
               {part}
             </Text>
           ) : (
-            <Maths key={i} expr={part} angle={angle} size={24} bold isSilent />
+            <Maths
+              key={i}
+              expr={part}
+              prefix={prefixOf(part, interval)}
+              angle={angle}
+              size={isSecond ? 18 : 24}
+              bold={!isSecond}
+              isSilent
+            />
           ),
         )}
       </Row>

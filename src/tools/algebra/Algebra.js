@@ -1,4 +1,4 @@
-import { memo, useRef } from "react";
+import { memo, useMemo, useRef } from "react";
 import { useAnswer } from "../../components/answers/deferred.js";
 import {
   Choice,
@@ -15,6 +15,7 @@ import { Pending } from "../../components/maths/Pending.js";
 import { Result } from "../../components/maths/Result.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { useLanguage } from "../../language/useLanguage.js";
+import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { Comparison } from "./Comparison.js";
 import { initialWork, OPERATIONS, schema } from "./work.js";
 import { fieldsOf, notesOn, workOut } from "./workOut.js";
@@ -38,7 +39,11 @@ const Body = ({ work, setWork }) => {
   const { t } = useLanguage();
   const lastField = useRef(null);
   const { operation, angle } = work;
-  const { answer, settled, isPending } = useAnswer(work, workOut);
+  const { allowDerivatives } = useRestrictions();
+  const { answer, settled, isPending } = useAnswer(
+    useMemo(() => ({ ...work, allowDerivatives }), [work, allowDerivatives]),
+    workOut,
+  );
   const { outcome, failure, field } = answer;
   const fields = fieldsOf(operation);
   const last = fields[fields.length - 1];

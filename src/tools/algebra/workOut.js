@@ -12,7 +12,8 @@ export const fieldsOf = (operation) =>
 export const workOut = (work) => {
   const fields = fieldsOf(work.operation);
   const inputs = fields.map((field) => work[field]);
-  const options = { language: "neutral", angle: work.angle };
+  const { angle, allowDerivatives } = work;
+  const options = { language: "neutral", angle, allowDerivatives };
   const outcome = OPERATIONS[work.operation](...inputs, options);
   if (!outcome.error || outcome.error === "tooLarge") return { outcome };
   const field = fields[outcome.index ?? 0];

@@ -1,4 +1,10 @@
-import { Expr, parse, resolve, searchValue } from "../../engine/index.js";
+import {
+  Expr,
+  parse,
+  resolve,
+  runToEnd,
+  searchValue,
+} from "../../engine/index.js";
 import { reusableValue } from "./forms.js";
 
 export const ANSWER = "Ans";
@@ -102,12 +108,7 @@ export function* searchLine({ text, ...context }) {
 }
 
 /** The same at once. */
-export const workOut = (request) => {
-  const steps = searchLine(request);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-};
+export const workOut = (request) => runToEnd(searchLine(request));
 
 export const usesAnswer = ({ written }) =>
   Boolean(written) &&

@@ -1,22 +1,26 @@
-import { memo, useRef, useState } from "react";
+import { memo, useMemo, useRef, useState } from "react";
 import { useAnswer } from "../../components/answers/deferred.js";
 import {
   Button,
+  Notice,
   Row,
   Stack,
   Text,
-  useNotify,
 } from "../../components/controls/index.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { AngleChoice } from "../../components/solutions/AngleChoice.js";
-import { usesAngles } from "../../components/solutions/angles.js";
 import { Pending } from "../../components/maths/Pending.js";
 import { Result } from "../../components/maths/Result.js";
+import { useSearchAtOnce } from "../../components/useSearch.js";
 import { useSteady } from "../../components/useSteady.js";
 import { useLanguage } from "../../language/useLanguage.js";
+import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { Answer } from "./Answer.js";
+import { Choices } from "./Choices.js";
 import { EquationRow } from "./EquationRow.js";
+import { readQuestion } from "./readQuestion.js";
 import { solveLines } from "./solveLines.js";
+import { useRemoveLine } from "./useRemoveLine.js";
 import { initialWork, MOST_EQUATIONS, schema } from "./work.js";
 
 export const Equations = () => (
@@ -29,12 +33,23 @@ export const Equations = () => (
 );
 
 const Body = ({ work, setWork }) => {
-  const { t } = useLanguage();
-  const notify = useNotify();
+  const { allowDerivatives } = useRestrictions();
   const fields = useRef([]);
   const [addedLine, setAddedLine] = useState();
   const { equations, angle } = work;
-  const { answer, settled, isPending } = useAnswer(work, solveLines);
+  const {
+    answer: question,
+    settled,
+    isPending,
+  } = useAnswer(work, readQuestion);
+  const answer = useSearchAtOnce(
+    solveLines,
+    useMemo(
+      () => ({ question, angle: settled.angle, allowDerivatives }),
+      [question, settled.angle, allowDerivatives],
+    ),
+  );
+  const removeLine = useRemoveLine(equations, setWork);
 
   const add = useSteady(() => {
     setAddedLine(equations.length);
@@ -43,16 +58,7 @@ const Body = ({ work, setWork }) => {
 
   const remove = useSteady((line) => {
     setAddedLine(undefined);
-    setWork({ equations: equations.filter((_, i) => i !== line) });
-    // Undoing keeps what was typed since, unless new lines have taken the room.
-    const restore = ({ equations: now }) => ({
-      equations:
-        now.length < MOST_EQUATIONS
-          ? [...now.slice(0, line), equations[line], ...now.slice(line)]
-          : equations,
-    });
-    if (equations[line].trim())
-      notify(t("equations.removed"), { undo: () => setWork(restore) });
+    removeLine(line);
   });
 
   return (
@@ -64,8 +70,8 @@ const Body = ({ work, setWork }) => {
             {...{ line, text, fields }}
             count={equations.length}
             isNew={line === addedLine}
-            failure={line === answer.line ? answer.failure : undefined}
-            isPending={line === answer.line && isPending}
+            failure={line === answer?.line ? answer.failure : undefined}
+            isPending={line === answer?.line && isPending}
             setWork={setWork}
             onRemove={remove}
           />
@@ -74,7 +80,7 @@ const Body = ({ work, setWork }) => {
           {equations.length < MOST_EQUATIONS && (
             <Button command="equations.add" icon="plus" onPress={add} />
           )}
-          {usesAngles(equations) && (
+          {question.hasAngles && (
             <AngleChoice
               hideLabel
               value={angle}
@@ -83,8 +89,9 @@ const Body = ({ work, setWork }) => {
           )}
         </Row>
       </Stack>
-      <Pending isPending={isPending}>
-        <Outcome answer={answer} angle={settled.angle} />
+      <Choices question={question} work={work} setWork={setWork} />
+      <Pending isPending={isPending || !answer}>
+        <Outcome answer={answer} angle={settled.angle ?? "rad"} />
       </Pending>
     </>
   );
@@ -92,7 +99,10 @@ const Body = ({ work, setWork }) => {
 
 const Outcome = memo(function Outcome({ answer, angle }) {
   const { t } = useLanguage();
+  if (!answer) return <Text>{t("equations.working")}</Text>;
   if (answer.verdict) return <Answer answer={answer} angle={angle} />;
+  if (answer.needsUnit) return <Notice>{t("equations.chooseUnit")}</Notice>;
+  if (answer.hasFaultyBounds) return null;
   if (!answer.failure) return <Text colour="muted">{t("equations.hint")}</Text>;
   // A failure in one line shows under its field.
   return answer.line === undefined && <Result outcome={answer.failure} />;

@@ -7,5 +7,12 @@ export const styles = StyleSheet.create({
   answer: { gap: 4 },
   or: { marginTop: GAP / 2 },
   solution: { columnGap: 1.5 * GAP, rowGap: 0 },
+  condition: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 6,
+    maxWidth: "100%",
+  },
   value: { maxWidth: "100%" },
 });
