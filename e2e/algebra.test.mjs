@@ -62,6 +62,6 @@ appTest("a long result wraps on a small phone", async (test) => {
   await first.fill("(2x+3)^40");
   const result = page.getByRole("button", { name: /^equals / });
   const { x, width } = await result.boundingBox();
-  assert.ok(x + width <= 360);
+  assert.ok(x + width <= page.viewportSize().width);
   assert.ok(await result.evaluate((it) => it.scrollWidth <= it.clientWidth));
 });
