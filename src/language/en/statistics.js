@@ -31,10 +31,21 @@ export const statistics = {
   restricted: "Importing is off during an assessment.",
   pasteTitle: "Paste data",
   pastedText: "Cells from a spreadsheet, or a list of numbers",
-  questionTitle: "Which is meant?",
+  previewTitle: "Check the table",
   failureTitle: "Nothing was imported",
-  reportTitle: "Import report",
-  imported: "Imported {{rows}} and {{columns}}",
+  takeTable: "Use this table",
+  takePart: "Take the part that fits",
+  allColumns: "All columns on or off",
+  lines: {
+    heading: "Line with the names",
+    firstRow: "First line of data",
+    lastRow: "Last line of data",
+  },
+  noLine: "None",
+  quoted: "“{{text}}”",
+  imported: "Imported {{size}}",
+  size: "{{rows}} and {{columns}}",
+  sizeAndSkipped: "{{rows}} and {{columns}}; {{skipped}}",
   rows_one: "{{count}} row",
   rows_other: "{{count}} rows",
   columns_one: "{{count}} column",
@@ -42,7 +53,8 @@ export const statistics = {
   skippedCells_one: "{{count}} cell skipped",
   skippedCells_other: "{{count}} cells skipped",
   droppedUnits: "Units left out",
-  droppedRows: "Titles and totals left out",
+  droppedRows: "Lines left out",
+  droppedRow: "Line {{line}}: {{text}}",
   showMore: "Show more",
   skipped: {
     column: "{{name}}: all {{count}} cells hold text",
@@ -51,6 +63,12 @@ export const statistics = {
     outOfRange: "{{place}}: {{text}} is too large or too small",
   },
   questions: {
+    heading:
+      "Line {{line}} may or may not hold the names of the columns: {{text}}. Which are the names?",
+    summaryRow:
+      "Line {{line}} looks like a total or a mean, not like data: {{text}}. Where does the data end?",
+    rowsAfterGap:
+      "Line {{line}} comes after an empty line: {{text}}. Where does the data end?",
     decimalSign:
       "The number {{text}} can be read in two ways, and no other cell settles it.",
     separator:
@@ -61,6 +79,10 @@ export const statistics = {
       "Line {{line}} has a different number of cells: {{text}}. Spaces do not show which cell is empty. Put semicolons or tabs between the cells to be sure.",
   },
   readings: {
+    heading: "Names: {{example}}",
+    noHeading: "The columns have no names",
+    stopAfter: "Stop after line {{line}}",
+    allRows: "Take every line",
     point: "{{example}} (the decimal sign is a point)",
     decimalComma: "{{example}} (the decimal sign is a comma)",
     none: "One number a line: {{example}}",
@@ -142,6 +164,7 @@ export const statistics = {
     notText:
       "Could not read file. It is not a text file: save the sheet as CSV, or copy its cells and paste them.",
     noNumbers: "No numbers were found in this table.",
+    nothingChosen: "Choose at least one line and one column of data.",
     openQuote: "A quotation mark on line {{line}} is never closed.",
     tooLarge: "A table can be at most 10 MB.",
     tooManyRows: "A table can have at most 10,000 rows.",

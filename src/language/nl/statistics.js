@@ -31,10 +31,21 @@ export const statistics = {
   restricted: "Importeren staat uit tijdens een toets.",
   pasteTitle: "Gegevens plakken",
   pastedText: "Cellen uit een spreadsheet, of een lijst getallen",
-  questionTitle: "Wat is bedoeld?",
+  previewTitle: "Controleer de tabel",
   failureTitle: "Er is niets geïmporteerd",
-  reportTitle: "Importverslag",
-  imported: "{{rows}} en {{columns}} geïmporteerd",
+  takeTable: "Deze tabel gebruiken",
+  takePart: "Neem het deel dat past",
+  allColumns: "Alle kolommen aan of uit",
+  lines: {
+    heading: "Regel met de namen",
+    firstRow: "Eerste regel met gegevens",
+    lastRow: "Laatste regel met gegevens",
+  },
+  noLine: "Geen",
+  quoted: "‘{{text}}’",
+  imported: "Geïmporteerd: {{size}}",
+  size: "{{rows}} en {{columns}}",
+  sizeAndSkipped: "{{rows}} en {{columns}}; {{skipped}}",
   rows_one: "{{count}} rij",
   rows_other: "{{count}} rijen",
   columns_one: "{{count}} kolom",
@@ -42,7 +53,8 @@ export const statistics = {
   skippedCells_one: "{{count}} cel overgeslagen",
   skippedCells_other: "{{count}} cellen overgeslagen",
   droppedUnits: "Weggelaten eenheden",
-  droppedRows: "Weggelaten titels en totalen",
+  droppedRows: "Weggelaten regels",
+  droppedRow: "Regel {{line}}: {{text}}",
   showMore: "Meer tonen",
   skipped: {
     column: "{{name}}: in alle {{count}} cellen staat tekst",
@@ -52,6 +64,12 @@ export const statistics = {
     outOfRange: "{{place}}: {{text}} is te groot of te klein",
   },
   questions: {
+    heading:
+      "Op regel {{line}} staan misschien de namen van de kolommen: {{text}}. Wat zijn de namen?",
+    summaryRow:
+      "Regel {{line}} lijkt op een totaal of een gemiddelde, niet op gegevens: {{text}}. Waar houden de gegevens op?",
+    rowsAfterGap:
+      "Regel {{line}} komt na een lege regel: {{text}}. Waar houden de gegevens op?",
     decimalSign:
       "Het getal {{text}} is op twee manieren te lezen, en geen andere cel geeft uitsluitsel.",
     separator:
@@ -62,6 +80,10 @@ export const statistics = {
       "Regel {{line}} heeft een ander aantal cellen: {{text}}. Aan spaties is niet te zien welke cel leeg is. Zet voor de zekerheid puntkomma’s of tabs tussen de cellen.",
   },
   readings: {
+    heading: "Namen: {{example}}",
+    noHeading: "De kolommen hebben geen namen",
+    stopAfter: "Stop na regel {{line}}",
+    allRows: "Neem alle regels",
     point: "{{example}} (het decimaalteken is een punt)",
     decimalComma: "{{example}} (het decimaalteken is een komma)",
     none: "Eén getal per regel: {{example}}",
@@ -144,6 +166,7 @@ export const statistics = {
     notText:
       "Kon het bestand niet lezen. Het is geen tekstbestand: sla het werkblad op als CSV, of kopieer de cellen en plak ze.",
     noNumbers: "In deze tabel zijn geen getallen gevonden.",
+    nothingChosen: "Kies minstens één regel en één kolom met gegevens.",
     openQuote: "Een aanhalingsteken op regel {{line}} wordt niet gesloten.",
     tooLarge: "Een tabel mag hoogstens 10 MB zijn.",
     tooManyRows: "Een tabel mag hoogstens 10 000 rijen hebben.",

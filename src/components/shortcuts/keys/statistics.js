@@ -19,6 +19,9 @@ export const statistics = {
   "statistics.yColumn": ["y"],
   "statistics.go": ["g"],
   "statistics.import": ["I"],
+  "statistics.takeTable": ["U"],
+  "statistics.takePart": ["f"],
+  "statistics.allColumns": ["A"],
   "statistics.showMore": ["m"],
   "statistics.done": ["d"],
 };

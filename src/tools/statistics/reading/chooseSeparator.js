@@ -23,11 +23,12 @@ const sampleOf = (text) =>
 const tryReading = (sample, separator) => {
   const { rows } = splitRows(sample, separator);
   if (rows.length === 0) return { separator, numbers: [], score: 0, names: [] };
-  const { titles, names, data } = findLayout(rows);
+  const { head, names, data } = findLayout(rows);
   const numbers = rows
     .flatMap(({ cells }) => cells.filter(readNumeral))
     .map((cell) => cell.replace(/\D/g, ""));
-  const width = names.length || (titles.length > 0 ? 1 : data[0].cells.length);
+  const hasTitle = (head[0] ?? data[0]) !== rows[0];
+  const width = names.length || (hasTitle ? 1 : data[0].cells.length);
   return {
     separator,
     names,
@@ -109,11 +110,24 @@ const canJoin = (cells) =>
  * Finds a row whose cells may be under the wrong names: spaces cannot mark an
  * empty cell, and a comma too many may belong inside a number.
  */
-export const findUnevenRow = ({ names, data }, separator) => {
+const findUnevenRow = ({ head, names, data }, separator) => {
   if (separator === " ") {
-    return data.find(({ width }) => width !== data[0].width);
+    const row = data.find(({ width }) => width !== data[0].width);
+    return row ?? (names.length === data[0].width ? undefined : head[0]);
   }
   if (separator !== ",") return undefined;
   const expected = names.length || least(data.map(({ cells }) => cells.length));
   return data.find(({ cells, width }) => width > expected && canJoin(cells));
+};
+
+export const doubtAboutCells = (layout, separator) => {
+  const row = findUnevenRow(layout, separator);
+  return (
+    row && {
+      reason: separator === "," ? "extraComma" : "unevenSpaces",
+      line: row.line,
+      text: row.cells.join(separator),
+      readings: [{ answer: { separator }, example: row.cells }],
+    }
+  );
 };

@@ -3,6 +3,7 @@ import { isSameUnit, readNumeral } from "./readNumeral.js";
 import { CLASS_CODE } from "./vocabulary.js";
 
 const SIGNS = [".", ","];
+const SAMPLE = 100;
 
 const hasTwoReadings = (numeral) =>
   numeral["."] && numeral[","] && numeral["."] !== numeral[","];
@@ -30,6 +31,11 @@ const survey = (cells) => {
   return { cells, numerals, unit, provenSigns, doubtful };
 };
 
+const signsInData = (rows) =>
+  rows
+    .slice(0, SAMPLE)
+    .flatMap(({ cells }) => survey(cells.slice(0, SAMPLE)).provenSigns);
+
 const onlyOne = (signs) => (new Set(signs).size === 1 ? signs[0] : undefined);
 
 /** The column's own cells come first, then the file's, then the language. */
@@ -55,10 +61,14 @@ const askDecimalSign = ({ cells, numerals, doubtful }) => ({
   })),
 });
 
-/** Turns columns of text into numbers, and lists the cells that hold none. */
-export const readColumns = (textColumns, options) => {
+/**
+ * Turns columns of text into numbers, and lists the cells that hold none. The
+ * file's `rows` may settle the decimal sign by a cell that is not taken.
+ */
+export const readColumns = (textColumns, { rows, ...options }) => {
   const surveys = textColumns.map(({ cells }) => survey(cells));
-  const fileSign = onlyOne(surveys.flatMap(({ provenSigns }) => provenSigns));
+  const proven = surveys.flatMap(({ provenSigns }) => provenSigns);
+  const fileSign = onlyOne(proven.length > 0 ? proven : signsInData(rows));
   const signs = surveys.map((one) =>
     decimalSignFor(one, { ...options, fileSign }),
   );

@@ -1,5 +1,6 @@
 import Papa from "papaparse";
-import { brokenLimit, MAX_CELLS, MAX_COLUMNS, MAX_ROWS } from "../limits.js";
+import { MAX_CELLS, MAX_ROWS } from "../limits.js";
+import { HEAD_ROWS } from "./findHead.js";
 
 export const NO_SEPARATOR = "";
 
@@ -14,16 +15,21 @@ const filledWidth = (cells) => {
 };
 
 /**
- * Gives `{ rows }`, with an `error` if it had to stop early. Empty rows are
+ * Gives `{ rows }`, with any `error`. A long text is read only at its top, at the
+ * chosen `heading`, and from `firstRow` until the limit is passed. Empty rows are
  * left out: each row has its `line` as a spreadsheet numbers it, and counts
  * the `blanksAbove` it that consist of separators only. It `isSpaced` if a
  * space follows its first comma, as in a sentence.
  */
-export const splitRows = (text, separator) => {
+export const splitRows = (
+  text,
+  separator,
+  { heading = 0, firstRow = heading } = {},
+) => {
+  const isSplitAtSpaces = separator === " ";
   const rows = [];
   let line = 0;
   let blanksAbove = 0;
-  let cellCount = 0;
   let failure;
 
   const addRow = ({ data, errors }) => {
@@ -35,7 +41,8 @@ export const splitRows = (text, separator) => {
       failure = { error: "tooManyColumns" };
       return;
     }
-    const fields = separator === " " ? data.filter(Boolean) : data;
+    if (rows.length >= HEAD_ROWS && line < firstRow && line !== heading) return;
+    const fields = isSplitAtSpaces ? data.filter(Boolean) : data;
     const cells = fields.map((cell) => cell.trim());
     const width = filledWidth(cells);
     if (width === 0) {
@@ -44,16 +51,8 @@ export const splitRows = (text, separator) => {
     }
     if (cells.every((cell) => cell === "" || DECORATION.test(cell))) return;
     const isSpaced = separator === "," && /^ \S/.test(data[1] ?? "");
-    rows.push({ line, cells, width, blanksAbove, isSpaced });
+    rows.push({ line, cells, width, blanksAbove, isSpaced, isSplitAtSpaces });
     blanksAbove = 0;
-    cellCount += width;
-    const isFarTooLarge =
-      rows.length > MAX_ROWS + SPARE_ROWS ||
-      cellCount > MAX_CELLS + SPARE_ROWS * MAX_COLUMNS;
-    if (isFarTooLarge) {
-      const columns = cellCount / rows.length;
-      failure = { error: brokenLimit({ rows: rows.length, columns }) };
-    }
   };
 
   Papa.parse(text, {
@@ -61,7 +60,7 @@ export const splitRows = (text, separator) => {
     newline: "\n",
     step: (result, parser) => {
       addRow(result);
-      if (failure) parser.abort();
+      if (failure || rows.length > MAX_ROWS + SPARE_ROWS) parser.abort();
     },
   });
   return { rows, ...failure };

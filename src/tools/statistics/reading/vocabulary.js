@@ -5,10 +5,9 @@ const oneOf = (words, flags = "i") =>
 
 export const MISSING_VALUE = oneOf(String.raw`
   [-–—?.*/]+ #[a-z/0]+[!?]? n[./]?a\.? nan -?inf null none n\.?v\.?t\.? n\.?b\.?
-  absent late ill sick missing unknown error dnf dns
-  afwezig afw\.? vergeten ziek geen onbekend fout
 `);
 
+/** These only raise a question; nothing is left out unasked. */
 export const SUMMARY_LABEL = oneOf(String.raw`
   (?:grand\s|sub|eind)?totaa?ls?:? sum:? som:? mean:? average:? avg\.?:?
   gemiddelde?:? gem\.?:? mediaa?n:?

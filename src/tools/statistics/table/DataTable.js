@@ -1,6 +1,11 @@
 import { memo, useCallback, useState } from "react";
 import { View } from "react-native";
-import { IconButton, Row, Stack } from "../../../components/controls/index.js";
+import {
+  IconButton,
+  Row,
+  Stack,
+  useNotify,
+} from "../../../components/controls/index.js";
 import { useUndoPoints } from "../../../components/frame/undoPoints.js";
 import { useSteady } from "../../../components/useSteady.js";
 import { announce } from "../../../device/announce";
@@ -42,6 +47,7 @@ const usableRows = (columns) => {
 
 export const DataTable = ({ work, setWork, onType }) => {
   const { t, language } = useLanguage();
+  const notify = useNotify();
   const markUndoPoint = useUndoPoints();
   // `visit` counts selections, so that each one starts a fresh edit.
   const [cursor, setCursor] = useState({ row: 0, column: 0, visit: 0 });
@@ -84,11 +90,11 @@ export const DataTable = ({ work, setWork, onType }) => {
     offerUndo(message);
   });
 
-  const replace = useSteady((patch) => {
-    const offerUndo = markUndoPoint();
-    setWork(patch);
+  const replace = useSteady((message, patch) => {
     select({ row: 0, column: 0 }, false);
-    return isBlank(columns) ? undefined : offerUndo;
+    if (!isBlank(columns)) return destroy(message, patch);
+    setWork(patch);
+    notify(message);
   });
 
   return (

@@ -1,4 +1,4 @@
-import { Button, Stack, Text } from "../../../components/controls/index.js";
+import { Button, Notice, Stack } from "../../../components/controls/index.js";
 import { shorten } from "../../../language/shorten.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { shownValue } from "../table/describeCell.js";
@@ -12,30 +12,33 @@ const SEPARATOR_NAMES = {
   " ": "space",
 };
 
+const nameOf = ({ decimal, separator, heading, lastRow }, takesAll) => {
+  if (decimal) return decimal === "." ? "point" : "decimalComma";
+  if (lastRow) return takesAll ? "allRows" : "stopAfter";
+  if (separator !== undefined) return SEPARATOR_NAMES[separator];
+  return heading ? "heading" : "noHeading";
+};
+
 /** Offers each reading of an ambiguous table, with what it would give. */
 export const Question = ({ reason, line, text = "", readings, onAnswer }) => {
   const { t, language } = useLanguage();
 
-  const labelOf = ({ answer, value, example = [] }) =>
-    answer.decimal
-      ? t(
-          `statistics.readings.${answer.decimal === "." ? "point" : "decimalComma"}`,
-          {
-            example: shownValue(value, language),
-          },
-        )
-      : t(`statistics.readings.${SEPARATOR_NAMES[answer.separator]}`, {
-          example: shorten(example.join("  |  "), LONGEST_EXAMPLE),
-        });
+  const labelOf = ({ answer, value, example = [], takesAll }) => {
+    const cells = shorten(example.join("  |  "), LONGEST_EXAMPLE);
+    return t(`statistics.readings.${nameOf(answer, takesAll)}`, {
+      example: answer.decimal ? shownValue(value, language) : cells,
+      line: answer.lastRow,
+    });
+  };
 
   return (
     <>
-      <Text role="alert">
+      <Notice>
         {t(`statistics.questions.${reason}`, {
           line,
           text: shorten(text, LONGEST_EXAMPLE),
         })}
-      </Text>
+      </Notice>
       <Stack>
         {readings.map((reading, index) => (
           <Button

@@ -1,26 +1,18 @@
 import { group } from "d3-array";
-import { useState } from "react";
-import {
-  Button,
-  Heading,
-  Stack,
-  Text,
-} from "../../../components/controls/index.js";
+import { Heading, Stack, Text } from "../../../components/controls/index.js";
 import { shorten } from "../../../language/shorten.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { placeName } from "../table/describeCell.js";
 import { nameOf, sizeOf } from "../table/editTable.js";
+import { LongList } from "./LongList.js";
 
-const LINES_AT_A_TIME = 25;
 const LONGEST_TEXT = 60;
 
-export const hasRemarks = ({ skipped, droppedUnits, droppedRows }) =>
-  skipped.length + droppedUnits.length + droppedRows.length > 0;
-
-export const describeImport = ({ columns }, t) =>
-  t("statistics.imported", {
+export const describeTable = ({ columns, skipped }, t) =>
+  t(skipped.length > 0 ? "statistics.sizeAndSkipped" : "statistics.size", {
     rows: t("statistics.rows", { count: sizeOf(columns).rows }),
     columns: t("statistics.columns", { count: columns.length }),
+    skipped: t("statistics.skippedCells", { count: skipped.length }),
   });
 
 /** A column of nothing but text takes one line, so that single cells stand out. */
@@ -33,9 +25,9 @@ const skippedEntries = ({ columns, skipped }) =>
     return isAllText ? [{ column, count: cells.length }] : cells;
   });
 
-export const Report = ({ table, onDone }) => {
+export const Report = ({ table }) => {
   const { t } = useLanguage();
-  const { columns, skipped, droppedUnits, droppedRows } = table;
+  const { columns, skipped, droppedUnits, outline } = table;
 
   const describeSkipped = ({ count, problem, text, ...place }) =>
     count
@@ -50,7 +42,6 @@ export const Report = ({ table, onDone }) => {
 
   return (
     <>
-      <Text role="status">{describeImport(table, t)}</Text>
       <Section
         title={t("statistics.skippedCells", { count: skipped.length })}
         entries={skippedEntries(table)}
@@ -65,29 +56,27 @@ export const Report = ({ table, onDone }) => {
       />
       <Section
         title={t("statistics.droppedRows")}
-        entries={droppedRows}
-        describe={(text) => shorten(text, LONGEST_TEXT)}
+        entries={outline.droppedRows}
+        describe={({ line, text }) =>
+          t("statistics.droppedRow", {
+            line,
+            text: shorten(text, LONGEST_TEXT),
+          })
+        }
       />
-      <Button primary command="statistics.done" onPress={onDone} />
     </>
   );
 };
 
 const Section = ({ title, entries, describe }) => {
-  const [count, setCount] = useState(LINES_AT_A_TIME);
   if (entries.length === 0) return null;
   return (
     <Stack>
       <Heading level={3}>{title}</Heading>
-      {entries.slice(0, count).map((entry, index) => (
-        <Text key={index}>{describe(entry)}</Text>
-      ))}
-      {count < entries.length && (
-        <Button
-          command="statistics.showMore"
-          onPress={() => setCount(count * 2)}
-        />
-      )}
+      <LongList
+        entries={entries}
+        draw={(entry, index) => <Text key={index}>{describe(entry)}</Text>}
+      />
     </Stack>
   );
 };
