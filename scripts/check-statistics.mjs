@@ -6,12 +6,12 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { Decimal } from "decimal.js";
+import { decimalOrFraction } from "../src/components/answers/writeOut.js";
 import { Rational, toDecimal } from "../src/engine/index.js";
 import { regress } from "../src/tools/statistics/figures/regress.js";
 import { summarise } from "../src/tools/statistics/figures/summarise.js";
 import {
   correlationOf,
-  figureExpr,
   rootOf,
 } from "../src/tools/statistics/figures/toExpr.js";
 import { readTable } from "../src/tools/statistics/readTable.js";
@@ -23,7 +23,7 @@ const figuresOf = (columns) => {
   const [x, y] = columns.map(({ values }) => summarise(values));
   if (!y) {
     return {
-      mean: figureExpr(x.mean),
+      mean: decimalOrFraction(x.mean),
       sampleStandardDeviation: rootOf(x.sampleVariance).exact,
     };
   }
@@ -35,10 +35,10 @@ const figuresOf = (columns) => {
   ].reduce(Rational.multiply);
   return {
     residualStandardDeviation: rootOf(residualVariance).exact,
-    meanX: figureExpr(x.mean),
-    meanY: figureExpr(y.mean),
-    sampleVarianceX: figureExpr(x.sampleVariance),
-    sampleVarianceY: figureExpr(y.sampleVariance),
+    meanX: decimalOrFraction(x.mean),
+    meanY: decimalOrFraction(y.mean),
+    sampleVarianceX: decimalOrFraction(x.sampleVariance),
+    sampleVarianceY: decimalOrFraction(y.sampleVariance),
     slope: Rational.toExpr(fit.slope),
     intercept: Rational.toExpr(fit.intercept),
     rSquared: Rational.toExpr(fit.rSquared),
@@ -51,6 +51,7 @@ const significantDigits = (text) =>
 
 const checkSet = (folder, { id, file, certified, publishedRounded }) => {
   const { columns } = readTable(readFileSync(join(folder, file)), {
+    lastRow: Infinity,
     language: "en",
   });
   const figures = figuresOf(columns);

@@ -41,7 +41,6 @@ export const statistics = {
     firstRow: "First line of data",
     lastRow: "Last line of data",
   },
-  noLine: "None",
   quoted: "“{{text}}”",
   imported: "Imported {{size}}",
   size: "{{rows}} and {{columns}}",
@@ -105,6 +104,12 @@ export const statistics = {
   xColumn: "Horizontal (x)",
   yColumn: "Vertical (y)",
   frequency: "Frequency",
+  frequencies: "Frequencies",
+  compare: "Compare with",
+  none: "None",
+  notKept: "{{place}}: “{{text}}” was not kept",
+  lostCells_one: "One stored cell was damaged and is now empty.",
+  lostCells_other: "{{count}} stored cells were damaged and are now empty.",
   sharedStacks: "Values that lie close together share a stack.",
   class: "Class",
   classes: "Classes",
@@ -174,6 +179,14 @@ export const statistics = {
     tooManyDigits: "A cell cannot keep this many digits. Round to 15 digits.",
     outOfRange: "A cell holds sizes from 1E−100 to 1E100, or 0.",
     tooFewValues: "Quartiles and s need at least two values.",
+    oneColumn:
+      "A scatter graph needs two columns. Add one under Table options.",
+    noFrequency: "Row {{row}} has a value but no frequency.",
+    negativeFrequency:
+      "The frequency in row {{row}} is negative. Use 0 or more.",
+    tooManyValues: "The frequencies can add up to at most 1E15.",
+    notWhole:
+      "Frequencies that are not whole numbers count as weights. They give only a mean and σ.",
     tooFewPairs:
       "Regression and correlation need at least two rows with both values.",
     constantX:

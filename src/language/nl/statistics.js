@@ -41,7 +41,6 @@ export const statistics = {
     firstRow: "Eerste regel met gegevens",
     lastRow: "Laatste regel met gegevens",
   },
-  noLine: "Geen",
   quoted: "‘{{text}}’",
   imported: "Geïmporteerd: {{size}}",
   size: "{{rows}} en {{columns}}",
@@ -106,6 +105,13 @@ export const statistics = {
   xColumn: "Horizontaal (x)",
   yColumn: "Verticaal (y)",
   frequency: "Frequentie",
+  frequencies: "Frequenties",
+  compare: "Vergelijk met",
+  none: "Geen",
+  notKept: "{{place}}: ‘{{text}}’ is niet bewaard",
+  lostCells_one: "Eén opgeslagen cel was beschadigd en is nu leeg.",
+  lostCells_other:
+    "{{count}} opgeslagen cellen waren beschadigd en zijn nu leeg.",
   sharedStacks: "Waarden die dicht bij elkaar liggen, staan op één stapel.",
   class: "Klasse",
   classes: "Klassen",
@@ -179,6 +185,14 @@ export const statistics = {
     outOfRange:
       "Een cel bewaart getallen met een grootte van 1E−100 tot 1E100, of 0.",
     tooFewValues: "Voor kwartielen en s zijn minstens twee waarnemingen nodig.",
+    oneColumn:
+      "Voor een puntenwolk zijn twee kolommen nodig. Voeg er een toe bij Tabelopties.",
+    noFrequency: "Rij {{row}} heeft een waarde maar geen frequentie.",
+    negativeFrequency:
+      "De frequentie in rij {{row}} is negatief. Gebruik 0 of meer.",
+    tooManyValues: "De frequenties mogen samen hoogstens 1E15 zijn.",
+    notWhole:
+      "Frequenties die geen gehele getallen zijn, tellen als gewichten. Ze geven alleen een gemiddelde en σ.",
     tooFewPairs:
       "Voor regressie en correlatie zijn minstens twee rijen met beide waarden nodig.",
     constantX:

@@ -1,5 +1,7 @@
+import { Button, Notice } from "../../components/controls/index.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { Pending } from "../../components/maths/Pending.js";
+import { useLanguage } from "../../language/useLanguage.js";
 import { Analysis } from "./charts/Analysis.js";
 import { DataTable } from "./table/DataTable.js";
 import { useSettled } from "./useSettled.js";
@@ -15,10 +17,22 @@ export const Statistics = () => (
 );
 
 const Body = ({ work, setWork }) => {
-  const { columns, ...choices } = work;
+  const { t } = useLanguage();
+  const { columns, lostCells, ...choices } = work;
   const { settled, holdWhileTyping } = useSettled(columns);
   return (
     <>
+      {lostCells > 0 && (
+        <>
+          <Notice kind="error">
+            {t("statistics.lostCells", { count: lostCells })}
+          </Notice>
+          <Button
+            command="statistics.done"
+            onPress={() => setWork({ lostCells: 0 })}
+          />
+        </>
+      )}
       <DataTable onType={holdWhileTyping} work={work} setWork={setWork} />
       <Pending isPending={settled !== columns}>
         <Analysis columns={settled} {...choices} setWork={setWork} />

@@ -75,6 +75,7 @@ test.each([
   ["en", "a;b\n1.250;1\n2.375;3", [[1.25, 2.375], [1, 3]]],
   ["nl", 'a,b\n"7,5",1\n6.5,2', [[7.5, 6.5], [1, 2]]],
   ["nl", "m;u\n50;1,2\n100;2,5\n150;3,7\n200;4,9", [[50, 100, 150, 200], [1.2, 2.5, 3.7, 4.9]]],
+  ["en", "Mark\n# Source: us\n6.5\n7", [[null, 6.5, 7]]],
   ["en", "Ann,7\nBo,6.5", [[null, null], [7, 6.5]]],
   ["en", "Name,Mark\nAnn,forgot it\nBo,7\nCy,8", [[null, null, null], [null, 7, 8]]],
   ["en", "When,n\n10 March 2025 8:00,7\n11 March 2025 9:00,8", [[null, null], [7, 8]]],
@@ -214,6 +215,7 @@ test("skips a number that it cannot keep, rather than round it", () => {
 test.each([
   ["noNumbers", ""],
   ["noNumbers", "a,b\nc,d"],
+  ["noNumbers", "Paper 1,Paper 2"],
   ["notText", "PK\x03\x04\0\0"],
   ["openQuote", 'a;b\n1;2\n3;"4\n5;6\n'],
   ["tooManyRows", `x\n${lines(10_001, "1")}`],

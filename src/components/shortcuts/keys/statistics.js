@@ -17,6 +17,8 @@ export const statistics = {
   "statistics.chart": ["c"],
   "statistics.column": ["l"],
   "statistics.yColumn": ["y"],
+  "statistics.frequencies": ["F"],
+  "statistics.compare": ["C"],
   "statistics.go": ["g"],
   "statistics.import": ["I"],
   "statistics.takeTable": ["U"],

@@ -1,12 +1,12 @@
 import { memo, useMemo } from "react";
-import { Notice, Row } from "../../../components/controls/index.js";
+import { Notice } from "../../../components/controls/index.js";
+import { Result } from "../../../components/maths/Result.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { summarise } from "../figures/summarise.js";
 import { nameOf, sizeOf } from "../table/editTable.js";
-import { CHARTS } from "../work.js";
 import { BoxPlot } from "./BoxPlot.js";
-import { styles } from "./charts.style.js";
-import { Picker } from "./Picker.js";
+import { rolesOf } from "./choices.js";
+import { Choosers } from "./Choosers.js";
 import { DotPlot } from "./DotPlot.js";
 import { Histogram } from "./Histogram.js";
 import { Scatter } from "./Scatter.js";
@@ -20,89 +20,67 @@ const ONE_COLUMN_CHARTS = {
 
 export const Analysis = memo(function Analysis({
   columns,
-  chart,
-  x,
-  y,
+  classes,
   setWork,
-  ...classes
+  ...choices
 }) {
   const { t } = useLanguage();
   if (sizeOf(columns).rows === 0)
     return <Notice>{t("statistics.noData")}</Notice>;
 
-  const options = columns.map((_, value) => ({
-    value,
-    label: nameOf(columns, value, t),
-  }));
-  const [first, second] = [x, y].map((chosen) => {
-    const index = Math.min(chosen, columns.length - 1);
-    return { index, name: options[index].label, values: columns[index].values };
-  });
-  const isScatter = chart === "scatter";
+  const { chart } = choices;
+  const roles = rolesOf(choices, columns.length);
+  const names = columns.map((_, index) => nameOf(columns, index, t));
+  const [x, y, ...compared] = [roles.x, roles.y, ...roles.compared].map(
+    (index) => ({ name: names[index], values: columns[index]?.values }),
+  );
+  const frequencies = columns[roles.frequency]?.values;
 
   return (
     <>
-      <Row style={styles.pair}>
-        <Picker
-          command="statistics.chart"
-          label={t("statistics.chart")}
-          value={chart}
-          options={CHARTS.map((value) => ({
-            value,
-            label: t(`statistics.charts.${value}`),
-          }))}
-          style={isScatter && styles.whole}
-          onChange={(value) => setWork({ chart: value })}
-        />
-        <Picker
-          command="statistics.column"
-          label={t(isScatter ? "statistics.xColumn" : "statistics.column")}
-          options={options}
-          value={first.index}
-          onChange={(index) =>
-            setWork({ x: index, classStart: "", classWidth: "" })
+      <Choosers {...{ chart, names, roles, setWork }} />
+      {chart !== "scatter" ? (
+        <OneColumn
+          {...x}
+          {...{ chart, frequencies, compared }}
+          settings={classes[roles.x]}
+          onSettings={(settings) =>
+            setWork({ classes: { ...classes, [roles.x]: settings } })
           }
         />
-        {isScatter && (
-          <Picker
-            command="statistics.yColumn"
-            label={t("statistics.yColumn")}
-            options={options}
-            value={second.index}
-            onChange={(index) => setWork({ y: index })}
-          />
-        )}
-      </Row>
-      {isScatter ? (
+      ) : y.values ? (
         <Scatter
-          xName={first.name}
-          xValues={first.values}
-          yName={second.name}
-          yValues={second.values}
+          xName={x.name}
+          xValues={x.values}
+          yName={y.name}
+          yValues={y.values}
+          frequencies={frequencies}
         />
       ) : (
-        <OneColumn
-          chart={chart}
-          name={first.name}
-          values={first.values}
-          setWork={setWork}
-          {...classes}
-        />
+        <Notice>{t("statistics.problems.oneColumn")}</Notice>
       )}
     </>
   );
 });
 
-const OneColumn = memo(function OneColumn({ chart, values, ...props }) {
+const OneColumn = ({ chart, values, ...props }) => {
   const { t } = useLanguage();
-  const summary = useMemo(() => summarise(values), [values]);
-  if (!summary)
-    return <Notice>{t("statistics.emptyColumn", { name: props.name })}</Notice>;
+  const { name, frequencies } = props;
+  const summary = useMemo(
+    () => summarise(values, frequencies),
+    [values, frequencies],
+  );
+  if (!summary) return <Notice>{t("statistics.emptyColumn", { name })}</Notice>;
+  if (summary.error) return <Result outcome={summary} />;
   const Chart = ONE_COLUMN_CHARTS[chart];
   return (
     <>
-      <Chart summary={summary} {...props} />
+      {summary.count ? (
+        <Chart summary={summary} {...props} />
+      ) : (
+        <Notice>{t("statistics.problems.notWhole")}</Notice>
+      )}
       <Summary summary={summary} />
     </>
   );
-});
+};

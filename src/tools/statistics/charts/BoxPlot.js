@@ -1,8 +1,11 @@
-import { Path } from "react-native-svg";
+import { G, Path } from "react-native-svg";
 import { Notice } from "../../../components/controls/index.js";
 import { boxPath, segmentPath } from "../../../components/plot/paths.js";
+import { PlotLabels } from "../../../components/plot/PlotLabels.js";
 import { Rational } from "../../../engine/index.js";
+import { shorten } from "../../../language/shorten.js";
 import { useColours } from "../../../theme.js";
+import { summarise } from "../figures/summarise.js";
 import { Chart } from "./Chart.js";
 import { axisAround } from "./geometry.js";
 import { useWording } from "./useWording.js";
@@ -14,52 +17,94 @@ const FIVE_NUMBERS = [
   "upperQuartile",
   "maximum",
 ];
+const AXIS_HEIGHT = 70;
+const BAND_HEIGHT = 80;
+const LONGEST_NAME = 24;
 
-export const BoxPlot = ({ name, summary }) => {
-  const { t, say } = useWording();
-  const { brand, tint } = useColours();
-  if (summary.count < 2)
-    return <Notice>{t("statistics.problems.tooFewValues")}</Notice>;
-
-  const values = FIVE_NUMBERS.map((key) => Rational.toNumber(summary[key]));
-  const spoken = Object.fromEntries(
-    FIVE_NUMBERS.map((key) => [key, say(summary[key])]),
+/** The box of one column, above those of the `compared` ones on the same axis. */
+export const BoxPlot = ({ name, summary, compared, frequencies }) => {
+  const { t, say, explain } = useWording();
+  const all = [
+    { name, ...summary },
+    ...compared.map(({ name, values }) => ({
+      name,
+      ...summarise(values, frequencies),
+    })),
+  ];
+  const boxes = all.filter(({ count }) => count > 1);
+  const values = boxes.map((box) =>
+    FIVE_NUMBERS.map((key) => Rational.toNumber(box[key])),
   );
-
-  const draw = ({ toX, toY }) => {
-    const [low, left, middle, right, high] = values.map(toX);
-    const upright = (px, reach) => segmentPath(px, toY(reach), px, toY(-reach));
-    const whiskers = [
-      segmentPath(low, toY(0), left, toY(0)),
-      segmentPath(right, toY(0), high, toY(0)),
-      upright(low, 0.5),
-      upright(high, 0.5),
-    ];
-    const box = boxPath({ left, right, top: toY(1), bottom: toY(-1) });
-    return (
-      <>
-        <Path
-          d={box + whiskers.join("")}
-          fill={tint}
-          stroke={brand}
-          strokeWidth={2}
-        />
-        <Path d={upright(middle, 1)} stroke={brand} strokeWidth={4} />
-      </>
-    );
-  };
+  const describe = (box) =>
+    t("statistics.say.boxPlot", {
+      name: box.name,
+      ...Object.fromEntries(FIVE_NUMBERS.map((key) => [key, say(box[key])])),
+    });
+  const isComparing = all.length > 1;
 
   return (
-    <Chart
-      x={axisAround(values)}
-      y={[-2, 2]}
-      xName={name}
-      yTicks={false}
-      height={150}
-      description={t("statistics.say.boxPlot", { name, ...spoken })}
-      sound={{ values }}
-    >
-      {draw}
-    </Chart>
+    <>
+      {boxes.length > 0 && (
+        <Chart
+          x={axisAround(values.flat())}
+          y={[-boxes.length, 0]}
+          xName={isComparing ? "" : name}
+          yTicks={false}
+          height={AXIS_HEIGHT + boxes.length * BAND_HEIGHT}
+          description={boxes.map(describe).join(" ")}
+          // A rest parts one box from the next.
+          sound={{ values: values.flatMap((five) => [null, ...five]).slice(1) }}
+        >
+          {(plot) =>
+            boxes.map((box, i) => (
+              <Box
+                key={i}
+                plot={plot}
+                band={i}
+                values={values[i]}
+                name={isComparing && box.name}
+              />
+            ))
+          }
+        </Chart>
+      )}
+      {all.map((box, i) =>
+        boxes.includes(box) ? null : (
+          <Notice key={i}>
+            {`${box.name}: ${box.error ? explain(box) : t("statistics.problems.tooFewValues")}`}
+          </Notice>
+        ),
+      )}
+    </>
+  );
+};
+
+const Box = ({ plot, band, values, name }) => {
+  const { brand, tint } = useColours();
+  const [low, left, middle, right, high] = values.map(plot.toX);
+  const at = (height) => plot.toY(height / 4 - band - 0.6);
+  const upright = (px, reach) => segmentPath(px, at(reach), px, at(-reach));
+  const outline = [
+    boxPath({ left, right, top: at(1), bottom: at(-1) }),
+    segmentPath(low, at(0), left, at(0)),
+    segmentPath(right, at(0), high, at(0)),
+    upright(low, 0.5),
+    upright(high, 0.5),
+  ];
+  const label = name && {
+    text: shorten(name, LONGEST_NAME),
+    anchor: "start",
+    left: plot.left + 4,
+    bottom: at(1.25),
+    isName: true,
+  };
+  return (
+    <G>
+      <Path d={outline.join("")} fill={tint} stroke={brand} strokeWidth={2} />
+      <Path d={upright(middle, 1)} stroke={brand} strokeWidth={4} />
+      {label && (
+        <PlotLabels labels={[label]} fontSize={plot.fontSize} hasHalo />
+      )}
+    </G>
   );
 };

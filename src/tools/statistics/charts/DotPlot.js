@@ -6,6 +6,7 @@ import { axisAround } from "./geometry.js";
 import { useWording } from "./useWording.js";
 
 const MOST_LISTED = 15;
+const HEIGHT = 200;
 const LEAST_HEIGHT = 4;
 const SMALLEST_DOT = 4;
 const LARGEST_DOT = 12;
@@ -47,8 +48,10 @@ export const DotPlot = ({ name, summary }) => {
       (0.8 * (right - left)) / stacks.length,
     );
     const eachDot = (add) => {
+      // Dots less than a pixel apart would hide each other.
+      const step = Math.ceil(highest.count / HEIGHT);
       for (const stack of stacks) {
-        for (let level = 1; level <= stack.count; level++)
+        for (let level = stack.count; level > 0; level -= step)
           add(toX(stack.value), toY(level));
       }
     };
@@ -68,7 +71,7 @@ export const DotPlot = ({ name, summary }) => {
         xName={name}
         yName={t("statistics.frequency")}
         yTicks="whole"
-        height={200}
+        height={HEIGHT}
         description={description}
         sound={{
           values: stacks.map((stack) => stack.count),

@@ -14,17 +14,16 @@ import { axisAround } from "./geometry.js";
 import { useWording } from "./useWording.js";
 
 const MOST_TICKS = 12;
-const SETTINGS = { start: "classStart", width: "classWidth" };
+const LABELS = { start: "classStart", width: "classWidth" };
+const AUTOMATIC = { start: "", width: "" };
 
 export const Histogram = ({
   name,
   summary,
-  classStart,
-  classWidth,
-  setWork,
+  settings: texts = AUTOMATIC,
+  onSettings,
 }) => {
   const { t, write } = useWording();
-  const texts = { start: classStart, width: classWidth };
   const { outcomes, values } = readFields(
     texts,
     readClassSetting,
@@ -38,14 +37,14 @@ export const Histogram = ({
     <>
       <NumberFields
         minWidth={120}
-        fields={Object.entries(SETTINGS).map(([name, setting]) => ({
+        fields={Object.entries(LABELS).map(([name, label]) => ({
           name,
-          label: t(`statistics.${setting}`),
+          label: t(`statistics.${label}`),
           value: texts[name],
           placeholder: classes && write(used[name]),
           outcome: failures?.[name] ?? outcomes[name],
         }))}
-        onChange={(name, text) => setWork({ [SETTINGS[name]]: text })}
+        onChange={(name, text) => onSettings({ ...texts, [name]: text })}
       />
       {classes && <Bars name={name} classes={classes} />}
       {classes && <Classes classes={classes} />}

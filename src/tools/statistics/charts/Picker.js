@@ -5,19 +5,75 @@ import {
   Icon,
   RadioList,
   Text,
+  Toggle,
   Touchable,
 } from "../../../components/controls/index.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { useColours } from "../../../theme.js";
 import { styles } from "./charts.style.js";
 
 /** Shows the chosen one of `options`, and opens the list of them. */
-export const Picker = ({ label, command, options, value, onChange, style }) => {
+export const Picker = ({ options, value, onChange, ...props }) => (
+  <Opener
+    {...props}
+    name={options.find((option) => option.value === value).label}
+  >
+    {(label, close) => (
+      <RadioList
+        command={props.command}
+        hideLabel
+        {...{ label, value, options }}
+        onChange={(chosen) => {
+          close();
+          onChange(chosen);
+        }}
+      />
+    )}
+  </Opener>
+);
+
+/** The same for up to `most` of the `options`. */
+export const SeveralPicker = ({
+  options,
+  values,
+  most,
+  onChange,
+  ...props
+}) => {
+  const { t } = useLanguage();
+  const labels = values.map(
+    (value) => options.find((option) => option.value === value).label,
+  );
+  return (
+    <Opener {...props} name={labels.join(", ") || t("statistics.none")}>
+      {() =>
+        options.map(({ value, label }) => (
+          <Toggle
+            key={value}
+            label={label}
+            value={values.includes(value)}
+            disabled={values.length >= most && !values.includes(value)}
+            onChange={(isOn) =>
+              onChange(
+                isOn ? [...values, value] : values.filter((it) => it !== value),
+              )
+            }
+          />
+        ))
+      }
+    </Opener>
+  );
+};
+
+const Opener = ({ command, label: given, name, children }) => {
+  const { t } = useLanguage();
   const { border } = useColours();
   const [isOpen, setOpen] = useState(false);
-  const name = options.find((option) => option.value === value).label;
+  const label = given ?? t(command);
+  const close = () => setOpen(false);
 
   return (
-    <View style={[styles.half, style]}>
+    <View style={styles.half}>
       <Text aria-hidden variant="label">
         {label}
       </Text>
@@ -34,18 +90,8 @@ export const Picker = ({ label, command, options, value, onChange, style }) => {
         <Icon name="menu-down" />
       </Touchable>
       {isOpen && (
-        <Dialog title={label} onClose={() => setOpen(false)}>
-          <RadioList
-            command={command}
-            label={label}
-            hideLabel
-            value={value}
-            options={options}
-            onChange={(chosen) => {
-              setOpen(false);
-              onChange(chosen);
-            }}
-          />
+        <Dialog title={label} onClose={close}>
+          {children(label, close)}
         </Dialog>
       )}
     </View>

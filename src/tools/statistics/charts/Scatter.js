@@ -2,46 +2,55 @@ import { range } from "d3-array";
 import { memo } from "react";
 import { View } from "react-native";
 import { Heading, Notice } from "../../../components/controls/index.js";
-import { Expr, Rational } from "../../../engine/index.js";
+import { useMaths } from "../../../components/maths/useMaths.js";
+import { Rational } from "../../../engine/index.js";
 import { regress } from "../figures/regress.js";
-import { correlationOf, isUnwieldy, lineExpr } from "../figures/toExpr.js";
+import { correlationOf, lineOutcome } from "../figures/toExpr.js";
 import { Chart, Dots } from "./Chart.js";
 import { axisAround } from "./geometry.js";
-import { Figure } from "./Summary.js";
+import { Figure, outcomeOf } from "./Summary.js";
 import { useWording } from "./useWording.js";
 
 const MANY_DOTS = 200;
 
-/** Long fractions give way to a and b, whose values follow as decimals. */
-const readableLine = ({ slope, intercept }) => {
-  const line = lineExpr(Rational.toExpr(slope), Rational.toExpr(intercept));
-  return isUnwieldy(line)
-    ? lineExpr(Expr.variable("a"), Expr.variable("b"))
-    : line;
-};
-
-export const Scatter = memo(function Scatter({ xValues, yValues, ...names }) {
-  const { t } = useWording();
-  const fit = regress(xValues, yValues);
-  const { xs, slope, intercept, rSquared, problem } = fit;
+export const Scatter = memo(function Scatter({
+  xValues,
+  yValues,
+  frequencies,
+  ...names
+}) {
+  const { t, explain } = useWording();
+  const { decimal } = useMaths();
+  const fit = regress(xValues, yValues, frequencies);
+  const { count, slope, intercept, rSquared, prefersDecimal, failure } = fit;
   const correlation = rSquared && correlationOf(fit);
-  const exactly = (value) => value && { exact: Rational.toExpr(value) };
+  const figures = {
+    pairs: outcomeOf(Rational.of(count ?? 0)),
+    line: slope && lineOutcome(fit, decimal),
+    slope: outcomeOf(slope),
+    intercept: outcomeOf(intercept),
+    correlation,
+    rSquared: outcomeOf(rSquared),
+  };
 
   return (
     <>
-      {xs.length > 0 && (
-        <Points fit={fit} correlation={correlation} {...names} />
+      {count > 0 && (
+        <>
+          <Points fit={fit} correlation={correlation} {...names} />
+          <View>
+            <Heading>{t("statistics.regression")}</Heading>
+            {Object.entries(figures).map(([name, outcome]) => (
+              <Figure
+                key={name}
+                letter={name === "line" ? "y" : undefined}
+                {...{ name, outcome, prefersDecimal }}
+              />
+            ))}
+          </View>
+        </>
       )}
-      <View>
-        <Heading>{t("statistics.regression")}</Heading>
-        <Figure name="pairs" outcome={exactly(Rational.of(xs.length))} />
-        <Figure name="line" outcome={slope && { exact: readableLine(fit) }} />
-        <Figure name="slope" outcome={exactly(slope)} />
-        <Figure name="intercept" outcome={exactly(intercept)} />
-        <Figure name="correlation" outcome={correlation} />
-        <Figure name="rSquared" outcome={exactly(rSquared)} />
-      </View>
-      {problem && <Notice>{t(`statistics.problems.${problem}`)}</Notice>}
+      {failure && <Notice>{explain(failure)}</Notice>}
     </>
   );
 });

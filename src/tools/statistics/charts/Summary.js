@@ -1,11 +1,12 @@
 import { memo } from "react";
 import { View } from "react-native";
+import { decimalOrFraction } from "../../../components/answers/writeOut.js";
 import { Heading, Notice, Text } from "../../../components/controls/index.js";
 import { Result } from "../../../components/maths/Result.js";
 import { Rational } from "../../../engine/index.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { useColours } from "../../../theme.js";
-import { figureExpr, readableOutcome, rootOf } from "../figures/toExpr.js";
+import { readableOutcome, rootOf } from "../figures/toExpr.js";
 import { styles } from "./charts.style.js";
 
 const MOST_MODES = 3;
@@ -19,46 +20,50 @@ const ORDER_FIGURES = [
   "quartileRange",
 ];
 
-const outcomeOf = (value) => value && { exact: figureExpr(value) };
+/** Data is typed in decimals, so a figure is a fraction only where it must be. */
+export const outcomeOf = (value) =>
+  value && { exact: decimalOrFraction(value) };
 
 export const Summary = memo(function Summary({ summary }) {
   const { t } = useLanguage();
   const { grid } = useColours();
-  const { count, mean, modes, populationVariance, sampleVariance } = summary;
+  const {
+    count,
+    mean,
+    modes = [],
+    populationVariance,
+    sampleVariance,
+  } = summary;
   const hasFewModes = modes.length > 0 && modes.length <= MOST_MODES;
+  const figure = (name, outcome, key = name) => (
+    <Figure
+      key={key}
+      name={name}
+      outcome={outcome}
+      prefersDecimal={summary.prefersDecimal}
+    />
+  );
 
   return (
     <>
       <View>
         <Heading>{t("statistics.summary")}</Heading>
-        <Figure name="count" outcome={outcomeOf(Rational.of(count))} />
-        <Figure name="mean" outcome={outcomeOf(mean)} />
-        {hasFewModes ? (
-          modes.map((mode, index) => (
-            <Figure
-              key={index}
-              name="mode"
-              outcome={outcomeOf(Rational.fromDecimal(mode))}
-            />
-          ))
-        ) : (
+        {figure("count", count && outcomeOf(Rational.of(count)))}
+        {figure("mean", outcomeOf(mean))}
+        {hasFewModes &&
+          modes.map((mode, index) =>
+            figure("mode", outcomeOf(Rational.fromDecimal(mode)), index),
+          )}
+        {count && !hasFewModes && (
           <Text style={[styles.figure, styles.remark, { borderColor: grid }]}>
             {modes.length > 0
               ? t("statistics.manyModes", { modes: modes.length })
               : t("statistics.noMode")}
           </Text>
         )}
-        {ORDER_FIGURES.map((name) => (
-          <Figure key={name} name={name} outcome={outcomeOf(summary[name])} />
-        ))}
-        <Figure
-          name="populationDeviation"
-          outcome={rootOf(populationVariance)}
-        />
-        <Figure
-          name="sampleDeviation"
-          outcome={sampleVariance && rootOf(sampleVariance)}
-        />
+        {ORDER_FIGURES.map((name) => figure(name, outcomeOf(summary[name])))}
+        {figure("populationDeviation", rootOf(populationVariance))}
+        {figure("sampleDeviation", sampleVariance && rootOf(sampleVariance))}
       </View>
       {count < 2 && <Notice>{t("statistics.problems.tooFewValues")}</Notice>}
     </>
@@ -66,7 +71,7 @@ export const Summary = memo(function Summary({ summary }) {
 });
 
 /** One figure by its name; nothing if there is no `outcome`. */
-export const Figure = ({ name, outcome }) => {
+export const Figure = ({ name, letter, outcome, prefersDecimal }) => {
   const { t } = useLanguage();
   const { grid } = useColours();
   if (!outcome) return null;
@@ -74,7 +79,8 @@ export const Figure = ({ name, outcome }) => {
     <View style={[styles.figure, { borderColor: grid }]}>
       <Result
         label={t(`statistics.figures.${name}`)}
-        outcome={readableOutcome(outcome)}
+        name={letter}
+        outcome={readableOutcome(outcome, prefersDecimal)}
         size={20}
       />
     </View>

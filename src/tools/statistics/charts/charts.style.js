@@ -6,7 +6,6 @@ export const styles = StyleSheet.create({
   remark: { paddingVertical: 16 },
   pair: { alignItems: "flex-start", columnGap: GAP },
   half: { flex: 1, minWidth: 130, gap: 4 },
-  whole: { flexBasis: "100%" },
   figure: { paddingVertical: 4, borderBottomWidth: 1 },
   chooser: {
     flexDirection: "row",

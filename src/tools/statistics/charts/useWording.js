@@ -1,7 +1,7 @@
+import { decimalOrFraction } from "../../../components/answers/writeOut.js";
 import { useMaths } from "../../../components/maths/useMaths.js";
 import { Rational } from "../../../engine/index.js";
 import { useLanguage } from "../../../language/useLanguage.js";
-import { figureExpr } from "../figures/toExpr.js";
 
 const SPOKEN_DIGITS = 4;
 
@@ -10,7 +10,9 @@ export const useWording = () => {
   const { t } = useLanguage();
   const maths = useMaths();
   const toExpr = (value) =>
-    figureExpr(typeof value === "number" ? Rational.fromDecimal(value) : value);
+    decimalOrFraction(
+      typeof value === "number" ? Rational.fromDecimal(value) : value,
+    );
 
   const sayRounded = (expr) => {
     const decimal = maths.decimal(expr, SPOKEN_DIGITS);
@@ -22,6 +24,7 @@ export const useWording = () => {
 
   return {
     t,
+    explain: maths.explain,
     sayRounded,
     say: (value) => maths.speak(toExpr(value)),
     write: (value) => maths.print(toExpr(value)).replace(/-/g, "−"),

@@ -14,14 +14,16 @@ const check = (value) => {
 
 export const readClassSetting = (text) => readNumber(text, { check });
 
-const countBelow = (sorted, bound) =>
-  bisector((value) =>
+const countBelow = ({ counts, count }, bound) => {
+  const index = bisector(({ value }) =>
     Rational.compare(Rational.fromDecimal(value), bound),
-  ).left(sorted, 0);
+  ).left(counts, 0);
+  return counts[index]?.below ?? count;
+};
 
 /** A round width that gives about as many classes as Sturges' rule. */
-const usualWidth = ({ sorted, count }) => {
-  const spread = sorted[count - 1] - sorted[0];
+const usualWidth = ({ counts, count }) => {
+  const spread = counts.at(-1).value - counts[0].value;
   if (spread === 0) return Rational.ONE;
   const step = tickStep(0, spread, Math.ceil(Math.log2(count)) + 1);
   return Rational.fromDecimal(step.toPrecision(1));
@@ -36,7 +38,7 @@ const stepsIn = (length, width) =>
  * `start` and `width` are Rationals, and are chosen here when left out.
  */
 export const classify = (summary, { width = usualWidth(summary), start }) => {
-  const { sorted, minimum, maximum } = summary;
+  const { minimum, maximum } = summary;
   if (Rational.sign(width) <= 0)
     return { failures: { width: problem("widthNotPositive") } };
   const first = start ?? Rational.multiply(stepsIn(minimum, width), width);
@@ -51,7 +53,7 @@ export const classify = (summary, { width = usualWidth(summary), start }) => {
   const bounds = range(last + 2).map((index) =>
     Rational.add(first, Rational.multiply(Rational.of(index), width)),
   );
-  const below = bounds.map((bound) => countBelow(sorted, bound));
+  const below = bounds.map((bound) => countBelow(summary, bound));
   const classes = range(last + 1).map((index) => ({
     from: bounds[index],
     to: bounds[index + 1],

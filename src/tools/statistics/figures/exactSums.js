@@ -72,15 +72,24 @@ const exactSum = (left, right) => {
     .reduce(Rational.add, Rational.ZERO);
 };
 
-/** Σ (x − x̄)(y − ȳ). The short formula is safe because nothing is rounded. */
-export const centredSum = (x, y) =>
-  Rational.subtract(
-    exactSum(x, y),
-    Rational.divide(
-      Rational.multiply(exactSum(x), exactSum(y)),
-      Rational.of(x.units.length),
-    ),
-  );
+const times = (left, right) => ({
+  units: left.units.map((a, i) => BigInt(a) * BigInt(right.units[i])),
+  places: left.places.map((places, i) => places + right.places[i]),
+});
 
-export const meanOf = (decimals) =>
-  Rational.divide(exactSum(decimals), Rational.of(decimals.units.length));
+/** Sums over decimals of this `length`, each counted by its weight, if any. */
+export const sumsOver = (length, weights) => {
+  const w = weights && toDecimals(weights);
+  const total = w ? exactSum(w) : Rational.of(length);
+  const meanOf = (x) => Rational.divide(exactSum(x, w), total);
+  return {
+    total,
+    meanOf,
+    /** Σ (x − x̄)(y − ȳ). The short formula is safe because nothing is rounded. */
+    centredSum: (x, y) =>
+      Rational.subtract(
+        exactSum(w ? times(x, w) : x, y),
+        Rational.multiply(exactSum(x, w), meanOf(y)),
+      ),
+  };
+};

@@ -1,6 +1,11 @@
 import { Decimal } from "decimal.js";
 import * as fc from "fast-check";
+import {
+  decimalOrFraction,
+  decimalText,
+} from "../../../components/answers/writeOut.js";
 import { Rational, toDecimal, toText } from "../../../engine/index.js";
+import { decimalOf } from "../../../language/decimals.js";
 import { isStorable } from "../storedNumber.js";
 import { classify, readClassSetting } from "./classify.js";
 import { regress } from "./regress.js";
@@ -8,16 +13,15 @@ import { stackDots } from "./stackDots.js";
 import { summarise } from "./summarise.js";
 import {
   correlationOf,
-  decimalText,
-  figureExpr,
   isUnwieldy,
   lineExpr,
+  lineOutcome,
   rootOf,
 } from "./toExpr.js";
 
-const textOf = (value) => toText(figureExpr(value));
+const textOf = (value) => toText(decimalOrFraction(value));
 const lineOf = ({ slope, intercept }) =>
-  toText(lineExpr(Rational.toExpr(slope), Rational.toExpr(intercept)));
+  `y=${toText(lineExpr(Rational.toExpr(slope), Rational.toExpr(intercept)))}`;
 const histogram = (values, start, width) =>
   classify(summarise(values), {
     start: readClassSetting(start).exact,
@@ -128,17 +132,19 @@ describe("regression", () => {
 
   test("says what does not exist", () => {
     const level = regress([1, 2, 3], [5, 5, 5]);
-    expect([lineOf(level), level.rSquared, level.problem]).toEqual([
+    expect([lineOf(level), level.rSquared, level.failure.key]).toEqual([
       "y=5",
       undefined,
-      "constantY",
+      "statistics.problems.constantY",
     ]);
-    expect(regress([5, 5, 5], [1, 2, 3])).toEqual({
+    expect(regress([5, 5, 5], [1, 2, 3])).toMatchObject({
       xs: [5, 5, 5],
       ys: [1, 2, 3],
-      problem: "constantX",
+      failure: { key: "statistics.problems.constantX" },
     });
-    expect(regress([1, null], [1, 2]).problem).toBe("tooFewPairs");
+    expect(regress([1, null], [1, 2]).failure.key).toBe(
+      "statistics.problems.tooFewPairs",
+    );
   });
 });
 
@@ -148,7 +154,7 @@ test("only long fractions and roots count as unwieldy", () => {
     Rational.of(-12_345_678, 100),
     Rational.of(1_000_000, 7),
   ];
-  expect(values.map((value) => isUnwieldy(figureExpr(value)))).toEqual([
+  expect(values.map((value) => isUnwieldy(decimalOrFraction(value)))).toEqual([
     false,
     false,
     true,
@@ -196,6 +202,85 @@ describe("histogram", () => {
         expect(counts.reduce((sum, count) => sum + count)).toBe(list.length);
       }),
       { seed: 1 },
+    );
+  });
+});
+
+test.each([
+  [[1, 2, 3, 4], [2.04, 4.03, 6.02, 8.01], { exact: "1.99x+0.05" }],
+  [[0, 3], [1, 2], { exact: "1/3*x+1" }],
+  [[0, 3], [1.5, 2.5], { rounded: "0.3333x+1.5" }],
+])("the line through %j and %j reads %j", (xs, ys, expected) => {
+  const outcome = lineOutcome(regress(xs, ys), (expr) => decimalOf(expr, 4));
+  const [[form, text]] = Object.entries(expected);
+  expect(toText(outcome[form])).toBe(text);
+});
+
+describe("frequencies", () => {
+  test("0 to 4 with 6, 11, 8, 3 and 2 has mean 22/15", () => {
+    const { count, mean, median, modes } = summarise(
+      [0, 1, 2, 3, 4],
+      [6, 11, 8, 3, 2],
+    );
+    expect([count, textOf(mean), textOf(median), modes]).toEqual([
+      30,
+      "22/15",
+      "1",
+      [1],
+    ]);
+  });
+
+  test("whole counts give what the written-out list gives", () => {
+    const value = fc.integer({ min: -30, max: 30 }).map((n) => n / 4);
+    const rows = fc.array(fc.tuple(value, value, fc.nat(4)), { maxLength: 8 });
+    fc.assert(
+      fc.property(rows, (table) => {
+        const [xs, ys, counts] = [0, 1, 2].map((i) =>
+          table.map((row) => row[i]),
+        );
+        const long = (values) =>
+          values.flatMap((it, i) => Array(counts[i]).fill(it));
+        const summary = summarise(xs, counts);
+        expect(summary).toEqual(summarise(long(xs)));
+        if (summary)
+          expect(classify(summary, {})).toEqual(
+            classify(summarise(long(xs)), {}),
+          );
+        const { slope, intercept, rSquared } = regress(xs, ys, counts);
+        const plain = regress(long(xs), long(ys));
+        expect([slope, intercept, rSquared]).toEqual([
+          plain.slope,
+          plain.intercept,
+          plain.rSquared,
+        ]);
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+
+  test("counts of millions are not written out", () => {
+    const { median, upperQuartile } = summarise([1, 2], [5e12, 5e12]);
+    expect([median, upperQuartile].map(textOf)).toEqual(["1.5", "2"]);
+  });
+
+  test("other weights give only the mean and σ", () => {
+    const summary = summarise([4, 8], [0.25, 0.75]);
+    expect([summary.mean, summary.populationVariance].map(textOf)).toEqual([
+      "7",
+      "3",
+    ]);
+    expect([summary.count, summary.median, summary.sampleVariance]).toEqual(
+      Array(3).fill(undefined),
+    );
+  });
+
+  test.each([
+    [[3, -1], "negativeFrequency"],
+    [[3], "noFrequency"],
+    [[3, 1e16], "tooManyValues"],
+  ])("%j is refused: %s", (frequencies, name) => {
+    expect(summarise([4, 8], frequencies).key).toBe(
+      `statistics.problems.${name}`,
     );
   });
 });

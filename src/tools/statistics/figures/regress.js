@@ -1,29 +1,30 @@
 import { Rational } from "../../../engine/index.js";
-import { centredSum, meanOf, toDecimals } from "./exactSums.js";
-import { isValue } from "./summarise.js";
-
-const pairUp = (xCells, yCells) => {
-  const xs = [];
-  const ys = [];
-  xCells.forEach((x, row) => {
-    if (!isValue(x) || !isValue(yCells[row])) return;
-    xs.push(x);
-    ys.push(yCells[row]);
-  });
-  return { xs, ys };
-};
+import { problem } from "../problem.js";
+import { sumsOver, toDecimals } from "./exactSums.js";
+import { completeRows } from "./weights.js";
 
 /**
- * The least-squares line through the rows that have both values. `problem`
- * says why there is no line, or with "constantY" no correlation.
+ * The least-squares line through the rows that have both values. A `failure`
+ * says why there is no line, or beside one why there is no correlation.
  */
-export const regress = (xCells, yCells) => {
-  const pairs = pairUp(xCells, yCells);
-  if (pairs.xs.length < 2) return { ...pairs, problem: "tooFewPairs" };
-  const x = toDecimals(pairs.xs);
-  const y = toDecimals(pairs.ys);
+export const regress = (xCells, yCells, frequencies) => {
+  const rows = completeRows([xCells, yCells], frequencies);
+  if (rows.error) return { failure: rows };
+  const {
+    lists: [xs, ys],
+    weights,
+    count,
+  } = rows;
+  if (count === undefined) return { failure: problem("notWhole") };
+  const prefersDecimal = ![...xs, ...ys].every(Number.isInteger);
+  const pairs = { xs, ys, count, prefersDecimal };
+  if (count < 2) return { ...pairs, failure: problem("tooFewPairs") };
+
+  const { meanOf, centredSum } = sumsOver(xs.length, weights);
+  const x = toDecimals(xs);
+  const y = toDecimals(ys);
   const xx = centredSum(x, x);
-  if (Rational.isZero(xx)) return { ...pairs, problem: "constantX" };
+  if (Rational.isZero(xx)) return { ...pairs, failure: problem("constantX") };
 
   const xy = centredSum(x, y);
   const yy = centredSum(y, y);
@@ -33,7 +34,7 @@ export const regress = (xCells, yCells) => {
     Rational.multiply(slope, meanOf(x)),
   );
   const line = { ...pairs, slope, intercept };
-  if (Rational.isZero(yy)) return { ...line, problem: "constantY" };
+  if (Rational.isZero(yy)) return { ...line, failure: problem("constantY") };
   return {
     ...line,
     rSquared: Rational.divide(Rational.multiply(slope, xy), yy),

@@ -1,68 +1,85 @@
-import { greatest } from "d3-array";
+import { bisector, greatest, rollups, sum } from "d3-array";
 import { Rational } from "../../../engine/index.js";
-import { centredSum, meanOf, toDecimals } from "./exactSums.js";
+import { sumsOver, toDecimals } from "./exactSums.js";
+import { completeRows } from "./weights.js";
 
-export const isValue = (cell) => typeof cell === "number";
-
-/** Each different value of a sorted list, with how often it occurs. */
-const tally = (sorted) => {
-  const counts = [];
-  let last;
-  for (let i = 0; i < sorted.length; i++) {
-    if (last?.value === sorted[i]) last.count += 1;
-    else counts.push((last = { value: sorted[i], count: 1 }));
-  }
-  return counts;
+/** Each different `value` in order, with its `count` and how many lie `below` it. */
+const tally = (values, weights) => {
+  const countOf = (rows) =>
+    weights ? sum(rows, (i) => weights[i]) : rows.length;
+  const counts = new Map(rollups(values.keys(), countOf, (i) => values[i]));
+  let total = 0;
+  return Array.from(new Float64Array(counts.keys()).sort(), (value) => {
+    const count = counts.get(value);
+    total += count;
+    return { value, count, below: total - count };
+  });
 };
 
-const medianOf = (sorted) => {
-  if (sorted.length === 0) return undefined;
-  const low = Rational.fromDecimal(sorted[Math.ceil(sorted.length / 2) - 1]);
-  const high = Rational.fromDecimal(sorted[Math.floor(sorted.length / 2)]);
+/** The median of the values in order from place `from` up to `to`. */
+const medianOf = (counts, from, to) => {
+  if (from === to) return undefined;
+  const [low, high] = [Math.floor, Math.ceil].map((round) => {
+    const place = round((from + to - 1) / 2);
+    const next = bisector(({ below }) => below).right(counts, place);
+    return Rational.fromDecimal(counts[next - 1].value);
+  });
   return Rational.multiply(Rational.add(low, high), Rational.HALF);
 };
 
 /** There is no mode when different values all occur equally often. */
-const modesOf = (counts, highestCount) => {
-  const modes = counts.filter(({ count }) => count === highestCount);
+const modesOf = (counts) => {
+  const highest = greatest(counts, ({ count }) => count).count;
+  const modes = counts.filter(({ count }) => count === highest);
   const standsOut = modes.length < counts.length || counts.length === 1;
   return standsOut ? modes.map(({ value }) => value) : [];
 };
 
-/**
- * The figures of a column as Rationals, or undefined if it has no values.
- * One value has no quartiles and no sample variance.
- */
-export const summarise = (cells) => {
-  const sorted = new Float64Array(cells.filter(isValue)).sort();
-  const count = sorted.length;
-  if (count === 0) return undefined;
-
-  const counts = tally(sorted);
-  const highestCount = greatest(counts, (entry) => entry.count).count;
-  const decimals = toDecimals(sorted);
-  const squares = centredSum(decimals, decimals);
-  const minimum = Rational.fromDecimal(sorted[0]);
-  const maximum = Rational.fromDecimal(sorted[count - 1]);
+const orderFigures = (counts, count) => {
+  const minimum = Rational.fromDecimal(counts[0].value);
+  const maximum = Rational.fromDecimal(counts.at(-1).value);
   // School quartiles: the medians of the halves, without the middle value.
-  const lowerQuartile = medianOf(sorted.subarray(0, Math.floor(count / 2)));
-  const upperQuartile = medianOf(sorted.subarray(Math.ceil(count / 2)));
+  const lowerQuartile = medianOf(counts, 0, Math.floor(count / 2));
+  const upperQuartile = medianOf(counts, Math.ceil(count / 2), count);
   return {
-    sorted,
     count,
     counts,
-    modes: modesOf(counts, highestCount),
-    mean: meanOf(decimals),
+    modes: modesOf(counts),
     minimum,
     lowerQuartile,
-    median: medianOf(sorted),
+    median: medianOf(counts, 0, count),
     upperQuartile,
     maximum,
     range: Rational.subtract(maximum, minimum),
     quartileRange:
       lowerQuartile && Rational.subtract(upperQuartile, lowerQuartile),
-    populationVariance: Rational.divide(squares, Rational.of(count)),
+  };
+};
+
+/**
+ * The figures of a column as Rationals, a failure, or undefined if it has no
+ * values. One value has no quartiles and no sample variance. Weights that are
+ * not whole give no `count`, and only the mean and the population variance.
+ */
+export const summarise = (cells, frequencies) => {
+  const rows = completeRows([cells], frequencies);
+  if (rows.error) return rows;
+  const {
+    lists: [values],
+    weights,
+    count,
+  } = rows;
+  if (values.length === 0) return undefined;
+
+  const { total, meanOf, centredSum } = sumsOver(values.length, weights);
+  const decimals = toDecimals(values);
+  const squares = centredSum(decimals, decimals);
+  return {
+    prefersDecimal: !count || !values.every(Number.isInteger),
+    mean: meanOf(decimals),
+    populationVariance: Rational.divide(squares, total),
     sampleVariance:
       count > 1 ? Rational.divide(squares, Rational.of(count - 1)) : undefined,
+    ...(count && orderFigures(tally(values, weights), count)),
   };
 };

@@ -1,4 +1,5 @@
 import { brokenLimit, MAX_CELLS, MAX_COLUMNS, MAX_ROWS } from "../limits.js";
+import { readNumeral } from "./readNumeral.js";
 
 /** One line of numbers without names is a list of observations. */
 const isList = ({ names, data }) => names.length === 0 && data.length === 1;
@@ -39,6 +40,9 @@ export const cutColumns = (layout, columns) => {
   const { data } = layout;
   if (isList(layout)) {
     const [{ cells, width }] = data;
+    const words = cells.filter((cell) => cell && !readNumeral(cell));
+    // A heading without data, such as "Test 1,Test 2", is no list.
+    if (words.length * 2 > width) return { error: "noNumbers" };
     const error = brokenLimit({ rows: width, columns: 1 });
     return error
       ? { error }

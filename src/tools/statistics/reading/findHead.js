@@ -11,6 +11,7 @@ import {
 import { KNOWN_UNIT, MISSING_VALUE, SPOILT_NUMBER } from "./vocabulary.js";
 
 export const HEAD_ROWS = 100;
+const NOTE = /^(#|\/\/).*: /;
 const REMARK = /^(#|\/\/)(\s|$)|[:=]$|: /;
 
 /** What the lower half of the rows with numbers, which is below any title, holds. */
@@ -86,7 +87,8 @@ const findFirstData = (rows, kinds, numericCount) => {
 
 /** The lowest row that could name the columns, trying the surest signs first. */
 const findNames = (rows, kinds, numericCount) => {
-  const isWide = (row) => filledCells(row).length * 2 > numericCount;
+  const isWide = (row) =>
+    filledCells(row).length * 2 > numericCount && !NOTE.test(row.cells[0]);
   const signs = [
     (row, kind) => kind.names > 0 && kind.values === 0 && isWide(row),
     (row, kind) => kind.names > 0 && !readNumeral(row.cells[0]) && isWide(row),

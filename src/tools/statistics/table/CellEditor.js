@@ -1,13 +1,19 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
-import { Row, Text } from "../../../components/controls/index.js";
+import { Row, Text, useNotify } from "../../../components/controls/index.js";
+import { useDock } from "../../../components/field/dock.js";
+import { isUnfinished } from "../../../components/field/editing.js";
 import { FieldMessage } from "../../../components/field/FieldMessage.js";
 import { MathField } from "../../../components/field/MathField.js";
+import { fromNeutral } from "../../../engine/index.js";
+import { shorten } from "../../../language/shorten.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { storedText } from "../storedNumber.js";
 import { styles } from "./DataTable.style.js";
 import { placeName } from "./describeCell.js";
 import { readCell } from "./readCell.js";
+
+const LONGEST_TEXT = 30;
 
 const startEdit = (original, visit) => ({
   original,
@@ -17,7 +23,7 @@ const startEdit = (original, visit) => ({
 
 /**
  * Edits the selected cell, with `children` beside the field. While the text is
- * no number, the cell keeps the value that it had.
+ * no number, the cell keeps the value that it had, and leaving it says so.
  */
 export const CellEditor = ({
   columns,
@@ -28,7 +34,12 @@ export const CellEditor = ({
   onDone,
   children,
 }) => {
-  const { t } = useLanguage();
+  const { t, language } = useLanguage();
+  const notify = useNotify();
+  const [isTyping, setTyping] = useState(false);
+  const unkept = useRef(undefined);
+  const block = useRef(null);
+  const dock = useDock();
   const stored = columns[cell.column].values[cell.row] ?? null;
   const [edit, setEdit] = useState(startEdit(stored, visit));
   const { text, original } = edit;
@@ -39,17 +50,29 @@ export const CellEditor = ({
   if (edit.visit !== visit || isChangedElsewhere)
     setEdit(startEdit(stored, visit));
 
-  const type = (typed) => {
-    const { value = original } = readCell(typed);
-    setEdit({ original, visit, text: typed });
-    onChange(value);
-  };
+  useEffect(
+    () => () => {
+      if (unkept.current) notify(unkept.current);
+      unkept.current = undefined;
+    },
+    [visit, notify],
+  );
 
   const label = placeName(columns, cell, t);
-  const showsFailure = !isValid && (edit.isSubmitted || !reading.isUnfinished);
+  const type = (typed) => {
+    const { value } = readCell(typed);
+    const shown = shorten(fromNeutral(typed, language), LONGEST_TEXT);
+    unkept.current =
+      value === undefined &&
+      t("statistics.notKept", { place: label, text: shown });
+    setEdit({ original, visit, text: typed });
+    onChange(value === undefined ? original : value);
+  };
+
+  const showsFailure = !isValid && !(isTyping && isUnfinished(text, reading));
 
   return (
-    <View style={styles.editor}>
+    <View ref={block} style={styles.editor} onLayout={() => dock.keepInView()}>
       <Text aria-hidden variant="label">
         {label}
       </Text>
@@ -65,9 +88,9 @@ export const CellEditor = ({
           autoFocus={autoFocus}
           style={styles.field}
           onChange={type}
-          onSubmit={() =>
-            isValid ? onDone() : setEdit({ ...edit, isSubmitted: true })
-          }
+          keepsInView={block}
+          onTyping={setTyping}
+          onSubmit={() => isValid && onDone()}
         />
         {children}
       </Row>

@@ -2,10 +2,12 @@ import { memo, useCallback, useState } from "react";
 import { View } from "react-native";
 import {
   IconButton,
+  Notice,
   Row,
   Stack,
   useNotify,
 } from "../../../components/controls/index.js";
+import { useDock } from "../../../components/field/dock.js";
 import { useUndoPoints } from "../../../components/frame/undoPoints.js";
 import { useSteady } from "../../../components/useSteady.js";
 import { announce } from "../../../device/announce";
@@ -38,15 +40,20 @@ const LEAST_ROWS = 5;
 
 const clamp = (index, count) => Math.max(0, Math.min(index, count - 1));
 
+const limitOnNextRow = (columns) => {
+  const size = sizeOf(columns);
+  return brokenLimit({ ...size, rows: size.rows + 1 });
+};
+
 /** One more than is filled, to type in, for as long as the limits allow. */
 const usableRows = (columns) => {
-  const size = sizeOf(columns);
-  const isFull = brokenLimit({ ...size, rows: size.rows + 1 });
-  return isFull ? size.rows : Math.max(size.rows + 1, LEAST_ROWS);
+  const { rows } = sizeOf(columns);
+  return limitOnNextRow(columns) ? rows : Math.max(rows + 1, LEAST_ROWS);
 };
 
 export const DataTable = ({ work, setWork, onType }) => {
   const { t, language } = useLanguage();
+  const dock = useDock();
   const notify = useNotify();
   const markUndoPoint = useUndoPoints();
   // `visit` counts selections, so that each one starts a fresh edit.
@@ -71,11 +78,21 @@ export const DataTable = ({ work, setWork, onType }) => {
       row: cell.row + down,
       column: cell.column + across,
     });
-    select(place, false);
+    // A field that takes the focus keeps the key pad open, and names itself.
+    const isTyping = dock.isShown();
+    select(place, isTyping);
+    if (isTyping) return;
     const name = nameOf(columns, place.column, t);
     const text = shownValue(columns[place.column].values[place.row], language);
     announce(describeCell({ name, row: place.row, text }, t));
   });
+
+  const goDown = () => {
+    const limit = cell.row === rowCount - 1 && limitOnNextRow(columns);
+    // Without the focus, the next number cannot end up in the last cell.
+    if (limit) select({ ...cell, limit }, false);
+    else select({ ...cell, row: cell.row + 1 });
+  };
 
   const type = (value) => {
     onType();
@@ -115,10 +132,13 @@ export const DataTable = ({ work, setWork, onType }) => {
         visit={cursor.visit}
         autoFocus={cursor.takesFocus}
         onChange={type}
-        onDone={() => select({ ...cell, row: cell.row + 1 })}
+        onDone={goDown}
       >
         <Arrows onMove={move} />
       </CellEditor>
+      {cursor.limit && (
+        <Notice kind="error">{t(`statistics.problems.${cursor.limit}`)}</Notice>
+      )}
       <Grid
         columns={columns}
         rowCount={rowCount}

@@ -55,6 +55,7 @@ test("a picked file is imported, charted and shared again", async () => {
   mockFiles.set("picked.csv", "Mass;Length\n1,5;2\n2,5;4\n");
   await openTool();
   await pick("picked.csv");
+  await press("Use this table");
   expect(screen.getByLabelText("Mass, row 2: 2.5")).toBeTruthy();
   expect(screen.getByLabelText(/^Dot plot of Mass: 2 values/)).toBeTruthy();
 
@@ -70,6 +71,7 @@ test("undoing an import keeps a later change within reach", async () => {
   mockFiles.set("picked.csv", "Mass\n1\n2\n");
   await openTool();
   await pick("picked.csv");
+  await press("Use this table");
   await press("Table options");
   await press("Add column");
   const columnCount = () =>

@@ -1,6 +1,7 @@
 // A table is a list of { name, values }. A column may be shorter than the
 // others; an empty cell is null.
 import { max } from "d3-array";
+import { withoutColumn } from "../charts/choices.js";
 
 export const EMPTY_COLUMN = { name: "", values: [] };
 
@@ -44,11 +45,10 @@ export const removeRow = (columns, row) =>
   }));
 
 /** The charts keep showing the same columns. */
-export const removeColumn = ({ columns, x, y }, index) => {
-  const rest = columns.filter((_, i) => i !== index);
+export const removeColumn = (work, index) => {
+  const rest = work.columns.filter((_, i) => i !== index);
   return {
     columns: rest.length > 0 ? rest : [EMPTY_COLUMN],
-    x: x > index ? x - 1 : x,
-    y: y > index ? y - 1 : y,
+    ...withoutColumn(work, index),
   };
 };

@@ -1,5 +1,5 @@
 import { readNumber } from "../../../components/answers/readNumber.js";
-import { decimalText } from "../figures/toExpr.js";
+import { decimalText } from "../../../components/answers/writeOut.js";
 import { problem } from "../problem.js";
 import { toStored } from "../storedNumber.js";
 

@@ -30,7 +30,7 @@ export const RowChoice = ({ outline, chosen, onChoose }) => {
             <View style={styles.grow}>
               <Text variant="label">{label}</Text>
               <Text variant="small">
-                {row ? shorten(row.text, LONGEST_ROW) : t("statistics.noLine")}
+                {row ? shorten(row.text, LONGEST_ROW) : t("statistics.none")}
               </Text>
             </View>
             <TextField
