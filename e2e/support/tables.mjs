@@ -1,7 +1,7 @@
 import { button } from "./find.mjs";
 
-/** Picks a file with this content in the Statistics tool. */
-export const importFile = async (page, t, content) => {
+/** Picks a file with this content in the Statistics tool, which shows its reading. */
+export const pickFile = async (page, t, content) => {
   const [chooser] = await Promise.all([
     page.waitForEvent("filechooser"),
     button(page, t("statistics.importFile")).click(),
@@ -11,6 +11,14 @@ export const importFile = async (page, t, content) => {
     mimeType: "text/csv",
     buffer: Buffer.from(content),
   });
+};
+
+export const takeTable = (page, t) =>
+  button(page, t("statistics.takeTable")).click();
+
+export const importFile = async (page, t, content) => {
+  await pickFile(page, t, content);
+  await takeTable(page, t);
 };
 
 /** The field of the selected cell; `row` counts from 1. */

@@ -10,6 +10,12 @@ export const styles = StyleSheet.create({
     gap: GAP / 2,
   },
   cells: { gap: 4 },
+  ellipsis: {
+    position: "absolute",
+    right: 2,
+    top: "25%",
+    pointerEvents: "none",
+  },
   title: { alignSelf: "center", minWidth: 24 },
   field: { flex: 1 },
 });

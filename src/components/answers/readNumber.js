@@ -1,16 +1,22 @@
 import { evaluate, evaluateRational } from "../../engine/index.js";
 
+export const hasDecimal = (text) => text.includes(".");
+
 /**
  * The outcome of a number field's neutral text: a Rational, or with `isReal`
  * any real number as a tree. `check(exact)` may return a failure in its place.
  */
 export const readNumber = (text, { check, isReal, angle } = {}) => {
   const read = isReal ? evaluate : evaluateRational;
-  const outcome = read(text, { language: "neutral", angle });
-  if (!outcome.exact) return outcome;
-  return (
-    check?.(outcome.exact) || { prefersDecimal: text.includes("."), ...outcome }
-  );
+  // Integrals are refused with derivatives, or an assessment could not bar them.
+  const outcome = read(text, {
+    language: "neutral",
+    angle,
+    allowDerivatives: false,
+  });
+  if (outcome.error === "notAllowed")
+    return { error: "domain", reason: "integralInField" };
+  return (outcome.exact && check?.(outcome.exact)) || outcome;
 };
 
 /**
@@ -26,6 +32,8 @@ export const readFields = (texts, read, optional = []) => {
     values: entries.every(([, { exact }]) => exact)
       ? Object.fromEntries(entries.map(([name, { exact }]) => [name, exact]))
       : undefined,
-    prefersDecimal: entries.some(([, outcome]) => outcome.prefersDecimal),
+    prefersDecimal: entries.some(
+      ([name, outcome]) => outcome.prefersDecimal ?? hasDecimal(texts[name]),
+    ),
   };
 };

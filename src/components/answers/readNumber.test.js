@@ -30,3 +30,7 @@ test("one typed decimal makes decimals lead", () => {
   expect(readFields({ a: "1/2", b: "3" }, read).prefersDecimal).toBe(false);
   expect(readFields({ a: "1/2", b: "3.75" }, read).prefersDecimal).toBe(true);
 });
+
+test("an integral is refused, since an assessment may bar it", () => {
+  expect(readNumber("integral(x;x;0;2)").reason).toBe("integralInField");
+});

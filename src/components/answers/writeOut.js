@@ -39,3 +39,7 @@ export const decimalOrFraction = (value) => {
   const size = Expr.number(text);
   return Rational.sign(value) < 0 ? Expr.negate(size) : size;
 };
+
+/** For a value with room for one form: a decimal only where decimals were typed. */
+export const treeOf = (value, prefersDecimal) =>
+  prefersDecimal ? decimalOrFraction(value) : Rational.toExpr(value);

@@ -39,19 +39,17 @@ export const counting = {
   chosenSum: "Probability of the chosen paths",
 
   sets: "Sets",
-  given: "You know the",
-  inputs: { totals: "Totals", regions: "Regions" },
+  clearCounts: "Clear counts",
+  countsCleared: "Counts cleared",
+  fillKnown: "Type the counts that you know, and leave the others empty.",
   and: "{{first}} and {{last}}",
   total: "Total",
   in: "In {{sets}}",
   onlyIn: "Only in {{sets}}",
   outside: "In no set",
   union: "In at least one set",
-  fillAll: "Fill in every count to see the diagram’s numbers.",
-  unionTooLarge:
-    "Impossible: the sets together hold {{needed}}, more than the total of {{given}}.",
-  overlapTooLarge:
-    "Impossible: there are {{given}} in {{sets}}, but {{needed}} of those would be in another set too.",
+  tooFew: "These counts are too few to find every region.",
+  impossible: "These counts cannot all be true. {{counts}}",
   vennDrawing: "Venn diagram of {{sets}} sets.",
 
   problems: {

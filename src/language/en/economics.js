@@ -29,6 +29,9 @@ export const economics = {
   },
   errors: {
     notPositive: "Use a number above 0",
+    nothingLeft: "A fall must be less than 100%",
+    percentOfWhat: "A percentage of what? Type an amount here",
+    moreOrLess: "Is this a rise or a fall?",
     tooManyDigits: "Use at most 15 digits",
   },
   incomplete: "The graph appears when every field can be read.",

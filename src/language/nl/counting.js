@@ -39,19 +39,17 @@ export const counting = {
   chosenSum: "Kans op de gekozen routes",
 
   sets: "Verzamelingen",
-  given: "Je kent de",
-  inputs: { totals: "Totalen", regions: "Gebieden" },
+  clearCounts: "Aantallen wissen",
+  countsCleared: "Aantallen gewist",
+  fillKnown: "Typ de aantallen die je weet en laat de andere leeg.",
   and: "{{first}} en {{last}}",
   total: "Totaal",
   in: "In {{sets}}",
   onlyIn: "Alleen in {{sets}}",
   outside: "Erbuiten",
   union: "In minstens één verzameling",
-  fillAll: "Vul alle aantallen in om de getallen in het diagram te zien.",
-  unionTooLarge:
-    "Dat kan niet: in de verzamelingen zitten er samen {{needed}}, meer dan het totaal van {{given}}.",
-  overlapTooLarge:
-    "Dat kan niet: in {{sets}} zitten er {{given}}, maar daarvan zouden er {{needed}} ook in een andere verzameling zitten.",
+  tooFew: "Dit zijn te weinig aantallen om elk gebied te vinden.",
+  impossible: "Deze aantallen kunnen niet allemaal kloppen. {{counts}}",
   vennDrawing: "Venndiagram van {{sets}} verzamelingen.",
 
   problems: {

@@ -29,6 +29,9 @@ export const economics = {
   },
   errors: {
     notPositive: "Gebruik een getal boven 0",
+    nothingLeft: "Een daling moet kleiner zijn dan 100%",
+    percentOfWhat: "Een percentage waarvan? Typ hier een bedrag of aantal",
+    moreOrLess: "Is dit een stijging of een daling?",
     tooManyDigits: "Gebruik hoogstens 15 cijfers",
   },
   incomplete: "De grafiek verschijnt zodra elk veld te lezen is.",

@@ -1,10 +1,9 @@
 import * as v from "valibot";
 import { LANGUAGES, translator } from "../../language/i18n.js";
 import { brokenLimit, MAX_LABEL } from "./tree/editTree.js";
-import { REGIONS } from "./venn/regions.js";
+import { countOfRegion, COUNTS } from "./venn/regions.js";
 
 export const TOPICS = ["tree", "venn"];
-export const VENN_INPUTS = ["totals", "regions"];
 
 const branch = v.object({
   label: v.pipe(v.string(), v.maxLength(MAX_LABEL)),
@@ -13,16 +12,37 @@ const branch = v.object({
   branches: v.array(v.lazy(() => branch)),
 });
 
-const diagram = (names) => {
-  const counts = v.object(
-    Object.fromEntries(names.map((name) => [name, v.string()])),
+const texts = v.record(v.string(), v.string());
+
+/** Earlier work has totals and regions apart, and its `input` names those in use. */
+const earlierDiagram = (sets) =>
+  v.pipe(
+    v.object({
+      input: v.picklist(["totals", "regions"]),
+      totals: texts,
+      regions: texts,
+    }),
+    v.transform(({ input, ...sides }) => {
+      const nameOf = (region) =>
+        input === "regions"
+          ? countOfRegion(region, sets)
+          : region
+            ? `in${region}`
+            : "total";
+      return Object.fromEntries(
+        Object.entries(sides[input]).map(([region, text]) => [
+          nameOf(region),
+          text,
+        ]),
+      );
+    }),
   );
-  return v.object({
-    input: v.picklist(VENN_INPUTS),
-    totals: counts,
-    regions: counts,
-  });
-};
+
+const diagram = (sets) =>
+  v.pipe(
+    v.union([earlierDiagram(sets), texts]),
+    v.record(v.picklist(Object.keys(COUNTS[sets])), v.string()),
+  );
 
 export const schema = v.object({
   topic: v.picklist(TOPICS),
@@ -31,14 +51,8 @@ export const schema = v.object({
     v.check((tree) => !brokenLimit(tree)),
   ),
   sets: v.picklist([2, 3]),
-  diagrams: v.object({ 2: diagram(REGIONS[2]), 3: diagram(REGIONS[3]) }),
+  diagrams: v.object({ 2: diagram(2), 3: diagram(3) }),
 });
-
-const exampleDiagram = (sets, totals, regions) => {
-  const named = (counts) =>
-    Object.fromEntries(REGIONS[sets].map((name, i) => [name, `${counts[i]}`]));
-  return { input: "totals", totals: named(totals), regions: named(regions) };
-};
 
 /** Two draws without replacement from 3 red and 2 blue marbles. */
 const exampleWork = (t) => {
@@ -53,12 +67,17 @@ const exampleWork = (t) => {
     },
     sets: 2,
     diagrams: {
-      2: exampleDiagram(2, [18, 15, 7, 30], [11, 8, 7, 4]),
-      3: exampleDiagram(
-        3,
-        [30, 25, 20, 10, 8, 7, 3, 60],
-        [15, 11, 8, 7, 5, 4, 3, 7],
-      ),
+      2: { total: "30", inA: "18", inB: "15", inAB: "7" },
+      3: {
+        total: "60",
+        inA: "30",
+        inB: "25",
+        inC: "20",
+        inAB: "10",
+        inAC: "8",
+        inBC: "7",
+        inABC: "3",
+      },
     },
   };
 };

@@ -1,6 +1,7 @@
 import isEqual from "lodash.isequal";
 import { memo } from "react";
 import { View } from "react-native";
+import { treeOf } from "../../components/answers/writeOut.js";
 import { Notice } from "../../components/controls/index.js";
 import { Result } from "../../components/maths/Result.js";
 import { useMaths } from "../../components/maths/useMaths.js";
@@ -17,13 +18,14 @@ export const Answer = ({
   isLong,
   results = [],
   verdict,
+  prefersDecimal,
   values = {},
 }) => {
   const { t } = useLanguage();
   const { print } = useMaths();
-  const printed = Object.entries(values).map(([key, expr]) => [
+  const printed = Object.entries(values).map(([key, value]) => [
     key,
-    print(expr).replace("-", "−"),
+    print(treeOf(value, prefersDecimal)).replace("-", "−"),
   ]);
   return (
     <View style={verdict || isLong ? styles.longAnswer : styles.answer}>
@@ -32,7 +34,7 @@ export const Answer = ({
         <SteadyResult
           key={index}
           label={t(`economics.results.${key}`)}
-          outcome={outcome}
+          outcome={{ ...outcome, prefersDecimal }}
         />
       ))}
       {verdict && (

@@ -6,6 +6,7 @@ import { MathField } from "../../components/field/MathField.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { Topics } from "../../components/frame/Topics.js";
 import { useLanguage } from "../../language/useLanguage.js";
+import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { Answer } from "./Answer.js";
 import { analyseBudget } from "./budget.js";
 import { analyseCosts } from "./costs.js";
@@ -45,12 +46,13 @@ export const Economics = () => (
 
 const Body = ({ work, setWork }) => {
   const { t } = useLanguage();
+  const { allowDerivatives } = useRestrictions();
   const { topic } = work;
   const texts = work[topic];
   const { analyse, lines = {}, formulas = [] } = FORMS[topic];
-  const { outcomes, groups, scene, limit } = useMemo(
-    () => analyse(texts),
-    [analyse, texts],
+  const { outcomes, groups, scene, limit, prefersDecimal } = useMemo(
+    () => analyse(texts, { allowDerivatives }),
+    [analyse, texts, allowDerivatives],
   );
 
   const fieldOf = (name) => ({
@@ -100,6 +102,7 @@ const Body = ({ work, setWork }) => {
                 key={key}
                 name={key}
                 isLong={topic === "costs"}
+                prefersDecimal={prefersDecimal}
                 {...group}
               />
             ))}

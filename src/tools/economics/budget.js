@@ -7,9 +7,13 @@ import {
 } from "./drawing.js";
 import { readAmounts } from "./readAmounts.js";
 
-const { divide, negate, toNumber } = Rational;
+const { divide, multiply, negate, toNumber } = Rational;
 
-const CHANGES = ["newIncome", "newPriceA", "newPriceB"];
+const CHANGES = {
+  newIncome: "income",
+  newPriceA: "priceA",
+  newPriceB: "priceB",
+};
 
 const LOOKS = {
   budgetLine: { colour: 0 },
@@ -25,23 +29,27 @@ const lineOf = (key, income, priceA, priceB) => ({
 
 /** What an income buys of good A (across) and good B (up). */
 export const analyseBudget = (texts) => {
-  const { values: amounts, outcomes } = readAmounts(texts, {
-    optional: CHANGES,
-    mustBePositive: true,
+  const {
+    values: amounts,
+    outcomes,
+    prefersDecimal,
+  } = readAmounts(texts, {
+    changes: Object.keys(CHANGES),
+    areTotals: true,
   });
   if (!amounts) return { outcomes };
   const { income, priceA, priceB } = amounts;
-  const {
-    newIncome = income,
-    newPriceA = priceA,
-    newPriceB = priceB,
-  } = amounts;
+  const after = Object.entries(CHANGES).map(([name, old]) => {
+    const { exact = amounts[old], factor } = outcomes[name] ?? {};
+    return factor ? multiply(amounts[old], factor) : exact;
+  });
   const lines = [lineOf("budgetLine", income, priceA, priceB)];
-  if (CHANGES.some((key) => amounts[key]))
-    lines.push(lineOf("newBudgetLine", newIncome, newPriceA, newPriceB));
+  if (Object.keys(CHANGES).some((name) => amounts[name]))
+    lines.push(lineOf("newBudgetLine", ...after));
 
   return {
     outcomes,
+    prefersDecimal,
     groups: lines.map(({ key, mostA, mostB }) => ({
       key,
       results: [resultOf("mostA", mostA), resultOf("mostB", mostB)],

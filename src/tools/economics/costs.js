@@ -17,10 +17,11 @@ const LOOKS = {
 };
 const PROFIT_INDEX = 2;
 
-const readFormula = (text) => {
+const readFormula = (text, allowDerivatives) => {
   const outcome = resolve(text, {
     language: "neutral",
     angle: "rad",
+    allowDerivatives,
     variables: QUANTITY_LETTERS,
   });
   if (!outcome.exact) return outcome;
@@ -83,8 +84,10 @@ const windowAround = (quantities, [revenue, cost, profit]) => {
   return { xMin: 0, xMax, yMin, yMax };
 };
 
-export const analyseCosts = (texts) => {
-  const { outcomes, values } = readFields(texts, readFormula);
+export const analyseCosts = (texts, { allowDerivatives } = {}) => {
+  const { outcomes, values, prefersDecimal } = readFields(texts, (text) =>
+    readFormula(text, allowDerivatives),
+  );
   if (!values) return { outcomes };
   const { revenue, cost } = values;
   const formulas = { revenue, cost, profit: Expr.difference(revenue, cost) };
@@ -101,6 +104,7 @@ export const analyseCosts = (texts) => {
 
   return {
     outcomes,
+    prefersDecimal,
     groups: [
       { key: "breakEven", ...breakEvenGroup(study) },
       { key: "greatestProfit", ...greatestGroup(study) },

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { evaluate, Expr, toText } from "../../engine/index.js";
+import { evaluate, Expr, Rational, toText } from "../../engine/index.js";
 import { analyseBudget } from "./budget.js";
 import { analyseCosts } from "./costs.js";
 import { analyseMarket } from "./market.js";
@@ -51,7 +51,7 @@ describe("the budget line", () => {
     ["1E-400", "tooManyDigits"],
   ])("refuses a price of %s", (price, reason) => {
     const { outcomes, scene } = budget("60", price, "2");
-    expect(outcomes.priceA.key ?? outcomes.priceA.reason).toContain(reason);
+    expect(outcomes.priceA.key).toBe(`economics.errors.${reason}`);
     expect(scene).toBeUndefined();
   });
 });
@@ -74,9 +74,10 @@ describe("the market", () => {
   test("a crossing at a negative quantity is no equilibrium", () => {
     const { groups, scene } = market(["-2", "10"], ["3", "-30"]);
     expect(groups[0].verdict).toBe("negativeQuantity");
-    expect(Object.values(groups[0].values).map((expr) => toText(expr))).toEqual(
-      ["8", "-6"],
-    );
+    expect(groups[0].values).toEqual({
+      price: Rational.of(8),
+      quantity: Rational.of(-6),
+    });
     expect(scene.marks).toEqual([]);
   });
 
@@ -111,6 +112,48 @@ describe("the market", () => {
       { seed: 6, numRuns: 200 },
     );
   });
+});
+
+describe("a percentage", () => {
+  test.each([
+    [{ newIncome: "+10%" }, "33/2 33"],
+    [{ newPriceA: "−25%" }, "20 30"],
+    [{ newIncome: "60*110%" }, "33/2 33"],
+  ])("in %j changes the old amount", (change, answer) => {
+    expect(answersOf(budget("60", "4", "2", change))[1]).toBe(answer);
+  });
+
+  test.each([
+    [{ demandShift: "10%" }, "675/26 1375/26"],
+    [{ supplyShift: "-50%" }, "225/7 250/7"],
+  ])("in %j scales the quantity at every price", (shift, answer) => {
+    expect(answersOf(market(["-2", "100"], ["3", "-25"], shift))[1]).toBe(
+      answer,
+    );
+  });
+
+  test("without a sign or without an old amount is asked about", () => {
+    const { outcomes, groups } = budget("10%", "4", "2", {
+      newIncome: "10%",
+      newPriceA: "150%",
+      newPriceB: "-100%",
+    });
+    expect(groups).toBeUndefined();
+    expect(outcomes).toMatchObject({
+      income: { key: "economics.errors.percentOfWhat" },
+      newIncome: { readings: ["+10%", "−10%"] },
+      newPriceA: { readings: ["+150%"] },
+      newPriceB: { key: "economics.errors.nothingLeft" },
+    });
+  });
+});
+
+test("decimals lead where they were typed", () => {
+  expect(budget("60", "4", "2").prefersDecimal).toBe(false);
+  expect(budget("123.456", "3.75", "2").prefersDecimal).toBe(true);
+  expect(analyseCosts({ revenue: "2.5q", cost: "9" }).prefersDecimal).toBe(
+    true,
+  );
 });
 
 describe("costs and revenue", () => {

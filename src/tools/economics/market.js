@@ -40,20 +40,24 @@ const groupOf = ({ key, price, quantity, verdict }) =>
     ? {
         key,
         verdict,
-        values: price && {
-          price: Rational.toExpr(price),
-          quantity: Rational.toExpr(quantity),
-        },
+        values: price && { price, quantity },
       }
     : {
         key,
         results: [resultOf("price", price), resultOf("quantity", quantity)],
       };
 
-const shifted = (side, key, shift) =>
-  shift && !isZero(shift)
-    ? { ...side, key, base: add(side.base, shift) }
-    : side;
+/** A percentage scales the quantity at every price, and an amount adds to it. */
+const shifted = (side, key, { exact, factor } = {}) => {
+  if (!exact || isZero(exact)) return side;
+  return factor
+    ? {
+        key,
+        slope: multiply(side.slope, factor),
+        base: multiply(side.base, factor),
+      }
+    : { key, slope: side.slope, base: add(side.base, exact) };
+};
 
 const priceAtZero = ({ slope, base }) => negate(divide(base, slope));
 
@@ -88,8 +92,12 @@ const windowAround = (sides, marks) => {
 };
 
 export const analyseMarket = (texts) => {
-  const { values: amounts, outcomes } = readAmounts(texts, {
-    optional: ["demandShift", "supplyShift"],
+  const {
+    values: amounts,
+    outcomes,
+    prefersDecimal,
+  } = readAmounts(texts, {
+    changes: ["demandShift", "supplyShift"],
   });
   if (!amounts) return { outcomes };
   const [demand, supply] = ["demand", "supply"].map((key) => ({
@@ -97,8 +105,8 @@ export const analyseMarket = (texts) => {
     slope: amounts[`${key}Slope`],
     base: amounts[`${key}Base`],
   }));
-  const newDemand = shifted(demand, "newDemand", amounts.demandShift);
-  const newSupply = shifted(supply, "newSupply", amounts.supplyShift);
+  const newDemand = shifted(demand, "newDemand", outcomes.demandShift);
+  const newSupply = shifted(supply, "newSupply", outcomes.supplyShift);
   const sides = [...new Set([demand, supply, newDemand, newSupply])];
   const crossings = [{ key: "equilibrium", ...crossingOf(demand, supply) }];
   if (sides.length > 2)
@@ -122,6 +130,7 @@ export const analyseMarket = (texts) => {
   const window = windowAround(sides, marks);
   return {
     outcomes,
+    prefersDecimal,
     groups: crossings.map(groupOf),
     scene: {
       window,

@@ -1,10 +1,10 @@
 import { useDeferredValue } from "react";
-import { View } from "react-native";
 import {
   Button,
   Choice,
   Heading,
   Row,
+  Spoken,
   Stack,
   Text,
 } from "../../components/controls/index.js";
@@ -17,11 +17,13 @@ import { inWords } from "./inWords.js";
 import { LetteredFigure } from "./LetteredFigure.js";
 import { equationOf, SHAPES } from "./shapes.js";
 import { styles } from "./Sheet.style.js";
+import { useBackFirst } from "./useBackFirst.js";
 import { useWording } from "./useWording.js";
 import { NOTATIONS } from "./work.js";
 
 export const Sheet = ({ shape, notation, onNotation, onClose }) => {
   const { t } = useLanguage();
+  useBackFirst(onClose);
 
   return (
     <>
@@ -86,11 +88,7 @@ const Formula = ({ shape, formula, isInWords }) => {
     ]),
   );
   return (
-    <View
-      accessible
-      role="math"
-      aria-label={speak(Expr.substitute(expr, spokenLetters))}
-    >
+    <Spoken role="math" label={speak(Expr.substitute(expr, spokenLetters))}>
       {isInWords ? (
         <Text aria-hidden style={styles.words}>
           {inWords(expr, { wordFor: meaningOf, divide: t("formulas.divide") })}
@@ -98,6 +96,6 @@ const Formula = ({ shape, formula, isInWords }) => {
       ) : (
         <Maths expr={expr} angle="rad" size={24} bold isSilent />
       )}
-    </View>
+    </Spoken>
   );
 };

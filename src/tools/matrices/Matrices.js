@@ -21,6 +21,7 @@ export const Matrices = () => (
 
 const Body = ({ work, setWork }) => {
   const { operation } = work;
+  const usesB = Boolean(OPERATIONS[operation]?.usesB);
   const A = useMemo(() => readMatrix(work.A), [work.A]);
   const B = useMemo(() => readMatrix(work.B), [work.B]);
 
@@ -38,7 +39,7 @@ const Body = ({ work, setWork }) => {
         outcomes={A.outcomes}
         onChange={changeMatrix}
       />
-      {OPERATIONS[operation]?.usesB && (
+      {usesB && (
         <MatrixEditor
           name="B"
           matrix={work.B}
@@ -49,13 +50,19 @@ const Body = ({ work, setWork }) => {
       {operation === "rows" ? (
         <RowPanel
           values={A.values}
+          prefersDecimal={A.prefersDecimal}
           rowCount={work.A.rows}
           steps={work.steps}
           nextStep={work.nextStep}
           setWork={setWork}
         />
       ) : (
-        <Answer operation={operation} A={A.values} B={B.values} />
+        <Answer
+          operation={operation}
+          A={A.values}
+          B={B.values}
+          prefersDecimal={A.prefersDecimal || (usesB && B.prefersDecimal)}
+        />
       )}
     </>
   );
@@ -80,7 +87,7 @@ const OperationChoice = memo(function OperationChoice({ operation, setWork }) {
 });
 
 // Setting 36 fractions must not hold up the next key.
-const Answer = deferred(function Answer({ operation, A, B }) {
+const Answer = deferred(function Answer({ operation, A, B, prefersDecimal }) {
   const { t } = useLanguage();
   const { usesB, run } = OPERATIONS[operation];
   if (!A || (usesB && !B)) return null;
@@ -89,6 +96,7 @@ const Answer = deferred(function Answer({ operation, A, B }) {
     <MatrixResult
       title={t(`matrices.operations.${operation}`)}
       outcome={run({ A, B })}
+      prefersDecimal={prefersDecimal}
     />
   );
 });

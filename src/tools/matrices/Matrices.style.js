@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
   name: { flexGrow: 1, paddingBottom: 10 },
   cellInput: { paddingHorizontal: 2, textAlign: "center" },
 
+  stepAndMatrix: { gap: GAP },
   rowChoices: { columnGap: GAP },
   rowChoice: { flexGrow: 1, maxWidth: "100%" },
 

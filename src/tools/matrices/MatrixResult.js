@@ -1,6 +1,7 @@
 import isEqual from "lodash.isequal";
 import { memo, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { treeOf } from "../../components/answers/writeOut.js";
 import {
   Copyable,
   Heading,
@@ -21,7 +22,7 @@ const SIZE = 18;
 const BRACKETS = 16;
 
 /** A matrix or a number, which copies on a tap, or the reason why there is none. */
-export const MatrixResult = ({ title, outcome }) => {
+export const MatrixResult = ({ title, outcome, prefersDecimal }) => {
   const { t } = useLanguage();
   const { exact, step } = outcome;
 
@@ -33,11 +34,20 @@ export const MatrixResult = ({ title, outcome }) => {
       />
     );
   if (!Array.isArray(exact))
-    return <Result label={title} outcome={{ exact: Rational.toExpr(exact) }} />;
+    return (
+      <Result
+        label={title}
+        outcome={{ exact: Rational.toExpr(exact), prefersDecimal }}
+      />
+    );
   return (
     <Stack role="group" aria-label={title}>
       <Heading>{title}</Heading>
-      <Matrix values={exact} />
+      <Matrix
+        values={exact.map((row) =>
+          row.map((cell) => treeOf(cell, prefersDecimal)),
+        )}
+      />
     </Stack>
   );
 };
@@ -53,9 +63,7 @@ const Matrix = ({ values }) => {
     size: SIZE * fontScale,
   });
   const getText = useSteady(() =>
-    values
-      .map((row) => row.map(Rational.toExpr).map(print).join("\t"))
-      .join("\n"),
+    values.map((row) => row.map(print).join("\t")).join("\n"),
   );
 
   return (
@@ -113,8 +121,7 @@ const MatrixRow = memo(function MatrixRow({ number, cells, widths, getText }) {
   const { speak } = useMaths();
   const draw = useDrawMaths();
   const name = useMemo(() => t("matrices.row", { row: number }), [t, number]);
-  const exprs = cells.map(Rational.toExpr);
-  const spoken = exprs.map((expr) => speak(expr)).join("; ");
+  const spoken = cells.map((expr) => speak(expr)).join("; ");
 
   return (
     <Copyable
@@ -122,7 +129,7 @@ const MatrixRow = memo(function MatrixRow({ number, cells, widths, getText }) {
       style={styles.resultRow}
       getText={getText}
     >
-      {exprs.map((expr, j) =>
+      {cells.map((expr, j) =>
         draw(
           {
             expr,

@@ -1,20 +1,25 @@
-import { memo, useCallback, useMemo, useState } from "react";
+import { memo, useCallback, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { deferred } from "../../components/answers/deferred.js";
+import { hasDecimal } from "../../components/answers/readNumber.js";
 import {
   Button,
   Heading,
   Row,
+  Spoken,
   Stack,
   Text,
 } from "../../components/controls/index.js";
 import { useDock } from "../../components/field/dock.js";
+import { MathField } from "../../components/field/MathField.js";
 import { Result } from "../../components/maths/Result.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { useSteady } from "../../components/useSteady.js";
 import { announce } from "../../device/announce";
 import { useLanguage } from "../../language/useLanguage.js";
+import { readEntry } from "./cells.js";
 import { describeStep } from "./describeStep.js";
+import { styles } from "./Matrices.style.js";
 import { MatrixResult } from "./MatrixResult.js";
 import { refusal } from "./refusal.js";
 import { applyStep, applySteps, MOST_STEPS } from "./rowOperations.js";
@@ -25,6 +30,7 @@ const CurrentMatrix = deferred(MatrixResult);
 /** Row operations on A, whose `values` are missing while a cell is faulty. */
 export const RowPanel = memo(function RowPanel({
   values,
+  prefersDecimal,
   rowCount,
   steps,
   nextStep,
@@ -33,6 +39,7 @@ export const RowPanel = memo(function RowPanel({
   const { t } = useLanguage();
   const maths = useMaths();
   const dock = useDock();
+  const stepAndMatrix = useRef(null);
   const [refused, setRefused] = useState(null);
   const outcome = useMemo(
     () => values && applySteps(values, steps),
@@ -68,36 +75,53 @@ export const RowPanel = memo(function RowPanel({
 
   return (
     <>
-      <StepForm
-        step={nextStep}
-        rowCount={rowCount}
-        onChange={changeStep}
-        onSubmit={outcome?.exact && apply}
-      />
-      <Row>
-        <Button
-          command="matrices.apply"
-          primary
-          disabled={!outcome?.exact}
-          onPress={apply}
-        />
-        <Button
-          command="matrices.undo"
-          icon="undo"
-          disabled={steps.length === 0}
-          onPress={undo}
-        />
-      </Row>
-      {isRefused && <Result outcome={refused} />}
-      {outcome && (
-        <CurrentMatrix
-          title={t(
-            steps.length ? "matrices.afterSteps" : "matrices.beforeSteps",
-            { count: steps.length },
-          )}
-          outcome={outcome}
-        />
-      )}
+      <StepForm step={nextStep} rowCount={rowCount} onChange={changeStep} />
+      <View
+        ref={stepAndMatrix}
+        collapsable={false}
+        style={styles.stepAndMatrix}
+      >
+        {nextStep.kind !== "swap" && (
+          <MathField
+            label={t(`matrices.fields.${nextStep.kind}.factor`)}
+            value={nextStep.factor}
+            failure={readEntry(nextStep.factor)}
+            keepsInView={stepAndMatrix}
+            onChange={(factor) => changeStep({ factor })}
+            onSubmit={outcome?.exact && apply}
+          />
+        )}
+        <Row>
+          <Button
+            command="matrices.apply"
+            primary
+            disabled={!outcome?.exact}
+            onPress={apply}
+          />
+          <Button
+            command="matrices.undo"
+            icon="undo"
+            disabled={steps.length === 0}
+            onPress={undo}
+          />
+        </Row>
+        {isRefused && <Result outcome={refused} />}
+        {outcome && (
+          <CurrentMatrix
+            title={t(
+              steps.length ? "matrices.afterSteps" : "matrices.beforeSteps",
+              { count: steps.length },
+            )}
+            outcome={outcome}
+            prefersDecimal={
+              prefersDecimal ||
+              steps.some(
+                ({ kind, factor }) => kind !== "swap" && hasDecimal(factor),
+              )
+            }
+          />
+        )}
+      </View>
       {steps.length > 0 && <Steps steps={steps} />}
     </>
   );
@@ -123,8 +147,8 @@ const Step = memo(function Step({ number, step }) {
   const { written, spoken } = describeStep(step, t, useMaths());
 
   return (
-    <View accessible role="listitem" aria-label={`${number}. ${spoken}`}>
+    <Spoken role="listitem" label={`${number}. ${spoken}`}>
       <Text>{`${number}.  ${written}`}</Text>
-    </View>
+    </Spoken>
   );
 });

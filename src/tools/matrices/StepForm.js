@@ -1,20 +1,13 @@
 import { memo } from "react";
 import { Choice, Row, Stack } from "../../components/controls/index.js";
-import { MathField } from "../../components/field/MathField.js";
 import { useLanguage } from "../../language/useLanguage.js";
-import { readEntry } from "./cells.js";
 import { styles } from "./Matrices.style.js";
 import { STEP_KINDS } from "./rowOperations.js";
 
-/** The choices that make up the next row operation. */
-export const StepForm = memo(function StepForm({
-  step,
-  rowCount,
-  onChange,
-  onSubmit,
-}) {
+/** The kind of the next row operation, and its rows. */
+export const StepForm = memo(function StepForm({ step, rowCount, onChange }) {
   const { t } = useLanguage();
-  const { kind, factor } = step;
+  const { kind } = step;
   const rows = Array.from({ length: rowCount }, (_, row) => ({
     value: row,
     label: `${row + 1}`,
@@ -46,15 +39,6 @@ export const StepForm = memo(function StepForm({
         {chooseRow("row")}
         {kind !== "scale" && chooseRow("other")}
       </Row>
-      {kind !== "swap" && (
-        <MathField
-          label={t(`matrices.fields.${kind}.factor`)}
-          value={factor}
-          failure={readEntry(factor)}
-          onChange={(text) => onChange({ factor: text })}
-          onSubmit={onSubmit}
-        />
-      )}
     </Stack>
   );
 });

@@ -3,13 +3,13 @@ const DIGIT = 0.62;
 const SIGN = 0.7;
 const SPACING = 1;
 
-const widthOf = ({ numerator, denominator }) => {
-  const top = `${numerator}`.replace("-", "");
-  const digits = Math.max(top.length, `${denominator}`.length);
-  return digits * DIGIT + (numerator < 0 ? SIGN : 0) + SPACING;
+/** Of the tree of a decimal or a fraction. */
+const widthOf = ({ type, text, args }) => {
+  if (text) return text.length * DIGIT + SPACING;
+  return Math.max(...args.map(widthOf)) + (type === "negate" ? SIGN : 0);
 };
 
-/** Splits a matrix into parts `{ from, widths }` whose columns fit in `room`. */
+/** Splits a matrix of trees into parts `{ from, widths }` whose columns fit in `room`. */
 export const splitColumns = (values, { room, size }) => {
   const parts = [];
   let left = 0;

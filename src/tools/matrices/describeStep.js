@@ -1,13 +1,15 @@
+import { hasDecimal } from "../../components/answers/readNumber.js";
+import { treeOf } from "../../components/answers/writeOut.js";
 import { Rational } from "../../engine/index.js";
 import { loweredDigits } from "../../language/scripts.js";
 import { readEntry } from "./cells.js";
 
 const nameOfRow = (row) => `R${loweredDigits(row + 1)}`;
 
-const multiple = (value, row, print) => {
+const multiple = (value, row, write) => {
   const size = Rational.abs(value);
   if (Rational.isOne(size)) return nameOfRow(row);
-  return `${print(Rational.toExpr(size))} · ${nameOfRow(row)}`;
+  return `${write(size)} · ${nameOfRow(row)}`;
 };
 
 /** A step as a book writes it and in words. `print` and `speak` take a tree. */
@@ -17,17 +19,18 @@ export const describeStep = (
   { print, speak },
 ) => {
   const value = readEntry(factor).exact ?? Rational.ONE;
+  const write = (size) => print(treeOf(size, hasDecimal(factor)));
   const isNegative = Rational.sign(value) < 0;
   const target = nameOfRow(row);
   const written = {
     swap: `${target} ↔ ${nameOfRow(other)}`,
-    scale: `${target} → ${isNegative ? "−" : ""}${multiple(value, row, print)}`,
-    add: `${target} → ${target} ${isNegative ? "−" : "+"} ${multiple(value, other, print)}`,
+    scale: `${target} → ${isNegative ? "−" : ""}${multiple(value, row, write)}`,
+    add: `${target} → ${target} ${isNegative ? "−" : "+"} ${multiple(value, other, write)}`,
   };
   const spoken = t(`matrices.spokenSteps.${kind}`, {
     row: row + 1,
     other: other + 1,
-    factor: speak(Rational.toExpr(value)),
+    factor: speak(treeOf(value, hasDecimal(factor))),
   });
   return { written: written[kind], spoken };
 };

@@ -114,7 +114,10 @@ test("steps are written as in a book, and spoken in words", () => {
 
 test("columns that do not fit the page go on in a next part", () => {
   const starts = (text) =>
-    splitColumns(matrix(text), { room: 308, size: 18 }).map(({ from }) => from);
+    splitColumns(
+      matrix(text).map((row) => row.map(Rational.toExpr)),
+      { room: 308, size: 18 },
+    ).map(({ from }) => from);
   expect(starts("1 -2 3 4/5 -5/6 6")).toEqual([0]);
   expect(starts("1/123456789 -123456789 10^40 1")).toEqual([0, 2, 3]);
 });

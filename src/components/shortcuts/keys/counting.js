@@ -13,7 +13,7 @@ export const counting = {
   "counting.page": [">"],
   "counting.page.less": ["<"],
   "counting.sets": ["s"],
-  "counting.given": ["g"],
+  "counting.clearCounts": ["e"],
   "counting.treeMenu": ["t"],
   "counting.showFault": ["f"],
 };

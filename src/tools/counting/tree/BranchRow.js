@@ -1,6 +1,7 @@
-import { memo } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { IconButton, TextField } from "../../../components/controls/index.js";
+import { isUnfinished } from "../../../components/field/editing.js";
 import { FieldMessage } from "../../../components/field/FieldMessage.js";
 import { MathField } from "../../../components/field/MathField.js";
 import { KeyRow } from "../../../components/shortcuts/rows.js";
@@ -21,6 +22,9 @@ export const BranchRow = memo(function BranchRow({
   const { t } = useLanguage();
   const name = branchName({ label }, index, t);
   const outcome = readProbability(probability);
+  const [isTyping, setTyping] = useState(false);
+  const isWaiting =
+    isUnfinished(probability, outcome) && (isTyping || !probability.trim());
   const setProbability = (text) => onEdit(index, { probability: text });
 
   return (
@@ -46,6 +50,7 @@ export const BranchRow = memo(function BranchRow({
           failure={outcome}
           style={styles.probability}
           onChange={setProbability}
+          onTyping={setTyping}
         />
         <Buttons
           name={name}
@@ -54,7 +59,7 @@ export const BranchRow = memo(function BranchRow({
           onRemove={onRemove}
         />
       </View>
-      {!outcome.exact && probability.trim() !== "" && !outcome.isUnfinished && (
+      {!outcome.exact && !isWaiting && (
         <FieldMessage
           value={probability}
           failure={outcome}

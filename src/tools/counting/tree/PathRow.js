@@ -2,7 +2,6 @@ import isEqual from "lodash.isequal";
 import { memo } from "react";
 import { Icon, Text, Touchable } from "../../../components/controls/index.js";
 import { Maths } from "../../../components/maths/Maths.js";
-import { Rational } from "../../../engine/index.js";
 import { useColours } from "../../../theme.js";
 import { styles } from "./Tree.style.js";
 
@@ -10,14 +9,13 @@ export const PathRow = memo(function PathRow({
   number,
   name,
   place,
-  probability,
+  expr,
   isWeighted,
   isChosen,
   speak,
   onChoose,
 }) {
   const { grid } = useColours();
-  const expr = probability && Rational.toExpr(probability);
   const title = `${number}. ${name}`;
 
   return (

@@ -1,16 +1,17 @@
 import { memo, useMemo, useState } from "react";
 import { View } from "react-native";
+import { treeOf } from "../../../components/answers/writeOut.js";
 import {
   Button,
   Notice,
   Stack,
   Stepper,
+  useAnnounced,
 } from "../../../components/controls/index.js";
 import { Result } from "../../../components/maths/Result.js";
 import { useMaths } from "../../../components/maths/useMaths.js";
 import { useSteady } from "../../../components/useSteady.js";
 import { announce } from "../../../device/announce";
-import { Rational } from "../../../engine/index.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { Count } from "../Count.js";
 import { BranchEditor } from "./BranchEditor.js";
@@ -23,7 +24,7 @@ import {
 } from "./editTree.js";
 import { pointName, routeName } from "./names.js";
 import { PathRow } from "./PathRow.js";
-import { sumOf, weighTree } from "./probabilities.js";
+import { hasDecimals, sumOf, weighTree } from "./probabilities.js";
 import { TreeDrawing } from "./TreeDrawing.js";
 
 // Four coin tosses are shown whole. A larger tree has pages, kept short to redraw quickly.
@@ -37,6 +38,7 @@ export const Tree = ({ tree, onChange }) => {
   const [wantedPage, setPage] = useState(0);
   const paths = useMemo(() => pathsOf(tree), [tree]);
   const { fault, probabilityOf } = useMemo(() => weighTree(tree), [tree]);
+  const prefersDecimal = useMemo(() => hasDecimals(tree), [tree]);
   const place = useMemo(
     () => wantedPlace.slice(0, branchesTo(tree, wantedPlace).length),
     [tree, wantedPlace],
@@ -69,6 +71,7 @@ export const Tree = ({ tree, onChange }) => {
         <Fault
           tree={tree}
           {...fault}
+          prefersDecimal={prefersDecimal}
           isInView={keyOf(fault.place) === keyOf(place)}
           onShow={goTo}
         />
@@ -93,7 +96,9 @@ export const Tree = ({ tree, onChange }) => {
                 place={path.place}
                 number={first + index + 1}
                 name={routeName(tree, path.place, t)}
-                probability={probabilityOf?.(path)}
+                expr={
+                  probabilityOf && treeOf(probabilityOf(path), prefersDecimal)
+                }
                 // A fault hides the probabilities for a moment; the row keeps its form.
                 isWeighted={Boolean(fault ?? probabilityOf)}
                 isChosen={isChosen(path)}
@@ -102,7 +107,11 @@ export const Tree = ({ tree, onChange }) => {
               />
             ))}
           </View>
-          <Chosen paths={paths} probabilityOf={probabilityOf} />
+          <Chosen
+            paths={paths}
+            probabilityOf={probabilityOf}
+            prefersDecimal={prefersDecimal}
+          />
         </>
       )}
     </>
@@ -123,22 +132,33 @@ const Pager = memo(function Pager({ page, pageCount, onChange }) {
   );
 });
 
-const Chosen = memo(function Chosen({ paths, probabilityOf }) {
+const Chosen = memo(function Chosen({ paths, probabilityOf, prefersDecimal }) {
   const { t } = useLanguage();
+  const { speak } = useMaths();
   const chosen = paths.filter(isChosen);
+  const total =
+    probabilityOf && chosen.length > 0
+      ? sumOf(chosen.map(probabilityOf))
+      : undefined;
+  const said = [
+    chosen.length > 0 && `${t("counting.chosenCount")}: ${chosen.length}`,
+    total?.exact && `${t("counting.chosenSum")}: ${speak(total.exact)}`,
+  ];
+  useAnnounced(said.filter(Boolean).join(". "));
+
   if (chosen.length === 0) return <Notice>{t("counting.chooseHint")}</Notice>;
   return (
-    <View aria-live="polite">
+    <View>
       <Count label={t("counting.chosenCount")} value={chosen.length} />
       <Result
         label={t("counting.chosenSum")}
-        outcome={probabilityOf && sumOf(chosen.map(probabilityOf))}
+        outcome={total && { ...total, prefersDecimal }}
       />
     </View>
   );
 });
 
-const Fault = ({ tree, place, sum, isInView, onShow }) => {
+const Fault = ({ tree, place, sum, prefersDecimal, isInView, onShow }) => {
   const { t } = useLanguage();
   const { print } = useMaths();
   const point = pointName(tree, place, t);
@@ -146,7 +166,10 @@ const Fault = ({ tree, place, sum, isInView, onShow }) => {
     <Stack>
       <Notice kind={sum ? "error" : "info"}>
         {sum
-          ? t("counting.wrongSum", { point, sum: print(Rational.toExpr(sum)) })
+          ? t("counting.wrongSum", {
+              point,
+              sum: print(treeOf(sum, prefersDecimal)),
+            })
           : t("counting.incomplete", { point })}
       </Notice>
       {!isInView && (

@@ -2,7 +2,7 @@ import { groups, max } from "d3-array";
 import { memo, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
-import { Text } from "../../../components/controls/index.js";
+import { Spoken, Text } from "../../../components/controls/index.js";
 import { fromNeutral } from "../../../engine/index.js";
 import { shorten } from "../../../language/shorten.js";
 import { useLanguage } from "../../../language/useLanguage.js";
@@ -52,7 +52,7 @@ export const TreeDrawing = ({ tree, paths, first, total, place }) => {
         setLeastWidth(Math.floor(nativeEvent.layout.width))
       }
     >
-      <View accessible role="img" aria-label={description}>
+      <Spoken role="img" label={description}>
         <View aria-hidden>
           <Svg width={width} height={height}>
             <Path
@@ -73,7 +73,7 @@ export const TreeDrawing = ({ tree, paths, first, total, place }) => {
           {groups(branches, ({ level }) => level).map(([level, column]) => (
             <Level key={level} branches={column} current={keyOf(place)} />
           ))}
-        </View>
+        </Spoken>
       </View>
     </ScrollView>
   );

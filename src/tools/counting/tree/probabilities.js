@@ -13,17 +13,19 @@ const check = (value) => {
 
 export const readProbability = (text) => readNumber(text, { check });
 
-const hasProbability = ({ branches }) =>
+const isTyped = ({ branches }, pattern) =>
   branches.some(
-    (branch) => branch.probability.trim() !== "" || hasProbability(branch),
+    (branch) => pattern.test(branch.probability) || isTyped(branch, pattern),
   );
+
+export const hasDecimals = (tree) => isTyped(tree, /[.%]/);
 
 /**
  * Gives `{}` for a tree without probabilities, `{ probabilityOf }` for a path,
  * or the first `fault`: its `place`, and the `sum` there if that is known.
  */
 export const weighTree = (tree) => {
-  if (!hasProbability(tree)) return {};
+  if (!isTyped(tree, /\S/)) return {};
   const values = new Map();
   const valueOf = ({ probability }) => {
     if (!values.has(probability)) {

@@ -1,34 +1,57 @@
+import { useMemo } from "react";
 import { View } from "react-native";
 import { NumberFields } from "../../../components/answers/NumberFields.js";
-import { Choice, Notice, Row } from "../../../components/controls/index.js";
+import { readFields } from "../../../components/answers/readNumber.js";
+import {
+  Button,
+  Choice,
+  Notice,
+  Row,
+  Text,
+} from "../../../components/controls/index.js";
+import { useUndoPoints } from "../../../components/frame/undoPoints.js";
+import { Rational } from "../../../engine/index.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { Count } from "../Count.js";
-import { VENN_INPUTS } from "../work.js";
-import { countName, explainConflict } from "./names.js";
-import { readCount, REGIONS, solveVenn } from "./regions.js";
+import { countName, describeCounts } from "./names.js";
+import { COUNTS, readCount } from "./regions.js";
+import { solveVenn } from "./solveVenn.js";
 import { styles } from "./Venn.style.js";
 import { VennDrawing } from "./VennDrawing.js";
 
-const asTexts = (counts) =>
-  Object.fromEntries(
-    Object.entries(counts).map(([name, count]) => [name, `${count}`]),
+const workOut = (sets, texts) => {
+  const { outcomes, values } = readFields(texts, readCount, Object.keys(texts));
+  if (!values) return { outcomes };
+  const given = Object.fromEntries(
+    Object.keys(values).map((name) => [name, Rational.toNumber(values[name])]),
   );
+  return { outcomes, given, ...solveVenn(sets, given) };
+};
 
 export const Venn = ({ sets, diagrams, setWork }) => {
   const { t } = useLanguage();
-  const diagram = diagrams[sets];
-  const { input } = diagram;
-  const output = input === "totals" ? "regions" : "totals";
-  const solved = solveVenn(input, diagram[input]);
-  const change = (patch) =>
-    setWork({ diagrams: { ...diagrams, [sets]: { ...diagram, ...patch } } });
-  // The total is given first in a task, and what is outside is found last.
-  const namesIn = (kind) =>
-    kind === "totals" ? ["", ...REGIONS[sets].slice(0, -1)] : REGIONS[sets];
+  const markUndoPoint = useUndoPoints();
+  const texts = diagrams[sets];
+  const names = Object.keys(COUNTS[sets]);
+  const { outcomes, given, known, conflict } = useMemo(
+    () => workOut(sets, texts),
+    [sets, texts],
+  );
+  const found = names.filter(
+    (name) => known && name in known && !(name in given),
+  );
+
+  const setTexts = (next) =>
+    setWork({ diagrams: { ...diagrams, [sets]: next } });
+  const clear = () => {
+    const offerUndo = markUndoPoint();
+    setTexts({});
+    offerUndo(t("counting.countsCleared"));
+  };
 
   return (
     <>
-      <Row style={styles.fields}>
+      <Row style={styles.top}>
         <Choice
           command="counting.sets"
           label={t("counting.sets")}
@@ -36,56 +59,38 @@ export const Venn = ({ sets, diagrams, setWork }) => {
           options={[2, 3].map((value) => ({ value, label: `${value}` }))}
           onChange={(value) => setWork({ sets: value })}
         />
-        <Choice
-          command="counting.given"
-          label={t("counting.given")}
-          value={input}
-          options={VENN_INPUTS.map((value) => ({
-            value,
-            label: t(`counting.inputs.${value}`),
-          }))}
-          style={styles.given}
-          onChange={(kind) =>
-            change({
-              input: kind,
-              ...(solved[kind] && { [kind]: asTexts(solved[kind]) }),
-            })
-          }
-        />
+        <Button command="counting.clearCounts" onPress={clear} />
       </Row>
+      <Text variant="small">{t("counting.fillKnown")}</Text>
       <NumberFields
-        key={`${sets}${input}`}
-        columns={2}
-        fields={namesIn(input).map((name) => ({
+        key={sets}
+        columns={sets}
+        compact
+        fields={names.map((name) => ({
           name,
-          label: countName({ kind: input, name, sets }, t),
-          value: diagram[input][name],
-          outcome: readCount(diagram[input][name]),
+          label: countName(name, t),
+          value: texts[name] ?? "",
+          placeholder: known?.[name]?.toString(),
+          outcome: outcomes[name],
         }))}
-        onChange={(name, text) =>
-          change({ [input]: { ...diagram[input], [name]: text } })
-        }
+        onChange={(name, text) => setTexts({ ...texts, [name]: text })}
       />
-      {solved.conflict && (
-        <Notice kind="error">{explainConflict(solved.conflict, t)}</Notice>
+      {conflict && (
+        <Notice kind="error">
+          {t("counting.impossible", {
+            counts: describeCounts(conflict, given, t),
+          })}
+        </Notice>
       )}
-      {solved.isIncomplete && <Notice>{t("counting.fillAll")}</Notice>}
-      <VennDrawing sets={sets} regions={solved.regions} />
-      {solved.regions && (
-        <View>
-          {namesIn(output).map((name) => (
-            <Count
-              key={name}
-              label={countName({ kind: output, name, sets }, t)}
-              value={solved[output][name]}
-            />
-          ))}
-          <Count
-            label={t("counting.union")}
-            value={solved.totals[""] - solved.regions[""]}
-          />
-        </View>
+      {known && names.some((name) => !(name in known)) && (
+        <Notice>{t("counting.tooFew")}</Notice>
       )}
+      <VennDrawing sets={sets} known={known} />
+      <View>
+        {found.map((name) => (
+          <Count key={name} label={countName(name, t)} value={known[name]} />
+        ))}
+      </View>
     </>
   );
 };

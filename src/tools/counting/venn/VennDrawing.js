@@ -1,11 +1,11 @@
-import { View } from "react-native";
 import Svg, { Circle, G, Rect, Text } from "react-native-svg";
+import { Spoken } from "../../../components/controls/index.js";
 import { FONT_FAMILY } from "../../../components/plot/Plot.style.js";
 import { textWidth } from "../../../components/plot/ticks.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { DASHES, RADIUS, useColours } from "../../../theme.js";
-import { countName } from "./names.js";
-import { REGIONS } from "./regions.js";
+import { describeCounts } from "./names.js";
+import { countOfRegion, REGIONS } from "./regions.js";
 import { styles } from "./Venn.style.js";
 
 const WIDTH = 320;
@@ -46,25 +46,20 @@ const SHAPES = {
   },
 };
 
-/** Without `regions` the circles stay empty. */
-export const VennDrawing = ({ sets, regions }) => {
+/** A region whose count is not `known` stays empty. */
+export const VennDrawing = ({ sets, known = {} }) => {
   const { t } = useLanguage();
   const colours = useColours();
   const { height, radius, counts, ...shape } = SHAPES[sets];
-  const filled = regions ? REGIONS[sets] : [];
-  const description = [
-    t("counting.vennDrawing", { sets }),
-    ...filled.map(
-      (name) =>
-        `${countName({ kind: "regions", name, sets }, t)}: ${regions[name]}.`,
-    ),
-  ].join(" ");
+  const nameOf = (region) => countOfRegion(region, sets);
+  const filled = REGIONS[sets].filter((region) => nameOf(region) in known);
+  const description =
+    `${t("counting.vennDrawing", { sets })} ${describeCounts(filled.map(nameOf), known, t)}`.trim();
 
   return (
-    <View
-      accessible
+    <Spoken
       role="img"
-      aria-label={description}
+      label={description}
       style={[styles.drawing, { aspectRatio: WIDTH / height }]}
     >
       <Svg
@@ -103,7 +98,7 @@ export const VennDrawing = ({ sets, regions }) => {
             const [x, y, room] = counts[name];
             const size = Math.min(
               FONT_SIZE,
-              room / textWidth(`${regions[name]}`, 1.1),
+              room / textWidth(`${known[nameOf(name)]}`, 1.1),
             );
             return (
               <Text
@@ -113,12 +108,12 @@ export const VennDrawing = ({ sets, regions }) => {
                 fontSize={size}
                 fill={colours.text}
               >
-                {regions[name]}
+                {known[nameOf(name)]}
               </Text>
             );
           })}
         </G>
       </Svg>
-    </View>
+    </Spoken>
   );
 };

@@ -1,24 +1,18 @@
-const listOf = (name, t) =>
-  name.length < 2
-    ? name
+const listOf = (sets, t) =>
+  sets.length < 2
+    ? sets
     : t("counting.and", {
-        first: [...name.slice(0, -1)].join(", "),
-        last: name.at(-1),
+        first: [...sets.slice(0, -1)].join(", "),
+        last: sets.at(-1),
       });
 
-/** "In A and B" for a total, "Only in A and B" for a region. */
-export const countName = ({ kind, name, sets }, t) => {
-  if (name === "")
-    return t(kind === "totals" ? "counting.total" : "counting.outside");
-  const isPart = kind === "regions" && name.length < sets;
-  return t(isPart ? "counting.onlyIn" : "counting.in", {
-    sets: listOf(name, t),
+/** "In A and B" for inAB, "Only in A and B" for onlyAB. */
+export const countName = (name, t) => {
+  const [, kind, sets] = /^([a-z]+)(.*)$/.exec(name);
+  return t(`counting.${kind === "only" ? "onlyIn" : kind}`, {
+    sets: listOf(sets, t),
   });
 };
 
-export const explainConflict = ({ region, given, needed }, t) =>
-  t(region ? "counting.overlapTooLarge" : "counting.unionTooLarge", {
-    sets: listOf(region, t),
-    given,
-    needed,
-  });
+export const describeCounts = (names, counts, t) =>
+  names.map((name) => `${countName(name, t)}: ${counts[name]}.`).join(" ");

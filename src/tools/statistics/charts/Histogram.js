@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Path } from "react-native-svg";
 import { NumberFields } from "../../../components/answers/NumberFields.js";
 import { readFields } from "../../../components/answers/readNumber.js";
-import { Text } from "../../../components/controls/index.js";
+import { Spoken, Text } from "../../../components/controls/index.js";
 import { boxPath } from "../../../components/plot/paths.js";
 import { Rational } from "../../../engine/index.js";
 import { useColours } from "../../../theme.js";
@@ -125,11 +125,10 @@ const Classes = ({ classes }) => {
         <Text variant="label">{t("statistics.frequency")}</Text>
       </View>
       {classes.map(({ from, to, count }, index) => (
-        <View
+        <Spoken
           key={index}
-          accessible
           role="listitem"
-          aria-label={t("statistics.say.class", {
+          label={t("statistics.say.class", {
             from: say(from),
             to: say(to),
             frequency: count,
@@ -140,7 +139,7 @@ const Classes = ({ classes }) => {
             {t("statistics.classBounds", { from: write(from), to: write(to) })}
           </Text>
           <Text variant="strong">{count}</Text>
-        </View>
+        </Spoken>
       ))}
     </View>
   );
