@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { fromNeutral } from "../src/engine/index.js";
 import { button, field, hear, radio, see } from "./support/find.mjs";
-import { inBothLanguages } from "./support/tests.mjs";
+import { appTest, inBothLanguages } from "./support/tests.mjs";
 
 const fillIn = async (page, t, topic, texts) => {
   await radio(page, t(`economics.topics.${topic}`))
@@ -95,5 +95,26 @@ inBothLanguages(
     await page.keyboard.press("Alt+r");
     const name = t("economics.lines.supply");
     await hear(page, t("audio.leftOut.upright", { name }));
+  },
+);
+
+appTest(
+  "decimals lead, a percentage is asked about, and 3/ is named",
+  async ({ open, t }) => {
+    const page = await open({ path: "/economics" });
+    await fillIn(page, t, "budget", {
+      income: "123.456",
+      priceA: "3.75",
+      newPriceA: "",
+      newIncome: "10%",
+    });
+    await see(page, t("economics.errors.moreOrLess"));
+    await page.getByText("+10%", { exact: true }).click();
+    await see(page, /^Most of A equals 32 point 9 2 1 6/);
+    await see(page, /^Most of A equals 36 point 2 1 3 7 6/);
+
+    await field(page, "Price of B").fill("3/");
+    await field(page, "Income").click();
+    await see(page, "Price of B: ");
   },
 );

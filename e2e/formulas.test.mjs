@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { PHONE_SIDEWAYS } from "./support/app.mjs";
 import { button, radio, see } from "./support/find.mjs";
-import { inBothLanguages } from "./support/tests.mjs";
+import { appTest, inBothLanguages } from "./support/tests.mjs";
 
 const CYLINDER_IN_WORDS = {
   en: "volume = base area × height",
@@ -53,5 +53,25 @@ inBothLanguages(
       const { y, height } = await part.boundingBox();
       assert.ok(y >= 0 && y + height <= PHONE_SIDEWAYS.height);
     }
+  },
+);
+
+appTest(
+  "Back from a shape leads to the list, and then Home",
+  async ({ open, t }) => {
+    const page = await open({ path: "/" });
+    await page.getByText("Formula sheet").click();
+    for (const goBack of [
+      () => button(page, t("frame.back")).click(),
+      () => page.evaluate(() => history.back()),
+    ]) {
+      await button(page, t("formulas.shapes.cone")).click();
+      await button(page, t("formulas.allShapes")).waitFor();
+      await goBack();
+      await see(page, t("formulas.flatShapes"));
+    }
+    assert.ok(page.url().endsWith("/formulas"));
+    await button(page, t("frame.back")).click();
+    await page.getByRole("navigation").waitFor();
   },
 );

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { button, field, radio, see } from "./support/find.mjs";
 import { matricesWith } from "./support/matrices.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
+import { tap } from "./support/touch.mjs";
 
 const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 
@@ -122,3 +123,44 @@ appTest("Enter applies a step and uncovers its result", async (test) => {
     .getByRole("group", { name: "Key pad" })
     .waitFor({ state: "detached" });
 });
+
+const waitAbovePad = async (page, t, control) =>
+  page.waitForFunction(
+    ([element, pad]) =>
+      element.getBoundingClientRect().bottom <= pad.getBoundingClientRect().top,
+    await Promise.all(
+      [control, page.getByRole("group", { name: t("field.pad") })].map((it) =>
+        it.elementHandle(),
+      ),
+    ),
+  );
+
+appTest(
+  "the key pad leaves Apply step and the matrix in view",
+  async (test) => {
+    const { t } = test;
+    const { page, choose } = await openMatrices(test, {
+      A: "1 2 3; 4 5 6; 7 8 0.5",
+    });
+    await choose("matrices.rowOperation", t("matrices.kinds.add"));
+    await tap(field(page, t("matrices.fields.add.factor")));
+    await waitAbovePad(page, t, button(page, "Row 3: 7; 8; 0 point 5"));
+  },
+);
+
+appTest(
+  "a faulty cell's message shows above the pad, and a long cell has a sign",
+  async (test) => {
+    const { t } = test;
+    const ones = Array(6).fill("1 1 1 1 1 1").join("; ");
+    const { page, cell } = await openMatrices(test, {
+      operation: "add",
+      A: `1234567${ones}`,
+      B: ones,
+    });
+    await page.getByText("…", { exact: true }).waitFor();
+    await tap(cell("B", 3, 1));
+    await page.keyboard.type("1/0");
+    await waitAbovePad(page, t, page.getByRole("note"));
+  },
+);

@@ -73,8 +73,8 @@ export const TreeDrawing = ({ tree, paths, first, total, place }) => {
           {groups(branches, ({ level }) => level).map(([level, column]) => (
             <Level key={level} branches={column} current={keyOf(place)} />
           ))}
-        </Spoken>
-      </View>
+        </View>
+      </Spoken>
     </ScrollView>
   );
 };
