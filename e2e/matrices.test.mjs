@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { SMALL_PHONE } from "./support/app.mjs";
 import { button, field, radio, see } from "./support/find.mjs";
 import { matricesWith } from "./support/matrices.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
@@ -6,8 +7,8 @@ import { tap } from "./support/touch.mjs";
 
 const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 
-const openMatrices = async ({ open, t }, work) => {
-  const page = await open(matricesWith(work));
+const openMatrices = async ({ open, t }, work, viewport) => {
+  const page = await open({ ...matricesWith(work), viewport });
   const row = (number, cells) =>
     button(page, `${t("matrices.row", { row: number })}: ${cells}`).waitFor();
   const choose = (group, name) =>
@@ -91,7 +92,7 @@ appTest("sizes that do not fit are refused with the reason", async (test) => {
 
 appTest("a 6 × 6 matrix fits a small phone", async (test) => {
   const A = Array(6).fill("-1/2 2 3 4 5 6").join("; ");
-  const { page, cell } = await openMatrices(test, { A });
+  const { page, cell } = await openMatrices(test, { A }, SMALL_PHONE);
   const box = await cell("A", 6, 6).boundingBox();
   assert.ok(box.width >= 44 && box.x + box.width <= 360);
   assert.ok(

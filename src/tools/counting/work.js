@@ -41,7 +41,7 @@ const earlierDiagram = (sets) =>
 const diagram = (sets) =>
   v.pipe(
     v.union([earlierDiagram(sets), texts]),
-    v.record(v.picklist(Object.keys(COUNTS[sets])), v.string()),
+    v.record(v.picklist(COUNTS[sets]), v.string()),
   );
 
 export const schema = v.object({

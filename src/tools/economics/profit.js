@@ -1,5 +1,6 @@
 import {
   coefficientsOf,
+  compareCoordinates,
   evaluate,
   Expr,
   findFeatures,
@@ -39,20 +40,11 @@ const polynomialReach = (profit) => {
 
 const profitAt = (profit, exact) => Expr.substitute(profit, { x: exact });
 
-/** −1, 0 or 1, or undefined if that cannot be proven. */
-const compareAmounts = (a, b) => {
-  if (a.exact && b.exact)
-    return signOf(Expr.difference(a.exact, b.exact)).exact;
-  const gap = a.value - b.value;
-  const doubt = FLOAT_ERROR * (Math.abs(a.value) + Math.abs(b.value));
-  return Math.abs(gap) > doubt ? Math.sign(gap) : undefined;
-};
-
 /** All candidates that share the greatest amount. */
 const highest = (candidates) => {
   const [best] = [...candidates].sort((a, b) => b.y.value - a.y.value);
   const orders = candidates.map((each) =>
-    each === best ? 0 : compareAmounts(each.y, best.y),
+    each === best ? 0 : compareCoordinates(each.y, best.y),
   );
   if (!orders.every((order) => order <= 0)) return undefined;
   return candidates.filter((_, index) => orders[index] === 0);

@@ -13,6 +13,8 @@ export const useBackFirst = (onBack) => {
     const stopListening = navigation.addListener("beforeRemove", (event) => {
       event.preventDefault();
       back();
+      // A browser's Back has changed the address already.
+      if (event.data.action.type === "RESET") globalThis.history?.forward();
     });
     return () => {
       stopListening();

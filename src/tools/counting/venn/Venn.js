@@ -32,7 +32,7 @@ export const Venn = ({ sets, diagrams, setWork }) => {
   const { t } = useLanguage();
   const markUndoPoint = useUndoPoints();
   const texts = diagrams[sets];
-  const names = Object.keys(COUNTS[sets]);
+  const names = COUNTS[sets];
   const { outcomes, given, known, conflict } = useMemo(
     () => workOut(sets, texts),
     [sets, texts],
@@ -70,7 +70,7 @@ export const Venn = ({ sets, diagrams, setWork }) => {
           name,
           label: countName(name, t),
           value: texts[name] ?? "",
-          placeholder: known?.[name]?.toString(),
+          placeholder: found.includes(name) ? `= ${known[name]}` : undefined,
           outcome: outcomes[name],
         }))}
         onChange={(name, text) => setTexts({ ...texts, [name]: text })}

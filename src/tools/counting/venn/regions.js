@@ -20,25 +20,29 @@ export const countOfRegion = (region, sets) => {
   return region.length < sets ? `only${region}` : `in${region}`;
 };
 
-const countsOf = (sets) => {
-  const all = REGIONS[sets];
-  const inside = all.filter(Boolean);
-  const within = (outer) => [
-    `in${outer}`,
-    all.filter((inner) => liesWithin(inner, outer)),
-  ];
-  const just = (region) => [countOfRegion(region, sets), [region]];
-  return Object.fromEntries([
-    ["total", all],
-    just(""),
-    ...inside.map(within),
-    ["union", inside],
-    ...inside.map(just),
-  ]);
+/** The counts for two and three sets, in the rows of the form. */
+// prettier-ignore
+export const COUNTS = {
+  2: ["total", "outside", "inA", "inB", "inAB", "union", "onlyA", "onlyB"],
+  3: [
+    "total", "outside", "union",
+    "inA", "inB", "inC",
+    "inAB", "inAC", "inBC",
+    "onlyA", "onlyB", "onlyC",
+    "onlyAB", "onlyAC", "onlyBC",
+    "inABC",
+  ],
 };
 
-/** For two and three sets, the regions in each count, in the order of the form. */
-export const COUNTS = { 2: countsOf(2), 3: countsOf(3) };
+/** For each region, whether it is part of this count. */
+export const partsOf = (count, sets) =>
+  REGIONS[sets].map(
+    (region) =>
+      count === "total" ||
+      count === countOfRegion(region, sets) ||
+      (count === "union" && region !== "") ||
+      (count.startsWith("in") && liesWithin(region, count.slice(2))),
+  );
 
 const check = (value) => {
   const count = Rational.toNumber(value);

@@ -1,6 +1,6 @@
 // Each given count is an equation in the regions, none of which is negative.
 import { range, sum } from "d3-array";
-import { COUNTS, REGIONS } from "./regions.js";
+import { COUNTS, partsOf, REGIONS } from "./regions.js";
 
 /**
  * The solution in which only regions in `columns` may be non-zero, as `sizes`
@@ -45,14 +45,12 @@ const subsetsOf = (items, size) =>
  * the same in each corner and holds no region that nothing bounds.
  */
 const whatFollows = (sets, given) => {
-  const regions = REGIONS[sets];
+  const regions = range(REGIONS[sets].length);
   const equations = given.map(([name, count]) => [
-    ...regions.map((region) => Number(COUNTS[sets][name].includes(region))),
+    ...partsOf(name, sets).map(Number),
     count,
   ]);
-  const bounded = range(regions.length).filter((i) =>
-    equations.some((row) => row[i]),
-  );
+  const bounded = regions.filter((i) => equations.some((row) => row[i]));
   const any = solveFor(equations, bounded);
   if (!any) return undefined;
   const corners = subsetsOf(bounded, any.rank)
@@ -60,8 +58,9 @@ const whatFollows = (sets, given) => {
     .filter((it) => it?.sizes.every((size) => size / it.divisor >= 0));
   if (corners.length === 0) return undefined;
 
-  const known = Object.entries(COUNTS[sets]).flatMap(([name, parts]) => {
-    const columns = parts.map((region) => regions.indexOf(region));
+  const known = COUNTS[sets].flatMap((name) => {
+    const parts = partsOf(name, sets);
+    const columns = regions.filter((i) => parts[i]);
     const [count, ...others] = corners.map(({ sizes, divisor }) =>
       Math.abs(sum(columns, (i) => sizes[i]) / divisor),
     );

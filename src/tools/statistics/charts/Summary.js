@@ -70,15 +70,20 @@ export const Summary = memo(function Summary({ summary }) {
   );
 });
 
-/** One figure by its name; nothing if there is no `outcome`. */
+/**
+ * One figure by its name, which stands above a formula for a `letter`;
+ * nothing if there is no `outcome`.
+ */
 export const Figure = ({ name, letter, outcome, prefersDecimal }) => {
   const { t } = useLanguage();
   const { grid } = useColours();
   if (!outcome) return null;
+  const label = t(`statistics.figures.${name}`);
   return (
     <View style={[styles.figure, { borderColor: grid }]}>
+      {letter && <Text>{label}</Text>}
       <Result
-        label={t(`statistics.figures.${name}`)}
+        label={letter ? undefined : label}
         name={letter}
         outcome={readableOutcome(outcome, prefersDecimal)}
         size={20}

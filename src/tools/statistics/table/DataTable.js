@@ -87,12 +87,9 @@ export const DataTable = ({ work, setWork, onType }) => {
     announce(describeCell({ name, row: place.row, text }, t));
   });
 
-  const goDown = () => {
-    const limit = cell.row === rowCount - 1 && limitOnNextRow(columns);
-    // Without the focus, the next number cannot end up in the last cell.
-    if (limit) select({ ...cell, limit }, false);
-    else select({ ...cell, row: cell.row + 1 });
-  };
+  const limit = cell.row === rowCount - 1 && limitOnNextRow(columns);
+  // At the limit the field lets go, or the next number would end up in this cell.
+  const goDown = () => select({ ...cell, row: cell.row + 1 }, !limit);
 
   const type = (value) => {
     onType();
@@ -136,9 +133,7 @@ export const DataTable = ({ work, setWork, onType }) => {
       >
         <Arrows onMove={move} />
       </CellEditor>
-      {cursor.limit && (
-        <Notice kind="error">{t(`statistics.problems.${cursor.limit}`)}</Notice>
-      )}
+      {limit && <Notice>{t(`statistics.problems.${limit}`)}</Notice>}
       <Grid
         columns={columns}
         rowCount={rowCount}
