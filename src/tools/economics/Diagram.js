@@ -22,8 +22,7 @@ const HEIGHT = 280;
 export const Diagram = ({ topic, scene, children }) => {
   const { t } = useLanguage();
   const [selected, setSelected] = useState();
-  const [fitted, setFitted] = useState();
-  const window = fitted?.scene === scene ? fitted.window : scene.window;
+  const { window } = scene;
   const axisNames = useMemo(
     () => t(`economics.axes.${topic}`, { returnObjects: true }),
     [t, topic],
@@ -72,7 +71,6 @@ export const Diagram = ({ topic, scene, children }) => {
     axisNames,
     selected,
     onSelect: setSelected,
-    onWindowChange: (next) => setFitted({ scene, window: next }),
   });
   const { label, ...actions } = audio.plotProps;
   const picture = t("economics.picture", {
