@@ -18,6 +18,7 @@ import {
   splitExponential,
 } from "./exponentialKernels.js";
 
+const PRIME_STEPS = 200_000;
 const MAX_MULTIPLICITY = 1e9;
 
 /** The factors as typed, so that (x + 1)⁵⁰⁰ need not be multiplied out. */
@@ -116,9 +117,10 @@ const bestFactors = (expr, options) => {
 const factorNumber = (value, options) => {
   const { numerator, denominator } = Value.asRational(value) ?? {};
   const size = denominator === 1 && Integer.abs(numerator);
-  if (!(size > 1))
-    return { exact: Value.toExpr(value, options), isComplete: true };
-  const primes = writePrimeFactors(size);
+  const primes =
+    size > 1 && unlessStopped(() => writePrimeFactors(size), PRIME_STEPS);
+  if (!primes)
+    return { exact: Value.toExpr(value, options), isComplete: !(size > 1) };
   return {
     exact: numerator < 0 ? Expr.negate(primes) : primes,
     isComplete: true,
