@@ -21,8 +21,7 @@ const isAlwaysDefined = ({ type, args }) =>
 
 /**
  * The conditions on the variables under which `expr` as typed is defined,
- * innermost first: `{ expr, relation, isPartial }`, where `relation` is
- * "nonZero", "positive" or "nonNegative". It gives up on x! and the like.
+ * innermost first, as `guardsOf` gives them. It gives up on x! and the like.
  */
 export const domainConditions = (expr) => {
   const conditions = [];
@@ -31,7 +30,7 @@ export const domainConditions = (expr) => {
     const own = isAlwaysDefined(part) ? [] : guardsOf(part);
     for (let i = 0; i < part.args.length; i++) gather(part.args[i]);
     own.forEach((guard) => {
-      if (guard.relation !== "anySign") conditions.push(guard);
+      if (guard.signs.length < 3) conditions.push(guard);
     });
   };
   gather(expr);

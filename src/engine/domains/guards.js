@@ -9,12 +9,11 @@ import * as Value from "../numbers/value.js";
 import { giveUp } from "../outcome.js";
 import {
   anySign,
-  argumentAmong,
-  functionOf,
   nonNegative,
   nonZero,
   positive,
-} from "../trees/functions.js";
+} from "../trees/conditions.js";
+import { argumentAmong, functionOf } from "../trees/functions.js";
 import { isConstant, isCount } from "../trees/shapes.js";
 
 const partial = (base) => ({ ...positive(base), isPartial: true });
@@ -74,9 +73,3 @@ export const guardsOf = (expr) =>
   GUARDS[expr.type]?.(...expr.args) ??
   (functionOf(expr) ?? giveUp()).guards?.(argumentAmong(expr.args)) ??
   [];
-
-export const allows = ({ relation }, sign) =>
-  relation === "anySign" ||
-  (sign === 0
-    ? relation === "nonNegative"
-    : sign > 0 || relation === "nonZero");

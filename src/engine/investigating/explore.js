@@ -17,8 +17,8 @@ const STEPS_FOR_ENDLESS = 8000;
 const CYCLES_EACH_WAY = 2.2;
 const USUAL_REACH = 10;
 
-const isFence = ({ expr, relation, isPartial }) =>
-  relation !== "nonZero" && !isPartial && !mayCycle(expr);
+const isFence = ({ expr, signs, isPartial }) =>
+  !signs.includes(-1) && !isPartial && !mayCycle(expr);
 
 /** A span outside which a tree is undefined, judged by its parts without waves. */
 function* outerBounds(expr) {

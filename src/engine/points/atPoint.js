@@ -1,6 +1,6 @@
 // What a prepared tree does at one point and on either side of it.
 import { ifDefined, isUndefined } from "../domains/domain.js";
-import { allows, guardsOf } from "../domains/guards.js";
+import { guardsOf } from "../domains/guards.js";
 import { contains, mapArgs, negate } from "../expr.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
@@ -75,8 +75,8 @@ const evaluate = (expr, point) => {
     const signs = [];
     for (const guard of guardsOf(part)) {
       const sign = Real.signOf(valueOf(guard.expr)) ?? giveUp();
-      isSmooth &&= sign !== 0 && allows(guard, sign);
-      if (!allows(guard, sign))
+      isSmooth &&= sign !== 0 && guard.signs.includes(sign);
+      if (!guard.signs.includes(sign))
         return guard.isPartial ? exactPower(...args) : fail("doesNotExist");
       signs.push(sign);
     }

@@ -1,4 +1,3 @@
-import { allows } from "../domains/guards.js";
 import { giveUp } from "../outcome.js";
 import { valueAt } from "./atPoint.js";
 import { prepare } from "./prepare.js";
@@ -10,9 +9,10 @@ export const signIfDefined = (expr, point) => {
   return height && (Real.signOf(height) ?? giveUp());
 };
 
-/** `condition` is { expr, relation }, as in `domainConditions`. */
 export const holdsAt = (condition, point) => {
   const sign = signIfDefined(condition.expr, point);
   if (sign === null) return false;
-  return allows(condition, sign) || (condition.isPartial ? giveUp() : false);
+  return (
+    condition.signs.includes(sign) || (condition.isPartial ? giveUp() : false)
+  );
 };

@@ -2,7 +2,7 @@
 // `formula`, without abs, floor or derivative nodes. The formula is null where
 // the tree is undefined, and missing where neither could be proven. A piece
 // that `isScattered` may be defined at single points, as x^x is left of 0.
-import { allows, guardsOf } from "../domains/guards.js";
+import { guardsOf } from "../domains/guards.js";
 import { negate, node, power } from "../expr.js";
 import { spend } from "../outcome.js";
 import { constantAt, valueAt } from "../points/atPoint.js";
@@ -38,7 +38,7 @@ const steadyFormula = (expr, span) => {
 const branchOf = (formula, guard, span, inX) => {
   if (span.sign === undefined) return {};
   if (guard.isPartial && span.sign === 0) return {};
-  if (!allows(guard, span.sign)) return { formula: null };
+  if (!guard.signs.includes(span.sign)) return { formula: null };
   if (span.sign === 0 || formula.type === "floor")
     return { formula: steadyFormula(inX(formula), span) };
   if (formula.type !== "abs") return { formula };

@@ -39,5 +39,3 @@ export const startSearch = (window) => {
   };
   return search;
 };
-
-export { runToEnd } from "../budget.js";

@@ -1,5 +1,5 @@
 // Solutions from the sign tables that also prove a graph's features.
-import { allows, guardsOf } from "../domains/guards.js";
+import { guardsOf } from "../domains/guards.js";
 import { contains, negate, node, power } from "../expr.js";
 import { signIfDefined } from "../points/holdsAt.js";
 import * as Point from "../points/point.js";
@@ -61,21 +61,18 @@ const cellsOf = ({ table, signAt }) =>
 
 /**
  * { points, stretches, isComplete } for a prepared tree in the search's window:
- * where it is zero, or has the `relation`. What is listed is proven.
+ * where it has one of the `signs`. What is listed is proven.
  */
-export function* searchSet({ expr, relation }, search) {
+export function* searchSet({ expr, signs, isInequality }, search) {
   const found = yield* zerosOn(search.window, expr, search);
   const cells = cellsOf(found);
-  const isSolution = ({ sign }) =>
-    relation
-      ? Number.isInteger(sign) && allows({ relation }, sign)
-      : sign === 0;
+  const isSolution = ({ sign }) => signs.includes(sign);
   const set = {
     ...joinCells(cells, isSolution),
     isEverywhere: cells.every(isSolution),
   };
   const scattered = found.pieces.filter(({ isScattered }) => isScattered);
-  if (relation || scattered.length === 0)
+  if (isInequality || scattered.length === 0)
     return { ...set, isComplete: found.isComplete };
 
   let isComplete =

@@ -75,4 +75,4 @@ const equationSet = ({ expr, name, window }) => {
 
 /** What algebra alone finds: { points, stretches, isComplete }, and perhaps `families`. */
 export const exactSet = (task) =>
-  task.relation ? inequalitySet(task) : equationSet(task);
+  task.isInequality ? inequalitySet(task) : equationSet(task);

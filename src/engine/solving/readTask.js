@@ -1,4 +1,4 @@
-// A line is { expr, relation }: `expr` is to be zero, or has the `relation` of a condition.
+// A line is the condition { expr, signs } that its solutions meet.
 import { contains, difference, node } from "../expr.js";
 import { marginsOf } from "../notation/meanings.js";
 import { isDecimal } from "../numbers/fromExpr.js";
@@ -7,6 +7,7 @@ import { fail, stopWith } from "../outcome.js";
 import { checkConstants, lettersOf, readEach } from "../reading/readChecked.js";
 import { readWindow } from "../reading/readCurve.js";
 import { readTree } from "../reading/readInput.js";
+import { nonNegative, positive, zero } from "../trees/conditions.js";
 
 const ALLOWED = {
   allowEquation: true,
@@ -21,16 +22,13 @@ const restricted = (line, inequality) => ({
 
 const lineOf = (tree) => {
   const { type, args, relations } = tree;
-  if (type === "equation") return { expr: difference(...args) };
+  if (type === "equation") return zero(difference(...args));
   if (type === "restriction")
     return { ...restricted(lineOf(args[0]), args[1]), bounds: args[1] };
   if (type !== "inequality")
     fail("syntax", { reason: "needsEquals", isUnfinished: true });
   const [{ margin, mayBeZero }, second] = marginsOf(tree);
-  const line = {
-    expr: margin,
-    relation: mayBeZero ? "nonNegative" : "positive",
-  };
+  const line = (mayBeZero ? nonNegative : positive)(margin);
   // The second half of a chain limits the domain of the first.
   return second
     ? restricted(line, { type, args: args.slice(1), relations: [relations[1]] })
@@ -63,7 +61,7 @@ export const readTask = (inputs, options) => {
   const lines = readEach([inputs].flat(), (input) => readLine(input, options));
   const names = lettersOf(lines.map(({ expr }) => expr));
   const { unknown, from } = options;
-  const isInequality = lines.some(({ relation }) => relation);
+  const isInequality = lines.some(({ signs }) => signs.includes(1));
   const isAlongLine = isInequality || from !== undefined;
   const refuse = (reason) => fail("syntax", { reason });
   if (!names.includes(unknown ?? names[0])) refuse("needsUnknown");

@@ -1,4 +1,4 @@
-// One equation or inequality in one letter. A task is { expr, relation, name, window }.
+// A task is one line in one letter: { expr, signs, isInequality, name, window }.
 import { STEPS_PER_KEY_PRESS } from "../budget.js";
 import { contains } from "../expr.js";
 import { attempt, costOfLastAttempt } from "../outcome.js";
@@ -105,7 +105,7 @@ export function* searchSingle(task, options) {
     : yield* provenSet(task, known, search, options);
   const written = yield* search.step(() => writeSet(set, task.name, options));
   if (written) return { exact: written };
-  const rounded = yield* roundSet(set, Boolean(task.relation), search, options);
+  const rounded = yield* roundSet(set, task.isInequality, search, options);
   // The one long step, and so the last resort.
   const retried =
     isCutShort &&

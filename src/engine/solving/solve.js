@@ -18,10 +18,12 @@ export function* searchSolutions(inputs, options = {}) {
   const task = attemptBriefly(() => readTask(inputs, options));
   if (!task.lines) return task;
   const { lines, names, window, isInequality, prefersDecimal } = task;
-  const { expr, relation } = lines[0];
   const outcome =
     lines.length === 1 && names.length === 1
-      ? yield* searchSingle({ expr, relation, name: names[0], window }, options)
+      ? yield* searchSingle(
+          { ...lines[0], name: names[0], window, isInequality },
+          options,
+        )
       : solveSeveral(task, options);
   if (outcome.error) return outcome;
   const unknowns = [...names].sort();

@@ -75,7 +75,7 @@ const ARITHMETIC = {
 };
 
 /** The factor by which a node of one of the types in SCALINGS multiplies. */
-export const scaleOf = (expr) =>
+const scaleOf = (expr) =>
   SCALINGS.includes(expr.type)
     ? Value.applyFunction(expr.type, [Value.ONE])
     : undefined;

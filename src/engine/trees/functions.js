@@ -29,13 +29,7 @@ import {
   squareRoot,
   times,
 } from "./build.js";
-
-/** A condition is { expr, relation }, which tells the signs that `expr` may have. */
-const having = (relation) => (expr) => ({ expr, relation });
-export const nonZero = having("nonZero");
-export const positive = having("positive");
-export const nonNegative = having("nonNegative");
-export const anySign = having("anySign");
+import { nonNegative, nonZero, positive } from "./conditions.js";
 
 const HALF = quotient(ONE, TWO);
 const RIGHT_ANGLE = quotient(PI, TWO);

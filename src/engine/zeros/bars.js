@@ -5,6 +5,7 @@ import { spend } from "../outcome.js";
 import * as Point from "../points/point.js";
 import { signAt } from "../polynomials/polynomial.js";
 import { toRationalFunction } from "../polynomials/rationalFunction.js";
+import { nonNegative } from "../trees/conditions.js";
 import { replaceTrees } from "../trees/replaceTrees.js";
 import { cellsAround } from "./cells.js";
 import { restrict } from "./pieces.js";
@@ -46,8 +47,7 @@ const zerosInCase = (search, expr, signs) => {
     sign < 0 ? Expr.negate(bars.args[0]) : bars.args[0],
   ]);
   return sizes.reduce(
-    (pieces, [, size]) =>
-      restrict(pieces, { expr: size, relation: "nonNegative" }, search.name),
+    (pieces, [, size]) => restrict(pieces, nonNegative(size), search.name),
     search.preimage(replaceTrees(expr, sizes), Value.ZERO),
   );
 };

@@ -12,6 +12,7 @@ import { indexesOfType } from "../symbolic/relations.js";
 import { kernelsOf, toFraction } from "../symbolic/ring.js";
 import * as Sparse from "../symbolic/sparse.js";
 import { writeFraction, writePolynomial } from "../symbolic/write.js";
+import { positive, zero } from "../trees/conditions.js";
 import { restrict, UNKNOWN } from "./pieces.js";
 
 /**
@@ -47,23 +48,18 @@ export const zerosByLogarithms = (search, left, right) => {
   const [a, b] = [left, right]
     .map((side) => toFraction(ring, side))
     .map((side) => lnOfSize(ring, side));
-  const pointsWhere = (pieces, expr, relation) =>
+  const pointsWhere = (pieces, condition) =>
     restrict(
       // A negative base is defined only at scattered points, which fill no stretch.
       pieces.map((piece) => (piece.point ? piece : UNKNOWN)),
-      { expr, relation },
+      condition,
       search.name,
     );
   return [
-    ...pointsWhere(
-      search.preimage(left, Value.ZERO),
-      Expr.negate(Expr.node("abs", right)),
-      "nonNegative",
-    ),
+    ...pointsWhere(search.preimage(left, Value.ZERO), zero(right)),
     ...pointsWhere(
       search.zerosIn(ring, Fraction.subtract(a, b).top),
-      Expr.product([left, right]),
-      "positive",
+      positive(Expr.product([left, right])),
     ),
   ];
 };

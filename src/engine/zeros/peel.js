@@ -1,16 +1,9 @@
 // Undoes the outermost operation: sin u = 1/2 becomes u = π/6 + 2kπ, and so on.
 // A rule gives pieces, or nothing if the unknown occurs in several operands.
 import { domainConditions } from "../domains/domain.js";
-import { allows } from "../domains/guards.js";
 import * as Expr from "../expr.js";
-import * as Integer from "../numbers/integer.js";
 import * as Angles from "../numbers/operations/angles.js";
-import {
-  abs,
-  log,
-  mayHideFraction,
-  signOrGiveUp,
-} from "../numbers/operations/arithmetic.js";
+import { abs, signOrGiveUp } from "../numbers/operations/arithmetic.js";
 import * as Value from "../numbers/value.js";
 import { around } from "../points/interval.js";
 import { prepare } from "../points/prepare.js";
@@ -23,13 +16,14 @@ import {
   PI,
   ratioValue,
 } from "../polynomials/values.js";
-import { asLinear, scaleOf } from "../symbolic/ring.js";
-import { argumentAmong, FUNCTIONS } from "../trees/functions.js";
+import { asLinear } from "../symbolic/ring.js";
+import { FUNCTIONS } from "../trees/functions.js";
 import { zerosByLogarithms } from "./logarithms.js";
 import { membersWithin } from "./periods.js";
 import { at, EVERYWHERE, UNKNOWN } from "./pieces.js";
+import { placesOf, undo } from "./undo.js";
 
-const { ONE, ZERO, divide, fromExpr, negate, subtract } = Value;
+const { ONE, ZERO, divide, fromExpr, subtract } = Value;
 
 const MAX_SWEEP = 40;
 
@@ -40,63 +34,9 @@ const eachOf = (search, expr, targets) =>
 
 const whenEqual = (a, b) => (compareValues(a, b) === 0 ? [EVERYWHERE] : []);
 
-/** [the one operand that varies, the others], if there is just one. */
-const loneOperand = (search, operands) => {
-  const varying = operands.filter((operand) => varies(search, operand));
-  return varying.length === 1
-    ? [varying[0], operands.filter((operand) => operand !== varying[0])]
-    : undefined;
-};
-
-const ofSum = (search, terms, target) => {
-  const [term, others] = loneOperand(search, terms) ?? [];
-  return (
-    term && search.preimage(term, subtract(target, fromExpr(Expr.sum(others))))
-  );
-};
-
-const ofProduct = (search, factors, target) => {
-  if (isProvenZero(target))
-    return factors.flatMap((it) => search.preimage(it, ZERO));
-  const [factor, others] = loneOperand(search, factors) ?? [];
-  if (!factor) return undefined;
-  const scale = fromExpr(Expr.product(others));
-  return isProvenZero(scale)
-    ? []
-    : search.preimage(factor, divide(target, scale));
-};
-
-const ofQuotient = (search, [top, bottom], target) => {
-  if (isProvenZero(target)) return search.preimage(top, ZERO);
-  if (!varies(search, bottom))
-    return search.preimage(top, Value.multiply(target, fromExpr(bottom)));
-  if (varies(search, top)) return undefined;
-  const above = fromExpr(top);
-  return isProvenZero(above)
-    ? []
-    : search.preimage(bottom, divide(above, target));
-};
-
-const ofFixedPower = (search, base, exponent, target) => {
-  const [sign, direction] = [target, exponent].map(signOrGiveUp);
-  if (direction === 0) return whenEqual(target, ONE);
-  if (sign === 0) return direction > 0 ? search.preimage(base, ZERO) : [];
-  // Only a fraction with an odd denominator takes a negative base.
-  const ratio = Value.asRational(exponent);
-  const takesNegative = ratio && Integer.isOdd(ratio.denominator);
-  const negativeGives =
-    takesNegative && Integer.isOdd(ratio.numerator) ? -1 : 1;
-  const size = Value.power(abs(target), divide(ONE, exponent));
-  const found = eachOf(search, base, [
-    ...(takesNegative && sign === negativeGives ? [negate(size)] : []),
-    ...(sign > 0 ? [size] : []),
-  ]);
-  return mayHideFraction(exponent) ? [...found, UNKNOWN] : found;
-};
-
 const ofPower = (search, [base, exponent], target) => {
   if (!varies(search, exponent))
-    return ofFixedPower(search, base, fromExpr(exponent), target);
+    return isProvenZero(fromExpr(exponent)) && whenEqual(target, ONE);
   if (isProvenZero(target)) return search.preimage(base, ZERO);
   if (varies(search, base))
     return zerosByLogarithms(
@@ -106,22 +46,7 @@ const ofPower = (search, [base, exponent], target) => {
     );
   const below = fromExpr(base);
   if (signOrGiveUp(below) <= 0) return [UNKNOWN];
-  if (compareValues(below, ONE) === 0) return whenEqual(target, ONE);
-  return signOrGiveUp(target) > 0
-    ? search.preimage(exponent, log(target, below))
-    : [];
-};
-
-const ofAbs = (search, [operand], target) => {
-  const sign = signOrGiveUp(target);
-  if (sign < 0) return [];
-  return eachOf(search, operand, sign ? [negate(target), target] : [ZERO]);
-};
-
-const ofLog = (search, [operand, base], target) => {
-  if (!varies(search, base))
-    return search.preimage(operand, Value.power(fromExpr(base), target));
-  return isProvenZero(target) ? search.preimage(operand, ONE) : undefined;
+  return compareValues(below, ONE) === 0 && whenEqual(target, ONE);
 };
 
 const WHOLE_LINE = around(-Infinity, Infinity);
@@ -173,41 +98,44 @@ const ofWave =
     return starts.flatMap((start) => ofAngle(search, angle, start, FULL_TURN));
   };
 
-const Y = Expr.variable("y");
-
-const ofOneToOne = (search, { type, args }, target) => {
-  const { inverse, reaches, isNumeric } = FUNCTIONS[type];
-  if (isNumeric) return [UNKNOWN];
-  const atTarget = (expr) => fromExpr(expr, { y: target });
-  const isMet = (it) => allows(it, signOrGiveUp(atTarget(it.expr)));
-  return (reaches?.(Y) ?? []).every(isMet)
-    ? search.preimage(argumentAmong(args), atTarget(inverse(Y)))
-    : [];
-};
-
+/** What `undo` leaves open: waves, and targets at which an operand drops out. */
 const RULES = {
   variable: (search, args, target) => [at(target)],
-  negate: (search, [operand], target) =>
-    search.preimage(operand, negate(target)),
-  sum: ofSum,
-  product: ofProduct,
-  quotient: ofQuotient,
+  product: (search, factors, target) =>
+    isProvenZero(target) && factors.flatMap((it) => search.preimage(it, ZERO)),
+  quotient: (search, [top], target) =>
+    isProvenZero(target) && search.preimage(top, ZERO),
+  log: (search, [operand], target) =>
+    isProvenZero(target) && search.preimage(operand, ONE),
   power: ofPower,
   root: (search, [radicand, index], target) =>
-    ofPower(search, [radicand, Expr.quotient(Expr.ONE, index)], target),
-  abs: ofAbs,
-  log: ofLog,
+    varies(search, index) &&
+    search.preimage(
+      Expr.power(radicand, Expr.quotient(Expr.ONE, index)),
+      target,
+    ),
   sin: ofWave(Angles.asin, PI),
   cos: ofWave(Angles.acos, ZERO),
   tan: (search, [angle], target) =>
     ofAngle(search, angle, Angles.atan(target), PI),
 };
 
+const Y = Expr.variable("y");
+
 export const peel = (search, expr, target) => {
   if (!varies(search, expr)) return whenEqual(fromExpr(expr), target);
-  const scale = scaleOf(expr);
-  if (scale) return search.preimage(expr.args[0], divide(target, scale));
-  if (FUNCTIONS[expr.type]?.inverse) return ofOneToOne(search, expr, target);
-  const rule = RULES[expr.type];
-  return rule ? rule(search, expr.args, target) : [UNKNOWN];
+  if (FUNCTIONS[expr.type]?.isNumeric) return [UNKNOWN];
+  const pieces = RULES[expr.type]?.(search, expr.args, target);
+  if (pieces) return pieces;
+  const [place, other] = placesOf(expr, search.name);
+  if (other !== undefined) return undefined;
+  const { operand, cases } = undo(expr, place, Y);
+  const valueOf = (tree) => fromExpr(tree, { y: target });
+  const isMet = (it) => it.signs.includes(signOrGiveUp(valueOf(it.expr)));
+  const met = cases.filter(({ conditions }) => conditions.every(isMet));
+  return eachOf(
+    search,
+    operand,
+    met.map(({ value }) => valueOf(value)),
+  );
 };

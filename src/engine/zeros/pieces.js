@@ -5,7 +5,6 @@
 //   { conditions }       every x that meets them all
 //   UNKNOWN              there may be more
 // Pieces may reach outside the domain, which is applied last.
-import { allows } from "../domains/guards.js";
 import { dependsOn } from "../expr.js";
 import * as Integer from "../numbers/integer.js";
 import * as Rational from "../numbers/rational.js";
@@ -52,7 +51,7 @@ const restrictByRatio = (family, condition, name) => {
   if (!ratio || ratio.excluded.some((p) => p.length === 0)) return [UNKNOWN];
   const limits = [...(family.limits ?? []), { ...condition, ratio }];
   const isEndless = [-1, 1].some((side) =>
-    limits.every((it) => allows(it, signFarOut(it.ratio, side))),
+    limits.every((it) => it.signs.includes(signFarOut(it.ratio, side))),
   );
   if (isEndless) return [{ ...family, limits }];
   return limits.some(({ isPartial }) => isPartial)

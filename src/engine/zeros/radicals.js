@@ -4,6 +4,7 @@ import { indexesOfType, reducePowers } from "../symbolic/relations.js";
 import { asLinear, fromKernel } from "../symbolic/ring.js";
 import * as Sparse from "../symbolic/sparse.js";
 import { writePolynomial } from "../symbolic/write.js";
+import { nonNegative } from "../trees/conditions.js";
 import { zerosOfPolynomial } from "./oneKernel.js";
 import { restrict, UNKNOWN } from "./pieces.js";
 
@@ -27,7 +28,7 @@ export const raiseBothSides = (
   if (isOdd) return pieces;
   const sides = [a, b].map((p) => writePolynomial(ring, p));
   const expr = Expr.negate(Expr.product([...sides, ...signOfK]));
-  return restrict(pieces, { expr, relation: "nonNegative" }, search.name);
+  return restrict(pieces, nonNegative(expr), search.name);
 };
 
 /** With r the root of ax + b as the only other kernel, x is (rⁿ − b) / a. */

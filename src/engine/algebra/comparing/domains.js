@@ -21,7 +21,7 @@ import { survey } from "../../zeros/samples.js";
 const DEMAND_STEPS = 50_000;
 
 /** One condition as plain demands { isSign, fraction }: not negative, or else not zero. */
-const demandsOf = (ring, { expr, relation }) => {
+const demandsOf = (ring, { expr, signs }) => {
   const f = simplify(ring, toFraction(ring, expr));
   const { constant, factors } = splitFraction(f);
   const nonZero = factors
@@ -29,11 +29,11 @@ const demandsOf = (ring, { expr, relation }) => {
     .filter((p) => !isPlainlyNonZero(ring, p) && !hasNoRealRoot(p))
     .map((p) => ({ isSign: false, fraction: Fraction.fromPolynomial(p) }));
   const isAlwaysMet =
-    relation === "nonZero" ||
+    signs.includes(-1) ||
     termwiseSign(ring, f.top) * termwiseSign(ring, f.bottom) === 1;
   const fraction = Fraction.scale(f, Value.divide(Value.ONE, abs(constant)));
   return [
-    ...(relation === "nonNegative" ? [] : nonZero),
+    ...(signs.includes(0) ? [] : nonZero),
     ...(isAlwaysMet ? [] : [{ isSign: true, fraction }]),
   ];
 };

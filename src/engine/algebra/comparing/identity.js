@@ -10,8 +10,8 @@ import { proven } from "../../symbolic/sparse.js";
 import { linearise, splitPhases } from "../../symbolic/waves.js";
 
 /** Where √x or ln x is defined, |x| is x. */
-const learnSign = (ring, { expr, relation, isPartial }) => {
-  if (relation === "nonZero" || isPartial) return;
+const learnSign = (ring, { expr, signs, isPartial }) => {
+  if (signs.includes(-1) || isPartial) return;
   const f = simplify(ring, toFraction(ring, expr));
   if (f.top.length === 0) return;
   const { constant, factors } = splitFraction(f);

@@ -1,5 +1,3 @@
-// A condition of a formula is { expr, signs }: the signs that `expr` may have.
-import { allows } from "../../domains/guards.js";
 import * as Expr from "../../expr.js";
 import { signOrGiveUp } from "../../numbers/operations/arithmetic.js";
 import * as Value from "../../numbers/value.js";
@@ -14,23 +12,12 @@ import {
   termwiseSign,
 } from "../../symbolic/signs.js";
 import { writeFactors } from "../../symbolic/write.js";
+import { nonZero } from "../../trees/conditions.js";
 import { isConstant } from "../../trees/shapes.js";
 import { asFraction, plusFirst, tidy } from "./tidy.js";
 
 const ALL_SIGNS = [-1, 0, 1];
 const SIGN_STEPS = 10_000;
-
-const having = (signs) => (expr) => ({ expr, signs });
-export const zero = having([0]);
-export const nonZero = having([-1, 1]);
-export const positive = having([1]);
-export const negative = having([-1]);
-export const nonNegative = having([0, 1]);
-
-export const fromGuard = (guard) => ({
-  expr: guard.expr,
-  signs: ALL_SIGNS.filter((sign) => allows(guard, sign)),
-});
 
 const signsByForm = (expr) => {
   const ring = canonicalRing(lettersOf([expr]));

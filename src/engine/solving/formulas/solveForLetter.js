@@ -2,22 +2,21 @@
 // other letters where the unknown drops out, as t does from 0·t = 0.
 import { domainConditions, ifDefined } from "../../domains/domain.js";
 import * as Expr from "../../expr.js";
-import * as Integer from "../../numbers/integer.js";
 import { isDecimal } from "../../numbers/fromExpr.js";
+import * as Integer from "../../numbers/integer.js";
 import { giveUp } from "../../outcome.js";
 import { factorSparse } from "../../symbolic/factorSparse.js";
 import * as Sparse from "../../symbolic/sparse.js";
 import { raised, writePolynomial } from "../../symbolic/write.js";
 import {
-  fromGuard,
   nonNegative,
   nonZero,
   positive,
-  simplifyConditions,
   zero,
-} from "./conditions.js";
+} from "../../trees/conditions.js";
+import { placesOf, special, undo, when } from "../../zeros/undo.js";
+import { simplifyConditions } from "./conditions.js";
 import { asFraction, tidy } from "./tidy.js";
-import { special, undo, when } from "./undo.js";
 
 const { ZERO, dependsOn, difference, negate, product, quotient, sum } = Expr;
 
@@ -26,9 +25,7 @@ const FACTOR_STEPS = 50_000;
 
 /** A power whose base may be negative is undone with conditions of its own. */
 const domainOf = (expr) =>
-  domainConditions(expr)
-    .filter(({ isPartial }) => !isPartial)
-    .map(fromGuard);
+  domainConditions(expr).filter(({ isPartial }) => !isPartial);
 
 const ofLinear = (c, b) => when(quotient(negate(c), b), nonZero(b));
 
@@ -120,9 +117,7 @@ const byFactors = (expr, task) => {
 /** The values of the unknown for which `expr` is `y`. */
 const casesOf = (expr, y, task) => {
   if (!expr.args) return [when(y)];
-  const places = expr.args.flatMap((arg, i) =>
-    dependsOn(arg, task.name) ? [i] : [],
-  );
+  const places = placesOf(expr, task.name);
   if (places.length === 1)
     return goOn(undo(expr, places[0], y, task.turns), task);
   return ARITHMETIC.includes(expr.type)

@@ -1,24 +1,24 @@
 // Undoes the outermost operation of a tree that holds the unknown in one operand.
 // A rule takes the node's operands and the tree `y` that it is to equal. It gives
-// cases { value, conditions, isSpecial, hasCounter } for that one operand.
-import * as Expr from "../../expr.js";
-import * as Integer from "../../numbers/integer.js";
+// cases { value, conditions, isSpecial, hasCounter } for that one operand, and
+// none where the operand drops out, as u does from 0·u.
+import * as Expr from "../expr.js";
+import * as Integer from "../numbers/integer.js";
 import {
   mayHideFraction,
   signOrGiveUp,
-} from "../../numbers/operations/arithmetic.js";
-import * as Value from "../../numbers/value.js";
-import { giveUp } from "../../outcome.js";
-import { FUNCTIONS } from "../../trees/functions.js";
-import { isConstant } from "../../trees/shapes.js";
+} from "../numbers/operations/arithmetic.js";
+import * as Value from "../numbers/value.js";
+import { giveUp } from "../outcome.js";
 import {
-  fromGuard,
   negative,
   nonNegative,
   nonZero,
   positive,
   zero,
-} from "./conditions.js";
+} from "../trees/conditions.js";
+import { FUNCTIONS } from "../trees/functions.js";
+import { isConstant } from "../trees/shapes.js";
 
 const { ONE, ZERO, difference, negate, node, power, product, quotient, sum } =
   Expr;
@@ -101,7 +101,7 @@ const ofWave =
       ? [start, difference(halfTurns(mirror), start)]
       : [start];
     const period = halfTurns(mirror ? Expr.TWO : ONE);
-    const conditions = (FUNCTIONS[inverse].guards?.(y) ?? []).map(fromGuard);
+    const conditions = FUNCTIONS[inverse].guards?.(y) ?? [];
     return starts.map((it) => ({
       ...when(sum([it, product([period, turns])]), ...conditions),
       hasCounter: true,
@@ -141,14 +141,15 @@ const RULES = {
   tan: ofWave("atan"),
 };
 
+export const placesOf = ({ args }, name) =>
+  args.map((arg, i) => i).filter((i) => Expr.dependsOn(args[i], name));
+
 /** { operand, cases } for the operand at `place`. A wave's cases count its `turns`. */
 export const undo = ({ type, args }, place, y, turns) => {
   const operand = args[place];
   const { inverse, reaches } = FUNCTIONS[type] ?? {};
-  if (inverse) {
-    const conditions = (reaches?.(y) ?? []).map(fromGuard);
-    return { operand, cases: [when(inverse(y), ...conditions)] };
-  }
+  if (inverse)
+    return { operand, cases: [when(inverse(y), ...(reaches?.(y) ?? []))] };
   const isInDegrees = Boolean(FUNCTIONS[type]) && operand.type === "degrees";
   const unit = (angle) => (isInDegrees ? node("inDegrees", angle) : angle);
   const others = args.filter((_, i) => i !== place);
