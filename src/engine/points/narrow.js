@@ -1,11 +1,8 @@
-import { substitute } from "../expr.js";
 import { rationalKey } from "../numbers/canonical/terms.js";
-import { newTrail } from "../numbers/fromExpr.js";
 import * as Integer from "../numbers/integer.js";
-import { fromLongExpr } from "../numbers/long/fromLongExpr.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
-import { giveUp, unlessStopped } from "../outcome.js";
+import { giveUp } from "../outcome.js";
 import { endsOf, onGrid, refine } from "../polynomials/bracket.js";
 import { rootBounds } from "../polynomials/root.js";
 import { exactOf } from "./real.js";
@@ -15,8 +12,7 @@ const FLOAT_BITS = 52;
 const FIRST_LEAP = 32;
 
 const exactHeightAt = (expr, x) =>
-  unlessStopped(() => Value.fromExpr(expr, { x: Value.fromRational(x) })) ??
-  fromLongExpr(substitute(expr, { x: Rational.toExpr(x) }), newTrail());
+  Value.fromExpr(expr, { x: Value.fromRational(x) });
 
 const bracketOf = ({ low, high }) => {
   const bits = FLOAT_BITS - Math.ceil(Math.log2(Math.max(-low, high)));

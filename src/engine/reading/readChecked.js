@@ -2,16 +2,24 @@ import { sum, variablesOf } from "../expr.js";
 import * as Value from "../numbers/value.js";
 import { attempt, fail, giveUp } from "../outcome.js";
 import { isProvenZero } from "../polynomials/values.js";
-import { isConstant } from "../trees/shapes.js";
 import { readInput } from "./readInput.js";
+
+/** Whether a tree is constant. If not, its constant parts have been worked out. */
+const isConstantAfterCheck = ({ type, args }) => {
+  if (!args) return type !== "variable" && type !== "parameter";
+  const constants = args.filter(isConstantAfterCheck);
+  if (constants.length === args.length && type !== "derivative") return true;
+  for (const part of constants) {
+    const isDivisor = type === "quotient" && part === args[1];
+    const value = (part.args || isDivisor) && Value.fromExpr(part);
+    if (isDivisor && isProvenZero(value)) fail("divisionByZero");
+  }
+  return false;
+};
 
 /** Stops at a part that is undefined whatever the letters are, such as x/0. */
 export const checkConstants = (expr) => {
-  if (isConstant(expr)) return Value.fromExpr(expr);
-  const values = expr.args?.map(checkConstants);
-  if (expr.type === "quotient" && values[1] && isProvenZero(values[1]))
-    fail("divisionByZero");
-  return undefined;
+  if (isConstantAfterCheck(expr)) Value.fromExpr(expr);
 };
 
 export const readChecked = (input, options) => {

@@ -42,7 +42,7 @@ export const writeSet = (set, name, options) =>
       (point) => !families.some((family) => isMember(exactOf(point), family)),
     );
     const { points, intervals } = describeSet(
-      { ...set, points: lone },
+      { points: lone, stretches: set.stretches },
       options,
     );
     return {
@@ -64,13 +64,13 @@ const inequalitySet = (task) => {
 
 const equationSet = ({ expr, name, window }) => {
   const set = zeroSet(expr, name, window);
-  const isInfinite =
+  set.isInfinite =
     isEndless(set) ||
     (!window &&
       !set.isComplete &&
       set.hasRegions &&
       isEndless(zeroSet(expr, name, nearZero())));
-  return { ...set, isInfinite };
+  return set;
 };
 
 /** What algebra alone finds: { points, stretches, isComplete }, and perhaps `families`. */

@@ -36,7 +36,7 @@ const lineOf = (tree) => {
 };
 
 const readLine = (input, options) => {
-  const line = lineOf(readTree(input, { ...options, ...ALLOWED }));
+  const line = lineOf(readTree(input, Object.assign({}, options, ALLOWED)));
   line.expr = lower(line.expr);
   checkConstants(line.expr);
   return line;

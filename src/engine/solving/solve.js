@@ -18,24 +18,26 @@ export function* searchSolutions(inputs, options = {}) {
   const task = attemptBriefly(() => readTask(inputs, options));
   if (!task.lines) return task;
   const { lines, names, window, isInequality, prefersDecimal } = task;
+  const { expr, signs } = lines[0];
   const outcome =
     lines.length === 1 && names.length === 1
       ? yield* searchSingle(
-          { ...lines[0], name: names[0], window, isInequality },
+          { expr, signs, name: names[0], window, isInequality },
           options,
         )
       : solveSeveral(task, options);
   if (outcome.error) return outcome;
   const unknowns = [...names].sort();
-  if (outcome.exact)
-    outcome.exact = {
-      unknowns,
-      solutions: [],
-      families: [],
-      intervals: [],
-      ...outcome.exact,
-    };
-  return { ...outcome, unknowns, isInequality, prefersDecimal };
+  if (outcome.exact) {
+    const {
+      solutions = [],
+      families = [],
+      intervals = [],
+      isInfinite,
+    } = outcome.exact;
+    outcome.exact = { unknowns, solutions, families, intervals, isInfinite };
+  }
+  return Object.assign(outcome, { unknowns, isInequality, prefersDecimal });
 }
 
 /** docs/engine/algebra.md lists the forms of the outcome. */

@@ -130,9 +130,10 @@ export const peel = (search, expr, target) => {
   const [place, other] = placesOf(expr, search.name);
   if (other !== undefined) return undefined;
   const { operand, cases } = undo(expr, place, Y);
-  const valueOf = (tree) => fromExpr(tree, { y: target });
+  const valueOf = (tree) =>
+    tree === Y ? target : fromExpr(tree, { y: target });
   const isMet = (it) => it.signs.includes(signOrGiveUp(valueOf(it.expr)));
-  const met = cases.filter(({ conditions }) => conditions.every(isMet));
+  const met = cases.filter((it) => !it.isSpecial && it.conditions.every(isMet));
   return eachOf(
     search,
     operand,

@@ -23,7 +23,6 @@ export const passesCheck = (expr, values) => {
 };
 
 const withinDomain = (piece, expr, name) => {
-  if (piece.point?.root && !mayBeRough(expr)) return [piece];
   const value = piece.point && Real.exactOf(piece.point);
   if (value) return passesCheck(expr, { [name]: value }) ? [piece] : [];
   return domainConditions(expr).reduce(
@@ -78,13 +77,18 @@ const resolveRegions = (regions, points, name, window) => {
  * Inside a window there are no families, and stretches end at its edges.
  */
 export const zeroSet = (expr, name, window) => {
-  const pieces = searchZeros(expr, name, window).flatMap((piece) =>
-    orUnknown(() =>
-      window && piece.point && !isInside(piece.point, window)
-        ? []
-        : withinDomain(piece, expr, name),
-    ),
-  );
+  const isDefined =
+    !mayBeRough(expr) ||
+    unlessStopped(() => domainConditions(expr).length === 0);
+  const keep = (piece) => {
+    if (window && piece.point && !isInside(piece.point, window)) return [];
+    return isDefined ? [piece] : withinDomain(piece, expr, name);
+  };
+  const found = searchZeros(expr, name, window);
+  const pieces =
+    isDefined && !window
+      ? found
+      : found.flatMap((piece) => orUnknown(() => keep(piece)));
   const points = Point.inOrder(pieces.flatMap(({ point }) => point ?? []));
   const regions = pieces.filter(({ conditions }) => conditions);
   const resolved = regions.length
