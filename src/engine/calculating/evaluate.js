@@ -3,6 +3,7 @@ import { holdsAny } from "../numbers/canonical/held.js";
 import * as Interval from "../numbers/intervals/interval.js";
 import { signOrGiveUp } from "../numbers/operations/arithmetic.js";
 import { writeLong } from "../numbers/long/writeLong.js";
+import * as Rational from "../numbers/rational.js";
 import { asRational, toNumber } from "../numbers/value.js";
 import { simplest } from "../numbers/writing/simplest.js";
 import { fail } from "../outcome.js";
@@ -11,12 +12,11 @@ import { searchWithValue, withValue } from "./withValue.js";
 const ROUGH_BITS = 36;
 
 const writeResult = (value, { tree, trail, options }) => {
+  const ratio = asRational(value);
+  if (ratio) return { exact: Rational.toExpr(ratio), prefersDecimal: trail.hasDecimal };
   return {
-    exact: trail.isLong
-      ? writeLong(tree, value, options)
-      : simplest(tree, value, trail, options),
-    prefersDecimal:
-      trail.hasDecimal || (trail.known !== undefined && holdsAny(value)),
+    exact: trail.isLong ? writeLong(tree, value, options) : simplest(tree, value, trail, options),
+    prefersDecimal: trail.hasDecimal || holdsAny(value),
   };
 };
 

@@ -17,16 +17,15 @@ const newJob = (input, options, finish) => ({
   tree: undefined,
 });
 
-const finishWith = (value, job) => {
-  job.trail.node = undefined;
+const workOut = (job) => {
+  const { trail } = job;
+  job.tree = readTree(job.input, job.options, job.places);
+  const value = fromExpr(job.tree, undefined, trail);
+  trail.node = undefined;
   return job.finish(value, job);
 };
 
-const tryAtOnce = (job) =>
-  attempt(() => {
-    job.tree = readTree(job.input, job.options, job.places);
-    return finishWith(fromExpr(job.tree, undefined, job.trail), job);
-  });
+const tryAtOnce = (job) => attempt(() => workOut(job));
 
 /** Whether the first try stopped at a long number, a sum or an integral. */
 const needsWorker = ({ error }, { trail: { node } }) =>
@@ -51,16 +50,17 @@ const explained = (outcome, { input, options, finish, places, trail }) => {
 function* searchOn({ error }, job) {
   job.trail.isLong = error === "tooLarge";
   const found = yield* new Worker().valueOf(job.tree, job.trail);
-  const outcome = found.exact
-    ? attempt(() => finishWith(found.exact, job))
-    : found;
-  return explained(outcome, job);
+  if (!found.exact) return explained(found, job);
+  job.trail.node = undefined;
+  const outcome = attempt(() => job.finish(found.exact, job));
+  return outcome;
 }
 
 /** The outcome of `finish(value, job)` for the value of `input`, or the failure. */
 export const withValue = (input, options, finish) => {
   const job = newJob(input, options, finish);
   const outcome = tryAtOnce(job);
+  if (outcome.exact) return outcome;
   return needsWorker(outcome, job)
     ? runToEnd(searchOn(outcome, job))
     : explained(outcome, job);

@@ -25,18 +25,18 @@ const readArguments = (reader, name, start, counts) => {
   const most = counts[1];
   reader.advance();
   const args = [reader.enclosed(false)];
-  const separators = [];
+  let separators;
   while (reader.next.kind === "separator") {
     // No argument starts with a zero, as the second of log(1,024) would.
     if (args.length >= most || reader.text[reader.next.end] === "0")
       reader.checkThousands(most > 1);
-    separators.push(reader.index);
+    (separators ??= []).push(reader.index);
     reader.advance();
     args.push(reader.enclosed(false));
   }
-  const isUnfinished = reader.next.kind === "end" && args.length < fewest;
+  const isUnfinished = args.length < fewest && reader.next.kind === "end";
   reader.closeBracket();
-  if (separators.length > 1) checkSeparators(reader, separators, start);
+  if (args.length > 2) checkSeparators(reader, separators, start);
   if (args.length >= fewest && args.length <= most) return args;
   const tooFew = fewest > 2 ? `${name}Arguments` : "tooFewArguments";
   const reason = args.length < fewest ? tooFew : "tooManyArguments";
@@ -115,7 +115,7 @@ const readCallOf = (reader, name, start, base) => {
   if (base) args.push(base);
   const call = buildCall(name, args, reader.options.angle);
   if (call.type === "inDegrees") reader.placed(call.args[0], start);
-  else if (isBinder(call)) checkBinder(reader, call, start);
+  else if (args.length > 3 && isBinder(call)) checkBinder(reader, call, start);
   return call;
 };
 

@@ -41,7 +41,7 @@ const readRestriction = (reader, formula) => {
 };
 
 export const readLine = (reader) => {
-  let line = readSide(reader);
+  let line = reader.grammar.read(reader, SUM);
   if (reader.next.kind === "end") return line;
   const { allowEquation, allowInequality, allowRestriction } = reader.options;
   if (allowInequality && reader.next.kind === "relation")

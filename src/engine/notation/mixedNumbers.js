@@ -5,7 +5,6 @@ import { readMinutes, startsMinutes } from "./minutes.js";
 import { numberOf } from "./recurring.js";
 
 const SHORT_NUMBER = 2;
-const STARTS_OF_FRACTION = ["number", "fraction"];
 
 export const isWhole = ({ kind, value }) =>
   kind === "number" && /^\d+$/.test(value);
@@ -34,25 +33,24 @@ const readMixed = (reader, whole, start) => {
   return mixed;
 };
 
+/** Only a long number can recur, be too large, or have groups. */
+const readLong = (reader, { value, start, end }) => {
+  const mayHaveGroups = end - start > value.length;
+  if (mayHaveGroups && endsFraction(reader, 0))
+    checkGroupedDividend(reader, reader.peek(1));
+  return reader.placed(numberOf(value), start);
+};
+
 /** Reads a number, with the fraction after it if they make a mixed number. */
 export const readNumber = (reader) => {
   const token = reader.advance();
-  const { value, start, end } = token;
-  // Only a long number can recur, be too large, or have groups.
-  const isLong = value.length > SHORT_NUMBER;
-  const leaf = isLong ? numberOf(value) : number(value);
-  if (isLong) {
-    reader.placed(leaf, start);
-    const mayHaveGroups = end - start > value.length;
-    if (mayHaveGroups && endsFraction(reader, 0))
-      checkGroupedDividend(reader, reader.peek(1));
-  }
-  if (reader.level === SUFFIXES && startsMinutes(reader))
-    return readMinutes(reader, leaf);
-  const mayBeMixed =
-    reader.level === NEIGHBOURS &&
-    STARTS_OF_FRACTION.includes(reader.next.kind);
-  return mayBeMixed && isWhole(token)
-    ? reader.placed(readMixed(reader, leaf, start), start)
+  const text = token.value;
+  const leaf = text.length > SHORT_NUMBER ? readLong(reader, token) : { type: "number", text };
+  const { level } = reader;
+  if (level < NEIGHBOURS) return leaf;
+  if (level === SUFFIXES) return startsMinutes(reader) ? readMinutes(reader, leaf) : leaf;
+  const { kind } = reader.next;
+  return (kind === "number" || kind === "fraction") && isWhole(token)
+    ? reader.placed(readMixed(reader, leaf, token.start), token.start)
     : leaf;
 };

@@ -21,6 +21,9 @@ export const isDecimalMark = (char, language) =>
 const CODE_OF_0 = 48;
 const CODE_OF_9 = 57;
 
+/** By character code: whether a number may go on past its whole part. */
+const MAY_GO_ON = Array.from({ length: 128 }, (_, code) => ".,Ee".includes(String.fromCharCode(code)));
+
 const skipDigits = (text, from) => {
   let at = from;
   for (const { length } = text; at < length; at++) {
@@ -95,13 +98,13 @@ const readDecimal = (text, start, wholeEnd, language, skipGroups) => {
   let value = text.slice(start, end);
   if (value.length > 1 && value[0] === "0")
     value = value.replace(/^0+(?=\d)/, "");
-  const mark = isDecimalMark(text[end], language) ? text[end] : null;
-  if (mark) {
+  const hasMark = isDecimalMark(text[end], language);
+  if (hasMark) {
     end = skipGroups?.(text, wholeEnd + 1) ?? skipDigits(text, wholeEnd + 1);
-    if (end < text.length && isDecimalMark(text[end], language))
+    const isLast = end === text.length;
+    if (!isLast && isDecimalMark(text[end], language))
       failOnSecondMark(text, start, end, language);
-    const repeat =
-      end < text.length && findRepeat(text, start, wholeEnd + 1, end);
+    const repeat = !isLast && findRepeat(text, start, wholeEnd + 1, end);
     if (repeat) {
       const decimals = withoutSpaces(text.slice(wholeEnd + 1, repeat.fixedEnd));
       const whole = withoutSpaces(value) || "0";
@@ -127,18 +130,20 @@ const readDecimal = (text, start, wholeEnd, language, skipGroups) => {
   if (exponent) {
     end = exponent.end;
     value += exponent.text;
-  } else if (mark) checkForeignMark(text, start, wholeEnd, language);
+  } else if (hasMark) checkForeignMark(text, start, wholeEnd, language);
   return { kind: "number", level: NEIGHBOURS, start, end, value };
 };
 
 /** The token of the number at `start`; `numberOf` makes a tree of its `value`. */
 export const readNumeral = (text, start, language) => {
-  const end = skipDigits(text, start);
+  // This is `skipDigits`, written out: most numbers end here.
+  let end = start;
+  let code = text.charCodeAt(end);
+  while (code >= CODE_OF_0 && code <= CODE_OF_9)
+    code = ++end < text.length ? text.charCodeAt(end) : 0;
   const isLone = end === start + 1;
-  const isPlain =
-    (end === text.length || !".,Ee".includes(text[end])) &&
-    (isLone || text[start] !== "0");
-  if (!isPlain) return readDecimal(text, start, end, language);
+  if (MAY_GO_ON[code] || (!isLone && text[start] === "0"))
+    return readDecimal(text, start, end, language);
   const value = isLone ? text[start] : text.slice(start, end);
   return { kind: "number", level: NEIGHBOURS, start, end, value };
 };

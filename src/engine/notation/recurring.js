@@ -20,7 +20,8 @@ const matchAt = (pattern, text, at) => {
 export const findRepeat = (text, start, decimalsStart, end) => {
   const hasDecimals = end > decimalsStart;
   if (text[end] !== "(") {
-    const typed = hasDecimals && matchAt(BARRED, text, end - 1)?.[0];
+    const mayBeBarred = hasDecimals && text[end] >= "\u0304";
+    const typed = mayBeBarred && matchAt(BARRED, text, end - 1)?.[0];
     if (!typed) return undefined;
     const digits = typed.replace(/\D/g, "");
     return { fixedEnd: end - 1, end: end - 1 + typed.length, digits };

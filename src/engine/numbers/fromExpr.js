@@ -15,6 +15,7 @@ import { tidy } from "./proofs/tidy.js";
 import * as Rational from "./rational.js";
 
 const BELOW_100 = Array.from({ length: 100 }, (_, whole) => Rational.of(whole));
+const SHORT_LEAF = 4;
 const HUNDREDTH = Rational.of(1, 100);
 
 export const isDecimal = ({ text }) =>
@@ -37,6 +38,10 @@ const OPERATIONS = {
   percent: (value) => Terms.scale(value, HUNDREDTH),
   mixed: (whole, above, below) => add(whole, divide(above, below)),
 };
+
+const RULES = Object.fromEntries(
+  Object.entries(OPERATIONS).map(([type, onValues]) => [type, { onValues, onFractions: ON_FRACTIONS[type] }]),
+);
 
 export const hasOperation = (type) => type in OPERATIONS;
 
@@ -71,6 +76,8 @@ const readLeaf = (leaf, values, trail) => {
   return Rational.fromDecimal(text);
 };
 
+const isShortLeaf = ({ text }) => text?.length <= SHORT_LEAF;
+
 const isUnsplit = ({ atom }) => typeof atom.base === "bigint";
 
 /** √(p²·q) is too long to factor, but p and q are there to be read. */
@@ -83,10 +90,12 @@ const splitAsTyped = (value, expr) => {
   return separateBases(value, hints);
 };
 
-const applyToAny = (type, results) => {
-  for (let i = 0; i < results.length; i++)
-    if (results[i].denominator) results[i] = Terms.fromRational(results[i]);
-  return applyFunction(type, results);
+/** A sum or integral stops here, unless the caller has made its value known. */
+const walkMeaning = (expr, values, trail) => {
+  trail.node = expr;
+  const value = walk(meaningOf(expr) ?? giveUp(), values, trail);
+  if (!value.denominator) (trail.known ??= new Map()).set(expr, value);
+  return value;
 };
 
 /** Returns a Rational where it can, else a value. */
@@ -94,13 +103,8 @@ const walk = (expr, values, trail) => {
   const known = trail.known?.get(expr);
   if (known) return known;
   const { args, type } = expr;
-  if (!OPERATIONS[type]) {
-    // A sum or integral stops here, unless the caller has made its value known.
-    trail.node = expr;
-    const value = walk(meaningOf(expr) ?? giveUp(), values, trail);
-    if (!value.denominator) (trail.known ??= new Map()).set(expr, value);
-    return value;
-  }
+  const rule = RULES[type];
+  if (!rule) return walkMeaning(expr, values, trail);
   const count = args.length;
   spend(3 * count);
   const inner = new Array(count);
@@ -112,14 +116,19 @@ const walk = (expr, values, trail) => {
     inner[i] = result;
   }
   trail.node = expr;
-  let value =
-    (areRational && ON_FRACTIONS[type]?.(inner)) || applyToAny(type, inner);
+  let value = areRational && rule.onFractions?.(inner);
+  if (!value) {
+    for (let i = 0; i < count; i++)
+      if (inner[i].denominator) inner[i] = Terms.fromRational(inner[i]);
+    value = count === 1 ? rule.onValues(inner[0]) : rule.onValues(...inner);
+  }
   if (value.denominator) return value;
   const plain = Terms.asRational(value);
   if (plain) return plain;
   if (areRational && args[0].args && Terms.findFactor(value, isUnsplit))
     value = splitAsTyped(value, expr);
-  (trail.known ??= new Map()).set(expr, value);
+  // Noting a value costs more than finding √2 or 30° again.
+  if (!areRational || !args.every(isShortLeaf)) (trail.known ??= new Map()).set(expr, value);
   return value;
 };
 

@@ -16,10 +16,7 @@ const needsInlining = ({ type }) =>
 
 const readInScope = (input, options, places) => {
   const tree = readStrictly(input, options, places);
-  const isPlain =
-    (typeof input === "string" && !options.scope && !options.variables) ||
-    !contains(tree, needsInlining);
-  return isPlain ? tree : inlineScope(tree, input, options, places);
+  return contains(tree, needsInlining) ? inlineScope(tree, input, options, places) : tree;
 };
 
 /** The error of a tree without letters, if that shows quickly. */
@@ -34,8 +31,10 @@ const faultOf = (tree) => {
  * out. If `options.variables` is given, any other letter is an error. `places`
  * receives the position of each node in the text.
  */
-export const readTree = (input, options = {}, places = newPlaces()) =>
-  readLeniently(readInScope, input, options, places, faultOf);
+export const readTree = (input, options = {}, places = newPlaces()) => {
+  const isPlain = typeof input === "string" && !options.scope && !options.variables;
+  return readLeniently(isPlain ? readStrictly : readInScope, input, options, places, faultOf);
+};
 
 /** As `readTree`, in the few kinds of node that the layers above know. */
 export const readInput = (input, options) => lower(readTree(input, options));

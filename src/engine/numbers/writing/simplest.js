@@ -7,7 +7,6 @@ import { holdsAny } from "../canonical/held.js";
 import { multiply } from "../canonical/product.js";
 import * as Terms from "../canonical/terms.js";
 import { fromExpr, isDecimal } from "../fromExpr.js";
-import * as Rational from "../rational.js";
 import { isNegated, productOf } from "./products.js";
 import { toExpr } from "./toExpr.js";
 
@@ -120,9 +119,7 @@ const shorten = (expr, trail, options) => {
 
 /** The result to show for `expr`, given the value and the trail that `fromExpr` made of it. */
 export const simplest = (expr, value, trail, options) => {
-  const ratio = Terms.asRational(value);
-  if (ratio) return Rational.toExpr(ratio);
-  return isPlain(value)
-    ? toExpr(value, options)
-    : shorten(expr, trail, options);
+  if (isPlain(value)) return toExpr(value, options);
+  (trail.known ??= new Map()).set(expr, value);
+  return shorten(expr, trail, options);
 };
