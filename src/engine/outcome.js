@@ -42,6 +42,17 @@ export const spend = (steps = 1) => {
   if (stepsLeft < 0) giveUp();
 };
 
+/** For work whose result is kept between calls: what a call costs must not depend on earlier ones. */
+export const withoutCharge = (work) => {
+  const before = stepsLeft;
+  stepsLeft = Infinity;
+  try {
+    return work();
+  } finally {
+    stepsLeft = before;
+  }
+};
+
 /** Lets many short attempts share one budget. */
 export const costOfLastAttempt = () => lastCost;
 

@@ -13,9 +13,12 @@ const ROUGH_BITS = 36;
 
 const writeResult = (value, { tree, trail, options }) => {
   const ratio = asRational(value);
-  if (ratio) return { exact: Rational.toExpr(ratio), prefersDecimal: trail.hasDecimal };
+  if (ratio)
+    return { exact: Rational.toExpr(ratio), prefersDecimal: trail.hasDecimal };
   return {
-    exact: trail.isLong ? writeLong(tree, value, options) : simplest(tree, value, trail, options),
+    exact: trail.isLong
+      ? writeLong(tree, value, options)
+      : simplest(tree, value, trail, options),
     prefersDecimal: trail.hasDecimal || holdsAny(value),
   };
 };

@@ -45,10 +45,14 @@ const readLong = (reader, { value, start, end }) => {
 export const readNumber = (reader) => {
   const token = reader.advance();
   const text = token.value;
-  const leaf = text.length > SHORT_NUMBER ? readLong(reader, token) : { type: "number", text };
+  const leaf =
+    text.length > SHORT_NUMBER
+      ? readLong(reader, token)
+      : { type: "number", text };
   const { level } = reader;
   if (level < NEIGHBOURS) return leaf;
-  if (level === SUFFIXES) return startsMinutes(reader) ? readMinutes(reader, leaf) : leaf;
+  if (level === SUFFIXES)
+    return startsMinutes(reader) ? readMinutes(reader, leaf) : leaf;
   const { kind } = reader.next;
   return (kind === "number" || kind === "fraction") && isWhole(token)
     ? reader.placed(readMixed(reader, leaf, token.start), token.start)

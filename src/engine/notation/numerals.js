@@ -22,7 +22,9 @@ const CODE_OF_0 = 48;
 const CODE_OF_9 = 57;
 
 /** By character code: whether a number may go on past its whole part. */
-const MAY_GO_ON = Array.from({ length: 128 }, (_, code) => ".,Ee".includes(String.fromCharCode(code)));
+const MAY_GO_ON = Array.from({ length: 128 }, (_, code) =>
+  ".,Ee".includes(String.fromCharCode(code)),
+);
 
 const skipDigits = (text, from) => {
   let at = from;

@@ -28,4 +28,9 @@ export const wordAt = (text, start) => {
 
 /** Whether more letters could turn `text` into a word. */
 export const beginsWord = (text) =>
-  Boolean([...text].reduce((branch, letter) => branch?.next[letter.charCodeAt(0)], ROOT));
+  Boolean(
+    [...text].reduce(
+      (branch, letter) => branch?.next[letter.charCodeAt(0)],
+      ROOT,
+    ),
+  );

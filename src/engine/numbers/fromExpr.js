@@ -40,7 +40,10 @@ const OPERATIONS = {
 };
 
 const RULES = Object.fromEntries(
-  Object.entries(OPERATIONS).map(([type, onValues]) => [type, { onValues, onFractions: ON_FRACTIONS[type] }]),
+  Object.entries(OPERATIONS).map(([type, onValues]) => [
+    type,
+    { onValues, onFractions: ON_FRACTIONS[type] },
+  ]),
 );
 
 export const hasOperation = (type) => type in OPERATIONS;
@@ -128,7 +131,8 @@ const walk = (expr, values, trail) => {
   if (areRational && args[0].args && Terms.findFactor(value, isUnsplit))
     value = splitAsTyped(value, expr);
   // Noting a value costs more than finding √2 or 30° again.
-  if (!areRational || !args.every(isShortLeaf)) (trail.known ??= new Map()).set(expr, value);
+  if (!areRational || !args.every(isShortLeaf))
+    (trail.known ??= new Map()).set(expr, value);
   return value;
 };
 

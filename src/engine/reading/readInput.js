@@ -16,7 +16,9 @@ const needsInlining = ({ type }) =>
 
 const readInScope = (input, options, places) => {
   const tree = readStrictly(input, options, places);
-  return contains(tree, needsInlining) ? inlineScope(tree, input, options, places) : tree;
+  return contains(tree, needsInlining)
+    ? inlineScope(tree, input, options, places)
+    : tree;
 };
 
 /** The error of a tree without letters, if that shows quickly. */
@@ -32,8 +34,15 @@ const faultOf = (tree) => {
  * receives the position of each node in the text.
  */
 export const readTree = (input, options = {}, places = newPlaces()) => {
-  const isPlain = typeof input === "string" && !options.scope && !options.variables;
-  return readLeniently(isPlain ? readStrictly : readInScope, input, options, places, faultOf);
+  const isPlain =
+    typeof input === "string" && !options.scope && !options.variables;
+  return readLeniently(
+    isPlain ? readStrictly : readInScope,
+    input,
+    options,
+    places,
+    faultOf,
+  );
 };
 
 /** As `readTree`, in the few kinds of node that the layers above know. */

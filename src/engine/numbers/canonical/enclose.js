@@ -1,8 +1,9 @@
-import { giveUp } from "../../outcome.js";
+import { giveUp, spend, withoutCharge } from "../../outcome.js";
 import { bitLength } from "../bits.js";
 import * as Functions from "../intervals/functions.js";
 import * as Interval from "../intervals/interval.js";
 import { pi } from "../intervals/pi.js";
+import { SMALL_PRIME_LIMIT } from "../primes.js";
 import * as Rational from "../rational.js";
 import { findFactor } from "./terms.js";
 
@@ -33,7 +34,17 @@ const computeAtom = ({ type, base, argument, held }, bits) => {
   return FUNCTIONS[type](inner, bits);
 };
 
+const KEPT_BITS = 96;
+
+/** ln 2, ln 3 and their like are made once, and asked for all the time. */
+const encloseSmallLog = (atom) => {
+  spend(5);
+  return (atom.enclosure ??= withoutCharge(() => computeAtom(atom, KEPT_BITS)));
+};
+
 const encloseAtom = (atom, bits) => {
+  if (atom.type === "ln" && atom.base < SMALL_PRIME_LIMIT && bits <= KEPT_BITS)
+    return encloseSmallLog(atom);
   // π and e outlive a call, and what one call costs must not depend on another.
   if (!atom.mayHide) return computeAtom(atom, bits);
   if (!(atom.enclosure?.bits >= bits))

@@ -28,7 +28,8 @@ const logOf = (ratio, base) =>
     ? Terms.proportion(logOfRational(ratio), logOfRational(base))
     : undefined;
 
-const isCount = ({ numerator, denominator }) => denominator === 1 && numerator >= 0;
+const isCount = ({ numerator, denominator }) =>
+  denominator === 1 && numerator >= 0;
 
 /** Of two whole numbers from 0 up, or of one taken twice. */
 const ofCounts = (combine) => (ratios) => {
