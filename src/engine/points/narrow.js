@@ -1,3 +1,4 @@
+import { substitute } from "../expr.js";
 import { rationalKey } from "../numbers/canonical/terms.js";
 import * as Integer from "../numbers/integer.js";
 import * as Rational from "../numbers/rational.js";
@@ -12,7 +13,7 @@ const FLOAT_BITS = 52;
 const FIRST_LEAP = 32;
 
 const exactHeightAt = (expr, x) =>
-  Value.fromExpr(expr, { x: Value.fromRational(x) });
+  Value.fromExpr(substitute(expr, { x: Rational.toExpr(x) }));
 
 const bracketOf = ({ low, high }) => {
   const bits = FLOAT_BITS - Math.ceil(Math.log2(Math.max(-low, high)));
