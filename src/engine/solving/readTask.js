@@ -1,9 +1,9 @@
 // A line is the condition { expr, signs } that its solutions meet.
-import { contains, difference, node } from "../expr.js";
+import { contains, difference, isBinder, node } from "../expr.js";
 import { marginsOf } from "../notation/meanings.js";
 import { isDecimal } from "../numbers/fromExpr.js";
-import { lower } from "../numbers/lower.js";
-import { fail, stopWith } from "../outcome.js";
+import { lowerAround } from "../numbers/lower.js";
+import { fail, giveUp, stopWith } from "../outcome.js";
 import { checkConstants, lettersOf, readEach } from "../reading/readChecked.js";
 import { readWindow } from "../reading/readCurve.js";
 import { readTree } from "../reading/readInput.js";
@@ -37,8 +37,9 @@ const lineOf = (tree) => {
 
 const readLine = (input, options) => {
   const line = lineOf(readTree(input, Object.assign({}, options, ALLOWED)));
-  line.expr = lower(line.expr);
-  checkConstants(line.expr);
+  line.expr = lowerAround(line.expr);
+  line.hasIntegral = contains(line.expr, isBinder);
+  if (!line.hasIntegral) checkConstants(line.expr);
   return line;
 };
 
@@ -67,6 +68,8 @@ export const readTask = (inputs, options) => {
   if (!names.includes(unknown ?? names[0])) refuse("needsUnknown");
   if ((isAlongLine || unknown) && lines.length > 1) refuse("needsOneLine");
   if (isAlongLine && names.length > 1) refuse("needsOneUnknown");
+  if (lines.some((it) => it.hasIntegral) && lines.length * names.length > 1)
+    giveUp();
   const { bounds } = lines[0];
   return {
     lines,

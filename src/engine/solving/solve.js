@@ -1,4 +1,6 @@
 import { attemptBriefly, runToEnd } from "../budget.js";
+import { substitute, variable } from "../expr.js";
+import { searchCurve } from "../integrating/searchCurves.js";
 import { solveForLetter } from "./formulas/solveForLetter.js";
 import { readTask } from "./readTask.js";
 import { searchSingle } from "./single.js";
@@ -13,12 +15,25 @@ const solveSeveral = ({ lines, names }, options) => {
   }));
 };
 
+/** Integrals become their antiderivatives, or the areas that a graph follows. */
+function* withoutIntegrals(tree, name) {
+  const curve = yield* searchCurve(tree, { variable: name });
+  return curve.expr
+    ? { expr: substitute(curve.expr, { x: variable(name) }) }
+    : curve;
+}
+
 /** `solve` in short steps: a generator that returns the same outcome. */
 export function* searchSolutions(inputs, options = {}) {
   const task = attemptBriefly(() => readTask(inputs, options));
   if (!task.lines) return task;
   const { lines, names, window, isInequality, prefersDecimal } = task;
-  const { expr, signs } = lines[0];
+  const { signs, hasIntegral } = lines[0];
+  const line = hasIntegral
+    ? yield* withoutIntegrals(lines[0].expr, names[0])
+    : lines[0];
+  const { expr } = line;
+  if (!expr) return { ...line, index: 0 };
   const outcome =
     lines.length === 1 && names.length === 1
       ? yield* searchSingle(
