@@ -18,6 +18,8 @@ const STEPS_TO_SEARCH = 500_000;
 const STEPS_FOR_WAVES = 100_000;
 const STEPS_TO_ROUND = 500_000;
 
+const MANY_SOLUTIONS = 100;
+
 const REPEATING = ["sin", "cos", "tan", "floor"];
 const NOTHING = { points: [], stretches: [], isComplete: false };
 const EVERYTHING = {
@@ -86,37 +88,37 @@ const tryAlgebra = (task, options, steps) => {
   return { known, exact, isCutShort: costOfLastAttempt() >= steps };
 };
 
-export function* searchSingle(task, options) {
-  const { known, exact, isCutShort } = tryAlgebra(
-    task,
-    options,
-    STEPS_FOR_ALGEBRA,
-  );
-  if (exact) return { exact };
-  const needsInterval = !task.window && hasWaves(task.expr);
-  const unlisted = { exact: { isInfinite: true }, needsInterval };
-  if (known.isInfinite && needsInterval) return unlisted;
-  if (isCutShort) yield;
-
+/** { noExactAnswer, rounded, … } or { exact } from sign tables, and the `set` that they proved. */
+function* searchFurther(task, known, options) {
   const search = startSearch(task.window ?? WHOLE_LINE);
   search.allow(STEPS_TO_ROUND);
   const set = known.isComplete
     ? known
     : yield* provenSet(task, known, search, options);
-  const written = yield* search.step(() => writeSet(set, task.name, options));
-  if (written) return { exact: written };
+  const exact = yield* search.step(() => writeSet(set, task.name, options));
+  if (exact) return { set, outcome: { exact } };
   const rounded = yield* roundSet(set, task.isInequality, search, options);
-  // The one long step, and so the last resort.
-  const retried =
-    isCutShort &&
-    !set.isComplete &&
-    tryAlgebra(task, options, STEPS_PER_KEY_PRESS);
-  if (retried?.exact) return { exact: retried.exact };
-  const isInfinite = [known, set, retried?.known].some((it) => it?.isInfinite);
-  if (isInfinite && !rounded.roundedSet) return unlisted;
-  return {
-    noExactAnswer: true,
-    ...rounded,
-    needsInterval: needsInterval && !set.isComplete,
-  };
+  return { set, outcome: { noExactAnswer: true, ...rounded } };
+}
+
+export function* searchSingle(task, options) {
+  let algebra = tryAlgebra(task, options, STEPS_FOR_ALGEBRA);
+  if (algebra.exact) return { exact: algebra.exact };
+  if (algebra.isCutShort) yield;
+  const isWavy = hasWaves(task.expr);
+  const needsInterval = isWavy && !task.window;
+  const isEndless = algebra.known.isInfinite && needsInterval;
+  const { set = NOTHING, outcome } = isEndless
+    ? {}
+    : yield* searchFurther(task, algebra.known, options);
+  if (outcome?.exact || (set.isComplete && !set.isInfinite)) return outcome;
+
+  // Only algebra describes all solutions of a wave. This is the one long step.
+  if (algebra.isCutShort && isWavy && set.points.length < MANY_SOLUTIONS)
+    algebra = tryAlgebra(task, options, STEPS_PER_KEY_PRESS);
+  if (algebra.exact) return { exact: algebra.exact };
+  const isInfinite = isEndless || algebra.known.isInfinite || set.isInfinite;
+  return isInfinite && !outcome?.roundedSet
+    ? { exact: { isInfinite: true }, needsInterval }
+    : { ...outcome, needsInterval: needsInterval && !set.isComplete };
 }

@@ -80,6 +80,11 @@ test("an exact end of a rounded set has its float too", () => {
   expect(from.value).toBeCloseTo(Math.LN2, 12);
 });
 
+test("waves that take many steps to describe are still listed", () => {
+  const { families } = solve("sin(20x)=cos(7x)", RADIANS).exact;
+  expect(families.length).toBeGreaterThan(0);
+});
+
 test("the cosine rule ends in an angle in degrees", () => {
   const digitsOf = (tree) => toDecimal(tree, { digits: 4 }).text;
   const rule = "49=25+36−60cos(a)";
