@@ -57,15 +57,15 @@ export const withoutCharge = (work) => {
 export const costOfLastAttempt = () => lastCost;
 
 /**
- * Returns what `work` returns, or the outcome that stopped it. It may spend at
+ * Returns what `work(argument)` returns, or the outcome that stopped it. It may spend at
  * most `steps`, which also count against any attempt around it.
  */
-export const attempt = (work, steps = STEPS_PER_CALL) => {
+export const attempt = (work, steps = STEPS_PER_CALL, argument) => {
   const outerSteps = stepsLeft;
   const allowed = steps < outerSteps ? steps : outerSteps;
   stepsLeft = allowed;
   try {
-    return work();
+    return work(argument);
   } catch (thrown) {
     return failureOf(thrown);
   } finally {

@@ -25,8 +25,6 @@ const workOut = (job) => {
   return job.finish(value, job);
 };
 
-const tryAtOnce = (job) => attempt(() => workOut(job));
-
 /** Whether the first try stopped at a long number, a sum or an integral. */
 const needsWorker = ({ error }, { trail: { node } }) =>
   node !== undefined && (error === "tooLarge" || isBinder(node));
@@ -59,7 +57,7 @@ function* searchOn({ error }, job) {
 /** The outcome of `finish(value, job)` for the value of `input`, or the failure. */
 export const withValue = (input, options, finish) => {
   const job = newJob(input, options, finish);
-  const outcome = tryAtOnce(job);
+  const outcome = attempt(workOut, undefined, job);
   if (outcome.exact) return outcome;
   return needsWorker(outcome, job)
     ? runToEnd(searchOn(outcome, job))
@@ -69,7 +67,7 @@ export const withValue = (input, options, finish) => {
 /** The same as a generator, which yields only during long work. */
 export function* searchWithValue(input, options, finish) {
   const job = newJob(input, options, finish);
-  const outcome = tryAtOnce(job);
+  const outcome = attempt(workOut, undefined, job);
   return needsWorker(outcome, job)
     ? yield* searchOn(outcome, job)
     : explained(outcome, job);

@@ -31,28 +31,28 @@ const OPERATIONS = {
   ...{ sin, cos, tan, asin, acos, atan, degrees, inDegrees },
   ...{ floor, ceil, round, factorial, nCr, nPr, gcd, lcm, mod },
   ...{ binomcdf, binompdf, invNorm, normalcdf },
-  sum: (...terms) => tidy(Terms.addAll(terms)),
-  product: (...factors) => factors.reduce(multiply),
   quotient: divide,
   negate: Terms.negate,
   percent: (value) => Terms.scale(value, HUNDREDTH),
   mixed: (whole, above, below) => add(whole, divide(above, below)),
 };
 
+const spreading = (operation) => (args) =>
+  args.length === 1 ? operation(args[0]) : operation(...args);
+
+/** By type of node. Each takes a list: `onValues` of any values, `onFractions` of Rationals. */
 const RULES = Object.fromEntries(
-  Object.entries(OPERATIONS).map(([type, onValues]) => [
-    type,
-    { onValues, onFractions: ON_FRACTIONS[type] },
-  ]),
+  [
+    ...Object.entries(OPERATIONS).map(([type, it]) => [type, spreading(it)]),
+    ["sum", (terms) => tidy(Terms.addAll(terms))],
+    ["product", (factors) => factors.reduce(multiply)],
+  ].map(([type, onValues]) => [type, { onValues, onFractions: ON_FRACTIONS[type] }]),
 );
 
-export const hasOperation = (type) => type in OPERATIONS;
+export const hasOperation = (type) => type in RULES;
 
 /** The value of a node of this type whose arguments have these values. */
-export const applyFunction = (type, args) => {
-  const operation = OPERATIONS[type] ?? giveUp();
-  return args.length === 1 ? operation(args[0]) : operation(...args);
-};
+export const applyFunction = (type, args) => (RULES[type] ?? giveUp()).onValues(args);
 
 const namedValue = ({ type, name }, values) => {
   if (type === "pi") return PI;
@@ -123,7 +123,7 @@ const walk = (expr, values, trail) => {
   if (!value) {
     for (let i = 0; i < count; i++)
       if (inner[i].denominator) inner[i] = Terms.fromRational(inner[i]);
-    value = count === 1 ? rule.onValues(inner[0]) : rule.onValues(...inner);
+    value = rule.onValues(inner);
   }
   if (value.denominator) return value;
   const plain = Terms.asRational(value);
@@ -131,7 +131,7 @@ const walk = (expr, values, trail) => {
   if (areRational && args[0].args && Terms.findFactor(value, isUnsplit))
     value = splitAsTyped(value, expr);
   // Noting a value costs more than finding √2 or 30° again.
-  if (!areRational || !args.every(isShortLeaf))
+  if (!areRational || !isShortLeaf(args[0]))
     (trail.known ??= new Map()).set(expr, value);
   return value;
 };

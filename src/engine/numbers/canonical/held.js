@@ -7,10 +7,10 @@ import { heldAtom } from "./atoms.js";
 import { findFactor, fromAtom } from "./terms.js";
 
 const isOrHasHeld = ({ atom }) =>
-  atom.held !== undefined || (atom.argument && holdsAny(atom.argument));
+  atom.mayHide && (atom.held !== undefined || holdsAny(atom.argument));
 
 /** Whether the value has no closed form. */
-export const holdsAny = (value) => Boolean(findFactor(value, isOrHasHeld));
+export const holdsAny = (value) => findFactor(value, isOrHasHeld) !== undefined;
 
 /** The value of `tree`, of which `enclose(bits)` gives an interval. */
 export const hold = (tree, enclose, traits) => {
