@@ -1,5 +1,6 @@
 // The canonical value, for the rest of the engine. Values are opaque, immutable
 // and always defined; an operation outside its domain stops the call.
+import { substitute } from "../expr.js";
 import { failureOf } from "../outcome.js";
 import { encloseTightly } from "./canonical/enclose.js";
 import { asRational } from "./canonical/terms.js";
@@ -8,6 +9,7 @@ import * as Interval from "./intervals/interval.js";
 import { fromLongExpr } from "./long/fromLongExpr.js";
 import { decideSign } from "./proofs/zero.js";
 import * as Rational from "./rational.js";
+import { toExpr } from "./writing/toExpr.js";
 
 export { ONE, ZERO, fromRational, negate } from "./canonical/terms.js";
 export { held, heldBetween } from "./canonical/held.js";
@@ -19,8 +21,7 @@ export {
   power,
   subtract,
 } from "./operations/arithmetic.js";
-export { toExpr } from "./writing/toExpr.js";
-export { asRational, decideSign };
+export { asRational, decideSign, toExpr };
 
 const FLOAT_BITS = 56;
 
@@ -29,8 +30,9 @@ export const fromExpr = (expr, values) => {
   try {
     return Short.fromExpr(expr, values);
   } catch (thrown) {
-    if (values || failureOf(thrown).error !== "tooLarge") throw thrown;
-    return fromLongExpr(expr, Short.newTrail());
+    if (failureOf(thrown).error !== "tooLarge") throw thrown;
+    const trees = Object.entries(values ?? {}).map(([name, value]) => [name, toExpr(value)]);
+    return fromLongExpr(substitute(expr, Object.fromEntries(trees)), Short.newTrail());
   }
 };
 
