@@ -7,7 +7,6 @@ import * as Rational from "../numbers/rational.js";
 import { asRational, toNumber } from "../numbers/value.js";
 import { simplest } from "../numbers/writing/simplest.js";
 import { fail } from "../outcome.js";
-import { withReadableDerivatives } from "../reading/readableDerivative.js";
 import { searchWithValue, withValue } from "./withValue.js";
 
 const ROUGH_BITS = 36;
@@ -18,7 +17,7 @@ const writeResult = (value, { tree, trail, options }) => {
     return { exact: Rational.toExpr(ratio), prefersDecimal: trail.hasDecimal };
   return {
     exact: trail.isLong
-      ? writeLong(withReadableDerivatives(tree), value, options)
+      ? writeLong(tree, value, options)
       : simplest(tree, value, trail, options),
     prefersDecimal: trail.hasDecimal || holdsAny(value),
   };

@@ -46,13 +46,17 @@ const RULES = Object.fromEntries(
     ...Object.entries(OPERATIONS).map(([type, it]) => [type, spreading(it)]),
     ["sum", (terms) => tidy(Terms.addAll(terms))],
     ["product", (factors) => factors.reduce(multiply)],
-  ].map(([type, onValues]) => [type, { onValues, onFractions: ON_FRACTIONS[type] }]),
+  ].map(([type, onValues]) => [
+    type,
+    { onValues, onFractions: ON_FRACTIONS[type] },
+  ]),
 );
 
 export const hasOperation = (type) => type in RULES;
 
 /** The value of a node of this type whose arguments have these values. */
-export const applyFunction = (type, args) => (RULES[type] ?? giveUp()).onValues(args);
+export const applyFunction = (type, args) =>
+  (RULES[type] ?? giveUp()).onValues(args);
 
 const namedValue = ({ type, name }, values) => {
   if (type === "pi") return PI;

@@ -12,7 +12,7 @@ import * as Rational from "./rational.js";
 import { toExpr } from "./writing/toExpr.js";
 
 export { ONE, ZERO, fromRational, negate } from "./canonical/terms.js";
-export { held, heldBetween } from "./canonical/held.js";
+export { held } from "./canonical/held.js";
 export { applyFunction } from "./fromExpr.js";
 export {
   add,
@@ -31,8 +31,14 @@ export const fromExpr = (expr, values) => {
     return Short.fromExpr(expr, values);
   } catch (thrown) {
     if (failureOf(thrown).error !== "tooLarge") throw thrown;
-    const trees = Object.entries(values ?? {}).map(([name, value]) => [name, toExpr(value)]);
-    return fromLongExpr(substitute(expr, Object.fromEntries(trees)), Short.newTrail());
+    const trees = Object.entries(values ?? {}).map(([name, value]) => [
+      name,
+      toExpr(value),
+    ]);
+    return fromLongExpr(
+      substitute(expr, Object.fromEntries(trees)),
+      Short.newTrail(),
+    );
   }
 };
 

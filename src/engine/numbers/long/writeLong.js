@@ -8,6 +8,7 @@ import {
 } from "../../expr.js";
 import { toText } from "../../notation/toText.js";
 import { fail } from "../../outcome.js";
+import { holdsDerivative } from "../../trees/shapes.js";
 import { holdsAny } from "../canonical/held.js";
 import { toExpr } from "../writing/toExpr.js";
 
@@ -28,7 +29,7 @@ const flattened = (expr) => {
 /** A long value stays as it was typed, unless most of that has cancelled. */
 export const writeLong = (typed, value, options) => {
   const canonical = toExpr(value, options);
-  if (!holdsAny(value)) return canonical;
+  if (!holdsAny(value) || holdsDerivative(typed)) return canonical;
   const size = sizeOf(typed);
   const shortest = 2 * sizeOf(canonical) < size ? canonical : typed;
   const kept = size > READABLE_SIZE ? flattened(shortest) : shortest;
