@@ -1,4 +1,3 @@
-import { checkDomain } from "../index.js";
 import { RADIANS, search, written } from "../testing/features.js";
 
 const curveOf = (input) => search(input).curves[0];
@@ -47,30 +46,4 @@ test("which curve is higher", () => {
     ["0, 1", 0],
     ["1, 10", 1],
   ]);
-});
-
-describe("checkDomain", () => {
-  const check = (input, from, to) =>
-    checkDomain(input, { ...RADIANS, from, to });
-
-  test("accepts a curve that ends on the edges", () =>
-    expect(check("√(4−x²)", -2, 2)).toEqual({ exact: true }));
-
-  test.each([
-    ["1/x", -1, 1, "0"],
-    ["ln(x)", 0, 1, "0"],
-    ["tan(x)", 0, "π", "π/2"],
-    ["(x²−2)/(x²−2)", 0, 2, "√2"],
-  ])("finds where %s is undefined", (input, from, to, at) => {
-    const outcome = check(input, from, to);
-    expect([outcome.error, written(outcome.at)]).toEqual(["domain", at]);
-  });
-
-  test("finds a gap between two ends that are defined", () => {
-    const { at } = check("√(x²−1)", -2, 2);
-    expect(Math.abs(at.value)).toBeLessThan(1);
-  });
-
-  test("claims nothing of a curve that is beyond reach", () =>
-    expect(check("x!", 1, 2)).toEqual({ noExactAnswer: true }));
 });

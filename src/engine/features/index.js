@@ -1,2 +1,1 @@
-export { checkDomain } from "./checkDomain.js";
 export { findFeatures, searchFeatures } from "./findFeatures.js";

@@ -9,6 +9,7 @@ import { piecesOf } from "../signs/pieces.js";
 import { X } from "../trees/build.js";
 import { differentiate } from "../trees/differentiate.js";
 import { suggestAntiderivative } from "./antiderivatives/antiderivative.js";
+import { withoutRootsOfSquares } from "./rootsOfSquares.js";
 
 const STEPS_TO_SUGGEST = 40_000;
 
@@ -62,7 +63,7 @@ export const antiderivativeFinder = (search) => {
 export function* closedIntegral(pieces, search) {
   const partsOf = antiderivativeFinder(search);
   let total = Value.ZERO;
-  for (const piece of pieces) {
+  for (const piece of yield* withoutRootsOfSquares(pieces, search)) {
     const parts = yield* partsOf(piece);
     total =
       parts &&

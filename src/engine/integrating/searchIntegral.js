@@ -1,18 +1,19 @@
 import { runToEnd } from "../budget.js";
-import { isZeroThroughout } from "../algebra/comparing/zeroThroughout.js";
-import { contains, dependsOn, difference, substitute, sum } from "../expr.js";
+import { contains, dependsOn } from "../expr.js";
 import * as Long from "../numbers/intervals/interval.js";
 import { lower } from "../numbers/lower.js";
 import * as Value from "../numbers/value.js";
-import { attempt, fail } from "../outcome.js";
+import { attempt, fail, unlessStopped } from "../outcome.js";
 import { mayJump, valueAt } from "../points/atPoint.js";
 import { coordinateOf } from "../points/coordinates.js";
 import * as Real from "../points/real.js";
+import { withReadableDerivatives } from "../reading/readableDerivative.js";
 import { prepareCurve } from "../reading/readCurve.js";
 import { definedPieces } from "../signs/definedPieces.js";
 import { startSearch } from "../signs/search.js";
-import { X } from "../trees/build.js";
+import { holdsDerivative } from "../trees/shapes.js";
 import { closedIntegral } from "./closedIntegral.js";
+import { isOddAroundMiddle } from "./oddAroundMiddle.js";
 import { startQuadrature } from "./quadrature/quadrature.js";
 
 const STEPS_FOR_CLOSED_FORM = 250_000;
@@ -41,12 +42,6 @@ const readIntegral = ({ args: [body, { name }, ...bounds] }) => {
     fail("domain", { ...UNDEFINED_INSIDE, at: coordinateOf(from) });
   return { expr, ends, direction, window: { from, to } };
 };
-
-/** What lies left of the middle then cancels what lies right of it. */
-const isOddAroundMiddle = ({ expr, ends }) =>
-  isZeroThroughout(
-    sum([expr, substitute(expr, { x: difference(sum(ends), X) })]),
-  );
 
 /** A Value that stays written as `tree`, or undefined if ten digits are out of reach. */
 function* heldIntegral(tree, pieces, direction, search) {
@@ -80,6 +75,11 @@ export function* searchIntegral(tree) {
   search.allow(STEPS_FOR_CLOSED_FORM);
   if (!mayJump(expr) && (yield* search.step(() => isOddAroundMiddle(task))))
     return { value: Value.ZERO };
+  if (holdsDerivative(tree)) {
+    const readable = unlessStopped(() => withReadableDerivatives(tree));
+    const { value } = readable ? yield* searchIntegral(readable) : {};
+    return value ? { value } : { noExactAnswer: true };
+  }
   const value = yield* heldIntegral(tree, pieces, direction, search);
   return value ? { value } : { noExactAnswer: true };
 }

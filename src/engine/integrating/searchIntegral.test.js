@@ -8,7 +8,7 @@ import {
   toText,
 } from "../index.js";
 import { RADIANS } from "../testing/answers.js";
-import { written } from "../testing/features.js";
+import { withF, written } from "../testing/features.js";
 
 const SEED = 20270113;
 
@@ -48,6 +48,10 @@ test.each([
   // The antiderivative of this one jumps at π.
   ["1/(2+cos(x))", "0", "2π", "2π√3/3"],
   ["sin(x^3)", "-2", "2", "0"],
+  ["cos(x)*e^(sin(x)^2)", "0", "π", "0"],
+  ["√(1+(x^2/4-1/x^2)^2)", "1", "2", "13/12"],
+  ["√(1+((e^x-e^(-x))/2)^2)", "0", "ln(2)", "3/4"],
+  ["√(x^2-2x+1)", "0", "3", "5/2"],
 ])("∫ %s from %s to %s is %s", (body, from, to, wanted) => {
   expect(toText(integral(body, from, to).exact, RADIANS)).toBe(wanted);
 });
@@ -70,6 +74,13 @@ test.each([
   });
 });
 
+test("a kept integral has its derivatives written out", () => {
+  const options = { ...RADIANS, ...withF("sin(x)") };
+  const { exact } = evaluate("2integral(√(1+f′(t)^2),t,0,π)", options);
+  expect(toText(exact, RADIANS)).toBe("2integral(√(1+cos(t)^2),t,0,π)");
+  expect(toDecimal(exact).text).toBe("7.640395578");
+});
+
 test("more digits than a float has are worked out when they are asked for", () => {
   const { exact } = integral("e^(-x^2)", 0, 1);
   expect(toDecimal(exact, { digits: 17 }).text).toBe("0.74682413281242703");
@@ -84,12 +95,17 @@ test.each([
   ["sin(x)/x", "0", "1", "0"],
   ["1/(x-cos(x))", "0", "1", "≈0.739085"],
   ["1/x", "0", "0", "0"],
+  ["(x²−2)/(x²−2)", "0", "2", "√2"],
 ])("%s between %s and %s is undefined at %s", (body, from, to, wanted) => {
   const { error, at } = integral(body, from, to);
   expect([error, written(at)]).toEqual(["domain", wanted]);
 });
 
-test("the volume's integral proves its own domain", () => {
+test("nothing is claimed of an integrand that is beyond reach", () => {
+  expect(integral("x!", 1, 2)).toEqual({ noExactAnswer: true });
+});
+
+test("integratePolynomial proves its own domain", () => {
   expect(integratePolynomial("1/x^2", "-1", "1").error).toBe("domain");
 });
 

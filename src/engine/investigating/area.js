@@ -27,7 +27,8 @@ const withoutRestrictions = (tree) =>
 
 const readTask = (inputs, options) => {
   if (options.allowDerivatives === false) fail("notAllowed");
-  const [first, second] = inputs.map((input) => readFormula(input, options));
+  const first = readFormula(inputs[0], options);
+  const second = inputs.length > 1 && readFormula(inputs[1], options);
   const ends = [options.from, options.to].map((it) => readPlace(it, options));
   const order = Real.compare(...ends.map(Real.fromConstant));
   const [from, to] = order > 0 ? ends.reverse() : ends;

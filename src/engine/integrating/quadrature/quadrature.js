@@ -12,6 +12,8 @@ import { MAX_LENGTH, taylorSeries } from "./taylor.js";
 const DEGREE = MAX_LENGTH - 1;
 // Later terms are so small that floats do for them.
 const LONG_TERMS = 5;
+// Float intervals get no narrower than this.
+const LEAST_WIDTH = 1e-290;
 const STEPS_PER_TERM = 8;
 
 const widthOf = ({ low, high }) => high - low;
@@ -117,8 +119,8 @@ const worstOf = (cells, bits, addedTo) => {
     width += own;
     if (own > widest) [widest, worst] = [own, i];
   }
-  const isNarrow = width < Infinity && width <= Math.abs(total) * 2 ** -bits;
-  return isNarrow ? undefined : worst;
+  const wanted = Math.max(Math.abs(total) * 2 ** -bits, LEAST_WIDTH);
+  return width < Infinity && width <= wanted ? undefined : worst;
 };
 
 const enclosureOf = ({ bound, polynomial = Long.ZERO }) =>

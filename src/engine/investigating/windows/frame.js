@@ -2,7 +2,9 @@
 // beyond them. Floats may decide here, since any window is a true one.
 
 const LEVEL_OFF = 0.04;
-const MAX_HALVINGS = 5;
+// A curve that levels off more slowly than an exponential is not followed as far.
+const QUICK_HALVINGS = 5;
+const SLOW_HALVINGS = 3.5;
 const PERIODS = 2;
 const DEFAULT_REACH = 5;
 // A curve that grows is followed until it has risen this many times the height so far.
@@ -41,10 +43,10 @@ const distanceToLevel = (heightAt, line, start, side) => {
   };
   const within = (share) =>
     firstDistance((it) => gapAt(it) <= share * gapAt(0));
-  const halving = within(1 / 2);
-  return (
-    halving && Math.min(within(LEVEL_OFF) ?? Infinity, MAX_HALVINGS * halving)
-  );
+  const [halving, level] = [1 / 2, LEVEL_OFF].map(within);
+  return level <= QUICK_HALVINGS * halving
+    ? level
+    : halving && SLOW_HALVINGS * halving;
 };
 
 /** Beside a pole, the distance at which the curve is as far from the `line`. */

@@ -9,7 +9,7 @@ import { examineWithBends } from "../bends.js";
 import { examineEnds } from "../ends.js";
 import { explore } from "../explore.js";
 
-const STEPS_PER_STAGE = 30_000;
+const STEPS_PER_STAGE = 80_000;
 
 const isFinitePlace = ({ x, y = 0 }) => Number.isFinite(x + y);
 

@@ -1,7 +1,7 @@
 import {
-  checkDomain,
   compare,
   derivativeAt,
+  evaluate,
   findFeatures,
   solve,
 } from "../../index.js";
@@ -47,8 +47,7 @@ describe("x² with its exponent in disguise", () => {
     expect(solve(`${square}=1`, RADIANS)).toMatchObject(NO_ANSWER));
 
   it("is not called undefined left of 0", () => {
-    const window = { ...RADIANS, from: -2, to: -1 };
-    expect(checkDomain(square, window)).toEqual(NO_ANSWER);
+    expect(evaluate(`integral(${square},x,-2,-1)`, RADIANS)).toEqual(NO_ANSWER);
     expect(compare(square, `|x|^${TWO}`, RADIANS)).toEqual(NO_ANSWER);
   });
 
