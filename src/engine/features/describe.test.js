@@ -1,4 +1,4 @@
-import { RADIANS, search, written } from "../testing/features.js";
+import { search, written } from "../testing/features.js";
 
 const curveOf = (input) => search(input).curves[0];
 const ends = ({ from, to }) => `${written(from)}, ${written(to)}`;

@@ -81,6 +81,13 @@ test("a kept integral has its derivatives written out", () => {
   expect(toDecimal(exact).text).toBe("7.640395578");
 });
 
+test("an integrand that only seems to vary has its value", () => {
+  expect(toFloat(integral("√(x+3-x)", 0, 1).exact)).toBeCloseTo(
+    Math.sqrt(3),
+    10,
+  );
+});
+
 test("more digits than a float has are worked out when they are asked for", () => {
   const { exact } = integral("e^(-x^2)", 0, 1);
   expect(toDecimal(exact, { digits: 17 }).text).toBe("0.74682413281242703");

@@ -76,6 +76,7 @@ export const byRatioOfWaves = (product, integrate) => {
     return false;
   });
   const [first] = angles.values();
+  if (!first) return undefined;
   for (const angle of [first, over(first, TWO)]) {
     const covered = [angle, times(TWO, angle)].map(keyOf);
     const found =
