@@ -11,7 +11,7 @@ import { differentiate } from "../trees/differentiate.js";
 import { suggestAntiderivative } from "./antiderivatives/antiderivative.js";
 import { withoutRootsOfSquares } from "./rootsOfSquares.js";
 
-const STEPS_TO_SUGGEST = 40_000;
+const STEPS_TO_SUGGEST = 30_000;
 
 const rememberedByTree = (work) => {
   const known = new Map();

@@ -4,7 +4,7 @@ import * as Product from "../../points/products/product.js";
 import { X } from "../../trees/build.js";
 import { isIdentity } from "./identity.js";
 
-const STEPS_PER_PROOF = 15_000;
+const STEPS_PER_PROOF = 11_000;
 
 /** Whether a prepared tree is proven to be zero wherever it is defined. */
 export const isZeroThroughout = (expr) =>
