@@ -111,7 +111,11 @@ export const countOf = (name) => FUNCTIONS[name].count ?? ONE_ARGUMENT;
 
 export const takesAngle = (type) => FUNCTIONS[type]?.build === ofAngle;
 
-export const isInverse = (type) => FUNCTIONS[type]?.build === toAngle;
+const INVERSES = new Set(
+  Object.values(FUNCTIONS).flatMap(({ inverse }) => inverse ?? []),
+);
+
+export const isInverse = (type) => INVERSES.has(type);
 
 /** How a language writes the function `name`. */
 export const spellingOf = (name, language) => {

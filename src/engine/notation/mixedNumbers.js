@@ -4,7 +4,7 @@ import { NEIGHBOURS, SUFFIXES } from "./levels.js";
 import { readMinutes, startsMinutes } from "./minutes.js";
 import { numberOf } from "./recurring.js";
 
-const SHORT_NUMBER = 2;
+const SHORT_NUMBER = 3;
 
 export const isWhole = ({ kind, value }) =>
   kind === "number" && /^\d+$/.test(value);

@@ -110,7 +110,7 @@ const readDecimal = (text, start, wholeEnd, language, skipGroups) => {
     if (repeat) {
       const decimals = withoutSpaces(text.slice(wholeEnd + 1, repeat.fixedEnd));
       const whole = withoutSpaces(value) || "0";
-      value = `${whole}${decimals && `.${decimals}`}~${repeat.digits}`;
+      value = `${whole}${decimals && `.${decimals}`}(${repeat.digits})`;
       return {
         kind: "number",
         level: NEIGHBOURS,

@@ -38,8 +38,8 @@ export const findRepeat = (text, start, decimalsStart, end) => {
   return { fixedEnd: end, end: place.end, digits };
 };
 
-/** The tree for the value of a number token, which has ~ before digits that repeat. */
+/** The tree for the value of a number token, which has digits that repeat in brackets. */
 export const numberOf = (value) =>
-  value.includes("~")
-    ? node("recurring", ...value.split("~").map(number))
+  value[value.length - 1] === ")"
+    ? node("recurring", ...value.slice(0, -1).split("(").map(number))
     : number(value);
