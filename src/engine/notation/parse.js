@@ -1,3 +1,4 @@
+import { variablesOf } from "../expr.js";
 import { attempt, fail, failureOf, stopWith } from "../outcome.js";
 import { readLine } from "./lines.js";
 import { GRAMMAR } from "./operators.js";
@@ -41,6 +42,22 @@ export const readLeniently = (read, input, options, places, faultOf) => {
 export const treeOf = (input, options) =>
   readLeniently(readStrictly, input, options, newPlaces());
 
-/** The input as written: nothing is simplified and no name is looked up. */
-export const parse = (input, options = {}) =>
-  attempt(() => ({ exact: treeOf(input, options) }));
+const readKnownLetters = (input, options, places) => {
+  const tree = readStrictly(input, options, places);
+  const { scope, variables } = options;
+  const name = variablesOf(tree).find(
+    (it) => scope?.[it] === undefined && !variables.includes(it),
+  );
+  return name ? fail("syntax", { reason: "unknownName", name }) : tree;
+};
+
+/**
+ * The input as written: nothing is simplified or written out. With `variables`, a
+ * letter outside those and the scope is an error, so 2x3 is read as `resolve` reads it.
+ */
+export const parse = (input, options = {}) => {
+  const read = options.variables ? readKnownLetters : readStrictly;
+  return attempt(() => ({
+    exact: readLeniently(read, input, options, newPlaces()),
+  }));
+};

@@ -47,6 +47,12 @@ describe("text with one meaning", () => {
     ).toBe(wanted);
   });
 
+  test("parse and resolve agree on which letters there are", () => {
+    const options = { scope: { a: "5" }, variables: [] };
+    expect(toText(parse("2x3+a", options).exact)).toBe("2*3+a");
+    expect(toText(resolve("2x3+a", options).exact)).toBe("2*3+5");
+  });
+
   test("minutes are degrees in either mode", () =>
     expect(answer("22°30′", RADIANS)).toBe("π/8"));
 });
