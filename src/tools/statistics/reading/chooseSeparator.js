@@ -48,12 +48,15 @@ const withoutRepeats = (readings) =>
       readings.findIndex((other) => other.numbers === numbers) === index,
   );
 
+const canJoin = (cells) =>
+  cells.some((cell, i) => /\d$/.test(cell) && /^\d/.test(cells[i + 1] ?? ""));
+
 /** Narrows down whether commas and spaces are inside or between the numbers. */
 const closeReadings = (sample, comma) => {
   const [single, ...others] = [NO_SEPARATOR, ", ", " "].map((separator) =>
     tryReading(sample, separator),
   );
-  const hasCommaNames = comma.names.length > 1;
+  const hasCommaNames = comma.names.length > 1 && !canJoin(comma.names);
   // "x,y" names two columns; "Length, in cm" may name one.
   const isSplit = hasCommaNames && /,(?! )/.test(single.names[0] ?? ",");
   const all = [single, comma, ...others].filter(
@@ -102,9 +105,6 @@ export const chooseSeparator = (text, ownDecimalSign) => {
     })),
   };
 };
-
-const canJoin = (cells) =>
-  cells.some((cell, i) => /\d$/.test(cell) && /^\d/.test(cells[i + 1] ?? ""));
 
 /**
  * Finds a row whose cells may be under the wrong names: spaces cannot mark an

@@ -14,16 +14,16 @@ const TELLING_DIGITS = 3;
 
 const digitsOf = (text) => text.replace(/\D/g, "").replace(/^0+/, "").length;
 
-const isSumOrMean = (cell, above, decimalSign) => {
+const isSumOrMean = (cell, above, { decimalSign, rowDigits }) => {
   const value = roughValue(cell, decimalSign);
   const total = sum(above);
   const places = cell.split(decimalSign)[1]?.match(/^\d*/)[0].length ?? 0;
-  const mayBeRounded = places > 0 || digitsOf(cell) >= TELLING_DIGITS;
+  // A spreadsheet writes 7.0 as 7.
+  const leastPlaces = rowDigits < TELLING_DIGITS ? 1 : 0;
   const room =
-    (mayBeRounded ? 0.5 / 10 ** places : 0) + Math.abs(value) * 1e-12;
+    0.5 / 10 ** Math.max(places, leastPlaces) + Math.abs(value) * 1e-12;
   return (
     above.length > 1 &&
-    above.some((other) => other !== value) &&
     [total, total / above.length].some((it) => Math.abs(it - value) <= room)
   );
 };
@@ -38,13 +38,19 @@ const sumsUp = (rows, index) => {
   const hasLabel = filled.length < filledCells(rows[index]).length;
   const isTelling = hasLabel && digits >= TELLING_DIGITS;
   if (index === rows.length - 1 ? digits === 0 : !isTelling) return false;
+  const isConstant = (i) =>
+    rows.slice(0, index).every((row) => row.cells[i] === cells[i]);
+  if (filled.every(isConstant)) return false;
   return [".", ","].some((sign) =>
     filled.every((i) => {
       const above = rows
         .slice(0, index)
         .map((row) => roughValue(row.cells[i], sign))
         .filter(Number.isFinite);
-      return isSumOrMean(cells[i], above, sign);
+      return isSumOrMean(cells[i], above, {
+        decimalSign: sign,
+        rowDigits: digits,
+      });
     }),
   );
 };
