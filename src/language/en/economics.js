@@ -85,9 +85,7 @@ export const economics = {
     noWholeProfit: "No whole number of units makes a profit.",
     mayBeMore: "There may be more break-even quantities.",
     keepsRising: "There is none: the profit keeps rising as q grows.",
-    stillRising: "The profit is still rising where the search ends.",
     constantProfit: "The profit is the same at every quantity.",
     smallestLoss: "This is a loss, but the smallest one.",
   },
-  searchLimit: "These answers hold for q from 0 up to one million.",
 };

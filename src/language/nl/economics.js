@@ -88,9 +88,7 @@ export const economics = {
     noWholeProfit: "Geen enkel geheel aantal stuks levert winst op.",
     mayBeMore: "Er kunnen meer break-evenpunten zijn.",
     keepsRising: "Die is er niet: de winst blijft stijgen als q toeneemt.",
-    stillRising: "De winst stijgt nog waar het zoeken ophoudt.",
     constantProfit: "De winst is bij elke afzet even groot.",
     smallestLoss: "Dit is een verlies, maar wel het kleinste.",
   },
-  searchLimit: "Deze antwoorden gelden voor q van 0 tot en met één miljoen.",
 };

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { View } from "react-native";
 import { NumberFields } from "../../components/answers/NumberFields.js";
-import { Notice, Stack, Text } from "../../components/controls/index.js";
+import { Notice, Stack } from "../../components/controls/index.js";
 import { MathField } from "../../components/field/MathField.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { Topics } from "../../components/frame/Topics.js";
@@ -50,7 +50,7 @@ const Body = ({ work, setWork }) => {
   const { topic } = work;
   const texts = work[topic];
   const { analyse, lines = {}, formulas = [] } = FORMS[topic];
-  const { outcomes, groups, scene, limit, prefersDecimal } = useMemo(
+  const { outcomes, groups, scene, prefersDecimal } = useMemo(
     () => analyse(texts, { allowDerivatives }),
     [analyse, texts, allowDerivatives],
   );
@@ -107,7 +107,6 @@ const Body = ({ work, setWork }) => {
               />
             ))}
           </View>
-          {limit && <Text variant="small">{t("economics.searchLimit")}</Text>}
         </Diagram>
       ) : (
         <Notice>{t("economics.incomplete")}</Notice>

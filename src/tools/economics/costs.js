@@ -55,9 +55,8 @@ const breakEvenGroup = ({
   };
 };
 
-const greatestGroup = ({ tops, constant, isRising, limit }) => {
-  if (isRising && !limit) return { verdict: "keepsRising" };
-  if (isRising) return { verdict: "stillRising" };
+const greatestGroup = ({ tops, constant, isRising }) => {
+  if (isRising) return { verdict: "keepsRising" };
   if (constant)
     return {
       results: [resultOf("profitAmount", constant)],
@@ -109,7 +108,6 @@ export const analyseCosts = (texts, { allowDerivatives } = {}) => {
       { key: "breakEven", ...breakEvenGroup(study) },
       { key: "greatestProfit", ...greatestGroup(study) },
     ],
-    limit: study.limit,
     scene: {
       window: windowAround(
         marks.map(({ x }) => x),

@@ -164,6 +164,8 @@ describe("costs and revenue", () => {
     ["−2q²+40q", "4q+90", "3 15 4", "72 9"],
     ["10Q-Q^2", "25", "5 noWholeProfit", "0 5"],
     ["10q-q^2", "4", "5-√21 5+√21 1", "21 5"],
+    ["9q", "q^2", "0 9 1", "81/4 9/2"],
+    ["6√q", "q", "0 36 1", "9 9"],
     ["3q", "3q", "alwaysEven", "0 constantProfit"],
     ["3q", "3q+5", "alwaysLoss", "-5 constantProfit"],
     ["3q+9", "2q", "alwaysProfit", "keepsRising"],
@@ -178,9 +180,12 @@ describe("costs and revenue", () => {
     ]);
   });
 
-  test("only a polynomial is answered for every quantity", () => {
-    expect(analyseCosts({ revenue: "9q", cost: "q^2" }).limit).toBeUndefined();
-    expect(analyseCosts({ revenue: "9√q", cost: "q" }).limit).toBe(1e6);
+  test.each([
+    ["9000√q", "q", "9000²/4 units", "20250000 20250000"],
+    ["500q/(q+5)", "100", "a ceiling", "keepsRising"],
+    ["100/(q+1)+50q/(q+20)", "10", "an earlier top", "90 0"],
+  ])("TR = %s, TC = %s is followed to %s", (revenue, cost, _, greatest) => {
+    expect(answersOf(analyseCosts({ revenue, cost }))[1]).toBe(greatest);
   });
 
   test("a broken profit gets no verdict that was not proven", () => {

@@ -1,17 +1,15 @@
 import {
-  coefficientsOf,
   compareCoordinates,
   evaluate,
   Expr,
-  findFeatures,
-  Rational,
+  investigate,
+  parse,
   signOf,
 } from "../../engine/index.js";
 
 // A place or an amount is `{ value, exact }`, as in a feature.
 
-/** How far a profit that is no polynomial is searched. */
-const SEARCH_LIMIT = 1_000_000;
+const FROM_ZERO = parse("x {x≥0}", { allowRestriction: true }).exact;
 const FLOAT_ERROR = 1e-8;
 const START = { value: 0, exact: Expr.ZERO };
 const PLAIN_FEATURES = [
@@ -22,21 +20,6 @@ const PLAIN_FEATURES = [
   "cusp",
   "verticalTangent",
 ];
-
-/**
- * A quantity past every zero and turning point of a polynomial: Fujiwara's
- * bound holds its complex roots, and so those of its derivative.
- */
-const polynomialReach = (profit) => {
-  const { exact: coefficients } = coefficientsOf(profit, { variable: "x" });
-  if (!coefficients) return undefined;
-  const sizes = coefficients.map((each) => Math.abs(Rational.toNumber(each)));
-  const leading = sizes.pop();
-  const radii = sizes.map(
-    (size, i) => (size / leading) ** (1 / (sizes.length - i)),
-  );
-  return Math.ceil(2.5 * Math.max(1, ...radii));
-};
 
 const profitAt = (profit, exact) => Expr.substitute(profit, { x: exact });
 
@@ -68,9 +51,11 @@ const firstProfitable = (profit, breakEvens) => {
   return undefined;
 };
 
-const greatestProfit = ({ features, curves: [{ trends, yIntercept }] }) => {
-  const { trend: lastTrend } = trends[trends.length - 1];
-  if (lastTrend === "rising") return { isRising: true };
+const greatestProfit = ({ features, trends, yIntercept, range }) => {
+  const { trend: lastTrend } = trends.at(-1);
+  // A profit that rises for ever may still stay below an earlier top.
+  if (lastTrend === "rising" && !range?.at(-1).includesTo)
+    return { isRising: Boolean(range) };
   if (trends.length === 1 && lastTrend === "constant")
     return { constant: yIntercept };
   if (trends.some(({ trend }) => trend === "constant")) return {};
@@ -82,34 +67,36 @@ const greatestProfit = ({ features, curves: [{ trends, yIntercept }] }) => {
 const isPlainStart = ({ type, x, right, openCircles }) =>
   type === "endpoint" && x.value === 0 && right && openCircles.length === 0;
 
-const isUnbroken = ({ features, curves: [{ yIntercept }] }) =>
+const isAlwaysZero = ({ type, x, to }) =>
+  type === "zeroStretch" && x.value === 0 && to.value === Infinity;
+
+const isUnbroken = ({ features, yIntercept }) =>
   yIntercept &&
   features.every(
     (feature) =>
       PLAIN_FEATURES.includes(feature.type) ||
-      feature.isWholeWindow ||
+      isAlwaysZero(feature) ||
       isPlainStart(feature),
   );
 
 /**
- * What can be proven of a profit in x for x ≥ 0, or for x up to `limit` when it
- * is no polynomial. `isProven` is false when other break-evens may exist.
+ * What can be proven of a profit in x for x ≥ 0. `isProven` is false when other
+ * break-evens may exist.
  */
 export const studyProfit = (profit) => {
-  const reach = polynomialReach(profit);
-  const limit = Number.isFinite(reach) ? undefined : SEARCH_LIMIT;
-  const found = findFeatures([profit], { from: 0, to: limit ?? reach });
+  const restricted = { ...FROM_ZERO, args: [profit, FROM_ZERO.args[1]] };
+  // Without derivatives it spares the points of inflection.
+  const found = investigate(restricted, { allowDerivatives: false });
   const features = found.features ?? [];
   const breakEvens = features
     .filter(({ type }) => type === "zero")
     .map(({ x }) => x);
-  if (!found.isComplete || !isUnbroken(found))
+  if (!found.isComplete || found.period || !isUnbroken(found))
     return { breakEvens, isProven: false };
   return {
     isProven: true,
-    limit,
     breakEvens,
-    isAlwaysEven: features.some(({ type }) => type === "zeroStretch"),
+    isAlwaysEven: features.some(isAlwaysZero),
     firstProfit: firstProfitable(profit, breakEvens),
     ...greatestProfit(found),
   };

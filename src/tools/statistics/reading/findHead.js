@@ -129,7 +129,12 @@ const doubtAbout = (row, readings) => ({
 const doubtAboutNumbers = (rows, start, above) => {
   const [row, next] = rows.slice(start);
   const namesAll = above && filledCells(above).length >= row.width - 1;
-  const isLikeNext = next && readNumeral(row.cells[0]) && isNumbered(next);
+  const [first, below] = [row, next].map((it) => roughValue(it?.cells[0]));
+  const isLikeNext =
+    !isNaN(first) &&
+    isYear(first) === isYear(below) &&
+    next &&
+    isNumbered(next);
   if (!next || isLikeNext || !isNumbered(row)) return undefined;
   if (namesAll && (row.width < 3 || above.cells[row.width - 1]))
     return undefined;
