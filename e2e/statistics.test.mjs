@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { initialWork } from "../src/tools/statistics/work.js";
+import { axeFaults, layoutFaults } from "./support/audit.mjs";
 import { button, field, hear, see } from "./support/find.mjs";
 import {
   cellField,
@@ -123,6 +124,10 @@ appTest(
     await tap(button(page, "Stop after line 5"));
     await hear(page, "4 rows and 3 columns; 4 cells skipped");
     await see(page, "7.5, 6.5, 4, 8");
+    assert.deepEqual(
+      [...(await axeFaults(page, {})), ...(await layoutFaults(page))],
+      [],
+    );
     await tap(page.getByRole("switch", { name: "Naam" }));
     await field(page, t("statistics.lines.firstRow")).fill("3");
     await see(page, "3 rows and 2 columns");

@@ -130,7 +130,6 @@ const Field = memo(function Field({
   const { page } = useColours();
   return (
     <View style={[styles.field, { minWidth }]}>
-      {" "}
       <MathField
         {...props}
         ref={(input) => register(name, input)}
