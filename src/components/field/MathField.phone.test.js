@@ -109,6 +109,13 @@ test("a tap goes by the drawing, not by the flat text under it", async () => {
   expect(input.props.value).toBe("(1+q)/3");
 });
 
+test("a keyboard's digit stays out of the fraction that the caret has left", async () => {
+  const input = await focusField();
+  pressKeys("1", "fraction bar", "3", "Cursor right");
+  fireEvent.changeText(input, "1/35");
+  expect(input.props.value).toBe("1/3×5");
+});
+
 test("a formula is said in words on arrival", async () => {
   await focusField({ initial: "q^2−1" });
   act(() => jest.advanceTimersByTime(3000));

@@ -51,16 +51,7 @@ export const MathInput = ({
     isFormula: holds === "formula",
     continuesAnswer,
   };
-  const {
-    line,
-    inputProps,
-    read,
-    write,
-    press,
-    pressOnKeyboard,
-    writeTap,
-    selectAll,
-  } = useLine({
+  const editor = useLine({
     inputRef,
     value,
     onChange,
@@ -68,7 +59,7 @@ export const MathInput = ({
     beyond: { up: onUp, down: onDown },
   });
   const shown = useTypesetLine({
-    line,
+    line: editor.line,
     field,
     size: compact ? COMPACT_SIZE : SIZE,
     width,
@@ -79,14 +70,14 @@ export const MathInput = ({
     focus: () => inputRef.current.focus(),
     enter: () => {
       inputRef.current.focus();
-      if (selectsAll) selectAll();
+      if (selectsAll) editor.selectAll();
     },
     press: (key) => {
       setHasCaret(true);
       if (key.action === "submit") onSubmit();
-      else press(key);
+      else editor.press(key);
     },
-    edit: (change) => write(change(read())),
+    edit: (change) => editor.write(change(editor.read())),
   }));
 
   return (
@@ -100,12 +91,13 @@ export const MathInput = ({
     >
       <TextField
         {...props}
-        {...inputProps}
+        {...editor.inputProps}
         {...padInputProps({
           selectsAll,
           onTap,
-          onKey: pressOnKeyboard,
-          onPoint: shown && ((point) => writeTap(shown.lineAfterTap(point))),
+          onKey: editor.pressOnKeyboard,
+          onPoint:
+            shown && ((point) => editor.overrule(shown.lineAfterTap(point))),
         })}
         ref={inputRef}
         isInvalid={isInvalid}
@@ -132,7 +124,7 @@ export const MathInput = ({
       {shown && (
         <TypesetLine
           shown={shown}
-          line={line}
+          line={editor.line}
           fault={isInvalid ? failure?.position : undefined}
         />
       )}

@@ -1,5 +1,5 @@
 import { select } from "../../device/selection";
-import { shiftToShow } from "./shiftToShow.js";
+import { GAP } from "../../theme.js";
 
 // The phones' side of the caret; caret.web.js is the browser's.
 
@@ -33,6 +33,22 @@ export const keepCaretProps = () => ({});
 
 /** Here only another input, or a tap on the bare page, takes the focus. */
 export const endsTyping = () => true;
+
+const MARGIN = GAP / 2;
+
+/**
+ * How far to scroll down, so that each of `spans` in turn lies in `room`. Each is
+ * `{ top, bottom }`. The last one wins, and of one that is too tall, its top.
+ */
+const shiftToShow = (room, spans) =>
+  spans.reduce(
+    (shift, { top, bottom }) =>
+      Math.min(
+        Math.max(shift, bottom + MARGIN - room.bottom),
+        top - MARGIN - room.top,
+      ),
+    0,
+  );
 
 const spanOf = (view) =>
   new Promise((resolve) =>

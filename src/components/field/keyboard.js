@@ -1,4 +1,5 @@
-// A hardware keyboard in a browser, where a key can be taken from the input.
+// A hardware keyboard. A browser lets its keys be taken from the input; a phone
+// tells only what the text has become.
 import { toNeutral } from "../../engine/index.js";
 import { withOutline } from "./editing.js";
 import { KEYS } from "./keys.js";
@@ -37,4 +38,14 @@ export const isSameAsInput = (key, line, done, field) => {
       deleteNext: () => insert({ ...line, end: start + 1 }, ""),
     }[key.action]?.() ?? insert(line, key.text);
   return plain.text === done.line.text && plain.start === done.line.start;
+};
+
+/** The key that made `text` of `line`, if it would join the place that the caret was moved out of. */
+export const operandTypedAfterMove = (line, text) => {
+  const character = text.charAt(line.start);
+  const isTyped =
+    line.hasMoved &&
+    /[\da-z(]/i.test(character) &&
+    insert(line, character).text === text;
+  return isTyped ? { text: character } : undefined;
 };

@@ -12,13 +12,17 @@ import {
 import { mendDeadKeys } from "./deadKeys.js";
 import { describeKey } from "./describeKey.js";
 import { applyKey } from "./editing.js";
-import { isSameAsInput, keyOfKeyboard } from "./keyboard.js";
+import {
+  isSameAsInput,
+  keyOfKeyboard,
+  operandTypedAfterMove,
+} from "./keyboard.js";
 import { textOfKey } from "./keys.js";
 import { caretAfterChange, insert, lineAt } from "./line.js";
 import { showLineBreaks } from "./lineBreaks.js";
 
-// A phone answers a tap too, by its own flat text, and reports that within this time.
-const TAP_MS = 400;
+// A phone moves its own caret at a tap or a key, and reports that within this time.
+const REPORT_MS = 400;
 
 const withSelection = (line, selection) => {
   const [start, end] = [selection.start, selection.end].map((offset) =>
@@ -43,7 +47,7 @@ export const useLine = ({ inputRef, value, onChange, field, beyond }) => {
   // Keys can come faster than renders, so the next one starts from here.
   const latest = useRef(line);
   const isUnplaced = useRef(false);
-  const tappedAt = useRef(-Infinity);
+  const overruledAt = useRef(-Infinity);
 
   useLayoutEffect(() => {
     latest.current = isFromOutside ? lineAt(value) : known;
@@ -97,7 +101,7 @@ export const useLine = ({ inputRef, value, onChange, field, beyond }) => {
     );
 
   const pressOnKeyboard = (event) => {
-    tappedAt.current = -Infinity;
+    overruledAt.current = -Infinity;
     const key = keyOfKeyboard(event, language);
     const opensFraction =
       field.isFormula || !field.continuesAnswer || value !== "";
@@ -105,8 +109,9 @@ export const useLine = ({ inputRef, value, onChange, field, beyond }) => {
       event.preventDefault();
   };
 
-  const writeTap = (next) => {
-    tappedAt.current = Date.now();
+  /** Writes `next`, whatever the input made of the same tap or key. */
+  const overrule = (next) => {
+    overruledAt.current = Date.now();
     write(next);
   };
 
@@ -131,6 +136,8 @@ export const useLine = ({ inputRef, value, onChange, field, beyond }) => {
       const text = toNeutral(showLineBreaks(given), language);
       const mended = mendDeadKeys(value, text);
       if (mended) return write(mended);
+      const typed = operandTypedAfterMove(latest.current, text);
+      if (typed) return overrule(applyKey(latest.current, typed, field).line);
       const guessed = lineAt(text, caretAfterChange(value, text));
       const next = withSelection(
         guessed,
@@ -142,9 +149,9 @@ export const useLine = ({ inputRef, value, onChange, field, beyond }) => {
     onSelectionChange: ({ nativeEvent: { selection } }) => {
       const next = withSelection(latest.current, selection);
       if (next === latest.current || isUnplaced.current) return;
-      const isFromTap =
-        Date.now() - tappedAt.current < TAP_MS && next.start === next.end;
-      if (isFromTap) placeCaret(inputRef.current, latest.current.start);
+      const isOverruled =
+        Date.now() - overruledAt.current < REPORT_MS && next.start === next.end;
+      if (isOverruled) placeCaret(inputRef.current, latest.current.start);
       else keep(next);
     },
   };
@@ -156,7 +163,7 @@ export const useLine = ({ inputRef, value, onChange, field, beyond }) => {
     write,
     press,
     pressOnKeyboard,
-    writeTap,
+    overrule,
     selectAll,
   };
 };

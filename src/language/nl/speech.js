@@ -81,9 +81,10 @@ export const speech = {
     sin: "sinus",
     cos: "cosinus",
     tan: "tangens",
-    asin: "inverse sinus",
-    acos: "inverse cosinus",
-    atan: "inverse tangens",
+    // A speech synthesiser stresses "inverse" wrongly.
+    asin: "arcsinus",
+    acos: "arccosinus",
+    atan: "arctangens",
     ln: "natuurlijke logaritme",
     nCr: "n C r",
     nPr: "n P r",

@@ -52,7 +52,7 @@ eˣ | e to the power x | e tot de macht x
 tan x | tangent of x | tangens van x
 sin(10x) | sine of open bracket 10 x close bracket | sinus van haakje openen 10 x haakje sluiten
 sin²x | sine squared of x | sinus kwadraat van x
-sin⁻¹x | inverse sine of x | inverse sinus van x
+sin⁻¹x | inverse sine of x | arcsinus van x
 cos(20°) | cosine of 20 degrees | cosinus van 20 graden
 ln x | natural log of x | natuurlijke logaritme van x
 log x | log base 10 of x | logaritme met grondtal 10 van x

@@ -1,5 +1,6 @@
-import { applyKey, lineAt } from "../editing.js";
+import { applyKey } from "../editing.js";
 import { KEYS, textOfKey } from "../keys.js";
+import { lineAt } from "../line.js";
 
 export const TYPESET = { opensFraction: true };
 export const FLAT = { isFlat: true };

@@ -46,8 +46,9 @@ export const valueOfDrawing = (place) => {
   const operand = () => {
     if (comes("number")) {
       let digits = "";
-      while (items[0]?.kind === "number") digits += items.shift().text;
-      return Number(digits);
+      while (comes("number")) digits += items.shift().text;
+      // 2.(3) is a recurring decimal, which is drawn as it is typed.
+      return digits.endsWith(".") ? NaN : Number(digits);
     }
     const item = items.shift();
     if (!item?.places) return LETTERS[item?.text] ?? NaN;

@@ -10,7 +10,7 @@ const INSET = 2;
 // From the axis down to the baseline, in ems.
 const BASELINE = 0.34;
 const CARET = { width: 2, height: 1.1 };
-const ELLIPSIS = { width: 20, size: 18 };
+const ELLIPSIS = { width: 20, height: 10, size: 18 };
 
 const drawMark = (mark, colours, key) => {
   const { x, y, width, above, below, size, text, path } = mark;
@@ -54,20 +54,33 @@ const drawCaret = ({ x, y, size }, colour) => (
   />
 );
 
-const drawEllipsis = (x, height, colours) => (
-  <>
-    <Rect x={x} width={ELLIPSIS.width} height={height} fill={colours.page} />
-    <Glyph
-      x={x + ELLIPSIS.width / 2}
-      y={height / 2 + INSET}
-      fontSize={ELLIPSIS.size}
-      textAnchor="middle"
-      fill={colours.muted}
-    >
-      …
-    </Glyph>
-  </>
-);
+/** A strip with "…" along each side where the drawing goes on out of sight. */
+const drawCutEdges = ({ left, top, width, height }, drawing, colours) => {
+  const upright = { y: 0, width: ELLIPSIS.width, height };
+  const level = { x: 0, width, height: ELLIPSIS.height };
+  return [
+    left < 0 && { ...upright, x: 0 },
+    left + drawing.width > width && { ...upright, x: width - upright.width },
+    top < 0 && { ...level, y: 0 },
+    top + drawing.height > height && { ...level, y: height - level.height },
+  ].map(
+    (strip, side) =>
+      strip && (
+        <G key={side}>
+          <Rect {...strip} fill={colours.page} />
+          <Glyph
+            x={strip.x + strip.width / 2}
+            y={strip.y + strip.height / 2 + 1}
+            fontSize={ELLIPSIS.size}
+            textAnchor="middle"
+            fill={colours.muted}
+          >
+            …
+          </Glyph>
+        </G>
+      ),
+  );
+};
 
 /**
  * Covers the text of the input with its drawing, from useTypesetLine. The place
@@ -119,9 +132,7 @@ export const TypesetLine = ({ shown, line, fault }) => {
             !isSelection &&
             drawCaret(caretOf(drawing, stop), colours.brand)}
         </G>
-        {left < 0 && drawEllipsis(0, height, colours)}
-        {left + drawing.width > width &&
-          drawEllipsis(width - ELLIPSIS.width, height, colours)}
+        {drawCutEdges({ left, top, width, height }, drawing, colours)}
       </Svg>
     </View>
   );

@@ -2,7 +2,8 @@ import * as fc from "fast-check";
 import { compile, parse } from "../../../engine/index.js";
 import { translator } from "../../../language/i18n.js";
 import { describeKey } from "../describeKey.js";
-import { applyKey, lineAt } from "../editing.js";
+import { applyKey } from "../editing.js";
+import { lineAt } from "../line.js";
 import { keyOf, typeKeys, TYPESET } from "../testing/typeKeys.js";
 import { valueOfDrawing } from "../testing/valueOfDrawing.js";
 import { caretOf, stopNear } from "./geometry.js";
@@ -149,7 +150,11 @@ test("a move ends in the place that it names, and changes no value", () =>
 
 test("the arrows and a tap reach every place", () =>
   forAnySteps(({ line, isLast }) => {
-    const outline = isLast && lineOutline(line.text);
+    // Brackets can settle a question, and so make new places on the way.
+    const isAsked = [line.text, `π${line.text}`].some(
+      (text) => parse(text, { language: "neutral" }).error === "ambiguous",
+    );
+    const outline = isLast && !isAsked && lineOutline(line.text);
     if (!outline) return;
     const stops = stopsOf(outline);
     const drawing = drawingOf(outline);

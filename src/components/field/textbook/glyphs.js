@@ -4,7 +4,7 @@ const CELLS = [
   ["ijlI.,;:!'′|", 0.27],
   ['frt()[]{}″"°', 0.37],
   ["cksvxyzJ", 0.52],
-  ["mwMW%½¼¾", 0.86],
+  ["mwMW@%½¼¾", 0.86],
   ["ABCDGHKNOPQRUVXY", 0.67],
 ];
 const USUAL = 0.575;

@@ -13,7 +13,7 @@ import { isSign, isSuffix, startsOperand, tokensOf } from "./tokens.js";
 
 const MIXED = /^\d+\s+([1-9]\d*)\/(\d*)(?![\d.,E])/;
 const POWER_OF_TEN = /^E[-−+]?\d+/;
-const POWER_OF_TEN_SO_FAR = /^E(?:[-−+]?\d+|[-−+]?(?=$|[);]))/;
+const POWER_OF_TEN_SO_FAR = /^E[-−+]?\d*/;
 const DIGIT = /.\u0305?/g;
 const ROOT_INDEXES = { "∛": "3", "∜": "4", cbrt: "3" };
 
@@ -265,7 +265,7 @@ class Outliner {
     if (mixed) return [...digits, this.mixed(mixed, start)];
     const pattern = this.isFormula ? POWER_OF_TEN : POWER_OF_TEN_SO_FAR;
     const tens = pattern.exec(this.text.slice(end));
-    if (!tens) return digits;
+    if (!tens || this.next.kind !== "letter") return digits;
     const [letter, ...exponent] = this.upTo(end + tens[0].length);
     // Written with ×, these would be another calculation.
     if (isDivisor || isSuffix(this.solid()) || this.solid().kind === "^")

@@ -1,7 +1,8 @@
 import { parse } from "../../../engine/index.js";
 import { translator } from "../../../language/i18n.js";
 import { describeKey } from "../describeKey.js";
-import { applyKey, isUnfinished, lineAt } from "../editing.js";
+import { applyKey, isUnfinished } from "../editing.js";
+import { lineAt } from "../line.js";
 import { keyOf, typeKeys, TYPESET, withCaret } from "../testing/typeKeys.js";
 import { framesOf } from "./geometry.js";
 import { lineOutline } from "./lineOutline.js";

@@ -10,8 +10,9 @@ import { setLine } from "./setLine.js";
 import { stopAt } from "./stops.js";
 
 const MARGIN = { x: 9, y: 7 };
-// A taller line scrolls, so that the key pad and the result keep their room.
+// A taller line shrinks and then scrolls, so that the key pad and the result keep their room.
 const MOST_OF_SCREEN = 0.26;
+const SMALLEST_SCALE = 0.7;
 
 /**
  * How `line` is shown in a field that is `width` wide: the `drawing`, where its
@@ -26,21 +27,21 @@ export const useTypesetLine = ({ line, field, size, width, hasCaret }) => {
     () => (isFlat ? undefined : lineOutline(line.text, isFormula)),
     [line.text, isFlat, isFormula],
   );
-  const drawing = useMemo(
-    () =>
-      outline?.items.length &&
-      setLine(outline, {
-        language,
-        size: size * fontScale,
-        labelOf: (name) => labelOfPlace(name, t),
-      }),
-    [outline, language, size, fontScale, t],
-  );
+  const tallest = Math.max(screenHeight * MOST_OF_SCREEN, 3 * size * fontScale);
+  const drawing = useMemo(() => {
+    if (!outline?.items.length) return undefined;
+    const labelOf = (name) => labelOfPlace(name, t);
+    const setAt = (scale) =>
+      setLine(outline, { language, labelOf, size: size * fontScale * scale });
+    const whole = setAt(1);
+    return whole.height > tallest
+      ? setAt(Math.max(tallest / whole.height, SMALLEST_SCALE))
+      : whole;
+  }, [outline, language, size, fontScale, tallest, t]);
   if (!drawing) return undefined;
 
   const stop = hasCaret ? stopAt(outline, line) : undefined;
   const caret = stop ? caretOf(drawing, stop) : { x: 0, y: 0 };
-  const tallest = Math.max(screenHeight * MOST_OF_SCREEN, 3 * size * fontScale);
   const room = Math.min(drawing.height, tallest);
   const height = Math.max(TARGET, Math.ceil(room + 2 * MARGIN.y));
   const origin = {
