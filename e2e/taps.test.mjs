@@ -1,10 +1,22 @@
 import assert from "node:assert/strict";
+import { TOOL_IDS } from "../src/catalogue.js";
 import { PHONE, PHONE_SIDEWAYS, safeAreaOf } from "./support/app.mjs";
-import { settle } from "./support/audit.mjs";
+import { awaitResults, settle } from "./support/audit.mjs";
 import { storedDocuments } from "./support/documents.mjs";
-import { button, field, see } from "./support/find.mjs";
+import {
+  button,
+  field,
+  hear,
+  radio,
+  see,
+  tab,
+  toggle,
+} from "./support/find.mjs";
+import { missedTaps } from "./support/hits.mjs";
+import { awaitBack, putWorkIn } from "./support/screens.mjs";
+import { playedSound, recordSounds } from "./support/sound.mjs";
 import { appTest } from "./support/tests.mjs";
-import { doubleTap, middleOf, tap } from "./support/touch.mjs";
+import { doubleTap, middleOf, tap, tapKeys } from "./support/touch.mjs";
 
 const DIGITS = "1234567890";
 
@@ -48,3 +60,94 @@ appTest("a double tap on a menu's item is one tap", async ({ open, t }) => {
   await settle(page);
   assert.equal(new URL(page.url()).pathname, "/saved");
 });
+
+// Runs in the page: a passing message, which shows for 2.5 s, stays.
+const holdMessages = () => {
+  const { setTimeout: later } = window;
+  window.setTimeout = (run, ms) => later(run, ms === 2500 ? 1e7 : ms);
+};
+
+for (const viewport of [PHONE, PHONE_SIDEWAYS])
+  for (const hasMessage of [false, true])
+    appTest(
+      `each control takes its tap, ${viewport.width} wide, ${hasMessage ? "with" : "without"} messages`,
+      async ({ open, t }) => {
+        const page = await open({
+          path: "/settings",
+          viewport,
+          stored: storedDocuments(3),
+          prepare: (fresh) => fresh.addInitScript(holdMessages),
+        });
+        const misses = [];
+        const check = async (state) => {
+          await awaitResults(page);
+          for (const miss of await missedTaps(page))
+            misses.push(`${state}: ${miss}`);
+        };
+        const showTab = (name) => tap(tab(page, t(`tabs.${name}`)));
+        const showToast = async () => {
+          await showTab("settings");
+          await tap(toggle(page, t("settings.sync")));
+          await page
+            .locator("[inert]")
+            .getByText(t("settings.cloudNotAvailable"))
+            .waitFor();
+        };
+
+        if (hasMessage) await showToast();
+        for (const name of ["settings", "saved", "assessment"]) {
+          await showTab(name);
+          await check(name);
+        }
+        for (const toolId of TOOL_IDS) {
+          if (hasMessage) await showToast();
+          await showTab("home");
+          await check("home");
+          await tap(button(page, t(`tools.${toolId}`)));
+          await button(page, t("frame.save")).waitFor();
+          await check(toolId);
+          await putWorkIn(page, t, toolId);
+          if (hasMessage) {
+            await page.keyboard.press("Alt+q");
+            await button(page, t("frame.undo")).waitFor();
+            await check(`${toolId} with Undo`);
+          }
+          const first = page.getByRole("textbox").first();
+          if (await first.count()) await tap(first);
+          await check(`${toolId} with the key pad`);
+          await tap(button(page, t("frame.back")));
+          await awaitBack(page);
+        }
+        assert.deepEqual(misses, []);
+      },
+    );
+
+appTest(
+  "acceptance 2, 3, 4 and 12, by taps from a fresh install",
+  async ({ open, t }) => {
+    const page = await open({ isFirstRun: true, prepare: recordSounds });
+    const keys = (ids) => tapKeys(page, t, ids);
+    await tap(radio(page, t("packages.mathematics")));
+    await tap(button(page, t("welcome.continue")));
+    await tap(button(page, t("tools.calculator")));
+    const result = (words) => page.getByRole("button", { name: words }).last();
+
+    await keys("1 fraction 3 right plus 1 fraction 6");
+    await result("equals one half, equals 0.5").waitFor();
+    await keys("enter sqrt 8");
+    await result("equals 2 times the square root of 2").waitFor();
+    await keys("enter 2 fraction 3 enter");
+    await tap(result(/^equals two thirds/));
+    await keys("times 3");
+    await result(/^Result.* equals 2$/).waitFor();
+
+    await tap(button(page, t("frame.back")));
+    await awaitBack(page);
+    await tap(button(page, t("tools.graph")));
+    await tap(field(page, "f(x)"));
+    await keys("x square minus 4");
+    await tap(button(page, t("audio.play")));
+    await playedSound(page);
+    await hear(page, /x equals negative 2.*x equals 2/);
+  },
+);

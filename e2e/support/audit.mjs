@@ -1,5 +1,6 @@
 import axe from "axe-core";
 import { TARGET } from "../../src/theme.js";
+import { missedTaps } from "./hits.mjs";
 
 // Runs in the page.
 const findLayoutFaults = (target) => {
@@ -50,19 +51,13 @@ const findLayoutFaults = (target) => {
   return faults;
 };
 
-// Runs in the page. Scales text as a phone does, by the props that React was given.
+// Runs in the page. Scales text as a phone does; icons and maths size themselves.
 const scaleText = (scale) => {
   const scaleOf = (element) => {
-    const key = Object.keys(element).find((name) =>
-      name.startsWith("__reactFiber"),
-    );
-    for (let fiber = element[key]; fiber; fiber = fiber.return) {
-      const { allowFontScaling, maxFontSizeMultiplier } =
-        fiber.memoizedProps ?? {};
-      if (allowFontScaling === false) return 1;
-      if (maxFontSizeMultiplier) return Math.min(scale, maxFontSizeMultiplier);
-    }
-    return scale;
+    const { fontFamily } = getComputedStyle(element);
+    if (!element.className || fontFamily.includes("material")) return 1;
+    const most = element.closest("[data-max-scale]")?.dataset.maxScale;
+    return Math.min(scale, most ?? scale);
   };
   const SIZES = ["fontSize", "lineHeight"];
   const changes = [
@@ -104,10 +99,11 @@ const setFontScale = async (page, scale) => {
 };
 
 /** Lets layout, and the rendering that follows from it, finish. */
-export const settle = async (page) => {
-  for (let frame = 0; frame < 3; frame++)
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-};
+export const settle = (page) =>
+  page.evaluate(async () => {
+    for (let frame = 0; frame < 3; frame++)
+      await new Promise(requestAnimationFrame);
+  });
 
 const withLargeText = async (page, look) => {
   await setFontScale(page, 2);
@@ -126,7 +122,10 @@ export const awaitResults = async (page) => {
 };
 
 export const layoutFaults = async (page) => {
-  const look = () => page.evaluate(findLayoutFaults, TARGET);
+  const look = async () => [
+    ...(await page.evaluate(findLayoutFaults, TARGET)),
+    ...(await missedTaps(page)),
+  ];
   const faults = await look();
   const large = await withLargeText(page, look);
   return [...faults, ...large.map((fault) => `at 200%, ${fault}`)];

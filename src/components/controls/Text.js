@@ -24,6 +24,8 @@ export const Text = memo(function Text({
   return (
     <PaperText
       style={[styles.text, styles[variant], { color }, style]}
+      // A browser does not scale text, so the audit does, and needs the limit.
+      dataSet={{ maxScale: props.maxFontSizeMultiplier }}
       {...useSpokenLanguage()}
       {...props}
       {...(props["aria-hidden"] && UNSPOKEN)}

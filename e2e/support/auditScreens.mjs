@@ -1,63 +1,21 @@
 import assert from "node:assert/strict";
-import { TOOL_IDS } from "../src/catalogue.js";
-import { LANGUAGES } from "../src/language/i18n.js";
-import { PALETTES } from "../src/theme.js";
-import { PHONE, PHONE_SIDEWAYS, SMALL_PHONE } from "./support/app.mjs";
+import { TOOL_IDS } from "../../src/catalogue.js";
+import { LANGUAGES } from "../../src/language/i18n.js";
+import { PALETTES } from "../../src/theme.js";
 import {
   allowLargeText,
   awaitResults,
   axeFaults,
   layoutFaults,
-} from "./support/audit.mjs";
-import { explore } from "./support/explore.mjs";
-import { button, see, tab } from "./support/find.mjs";
-import { goBack, putWorkIn, saveAs } from "./support/screens.mjs";
-import { appTest } from "./support/tests.mjs";
+} from "./audit.mjs";
+import { explore } from "./explore.mjs";
+import { button, see, tab } from "./find.mjs";
+import { goBack, putWorkIn, saveAs } from "./screens.mjs";
+import { appTest } from "./tests.mjs";
 
-const VIEWPORTS = [PHONE, PHONE_SIDEWAYS, SMALL_PHONE];
-
-// A theme changes colours and a size changes layout, so each language meets
-// each of both once. AUDIT=full takes every combination.
-const LOOKS = LANGUAGES.flatMap((language, turn) =>
-  Object.keys(PALETTES).flatMap((theme, index) =>
-    (process.env.AUDIT === "full"
-      ? VIEWPORTS
-      : [VIEWPORTS[(index + turn) % VIEWPORTS.length]]
-    ).map((viewport) => ({ language, theme, viewport })),
-  ),
-);
-
-const inEveryLook = (name, walk) => {
-  for (const { language, theme, viewport } of LOOKS)
-    appTest(
-      `${name} is accessible (${language}, ${theme}, ${viewport.width}×${viewport.height})`,
-      async ({ open, t }) => {
-        const faults = new Map();
-        const audit = async (page, state) => {
-          await awaitResults(page);
-          const isEnhanced = theme === "highContrast";
-          for (const fault of [
-            ...(await axeFaults(page, { isEnhanced })),
-            ...(await layoutFaults(page)),
-          ])
-            if (!faults.has(fault))
-              faults.set(fault, `${fault}, after ${state}`);
-        };
-        await walk({
-          t,
-          theme,
-          audit,
-          open: (options) =>
-            open({ theme, viewport, prepare: allowLargeText, ...options }),
-        });
-        assert.ok(!faults.size, [...faults.values()].join("\n"));
-      },
-      language,
-    );
-};
-
-for (const toolId of TOOL_IDS)
-  inEveryLook(toolId, async ({ open, t, audit }) => {
+const walkTool =
+  (toolId) =>
+  async ({ open, t, audit }) => {
     const page = await open({ path: `/${toolId}` });
     page.on("filechooser", () => {});
     await button(page, t("frame.save")).waitFor();
@@ -68,9 +26,9 @@ for (const toolId of TOOL_IDS)
       avoid: ["frame.back", "frame.save", "frame.more", "controls.close"],
       visit: (state) => audit(page, state),
     });
-  });
+  };
 
-inEveryLook("the frame", async ({ open, t, theme, audit }) => {
+const walkFrame = async ({ open, t, theme, audit }) => {
   await audit(
     await open({ stored: { settings: { theme } } }),
     "the first launch",
@@ -119,4 +77,50 @@ inEveryLook("the frame", async ({ open, t, theme, audit }) => {
   await show("assessment");
   await page.getByLabel(t("assessment.code")).fill("1234");
   await press("assessment.end", "assessment.log.earlier");
-});
+};
+
+const WALKS = [
+  ...TOOL_IDS.map((toolId) => [toolId, walkTool(toolId)]),
+  ["the frame", walkFrame],
+];
+
+const auditWalk = (name, walk, { language, theme, viewport }) =>
+  appTest(
+    `${name} is accessible (${language}, ${theme}, ${viewport.width}×${viewport.height})`,
+    async ({ open, t }) => {
+      const faults = new Map();
+      const audit = async (page, state) => {
+        await awaitResults(page);
+        const isEnhanced = theme === "highContrast";
+        for (const fault of [
+          ...(await axeFaults(page, { isEnhanced })),
+          ...(await layoutFaults(page)),
+        ])
+          if (!faults.has(fault)) faults.set(fault, `${fault}, after ${state}`);
+      };
+      await walk({
+        t,
+        theme,
+        audit,
+        open: (options) =>
+          open({ theme, viewport, prepare: allowLargeText, ...options }),
+      });
+      assert.ok(!faults.size, [...faults.values()].join("\n"));
+    },
+    language,
+  );
+
+/**
+ * Audits every screen in one look. A theme changes only colours, and Dutch needs
+ * the most room, so a few looks do; AUDIT=full takes each language and theme.
+ */
+export const auditScreens = (look) => {
+  const looks =
+    process.env.AUDIT === "full"
+      ? LANGUAGES.flatMap((language) =>
+          Object.keys(PALETTES).map((theme) => ({ ...look, language, theme })),
+        )
+      : [look];
+  for (const each of looks)
+    for (const [name, walk] of WALKS) auditWalk(name, walk, each);
+};

@@ -1,0 +1,4 @@
+import { PHONE } from "./support/app.mjs";
+import { auditScreens } from "./support/auditScreens.mjs";
+
+auditScreens({ viewport: PHONE, language: "en", theme: "light" });
