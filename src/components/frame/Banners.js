@@ -77,16 +77,16 @@ const NotStored = ({ isRestricted }) => {
     <View
       role="region"
       aria-label={t("saved.storage")}
-      style={{ backgroundColor: useColours().error }}
+      style={[styles.notStored, { backgroundColor: useColours().error }]}
     >
-      <Warning>{text}</Warning>
+      <Warning style={styles.reason}>{text}</Warning>
       {!isRestricted && <EmptyDeletedButton style={styles.action} />}
     </View>
   );
 };
 
-const Warning = ({ children }) => (
-  <View style={[styles.banner, { backgroundColor: useColours().error }]}>
+const Warning = ({ style, children }) => (
+  <View style={[styles.banner, { backgroundColor: useColours().error }, style]}>
     <Icon name="alert" size={16} colour="page" />
     <BannerText variant="label" style={styles.text}>
       {children}

@@ -13,5 +13,13 @@ export const styles = StyleSheet.create({
   rulesCode: { fontSize: 28, letterSpacing: 1 },
   derivatives: { fontSize: 18 },
   session: { fontSize: 12 },
-  action: { alignSelf: "center", marginBottom: 4 },
+  // Sideways, the button stands beside the text.
+  notStored: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    alignItems: "center",
+  },
+  reason: { flexBasis: 300, flexGrow: 1, flexShrink: 1 },
+  action: { margin: 4 },
 });
