@@ -61,6 +61,31 @@ const everyButtonHasAKey = {
   message: "Give it a command from components/shortcuts/keys.",
 };
 
+const refuseProp = (names, message) => ({
+  selector: `JSXAttribute[name.name=/^(${names})$/]`,
+  message,
+});
+
+// What React Native drops or gets wrong on a phone; docs/phones.md has the reasons.
+const neverReachesAPhone = [
+  refuseProp(
+    "aria-live|accessibilityLiveRegion",
+    "Use Notice or useAnnounced.",
+  ),
+  refuseProp("onMagicTap", "React Native never calls it."),
+];
+const onlyInControls = [
+  {
+    selector: "JSXAttribute[name.name=accessible][value=null]",
+    message: "Use Spoken, which also sets the language.",
+  },
+  refuseProp("onAccessibilityEscape", "Use Dialog."),
+  {
+    selector: "JSXOpeningElement[name.name=TextInput]",
+    message: "Use TextField.",
+  },
+];
+
 const TESTS = ["**/*.test.js", "**/testing/**", "test/**"];
 
 module.exports = [
@@ -93,7 +118,25 @@ module.exports = [
   {
     files: ["src/**"],
     ignores: TESTS,
-    rules: { "no-restricted-syntax": ["error", everyButtonHasAKey] },
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        everyButtonHasAKey,
+        ...neverReachesAPhone,
+        ...onlyInControls,
+      ],
+    },
+  },
+  {
+    files: ["src/components/controls/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        everyButtonHasAKey,
+        ...neverReachesAPhone,
+      ],
+    },
   },
   {
     files: ["src/engine/**"],

@@ -1,6 +1,7 @@
 import { memo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { COLUMN_WIDTH } from "../../theme.js";
+import { Spoken } from "../controls/index.js";
 import { Drawing } from "./Drawing.js";
 import { layOut } from "./layOut.js";
 import { START_VIEW } from "./view.js";
@@ -26,10 +27,9 @@ export const Figure = ({ label, height = 280, ...scene }) => {
   const frame = { width, height: Math.min(height, room) };
   const picture = width > 0 && layOut({ ...scene, frame, fontSize });
   return (
-    <View
-      accessible
+    <Spoken
       role="img"
-      aria-label={label}
+      label={label}
       aria-busy={!picture}
       onLayout={({ nativeEvent }) =>
         setWidth(Math.round(nativeEvent.layout.width))
@@ -41,7 +41,7 @@ export const Figure = ({ label, height = 280, ...scene }) => {
           <Drawing picture={picture} width={width} fontSize={fontSize} />
         </View>
       )}
-    </View>
+    </Spoken>
   );
 };
 

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { Text } from "../../../components/controls/index.js";
+import { Spoken, Text } from "../../../components/controls/index.js";
 import { Thumbnail } from "../../../components/wireframe/Figure.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import {
@@ -42,17 +42,16 @@ export const Views = ({ heights }) => {
     <View style={styles.views}>
       {[sideViews[0], topView, ...sideViews.slice(1)].map(
         ({ side, summary, model, spoken }) => (
-          <View
+          <Spoken
             key={side}
-            accessible
             role="img"
-            aria-label={`${t(`solids.views.${side}`)}: ${spoken}`}
+            label={`${t(`solids.views.${side}`)}: ${spoken}`}
             style={styles.view}
           >
             <Text variant="label">{t(`solids.views.${side}`)}</Text>
             <Thumbnail model={model} width={VIEW_SIZE} height={VIEW_SIZE} />
             <Text variant="strong">{summary}</Text>
-          </View>
+          </Spoken>
         ),
       )}
     </View>

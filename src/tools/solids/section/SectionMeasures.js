@@ -1,10 +1,10 @@
 import isEqual from "lodash.isequal";
 import { memo } from "react";
-import { View } from "react-native";
 import { deferred } from "../../../components/answers/deferred.js";
 import {
   Heading,
   Row,
+  Spoken,
   Stack,
   Text,
 } from "../../../components/controls/index.js";
@@ -66,15 +66,14 @@ const Corner = memo(function Corner({ name, position, prefersDecimal }) {
   const [x, y, z] = parts.map((part) => speak(part));
   const written = parts.map((part) => print(part).replace(/-/g, "−"));
   return (
-    <View
-      accessible
+    <Spoken
       role="math"
-      aria-label={t("solids.corner", { name, x, y, z })}
+      label={t("solids.corner", { name, x, y, z })}
       style={styles.corner}
     >
       <Text
         aria-hidden
       >{`${name}(${written.join(`${marksOf(language).separator} `)})`}</Text>
-    </View>
+    </Spoken>
   );
 }, isEqual);
