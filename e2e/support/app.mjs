@@ -5,6 +5,7 @@ import { fileURLToPath } from "node:url";
 import { chromium } from "playwright-core";
 import serveFiles from "serve-handler";
 import { translator } from "../../src/language/i18n.js";
+import "./everyTool.mjs";
 
 export const PHONE = { width: 390, height: 844 };
 export const PHONE_SIDEWAYS = { width: 844, height: 390 };

@@ -1,4 +1,5 @@
 import { createInstance } from "i18next";
+import { TOOLS } from "../catalogue.js";
 import * as en from "./en/index.js";
 import * as nl from "./nl/index.js";
 
@@ -6,12 +7,15 @@ export const LANGUAGES = ["en", "nl"];
 
 export const i18n = createInstance();
 
+const toolNames = (language) =>
+  Object.fromEntries(TOOLS.map(({ id, name }) => [id, name[language]]));
+
 // Hermes has no Intl.PluralRules. i18next then tells 1 from all other counts,
 // which is the rule of both languages.
 i18n.init({
   resources: {
-    en: { translation: { ...en } },
-    nl: { translation: { ...nl } },
+    en: { translation: { ...en, tools: toolNames("en") } },
+    nl: { translation: { ...nl, tools: toolNames("nl") } },
   },
   lng: "en",
   fallbackLng: "en",

@@ -21,14 +21,14 @@ export const speakInterval = (name, interval, speak, t) => {
   const { from, to, hasFrom, hasTo } = interval;
   const bound = (end, isClosed, isUpper) =>
     end &&
-    t(`equations.interval.${relationOf(isClosed, isUpper)}`, {
+    t(`maths.interval.${relationOf(isClosed, isUpper)}`, {
       end: speak(end, prefixOf(end, interval)),
     });
   const [first, second] = [
     bound(from, hasFrom, false),
     bound(to, hasTo, true),
   ].filter(Boolean);
-  return t(`equations.interval.${second ? "both" : "one"}`, {
+  return t(`maths.interval.${second ? "both" : "one"}`, {
     name,
     first,
     second,

@@ -13,9 +13,11 @@ test("a root is a number only where reals are asked for", () => {
 
 test("a check's refusal is explained like the engine's failures", () => {
   const check = (value) =>
-    Rational.sign(value) < 0 && refuse("matrices.row", { row: 2 });
+    Rational.sign(value) < 0 && refuse("maths.interval.atLeast", { end: 0 });
   expect(readNumber("3", { check }).exact).toEqual(Rational.of(3));
-  expect(explain(readNumber("-3", { check }), translator("en"))).toBe("Row 2");
+  expect(explain(readNumber("-3", { check }), translator("en"))).toBe(
+    "at least 0",
+  );
 });
 
 test("fields have values once all can be read, and optional ones may be blank", () => {

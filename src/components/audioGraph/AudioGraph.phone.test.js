@@ -6,12 +6,8 @@ import { listenTo } from "../../audio/testing/listen.js";
 import { WINDOW, graphOf } from "../../audio/testing/situationOf.js";
 import { translator } from "../../language/i18n.js";
 import { changeSettings } from "../../state/settings.js";
-import {
-  AudioGraph,
-  PlayAudioGraph,
-  PlayValues,
-  useAudioGraph,
-} from "./index.js";
+import { AudioGraph, PlayAudioGraph, useAudioGraph } from "./index.js";
+import { PlayValues } from "./PlayValues.js";
 import { resetSpeaker, speaker } from "./testing/speaker.js";
 
 jest.mock("expo-file-system", () => require("./testing/speaker.js").fileSystem);

@@ -5,5 +5,4 @@ export { Explore, Readout } from "./Explore.js";
 export { FeatureList } from "./FeatureList.js";
 export { Investigation } from "./Investigation.js";
 export { NumberDialog } from "./NumberDialog.js";
-export { PlayValues } from "./PlayValues.js";
 export { selectedOf, useAudioGraph } from "./useAudioGraph.js";

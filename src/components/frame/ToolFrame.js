@@ -18,7 +18,7 @@ import { useToolDraft } from "./useToolDraft.js";
  * column or, with `layout="fill"`, in all the room that is left. `schema` and
  * `initialWork` must be constants.
  */
-export const ToolFrame = ({ toolId, ...props }) => {
+export const ToolFrame = ({ tool: { id: toolId }, ...props }) => {
   const { t } = useLanguage();
   const { allowedToolIds, prefix } = useRestrictions();
   const place = useMemo(() => ({ prefix, toolId }), [prefix, toolId]);

@@ -19,7 +19,7 @@ const Body = ({ work, setWork }) => (
 test("typing does not draw the header again", async () => {
   renderInApp(
     <ToolFrame
-      toolId="algebra"
+      tool={{ id: "algebra" }}
       schema={v.object({ text: v.string() })}
       initialWork={{ text: "" }}
       body={Body}

@@ -30,7 +30,7 @@ test("an opened document is named", async () => {
   );
   renderInApp(
     <ToolFrame
-      toolId="algebra"
+      tool={{ id: "algebra" }}
       schema={v.object({ text: v.string() })}
       initialWork={{ text: "" }}
       body={Body}

@@ -11,13 +11,13 @@ export const NumberFormatPicker = ({ hideLabel }) => {
   return (
     <Stack>
       <RadioList
-        command="calculator.format"
-        label={t("calculator.format")}
+        command="settings.format"
+        label={t("settings.format")}
         hideLabel={hideLabel}
         value={kind}
         options={Object.keys(FORMAT_KINDS).map((value) => ({
           value,
-          label: t(`calculator.formats.${value}`),
+          label: t(`settings.formats.${value}`),
         }))}
         onChange={(next) =>
           setFormat({ kind: next, count: FORMAT_KINDS[next].usual })
@@ -25,10 +25,8 @@ export const NumberFormatPicker = ({ hideLabel }) => {
       />
       {min < max && (
         <Stepper
-          command="calculator.formatCount"
-          label={t(
-            kind === "decimals" ? "calculator.places" : "calculator.digits",
-          )}
+          command="settings.formatCount"
+          label={t(kind === "decimals" ? "settings.places" : "settings.digits")}
           value={count}
           min={min}
           max={max}

@@ -22,12 +22,12 @@ test("Escape runs every command that has it, once", () => {
 
 test("a repeated button's key goes to the first row, then to the one used last", () => {
   const { rows, ran } = onScreen(
-    ...["f", "g", "h"].map((name) => ["graph.options", name]),
+    ...["f", "g", "h"].map((name) => ["audio.describe", name]),
   );
-  handleKey({ key: "o" });
+  handleKey({ key: "d" });
   markUsed(rows[2]);
   markUsed(rows[1]);
-  handleKey({ key: "o" });
+  handleKey({ key: "d" });
   expect(ran).toEqual(["f", "g"]);
 });
 
@@ -40,14 +40,14 @@ test("of several rows, none is deleted until one has been used", () => {
 });
 
 test("a key that is held repeats a move, but not a deletion", () => {
-  const { ran } = onScreen(["graph.panLeft"], ["graph.delete"]);
-  for (const key of ["ArrowLeft", "D"]) handleKey({ key, isRepeat: true });
-  expect(ran).toEqual(["graph.panLeft"]);
+  const { ran } = onScreen(["audio.stepLeft"], ["saved.delete"]);
+  for (const key of ["j", "D"]) handleKey({ key, isRepeat: true });
+  expect(ran).toEqual(["audio.stepLeft"]);
 });
 
 test("Caps Lock changes no shortcut", () => {
-  const { ran } = onScreen(["audio.describe"], ["graph.delete"]);
+  const { ran } = onScreen(["audio.describe"], ["saved.delete"]);
   handleKey({ key: "D", hasCapsLock: true });
   handleKey({ key: "d", hasCapsLock: true, hasShift: true });
-  expect(ran).toEqual(["audio.describe", "graph.delete"]);
+  expect(ran).toEqual(["audio.describe", "saved.delete"]);
 });

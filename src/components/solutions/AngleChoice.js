@@ -7,14 +7,14 @@ export const AngleChoice = ({ command, ...props }) => {
   const { t } = useLanguage();
   const options = ANGLES.map((value) => ({
     value,
-    command: command ? undefined : `equations.angles.${value}`,
-    label: t(`equations.angles.${value}`),
+    command: command ? undefined : `maths.angles.${value}`,
+    label: t(`maths.angles.${value}`),
   }));
   return (
     <Choice
       {...props}
       command={command}
-      label={t("equations.angle")}
+      label={t("maths.angle")}
       options={options}
     />
   );

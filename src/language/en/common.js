@@ -5,19 +5,6 @@ export const app = {
   beta: "beta",
 };
 
-export const tools = {
-  calculator: "Calculator",
-  graph: "Graph",
-  equations: "Equations",
-  statistics: "Statistics",
-  matrices: "Matrices",
-  solids: "Solid geometry",
-  economics: "Economics",
-  counting: "Counting",
-  algebra: "Algebra",
-  formulas: "Formula sheet",
-};
-
 export const packages = {
   mathematics: "Mathematics",
   science: "Physics & Chemistry",
@@ -51,6 +38,18 @@ export const settings = {
     dark: "Dark",
     highContrast: "High contrast",
   },
+  format: "Number format",
+  formats: {
+    automatic: "Automatic",
+    decimals: "A number of decimals",
+    significant: "Significant figures",
+    scientific: "Standard form",
+  },
+  formatCount: "Number of digits",
+  places: "Decimals",
+  digits: "Significant figures",
+  flatInput: "Type on one line",
+  flatInputDetail: "Shows what you type as plain text, such as (1+x)/2",
   sync: "Sync saved work",
   cloudNotAvailable: "Cloud not available",
   about: "About",

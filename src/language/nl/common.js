@@ -5,19 +5,6 @@ export const app = {
   beta: "bèta",
 };
 
-export const tools = {
-  calculator: "Rekenmachine",
-  graph: "Grafiek",
-  equations: "Vergelijkingen",
-  statistics: "Statistiek",
-  matrices: "Matrices",
-  solids: "Ruimtemeetkunde",
-  economics: "Economie",
-  counting: "Telproblemen",
-  algebra: "Algebra",
-  formulas: "Formuleblad",
-};
-
 export const packages = {
   mathematics: "Wiskunde",
   science: "Natuur- en scheikunde",
@@ -51,6 +38,18 @@ export const settings = {
     dark: "Donker",
     highContrast: "Hoog contrast",
   },
+  format: "Getalnotatie",
+  formats: {
+    automatic: "Automatisch",
+    decimals: "Een aantal decimalen",
+    significant: "Significante cijfers",
+    scientific: "Wetenschappelijke notatie",
+  },
+  formatCount: "Aantal cijfers",
+  places: "Decimalen",
+  digits: "Significante cijfers",
+  flatInput: "Typen op één regel",
+  flatInputDetail: "Toont wat je typt als gewone tekst, zoals (1+x)/2",
   sync: "Opgeslagen werk synchroniseren",
   cloudNotAvailable: "Cloud niet beschikbaar",
   about: "Over deze app",

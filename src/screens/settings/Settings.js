@@ -56,9 +56,9 @@ const FlatInputSwitch = () => {
 
   return (
     <Toggle
-      command="calculator.flatInput"
-      label={t("calculator.flatInput")}
-      detail={t("calculator.flatInputDetail")}
+      command="settings.flatInput"
+      label={t("settings.flatInput")}
+      detail={t("settings.flatInputDetail")}
       value={isFlat}
       onChange={setFlat}
     />

@@ -17,6 +17,7 @@ import { useMaths } from "../../components/maths/useMaths.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { Comparison } from "./Comparison.js";
+import { tool } from "./tool.js";
 import { initialWork, OPERATIONS, schema } from "./work.js";
 import { fieldsOf, notesOn, workOut } from "./workOut.js";
 
@@ -28,7 +29,7 @@ const EXAMPLES = {
 
 export const Algebra = () => (
   <ToolFrame
-    toolId="algebra"
+    tool={tool}
     schema={schema}
     initialWork={initialWork}
     body={Body}

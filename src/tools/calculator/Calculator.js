@@ -12,12 +12,13 @@ import { CurrentLine } from "./CurrentLine.js";
 import { LineDialog } from "./LineDialog.js";
 import { Modes } from "./Modes.js";
 import { Roll } from "./Roll.js";
+import { tool } from "./tool.js";
 import { useCalculator } from "./useCalculator.js";
 import { initialWork, schema } from "./work.js";
 
 export const Calculator = () => (
   <ToolFrame
-    toolId="calculator"
+    tool={tool}
     layout="fill"
     schema={schema}
     initialWork={initialWork}

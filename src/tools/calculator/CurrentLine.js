@@ -65,7 +65,7 @@ export const CurrentLine = ({
         )}
         {line.isPending && (
           <Text variant="small" style={styles.message}>
-            {t("calculator.working")}
+            {t("maths.working")}
           </Text>
         )}
         {line.exact && (

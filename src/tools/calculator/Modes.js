@@ -60,7 +60,7 @@ const Options = ({ letters, hasRoll, actions }) => {
 
   const items = [
     {
-      command: "calculator.format",
+      command: "settings.format",
       icon: "decimal-increase",
       onPress: () => setOpened("format"),
     },
@@ -86,7 +86,7 @@ const Options = ({ letters, hasRoll, actions }) => {
         style={styles.options}
       />
       {opened === "format" && (
-        <Dialog title={t("calculator.format")} onClose={close}>
+        <Dialog title={t("settings.format")} onClose={close}>
           <NumberFormatPicker hideLabel />
         </Dialog>
       )}

@@ -2,6 +2,7 @@ import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { Topics } from "../../components/frame/Topics.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { Tree } from "./tree/Tree.js";
+import { tool } from "./tool.js";
 import { Venn } from "./venn/Venn.js";
 import { EXAMPLES, schema, TOPICS } from "./work.js";
 
@@ -9,7 +10,7 @@ export const Counting = () => {
   const { language } = useLanguage();
   return (
     <ToolFrame
-      toolId="counting"
+      tool={tool}
       schema={schema}
       initialWork={EXAMPLES[language]}
       body={Body}
@@ -19,12 +20,7 @@ export const Counting = () => {
 
 const Body = ({ work, setWork }) => (
   <>
-    <Topics
-      toolId="counting"
-      topics={TOPICS}
-      topic={work.topic}
-      setWork={setWork}
-    />
+    <Topics tool={tool} topics={TOPICS} topic={work.topic} setWork={setWork} />
     {work.topic === "tree" ? (
       <Tree tree={work.tree} onChange={(tree) => setWork({ tree })} />
     ) : (

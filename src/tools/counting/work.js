@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { LANGUAGES, translator } from "../../language/i18n.js";
+import "./tool.js";
 import { brokenLimit, MAX_LABEL } from "./tree/editTree.js";
 import { countOfRegion, COUNTS } from "./venn/regions.js";
 

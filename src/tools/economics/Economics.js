@@ -14,6 +14,7 @@ import { Diagram } from "./Diagram.js";
 import { styles } from "./Economics.style.js";
 import { analyseMarket } from "./market.js";
 import { Title } from "./Title.js";
+import { tool } from "./tool.js";
 import { initialWork, schema, TOPICS } from "./work.js";
 
 /** Each topic's fields, a line at a time under a heading. */
@@ -37,7 +38,7 @@ const FORMS = {
 
 export const Economics = () => (
   <ToolFrame
-    toolId="economics"
+    tool={tool}
     schema={schema}
     initialWork={initialWork}
     body={Body}
@@ -64,12 +65,7 @@ const Body = ({ work, setWork }) => {
 
   return (
     <>
-      <Topics
-        toolId="economics"
-        topics={TOPICS}
-        topic={topic}
-        setWork={setWork}
-      />
+      <Topics tool={tool} topics={TOPICS} topic={topic} setWork={setWork} />
       {Object.entries(lines).map(([name, keys]) => (
         <Stack key={name}>
           <Title name={`headings.${name}`} />

@@ -20,12 +20,13 @@ import { Choices } from "./Choices.js";
 import { EquationRow } from "./EquationRow.js";
 import { readQuestion } from "./readQuestion.js";
 import { solveLines } from "./solveLines.js";
+import { tool } from "./tool.js";
 import { useRemoveLine } from "./useRemoveLine.js";
 import { initialWork, MOST_EQUATIONS, schema } from "./work.js";
 
 export const Equations = () => (
   <ToolFrame
-    toolId="equations"
+    tool={tool}
     schema={schema}
     initialWork={initialWork}
     body={Body}

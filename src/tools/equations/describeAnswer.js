@@ -161,7 +161,7 @@ export const alternativesOf = (answer, { t, formsOf }) => {
 export const speakCondition = ({ expr, relation }, { t, speak }) =>
   t("equations.condition", {
     maths: speak(expr),
-    relation: t(`equations.interval.${relation}`, { end: 0 }),
+    relation: t(`maths.interval.${relation}`, { end: 0 }),
   });
 
 /** The whole answer in words. `maths` is what useMaths gives, with `t`. */

@@ -7,6 +7,7 @@ import { alternativesOf, headingOf, speakAnswer } from "./describeAnswer.js";
 import { readQuestion } from "./readQuestion.js";
 import { solveLines } from "./solveLines.js";
 import { initialWork, schema, withLineBack } from "./work.js";
+import "./tool.js";
 
 const solved = (
   equations,

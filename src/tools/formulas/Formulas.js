@@ -14,11 +14,12 @@ import { useColours } from "../../theme.js";
 import { styles, THUMBNAIL_SIZE } from "./Formulas.style.js";
 import { FLAT_SHAPES, MODELS, SOLIDS } from "./shapes.js";
 import { Sheet } from "./Sheet.js";
+import { tool } from "./tool.js";
 import { initialWork, schema } from "./work.js";
 
 export const Formulas = () => (
   <ToolFrame
-    toolId="formulas"
+    tool={tool}
     schema={schema}
     initialWork={initialWork}
     body={Body}

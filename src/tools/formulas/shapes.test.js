@@ -17,6 +17,7 @@ import { compile, Expr } from "../../engine/index.js";
 import { LANGUAGES, translator } from "../../language/i18n.js";
 import { inWords } from "./inWords.js";
 import { equationOf, MODELS, SHAPES } from "./shapes.js";
+import "./tool.js";
 
 // Every value is measured on the part of the drawing that its letter highlights,
 // so these tests check the drawings and the formulas against each other.

@@ -36,7 +36,7 @@ export const Canvas = (props) => {
       <DraggedPlot {...props} />
       {angle && (
         <Text variant="small" style={[styles.angle, { backgroundColor: page }]}>
-          {t(`equations.angles.${angle}`)}
+          {t(`maths.angles.${angle}`)}
         </Text>
       )}
     </>

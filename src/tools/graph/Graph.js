@@ -20,6 +20,7 @@ import { PointList } from "./PointList.js";
 import { SliderList } from "./SliderList.js";
 import { Split } from "./Split.js";
 import { Tabs } from "./Tabs.js";
+import { tool } from "./tool.js";
 import { useFitting } from "./useFitting.js";
 import { useGraph } from "./useGraph.js";
 import { useNews } from "./useNews.js";
@@ -30,7 +31,7 @@ import { initialWork, schema } from "./work.js";
 
 export const Graph = () => (
   <ToolFrame
-    toolId="graph"
+    tool={tool}
     layout="fill"
     schema={schema}
     initialWork={initialWork}

@@ -52,7 +52,7 @@ export const WindowPanel = ({ work, setWork, control, onEdit }) => {
         onChange={(edges) => setWork({ edges, isWindowSet: true })}
       />
       <AngleChoice
-        command="equations.angle"
+        command="maths.angle"
         value={work.angle}
         onChange={(angle) => {
           setWork({ angle });

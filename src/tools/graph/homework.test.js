@@ -8,6 +8,7 @@ import {
 import { findFeatures, fromNeutral, toText } from "../../engine/index.js";
 import { LANGUAGES } from "../../language/i18n.js";
 import { graphOf } from "./testing/graphOf.js";
+import "./tool.js";
 
 const featuresOf = ({ curves }) => {
   const inputs = curves.map(({ expr }) => expr);

@@ -8,11 +8,12 @@ import { MatrixEditor } from "./MatrixEditor.js";
 import { MatrixResult } from "./MatrixResult.js";
 import { OPERATION_NAMES, OPERATIONS } from "./operations.js";
 import { RowPanel } from "./RowPanel.js";
+import { tool } from "./tool.js";
 import { initialWork, schema } from "./work.js";
 
 export const Matrices = () => (
   <ToolFrame
-    toolId="matrices"
+    tool={tool}
     schema={schema}
     initialWork={initialWork}
     body={Body}

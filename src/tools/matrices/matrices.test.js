@@ -8,6 +8,7 @@ import { describeStep } from "./describeStep.js";
 import { OPERATIONS } from "./operations.js";
 import { applyStep, applySteps } from "./rowOperations.js";
 import { initialWork, schema } from "./work.js";
+import "./tool.js";
 
 const typed = (text) => {
   const cells = text.split("; ").map((row) => row.split(" "));

@@ -4,6 +4,7 @@ import { CubeBuilding } from "./building/CubeBuilding.js";
 import { CrossSection } from "./section/CrossSection.js";
 import { Net } from "./nets/Net.js";
 import { SolidOfRevolution } from "./revolution/SolidOfRevolution.js";
+import { tool } from "./tool.js";
 import { initialWork, schema, TOPICS } from "./work.js";
 
 const SCREENS = {
@@ -15,7 +16,7 @@ const SCREENS = {
 
 export const Solids = () => (
   <ToolFrame
-    toolId="solids"
+    tool={tool}
     schema={schema}
     initialWork={initialWork}
     body={Body}
@@ -27,7 +28,7 @@ const Body = ({ work, setWork }) => {
   return (
     <>
       <Topics
-        toolId="solids"
+        tool={tool}
         topics={TOPICS}
         topic={work.topic}
         setWork={setWork}

@@ -4,12 +4,13 @@ import { Pending } from "../../components/maths/Pending.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { Analysis } from "./charts/Analysis.js";
 import { DataTable } from "./table/DataTable.js";
+import { tool } from "./tool.js";
 import { useSettled } from "./useSettled.js";
 import { initialWork, schema } from "./work.js";
 
 export const Statistics = () => (
   <ToolFrame
-    toolId="statistics"
+    tool={tool}
     schema={schema}
     initialWork={initialWork}
     body={Body}

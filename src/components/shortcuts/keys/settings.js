@@ -4,4 +4,8 @@ export const settings = {
   "settings.package": ["p"],
   "settings.theme": ["t"],
   "settings.sync": ["s"],
+  "settings.format": ["N"],
+  "settings.formatCount": ["+"],
+  "settings.formatCount.less": ["-"],
+  "settings.flatInput": ["f"],
 };

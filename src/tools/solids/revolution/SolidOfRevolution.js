@@ -64,7 +64,7 @@ const Solid = deferred(function Solid({ given, prefersDecimal }) {
     searchRevolution,
     useMemo(() => ({ ...given, allowDerivatives }), [given, allowDerivatives]),
   );
-  if (!found) return <Text>{t("calculator.working")}</Text>;
+  if (!found) return <Text>{t("maths.working")}</Text>;
   const { volume, undefinedAt, ...failure } = found;
   if (undefinedAt) return <Gap {...undefinedAt} />;
   if (!volume) return <Result outcome={failure} />;

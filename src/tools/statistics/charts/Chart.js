@@ -1,5 +1,5 @@
 import { Path } from "react-native-svg";
-import { PlayValues } from "../../../components/audioGraph/index.js";
+import { PlayValues } from "../../../components/audioGraph/PlayValues.js";
 import { Stack } from "../../../components/controls/index.js";
 import { Plot } from "../../../components/plot/Plot.js";
 import { useColours } from "../../../theme.js";

@@ -1,5 +1,0 @@
-export const economics = {
-  "economics.topics.budget": ["1"],
-  "economics.topics.market": ["2"],
-  "economics.topics.costs": ["3"],
-};

@@ -1,4 +1,0 @@
-export const formulas = {
-  "formulas.allShapes": ["a"],
-  "formulas.notation": ["n"],
-};

@@ -1,0 +1,3 @@
+export const maths = {
+  "maths.angle": ["R"],
+};

@@ -1,0 +1,28 @@
+import { DELETE } from "../../components/shortcuts/deleteKey.js";
+
+export const keys = {
+  "calculator.angle": ["r"],
+  "calculator.scientific": ["s"],
+  "calculator.decimal": ["d"],
+  "calculator.details": ["i"],
+  "calculator.answer": ["a"],
+  "calculator.clearRoll": ["H"],
+  "calculator.deleteLine": [DELETE],
+  "calculator.forms.expression": ["1"],
+  "calculator.forms.exact": ["2"],
+  "calculator.forms.mixed": ["3"],
+  "calculator.forms.decimal": ["4"],
+  "calculator.forms.standard": ["5"],
+  "calculator.forms.recurring": ["6"],
+  "calculator.forms.primes": ["7"],
+  "calculator.forms.remainder": ["8"],
+  "calculator.forms.percentage": ["%"],
+  "calculator.forms.degrees": ["9"],
+  "calculator.forms.hours": ["0"],
+  "calculator.options": ["o"],
+  "calculator.earlier": ["E"],
+  "calculator.letters": ["v"],
+  "calculator.removeLetter": ["V"],
+  "calculator.digits": ["n"],
+  "calculator.alwaysMixed": ["m"],
+};

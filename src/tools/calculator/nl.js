@@ -1,0 +1,67 @@
+export const nl = {
+  expression: "Berekening",
+  result: "Uitkomst: {{result}}",
+  noAnswerYet: "Er is nog geen eerdere uitkomst.",
+  where: "waarbij {{maths}}",
+  tooLongToSpeak: "lange waarde van {{count}} tekens",
+
+  angle: "Graden of radialen",
+  angles: { deg: "Hoeken in graden", rad: "Hoeken in radialen" },
+  inUnit: { deg: "{{words}}, in graden", rad: "{{words}}, in radialen" },
+  scientific: "Wetenschappelijk",
+  decimal: "Decimaal",
+  answer: "Laatste uitkomst invoegen",
+
+  roll: "Geschiedenis",
+  earlier: "Eerdere regels",
+  kept: "Bewaard in de geschiedenis",
+  emptyRoll:
+    "Enter bewaart een berekening hier.\nTik erop om die opnieuw te gebruiken.",
+  insertHint: "Voegt dit in bij de cursor",
+  inserted: "{{maths}} ingevoegd",
+  clearRoll: "Geschiedenis wissen",
+  rollCleared: "Geschiedenis gewist",
+  deleteLine: "Regel verwijderen",
+  lineDeleted: "Regel verwijderd",
+
+  options: "Opties van de rekenmachine",
+  letters: "Opgeslagen letters",
+  lettersHint: "Voer v=72/3,6 in om die waarde onder v op te slaan.",
+  stored: "Opgeslagen onder {{name}}",
+  reservedLetter: "{{name}} heeft al een betekenis. Kies een andere letter.",
+  removeLetter: "Verwijder letter",
+  letterRemoved: "Letter {{name}} verwijderd",
+
+  details: "Vormen en kopiëren",
+  moreAbout: "Opties voor {{line}}",
+  forms: {
+    expression: "Berekening",
+    exact: "Exact",
+    mixed: "Gemengd getal",
+    decimal: "Decimaal getal",
+    standard: "Wetenschappelijke notatie",
+    recurring: "Repeterende breuk",
+    primes: "Priemfactoren",
+    remainder: "Quotiënt en rest",
+    percentage: "Percentage",
+    degrees: "Graden, minuten en seconden",
+    hours: "Uren, minuten en seconden",
+  },
+  withRemainder: {
+    shown: "{{quotient}} rest {{left}}",
+    spoken: "{{quotient}} rest {{left}}",
+  },
+  inDegrees: {
+    shown: "{{sign}}{{whole}}°{{minutes}}′{{seconds}}″",
+    spoken:
+      "{{sign}}{{whole}} graden, {{minutes}} minuten, {{seconds}} seconden",
+  },
+  inHours: {
+    shown: "{{sign}}{{whole}} u {{minutes}} min {{seconds}} s",
+    spoken: "{{sign}}{{whole}} uur, {{minutes}} minuten, {{seconds}} seconden",
+  },
+  copyForm: "{{label}}: {{maths}}. Kopiëren",
+  digits: "Significante cijfers",
+  uncertainDigits: "Zoveel cijfers zijn niet met zekerheid te geven.",
+  alwaysMixed: "Altijd gemengde getallen tonen",
+};

@@ -1,0 +1,5 @@
+export const keys = {
+  "economics.topics.budget": ["1"],
+  "economics.topics.market": ["2"],
+  "economics.topics.costs": ["3"],
+};

@@ -1,0 +1,4 @@
+export const keys = {
+  "formulas.allShapes": ["a"],
+  "formulas.notation": ["n"],
+};

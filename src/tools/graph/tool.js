@@ -1,0 +1,6 @@
+import { defineTool } from "../../components/frame/defineTool.js";
+import { en } from "./en.js";
+import { keys } from "./keys.js";
+import { nl } from "./nl.js";
+
+export const tool = defineTool({ id: "graph", strings: { en, nl }, keys });
