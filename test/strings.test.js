@@ -1,3 +1,5 @@
+import { ANY_LINE } from "../src/components/field/speakText.js";
+import { parse } from "../src/engine/index.js";
 import * as en from "../src/language/en/index.js";
 import { LANGUAGES, translator } from "../src/language/i18n.js";
 import * as nl from "../src/language/nl/index.js";
@@ -56,3 +58,16 @@ test.each(LANGUAGES)(
     expect(named.filter(isMissing)).toEqual([]);
   },
 );
+
+describe.each(EVERY_TOOL)("the help of $id", ({ id, help }) => {
+  test.each(LANGUAGES)("names only buttons that exist, in %s", (language) => {
+    const lines = help.map((_, at) => translator(language)(`${id}.help.${at}`));
+    expect(lines.length).toBeGreaterThan(1);
+    expect(lines.join(" ")).not.toMatch(/\$t|[a-z]\.[a-z]/);
+  });
+
+  test("has examples that can be read", () =>
+    expect(
+      help.filter(({ example }) => example && !parse(example, ANY_LINE).exact),
+    ).toEqual([]));
+});

@@ -18,7 +18,8 @@ import { useToolDraft } from "./useToolDraft.js";
  * column or, with `layout="fill"`, in all the room that is left. `schema` and
  * `initialWork` must be constants.
  */
-export const ToolFrame = ({ tool: { id: toolId }, ...props }) => {
+export const ToolFrame = (props) => {
+  const toolId = props.tool.id;
   const { t } = useLanguage();
   const { allowedToolIds, prefix } = useRestrictions();
   const place = useMemo(() => ({ prefix, toolId }), [prefix, toolId]);
@@ -34,12 +35,12 @@ export const ToolFrame = ({ tool: { id: toolId }, ...props }) => {
   );
 };
 
-const OpenTool = ({ place, body, layout, title, ...tool }) => {
+const OpenTool = ({ place, body, layout, title, tool, ...work }) => {
   const { t } = useLanguage();
   const markUndoPoint = useUndoPoints();
   const { key, isOpen, arrival, retry, setWork, startAfresh } = useToolDraft(
     place,
-    tool,
+    work,
   );
   const clear = useCallback(() => {
     const offerUndo = markUndoPoint();
@@ -50,7 +51,7 @@ const OpenTool = ({ place, body, layout, title, ...tool }) => {
   return (
     <>
       <ToolHeader
-        toolId={place.toolId}
+        tool={tool}
         title={title}
         isOpen={isOpen}
         onStartAfresh={clear}

@@ -82,6 +82,8 @@ export const frame = {
   startAfresh: "Start afresh",
   startedAfresh: "Started afresh",
   laterChangesUndone: "Undone, with your later changes",
+  help: "Help",
+  helpWith: "Help: {{title}}",
   shortcuts: "Keyboard shortcuts",
   holdAlt:
     "Hold Alt with the key: that also works inside a field and with a screen reader.",

@@ -82,6 +82,8 @@ export const frame = {
   startAfresh: "Opnieuw beginnen",
   startedAfresh: "Opnieuw begonnen",
   laterChangesUndone: "Ongedaan gemaakt, ook je latere wijzigingen",
+  help: "Uitleg",
+  helpWith: "Uitleg: {{title}}",
   shortcuts: "Sneltoetsen",
   holdAlt:
     "Houd Alt ingedrukt bij de toets: dat werkt ook in een invoerveld en met een schermlezer.",

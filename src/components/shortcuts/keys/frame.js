@@ -1,5 +1,6 @@
 export const frame = {
   "frame.shortcuts": ["?", "F1"],
+  "frame.help": ["J"],
   "frame.back": ["b"],
   "frame.save": ["k", "Ctrl+s"],
   "frame.startAfresh": ["q"],
