@@ -22,11 +22,13 @@ const MAX_FONT_SCALE = 1.5;
  * - `axes`: "origin", or "edges" for a chart with its labels in the margin.
  * - `xTicks`, `yTicks`: false, "whole", "pi" or a list; round numbers by default.
  * - `curves`: `{ at, from, to, through, breaks }` for y = at(x), or
- *   `{ points: [{ x, y }] }` for straight lines; with `colour`, `dash`, `isThin`.
+ *   `{ points: [{ x, y }] }` for straight lines, or several such `lines`; with
+ *   `colour`, `dash`, `isThin`.
  *   A `testID` other than "curve" tells a helping line from a curve.
  * - `dots`: `{ points, colour }`, many plain dots at once.
  * - `marks`: `{ x, y, colour, isOpen, label }`; `isRinged` keeps the label further off.
- * - `isDragged` leaves out the tick labels' halos, which cost frames.
+ * - `draggedFrom`: the window where a drag began. The tick labels then have no
+ *   halos, which cost frames.
  * - `children`: `({ toX, toY, left, right, top, bottom }) => svg`, drawn
  *   between the grid and the curves.
  */
@@ -70,7 +72,7 @@ const Drawing = ({
   dots: dotSets = [],
   marks = [],
   axes = "origin",
-  isDragged,
+  draggedFrom,
   children,
   ...options
 }) => {
@@ -79,9 +81,9 @@ const Drawing = ({
   const toPixels = ({ x, y }) => ({ px: plot.toX(x), py: plot.toY(y) });
   const traces = curves.map((curve) => ({
     isThin: curve.isThin,
-    lines: curve.points
-      ? [curve.points.map(toPixels)]
-      : traceCurve(curve, plot),
+    lines: curve.at
+      ? traceCurve(curve, plot)
+      : (curve.lines ?? [curve.points]).map((line) => line.map(toPixels)),
   }));
   const isShown = (point) => isInside(point, plot.window);
   const dots = marks
@@ -104,7 +106,11 @@ const Drawing = ({
         <PlotLabels
           labels={plot.labels}
           fontSize={plot.fontSize}
-          hasHalo={axes === "origin" && !isDragged}
+          hasHalo={axes === "origin" && !draggedFrom}
+          shift={
+            draggedFrom &&
+            toPixels({ x: draggedFrom.xMin, y: draggedFrom.yMax })
+          }
         />
         {dotSets.map(({ points, colour }, index) => (
           <Path

@@ -89,7 +89,7 @@ export const labelDots = (dots, traces, plot) => {
     ...dots.map(({ px, py }) => boxAt([px, py - PAD], 0, 2 * PAD)),
   ];
 
-  return named.flatMap((dot) => {
+  return named.flatMap((dot, key) => {
     const width = textWidth(dot.label, plot.fontSize);
     const free = boxesAround(dot, width, plot.fontSize).filter((box) =>
       isFree(box, taken, plot),
@@ -97,6 +97,6 @@ export const labelDots = (dots, traces, plot) => {
     const box = free.find((each) => costOf(each) === 0) ?? least(free, costOf);
     if (!box) return [];
     taken.push(box);
-    return { text: dot.label, isName: true, anchor: "middle", ...box };
+    return { key, text: dot.label, isName: true, anchor: "middle", ...box };
   });
 };

@@ -23,6 +23,7 @@ const axisLabels = (plot, options) => {
   const isCrossing = (value) => !isChart && value === 0;
   const isOriginInView = origin.px === toX(0) && origin.py === toY(0);
   const xName = {
+    key: "x",
     text: axisNames.x,
     isName: true,
     anchor: "end",
@@ -32,6 +33,7 @@ const axisLabels = (plot, options) => {
         : [width - w - PAD, above > 0 ? above : below + fontSize + PAD],
   };
   const yName = {
+    key: "y",
     text: axisNames.y,
     isName: true,
     anchor: "start",
@@ -43,6 +45,7 @@ const axisLabels = (plot, options) => {
   return [
     ...[xName, yName].filter(({ text }) => text),
     ...xTicks.map(({ value, text }) => ({
+      key: `x${value}`,
       text,
       anchor: "middle",
       corner: (w) => [
@@ -57,6 +60,7 @@ const axisLabels = (plot, options) => {
     ...yTicks
       .filter(({ value }) => !(isCrossing(value) && isOriginInView))
       .map(({ value, text }) => ({
+        key: `y${value}`,
         text,
         anchor: "end",
         corner: (w) => [beside(w), toY(value) - fontSize / 2],

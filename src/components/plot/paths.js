@@ -1,4 +1,4 @@
-const round = (pixels) => Math.round(pixels * 10) / 10;
+export const round = (pixels) => Math.round(pixels * 10) / 10;
 
 // Rounding is much quicker than toFixed, above all on Hermes.
 export const place = (px, py) => `${round(px)} ${round(py)}`;

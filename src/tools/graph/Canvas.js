@@ -110,7 +110,7 @@ const DraggedPlot = ({ graph: stored, audio, control }) => {
       <Plot
         {...scene}
         window={shown}
-        isDragged={shown !== graph.window}
+        draggedFrom={shown === graph.window ? undefined : graph.window}
         label={label}
         viewProps={actions}
         axisNames={graph.axes}

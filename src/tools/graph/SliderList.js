@@ -12,11 +12,10 @@ import {
 import { useMaths } from "../../components/maths/useMaths.js";
 import { KeyRow } from "../../components/shortcuts/rows.js";
 import { announce } from "../../device/announce";
-import { Expr } from "../../engine/index.js";
+import { Expr, fromNeutral } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Graph.style.js";
-import { asTyped } from "./asTyped.js";
 import { fieldsOf } from "./fieldsOf.js";
 import {
   exactValueOf,
@@ -27,6 +26,7 @@ import {
   settingTexts,
   slideTo,
   stepCount,
+  valueText,
 } from "./sliders.js";
 import { useHeldSlider, useThumb } from "./thumb.js";
 import { withItem } from "./work.js";
@@ -57,7 +57,7 @@ export const SliderList = ({ graph: { sliders, rows }, setWork }) => {
 /** The one part of a row that follows a sliding thumb every frame. */
 const SliderValue = ({ stored }) => {
   const slider = useHeldSlider(stored.name) ?? stored;
-  const { text } = useMaths().decimal(exactValueOf(slider), ALL_DIGITS);
+  const text = fromNeutral(valueText(slider), useLanguage().language);
   return (
     <Text variant="strong" colour="brand">
       {`${slider.name} = ${text.replace("-", "−")}`}
@@ -162,7 +162,7 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
           title={t("graph.sliderValue", { name })}
           labels={{ value: name }}
           initial={{
-            value: asTyped(slideTo(slider, positionOf(slider)).value),
+            value: valueText(slider),
           }}
           read={(texts) => readValue(slider, texts)}
           onClose={() => setTyping(false)}

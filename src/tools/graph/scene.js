@@ -30,12 +30,9 @@ const asymptotesFor = ({ features, investigations, curves }, index, window) => {
     ),
   ];
   const { colour } = curves[index].look;
-  return lines.map((points) => ({
-    ...{ points, colour },
-    dash: "dotted",
-    isThin: true,
-    testID: "asymptote",
-  }));
+  return lines.length > 0
+    ? { lines, colour, dash: "dotted", isThin: true, testID: "asymptotes" }
+    : [];
 };
 
 const linesOf = (graph, { tangent }, window) => [

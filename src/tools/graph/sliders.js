@@ -56,6 +56,10 @@ export const slideTo = (slider, position) => ({
   value: Rational.toNumber(valueAt(slider, nearestPosition(slider, position))),
 });
 
+/** The value that the slider really has, as a field would hold it. */
+export const valueText = (slider) =>
+  asTyped(slideTo(slider, positionOf(slider)).value);
+
 /** The settings as they are typed into their fields. */
 export const settingTexts = (slider) =>
   Object.fromEntries(SETTINGS.map((key) => [key, asTyped(slider[key])]));
