@@ -14,19 +14,19 @@ import { useDock } from "../../components/field/dock.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { useSteady } from "../../components/useSteady.js";
 import { announce } from "../../device/announce";
-import { Canvas, WindowButtons } from "./Canvas.js";
-import { FunctionList } from "./FunctionList.js";
+import { Canvas, WindowButtons } from "./canvas/Canvas.js";
+import { FunctionList } from "./lines/FunctionList.js";
 import { PointList } from "./PointList.js";
-import { SliderList } from "./SliderList.js";
+import { SliderList } from "./sliders/SliderList.js";
 import { Split } from "./Split.js";
 import { Tabs } from "./Tabs.js";
 import { tool } from "./tool.js";
-import { useFitting } from "./useFitting.js";
+import { useFitting } from "./window/useFitting.js";
 import { useGraph } from "./useGraph.js";
-import { useNews } from "./useNews.js";
-import { useWindowControl } from "./useWindowControl.js";
-import { ValueTable } from "./ValueTable.js";
-import { WindowPanel } from "./WindowPanel.js";
+import { useNews } from "./lines/useNews.js";
+import { useWindowControl } from "./window/useWindowControl.js";
+import { ValueTable } from "./table/ValueTable.js";
+import { WindowPanel } from "./window/WindowPanel.js";
 import { initialWork, schema } from "./work.js";
 
 export const Graph = () => (

@@ -2,13 +2,13 @@ import { useMemo } from "react";
 import { selectedOf } from "../../components/audioGraph/index.js";
 import { useFeatures } from "../../components/plot/useFeatures.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
-import { buildGraph } from "./buildGraph.js";
-import { readLines } from "./readLines.js";
-import { slidersFor } from "./sliders.js";
-import { useIsSliding } from "./thumb.js";
-import { useWholeLine } from "./useWholeLine.js";
-import { readWindow } from "./viewWindow.js";
-import { withProofs } from "./withProofs.js";
+import { buildGraph } from "./lines/buildGraph.js";
+import { readLines } from "./lines/readLines.js";
+import { slidersFor } from "./sliders/sliders.js";
+import { useIsSliding } from "./sliders/thumb.js";
+import { useWholeLine } from "./proofs/useWholeLine.js";
+import { readWindow } from "./window/viewWindow.js";
+import { withProofs } from "./proofs/withProofs.js";
 
 /** All that follows from the work and the `selected` key. A slider's move parses nothing again. */
 export const useGraph = (work, selected) => {

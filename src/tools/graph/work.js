@@ -2,8 +2,8 @@ import isEqual from "lodash.isequal";
 import * as v from "valibot";
 import { ANGLES } from "../../components/solutions/angles.js";
 import { DASHES } from "../../theme.js";
-import { isValidSlider } from "./sliders.js";
-import { readWindow, STANDARD_EDGES } from "./viewWindow.js";
+import { isValidSlider } from "./sliders/sliders.js";
+import { readWindow, STANDARD_EDGES } from "./window/viewWindow.js";
 
 const FUNCTION_NAMES = [..."fghpqrsuvw"];
 const POINT_NAMES = [..."ABCDFGHJKLMNPQRSTUVW"];

@@ -1,8 +1,8 @@
 import { toNeutral } from "../../../engine/index.js";
-import { buildGraph } from "../buildGraph.js";
-import { readLines } from "../readLines.js";
-import { retype } from "../retype.js";
-import { slidersFor } from "../sliders.js";
+import { buildGraph } from "../lines/buildGraph.js";
+import { readLines } from "../lines/readLines.js";
+import { retype } from "../lines/retype.js";
+import { slidersFor } from "../sliders/sliders.js";
 import { blankFunction, initialWork } from "../work.js";
 
 /** The graph of `lines` as typed: texts, or entries such as `{ expr, showD1 }`. */
