@@ -46,6 +46,18 @@ const withoutSwelling = (outline) => {
   return { ...outline, landmarks: outline.landmarks.filter(isKept) };
 };
 
+/** A line such as a cost is about x > 0, also if its zero lies at or left of the origin. */
+const withPlacesAhead = (curves, places) => {
+  const { high, size } = spanOf(places.map(({ x }) => x));
+  const isLeftOnly = high === 0 && curves.every(({ isStraight }) => isStraight);
+  if (size > 0 && !isLeftOnly) return places;
+  const x = high + (size || 2 * DEFAULT_REACH);
+  const ahead = curves
+    .filter(({ heightAt }) => Math.abs(heightAt(x) - heightAt(high)) > 0)
+    .map(({ heightAt }) => ({ x, y: heightAt(x) }));
+  return [...places, ...ahead];
+};
+
 function* frameCurve(input, expr, options) {
   const heightAt =
     unlessStopped(() => compile(readFormula(input, options))) ?? (() => NaN);
@@ -72,10 +84,10 @@ export function* searchWindow(inputs, options = {}) {
     for (const second of paired.slice(i + 1))
       pairs.push(yield* meetingsOf(first, second));
 
-  const places = [
+  const places = withPlacesAhead(curves, [
     ...curves.flatMap((curve) => curve.places),
     ...pairs.flatMap(({ landmarks }) => landmarks),
-  ];
+  ]);
   const heights = places.map(({ y }) => y).filter(Number.isFinite);
   const spans = [places.map(({ x }) => x), withAxis(heights)].map(spanOf);
   const [[xMin, xMax], [yMin, yMax]] = spans.map(roundAround);

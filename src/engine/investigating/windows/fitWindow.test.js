@@ -31,6 +31,12 @@ test.each([
   ["e^(-x)*sin(x)", "0.8 0.32, 3.9 -0.014"],
   ["log(2x-4)+1", "2.05 0, 4 1.6"],
   ["3x+120 & 5x", "0 0, 60 300, -40 0"],
+  ["12.5+0.15x", "-83.3 0, 80 24.5"],
+  ["60x", "0 0, 10 600"],
+  ["tan(x)", "0.7 0.84, 2.4 -0.92"],
+  ["tan(x+π)", "0.7 0.84, 2.4 -0.92"],
+  ["e^x-8e^(-x)", "0 -7, 1.5 2.7"],
+  ["x^(1/x)", "0 0, 2.72 1.44, 20 1.16"],
   ["binomcdf(200,0.3,x)", "50 0.07, 70 0.95"],
 ])("the window for %s is snug around %s", (inputs, points) => {
   const pairs = points.split(", ").map((it) => it.split(" ").map(Number));
@@ -56,7 +62,7 @@ test("a parabola of any size and place is found, in round numbers", () => {
   });
 });
 
-test.each(["x^2-4", "sin(x)", "|x-2|", "1/x", "2x+0.01", "e^x", "x*sin(x)"])(
+test.each(["x^2-4", "sin(x)", "|x-2|", "1/x", "tan(x)", "3", "x^5", "2x+0.01", "e^x", "x*sin(x)"])(
   "the standard window is good for %s",
   (inputs) => expect(fit(inputs).isCurrentGood).toBe(true),
 );
@@ -67,6 +73,7 @@ test.each([
   "20+60*0.9^x",
   "(12x+1)/(x-3)",
   "x & 0.9x+2",
+"3x+25", "60x", "10log(x/10^-12)", "e^(-x^2/2)/√(2π)",
   "binompdf(10,0.5,x)",
 ])("the standard window is not good for %s", (inputs) =>
   expect(fit(inputs).isCurrentGood).toBe(false),

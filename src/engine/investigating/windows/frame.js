@@ -73,7 +73,7 @@ const beyond = ({ heightAt, ends }, places, side) => {
   if (line) {
     const distance = distanceToLevel(heightAt, line, start, side) ?? fallback;
     // Growth starts from its asymptote, and what comes before matters less.
-    return at(side < 0 && !opposite ? distance / 2 : distance);
+    return at(side < 0 && !opposite ? distance / 4 : distance);
   }
 
   const levels = ends.map((end) => (end?.slope === 0 ? end.intercept : NaN));
@@ -91,20 +91,23 @@ const beyond = ({ heightAt, ends }, places, side) => {
       : distance || fallback,
   );
   const isCut = heights.size && !isGrowth;
-  return { x, y: isCut ? first + SHOWN_SHARE * (y - first) : y };
+  const shown = Math.min(SHOWN_SHARE * Math.abs(y - first), heights.size);
+  return { x, y: isCut ? first + Math.sign(y - first) * shown : y };
 };
 
 /** Heights on both sides of each pole, part of the way to the next place. */
 const besidePoles = (heightAt, places) => {
   const { low, high, size } = spanOf(places.map(({ y }) => y));
-  const spare = GROWTH * size || Infinity;
-  return places
+  const heights = places
     .filter(({ y }) => y === undefined)
     .flatMap(({ x }) => {
       const room = spanOf(places.map((it) => Math.abs(it.x - x) || NaN)).low;
       return [-1, 1].map((side) => heightAt(x + (side * room) / POLE_ROOM));
-    })
-    .map((y) => ({ y: Math.min(Math.max(y, low - spare), high + spare) }));
+    });
+  // A steep branch is cut off, but never all of them.
+  const nearest = spanOf(heights.map((y) => Math.max(low - y, y - high))).low;
+  const spare = size ? Math.max(GROWTH * size, nearest) : Infinity;
+  return heights.map((y) => ({ y: Math.min(Math.max(y, low - spare), high + spare) }));
 };
 
 const withSurroundings = (curve, places) => {
@@ -125,7 +128,7 @@ const withSurroundings = (curve, places) => {
 /** The places { x, y } to show of an outlined curve; either may be missing. */
 export const placesOf = (curve) => {
   const { heightAt, landmarks, period, isStraight } = curve;
-  const origin = { x: 0, y: heightAt(0) };
+  const origin = landmarks.find(({ x, y }) => x === 0 && y === 0) ?? { x: 0, y: heightAt(0) };
   if (period)
     return [
       ...withSurroundings(curve, [...landmarks, origin]),

@@ -1,6 +1,10 @@
+import { spanOf } from "./frame.js";
+
 // In a window this many times as large, a curve's story is a few pixels.
 const MAX_ZOOM = 200;
 const SAMPLES = 47;
+const FEWEST_SAMPLES_SHOWN = 4;
+const LEAST_HEIGHT_SHARE = 0.06;
 
 const holds = ({ xMin, xMax, yMin, yMax }, { x = xMin, y = yMin }) =>
   xMin <= x && x <= xMax && yMin <= y && y <= yMax;
@@ -13,14 +17,17 @@ const holdsLandmarks = (window, { landmarks, period, isEndless }) =>
     return holds(window, { x: turns ? x - turns * period : x, y });
   });
 
-const shows = (window, curve) => {
-  const { heightAt, landmarks, ends, places, isDotted } = curve;
-  if (isDotted) return false;
-  const stride = (window.xMax - window.xMin) / SAMPLES;
-  const samples = Array.from({ length: SAMPLES }, (_, i) => {
-    const x = window.xMin + (i + 0.5) * stride;
+const samplesOf = ({ xMin, xMax }, { heightAt }) =>
+  Array.from({ length: SAMPLES }, (_, i) => {
+    const x = xMin + ((i + 0.5) * (xMax - xMin)) / SAMPLES;
     return { x, y: heightAt(x) };
-  });
+  }).filter(({ y }) => !Number.isNaN(y));
+
+const shows = (window, curve) => {
+  const { landmarks, ends, places, isDotted, isStraight } = curve;
+  const intercept = isStraight && places.find(({ x }) => x === 0);
+  if (isDotted || (intercept && !holds(window, intercept))) return false;
+  const samples = samplesOf(window, curve);
   return (
     (places.length === 0 ||
       [...landmarks, ...samples].some(
@@ -28,6 +35,21 @@ const shows = (window, curve) => {
       )) &&
     ends.every((it) => it?.slope !== 0 || holds(window, { y: it.intercept }))
   );
+};
+
+/** Whether every curve that rises or falls looks flat, or is a sliver that leaves the window at once. */
+const hidesShapes = (window, curves) => {
+  const verdicts = curves.flatMap((curve) => {
+    const samples = samplesOf(window, curve);
+    const { size } = spanOf([...samples, ...curve.landmarks].map(({ y }) => y));
+    if (size === 0) return [];
+    const shown = samples.filter((place) => holds(window, place));
+    return (
+      size < LEAST_HEIGHT_SHARE * (window.yMax - window.yMin) ||
+      shown.length < Math.min(FEWEST_SAMPLES_SHOWN, samples.length)
+    );
+  });
+  return verdicts.length > 0 && verdicts.every(Boolean);
 };
 
 const hasDetail = ({ landmarks }) =>
@@ -40,5 +62,6 @@ const isTooFarOut = (window, fitted) =>
 /** Whether `window` shows each curve, at a size that can be seen, and cuts off no proven feature. */
 export const isGoodWindow = (window, fitted, curves, pairs) =>
   !(curves.some(hasDetail) && isTooFarOut(window, fitted)) &&
+  !hidesShapes(window, curves) &&
   curves.every((curve) => shows(window, curve)) &&
   [...curves, ...pairs].every((part) => holdsLandmarks(window, part));
