@@ -25,8 +25,8 @@ const addFunction = async (page, t, name, text) => {
 
 const edgesOf = async (page, t) => {
   await tab(page, t("graph.tabs.window")).click();
-  const texts = ["xMin", "xMax", "yMin", "yMax"].map((edge) =>
-    field(page, t(`graph.edges.${edge}`)).inputValue(),
+  const texts = ["Lowest x", "Highest x", "Lowest y", "Highest y"].map((name) =>
+    field(page, name).inputValue(),
   );
   return (await Promise.all(texts)).join(" ");
 };
@@ -203,9 +203,9 @@ appTest(
     await page.mouse.up();
     assert.equal(await edgesOf(page, t), "-8 2 -20 20");
 
-    await field(page, t("graph.edges.xMin")).fill("5");
+    await field(page, "Lowest x").fill("5");
     await see(page, t("graph.errors.reversed"));
-    await field(page, t("graph.edges.xMax")).fill("2π");
+    await field(page, "Highest x").fill("2π");
     await see(page, /x from 5 to/);
   },
 );

@@ -19,19 +19,31 @@ import { sayFindings } from "./investigation.js";
 import { sayMarked } from "./marked.js";
 import { area, tangent } from "./measuring.js";
 import { numberOf, roundNumber } from "./numberForms.js";
+import { piecesOf } from "./pieces.js";
 import { DURATIONS, LEAD_IN_MS } from "./plan.js";
-import { heightAt, isNear, mergeByX, surveyOf } from "./points.js";
+import { planPieces, sayPieces } from "./playPieces.js";
+import { heightAt, isNear, mergeByX, seenFrom } from "./points.js";
 import { sentences } from "./sentences.js";
 import { isUndefinedThroughout, sayLeftOut, summaryOf } from "./summary.js";
 
+const partsOf = (situation) =>
+  piecesOf(situation).map((piece) => seenFrom(piece, situation));
+
 const sayFeatures = (situation) => ({
-  report: (voice) => summaryOf(situation, voice, situation.heardCounts),
+  report: (voice) => {
+    const parts = partsOf(situation);
+    return parts.length > 1
+      ? sayPieces(parts, voice)
+      : summaryOf(situation, voice, situation.heardCounts);
+  },
   isSweep: true,
   isListed: true,
 });
 
 const planOf = (situation, from) => {
   if (situation.curve.isDiscrete) return planDots(situation);
+  const parts = partsOf(situation);
+  if (parts.length > 1) return planPieces(parts, from);
   return isUndefinedThroughout(situation.survey)
     ? undefined
     : sweep(situation, from);
@@ -63,11 +75,7 @@ const nextCurve = ({ curves, curve, cursor, angle }) => {
 /** A tap on the curve with `key`: on its `feature`, or else near the float `x`. */
 const trace = (situation, { key, x, feature }) => {
   const curve = situation.curves.find((each) => each.key === key);
-  const there = {
-    ...situation,
-    curve,
-    survey: surveyOf({ ...situation, curve }),
-  };
+  const there = seenFrom(curve, situation);
   if (!feature) return { ...goTo(there, snapped(there, x)), selected: key };
   const index = there.survey.points.findIndex(
     (point) => !point.stretch && isNear(point.x, feature.x),

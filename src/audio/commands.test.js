@@ -117,7 +117,7 @@ describe("exploring", () => {
   test("Describe", () => {
     const situation = situationOf({ f: "√(4-x²)", g: "x+2" });
     expect(said("describe", situation)).toBe(
-      "Graph of f. f of x equals the square root of 4 minus x squared, end root. Window: x from negative 10 to 10, y from negative 10 to 10. Domain in view: from negative 2 to 2, both included. Crosses the y-axis at y equals 2. Increasing from negative 2 to 0. Decreasing from 0 to 2. Above g from negative 2 to 0. Below g from 0 to 2.",
+      "Graph of f. f of x equals the square root of 4 minus x squared, end root. Window: x from negative 10 to 10, y from negative 10 to 10. Domain in view: from negative 2 to 2, both included. Crosses the y-axis at y equals 2. Increasing from negative 2 to 0. Decreasing from 0 to 2. Above g in view: x is greater than negative 2 and less than 0. Below g in view: x is greater than 0 and less than 2.",
     );
     expect(said("describe", situationOf({ f: "10/x" }), "nl")).toContain(
       "Domein in beeld: van min 10 tot 0, min 10 wel en 0 niet inbegrepen, of van 0 tot 10, 0 niet en 10 wel inbegrepen. Dalend van min 10 tot 0.",

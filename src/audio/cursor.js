@@ -120,7 +120,7 @@ export const moveToFeature = (situation, by) => {
     return { ...response, plan: noteAt({ ...situation, ...response }, beyond) };
   }
   if (points.length === 0)
-    return { report: (voice) => notesOf(situation, voice) };
+    return { report: (voice) => sentences(notesOf(situation, voice)) };
   const isComplete = survey.isComplete && (!outlook || outlook.isComplete);
   return saying(`${sideOf(by)}.${isComplete ? "noMore" : "noMoreFound"}`);
 };

@@ -1,10 +1,17 @@
-import { extent } from "d3-array";
+import { extent, group } from "d3-array";
 import { sayFindings } from "./investigation.js";
 import { sayMarked } from "./marked.js";
 import { edgeNumber, resolutionOf } from "./numberForms.js";
+import { piecesOf } from "./pieces.js";
 import { samplesOf } from "./planSweep.js";
 import { areComparable, findType } from "./points.js";
-import { directionOf, firstFew, sentences } from "./sentences.js";
+import {
+  directionOf,
+  firstFew,
+  listed,
+  saySet,
+  sentences,
+} from "./sentences.js";
 import { isUndefinedThroughout, notesOf, sayLeftOut } from "./summary.js";
 
 const SMALL_SHARE = 1 / 6;
@@ -91,16 +98,29 @@ const sayTrend = (stretch, window, voice) =>
     what: directionOf(stretch, voice),
   });
 
+/** The window's edges are no ends that are worth naming. */
+const withoutEdges = ({ from, to }, { xMin, xMax }) => ({
+  from: from.value > xMin ? from : undefined,
+  to: to.value < xMax ? to : undefined,
+});
+
 const sayComparisons = ({ analysis, curves, curve, window }, voice) =>
   (analysis.comparisons ?? []).flatMap(({ functions, stretches }) => {
     const pair = functions.map((i) => curves[i]);
     if (!pair.includes(curve) || !areComparable(...pair)) return [];
     const name = voice.name(pair.find((each) => each !== curve));
-    const say = ({ higher, ...stretch }) =>
-      span("over", "x", endsOf(stretch, window), voice, {
-        what: voice.t(curves[higher] === curve ? "above" : "below", { name }),
-      });
-    return sayEach(stretches, say, voice);
+    const isAbove = ({ higher }) => curves[higher] === curve;
+    return [...group(stretches, isAbove)].map(([isHigher, parts]) =>
+      voice.t(isHigher ? "above" : "below", {
+        name,
+        set: saySet(
+          "x",
+          parts.map((it) => withoutEdges(it, window)),
+          voice,
+          "and",
+        ),
+      }),
+    );
   });
 
 const needsFitting = ({ curve, survey: { points }, window }) => {
@@ -115,16 +135,21 @@ const needsFitting = ({ curve, survey: { points }, window }) => {
 };
 
 const sayInView = (situation, voice) => {
-  const { survey, window } = situation;
+  const { survey, window, outlook } = situation;
   if (isUndefinedThroughout(survey)) return [voice.t("undefinedThroughout")];
+  const isTrendKnown = outlook?.trends?.some(({ from, to }) => !from && !to);
   return [
-    sayDomain(situation, voice),
+    !outlook?.domain && sayDomain(situation, voice),
     survey.yIntercept &&
-      !situation.outlook?.yIntercept &&
+      !outlook?.yIntercept &&
       voice.t("yIntercept", {
         place: voice.coordinate("y", survey.yIntercept),
       }),
-    ...sayEach(survey.trends, (trend) => sayTrend(trend, window, voice), voice),
+    ...sayEach(
+      isTrendKnown ? [] : survey.trends,
+      (trend) => sayTrend(trend, window, voice),
+      voice,
+    ),
     !survey.isComplete && voice.t("mayBeMore"),
   ];
 };
@@ -133,12 +158,15 @@ const sayInView = (situation, voice) => {
 export const describe = (situation, voice) => {
   const { curve, outlook } = situation;
   const label = labelOf(situation, voice);
-  if (curve.isDiscrete) return sentences([label, notesOf(situation, voice)]);
+  if (curve.isDiscrete) return sentences([label, ...notesOf(situation, voice)]);
+  const others = piecesOf(situation).filter((piece) => piece !== curve);
   return sentences([
     label,
     outlook && sayFindings(situation, voice),
     ...(outlook?.isComplete ? [] : sayInView(situation, voice)),
     ...sayComparisons(situation, voice),
+    others.length > 0 &&
+      voice.t("otherPieces", { names: listed(others.map(voice.name), voice) }),
     ...sayLeftOut(situation, voice),
     // Only a graph that has a whole line has a window to fit.
     outlook && needsFitting(situation) && voice.t("tryFit"),

@@ -11,6 +11,8 @@ import {
 } from "./sentences.js";
 import { asymptotesOf, pointsOf, sayAsymptotes } from "./wholeLine.js";
 
+const ON_A_LINE = ["zero", "zeroStretch", "endpoint"];
+
 const titled = (title, text) => `${title}: ${text}`;
 
 const saySymmetry = ({ type, x, y }, voice) => {
@@ -21,6 +23,17 @@ const saySymmetry = ({ type, x, y }, voice) => {
   });
 };
 
+const isStraight = ({ concavity }) =>
+  concavity?.length > 0 && concavity.every(({ bend }) => bend === "straight");
+
+/** One line or one part of a line, of which there is less to say. */
+const isOneLine = (outlook) =>
+  outlook.isComplete &&
+  isStraight(outlook) &&
+  outlook.concavity.length === 1 &&
+  outlook.trends.length === 1 &&
+  outlook.features.every(({ type }) => ON_A_LINE.includes(type));
+
 const sayOutline = (outlook, voice) => {
   const { domain, domainInPeriod, range, yIntercept, symmetry, period } =
     outlook;
@@ -29,11 +42,12 @@ const sayOutline = (outlook, voice) => {
     titled(voice.t(`parts.${key}`), saySet(axis, intervals, voice));
   const length = period && voice.number("x", period);
   return [
+    isOneLine(outlook) && voice.t("straightLine"),
     set("domain", "x", domain),
     set("range", "y", range),
     yIntercept &&
       voice.t("yIntercept", { place: voice.coordinate("y", yIntercept) }),
-    symmetry && saySymmetry(symmetry, voice),
+    symmetry && !isOneLine(outlook) && saySymmetry(symmetry, voice),
     period && voice.t("period", { period: length }),
     set("domain", "x", domainInPeriod),
   ];
@@ -42,13 +56,12 @@ const sayOutline = (outlook, voice) => {
 /** What the proof shows the curve not to have. */
 const sayAbsent = (situation, points, voice) => {
   const { outlook, allowDerivatives } = situation;
-  if (!outlook.isComplete) return [];
+  if (!outlook.isComplete) return undefined;
   const lacks = (...types) => !points.some((each) => findType(each, ...types));
   const hasKnownEnds = !["left", "right"].some((side) =>
     outlook.unproven.includes(side),
   );
-  return [
-    lacks("zero", "zeroStretch") && "zeros",
+  const ofCurves = [
     lacks("maximum", "minimum") && "extrema",
     allowDerivatives &&
       !outlook.unproven.includes("concavity") &&
@@ -58,7 +71,15 @@ const sayAbsent = (situation, points, voice) => {
       lacks("asymptote") &&
       asymptotesOf(outlook).length === 0 &&
       "asymptotes",
-  ].map((kind) => kind && voice.t(`absent.${kind}`));
+  ];
+  const kinds = [
+    lacks("zero", "zeroStretch") && "zeros",
+    ...(isOneLine(outlook) ? [] : ofCurves),
+  ].flatMap((kind) => (kind ? voice.t(`absent.${kind}`) : []));
+  return (
+    kinds.length > 0 &&
+    voice.t("absent.none", { kinds: listed(kinds, voice, "sets.or") })
+  );
 };
 
 /** "Increasing: x < −1, or x > 1", one sentence for each title. */
@@ -84,13 +105,18 @@ const sectionsOf = (situation, voice) => {
   if (outlook.domain?.length === 0)
     return [asFindings([voice.t("undefinedEverywhere")]), [], []];
   const points = pointsOf(outlook, situation);
-  const bends = allowDerivatives ? outlook.concavity : [];
+  const bends =
+    allowDerivatives && !isStraight(outlook) ? outlook.concavity : [];
   return [
     asFindings(sayOutline(outlook, voice)),
-    points.map((point) => ({ text: sentenceOf(point, curve, voice), point })),
+    // The domain already says on which side of a point there is no curve.
+    points.map((point) => ({
+      text: sentenceOf(point, curve, voice, !outlook.domain),
+      point,
+    })),
     asFindings([
       ...sayAsymptotes(situation, voice),
-      ...sayAbsent(situation, points, voice),
+      sayAbsent(situation, points, voice),
       ...sayStretches(outlook.trends, (it) => directionOf(it, voice), voice),
       ...sayStretches(bends, ({ bend }) => voice.t(`bends.${bend}`), voice),
       sayUnproven(situation, voice),

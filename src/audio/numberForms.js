@@ -10,6 +10,8 @@ import {
 import { roundingOf } from "../language/numberFormat.js";
 
 const LONGEST_EXACT_TEXT = 40;
+const LONGEST_BRIEF_TEXT = 14;
+const LONGEST_PART = 7;
 const LARGEST_NAMED_DENOMINATOR = 10;
 const LARGEST_SIMPLE_NUMERATOR = 12;
 // Later digits of a proven feature's float could be wrong.
@@ -68,9 +70,17 @@ const simplestOf = (exact, prefersDecimal) => {
   return prefersDecimal ? withDecimals(exact) : exact;
 };
 
-const isWorthSaying = (exact) =>
-  toText(exact).length <= LONGEST_EXACT_TEXT &&
-  !Expr.contains(exact, ({ type }) => type === "integral");
+const isUnwieldy = ({ type, text }) =>
+  type === "integral" || text?.length > LONGEST_PART;
+
+const isWorthSaying = (exact, isBrief) => {
+  const { length } = toText(exact);
+  if (isNumber(exact)) return length <= LONGEST_EXACT_TEXT;
+  return (
+    length <= (isBrief ? LONGEST_BRIEF_TEXT : LONGEST_EXACT_TEXT) &&
+    !Expr.contains(exact, isUnwieldy)
+  );
+};
 
 /** Enough digits to tell `value` from another that is `resolution` away. */
 const digitsFor = (value, resolution) => {
@@ -98,15 +108,20 @@ const decimalForm = (number, { resolution, format }) => {
 };
 
 /** A value that is no simple number has its decimal too, first if `prefersDecimal`. */
-export const formsOfNumber = (number, { prefersDecimal, ...rounding }) => {
+export const formsOfNumber = (
+  number,
+  { prefersDecimal, isBrief, ...rounding },
+) => {
   const { exact, isRounded } = number;
   const expr = exact && !isRounded && simplestOf(exact, prefersDecimal);
-  const isShort = expr && isWorthSaying(expr);
+  const isShort = expr && isWorthSaying(expr, isBrief);
   if (isShort && isNumber(expr)) return [{ expr }];
   if (isShort && isSimpleFraction(expr) && !prefersDecimal) return [{ expr }];
   const decimal = decimalForm(number, rounding);
   if (!isShort) return [decimal];
-  return prefersDecimal ? [decimal, { expr }] : [{ expr }, decimal];
+  return prefersDecimal && !isMultipleOfPi(expr)
+    ? [decimal, { expr }]
+    : [{ expr }, decimal];
 };
 
 export const numberOf = (exact) => ({ exact, value: toFloat(exact) });

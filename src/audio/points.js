@@ -1,5 +1,6 @@
 import { evaluate, Expr, isSameNumber } from "../engine/index.js";
 import { inStyleOf, numberOf } from "./numberForms.js";
+import { piecesOf } from "./pieces.js";
 
 const BREAKS = ["asymptote", "hole", "jump", "endpoint"];
 const STRETCHES = ["zeroStretch", "coincidence"];
@@ -74,6 +75,21 @@ const withUprights = (features, { curve, marked, window, angle }) => {
   return [...features, ...crossings].sort((a, b) => a.x.value - b.x.value);
 };
 
+/** `features`, with the `neighbour` of each endpoint where another piece takes over. */
+const withNeighbours = (features, graph) => {
+  const { analysis, curves, curve } = graph;
+  const others = piecesOf(graph).filter((piece) => piece !== curve);
+  const endsAt = (piece, place) =>
+    featuresOf(analysis, curves, curves.indexOf(piece)).some(
+      ({ type, x }) => type === "endpoint" && isSameNumber(x, place),
+    );
+  return features.map((feature) =>
+    feature.type === "endpoint"
+      ? { ...feature, neighbour: others.find((it) => endsAt(it, feature.x)) }
+      : feature,
+  );
+};
+
 /** What `analysis` proved of `curve` in the window, with its `points` from left to right. */
 export const surveyOf = (graph) => {
   const { analysis, curves, curve, allowDerivatives = true } = graph;
@@ -84,7 +100,7 @@ export const surveyOf = (graph) => {
     ({ type }) => allowDerivatives || type !== "verticalTangent",
   );
   return {
-    points: mergeByX(withUprights(features, graph)),
+    points: mergeByX(withUprights(withNeighbours(features, graph), graph)),
     isComplete: Boolean(
       analysis.isComplete || (shape.isComplete && !hasRivals),
     ),
@@ -94,3 +110,14 @@ export const surveyOf = (graph) => {
     yIntercept: shape.yIntercept,
   };
 };
+
+/** `situation` with another curve in the place of the selected one. */
+export const seenFrom = (curve, situation) =>
+  curve === situation.curve
+    ? situation
+    : {
+        ...situation,
+        curve,
+        survey: surveyOf({ ...situation, curve }),
+        outlook: undefined,
+      };

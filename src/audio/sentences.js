@@ -16,9 +16,9 @@ export const sentences = (parts) =>
 export const directionOf = ({ trend, y }, voice) =>
   voice.t(`trends.${trend}`, { y: y && voice.number("y", y) });
 
-export const listed = (items, voice) =>
+export const listed = (items, voice, joint = "and") =>
   items.length > 1
-    ? `${items.slice(0, -1).join(", ")} ${voice.t("and")} ${items.at(-1)}`
+    ? `${items.slice(0, -1).join(", ")} ${voice.t(joint)} ${items.at(-1)}`
     : items[0];
 
 /** The first few of `texts`, and then `andSoOn` if there are more. */
@@ -91,8 +91,12 @@ const remarksOf = (point, curve, voice) => {
   if (!gap) return [];
   return [
     curve.order > 0 && !gap.isDefined && voice.t("noDerivative"),
-    !gap.left && voice.t("left.undefined"),
-    !gap.right && voice.t("right.undefined"),
+    ...["left", "right"].map((side) => {
+      if (gap[side]) return undefined;
+      return gap.neighbour
+        ? voice.t(`${side}.continues`, { name: voice.name(gap.neighbour) })
+        : voice.t(`${side}.undefined`);
+    }),
   ].filter(Boolean);
 };
 
@@ -141,11 +145,14 @@ export const partsOf = (point, curve, voice) => {
 };
 
 /** "Minimum at x equals 0, y equals negative 4." */
-export const sentenceOf = (point, curve, voice) => {
+export const sentenceOf = (point, curve, voice, hasRemarks = true) => {
   const { title, x, y, clauses, remarks } = partsOf(point, curve, voice);
   const opening = x
     ? voice.t("at", { title, place: voice.coordinate("x", x) })
     : title;
   const height = y ? [voice.coordinate("y", y)] : [];
-  return sentences([[opening, ...height, ...clauses].join(", "), ...remarks]);
+  return sentences([
+    [opening, ...height, ...clauses].join(", "),
+    ...(hasRemarks ? remarks : []),
+  ]);
 };

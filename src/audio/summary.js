@@ -92,7 +92,7 @@ const sayLimits = (situation, voice) => {
 
 /** What the list of features leaves unsaid: why it is empty or short, and what lies beyond it. */
 export const notesOf = (situation, voice) =>
-  sentences([
+  [
     ...(situation.curve.isDiscrete
       ? sayDots(situation, voice)
       : [
@@ -101,7 +101,9 @@ export const notesOf = (situation, voice) =>
           ...sayAsymptotes(situation, voice),
         ]),
     ...sayLeftOut(situation, voice),
-  ]);
+  ]
+    .filter(Boolean)
+    .map((note) => sentences([note]));
 
 const sayPoints = ({ curve, survey }, voice) => {
   const { points, isComplete } = survey;
@@ -126,6 +128,6 @@ export const summaryOf = (situation, voice, earlier) => {
     voice.name(curve),
     ...(isComparable ? sayChanges(survey.points, earlier, voice) : []),
     ...sayPoints(situation, voice),
-    notesOf(situation, voice),
+    ...notesOf(situation, voice),
   ]);
 };

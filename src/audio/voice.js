@@ -8,7 +8,7 @@ import { formsOfNumber, isMultipleOfPi } from "./numberForms.js";
 
 // A slope or an area is not read off an axis, so it gets about five digits.
 const AMOUNT_SHARE = 1e-4;
-const LONGEST_IN_PAIR = 7;
+const LONGEST_SHORT_TEXT = 7;
 
 const isNegative = ({ type }) => type === "negate";
 
@@ -55,6 +55,7 @@ export const createVoice = (settings) => {
     const forms = formsOfNumber(number, {
       resolution: (resolution[axis] ?? number.value * AMOUNT_SHARE) / finer,
       prefersDecimal,
+      isBrief,
       format,
     });
     const [main] = forms;
@@ -81,14 +82,17 @@ export const createVoice = (settings) => {
 
   const shortest = (forms) =>
     alone([
-      tree(forms[0].expr).length > LONGEST_IN_PAIR ? forms.at(-1) : forms[0],
+      !forms[0].isRounded && toText(forms[0].expr).length > LONGEST_SHORT_TEXT
+        ? forms.at(-1)
+        : forms[0],
     ]);
 
   const interval = (axis, { from, to, includesFrom, includesTo }) => {
     const ends = { from, to, hasFrom: includesFrom, hasTo: includesTo };
+    // An end is mostly a feature too, and is given in both its forms there.
     const say = (end) => {
       const forms = formsOn(axis, end);
-      return alone(isWritten || forms[0].isRounded ? [forms[0]] : forms);
+      return isWritten ? alone([forms[0]]) : shortest(forms);
     };
     if (!isWritten) return speakInterval(axes[axis], ends, say, t);
     return intervalParts(axes[axis], ends)

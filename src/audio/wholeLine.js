@@ -16,6 +16,21 @@ export const pointsOf = ({ features = [] }, { allowDerivatives }) =>
     ),
   );
 
+// Of a wave only one period's are listed, and marking those alone would mislead.
+export const inflectionsOf = ({ features = [], period } = {}) =>
+  period ? [] : features.filter(({ type, y }) => type === "inflection" && y);
+
+/** The points of the survey and the inflection points between them: all that have a dot. */
+export const withInflections = ({ survey: { points }, outlook, window }) => {
+  const others = inflectionsOf(outlook).filter(
+    ({ x }) =>
+      x.value >= window.xMin &&
+      x.value <= window.xMax &&
+      !points.some((point) => isNear(point.x, x)),
+  );
+  return [...points, ...mergeByX(others)].sort((a, b) => a.x.value - b.x.value);
+};
+
 const shifted = (point, period, turns) => {
   const { exact } =
     point.x.exact && period.exact

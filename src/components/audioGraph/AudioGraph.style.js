@@ -40,6 +40,6 @@ export const styles = StyleSheet.create({
   fields: { flexDirection: "row", gap: GAP / 2 },
   field: { flex: 1 },
   lesson: { justifyContent: "flex-start" },
-  notes: { paddingVertical: GAP / 2 },
+  note: { paddingTop: GAP / 2, paddingHorizontal: 12 },
   showAll: { alignSelf: "flex-start", marginTop: GAP / 2 },
 });

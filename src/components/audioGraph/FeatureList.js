@@ -1,8 +1,9 @@
-import { memo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { View } from "react-native";
 import { indexAt } from "../../audio/cursor.js";
 import { capitalised, partsOf, sentenceOf } from "../../audio/sentences.js";
 import { notesOf } from "../../audio/summary.js";
+import { withInflections } from "../../audio/wholeLine.js";
 import { Expr } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { usePreference } from "../../state/settings.js";
@@ -30,14 +31,22 @@ export const FeatureList = ({ audio }) => {
   const [showsAll, setShowsAll] = useState(false);
   const [isLinear] = useLinearNames();
   const { situation, voiceOf, run } = audio;
-  const { curve, survey, angle } = situation;
+  const { curve, survey, outlook, window, angle, cursor } = situation;
+  const points = useMemo(
+    () => (survey ? withInflections({ survey, outlook, window }) : []),
+    [survey, outlook, window],
+  );
   if (!curve) return null;
-  const current = indexAt(situation);
+  const current =
+    survey?.points[indexAt(situation)] ??
+    points.find(({ x, stretch }) => !stretch && x === cursor?.x);
   const { written, named } = voicesOf(voiceOf, isLinear);
-  const points = survey?.points ?? [];
   const shown = showsAll ? points : points.slice(0, ROWS_AT_FIRST);
-  const notes = (voice) =>
-    survey ? notesOf(situation, voice) : t("audio.searching");
+  const [notes, namedNotes] = [written, named].map((voice) =>
+    survey
+      ? notesOf({ ...situation, survey: { ...survey, points } }, voice)
+      : [t("audio.searching")],
+  );
 
   return (
     <View>
@@ -50,8 +59,9 @@ export const FeatureList = ({ audio }) => {
       {shown.map((point, index) => (
         <FeatureRow
           key={index}
-          {...{ point, index, curve, angle, voiceOf, isLinear, run }}
-          isCurrent={index === current}
+          {...{ point, curve, angle, voiceOf, isLinear, run }}
+          index={survey.points.indexOf(point)}
+          isCurrent={point === current}
         />
       ))}
       {shown.length < points.length && (
@@ -62,11 +72,15 @@ export const FeatureList = ({ audio }) => {
           onPress={() => setShowsAll(true)}
         />
       )}
-      {Boolean(notes(written)) && (
-        <Text accessibilityLabel={notes(named)} style={styles.notes}>
-          {notes(written)}
+      {notes.map((note, index) => (
+        <Text
+          key={index}
+          accessibilityLabel={namedNotes[index]}
+          style={styles.note}
+        >
+          {note}
         </Text>
-      )}
+      ))}
     </View>
   );
 };
@@ -99,7 +113,9 @@ const FeatureRow = memo(function FeatureRow({
   return (
     <Touchable
       label={sentenceOf(point, curve, named)}
-      onPress={() => run("pickFeature", index)}
+      onPress={() =>
+        index < 0 ? run("visit", point) : run("pickFeature", index)
+      }
       isSymbolic
       aria-current={isCurrent}
       style={[styles.feature, look]}

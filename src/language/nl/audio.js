@@ -54,8 +54,6 @@ export const audio = {
   leftOut: {
     faulty: "{{name}} doet niet mee: er zit een fout in de formule",
     hidden: "{{name}} is verborgen",
-    upright:
-      "{{name}} is een verticale lijn, dus zonder toon, en de snijpunten ermee staan niet in de lijst",
   },
   undefinedThroughout: "Nergens in beeld gedefinieerd.",
   noFeatures: "Geen bijzondere punten in beeld",
@@ -145,6 +143,7 @@ export const audio = {
     down: "links omlaag",
     towards: "links naar {{y}}",
     undefined: "Links daarvan niet gedefinieerd",
+    continues: "Vervolg van {{name}}",
     noMore: "Links zijn geen punten meer.",
     noMoreFound:
       "Links zijn geen punten meer gevonden. Er kunnen er meer zijn.",
@@ -157,6 +156,7 @@ export const audio = {
     down: "rechts omlaag",
     towards: "rechts naar {{y}}",
     undefined: "Rechts daarvan niet gedefinieerd",
+    continues: "Gaat verder als {{name}}",
     noMore: "Rechts zijn geen punten meer.",
     noMoreFound:
       "Rechts zijn geen punten meer gevonden. Er kunnen er meer zijn.",
@@ -190,8 +190,9 @@ export const audio = {
     falling: "Dalend",
     constant: "Constant met waarde {{y}}",
   },
-  above: "Boven {{name}}",
-  below: "Onder {{name}}",
+  above: "In beeld boven {{name}}: {{set}}",
+  below: "In beeld onder {{name}}: {{set}}",
+  otherPieces: "Ook deel van deze grafiek: {{names}}",
   over: "{{what}} van {{from}} tot {{to}}",
   andSoOn: "Er volgen nog meer stukken",
   tryFit:
@@ -222,11 +223,13 @@ export const audio = {
     both: "aan beide kanten",
   },
   bends: { up: "Hol", down: "Bol", straight: "Recht" },
+  straightLine: "Een rechte lijn",
   absent: {
-    zeros: "Geen nulpunten",
-    extrema: "Geen toppen",
-    inflections: "Geen buigpunten",
-    asymptotes: "Geen asymptoten",
+    none: "Geen {{kinds}}",
+    zeros: "nulpunten",
+    extrema: "toppen",
+    inflections: "buigpunten",
+    asymptotes: "asymptoten",
   },
   morePoints: "Er volgen meer punten",
   notProven: "Niet bewezen: {{parts}}",

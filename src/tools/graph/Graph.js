@@ -101,7 +101,10 @@ const Body = ({ work, setWork }) => {
       )}
       {tab === "points" && <PointList {...editing} />}
       {tab === "window" && (
-        <WindowPanel {...{ work, setWork, control, onEdit }} />
+        <WindowPanel
+          {...{ work, setWork, control, onEdit }}
+          axes={graph.axes}
+        />
       )}
       {tab === "explore" && <Explore audio={audio} />}
       <Controls audio={audio}>

@@ -36,7 +36,6 @@ export const styles = StyleSheet.create({
   angle: {
     position: "absolute",
     top: 0,
-    left: 0,
     paddingHorizontal: HALF,
     pointerEvents: "none",
   },

@@ -56,10 +56,8 @@ export const en = {
   equalScale: "Equal scales",
   windowNow: "{{x}} from {{xMin}} to {{xMax}}, {{y}} from {{yMin}} to {{yMax}}",
   edges: {
-    xMin: "Lowest x",
-    xMax: "Highest x",
-    yMin: "Lowest y",
-    yMax: "Highest y",
+    lowest: "Lowest {{letter}}",
+    highest: "Highest {{letter}}",
   },
 
   errors: {
@@ -67,6 +65,10 @@ export const en = {
     nameTaken: "Another line is already called {{name}}",
     isSlider: "{{name}} has a slider; set its value there",
     notAFunction: "Type one formula in {{name}}, such as 2{{name}}+1",
+    oneLetter: "After the equals sign, use one letter instead of a word",
+    isolateY: "Write this as y = …; a circle takes one line for each half",
+    twoSides: "Type each side on a line of its own to see where they meet",
+    region: "A region cannot be shaded; type = to draw its border",
     reversed: "The lowest value must be below the highest",
     tooNarrow: "This window is too narrow to draw",
     tooFar: "This window is too large to draw",

@@ -59,10 +59,8 @@ export const nl = {
   equalScale: "Gelijke schaal",
   windowNow: "{{x}} van {{xMin}} tot {{xMax}}, {{y}} van {{yMin}} tot {{yMax}}",
   edges: {
-    xMin: "Laagste x",
-    xMax: "Hoogste x",
-    yMin: "Laagste y",
-    yMax: "Hoogste y",
+    lowest: "Laagste {{letter}}",
+    highest: "Hoogste {{letter}}",
   },
 
   errors: {
@@ -70,6 +68,12 @@ export const nl = {
     nameTaken: "Een andere regel heet al {{name}}",
     isSlider: "{{name}} heeft een schuifknop; stel de waarde daar in",
     notAFunction: "Typ één formule in {{name}}, zoals 2{{name}}+1",
+    oneLetter:
+      "Gebruik na het isgelijkteken één letter in plaats van een woord",
+    isolateY:
+      "Schrijf dit als y = …; neem bij een cirkel een regel voor elke helft",
+    twoSides: "Typ elke kant op een eigen regel om de snijpunten te zien",
+    region: "Een gebied kleuren kan niet; typ = om de grenslijn te tekenen",
     reversed: "De laagste waarde moet onder de hoogste liggen",
     tooNarrow: "Dit venster is te smal om te tekenen",
     tooFar: "Dit venster is te groot om te tekenen",

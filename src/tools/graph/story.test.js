@@ -3,12 +3,15 @@ import { respond } from "../../audio/commands.js";
 import { likelyBounds } from "../../audio/measuring.js";
 import { surveyOf } from "../../audio/points.js";
 import { WINDOW, voiceFor } from "../../audio/testing/situationOf.js";
+import { inflectionsOf } from "../../audio/wholeLine.js";
 import {
   areaOf,
   findFeatures,
   investigate,
   parse,
+  toNeutral,
 } from "../../engine/index.js";
+import { tabulate } from "./table/tabulate.js";
 import { graphOf } from "./testing/graphOf.js";
 
 const situationOf = (
@@ -56,10 +59,78 @@ test.each([
     "h=20t-5t^2 {0≤t≤4}",
     /^h\. Endpoint and zero at t = 0\..* Maximum at t = 2, h = 20\./,
   ],
+  ["sum(x^k,k,1,2)", /Zero at x = −1\. Minimum at x = −1\/2, y = −1\/4\./],
+  ["integral(t-2,t,0,x)", /Minimum at x = 2, y = −2\. Zero at x = 4\./],
+  ["normalcdf(x-1,x+1)", /Maximum at x = 0, y .*≈ 0\.68/],
+  ["binompdf(4,x,1)", /Maximum at x = 1\/4, y = 0\.421875/],
+  ["binompdf(20,0.3,x)", /at x = 6, y ≈ 0\.19\.$/],
+  ["(x^2+sin(x))*1E-349", /Minimum at x ≈ −0\.45, y ≈ −2\.3E−350\./],
+  ["x(30-2x)(20-2x)", /Maximum at x = \(25−5√7\)\/3 ≈ 3\.92, y ≈ 1056\.31\./],
   ["binompdf(9,0.5,x)", /Highest in view at x = 4, .* at x = 5, /],
 ])("Play of %s", (line, speech) =>
   expect(told("play", situationOf([line]))).toMatch(speech),
 );
+
+test("a typed derivative meets its function, and one from the menu does not", () => {
+  expect(told("play", situationOf(["x^2", "f'(x)"]))).toMatch(
+    /intersection with f′ at x = 0.* Intersection with f′ at x = 2, y = 4\./,
+  );
+  expect(
+    told("play", situationOf([{ expr: "x^2", showD1: true }])),
+  ).not.toMatch(/intersection/i);
+});
+
+test("ten curves with their derivatives keep their easy features", () => {
+  const lines =
+    "x^2-4 sin(3x) e^x-x tan(x) ln(x^2+1) x*cos(x) 1/(x-1) √(x+5) x^3-x 2^x"
+      .split(" ")
+      .map((expr) => ({ expr, showD1: true, showD2: true }));
+  const own = situationOf(lines).survey.points.filter(({ features }) =>
+    features.some(({ other }) => !other),
+  );
+  expect(own.map(({ x }) => x.value)).toEqual([-2, 0, 2]);
+});
+
+describe("a graph in pieces", () => {
+  const FIRST = "2t {0≤t≤2}";
+  const tonesOf = (second) =>
+    respond("play", situationOf([FIRST, second])).plan.strokes.map((stroke) =>
+      [stroke[0], stroke.at(-1)].map(
+        ({ height }) => Math.round(20 * height) - 10,
+      ),
+    );
+
+  test("is one tone, which breaks only at a jump", () => {
+    expect(tonesOf("t+2 {2<t≤6}")).toEqual([[0, 8]]);
+    expect(tonesOf("t {2<t≤6}")).toEqual([
+      [0, 4],
+      [2, 6],
+    ]);
+  });
+
+  test("is spoken whole", () =>
+    expect(told("play", situationOf([FIRST, "t+2 {2<t≤6}"]))).toMatch(
+      /t = 2, y = 4\. Continues as g\. g\. .* Continues from f\. Endpoint at t = 6, y = 8\./,
+    ));
+
+  test("has no lines that overlap", () =>
+    expect(tonesOf("t {1<t≤6}")).toEqual([[0, 4]]));
+});
+
+test("the tone has no blind spot", () => {
+  const heightsOf = (line, window) =>
+    respond("play", situationOf([line], { window }))
+      .plan.strokes.flat()
+      .map(({ height }) => height);
+  const mains = heightsOf("325sin(100πx)", {
+    ...WINDOW,
+    yMin: -400,
+    yMax: 400,
+  });
+  expect(Math.max(...mains) - Math.min(...mains)).toBeGreaterThan(0.5);
+  const far = { xMin: 0, xMax: 1000, yMin: 0, yMax: 1000 };
+  expect(heightsOf("ln(1+e^x)", far).at(-1)).toBeCloseTo(1);
+});
 
 test("an upright line has its intersections", () =>
   expect(told("play", situationOf(["x^2+1", "x=3"]))).toContain(
@@ -90,7 +161,11 @@ test.each([
   ["(2x+1)/(x-3)", "Decreasing: x < 3, and where x > 3."],
   ["x^3-3x", "Symmetric about the origin."],
   ["x^3-3x", "Concave down: x < 0. Concave up: x > 0."],
-  ["e^x", "No zeros. No turning points. No inflection points."],
+  ["e^x", "No zeros, turning points or inflection points."],
+  [
+    "6-2x {0≤x≤3}",
+    "f. A straight line. Domain: 0 ≤ x ≤ 3. Range: 0 ≤ y ≤ 6. Crosses the y-axis at y = 6. Endpoint at x = 0, y = 6. Endpoint and zero at x = 3. Decreasing: 0 < x < 3.",
+  ],
   ["tan(x)", "Period π"],
   ["x*sin(x)", "Not proven: that these are all the features"],
 ])("Investigate of %s has: %s", (line, finding) =>
@@ -129,4 +204,33 @@ test("with derivatives off, nothing tells a slope or a bend", () => {
   );
   expect(all.join()).not.toMatch(/tangent|inflection|concav/i);
   expect(respond("tangent", situation, tree("1")).drawn).toBeUndefined();
+  expect(
+    inflectionsOf(situationOf(["x^3+1"], { allowDerivatives: false }).outlook),
+  ).toEqual([]);
+});
+
+test("with derivatives off, no line, point or table gives an area", () => {
+  const area = "integral(f(t),t,0,2)";
+  const graph = graphOf(
+    [
+      "x^2",
+      area,
+      "integral(t,t,0,x)",
+      `x=${area}`,
+      `x<${area}`,
+      `x {0<x<${area}}`,
+    ],
+    {
+      allowDerivatives: false,
+      points: [{ name: "A", x: "1", y: toNeutral(area, "en") }],
+    },
+  );
+  const outcomes = [
+    ...graph.rows.slice(1).map(({ failure }) => failure),
+    graph.points[0].y,
+    tabulate(graph, { start: toNeutral(area, "en"), step: "1" }, 0).start,
+  ];
+  expect(outcomes.map(({ error }) => error)).toEqual(
+    Array(7).fill("notAllowed"),
+  );
 });

@@ -31,11 +31,16 @@ export const Canvas = (props) => {
   const { t } = useLanguage();
   const { page } = useColours();
   const angle = angleOf(props.graph);
+  const { xMin, xMax } = props.graph.window;
+  const awayFromAxis = xMin + xMax > 0 ? { right: 0 } : { left: 0 };
   return (
     <>
       <DraggedPlot {...props} />
       {angle && (
-        <Text variant="small" style={[styles.angle, { backgroundColor: page }]}>
+        <Text
+          variant="small"
+          style={[styles.angle, awayFromAxis, { backgroundColor: page }]}
+        >
           {t(`maths.angles.${angle}`)}
         </Text>
       )}

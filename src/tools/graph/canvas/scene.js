@@ -1,6 +1,7 @@
 // The graph as the plot takes it.
+import { sort } from "d3-array";
 import { dotsOf } from "../../../audio/dots.js";
-import { asymptotesOf } from "../../../audio/wholeLine.js";
+import { asymptotesOf, inflectionsOf } from "../../../audio/wholeLine.js";
 import {
   dotsFor,
   endMarks,
@@ -51,10 +52,6 @@ const linesOf = (graph, { tangent }, window) => [
     : []),
 ];
 
-// Of a wave only one period's are listed, and marking those alone would mislead.
-const inflectionsOf = ({ features = [], period } = {}) =>
-  period ? [] : features.filter(({ type, y }) => type === "inflection" && y);
-
 /** The features of curve `index` that can be seen and tapped. */
 export const visibleFeatures = (
   { curves, features, investigations },
@@ -73,8 +70,12 @@ const dotSetsOf = (graph, window) =>
   }));
 
 const marksOf = ({ curves, features, points }) => [
-  ...curves.flatMap(({ look: { colour } }, index) =>
-    endMarks(features, index).map((mark) => ({ ...mark, colour })),
+  // Where two pieces meet, the end of one fills the open circle of the other.
+  ...sort(
+    curves.flatMap(({ look: { colour } }, index) =>
+      endMarks(features, index).map((mark) => ({ ...mark, colour })),
+    ),
+    ({ isOpen }) => !isOpen,
   ),
   ...points
     .filter(({ mark }) => mark)
@@ -90,7 +91,9 @@ export const sceneOf = (graph, drawn, window) => ({
   curves: linesOf(graph, drawn, window),
   dots: dotSetsOf(graph, window),
   marks: marksOf(graph),
-  xTicks: graph.curves.some(({ expr }) => isWaveInRadians(expr))
+  xTicks: [...graph.curves, ...graph.inequalities].some(({ expr }) =>
+    isWaveInRadians(expr),
+  )
     ? "pi"
     : undefined,
 });

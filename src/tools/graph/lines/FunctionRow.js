@@ -17,7 +17,7 @@ import { useListItem } from "../useListItem.js";
 const DERIVATIVE_SWITCHES = ["showD1", "showD2"];
 
 export const FunctionRow = memo(function FunctionRow({
-  line: { entry, name, parameter },
+  line: { entry, name, axes },
   index,
   failure,
   isCurve,
@@ -28,7 +28,7 @@ export const FunctionRow = memo(function FunctionRow({
   onInvestigate,
 }) {
   const { t } = useLanguage();
-  const title = `${name}(${parameter})`;
+  const title = `${name}(${axes.x})`;
   // 2s is a curve in s on the way to 2sin(x), and a screen reader says each new name.
   const [titleWhileTyping, setTitleWhileTyping] = useState();
   const { change, remove } = useListItem({
@@ -96,7 +96,7 @@ export const FunctionRow = memo(function FunctionRow({
           keys="function"
           placeholder={index === 0 ? t("graph.example") : undefined}
           value={entry.expr}
-          letters={`${parameter}${parameter === "x" ? "y" : "x"}`}
+          letters={`${axes.x}${axes.x === "x" ? "y" : "x"}`}
           failure={failure}
           style={styles.grow}
           onChange={(expr) => {

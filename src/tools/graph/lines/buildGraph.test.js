@@ -40,12 +40,15 @@ describe("lines", () => {
   });
 
   test.each([
-    ["xy=x", "notAFunction"],
-    ["x^2=4", "notAFunction"],
-    ["y<2x", "notAFunction"],
+    ["xy=x", "isolateY"],
+    ["x^2=4", "twoSides"],
+    ["sinx=0.5", "twoSides"],
+    ["logy=x", "isolateY"],
+    ["kosten=5+2*uren", "oneLetter"],
+    ["y<2x", "region"],
     ["P=2P", "notAFunction"],
     ["x {y>0}", "notAFunction"],
-    ["x^2+y^2=25", "notAFunction"],
+    ["x^2+y^2=25", "isolateY"],
     ["y=2y+x", "notAFunction"],
     ["g(t)=t+x", "notAFunction"],
     ["f(x)=x", "nameTaken"],
@@ -102,7 +105,10 @@ describe("lines as written in class", () => {
     ["y=20t-5t^2", "f", "t", "y", 15],
     ["h=20t−5t²", "h", "t", "h", 15],
     ["E(v)=0.5v²", "E", "v", "E", 4.5],
-    ["TK=2q+5", "f", "q", "TK", 11],
+    ["TK=2q+5", "TK", "q", "TK", 11],
+    ["cost=5+2n", "cost", "n", "cost", 11],
+    ["money=4x", "money", "x", "money", 12],
+    ["pH=14-c", "pH", "c", "pH", 11],
     ["A=x²", "A", "x", "A", 9],
     ["2x+3y=12", "f", "x", "y", 2],
     ["x=2y+1", "f", "x", "y", 1],
@@ -128,6 +134,13 @@ describe("lines as written in class", () => {
   ])("%j has the sliders %j", (lines, letters) =>
     expect(graphOf(lines).letters).toEqual(letters),
   );
+
+  test("a quantity is used by its bare name, but the g of a formula is no line", () => {
+    const { curves, letters } = graphOf(["TO=20q", "TK=5q+9E1", "W=TO-TK"]);
+    expect(curves[2]).toMatchObject({ name: "W", axes: { x: "q", y: "W" } });
+    expect([curves[2].valueAt(10), letters]).toEqual([60, []]);
+    expect(failuresOf(graphOf(["h=0.5*g*t^2", "t"]))[0]).toBe("needsBrackets");
+  });
 
   test("a stored line keeps its slider", () => {
     const functions = [{ ...blankFunction([]), expr: "y=20t-5t^2" }];

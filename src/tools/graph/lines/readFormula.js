@@ -89,18 +89,53 @@ const formulaOf = (tree, line) => {
   return Expr.node("equation", left, tree);
 };
 
+// A word without brackets or a prime after it. The E of 2E3 is passed over.
+const BARE_WORD = /\dE[-−+]?\d|[a-zA-Z]+(?![a-zA-Z]|\s*[('’′″])/g;
+
+/** Beside TO = 20q and TK = 5q + 90, the body TO − TK means TO(q) − TK(q). */
+const withCalls = (line, lines) =>
+  line.body.replace(BARE_WORD, (word) => {
+    const used = lines.find(
+      ({ name, output }) => name === word && output === word,
+    );
+    return used && word !== line.output ? `${word}(${used.parameter})` : word;
+  });
+
+/** In "cost = 5 × hours", the word is no product of five sliders. */
+const spellsWord = (typed, { body, output }) =>
+  output.length > 3 &&
+  body
+    .match(/[a-z]{3,}/gi)
+    ?.some((word) =>
+      [...word].every((it) => it === "e" || Expr.dependsOn(typed, it)),
+    );
+
+/** Why `typed` is nothing that can be drawn. */
+const faultOf = (typed, { heading }) => {
+  const hasY = Expr.dependsOn(typed, "y");
+  if (heading) return "notAFunction";
+  if (typed.type === "equation") return hasY ? "isolateY" : "twoSides";
+  return typed.type === "inequality" && hasY ? "region" : "notAFunction";
+};
+
 /**
  * A line's `failure`, or its `formula` and what it stands for, with x across: a
  * function as `written`, an `upright` line or an `inequality`. `typed` is its
  * tree in its own letters, also where that means none of these.
  */
-export const readFormula = (line, options) => {
+export const readFormula = (line, lines, options) => {
   const { body, heading, parameter, output, isQuantity, takenName } = line;
   if (takenName)
     return { failure: refuse("graph.errors.nameTaken", { name: takenName }) };
-  const outcome = readTree(body, { ...options, ...WHOLE_LINE });
+  const text = withCalls(line, lines);
+  const outcome = readTree(text, { ...options, ...WHOLE_LINE });
   const typed = outcome.exact;
-  if (!typed) return { failure: withHeading(outcome, heading) };
+  if (!typed) {
+    const position = text === body ? outcome.position : undefined;
+    return { failure: { ...withHeading(outcome, heading), position } };
+  }
+  if (spellsWord(typed, line))
+    return { failure: refuse("graph.errors.oneLetter") };
   const isMixed =
     (parameter !== "x" && Expr.dependsOn(typed, "x")) ||
     (isQuantity && Expr.dependsOn(typed, output));
@@ -111,6 +146,8 @@ export const readFormula = (line, options) => {
     ? { ...meaning, typed, formula: formulaOf(typed, line) }
     : {
         typed,
-        failure: refuse("graph.errors.notAFunction", { name: parameter }),
+        failure: refuse(`graph.errors.${faultOf(typed, line)}`, {
+          name: parameter,
+        }),
       };
 };

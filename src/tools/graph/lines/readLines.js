@@ -79,7 +79,7 @@ export const readLines = ({ functions, points, angle, allowDerivatives }) => {
   const plain = { language: "neutral", angle, allowDerivatives };
   const naming = { ...plain, scope: scopeOf(named) };
   const formulas = named.map((line) =>
-    line.isBlank ? line : { ...line, ...readFormula(line, naming) },
+    line.isBlank ? line : { ...line, ...readFormula(line, named, naming) },
   );
   const readPoints = points.map((entry) => ({
     entry,

@@ -1,11 +1,9 @@
 // The engine's slower questions about the graph, as generators for `useSearch`.
-import { nice } from "d3-array";
 import { numberOf } from "../../../audio/numberForms.js";
 import {
   Expr,
   searchInvestigation,
   searchSolutions,
-  searchWindow,
 } from "../../../engine/index.js";
 
 export function* investigateAll({ inputs, options }) {
@@ -47,12 +45,17 @@ const setOf = ({ exact, roundedSet }) => {
   return [...intervals, ...points].sort((a, b) => startOf(a) - startOf(b));
 };
 
+/** The intervals where an inequality holds, if they can all be listed. */
+export function* solveOnWholeLine(input) {
+  const outcome = yield* searchSolutions([input], {});
+  return outcome.needsInterval ? undefined : setOf(outcome);
+}
+
 /** Each inequality's `set`: on the whole line, or else, as for a wave, `isInView`. */
 export function* solveAll({ inputs, from, to }) {
   const solutions = [];
   for (const input of inputs) {
-    const whole = yield* searchSolutions([input], {});
-    const set = !whole.needsInterval && setOf(whole);
+    const set = yield* solveOnWholeLine(input);
     solutions.push(
       set
         ? { set }
@@ -63,27 +66,4 @@ export function* solveAll({ inputs, from, to }) {
     );
   }
   return solutions;
-}
-
-const widened = (min, max, values) => {
-  const [low, high] = [Math.min(min, ...values), Math.max(max, ...values)];
-  if (low === min && high === max) return [min, max];
-  const margin = (high - low) / 10;
-  return nice(
-    low < min ? low - margin : min,
-    high > max ? high + margin : max,
-    10,
-  );
-};
-
-/** The window for the curves `inputs` and the `places`, which may be the `standard` one. */
-export function* findWindow({ inputs, places, standard, prefersStandard }) {
-  const current = prefersStandard ? standard : undefined;
-  const fit = inputs.length > 0 ? yield* searchWindow(inputs, { current }) : {};
-  const base = fit.isCurrentGood || fit.xMin === undefined ? standard : fit;
-  const along = (axis) =>
-    places.map((place) => place[axis]).filter(Number.isFinite);
-  const [xMin, xMax] = widened(base.xMin, base.xMax, along("x"));
-  const [yMin, yMax] = widened(base.yMin, base.yMax, along("y"));
-  return { xMin, xMax, yMin, yMax };
 }

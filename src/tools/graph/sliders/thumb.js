@@ -25,6 +25,7 @@ export const useThumb = (store, showsValues) => {
   const isHeld = useRef(false);
   const following = useRef();
   const resting = useRef();
+  const frame = useRef();
 
   const flush = () => {
     clearTimeout(following.current);
@@ -34,8 +35,13 @@ export const useThumb = (store, showsValues) => {
     useHeld.setState({ slider: undefined });
   };
 
-  const rest = () => {
+  const stopWaiting = () => {
+    cancelAnimationFrame(frame.current);
     clearTimeout(resting.current);
+  };
+
+  const rest = () => {
+    stopWaiting();
     flush();
     useHeld.setState(AT_REST);
   };
@@ -47,8 +53,11 @@ export const useThumb = (store, showsValues) => {
       if (!isHeld.current) return store(slider);
       if (!useHeld.getState().isSliding) store(slider);
       if (showsValues) following.current ??= setTimeout(flush, FOLLOW_EVERY_MS);
-      clearTimeout(resting.current);
-      resting.current = setTimeout(rest, REST_MS);
+      stopWaiting();
+      // Counted from the next frame, or a slow render would pass for a rest.
+      frame.current = requestAnimationFrame(() => {
+        resting.current = setTimeout(rest, REST_MS);
+      });
       return useHeld.setState({ slider, isSliding: true });
     },
     release: () => {

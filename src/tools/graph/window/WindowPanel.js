@@ -21,7 +21,7 @@ const PAN_ICONS = {
   panDown: "arrow-down",
 };
 
-export const WindowPanel = ({ work, setWork, control, onEdit }) => {
+export const WindowPanel = ({ work, setWork, axes, control, onEdit }) => {
   const { border } = useColours();
   const propsOf = (command) => ({
     command: `graph.${command}`,
@@ -48,6 +48,7 @@ export const WindowPanel = ({ work, setWork, control, onEdit }) => {
         <Button style={styles.stretch} {...propsOf("equalScale")} />
       </Row>
       <Edges
+        axes={axes}
         edges={work.edges}
         onChange={(edges) => setWork({ edges, isWindowSet: true })}
       />
@@ -64,7 +65,7 @@ export const WindowPanel = ({ work, setWork, control, onEdit }) => {
 };
 
 /** Half-typed edges stay here, and the graph keeps its last possible window. */
-const Edges = ({ edges, onChange }) => {
+const Edges = ({ edges, axes, onChange }) => {
   const { t } = useLanguage();
   const [draft, setDraft] = useState();
   const texts = draft?.base === edges ? draft.texts : edges;
@@ -81,7 +82,9 @@ const Edges = ({ edges, onChange }) => {
       compact
       columns={2}
       fields={fieldsOf(texts, readWindow(texts).outcomes, (edge) =>
-        t(`graph.edges.${edge}`),
+        t(`graph.edges.${edge.endsWith("Min") ? "lowest" : "highest"}`, {
+          letter: axes[edge[0]],
+        }),
       )}
       onChange={change}
     />

@@ -2,7 +2,7 @@ import isEqual from "lodash.isequal";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { useSearch } from "../../../components/useSearch.js";
 import { useSteady } from "../../../components/useSteady.js";
-import { findWindow } from "../proofs/searches.js";
+import { findWindow } from "./findWindow.js";
 import {
   edgesFor,
   readWindow,
@@ -30,6 +30,9 @@ export const useFitting = (graph, work, setWork, onFitted) => {
     asked &&
     JSON.stringify({
       inputs: isHalfTyped ? [] : graph.curves.map(({ expr }) => expr),
+      inequalities: graph.rows.flatMap(({ line, inequality }) =>
+        inequality && line.entry.visible ? inequality.expr : [],
+      ),
       places: placesOf(graph),
       prefersStandard: !asked.isNow,
       standard: STANDARD,
