@@ -4,7 +4,6 @@ export { runToEnd } from "./budget.js";
 export * from "./notation/index.js";
 export * as Rational from "./numbers/rational.js";
 export { resolve } from "./reading/readInput.js";
-export { coefficientsOf } from "./algebra/coefficients.js";
 export { compareCoordinates } from "./algebra/compareCoordinates.js";
 export { compare } from "./algebra/comparing/compare.js";
 export {
@@ -16,7 +15,6 @@ export {
 } from "./algebra/elimination.js";
 export { expand } from "./algebra/expand.js";
 export { factor } from "./algebra/factor.js";
-export * from "./integrating/index.js";
 export * from "./calculating/index.js";
 export { derivativeAt, derivativeOf } from "./derivatives/derivatives.js";
 export * from "./features/index.js";

@@ -9,6 +9,7 @@ import {
   splitAngle,
 } from "../canonical/trigonometry.js";
 import * as Rational from "../rational.js";
+import { productToSum } from "./productToSum.js";
 
 const { add, addAll, scale, subtract } = Terms;
 
@@ -81,10 +82,6 @@ export const withoutTangents = (value) =>
     return wholePower(ratio, factor.exponent.numerator);
   });
 
-/** The angle of which the atom is the cosine. */
-const phaseOf = ({ type, argument }) =>
-  type === "cos" ? argument : subtract(argument, RIGHT_ANGLE);
-
 /** A cosine with the multiple of π taken out of its angle. */
 const splitCosine = (angle) => {
   const { multiple, rest } = splitAngle(angle);
@@ -95,26 +92,21 @@ const splitCosine = (angle) => {
   );
 };
 
-/** Multiplies a list of weighted cosines by one more: 2 cos a cos b = cos(a + b) + cos(a − b). */
-const timesCosine = (waves, phase) => {
-  const next = new Map();
-  for (const { angle, weight } of waves)
-    for (const moved of [add(angle, phase), subtract(angle, phase)]) {
-      const key = Terms.keyOf(moved);
-      const half = Rational.multiply(weight, Rational.HALF);
-      const before = next.get(key)?.weight ?? Rational.ZERO;
-      next.set(key, { angle: moved, weight: Rational.add(before, half) });
-    }
-  return [...next.values()];
-};
-
 const lineariseProduct = (factors) => {
-  let waves = [{ angle: Terms.ZERO, weight: Rational.ONE }];
-  for (const { atom, exponent } of factors)
-    for (let i = 0; i < exponent.numerator; i++)
-      waves = timesCosine(waves, phaseOf(atom));
+  const { type, terms } = productToSum(
+    factors.map(({ atom, exponent }) => ({
+      type: atom.type,
+      count: Number(exponent.numerator),
+    })),
+  );
+  const phase = type === "cos" ? Terms.ZERO : RIGHT_ANGLE;
   return addAll(
-    waves.map(({ angle, weight }) => scale(splitCosine(angle), weight)),
+    terms.map(({ multiples, weight }) => {
+      const angles = multiples.flatMap((times, i) =>
+        times ? [scale(factors[i].atom.argument, Rational.of(times))] : [],
+      );
+      return scale(splitCosine(subtract(addAll(angles), phase)), weight);
+    }),
   );
 };
 
