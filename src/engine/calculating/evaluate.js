@@ -4,8 +4,8 @@ import * as Interval from "../numbers/intervals/interval.js";
 import { signOrGiveUp } from "../numbers/operations/arithmetic.js";
 import { writeLong } from "../numbers/long/writeLong.js";
 import * as Rational from "../numbers/rational.js";
-import { asRational, toNumber } from "../numbers/value.js";
-import { simplest } from "../numbers/writing/simplest.js";
+import { asRational, toExpr, toNumber } from "../numbers/value.js";
+import { isPlain, simplest } from "../numbers/writing/simplest.js";
 import { fail } from "../outcome.js";
 import { searchWithValue, withValue } from "./withValue.js";
 
@@ -15,10 +15,12 @@ const writeResult = (value, { tree, trail, options }) => {
   const ratio = asRational(value);
   if (ratio)
     return { exact: Rational.toExpr(ratio), prefersDecimal: trail.hasDecimal };
+  if (isPlain(value))
+    return { exact: toExpr(value, options), prefersDecimal: trail.hasDecimal };
   return {
     exact: trail.isLong
       ? writeLong(tree, value, options)
-      : simplest(tree, value, trail, options),
+      : simplest(tree, trail, options),
     prefersDecimal: trail.hasDecimal || holdsAny(value),
   };
 };

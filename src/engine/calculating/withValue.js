@@ -27,7 +27,7 @@ const workOut = (job) => {
 
 /** Whether the first try stopped at a long number, a sum or an integral. */
 const needsWorker = ({ error }, { trail: { node } }) =>
-  node !== undefined && (error === "tooLarge" || isBinder(node));
+  node && (error === "tooLarge" || isBinder(node));
 
 const withoutLetters = (options) => ({ ...options, variables: [] });
 
@@ -50,8 +50,7 @@ function* searchOn({ error }, job) {
   const found = yield* new Worker().valueOf(job.tree, job.trail);
   if (!found.exact) return explained(found, job);
   job.trail.node = undefined;
-  const outcome = attempt(() => job.finish(found.exact, job));
-  return outcome;
+  return attempt(() => job.finish(found.exact, job));
 }
 
 /** The outcome of `finish(value, job)` for the value of `input`, or the failure. */

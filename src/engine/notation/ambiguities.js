@@ -16,7 +16,7 @@ const WRITTEN_ONE = /^1(\.0+)?$/;
 const unsigned = (expr) =>
   expr.type === "negate" ? unsigned(expr.args[0]) : expr;
 
-export const isPercent = (term) => unsigned(term).type === "percent";
+const isPercent = (term) => unsigned(term).type === "percent";
 
 const isLiteral = (expr, pattern) =>
   expr.type === "number" && pattern.test(expr.text);
@@ -124,8 +124,9 @@ export const checkAfterExponent = (reader, parts) => {
   ]);
 };
 
-/** 80+20%. Both readings agree on 1+5% and 80+0%. */
+/** 80+20%. Both readings agree on 10%+20%, 1+5% and 80+0%. */
 export const checkPercentTerm = (reader, { terms, term, start, sign }) => {
+  if (!isPercent(term) || terms.every(isPercent)) return;
   if (isLiteral(unsigned(term).args[0], WRITTEN_ZERO)) return;
   if (terms.length === 1 && isLiteral(terms[0], WRITTEN_ONE)) return;
   const left = reader.text.slice(start, sign.start).trim();

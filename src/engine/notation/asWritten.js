@@ -7,13 +7,11 @@ const HALF_TURN = number("180");
 const brackets = (expr) => node("brackets", expr);
 
 /** Whether the written form of `expr` begins with a minus sign. */
-const startsNegative = (expr, isLinear) => {
-  if (expr.type === "negate") return true;
+const startsNegative = ({ type, args }, isLinear) => {
+  if (type === "negate") return true;
   const isLedByFirst =
-    expr.type === "sum" ||
-    expr.type === "product" ||
-    (isLinear && expr.type === "quotient");
-  return isLedByFirst && startsNegative(expr.args[0], isLinear);
+    type === "sum" || type === "product" || (isLinear && type === "quotient");
+  return isLedByFirst && startsNegative(args[0], isLinear);
 };
 
 const COMPOUND = new Set(["sum", "negate", "product", "quotient", "mixed"]);

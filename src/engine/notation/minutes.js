@@ -19,11 +19,9 @@ const readPart = (reader) => {
   return part;
 };
 
-/** Whether the number just read is the 40 of 40°30′. */
+/** Whether the number before the next ° is the 40 of 40°30′. */
 export const startsMinutes = (reader) =>
-  reader.next.kind === "°" &&
-  isPlainNumber(reader.last) &&
-  primesAfter(reader, 1) > 0;
+  isPlainNumber(reader.last) && primesAfter(reader, 1) > 0;
 
 export const readMinutes = (reader, degrees) => {
   reader.advance();

@@ -52,7 +52,9 @@ export const readNumber = (reader) => {
   const { level } = reader;
   if (level < NEIGHBOURS) return leaf;
   if (level === SUFFIXES)
-    return startsMinutes(reader) ? readMinutes(reader, leaf) : leaf;
+    return reader.next.kind === "°" && startsMinutes(reader)
+      ? readMinutes(reader, leaf)
+      : leaf;
   const { kind } = reader.next;
   return (kind === "number" || kind === "fraction") && isWhole(token)
     ? reader.placed(readMixed(reader, leaf, token.start), token.start)

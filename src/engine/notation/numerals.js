@@ -21,10 +21,13 @@ export const isDecimalMark = (char, language) =>
 const CODE_OF_0 = 48;
 const CODE_OF_9 = 57;
 
-/** By character code: whether a number may go on past its whole part. */
-const MAY_GO_ON = Array.from({ length: 128 }, (_, code) =>
-  ".,Ee".includes(String.fromCharCode(code)),
-);
+const byCode = (characters) =>
+  Array.from({ length: 128 }, (_, code) =>
+    characters.includes(String.fromCharCode(code)),
+  );
+
+const MAY_FOLLOW_WHOLE_PART = byCode(".,Ee");
+const ENDS_DECIMALS = byCode("+-*/:^)%;=");
 
 const skipDigits = (text, from) => {
   let at = from;
@@ -62,7 +65,6 @@ const failOnSecondMark = (text, start, second, language) => {
 const checkForeignMark = (text, start, markAt, language) => {
   const { decimal } = marksOf(language);
   const mark = text[markAt];
-  if (mark === decimal) return;
   if (Number(text.slice(start, markAt)) !== 0 && startsPowerOfTen(text, markAt))
     failAmbiguous("dotForTimes", text, { start: markAt, end: markAt + 1 }, [
       "*",
@@ -78,7 +80,6 @@ const checkForeignMark = (text, start, markAt, language) => {
 };
 
 const readExponent = (text, start, at) => {
-  if (at === text.length || (text[at] !== "E" && text[at] !== "e")) return null;
   EXPONENT.lastIndex = at;
   const match = EXPONENT.exec(text);
   if (!match) return null;
@@ -94,46 +95,48 @@ const readExponent = (text, start, at) => {
   return { end, text: `E${sign && sign !== "+" ? "-" : ""}${digits}` };
 };
 
+const numeral = (start, end, value) => ({
+  kind: "number",
+  level: NEIGHBOURS,
+  start,
+  end,
+  value,
+});
+
 /** Reads on from the whole part of a number, which ends at `wholeEnd`. */
 const readDecimal = (text, start, wholeEnd, language, skipGroups) => {
-  let end = wholeEnd;
-  let value = text.slice(start, end);
-  if (value.length > 1 && value[0] === "0")
-    value = value.replace(/^0+(?=\d)/, "");
-  const hasMark = isDecimalMark(text[end], language);
+  let whole = text.slice(start, wholeEnd) || "0";
+  if (wholeEnd > start + 1 && text[start] === "0")
+    whole = whole.replace(/^0+(?=\d)/, "");
+  const isOwnMark = text[wholeEnd] === marksOf(language).decimal;
+  const hasMark = isOwnMark || isDecimalMark(text[wholeEnd], language);
+  const from = wholeEnd + 1;
+  const end = hasMark
+    ? (skipGroups?.(text, from) ?? skipDigits(text, from))
+    : wholeEnd;
+  const value = end > from ? whole + "." + text.slice(from, end) : whole;
+  const isComplete = end === text.length || ENDS_DECIMALS[text.charCodeAt(end)];
+  if (isComplete && isOwnMark && end > from) return numeral(start, end, value);
   if (hasMark) {
-    end = skipGroups?.(text, wholeEnd + 1) ?? skipDigits(text, wholeEnd + 1);
-    const isLast = end === text.length;
-    if (!isLast && isDecimalMark(text[end], language))
+    if (isDecimalMark(text[end], language))
       failOnSecondMark(text, start, end, language);
-    const repeat = !isLast && findRepeat(text, start, wholeEnd + 1, end);
+    const repeat = findRepeat(text, start, from, end);
     if (repeat) {
-      const decimals = withoutSpaces(text.slice(wholeEnd + 1, repeat.fixedEnd));
-      const whole = withoutSpaces(value) || "0";
-      value = `${whole}${decimals && `.${decimals}`}(${repeat.digits})`;
-      return {
-        kind: "number",
-        level: NEIGHBOURS,
-        start,
-        end: repeat.end,
-        value,
-      };
+      const fixed = text.slice(from, repeat.fixedEnd);
+      const recurring = `${whole}${fixed && `.${fixed}`}(${repeat.digits})`;
+      return numeral(start, repeat.end, recurring);
     }
-    if (end > wholeEnd + 1)
-      value = `${value || "0"}.${text.slice(wholeEnd + 1, end)}`;
-    else if (!value || text[end] === " ")
+    if (end === from && (wholeEnd === start || text[end] === " "))
       failSyntax(
         "decimalMark",
-        { start: end - 1, end },
+        { start: wholeEnd, end },
         { isUnfinished: end === text.length },
       );
   }
   const exponent = readExponent(text, start, end);
-  if (exponent) {
-    end = exponent.end;
-    value += exponent.text;
-  } else if (hasMark) checkForeignMark(text, start, wholeEnd, language);
-  return { kind: "number", level: NEIGHBOURS, start, end, value };
+  if (exponent) return numeral(start, exponent.end, value + exponent.text);
+  if (hasMark && !isOwnMark) checkForeignMark(text, start, wholeEnd, language);
+  return numeral(start, end, value);
 };
 
 /** The token of the number at `start`; `numberOf` makes a tree of its `value`. */
@@ -144,7 +147,7 @@ export const readNumeral = (text, start, language) => {
   while (code >= CODE_OF_0 && code <= CODE_OF_9)
     code = ++end < text.length ? text.charCodeAt(end) : 0;
   const isLone = end === start + 1;
-  if (MAY_GO_ON[code] || (!isLone && text[start] === "0"))
+  if (MAY_FOLLOW_WHOLE_PART[code] || (!isLone && text[start] === "0"))
     return readDecimal(text, start, end, language);
   const value = isLone ? text[start] : text.slice(start, end);
   return { kind: "number", level: NEIGHBOURS, start, end, value };

@@ -1,13 +1,12 @@
 // Precedence climbing. Chains become flat nodes, so that a tree is only as deep
 // as its text is nested.
-import { negate, node, power, product, quotient, sum } from "../expr.js";
+import { negate, node, power, product, quotient } from "../expr.js";
 import {
   checkAfterExponent,
   checkDivisor,
   checkNeighbours,
   checkPercentTerm,
   checkRaisedPrefix,
-  isPercent,
 } from "./ambiguities.js";
 import {
   DIVISION,
@@ -87,22 +86,19 @@ const readFactors = (reader, first) => {
     reader.advance();
     factors.push(read(reader, DIVISION));
   }
-  return product(factors);
+  return { type: "product", args: factors };
 };
 
 const readTerms = (reader, first, start) => {
   const terms = [first];
-  // 10%+20% has only one reading.
-  let areAllPercent = isPercent(first);
   do {
     const sign = reader.advance();
     const term = read(reader, PRODUCT);
-    areAllPercent &&= isPercent(term);
-    if (reader.last.kind === "%" && isPercent(term) && !areAllPercent)
+    if (reader.last.kind === "%")
       checkPercentTerm(reader, { terms, term, start, sign });
     terms.push(sign.kind === "-" ? negate(term) : term);
   } while (reader.level === SUM);
-  return sum(terms);
+  return { type: "sum", args: terms };
 };
 
 /** Each reads the rest of a chain, given its first part and where that starts. */

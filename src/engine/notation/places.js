@@ -2,7 +2,7 @@
  * Where in the text each node was read. Noting that must be cheap and it is
  * asked only after a failure, so this is a chain of notes, the newest first.
  */
-export const newPlaces = () => ({ newest: undefined });
+export const newPlaces = () => ({ newest: null });
 
 export const notePlace = (places, expr, start, end) => {
   places.newest = { expr, start, end, older: places.newest };

@@ -50,7 +50,8 @@ const printer = (language) => {
     let text = print(terms[0]);
     for (let i = 1; i < terms.length; i++)
       text += (terms[i].type === "negate" ? "" : "+") + print(terms[i]);
-    return text;
+    // 2e-3 would be ambiguous.
+    return text.includes("e") ? text.replace(/(\d)e(?=[+-]\d)/g, "$1*e") : text;
   };
 
   const printRoot = ({ args }) => {
@@ -128,8 +129,5 @@ const PRINTERS = {
 /** One line that reads back as the same value in the same language and angle mode. */
 export const toText = (expr, { language, angle } = {}) => {
   const print = PRINTERS[language] ?? PRINTERS.en;
-  if (!expr.args) return print(expr);
-  const text = print(asWritten(expr, { angle, isLinear: true }));
-  // 2e-3 would be ambiguous.
-  return text.includes("e") ? text.replace(/(\d)e(?=[+-]\d)/g, "$1*e") : text;
+  return print(expr.args ? asWritten(expr, { angle, isLinear: true }) : expr);
 };

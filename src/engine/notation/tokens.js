@@ -70,7 +70,7 @@ const readScript = (kind) => (text, start) => {
 };
 
 const readStar = (text, start) =>
-  text.startsWith("**", start)
+  text[start + 1] === "*"
     ? token("^", start, start + 2, "")
     : token("*", start, start + 1, "");
 

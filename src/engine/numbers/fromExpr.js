@@ -5,17 +5,17 @@ import { E, PI } from "./canonical/atoms.js";
 import { separateBases } from "./canonical/cancel.js";
 import * as Terms from "./canonical/terms.js";
 import * as Integer from "./integer.js";
+import { joinInHalves } from "./joinInHalves.js";
 import * as Angles from "./operations/angles.js";
 import * as Arithmetic from "./operations/arithmetic.js";
 import { binomcdf, binompdf } from "./operations/binomial.js";
 import { invNorm, normalcdf } from "./operations/normal.js";
-import { ON_FRACTIONS } from "./operations/onFractions.js";
+import { ON_FRACTIONS, ON_MANY_FRACTIONS } from "./operations/onFractions.js";
 import * as Whole from "./operations/wholeNumbers.js";
 import { tidy } from "./proofs/tidy.js";
 import * as Rational from "./rational.js";
 
 const BELOW_100 = Array.from({ length: 100 }, (_, whole) => Rational.of(whole));
-const SHORT_LEAF = 4;
 const HUNDREDTH = Rational.of(1, 100);
 
 export const isDecimal = ({ text }) =>
@@ -31,22 +31,16 @@ const OPERATIONS = {
   ...{ sin, cos, tan, asin, acos, atan, degrees, inDegrees },
   ...{ floor, ceil, round, factorial, nCr, nPr, gcd, lcm, mod },
   ...{ binomcdf, binompdf, invNorm, normalcdf },
+  sum: add,
+  product: multiply,
   quotient: divide,
   negate: Terms.negate,
   percent: (value) => Terms.scale(value, HUNDREDTH),
   mixed: (whole, above, below) => add(whole, divide(above, below)),
 };
 
-const spreading = (operation) => (args) =>
-  args.length === 1 ? operation(args[0]) : operation(...args);
-
-/** By type of node. Each takes a list: `onValues` of any values, `onFractions` of Rationals. */
 const RULES = Object.fromEntries(
-  [
-    ...Object.entries(OPERATIONS).map(([type, it]) => [type, spreading(it)]),
-    ["sum", (terms) => tidy(Terms.addAll(terms))],
-    ["product", (factors) => factors.reduce(multiply)],
-  ].map(([type, onValues]) => [
+  Object.entries(OPERATIONS).map(([type, onValues]) => [
     type,
     { onValues, onFractions: ON_FRACTIONS[type] },
   ]),
@@ -55,8 +49,11 @@ const RULES = Object.fromEntries(
 export const hasOperation = (type) => type in RULES;
 
 /** The value of a node of this type whose arguments have these values. */
-export const applyFunction = (type, args) =>
-  (RULES[type] ?? giveUp()).onValues(args);
+export const applyFunction = (type, args) => {
+  if (type === "sum") return tidy(Terms.addAll(args));
+  if (type === "product") return args.reduce(multiply);
+  return (RULES[type] ?? giveUp()).onValues(...args);
+};
 
 const namedValue = ({ type, name }, values) => {
   if (type === "pi") return PI;
@@ -66,24 +63,20 @@ const namedValue = ({ type, name }, values) => {
 
 /** What `fromExpr` met: the node it stopped at, a decimal, and the `known` values that are no fractions. */
 export const newTrail = () => ({
-  node: undefined,
+  node: null,
   hasDecimal: false,
-  known: undefined,
+  known: null,
   isLong: false,
 });
 
 const readLeaf = (leaf, values, trail) => {
   const { text } = leaf;
-  // One or two digits are most of what is typed.
-  if (text?.length <= 2) return BELOW_100[+text];
   trail.node = leaf;
   if (!text) return namedValue(leaf, values);
   if (!isDecimal(leaf)) return Rational.of(Integer.fromText(text));
   trail.hasDecimal = true;
   return Rational.fromDecimal(text);
 };
-
-const isShortLeaf = ({ text }) => text?.length <= SHORT_LEAF;
 
 const isUnsplit = ({ atom }) => typeof atom.base === "bigint";
 
@@ -105,43 +98,67 @@ const walkMeaning = (expr, values, trail) => {
   return value;
 };
 
-/** Returns a Rational where it can, else a value. */
-const walk = (expr, values, trail) => {
-  const known = trail.known?.get(expr);
-  if (known) return known;
+const asValue = (result) =>
+  result.denominator ? Terms.fromRational(result) : result;
+
+/** For a node with more than two arguments. */
+const walkMany = (expr, values, trail) => {
   const { args, type } = expr;
-  const rule = RULES[type];
-  if (!rule) return walkMeaning(expr, values, trail);
-  const count = args.length;
-  spend(3 * count);
-  const inner = new Array(count);
+  const results = new Array(args.length);
   let areRational = true;
-  for (let i = 0; i < count; i++) {
-    const arg = args[i];
-    const result = (arg.args ? walk : readLeaf)(arg, values, trail);
+  for (let i = 0; i < args.length; i++) {
+    const result = walk(args[i], values, trail);
     if (!result.denominator) areRational = false;
-    inner[i] = result;
+    results[i] = result;
   }
   trail.node = expr;
-  let value = areRational && rule.onFractions?.(inner);
-  if (!value) {
-    for (let i = 0; i < count; i++)
-      if (inner[i].denominator) inner[i] = Terms.fromRational(inner[i]);
-    value = rule.onValues(inner);
+  return (
+    (areRational && ON_MANY_FRACTIONS[type]?.(results)) ||
+    applyFunction(type, results.map(asValue))
+  );
+};
+
+/** Noting a value costs more than finding 2√3 or π/6 again. */
+const isWorthNoting = ({ atom }) =>
+  atom.type === "radical" ? typeof atom.base === "bigint" : atom.type !== "pi";
+
+/** Returns a Rational where it can, else a value. */
+const walk = (expr, values, trail) => {
+  const { args } = expr;
+  if (args === undefined) {
+    const { text } = expr;
+    // One or two digits are most of what is typed.
+    return text?.length <= 2 ? BELOW_100[+text] : readLeaf(expr, values, trail);
+  }
+  const known = trail.known?.get(expr);
+  if (known) return known;
+  const rule = RULES[expr.type];
+  if (rule === undefined) return walkMeaning(expr, values, trail);
+  const count = args.length;
+  spend(3 * count);
+  let value;
+  let areRational = false;
+  if (count > 2) value = walkMany(expr, values, trail);
+  else {
+    const a = walk(args[0], values, trail);
+    const b = count > 1 ? walk(args[1], values, trail) : undefined;
+    trail.node = expr;
+    areRational = a.denominator && (b === undefined || b.denominator);
+    value =
+      (areRational && rule.onFractions?.(a, b)) ||
+      rule.onValues(asValue(a), b && asValue(b));
   }
   if (value.denominator) return value;
   const plain = Terms.asRational(value);
   if (plain) return plain;
+  if (value.length <= 2 && !Terms.findFactor(value, isWorthNoting))
+    return value;
   if (areRational && args[0].args && Terms.findFactor(value, isUnsplit))
     value = splitAsTyped(value, expr);
-  // Noting a value costs more than finding √2 or 30° again.
-  if (!areRational || !isShortLeaf(args[0]))
-    (trail.known ??= new Map()).set(expr, value);
+  (trail.known ??= new Map()).set(expr, value);
   return value;
 };
 
 /** The value of a tree, with `values` for its variables. */
-export const fromExpr = (expr, values, trail = newTrail()) => {
-  const result = (expr.args ? walk : readLeaf)(expr, values, trail);
-  return result.denominator ? Terms.fromRational(result) : result;
-};
+export const fromExpr = (expr, values, trail = newTrail()) =>
+  asValue(walk(expr, values, trail));

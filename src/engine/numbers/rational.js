@@ -13,6 +13,7 @@ const TOO_LARGE = 10n ** BigInt(MAX_DIGITS);
 const TOO_NEGATIVE = -TOO_LARGE;
 // Two products of numbers below this add up to a safe integer.
 const SMALL = 2 ** 26;
+const SAFE = Number.MAX_SAFE_INTEGER;
 const SAFE_DIGITS = 15;
 const DECIMAL = /^([+-]?)(\d*)\.?(\d*)(?:e([+-]?\d+))?$/i;
 
@@ -34,14 +35,6 @@ const reduceSafe = (numerator, denominator) => {
     denominator: denominator / common,
   };
 };
-
-const areSmall = (a, b) =>
-  a.numerator < SMALL &&
-  a.numerator > -SMALL &&
-  a.denominator < SMALL &&
-  b.numerator < SMALL &&
-  b.numerator > -SMALL &&
-  b.denominator < SMALL;
 
 const reduce = (numerator, denominator) => {
   if (typeof numerator === "number" && typeof denominator === "number")
@@ -129,49 +122,57 @@ export const negate = (a) => ({
 export const abs = (a) => (a.numerator < 0 ? negate(a) : a);
 
 export const add = (a, b) => {
-  if (areSmall(a, b))
-    return reduceSafe(
-      a.numerator * b.denominator + b.numerator * a.denominator,
-      a.denominator * b.denominator,
-    );
-  if (a.denominator === b.denominator)
-    return reduce(Integer.add(a.numerator, b.numerator), a.denominator);
+  const { numerator: p, denominator: q } = a;
+  const { numerator: r, denominator: s } = b;
+  if (
+    p < SMALL &&
+    p > -SMALL &&
+    q < SMALL &&
+    r < SMALL &&
+    r > -SMALL &&
+    s < SMALL
+  )
+    return reduceSafe(p * s + r * q, q * s);
+  if (q === s) return reduce(Integer.add(p, r), q);
   // Only the denominators' common factor can cancel, which keeps the gcds small.
-  const common = Integer.gcd(a.denominator, b.denominator);
-  const aRest = Integer.quotient(a.denominator, common);
-  const bRest = Integer.quotient(b.denominator, common);
+  const common = Integer.gcd(q, s);
+  const aRest = Integer.quotient(q, common);
+  const bRest = Integer.quotient(s, common);
   const top = Integer.add(
-    Integer.multiply(a.numerator, bRest),
-    Integer.multiply(b.numerator, aRest),
+    Integer.multiply(p, bRest),
+    Integer.multiply(r, aRest),
   );
   const cancelled = Integer.gcd(top, common);
   return make(
     Integer.quotient(top, cancelled),
-    Integer.multiply(aRest, Integer.quotient(b.denominator, cancelled)),
+    Integer.multiply(aRest, Integer.quotient(s, cancelled)),
   );
 };
 
 export const subtract = (a, b) => add(a, negate(b));
 
-export const multiply = (a, b) => {
-  if (a === ONE) return b;
-  if (areSmall(a, b))
-    return reduceSafe(a.numerator * b.numerator, a.denominator * b.denominator);
-  if (a.denominator === 1 && b.denominator === 1)
-    return make(Integer.multiply(a.numerator, b.numerator), 1);
-  const first = Integer.gcd(a.numerator, b.denominator);
-  const second = Integer.gcd(b.numerator, a.denominator);
+/** p/q times r/s, each in lowest terms with a positive denominator. */
+const multiplyParts = (p, q, r, s) => {
+  const areNumbers =
+    typeof p === "number" &&
+    typeof q === "number" &&
+    typeof r === "number" &&
+    typeof s === "number";
+  if (areNumbers && p * r <= SAFE && p * r >= -SAFE && q * s <= SAFE)
+    return reduceSafe(p * r, q * s);
+  if (q === 1 && s === 1) return make(Integer.multiply(p, r), 1);
+  const first = Integer.gcd(p, s);
+  const second = Integer.gcd(r, q);
   return make(
-    Integer.multiply(
-      Integer.quotient(a.numerator, first),
-      Integer.quotient(b.numerator, second),
-    ),
-    Integer.multiply(
-      Integer.quotient(a.denominator, second),
-      Integer.quotient(b.denominator, first),
-    ),
+    Integer.multiply(Integer.quotient(p, first), Integer.quotient(r, second)),
+    Integer.multiply(Integer.quotient(q, second), Integer.quotient(s, first)),
   );
 };
+
+export const multiply = (a, b) =>
+  a === ONE
+    ? b
+    : multiplyParts(a.numerator, a.denominator, b.numerator, b.denominator);
 
 export const invert = ({ numerator, denominator }) => {
   if (numerator === 0) fail("divisionByZero");
@@ -181,8 +182,8 @@ export const invert = ({ numerator, denominator }) => {
 };
 
 export const divide = (a, b) =>
-  b.numerator > 0 && areSmall(a, b)
-    ? reduceSafe(a.numerator * b.denominator, a.denominator * b.numerator)
+  b.numerator > 0
+    ? multiplyParts(a.numerator, a.denominator, b.denominator, b.numerator)
     : multiply(a, invert(b));
 
 const wholePower = (base, exponent) => {

@@ -42,11 +42,10 @@ const surdDegree = (value) => {
 export const isSmallSurd = (value) => surdDegree(value) <= MAX_TERMS;
 
 export const isExpandable = (value, times) => {
-  if (isSmallSurd(value)) return true;
-  if (times > MAX_TERMS) return false;
-  let count = 1;
-  for (let i = 1; i <= times; i++) count = (count * (value.length - 1 + i)) / i;
-  return count <= MAX_TERMS;
+  let count = times > MAX_TERMS ? Infinity : 1;
+  for (let i = 1; i <= times && count <= MAX_TERMS; i++)
+    count = (count * (value.length - 1 + i)) / i;
+  return count <= MAX_TERMS || isSmallSurd(value);
 };
 
 /** A power of at least 0, multiplied out. */

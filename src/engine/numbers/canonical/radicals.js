@@ -15,12 +15,13 @@ export const splitRational = ({ numerator, denominator }, reach) => {
   return powers;
 };
 
-const byAtom = (a, b) => (a.atom.key < b.atom.key ? -1 : 1);
-
-// Starting a sort is slow without a JIT, and a pair is mostly in order.
-const isInOrder = (factors) =>
-  factors.length < 2 ||
-  (factors.length === 2 && byAtom(factors[0], factors[1]) < 0);
+/** Starting a sort is slow without a JIT, and these are few and mostly in order. */
+const insertInOrder = (factors, factor) => {
+  let at = factors.length;
+  for (; at > 0 && factors[at - 1].atom.key > factor.atom.key; at--)
+    factors[at] = factors[at - 1];
+  factors[at] = factor;
+};
 
 /** A positive Rational to a power. Only primes that stay under the root become atoms. */
 export const powerOfRational = (ratio, exponent) => {
@@ -41,12 +42,11 @@ export const powerOfRational = (ratio, exponent) => {
       coefficient = i === 0 ? outside : Rational.multiply(coefficient, outside);
     }
     if (left !== 0)
-      factors.push({
+      insertInOrder(factors, {
         atom: radicalAtom(base),
         exponent:
           left === numerator ? exponent : Rational.of(left, denominator),
       });
   }
-  if (!isInOrder(factors)) factors.sort(byAtom);
   return [Terms.termOf(coefficient, factors)];
 };

@@ -2,6 +2,7 @@
 // key }: a Rational times factors { atom, exponent } in order of the atoms' keys.
 import { spend } from "../../outcome.js";
 import { toText } from "../integer.js";
+import { joinInHalves } from "../joinInHalves.js";
 import * as Rational from "../rational.js";
 
 const NO_FACTORS = [];
@@ -127,12 +128,8 @@ export const add = (a, b) => {
 
 export const subtract = (a, b) => add(a, negate(b));
 
-export const addAll = (values, from = 0, to = values.length) => {
-  if (to - from === 2) return add(values[from], values[from + 1]);
-  if (to - from <= 1) return to > from ? values[from] : ZERO;
-  const middle = (from + to) >> 1;
-  return add(addAll(values, from, middle), addAll(values, middle, to));
-};
+export const addAll = (values) =>
+  values.length === 0 ? ZERO : joinInHalves(add, values);
 
 /** The factors of a product. */
 export const mergeFactors = (a, b) => {

@@ -38,6 +38,8 @@ export const sin = (angle) => tidy(sine(angle));
 export const cos = (angle) => tidy(cosine(angle));
 
 const isPole = (angle) => {
+  // π is irrational.
+  if (Terms.asRational(angle)) return false;
   const { multiple, rest } = splitAngle(angle);
   return rest.length === 0
     ? multiple.denominator === 2

@@ -23,7 +23,7 @@ const isSchoolFactor = ({ atom, exponent: { denominator } }) =>
     : denominator === 1 && (atom.type === "pi" || atom.key === E_ATOM.key);
 
 /** Values whose canonical form is the simplest form taught at school. */
-const isPlain = (value) =>
+export const isPlain = (value) =>
   Terms.hasOnly(
     value,
     value.length <= MAX_PLAIN_TERMS ? isSchoolFactor : isSquareRoot,
@@ -47,8 +47,11 @@ const rebuild = (type, args) => {
   return isIdle ? first : { type, args };
 };
 
-// The recursion below uses loops: Hermes allows few nested calls through map.
-const shorten = (expr, trail, options) => {
+/**
+ * The result to show for `expr`, given the trail that `fromExpr` made of it.
+ * It recurses with loops: Hermes allows few nested calls through map.
+ */
+export const simplest = (expr, trail, options) => {
   const valueOf = (node) => fromExpr(node, undefined, trail);
 
   /** A sum or product, with its plain parts worked out into one. */
@@ -115,11 +118,4 @@ const shorten = (expr, trail, options) => {
   };
 
   return shortest(expr);
-};
-
-/** The result to show for `expr`, given the value and the trail that `fromExpr` made of it. */
-export const simplest = (expr, value, trail, options) => {
-  if (isPlain(value)) return toExpr(value, options);
-  (trail.known ??= new Map()).set(expr, value);
-  return shorten(expr, trail, options);
 };
