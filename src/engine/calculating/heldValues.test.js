@@ -60,6 +60,9 @@ describe("long values", () => {
     ["round(100*1.0001^10000,2)", "27181/100"],
     ["mod(7^9999,10)", "3"],
     ["mod(5000!+3,7)", "3"],
+    ["mod(7^9999,-10)", "-7"],
+    ["mod(2008!,2002!)", "0"],
+    ["mod(2008!,0)", "divisionByZero"],
     ["√(-(2^20000))", "negativeRoot"],
     ["8^8^8^8", "tooLarge"],
     ["(10^30)!", "tooLarge"],
@@ -126,7 +129,37 @@ describe("long values", () => {
     }
     expectDigits(tree, reference);
   });
+
+  test.each([
+    ["e^(-Ans)", (x) => x.neg().exp()],
+    ["√(Ans+2)", (x) => x.plus(2).sqrt()],
+    ["1/√(Ans+1)", (x) => x.plus(1).pow(-0.5)],
+    ["1/(1+Ans^2)", (x) => x.pow(2).plus(1).pow(-1)],
+  ])("50 steps of %s near their limit", (step, next) => {
+    let tree = evaluate("0.7").exact;
+    let reference = new Wide(0.7);
+    for (let count = 0; count < 50; count++) {
+      tree = evaluate(step, { scope: { Ans: tree } }).exact;
+      reference = next(reference);
+    }
+    expectDigits(tree, reference);
+  });
 });
+
+test.each([
+  ["mod(A,√B)", (a, b) => a.minus(b.sqrt().times(a.div(b.sqrt()).floor()))],
+  ["min(A,√B,π)", (a, b) => Wide.min(a, b.sqrt(), Wide.acos(-1))],
+  ["max(A,ln(B))", (a, b) => Wide.max(a, b.ln())],
+  ["sec(A)+csc(B)", (a, b) => a.cos().pow(-1).plus(b.sin().pow(-1))],
+  ["A*cot(B)", (a, b) => a.times(b.cos()).div(b.sin())],
+])("%s agrees with decimal.js", (pattern, reference) =>
+  holds(25, decimal(-9, 9, 2), decimal(0.1, 40, 1), (a, b) =>
+    expectDigits(
+      pattern.replace("A", a).replace("B", b),
+      reference(new Wide(a), new Wide(b)),
+    ),
+  ),
+);
 
 describe("sums", () => {
   test.each([

@@ -5,7 +5,6 @@ import { E, PI } from "./canonical/atoms.js";
 import { separateBases } from "./canonical/cancel.js";
 import * as Terms from "./canonical/terms.js";
 import * as Integer from "./integer.js";
-import { joinInHalves } from "./joinInHalves.js";
 import * as Angles from "./operations/angles.js";
 import * as Arithmetic from "./operations/arithmetic.js";
 import { binomcdf, binompdf } from "./operations/binomial.js";

@@ -1,10 +1,11 @@
 // A value is a list of terms in order of key. A term is { coefficient, factors,
 // key }: a Rational times factors { atom, exponent } in order of the atoms' keys.
-import { spend } from "../../outcome.js";
+import { fail, spend } from "../../outcome.js";
 import { toText } from "../integer.js";
 import { joinInHalves } from "../joinInHalves.js";
 import * as Rational from "../rational.js";
 
+const MAX_KEY_LENGTH = 60_000;
 const NO_FACTORS = [];
 const MINUS_ONE = Rational.of(-1);
 
@@ -46,6 +47,7 @@ export const termOf = (coefficient, factors) => {
     const { atom, exponent } = factors[i];
     key += atom.key + exponentKey(exponent);
   }
+  if (key.length > MAX_KEY_LENGTH) fail("tooLarge");
   spend(2 + 3 * factors.length + (key.length >> 8));
   return { coefficient, factors, key };
 };

@@ -22,7 +22,7 @@ const startNear = (float) => {
 export const exp = (x, bits) => {
   const size = magnitude(x);
   if (size > MAX_EXP_MAGNITUDE) {
-    if (Interval.sign(x)) fail("tooLarge");
+    if (Interval.isNarrow(x, 1)) fail("tooLarge");
     throw Interval.TOO_WIDE;
   }
   const halvings = Math.max(size + Math.floor(Math.sqrt(bits) / 4), 0);

@@ -14,7 +14,7 @@ import * as Interval from "../intervals/interval.js";
 import * as Rational from "../rational.js";
 
 const MAX_FACTORIAL = 1e10;
-const MAX_JOINED_TERMS = 8;
+export const MAX_JOINED_TERMS = 8;
 const MAX_REPEATS = 8;
 
 const wholeAtom = (whole) =>

@@ -34,12 +34,19 @@ import {
 } from "../operations/arithmetic.js";
 import { asCount, asInteger } from "../operations/wholeNumbers.js";
 import * as Rational from "../rational.js";
-import { heldFactorial, shrink, withHeldNumbers } from "./atoms.js";
+import {
+  MAX_JOINED_TERMS,
+  heldFactorial,
+  isLong,
+  shrink,
+  withHeldNumbers,
+} from "./atoms.js";
 import { isPlainlyWhole, remainderOf } from "./remainder.js";
 
 const { asRational, fromInteger } = Terms;
 
 const SHORT_BITS = 1000;
+const SHORT_KEY = 20_000;
 const WRITING_STEPS = 50_000;
 const SHORT_FACTORIAL = 100;
 
@@ -48,7 +55,11 @@ const bitsOf = ({ numerator, denominator }) =>
 
 const isBulky = (value) =>
   value.length > MAX_TERMS ||
-  value.some(({ coefficient }) => bitsOf(coefficient) > SHORT_BITS);
+  (value.length > MAX_JOINED_TERMS && Terms.findFactor(value, isLong)) ||
+  value.some(
+    ({ coefficient, key }) =>
+      bitsOf(coefficient) > SHORT_BITS || key.length > SHORT_KEY,
+  );
 
 /** The value as one atom, written as `expr`. */
 const asOneAtom = (expr, value) =>
@@ -152,12 +163,14 @@ const rounding = (expr, ...args) => {
 };
 
 const remainder = (expr, value, divisor) => {
+  if (isPlainlyWhole(shrink(divide(value, divisor), SHORT_BITS)))
+    return Terms.ZERO;
   const modulus = asRational(divisor);
-  return modulus?.denominator === 1 &&
-    modulus.numerator > 0 &&
-    isPlainlyWhole(value)
-    ? fromInteger(remainderOf(value, modulus.numerator))
-    : applyFunction("mod", [value, divisor]);
+  const isWhole = modulus?.denominator === 1 && isPlainlyWhole(value);
+  const reduced = isWhole
+    ? fromInteger(remainderOf(value, Integer.abs(modulus.numerator)))
+    : value;
+  return applyFunction("mod", [reduced, divisor]);
 };
 
 /** Short fractions can still add or multiply up to a long one. */

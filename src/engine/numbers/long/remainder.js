@@ -2,6 +2,8 @@ import { spend } from "../../outcome.js";
 import * as Integer from "../integer.js";
 import { isLong } from "./atoms.js";
 
+const STEPS_PER_FACTOR = 10;
+
 const isWholeFactor = (factor) =>
   isLong(factor) &&
   factor.exponent.denominator === 1 &&
@@ -21,7 +23,7 @@ export const remainderOf = (value, modulus) => {
     if (whole !== undefined) return whole;
     let product = factorialOf < modulus ? 1 : 0;
     for (let k = 2; k <= factorialOf && product !== 0; k++) {
-      spend();
+      spend(STEPS_PER_FACTOR);
       product = times(product, k);
     }
     return product;

@@ -15,7 +15,7 @@ const { ONE, ZERO, asRational, fromInteger, subtract } = Terms;
 
 const MAX_EXACT_BITS = 700;
 const MAX_TRIALS = 1e9;
-const MAX_SUMMED_TRIALS = 1e7;
+const MAX_SUMMED_TRIALS = 2e6;
 
 /** [n, k] as Integers. Any whole k has a probability, if only 0. */
 export const binomialCounts = (n, k) => {

@@ -43,7 +43,8 @@ export const mod = (a, b) => subtract(a, multiply(b, floor(divide(a, b))));
 
 export const asInteger = (value, reason) => {
   const ratio = asRational(value);
-  if (ratio) return ratio.denominator === 1 ? ratio.numerator : outsideDomain(reason);
+  if (ratio)
+    return ratio.denominator === 1 ? ratio.numerator : outsideDomain(reason);
   const whole = floor(value);
   if (signOrGiveUp(Terms.subtract(value, whole)) !== 0) outsideDomain(reason);
   return asRational(whole).numerator;

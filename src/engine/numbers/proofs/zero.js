@@ -21,6 +21,7 @@ const { ONE, add, findFactor, hasOnly, negate, scale, subtract } = Terms;
 const PROOF_STEPS = 150_000;
 const PROOF_DEPTH = 3;
 const CHECK_BITS = 128;
+const DEEP_KEY = 500;
 
 /** Multiplies out the sums that were too long to expand. */
 const withoutHeldSums = (value) =>
@@ -112,7 +113,9 @@ const RULES = [
 const proveZero = (value, depth) => {
   const tidied = cancelDivisors(separateBases(value));
   if (tidied.length < 2) return tidied.length === 0;
-  if (quickSign(tidied, CHECK_BITS)) return false;
+  // Each step of an iteration such as √(Ans + 2) comes nearer to its limit.
+  const isDeep = tidied.some(({ key }) => key.length > DEEP_KEY);
+  if (quickSign(tidied, isDeep ? 3 * CHECK_BITS : CHECK_BITS)) return false;
   if (hasOnly(tidied, isAlgebraic) && isAlgebraicZero(tidied)) return true;
   const linear = separateBases(linearise(multiplyOut(tidied)));
   if (vanishesTermwise(linear)) return true;
