@@ -34,10 +34,8 @@ const withoutLetters = (options) => ({ ...options, variables: [] });
 /** The failure with its place. A reading with a letter in it has no value, so it is not offered. */
 const explained = (outcome, { input, options, finish, places, trail }) => {
   if (!outcome.error || typeof input !== "string") return outcome;
-  if (outcome.error === "ambiguous" && !options?.variables) {
-    const strict = withValue(input, withoutLetters(options), finish);
-    return strict.reason === "unknownName" ? outcome : strict;
-  }
+  if (outcome.error === "ambiguous" && !options?.variables)
+    return withValue(input, withoutLetters(options), finish);
   if (!trail.node) return outcome;
   outcome.position = positionOf(places, trail.node);
   // The reader says more about an unknown name, such as whether it may become "sin".

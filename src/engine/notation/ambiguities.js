@@ -4,7 +4,7 @@ import { withoutSpaces } from "./digitGroups.js";
 import { failSyntax } from "./errors.js";
 import { FRACTION, NEIGHBOURS, SUFFIXES } from "./levels.js";
 import { checkAfterAngle } from "./minutes.js";
-import { isDigit } from "./numerals.js";
+import { isDigit } from "./marks.js";
 
 const MIXED_SO_FAR = /^[\d\s]+\s[1-9]\d*(\/\d*)?$/;
 const GROUPS_SO_FAR = /^[1-9]\d{0,2}(\s\d{3})*\s\d{1,2}$/;

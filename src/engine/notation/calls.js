@@ -9,8 +9,10 @@ import {
   buildCall,
   countOf,
   spellingOf,
+  takesAngle,
 } from "./functions.js";
 import { OPERAND } from "./levels.js";
+import { checkRaisedZero } from "./minutes.js";
 import { isWhole } from "./mixedNumbers.js";
 import { readRaised } from "./raised.js";
 import { numberOf } from "./recurring.js";
@@ -25,6 +27,8 @@ const readArguments = (reader, name, start, counts) => {
   const most = counts[1];
   reader.advance();
   const args = [reader.enclosed(false)];
+  if (reader.last.kind === "superscript" && takesAngle(name))
+    checkRaisedZero(reader);
   let separators;
   while (reader.next.kind === "separator") {
     // No argument starts with a zero, as the second of log(1,024) would.

@@ -7,6 +7,11 @@ const MARKS = {
 /** The decimal mark and the argument separator of a notation. */
 export const marksOf = (language) => MARKS[language] ?? MARKS.en;
 
+export const isDigit = (char) => char >= "0" && char <= "9";
+
+export const isDecimalMark = (char, language) =>
+  char === "." || (char === "," && marksOf(language).separator !== ",");
+
 const swapPointsAndCommas = (text) =>
   text.replace(/[.,]/g, (mark) => (mark === "." ? "," : "."));
 

@@ -47,3 +47,10 @@ export const checkAfterAngle = (reader) => {
   const typed = reader.textFrom(next.start);
   reader.failAmbiguous("minutes", next.start, [typed + mark, `*${typed}`]);
 };
+
+/** sin(30⁰): some keyboards offer a raised zero where others have the degree sign. */
+export const checkRaisedZero = (reader) => {
+  const { value, start } = reader.last;
+  if (value === "0" && reader.peek(-2).kind === "number")
+    reader.failAmbiguous("raisedZero", start, ["°", "^0"]);
+};

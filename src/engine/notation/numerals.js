@@ -3,21 +3,17 @@ import {
   skipWholeGroups,
   withoutSpaces,
 } from "./digitGroups.js";
+import {
+  checkBareMark,
+  checkForeignMark,
+  failOnSecondMark,
+} from "./doubtfulMarks.js";
 import { failAmbiguous, failSyntax } from "./errors.js";
 import { NEIGHBOURS } from "./levels.js";
-import { marksOf } from "./marks.js";
+import { isDecimalMark, marksOf } from "./marks.js";
 import { findRepeat } from "./recurring.js";
 
 const EXPONENT = /[eE]([-+−–]?)(\d+)/y;
-const GROUPED_ONCE = /[1-9]\d{0,2}[.,]\d{3}(\s\d{3})*(?!\d)/y;
-const GROUPED = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)((?!\2)[.,]\d+)?$/;
-const TIMES_POWER_OF_TEN = /[.,]10(?=\s*(\^|\*\*|[ˆ⁰¹²³⁴-⁹⁻⁺ⁿˣ]))/y;
-
-export const isDigit = (char) => char >= "0" && char <= "9";
-
-export const isDecimalMark = (char, language) =>
-  char === "." || (char === "," && marksOf(language).separator !== ",");
-
 const CODE_OF_0 = 48;
 const CODE_OF_9 = 57;
 
@@ -36,47 +32,6 @@ const skipDigits = (text, from) => {
     if (code < CODE_OF_0 || code > CODE_OF_9) break;
   }
   return at;
-};
-
-const startsPowerOfTen = (text, at) => {
-  TIMES_POWER_OF_TEN.lastIndex = at;
-  return TIMES_POWER_OF_TEN.test(text);
-};
-
-/** 6,02.10^23 and 1.250,50 have one reading, but in round(1.250,5) the comma may separate. */
-const failOnSecondMark = (text, start, second, language) => {
-  if (startsPowerOfTen(text, second))
-    failAmbiguous("dotForTimes", text, { start: second, end: second + 1 }, [
-      "*",
-    ]);
-  let end = start;
-  while (isDigit(text[end]) || isDecimalMark(text[end], language)) end++;
-  const place = { start, end };
-  const [, whole, mark, decimals] = GROUPED.exec(text.slice(start, end)) ?? [];
-  if (!whole) failSyntax("decimalMark", place);
-  const { decimal, separator } = marksOf(language);
-  if (decimals && mark === decimal) failSyntax("thousandsSeparator", place);
-  const readings = [whole.replace(/\D/g, "") + (decimals ?? "")];
-  if (decimals) readings.push(`${whole}${separator} ${decimals.slice(1)}`);
-  failAmbiguous("thousands", text, place, readings);
-};
-
-/** A Dutch 1.000 is a thousand in economics and one on a numeric keypad. In 3.10^8 the dot may be times. */
-const checkForeignMark = (text, start, markAt, language) => {
-  const { decimal } = marksOf(language);
-  const mark = text[markAt];
-  if (Number(text.slice(start, markAt)) !== 0 && startsPowerOfTen(text, markAt))
-    failAmbiguous("dotForTimes", text, { start: markAt, end: markAt + 1 }, [
-      "*",
-      decimal,
-    ]);
-  GROUPED_ONCE.lastIndex = start;
-  const typed = GROUPED_ONCE.exec(text)?.[0];
-  if (!typed) return;
-  failAmbiguous("thousands", text, { start, end: start + typed.length }, [
-    withoutSpaces(typed).replace(mark, ""),
-    typed.replace(mark, decimal),
-  ]);
 };
 
 const readExponent = (text, start, at) => {
@@ -120,6 +75,8 @@ const readDecimal = (text, start, wholeEnd, language, skipGroups) => {
   if (hasMark) {
     if (isDecimalMark(text[end], language))
       failOnSecondMark(text, start, end, language);
+    if (end === from && wholeEnd > start)
+      checkBareMark(text, start, wholeEnd, language);
     const repeat = findRepeat(text, start, from, end);
     if (repeat) {
       const fixed = text.slice(from, repeat.fixedEnd);

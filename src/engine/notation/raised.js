@@ -1,6 +1,6 @@
 import { negate, number, product, variable } from "../expr.js";
 import { failSyntax } from "./errors.js";
-import { isDigit } from "./numerals.js";
+import { isDigit } from "./marks.js";
 
 /** The value of a superscript such as ², ⁻³ or ²ˣ. */
 export const readRaised = (reader) => {

@@ -2,8 +2,7 @@ import { contains } from "../expr.js";
 import { asWritten } from "./asWritten.js";
 import { looksGrouped } from "./digitGroups.js";
 import { spellingOf } from "./functions.js";
-import { marksOf } from "./marks.js";
-import { isDigit } from "./numerals.js";
+import { isDigit, marksOf } from "./marks.js";
 import { withBar } from "./recurring.js";
 
 const RADICALS = new Map([

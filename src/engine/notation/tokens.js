@@ -1,7 +1,8 @@
 import { mayGoOnInGroups } from "./digitGroups.js";
 import { failSyntax } from "./errors.js";
 import { LEVELS, NO_OPERATOR } from "./levels.js";
-import { isDecimalMark, readGroupedNumeral, readNumeral } from "./numerals.js";
+import { isDecimalMark } from "./marks.js";
+import { readGroupedNumeral, readNumeral } from "./numerals.js";
 import { wordAt } from "./words.js";
 
 const SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹⁻⁺ˣⁿ";

@@ -36,6 +36,10 @@ describe("text with one meaning", () => {
 
   test.each([
     ["€ 1.299,50*2", "2599"],
+    ["€ 12,- + € 3,50", "31/2"],
+    ["3×€1.250,-", "3750"],
+    ["12,-3", "9"],
+    ["0.(3)", "1/3"],
     ["17.000.000", "17000000"],
     ["1,5.10³", "1500"],
     ["0.10^2", "1/100"],
@@ -53,6 +57,16 @@ describe("text with one meaning", () => {
     expect(toText(resolve("2x3+a", options).exact)).toBe("2*3+5");
   });
 
+  test("an angle is its seconds over 3600", () => {
+    const part = fc.nat(59);
+    fc.assert(
+      fc.property(fc.nat(720), part, part, (d, m, s) => {
+        expect(answer(`${d}°${m}′${s}″*3600`)).toBe(`${3600 * d + 60 * m + s}`);
+      }),
+      { seed: 12 },
+    );
+  });
+
   test("minutes are degrees in either mode", () =>
     expect(answer("22°30′", RADIANS)).toBe("π/8"));
 });
@@ -63,6 +77,10 @@ describe("text that is asked about or refused", () => {
     ["45°30", DEGREES, ["45°30′", "45°*30"]],
     ["45°30′20", DEGREES, ["45°30′20″", "45°30′*20"]],
     ["gcd(1,200, 3,600)", DEGREES, ["gcd(1200, 3600)", "gcd(1, 200, 3, 600)"]],
+    ["2.(3)", DUTCH, ["2*(3)", "2,(3)"]],
+    ["2.-3", DUTCH, ["2*-3", "2,-3"]],
+    ["€20,- - €3", DUTCH, ["€20,00 - €3", "€20- - €3"]],
+    ["sin(30⁰)", DEGREES, ["sin(30°)", "sin(30^0)"]],
     ["4.10^5", DUTCH, ["4*10^5", "4,10^5"]],
     ["round(2.345,2)", DUTCH, ["round(2345,2)", "round(2,345; 2)"]],
     ["1/2π+1/3π", DEGREES, ["(1/2)π+(1/3)π", "1/(2π)+1/(3π)"]],
@@ -85,6 +103,7 @@ describe("text that is asked about or refused", () => {
     ["(20+10)°15", "missingOperator"],
     ["1/2π+", "unfinished"],
     ["6/0(1+2)", "divisionByZero"],
+    ["5C2", "unknownName"],
     ["2<3", "unexpected"],
   ])("%j: %s", (input, reason) => expect(answer(input)).toBe(reason));
 
@@ -109,9 +128,8 @@ describe("text that is asked about or refused", () => {
       fc.property(
         anyText,
         fc.constantFrom(DEGREES, DUTCH),
-        (parts, reading) => {
-          const options = { ...reading, variables: [] };
-          const { readings = [] } = resolve(parts.join(""), options);
+        (parts, options) => {
+          const { readings = [] } = evaluate(parts.join(""), options);
           asked += readings.length;
           return readings.every((text) => !evaluate(text, options).error);
         },
