@@ -8,6 +8,7 @@ jest.mock(
   () => global.phone.storage,
 );
 jest.mock("expo-secure-store", () => global.phone.secureStore);
+jest.mock("../src/screens/tools/importTools.js");
 jest.mock("../src/device/random.js", () => ({
   newId: require("node:crypto").randomUUID,
 }));

@@ -32,7 +32,8 @@ const isIn = (areas, command) =>
 
 /** A tool's own commands, and those that its code names, whole or by a template. */
 const commandsOf = (toolId) => {
-  const code = importedBy(`src/app/${toolId}.js`)
+  const screen = toolId[0].toUpperCase() + toolId.slice(1);
+  const code = importedBy(`src/tools/${toolId}/${screen}.js`)
     .filter((path) => !path.includes("shortcuts/keys"))
     .map((path) => readFileSync(path, "utf8"))
     .join();

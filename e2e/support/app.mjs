@@ -42,16 +42,16 @@ export const setScreen = async (page, viewport) => {
   });
 };
 
-const BUILD = fileURLToPath(new URL("../../dist", import.meta.url));
+export const BUILD = fileURLToPath(new URL("../../dist", import.meta.url));
 
 export const findChromium = () =>
   process.env.CHROMIUM ??
   execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
 
-export const startServer = async () => {
+export const startServer = async (folder = BUILD) => {
   const server = createServer((request, response) =>
     serveFiles(request, response, {
-      public: BUILD,
+      public: folder,
       cleanUrls: false,
       rewrites: [{ source: "**", destination: "/index.html" }],
     }),

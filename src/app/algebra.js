@@ -1,1 +1,3 @@
-export { Algebra as default } from "../tools/algebra/Algebra.js";
+import { toolRoute } from "../screens/tools/toolRoute.js";
+
+export default toolRoute("algebra");

@@ -1,1 +1,3 @@
-export { Calculator as default } from "../tools/calculator/Calculator.js";
+import { toolRoute } from "../screens/tools/toolRoute.js";
+
+export default toolRoute("calculator");

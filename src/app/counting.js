@@ -1,1 +1,3 @@
-export { Counting as default } from "../tools/counting/Counting.js";
+import { toolRoute } from "../screens/tools/toolRoute.js";
+
+export default toolRoute("counting");

@@ -1,1 +1,3 @@
-export { Economics as default } from "../tools/economics/Economics.js";
+import { toolRoute } from "../screens/tools/toolRoute.js";
+
+export default toolRoute("economics");

@@ -1,1 +1,3 @@
-export { Equations as default } from "../tools/equations/Equations.js";
+import { toolRoute } from "../screens/tools/toolRoute.js";
+
+export default toolRoute("equations");

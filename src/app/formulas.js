@@ -1,1 +1,3 @@
-export { Formulas as default } from "../tools/formulas/Formulas.js";
+import { toolRoute } from "../screens/tools/toolRoute.js";
+
+export default toolRoute("formulas");

@@ -1,1 +1,3 @@
-export { Graph as default } from "../tools/graph/Graph.js";
+import { toolRoute } from "../screens/tools/toolRoute.js";
+
+export default toolRoute("graph");

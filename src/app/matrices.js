@@ -1,1 +1,3 @@
-export { Matrices as default } from "../tools/matrices/Matrices.js";
+import { toolRoute } from "../screens/tools/toolRoute.js";
+
+export default toolRoute("matrices");

@@ -1,1 +1,3 @@
-export { Solids as default } from "../tools/solids/Solids.js";
+import { toolRoute } from "../screens/tools/toolRoute.js";
+
+export default toolRoute("solids");

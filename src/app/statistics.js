@@ -1,1 +1,3 @@
-export { Statistics as default } from "../tools/statistics/Statistics.js";
+import { toolRoute } from "../screens/tools/toolRoute.js";
+
+export default toolRoute("statistics");

@@ -9,6 +9,7 @@ import { useSessions } from "../state/assessment/sessions.js";
 import { useSettings } from "../state/settings.js";
 import { startUp, useIsElsewhere } from "../state/startUp.js";
 import { useColours } from "../theme.js";
+import { useToolsAhead } from "./tools/loadTools.js";
 import { Welcome } from "./welcome/Welcome.js";
 import { WhileShown } from "./WhileShown.js";
 
@@ -25,6 +26,7 @@ export const Navigation = () => {
   const hasSessions = useSessions(({ sessions }) => sessions.length > 0);
   const firstRunDone = useSettings((settings) => settings.firstRunDone);
   const isElsewhere = useIsElsewhere();
+  useToolsAhead(isLoaded);
 
   if (isElsewhere)
     return (

@@ -103,4 +103,6 @@ export const frame = {
   elsewhere: "The app is open in another tab. It works in one at a time.",
   continueHere: "Continue here",
   toolFailed: "This tool ran into a problem. Your work is kept.",
+  loading: "Loading",
+  notLoaded: "This tool could not be loaded. Check your connection.",
 };

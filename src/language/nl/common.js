@@ -104,4 +104,7 @@ export const frame = {
     "De app is open in een ander tabblad en werkt in één tabblad tegelijk.",
   continueHere: "Hier verdergaan",
   toolFailed: "Er ging iets mis in dit hulpmiddel. Je werk is bewaard.",
+  loading: "Bezig met laden",
+  notLoaded:
+    "Dit hulpmiddel kon niet worden geladen. Controleer je verbinding.",
 };

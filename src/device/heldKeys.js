@@ -1,0 +1,2 @@
+/** A phone cannot type a key again later; see heldKeys.web.js. */
+export const useHeldKeys = () => {};
