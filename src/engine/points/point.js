@@ -6,7 +6,7 @@ import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
 import { attempt, giveUp, spend, unlessStopped } from "../outcome.js";
 import { closedForm } from "../polynomials/closedForm.js";
-import { isInFloats } from "../polynomials/polynomial.js";
+import { floatValueAt, isInFloats } from "../polynomials/polynomial.js";
 import { realRoots } from "../polynomials/realRoots.js";
 import {
   compareRoots,
@@ -14,12 +14,13 @@ import {
   rootToNumber,
 } from "../polynomials/root.js";
 import { valueAt } from "./atPoint.js";
-import { floatRoot } from "./floatRoot.js";
+import { bracketZero } from "./bracketZero.js";
 import * as Interval from "./interval.js";
 import { narrow } from "./narrow.js";
 import * as Real from "./real.js";
 
 const STRIDE = 6;
+const CLOSE_ENOUGH = 2 ** -43;
 const PRECISIONS = [16, 64, 256, 1024];
 
 /** Enclosing costs more than most equations do, so this point answers from its exact value alone. */
@@ -35,11 +36,19 @@ export const enclosed = (point) =>
     : point;
 
 const intervalOf = (root) => {
-  const bracket = isInFloats(root.polynomial) && floatBracket(root);
-  return (
-    (bracket && floatRoot(root.polynomial, ...bracket)) ||
-    Interval.around(rootToNumber(root))
-  );
+  const ends = isInFloats(root.polynomial) && floatBracket(root);
+  const heightAt = (x) => floatValueAt(root.polynomial, x);
+  const startSign = ends && Math.sign(heightAt(ends[0]));
+  const interval =
+    startSign &&
+    bracketZero(
+      heightAt,
+      { from: Interval.exactly(ends[0]), to: Interval.exactly(ends[1]) },
+      startSign,
+    );
+  return interval && Interval.isNarrow(interval, CLOSE_ENOUGH)
+    ? interval
+    : Interval.around(rootToNumber(root));
 };
 
 const fromRoot = (root) => {

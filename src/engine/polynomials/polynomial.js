@@ -120,6 +120,19 @@ export const scaledValueAt = (p, top, bottom) => {
   return value;
 };
 
+/** p(x) for a `p` that `isInFloats`, or 0 where rounding could change its sign. */
+export const floatValueAt = (p, x) => {
+  spend(p.length / 4);
+  let value = 0;
+  let size = 0;
+  const distance = x < 0 ? -x : x;
+  for (let i = p.length - 1; i >= 0; i--) {
+    value = value * x + p[i];
+    size = size * distance + (p[i] < 0 ? -p[i] : p[i]);
+  }
+  return Math.abs(value) > p.length * Number.EPSILON * size ? value : 0;
+};
+
 export const signAt = (p, { numerator, denominator }) =>
   Integer.sign(scaledValueAt(p, numerator, denominator));
 
