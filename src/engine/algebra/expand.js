@@ -11,7 +11,7 @@ import { simplify } from "../symbolic/relations.js";
 import {
   createRing,
   fromKernel,
-  opaque,
+  opaqueAround,
   toFraction,
 } from "../symbolic/ring.js";
 import * as Sparse from "../symbolic/sparse.js";
@@ -30,12 +30,6 @@ const rationalExponentOf = ({ type, args }) => {
   return Value.asRational(Value.fromExpr(exponent));
 };
 
-/** An angle in degrees stays in degrees. */
-const expandArgument = (ring, arg) =>
-  arg.type === "degrees"
-    ? Expr.node("degrees", expandTree(arg.args[0], ring))
-    : expandTree(arg, ring);
-
 /** Roots, bars and powers of e multiply out; any other function only has its inside expanded. */
 const convert = (ring, expr) => {
   const inner = (arg) => simplify(ring, toFraction(ring, arg));
@@ -51,10 +45,7 @@ const convert = (ring, expr) => {
   if (expr.type === "abs") return absKernel(ring, inner(expr.args[0]));
   if (expr.type === "power" && expr.args[0].type === "e")
     return exponentialOf(ring, inner(expr.args[1]));
-  return opaque(
-    ring,
-    Expr.mapArgs(expr, (arg) => expandArgument(ring, arg)),
-  );
+  return opaqueAround(ring, expr, (arg) => expandTree(arg, ring));
 };
 
 /** Each term over a lone bottom term, with negative powers where those are left. */

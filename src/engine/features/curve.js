@@ -1,7 +1,12 @@
 // The findings of one curve. A finding is a feature whose numbers are still
 // Reals: { type, point, height, … }. A missing height is worked out last.
 import * as Real from "../points/real.js";
-import { tabulatePieces, findZeros, pointsOf } from "../signs/findZeros.js";
+import {
+  findZeros,
+  hasAllSigns,
+  pointsOf,
+  tabulatePieces,
+} from "../signs/findZeros.js";
 import { piecesOf } from "../signs/pieces.js";
 import { joinSpans } from "../signs/spans.js";
 import { X } from "../trees/build.js";
@@ -14,10 +19,8 @@ const extremumBetween = (left, right) =>
   left === right ? EXTREMA[left] : undefined;
 
 /** Whether the curve lies above (1) or below (−1) its value on one side of a joint. */
-const liesBeside = (limit, value, trend) => {
-  if (limit === value) return trend;
-  return limit.infinity ?? Real.compare(limit, value);
-};
+const liesBeside = (limit, value, trend) =>
+  limit === value ? trend : Real.compare(limit, value);
 
 const extremumAt = ({ value, left, right }, place) => {
   if (!value || !left || !right || !place.left || !place.right) return null;
@@ -82,11 +85,6 @@ const domainOf = (pieces, joints) => {
       includesTo: isDefinedAt(to),
     }));
 };
-
-export const hasAllSigns = (table) =>
-  table.every(
-    ({ sign, piece }) => sign !== undefined || piece.formula === null,
-  );
 
 /** The longest spans of a table with one proven sign, joined only where `canPass(point)`. */
 export const runsOf = (table, canPass) =>

@@ -25,8 +25,7 @@ const mayHaveTwoLimits = (formula) =>
         )),
   );
 
-const isSameLimit = (a, b) =>
-  a.infinity || b.infinity ? a === b : Real.compare(a, b) === 0;
+const isSameLimit = (a, b) => Real.compare(a, b) === 0;
 
 const bendOf = (formulas, point) => {
   const [left, right] = formulas.map(

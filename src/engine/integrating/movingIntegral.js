@@ -1,7 +1,6 @@
 // Writes an integral whose bounds move with x as a formula, piece by piece of
 // its integrand, together with the domain that the integral has.
 import { ZERO, difference, node, product, substitute, sum } from "../expr.js";
-import * as Value from "../numbers/value.js";
 import { giveUp } from "../outcome.js";
 import { valueAt } from "../points/atPoint.js";
 import * as Point from "../points/point.js";
@@ -17,8 +16,6 @@ import { areaFunction } from "./quadrature/areaFunction.js";
 const STEPS_TO_CUT = 40_000;
 const STEPS_TO_WRITE = 100_000;
 const MAX_PIECES = 8;
-
-const treeOf = (point) => Value.toExpr(Real.exactOf(point) ?? giveUp());
 
 /** The pieces that can be reached from `start` without passing an undefined point. */
 const piecesAround = (integrand, pieces, start) => {
@@ -46,7 +43,7 @@ const fencesOf = (integrand, run, bound) =>
   ]
     .filter(([end]) => !end.infinity)
     .map(([end, marginTo]) => {
-      const margin = marginTo(treeOf(end));
+      const margin = marginTo(Real.toExpr(end));
       const isClosed = valueAt(integrand, end);
       return product([
         ZERO,
@@ -56,8 +53,10 @@ const fencesOf = (integrand, run, bound) =>
 
 /** `bound`, held back at the joints that a piece shares with its neighbours. */
 const clamp = (bound, run, i) => {
-  const raised = i > 0 ? node("max", bound, treeOf(run[i].from)) : bound;
-  return i < run.length - 1 ? node("min", raised, treeOf(run[i].to)) : raised;
+  const raised = i > 0 ? node("max", bound, Real.toExpr(run[i].from)) : bound;
+  return i < run.length - 1
+    ? node("min", raised, Real.toExpr(run[i].to))
+    : raised;
 };
 
 const nearestOn = ({ from, to }, point) => {
@@ -76,9 +75,9 @@ const areaWriter = (integrand, piece, parts, start) => {
     );
   if (reachesEnds) {
     const at = (x) => substitute(closed, { x });
-    return (u) => difference(at(u), at(treeOf(origin)));
+    return (u) => difference(at(u), at(Real.toExpr(origin)));
   }
-  const name = JSON.stringify([piece.formula, treeOf(origin)]);
+  const name = JSON.stringify([piece.formula, Real.toExpr(origin)]);
   const own = areaFunction(piece.formula, origin);
   return (u) => ({ type: "area", name, own, args: [u] });
 };

@@ -1,29 +1,20 @@
 import { isZeroThroughout } from "../algebra/comparing/zeroThroughout.js";
-import {
-  difference,
-  mapArgs,
-  node,
-  product,
-  substitute,
-  sum,
-} from "../expr.js";
-import * as Value from "../numbers/value.js";
-import { asLinear } from "../symbolic/ring.js";
+import { difference, mapArgs, substitute, sum } from "../expr.js";
+import { prepare } from "../points/prepare.js";
+import { canonicalRing } from "../symbolic/canonical.js";
+import { applyRules } from "../symbolic/relations.js";
+import { toFraction } from "../symbolic/ring.js";
+import { splitPhases } from "../symbolic/waves.js";
+import { writeFraction } from "../symbolic/write.js";
 import { X } from "../trees/build.js";
-import { isConstant, isWave } from "../trees/shapes.js";
+import { isWave } from "../trees/shapes.js";
 
 /** By the addition formulas at any depth, so that sin(π − x) is seen to be sin x. */
 const withoutPhases = (expr) => {
-  const line =
-    isWave(expr) && !isConstant(expr) && asLinear(expr.args[0], X.name);
-  if (!line) return mapArgs(expr, withoutPhases);
-  const phase = Value.toExpr(line.offset);
-  const angle = product([Value.toExpr(line.slope), X]);
-  const term = (ofAngle, ofPhase) =>
-    product([node(ofAngle, angle), node(ofPhase, phase)]);
-  return expr.type === "sin"
-    ? sum([term("sin", "cos"), term("cos", "sin")])
-    : difference(term("cos", "cos"), term("sin", "sin"));
+  if (!isWave(expr)) return mapArgs(expr, withoutPhases);
+  const ring = canonicalRing([X.name]);
+  const split = applyRules(ring, toFraction(ring, expr), [splitPhases]);
+  return prepare(writeFraction(ring, split));
 };
 
 /** Whether what lies left of the middle of the `ends` cancels what lies right of it. */

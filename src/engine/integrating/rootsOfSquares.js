@@ -1,5 +1,6 @@
 // The radicand of an arc length is often a square in disguise: √(u²) is |u|.
 import { isZeroThroughout } from "../algebra/comparing/zeroThroughout.js";
+import { splitExponential } from "../algebra/exponentialKernels.js";
 import { TWO, integer, isSameTree, mapArgs, node } from "../expr.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
@@ -7,60 +8,21 @@ import { factorise } from "../points/products/factorise.js";
 import * as Product from "../points/products/product.js";
 import { writeProduct } from "../points/products/write.js";
 import * as Real from "../points/real.js";
-import { factorPolynomial } from "../polynomials/factor.js";
-import { fromRationals, lead } from "../polynomials/polynomial.js";
 import { piecesOf } from "../signs/pieces.js";
-import { minus, plus, raised, times } from "../trees/build.js";
+import { splitFraction } from "../symbolic/functions.js";
+import { createRing, toFraction } from "../symbolic/ring.js";
+import { writePolynomial } from "../symbolic/write.js";
+import { X, minus, raised, times } from "../trees/build.js";
 import { isConstant } from "../trees/shapes.js";
-
-const MAX_DEGREE = 16;
-
-/** The Rational coefficients of terms that are powers of one `kernel`, lowest first. */
-const coefficientsOf = (terms, kernel) => {
-  const coefficients = [];
-  for (const term of terms) {
-    const { numerator, denominator } = Product.exponentOf(term, kernel);
-    const isPower =
-      term.powers.every(({ base }) => base.key === kernel.key) &&
-      denominator === 1 &&
-      numerator >= 0 &&
-      numerator <= MAX_DEGREE;
-    const ratio = isPower && Value.asRational(term.coefficient);
-    if (!ratio) return undefined;
-    coefficients[numerator] = ratio;
-  }
-  return Array.from(coefficients, (it) => it ?? Rational.ZERO);
-};
-
-/** A sum's factors as trees, if it is a polynomial in x or in one exponential. */
-const factorsOfSum = ({ terms }) => {
-  const kernel = terms?.find(({ powers }) => powers.length)?.powers[0].base;
-  const coefficients = kernel && coefficientsOf(terms, kernel);
-  if (!coefficients) return undefined;
-  let scale = lead(coefficients);
-  const factors = factorPolynomial(fromRationals(coefficients)).map(
-    ({ polynomial, multiplicity }) => {
-      const top = Rational.power(Rational.of(lead(polynomial)), multiplicity);
-      scale = Rational.divide(scale, top);
-      const written = polynomial.map((c, n) =>
-        times(integer(c), raised(kernel.expr, integer(n))),
-      );
-      return raised(plus(...written), integer(multiplicity));
-    },
-  );
-  return [Rational.toExpr(scale), ...factors];
-};
 
 /** A tree whose square is `radicand`, or undefined. */
 const squareRootOf = (radicand) => {
-  const { coefficient, powers } = factorise(radicand);
-  const split = powers.map(({ base, exponent }) =>
-    raised(
-      times(...(factorsOfSum(base) ?? [base.expr])),
-      Rational.toExpr(exponent),
-    ),
+  const ring = createRing([X.name], splitExponential);
+  const { constant, factors } = splitFraction(toFraction(ring, radicand));
+  const split = factors.map(({ polynomial, multiplicity }) =>
+    raised(writePolynomial(ring, polynomial), integer(multiplicity)),
   );
-  const square = factorise(times(Value.toExpr(coefficient), ...split));
+  const square = factorise(times(Value.toExpr(constant), ...split));
   const isSquare =
     Value.decideSign(square.coefficient) > 0 &&
     square.powers.some(({ base }) => base.terms) &&

@@ -18,6 +18,7 @@ import {
   readFormula,
 } from "../reading/readCurve.js";
 import { X } from "../trees/build.js";
+import { partsOf } from "../trees/partsOf.js";
 import { replaceTrees } from "../trees/replaceTrees.js";
 import { isConstant } from "../trees/shapes.js";
 import { movingIntegral } from "./movingIntegral.js";
@@ -28,11 +29,7 @@ const BEYOND_REACH = node("factorial", X);
 const MAX_INTEGRALS = 6;
 
 const integralsIn = (tree) => {
-  const found = [];
-  contains(tree, (part) => {
-    if (part.type === "integral") found.push(part);
-    return false;
-  });
+  const found = partsOf(tree).filter(({ type }) => type === "integral");
   return found.length <= MAX_INTEGRALS ? found : giveUp();
 };
 

@@ -1,7 +1,7 @@
-import { examineCurve, hasAllSigns, runsOf } from "../features/curve.js";
+import { examineCurve, runsOf } from "../features/curve.js";
 import { factorise } from "../points/products/factorise.js";
 import { writeProduct } from "../points/products/write.js";
-import { pointsOf, tabulatePieces } from "../signs/findZeros.js";
+import { hasAllSigns, pointsOf, tabulatePieces } from "../signs/findZeros.js";
 import { X } from "../trees/build.js";
 import { differentiate } from "../trees/differentiate.js";
 

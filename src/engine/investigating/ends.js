@@ -1,7 +1,6 @@
 // What a curve does far out, from its series at the ends of the line.
 import { isZeroThroughout } from "../algebra/comparing/zeroThroughout.js";
 import { difference, product, quotient } from "../expr.js";
-import * as Value from "../numbers/value.js";
 import { giveUp } from "../outcome.js";
 import { limitAt } from "../points/atPoint.js";
 import * as Real from "../points/real.js";
@@ -9,8 +8,6 @@ import { WHOLE_LINE } from "../signs/search.js";
 import { X } from "../trees/build.js";
 
 const STEPS_PER_END = 100_000;
-
-const treeOf = (real) => Value.toExpr(Real.exactOf(real) ?? giveUp());
 
 const limitFarOut = (formula, end) => limitAt(formula, end, -end.infinity);
 
@@ -21,12 +18,12 @@ const asymptoteOf = (formula, end, limit) => {
     ? (limitFarOut(quotient(formula, X), end) ?? giveUp())
     : Real.ZERO;
   if (slope.infinity) return null;
-  const rest = difference(formula, product([treeOf(slope), X]));
+  const rest = difference(formula, product([Real.toExpr(slope), X]));
   const intercept = limit.infinity
     ? (limitFarOut(rest, end) ?? giveUp())
     : limit;
   if (intercept.infinity) return null;
-  const isOwnLine = isZeroThroughout(difference(rest, treeOf(intercept)));
+  const isOwnLine = isZeroThroughout(difference(rest, Real.toExpr(intercept)));
   return { slope, intercept, isOwnLine };
 };
 

@@ -8,8 +8,10 @@ import * as Real from "../points/real.js";
 import { piecesOf } from "../signs/pieces.js";
 import { startSearch, WHOLE_LINE } from "../signs/search.js";
 import { ratioValue } from "../polynomials/values.js";
-import { squareRoot } from "../trees/build.js";
-import { cyclesIn, evidentPeriod, mayCycle } from "./period.js";
+import { X, squareRoot } from "../trees/build.js";
+import { expandDerivatives } from "../trees/differentiate.js";
+import { partsOf } from "../trees/partsOf.js";
+import { cycleOf, mayCycle, periodOf } from "../zeros/periods.js";
 
 const STEPS_TO_CHOOSE = 15_000;
 // Most waves never end, so the attempt on the whole line is kept short.
@@ -45,7 +47,7 @@ function* outerBounds(expr) {
 
 /** A `period`, and a `window` a little longer, since an extremum on an edge does not count. */
 const aroundPeriod = (expr) => {
-  const period = evidentPeriod(expr) ?? giveUp();
+  const period = periodOf(expandDerivatives(expr), X.name) ?? giveUp();
   const [from, to] = [ratioValue(-1, 17), ratioValue(18, 17)].map((share) =>
     Real.fromValue(Value.multiply(period, share)),
   );
@@ -54,7 +56,10 @@ const aroundPeriod = (expr) => {
 
 /** A few cycles, from the end of the domain or else on both sides of 0. */
 const nearStart = (expr, { from, to }) => {
-  const cycles = cyclesIn(expr).map(Value.toNumber);
+  const cycles = partsOf(expandDerivatives(expr))
+    .map((part) => cycleOf(part, X.name))
+    .filter(Boolean)
+    .map(Value.toNumber);
   const reach = cycles.length
     ? CYCLES_EACH_WAY * Math.max(...cycles)
     : USUAL_REACH;
@@ -67,14 +72,14 @@ const nearStart = (expr, { from, to }) => {
 };
 
 /**
- * What the generator `examine(search, steps)` finds of a prepared tree, with its
+ * What the generator `examine(expr, search, steps)` finds of a prepared tree, with its
  * `search`. That covers all of the domain, or one `period`, or else `isPartial`
  * and has a first look at the `whole` domain.
  */
 export function* explore(expr, examine, steps) {
   function* within(window, allowed) {
     const search = startSearch(window);
-    return { ...(yield* examine(search, allowed)), search };
+    return { ...(yield* examine(expr, search, allowed)), search };
   }
   const isCycling = unlessStopped(() => mayCycle(expr), STEPS_TO_CHOOSE);
   const cycle =

@@ -94,11 +94,7 @@ export function* searchInvestigation(input, options = {}) {
   if (!expr) return failure;
   const hasBends = options.allowDerivatives !== false;
   const examine = hasBends ? examineWithBends : examineCurve;
-  const explored = yield* explore(
-    expr,
-    (search, steps) => examine(expr, search, steps),
-    STEPS_PER_STAGE,
-  );
+  const explored = yield* explore(expr, examine, STEPS_PER_STAGE);
   const { search } = explored;
   const shown = (explored.period && (yield* cutToPeriod(explored))) || explored;
   const isWhole = explored.period ? shown !== explored : !explored.isPartial;

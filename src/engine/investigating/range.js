@@ -8,11 +8,7 @@ import * as Real from "../points/real.js";
 import { WHOLE_LINE } from "../signs/search.js";
 import { mayBeRough } from "../trees/shapes.js";
 
-const compareHeights = ({ height: a }, { height: b }) => {
-  if (a === b) return 0;
-  if (a.infinity || b.infinity) return a.infinity ?? -b.infinity;
-  return Real.compare(a, b);
-};
+const compareHeights = (a, b) => Real.compare(a.height, b.height);
 
 /** The bound that lies further down (−1) or up (1). */
 const further = (a, b, direction) => {

@@ -1,6 +1,4 @@
 import { difference, product, substitute, sum, TWO } from "../expr.js";
-import * as Value from "../numbers/value.js";
-import { giveUp } from "../outcome.js";
 import { valueAt } from "../points/atPoint.js";
 import * as Interval from "../points/interval.js";
 import * as Real from "../points/real.js";
@@ -12,7 +10,6 @@ const OFFSETS = [Real.of(7, 19), Real.of(31, 13), Real.of(1000, 7)];
 // The zeros of a curve that turns about a point off the axis do not mirror.
 const NOT_MIRRORED = ["zero", "zeroStretch"];
 
-const treeOf = (real) => Value.toExpr(Real.exactOf(real) ?? giveUp());
 const halfway = (a, b) => Real.multiply(Real.add(a, b), Real.of(1, 2));
 const mayBeEqual = (a, b) => a.low <= b.high && b.low <= a.high;
 
@@ -23,7 +20,7 @@ const symmetryAbout = (expr, x) => {
   ).filter(([right, left]) => right || left);
   if (pairs.length === 0 || pairs.flat().includes(null)) return null;
   const mirrored = substitute(expr, {
-    x: difference(product([TWO, treeOf(x)]), X),
+    x: difference(product([TWO, Real.toExpr(x)]), X),
   });
   if (pairs.every((pair) => mayBeEqual(...pair)))
     return isSameCurve(expr, mirrored) ? { type: "line", x } : null;
@@ -32,7 +29,10 @@ const symmetryAbout = (expr, x) => {
   const y = valueAt(expr, x) ?? middles[0];
   const isTurned =
     middles.every((middle) => mayBeEqual(middle, y)) &&
-    isSameCurve(expr, sum([difference(treeOf(y), mirrored), treeOf(y)]));
+    isSameCurve(
+      expr,
+      sum([difference(Real.toExpr(y), mirrored), Real.toExpr(y)]),
+    );
   return isTurned ? { type: "point", x, y } : null;
 };
 

@@ -115,7 +115,7 @@ export const valueAt = (expr, point) => inspect(expr, point)?.value ?? null;
 
 /** The exact value as a tree; it fails where `expr` is undefined. */
 export const constantAt = (expr, point) =>
-  Value.toExpr(Real.exactOf(evaluate(expr, point).value) ?? giveUp());
+  Real.toExpr(evaluate(expr, point).value);
 
 const isFlatAt = (point) => (part, degree) => {
   const isFlat = (expr, count) => {

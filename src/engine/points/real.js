@@ -69,6 +69,11 @@ export const exactOf = (real) => {
   return real.value;
 };
 
+/** The closed form as a tree; it gives up if there is none. */
+export const toExpr = (real, options) =>
+  Value.toExpr(exactOf(real) ?? giveUp(), options);
+
+/** Whether it is written as 0; only `signOf` can show that it is not zero. */
 export const isZero = (real) => real.rational?.numerator === 0;
 
 /** −1, 0 or 1, or undefined when it cannot be proven. */
@@ -142,10 +147,11 @@ export const apply = (type, a) =>
     a,
   );
 
-/** −1, 0 or 1; gives up when the order cannot be proven. */
+/** −1, 0 or 1, also for the ends of the line; gives up when the order cannot be proven. */
 export const compare = (a, b) => {
   if (a.high < b.low) return -1;
   if (a.low > b.high) return 1;
+  if (a !== b && (a.infinity || b.infinity)) return a.infinity ?? -b.infinity;
   if (a.rational && b.rational) return Rational.compare(a.rational, b.rational);
   return signOf(subtract(a, b)) ?? giveUp();
 };

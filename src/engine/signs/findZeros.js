@@ -1,6 +1,7 @@
 import { giveUp } from "../outcome.js";
 import { limitAt, mayJump, signBeside, valueAt } from "../points/atPoint.js";
 import * as Real from "../points/real.js";
+import { piecesOf } from "./pieces.js";
 import { signTable } from "./signTable.js";
 import { joinSpans, uniform } from "./spans.js";
 
@@ -26,6 +27,11 @@ export const pointsOf = (spans) =>
     right: spans[i],
     isJoint: left?.piece !== spans[i]?.piece,
   }));
+
+export const hasAllSigns = (table) =>
+  table.every(
+    ({ sign, piece }) => sign !== undefined || piece.formula === null,
+  );
 
 const signAtJoint = (expr, point) => {
   const value = valueAt(expr, point);
@@ -56,10 +62,7 @@ export function* findZeros(expr, pieces, search) {
   const table = yield* tabulatePieces(pieces, ({ formula }) => formula, search);
   const zeros = [];
   const signAt = new Map();
-  let isComplete = table.every(
-    ({ sign, piece }) =>
-      sign !== undefined || (piece.formula === null && !piece.isScattered),
-  );
+  let isComplete = hasAllSigns(table) && !pieces.some((it) => it.isScattered);
 
   for (const place of pointsOf(table)) {
     const { point, left, right, isJoint } = place;
@@ -94,4 +97,10 @@ export function* findZeros(expr, pieces, search) {
     signAt,
     isComplete,
   };
+}
+
+/** `findZeros` of a tree that is not cut yet, with its `pieces`. */
+export function* zerosOf(expr, search, span) {
+  const pieces = yield* piecesOf(expr, search, span);
+  return { pieces, ...(yield* findZeros(expr, pieces, search)) };
 }

@@ -1,27 +1,20 @@
 // Solutions from the sign tables that also prove a graph's features.
 import { guardsOf } from "../domains/guards.js";
-import { contains, negate, node, power } from "../expr.js";
+import { negate, node, power } from "../expr.js";
 import { signIfDefined } from "../points/holdsAt.js";
 import * as Point from "../points/point.js";
-import { findZeros, pointsOf } from "../signs/findZeros.js";
-import { piecesOf } from "../signs/pieces.js";
+import { hasAllSigns, pointsOf, zerosOf } from "../signs/findZeros.js";
+import { partsOf } from "../trees/partsOf.js";
 import { replaceTrees } from "../trees/replaceTrees.js";
 import { isConstant } from "../trees/shapes.js";
 import { joinCells } from "../zeros/cells.js";
 
-function* zerosOn(span, expr, search) {
-  const pieces = yield* piecesOf(expr, search, span);
-  return { pieces, ...(yield* findZeros(expr, pieces, search)) };
-}
-
 /** The tree with ±|b|ᵉ for its one power bᵉ whose base may be negative. */
 const withEitherSign = (expr) => {
-  const powers = [];
-  contains(expr, (part) => {
-    const isPower = part.type === "power" && !isConstant(part);
-    if (isPower && guardsOf(part)[0]?.isPartial) powers.push(part);
-    return false;
-  });
+  const powers = partsOf(expr).filter(
+    (it) =>
+      it.type === "power" && !isConstant(it) && guardsOf(it)[0]?.isPartial,
+  );
   if (powers.length !== 1) return undefined;
   const [base, exponent] = powers[0].args;
   const size = power(node("abs", base), exponent);
@@ -36,10 +29,10 @@ function* scatteredZeros(piece, expr, search) {
   if (!variants) return undefined;
   const candidates = [];
   for (const variant of variants) {
-    const { zeros, stretches, isComplete } = yield* zerosOn(
-      piece,
+    const { zeros, stretches, isComplete } = yield* zerosOf(
       variant,
       search,
+      piece,
     );
     if (!isComplete || stretches.length > 0) return undefined;
     candidates.push(...zeros.map(({ point }) => point));
@@ -64,7 +57,7 @@ const cellsOf = ({ table, signAt }) =>
  * where it has one of the `signs`. What is listed is proven.
  */
 export function* searchSet({ expr, signs, isInequality }, search) {
-  const found = yield* zerosOn(search.window, expr, search);
+  const found = yield* zerosOf(expr, search);
   const cells = cellsOf(found);
   const isSolution = ({ sign }) => signs.includes(sign);
   const set = {
@@ -76,9 +69,7 @@ export function* searchSet({ expr, signs, isInequality }, search) {
     return { ...set, isComplete: found.isComplete };
 
   let isComplete =
-    found.table.every(
-      ({ sign, piece }) => sign !== undefined || piece.formula === null,
-    ) && ![...found.signAt.values()].includes(undefined);
+    hasAllSigns(found.table) && ![...found.signAt.values()].includes(undefined);
   const points = [...set.points];
   for (const piece of scattered) {
     const zeros = yield* scatteredZeros(piece, expr, search);

@@ -1,13 +1,11 @@
 // A task is one line in one letter: { expr, signs, isInequality, name, window }.
 import { STEPS_PER_KEY_PRESS } from "../budget.js";
-import { contains } from "../expr.js";
 import { attempt, costOfLastAttempt } from "../outcome.js";
 import * as Point from "../points/point.js";
 import { prepare } from "../points/prepare.js";
 import * as Real from "../points/real.js";
 import { startSearch, WHOLE_LINE } from "../signs/search.js";
-import { isConstant } from "../trees/shapes.js";
-import { periodOf } from "../zeros/periods.js";
+import { mayCycle, periodOf } from "../zeros/periods.js";
 import { searchSet } from "./bySigns.js";
 import { exactSet, writeSet } from "./exactly.js";
 import { roundSet } from "./rounding.js";
@@ -20,16 +18,12 @@ const STEPS_TO_ROUND = 500_000;
 
 const MANY_SOLUTIONS = 100;
 
-const REPEATING = ["sin", "cos", "tan", "floor"];
 const NOTHING = { points: [], stretches: [], isComplete: false };
 const EVERYTHING = {
   points: [],
   stretches: [{ hasFrom: false, hasTo: false }],
   isComplete: true,
 };
-
-const hasWaves = (expr) =>
-  contains(expr, (part) => REPEATING.includes(part.type) && !isConstant(part));
 
 function* searchIn(window, task, steps = STEPS_TO_SEARCH) {
   const search = startSearch(window);
@@ -69,7 +63,7 @@ function* provenSet(task, known, search, options) {
   if (!expr) return known;
   const prepared = { ...task, expr };
   const set =
-    !task.window && hasWaves(expr)
+    !task.window && mayCycle(expr)
       ? yield* searchWithWaves(prepared, search, options)
       : yield* searchIn(search.window, prepared);
   if (known.points.length === 0 || set.stretches.length > 0) return set;
@@ -105,7 +99,7 @@ export function* searchSingle(task, options) {
   let algebra = tryAlgebra(task, options, STEPS_FOR_ALGEBRA);
   if (algebra.exact) return { exact: algebra.exact };
   if (algebra.isCutShort) yield;
-  const isWavy = hasWaves(task.expr);
+  const isWavy = mayCycle(task.expr);
   const needsInterval = isWavy && !task.window;
   const isEndless = algebra.known.isInfinite && needsInterval;
   const { set = NOTHING, outcome } = isEndless

@@ -2,9 +2,8 @@
 // to be zero, and gives the cases that replace it, or nothing if it does not
 // apply. A case is { name, value } for a solved unknown, or { equations }.
 import * as Expr from "../expr.js";
-import * as Value from "../numbers/value.js";
 import { unlessStopped } from "../outcome.js";
-import { exactOf } from "../points/real.js";
+import { exactOf, toExpr } from "../points/real.js";
 import { lettersOf } from "../reading/readChecked.js";
 import { factorSparse } from "../symbolic/factorSparse.js";
 import * as Fraction from "../symbolic/fraction.js";
@@ -22,7 +21,7 @@ const lettersIn = (ring, p) =>
 const allZeros = (expr, name) => {
   const found = unlessStopped(() => zeroSet(expr, name), STEPS_PER_TRY);
   return found?.isListed && found.points.every(exactOf)
-    ? found.points.map((point) => Value.toExpr(exactOf(point)))
+    ? found.points.map((point) => toExpr(point))
     : undefined;
 };
 

@@ -1,7 +1,7 @@
 // A ring turns trees into fractions of polynomials in its kernels: the letters,
 // and the function values that arithmetic cannot take apart. Each kernel has a
 // `type` and the `expr` that it stands for.
-import { isSameTree, sizeOf, variable } from "../expr.js";
+import { isSameTree, mapArgs, sizeOf, variable } from "../expr.js";
 import * as Value from "../numbers/value.js";
 import { fail, giveUp, spend } from "../outcome.js";
 import { isConstant } from "../trees/shapes.js";
@@ -44,6 +44,15 @@ export const createRing = (names, convert = opaque, settings) => ({
   convert,
   ...settings,
 });
+
+/** As `opaque`, with `change` applied to each argument. An angle in degrees stays in degrees. */
+export const opaqueAround = (ring, expr, change) =>
+  opaque(
+    ring,
+    mapArgs(expr, (arg) =>
+      arg.type === "degrees" ? mapArgs(arg, change) : change(arg),
+    ),
+  );
 
 export const kernelsOf = (ring, p) =>
   Sparse.kernelsIn(p).map((index) => ring.kernels[index]);
@@ -109,13 +118,17 @@ export const toFraction = (ring, expr) => {
   return Fraction.multiply(toFraction(ring, expr.args[0]), factor);
 };
 
-/** { slope, offset } as Values if `expr` is linear in `name`, else undefined. */
+/** The Values, lowest degree first, if `expr` is a polynomial of this `degree` in `name`. */
+export const asPolynomial = (expr, name, degree) => {
+  const f = toFraction(createRing([name]), expr);
+  const fits =
+    Fraction.isPolynomial(f) &&
+    f.top[0]?.powers[0] === degree &&
+    f.top.every(({ powers }) => powers.length <= 1);
+  return fits ? Sparse.coefficientsIn(f.top, 0) : undefined;
+};
+
 export const asLinear = (expr, name) => {
-  const line = toFraction(createRing([name]), expr);
-  const [offset, rest] = Sparse.splitConstant(line.top);
-  const isLinear =
-    Fraction.isPolynomial(line) &&
-    rest.length === 1 &&
-    `${rest[0].powers}` === "1";
-  return isLinear ? { slope: rest[0].coefficient, offset } : undefined;
+  const line = asPolynomial(expr, name, 1);
+  return line && { slope: line[1], offset: line[0] };
 };

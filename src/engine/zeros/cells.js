@@ -12,7 +12,7 @@ const wholeBelow = (ratio) =>
   Rational.negate(wholeAbove(Rational.negate(ratio)));
 
 /** A simple number strictly between two points; a missing one is infinitely far. */
-const rationalBetween = (left, right) => {
+export const rationalBetween = (left, right) => {
   if (!left)
     return right ? wholeBelow(narrow(right, COARSE_BITS)[0]) : Rational.ONE;
   if (!right) return wholeAbove(narrow(left, COARSE_BITS)[1]);

@@ -1,4 +1,4 @@
-import { dependsOn } from "../expr.js";
+import { contains, dependsOn } from "../expr.js";
 import * as Integer from "../numbers/integer.js";
 import { abs } from "../numbers/operations/arithmetic.js";
 import * as Value from "../numbers/value.js";
@@ -6,14 +6,17 @@ import { giveUp, spend } from "../outcome.js";
 import * as Point from "../points/point.js";
 import * as Real from "../points/real.js";
 import {
-  compareValues,
   FULL_TURN,
+  PI,
+  compareValues,
   ratioValue,
   rationalRatio,
 } from "../polynomials/values.js";
 import { asLinear } from "../symbolic/ring.js";
+import { isConstant } from "../trees/shapes.js";
 
-const WAVES = ["sin", "cos", "tan"];
+/** After how much of its argument each of these does the same again. */
+const CYCLES = { sin: FULL_TURN, cos: FULL_TURN, tan: PI, floor: Value.ONE };
 const MAX_MEMBERS = 1000;
 
 /** The least common multiple of positive Values, if they have one. */
@@ -23,13 +26,22 @@ export const commonPeriod = (periods) =>
     return ratio && Value.multiply(common, ratioValue(ratio.numerator));
   });
 
+const isCycling = (part) => part.type in CYCLES && !isConstant(part);
+
+/** Whether a tree has a wave or a staircase, which may give it endless zeros and features. */
+export const mayCycle = (expr) => contains(expr, isCycling);
+
+/** The Value after which a wave or staircase of ax + b comes round. */
+export const cycleOf = (part, name) => {
+  const line = isCycling(part) && asLinear(part.args[0], name);
+  return line ? Value.divide(CYCLES[part.type], abs(line.slope)) : undefined;
+};
+
 const periodsIn = (expr, name) => {
   if (!dependsOn(expr, name)) return [];
   if (!expr.args) return [undefined];
-  const line = WAVES.includes(expr.type) && asLinear(expr.args[0], name);
-  return line
-    ? [Value.divide(FULL_TURN, abs(line.slope))]
-    : expr.args.flatMap((arg) => periodsIn(arg, name));
+  const cycle = expr.type !== "floor" && cycleOf(expr, name);
+  return cycle ? [cycle] : expr.args.flatMap((arg) => periodsIn(arg, name));
 };
 
 /** A period of `expr`, which depends on `name`, if its waves show one. */

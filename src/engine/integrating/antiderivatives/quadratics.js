@@ -3,9 +3,7 @@ import { node } from "../../expr.js";
 import { signOrGiveUp } from "../../numbers/operations/arithmetic.js";
 import * as Value from "../../numbers/value.js";
 import { ratioValue } from "../../polynomials/values.js";
-import { isPolynomial } from "../../symbolic/fraction.js";
-import { createRing, toFraction } from "../../symbolic/ring.js";
-import { coefficientsIn } from "../../symbolic/sparse.js";
+import { asPolynomial } from "../../symbolic/ring.js";
 import { X, minus, over, plus, raised, times } from "../../trees/build.js";
 import { lnOfSize, scaled, splitPowerOfX } from "./lines.js";
 
@@ -18,11 +16,8 @@ const by = (number, value) => multiply(of(number), value);
 const rootOf = (value) => toExpr(Value.power(value, of(0.5)));
 
 const asQuadratic = (expr) => {
-  const ring = createRing([X.name]);
-  const fraction = toFraction(ring, expr);
-  if (ring.kernels.length > 1 || !isPolynomial(fraction)) return undefined;
-  const coefficients = coefficientsIn(fraction.top, 0);
-  if (coefficients.length !== 3) return undefined;
+  const coefficients = asPolynomial(expr, X.name, 2);
+  if (!coefficients) return undefined;
   const [c, b, a] = coefficients;
   const gap = subtract(by(4, multiply(a, c)), multiply(b, b));
   const slope = plus(scaled(add(a, a), X), toExpr(b));

@@ -1,4 +1,4 @@
-import { contains, mapArgs, substitute } from "../../expr.js";
+import { mapArgs, substitute } from "../../expr.js";
 import * as Integer from "../../numbers/integer.js";
 import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
@@ -8,6 +8,7 @@ import { writeProduct } from "../../points/products/write.js";
 import { asLinear } from "../../symbolic/ring.js";
 import { X, minus, over, raised } from "../../trees/build.js";
 import { differentiate } from "../../trees/differentiate.js";
+import { partsOf } from "../../trees/partsOf.js";
 import { isConstant } from "../../trees/shapes.js";
 import { scaled, slopeOfLine } from "./lines.js";
 
@@ -84,12 +85,8 @@ const rootsOfLines = (product) => {
 /** Each part that is no line, and the xⁿ⁺¹ that goes with a factor xⁿ. */
 const curvedParts = (product, expr) => {
   const next = Rational.add(Product.degreeOf(product), Rational.ONE);
-  const parts = [raised(X, Rational.toExpr(next))];
-  contains(expr, (part) => {
-    if (part !== expr && !isConstant(part)) parts.push(part);
-    return false;
-  });
-  return parts
+  const inner = partsOf(expr).filter((it) => it !== expr && !isConstant(it));
+  return [raised(X, Rational.toExpr(next)), ...inner]
     .reverse()
     .filter((part) => !slopeOfLine(part))
     .map((part) => ({ unit: Product.fromPowers(factorise(part).powers) }));

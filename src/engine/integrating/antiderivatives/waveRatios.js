@@ -1,5 +1,5 @@
 // Quotients in the sine and cosine of one angle and its double.
-import { ONE, TWO, contains, isSameTree, mapArgs, node } from "../../expr.js";
+import { ONE, TWO, isSameTree, mapArgs, node } from "../../expr.js";
 import { factorise } from "../../points/products/factorise.js";
 import * as Product from "../../points/products/product.js";
 import { writeProduct } from "../../points/products/write.js";
@@ -14,6 +14,7 @@ import {
   times,
 } from "../../trees/build.js";
 import { differentiate } from "../../trees/differentiate.js";
+import { partsOf } from "../../trees/partsOf.js";
 import { isConstant, isWave } from "../../trees/shapes.js";
 import { scaled, slopeOfLine } from "./lines.js";
 
@@ -70,18 +71,16 @@ const inAngle = (expr, angle, integrate) => {
 export const byRatioOfWaves = (product, integrate) => {
   const expr = writeProduct(product);
   if (!isConstant(replaceWaves(expr, () => ONE))) return undefined;
-  const angles = new Map();
-  contains(expr, (part) => {
-    if (isMovingWave(part)) angles.set(keyOf(part.args[0]), part.args[0]);
-    return false;
-  });
-  const [first] = angles.values();
+  const angles = partsOf(expr)
+    .filter(isMovingWave)
+    .map(({ args }) => args[0]);
+  const [first] = angles;
   if (!first) return undefined;
   for (const angle of [first, over(first, TWO)]) {
     const covered = [angle, times(TWO, angle)].map(keyOf);
     const found =
       slopeOfLine(angle) &&
-      [...angles.keys()].every((key) => covered.includes(key)) &&
+      angles.every((it) => covered.includes(keyOf(it))) &&
       inAngle(expr, angle, integrate);
     if (found) return found;
   }

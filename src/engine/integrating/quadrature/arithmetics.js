@@ -76,8 +76,7 @@ const longPower = (base, exponent) => {
   return rational.numerator % 2 ? Long.negate(size) : size;
 };
 
-const { ln, exp, sin, cos, asin, acos, atan } = LongFunctions;
-const LONG_FUNCTIONS = { ln, exp, sin, cos, asin, acos, atan };
+const LONG_FUNCTIONS = { ...LongFunctions };
 
 export const LONGS = {
   ofReal: longOfReal,

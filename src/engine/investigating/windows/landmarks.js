@@ -3,8 +3,7 @@
 import { difference } from "../../expr.js";
 import * as Value from "../../numbers/value.js";
 import { middle } from "../../points/interval.js";
-import { findZeros } from "../../signs/findZeros.js";
-import { piecesOf } from "../../signs/pieces.js";
+import { zerosOf } from "../../signs/findZeros.js";
 import { examineWithBends } from "../bends.js";
 import { examineEnds } from "../ends.js";
 import { explore } from "../explore.js";
@@ -49,11 +48,7 @@ const lineOf = (line) =>
 
 /** The `landmarks` of a curve, the asymptotes at its two `ends`, and its `period`. */
 export function* outlineOf({ expr, heightAt }) {
-  const curve = yield* explore(
-    expr,
-    (search, steps) => examineWithBends(expr, search, steps),
-    STEPS_PER_STAGE,
-  );
+  const curve = yield* explore(expr, examineWithBends, STEPS_PER_STAGE);
   const { left, right } = yield* examineEnds(curve);
   return {
     landmarks: landmarksOf(curve.findings, exactAtZeros(curve.findings, heightAt)),
@@ -68,11 +63,9 @@ export function* outlineOf({ expr, heightAt }) {
 
 /** Where two curves meet, as far as that is proven. */
 export function* meetingsOf(first, second) {
-  const gap = difference(first.expr, second.expr);
-  function* examine(search, steps) {
+  function* examine(gap, search, steps) {
     search.allow(2 * steps);
-    const pieces = yield* piecesOf(gap, search);
-    const { zeros, isComplete } = yield* findZeros(gap, pieces, search);
+    const { zeros, isComplete } = yield* zerosOf(gap, search);
     const type = "intersection";
     return {
       findings: zeros.map(({ point }) => ({ type, point })),
@@ -80,7 +73,7 @@ export function* meetingsOf(first, second) {
     };
   }
   const { findings, period, mayBeEndless } = yield* explore(
-    gap,
+    difference(first.expr, second.expr),
     examine,
     STEPS_PER_STAGE,
   );

@@ -5,7 +5,12 @@ import * as Value from "../../numbers/value.js";
 import { lettersOf } from "../../reading/readChecked.js";
 import * as Fraction from "../../symbolic/fraction.js";
 import { splitFraction } from "../../symbolic/functions.js";
-import { createRing, opaque, toFraction } from "../../symbolic/ring.js";
+import {
+  createRing,
+  opaque,
+  opaqueAround,
+  toFraction,
+} from "../../symbolic/ring.js";
 import * as Sparse from "../../symbolic/sparse.js";
 import {
   positiveFirst,
@@ -25,18 +30,9 @@ const takeOutSquare = (ring, [radicand, index]) => {
   return Fraction.scale(opaque(ring, Expr.root(rest)), root);
 };
 
-/** An angle in degrees stays in degrees. */
-const tidyArgument = (ring, arg) =>
-  arg.type === "degrees"
-    ? Expr.mapArgs(arg, (inner) => tidy(inner, ring))
-    : tidy(arg, ring);
-
 const convert = (ring, expr) =>
   (expr.type === "root" && takeOutSquare(ring, expr.args)) ||
-  opaque(
-    ring,
-    Expr.mapArgs(expr, (arg) => tidyArgument(ring, arg)),
-  );
+  opaqueAround(ring, expr, (arg) => tidy(arg, ring));
 
 const withPlainNumbers = (expr, options) =>
   isConstant(expr)
