@@ -15,7 +15,6 @@ export {
 } from "./algebra/elimination.js";
 export { expand } from "./algebra/expand.js";
 export { factor } from "./algebra/factor.js";
-export * from "./integrating/index.js";
 export * from "./calculating/index.js";
 export { derivativeAt, derivativeOf } from "./derivatives/derivatives.js";
 export * from "./features/index.js";

@@ -7,6 +7,7 @@ import { trim } from "../polynomials/polynomial.js";
 import { lettersOf, readChecked } from "../reading/readChecked.js";
 import * as Fraction from "../symbolic/fraction.js";
 import { absKernel, exponentialOf, rootKernel } from "../symbolic/functions.js";
+import { powersByBase } from "../symbolic/powersByBase.js";
 import { simplify } from "../symbolic/relations.js";
 import {
   createRing,
@@ -18,7 +19,6 @@ import * as Sparse from "../symbolic/sparse.js";
 import { writeFraction, writeTerms } from "../symbolic/write.js";
 import { isConstant } from "../trees/shapes.js";
 import { mayBeWider } from "./comparing/domains.js";
-import { joinedPowers } from "./joinPowers.js";
 
 // More than anyone reads, and as many as a phone sets without a pause.
 const MAX_TERMS = 300;
@@ -64,9 +64,13 @@ const divideTermwise = ({ top, bottom }) => {
 };
 
 const withJoinedPowers = (ring, term) => {
-  const tree = joinedPowers(ring, term, (sum) => expandTree(sum, ring));
-  const joined = tree && simplify(ring, toFraction(ring, tree));
-  return joined?.bottom.length === 1
+  const { groups, isChanged } = powersByBase(ring, term);
+  if (!isChanged) return [term];
+  const powers = groups.map(({ base, exponents }) =>
+    Expr.power(base, expandTree(Expr.sum(exponents), ring)),
+  );
+  const joined = simplify(ring, toFraction(ring, Expr.product(powers)));
+  return joined.bottom.length === 1
     ? Sparse.scale(divideTermwise(joined), term.coefficient)
     : [term];
 };

@@ -3,12 +3,11 @@
 import * as Expr from "../expr.js";
 import { ln, signOrGiveUp } from "../numbers/operations/arithmetic.js";
 import * as Value from "../numbers/value.js";
-import { ratioValue } from "../polynomials/values.js";
 import * as Fraction from "./fraction.js";
 import { exponentialOf, rationalPowerOf } from "./functions.js";
-import { indexesOfType, termWithout } from "./relations.js";
-import { fromKernel, kernelIndex, loneKernel } from "./ring.js";
-import * as Sparse from "./sparse.js";
+import { powersByBase } from "./powersByBase.js";
+import { indexesOfType } from "./relations.js";
+import { fromKernel, kernelIndex, loneKernel, toFraction } from "./ring.js";
 import { writeFraction } from "./write.js";
 
 const powerKernel = (ring, base, exponent) =>
@@ -42,36 +41,17 @@ export const powerOf = (ring, base, exponent) => {
     : fromKernel(powerKernel(ring, base, exponent));
 };
 
-/** Joins the powers whose part `same` is equal, by `combine` of their `other` parts. */
-const joinBy = (powers, same, other, combine) => {
-  const joined = [];
-  for (const power of powers) {
-    const like = joined.find((it) => Fraction.equals(it[same], power[same]));
-    if (like) like[other] = combine(like[other], power[other]);
-    else joined.push({ ...power });
-  }
-  return joined;
-};
-
 const mergeInTerm = (ring, term) => {
-  const indexes = indexesOfType(ring, [term], "power");
-  const isBase = (index) =>
-    indexes.some((i) =>
-      Fraction.equals(ring.kernels[i].base, fromKernel(index)),
-    );
-  const bases = indexesOfType(ring, [term], "variable").filter(isBase);
-  const powers = [...indexes, ...bases].map((i) => {
-    const { base = fromKernel(i), exponent = Fraction.ONE } = ring.kernels[i];
-    const times = ratioValue(Sparse.powerIn(term, i));
-    return { base, exponent: Fraction.scale(exponent, times) };
-  });
-  const byBase = joinBy(powers, "base", "exponent", Fraction.add);
-  return Fraction.product([
-    termWithout(term, [...indexes, ...bases]),
-    ...joinBy(byBase, "exponent", "base", Fraction.multiply).map(
-      ({ base, exponent }) => powerOf(ring, base, exponent),
-    ),
-  ]);
+  const powers = [];
+  for (const group of powersByBase(ring, term).groups) {
+    const base = toFraction(ring, group.base);
+    const exponent = toFraction(ring, Expr.sum(group.exponents));
+    const like = powers.find((it) => Fraction.equals(it.exponent, exponent));
+    if (like) like.base = Fraction.multiply(like.base, base);
+    else powers.push({ base, exponent });
+  }
+  const joined = powers.map((it) => powerOf(ring, it.base, it.exponent));
+  return Fraction.scale(Fraction.product(joined), term.coefficient);
 };
 
 /** aᵐ·aⁿ becomes aᵐ⁺ⁿ, and aⁿ·bⁿ becomes (ab)ⁿ. */

@@ -1,16 +1,17 @@
 // Polynomials in sines and cosines.
 import * as Expr from "../expr.js";
 import { cos, sin } from "../numbers/operations/angles.js";
+import { productToSum } from "../numbers/proofs/productToSum.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
 import { ratioValue } from "../polynomials/values.js";
 import * as Fraction from "./fraction.js";
 import { functionKernel, rationalPowerOf } from "./functions.js";
 import { indexesOfType, termWithout } from "./relations.js";
-import { fromKernel, loneKernel } from "./ring.js";
+import { fromKernel } from "./ring.js";
 import * as Sparse from "./sparse.js";
 
-const HALF = ratioValue(1, 2);
+const MAX_MULTIPLE = 4;
 
 export const wavesIn = (ring, p) => indexesOfType(ring, p, "sin", "cos");
 
@@ -22,6 +23,14 @@ export const inverseWaveOf = (ring, type, u) =>
   Fraction.leadSign(u) > 0
     ? fromKernel(waveKernel(ring, type, u))
     : Fraction.negate(inverseWaveOf(ring, type, Fraction.negate(u)));
+
+/** The wave of a + b, from functions that give each angle's "sin" or "cos". */
+const waveOfSum = (type, a, b) => {
+  const term = (first, second) => Fraction.multiply(a(first), b(second));
+  return type === "sin"
+    ? Fraction.add(term("sin", "cos"), term("cos", "sin"))
+    : Fraction.subtract(term("cos", "cos"), term("sin", "sin"));
+};
 
 /** From the sides of the right-angled triangle that has this angle. */
 const waveOfInverse = (ring, type, { type: inverse, argument }) => {
@@ -37,46 +46,35 @@ const waveOfInverse = (ring, type, { type: inverse, argument }) => {
   return Fraction.divide(side, rootOf(Fraction.add));
 };
 
+/** The addition formulas take one inverse function at a time out of a multiple of it. */
+const waveOfMultiple = (ring, type, angle) => {
+  const [{ powers, coefficient }, second] = angle.top;
+  const index = powers.length - 1;
+  const inner = ring.kernels[index];
+  if (second || !["asin", "atan"].includes(inner?.type)) return undefined;
+  const times = Value.toNumber(coefficient);
+  const isMultiple =
+    Fraction.isPolynomial(angle) && Sparse.totalDegree({ powers }) === 1;
+  if (!isMultiple || times < 1 || times > MAX_MULTIPLE) return undefined;
+  const rest = Fraction.subtract(angle, fromKernel(index));
+  return waveOfSum(
+    type,
+    (part) => waveOfInverse(ring, part, inner),
+    (part) => waveOf(ring, part, rest),
+  );
+};
+
 /** The sine or cosine of a fraction, by its `type`. */
 export const waveOf = (ring, type, angle) => {
   const fixed = Fraction.asConstant(angle);
   if (fixed) return Fraction.constant((type === "sin" ? sin : cos)(fixed));
   const isForward = Fraction.leadSign(angle) > 0;
   const forward = isForward ? angle : Fraction.negate(angle);
-  const inner = Fraction.isPolynomial(forward) && loneKernel(ring, forward.top);
-  const wave = ["asin", "atan"].includes(inner?.type)
-    ? waveOfInverse(ring, type, inner)
-    : fromKernel(waveKernel(ring, type, forward));
+  const wave =
+    waveOfMultiple(ring, type, forward) ??
+    fromKernel(waveKernel(ring, type, forward));
   return isForward || type === "cos" ? wave : Fraction.negate(wave);
 };
-
-/** The product-to-sum formulas. */
-const productOfWaves = (ring, a, b) => {
-  if (a.type === "cos" && b.type === "sin") return productOfWaves(ring, b, a);
-  const type = a.type === b.type ? "cos" : "sin";
-  const [apart, together] = [Fraction.subtract, Fraction.add].map((combine) =>
-    waveOf(ring, type, combine(a.argument, b.argument)),
-  );
-  const combine = b.type === "sin" ? Fraction.subtract : Fraction.add;
-  return Fraction.scale(combine(apart, together), HALF);
-};
-
-const termTimesWave = (ring, term, index) => {
-  const [other] = wavesIn(ring, [term]);
-  if (other === undefined)
-    return Fraction.multiply(termWithout(term, []), fromKernel(index));
-  const powers = Sparse.withPower(term.powers, other, term.powers[other] - 1);
-  return Fraction.multiply(
-    Fraction.fromPolynomial([{ ...term, powers }]),
-    productOfWaves(ring, ring.kernels[other], ring.kernels[index]),
-  );
-};
-
-const timesWave = (ring, { top, bottom }, index) =>
-  Fraction.divide(
-    Fraction.sum(top.map((term) => termTimesWave(ring, term, index))),
-    Fraction.fromPolynomial(bottom),
-  );
 
 /** Whether no term has more than one sine or cosine. */
 export const isLinearInWaves = (ring, p) =>
@@ -95,11 +93,22 @@ export const linearise = (ring, p) =>
   Fraction.sum(
     p.map((term) => {
       const waves = wavesIn(ring, [term]);
-      let linear = termWithout(term, waves);
-      for (const index of waves)
-        for (let left = term.powers[index]; left > 0; left--)
-          linear = timesWave(ring, linear, index);
-      return linear;
+      if (waves.length === 0) return Fraction.fromPolynomial([term]);
+      const { type, terms } = productToSum(
+        waves.map((i) => ({
+          type: ring.kernels[i].type,
+          count: term.powers[i],
+        })),
+      );
+      const angleOf = (times, i) =>
+        Fraction.scale(ring.kernels[waves[i]].argument, ratioValue(times));
+      const parts = terms.map(({ multiples, weight }) =>
+        Fraction.scale(
+          waveOf(ring, type, Fraction.sum(multiples.map(angleOf))),
+          Value.fromRational(weight),
+        ),
+      );
+      return Fraction.multiply(termWithout(term, waves), Fraction.sum(parts));
     }),
   );
 
@@ -109,18 +118,9 @@ export const splitPhases = (ring, p) =>
     const { type, argument } = ring.kernels[index];
     const [phase, moving] = Sparse.splitConstant(argument.top);
     if (!Fraction.isPolynomial(argument) || moving === argument.top) return f;
-    const weights =
-      type === "sin"
-        ? { sin: cos(phase), cos: sin(phase) }
-        : { sin: Value.negate(sin(phase)), cos: cos(phase) };
-    const split = Fraction.sum(
-      ["sin", "cos"].map((part) =>
-        Fraction.scale(
-          waveOf(ring, part, Fraction.fromPolynomial(moving)),
-          weights[part],
-        ),
-      ),
-    );
+    const waves = (angle) => (part) =>
+      waveOf(ring, part, Fraction.fromPolynomial(angle));
+    const split = waveOfSum(type, waves(moving), waves(Sparse.constant(phase)));
     return Fraction.mapParts(f, (part) =>
       Fraction.substitute(part, index, (power) => Fraction.power(split, power)),
     );

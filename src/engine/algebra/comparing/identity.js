@@ -4,7 +4,11 @@ import { canonicalRing } from "../../symbolic/canonical.js";
 import { fromPolynomial } from "../../symbolic/fraction.js";
 import { splitFraction } from "../../symbolic/functions.js";
 import { mergePowers } from "../../symbolic/powers.js";
-import { applyRules, simplify } from "../../symbolic/relations.js";
+import {
+  applyRules,
+  reducePowers,
+  simplify,
+} from "../../symbolic/relations.js";
 import { toFraction } from "../../symbolic/ring.js";
 import { proven } from "../../symbolic/sparse.js";
 import { linearise, splitPhases } from "../../symbolic/waves.js";
@@ -24,6 +28,6 @@ export const isIdentity = (expr, names, { splitsRoots = true } = {}) => {
   const ring = canonicalRing(names, { splitsRoots });
   for (const condition of domainConditions(expr)) learnSign(ring, condition);
   const { top } = simplify(ring, fromPolynomial(toFraction(ring, expr).top));
-  const rules = [mergePowers, linearise, splitPhases];
+  const rules = [mergePowers, linearise, splitPhases, reducePowers];
   return proven(applyRules(ring, fromPolynomial(top), rules).top).length === 0;
 };

@@ -1,7 +1,7 @@
 // Powers of one base within a term: x^(2/3)/x^(1/6) is √x, and aᵐ·aⁿ is aᵐ⁺ⁿ.
 import * as Expr from "../expr.js";
 import * as Integer from "../numbers/integer.js";
-import * as Sparse from "../symbolic/sparse.js";
+import * as Sparse from "./sparse.js";
 import { isCount } from "../trees/shapes.js";
 
 const { ONE, integer, product, quotient } = Expr;
@@ -37,8 +37,8 @@ const asPower = ({ type, expr, index }, power) => {
   };
 };
 
-/** The kernels of a term as one tree with each base once, if that changes anything. `expand` tidies an exponent. */
-export const joinedPowers = (ring, term, expand) => {
+/** The kernels of a term as `groups` { base, exponents } of trees, and whether that `isChanged`. */
+export const powersByBase = (ring, term) => {
   const groups = [];
   let isChanged = false;
   for (const i of Sparse.kernelsIn([term])) {
@@ -51,11 +51,5 @@ export const joinedPowers = (ring, term, expand) => {
     else groups.push({ base, exponents: [exponent] });
     isChanged ||= Boolean(group) || isShorter;
   }
-  return isChanged
-    ? product(
-        groups.map(({ base, exponents }) =>
-          Expr.power(base, expand(Expr.sum(exponents))),
-        ),
-      )
-    : undefined;
+  return { groups, isChanged };
 };

@@ -1,1 +1,0 @@
-export { integratePolynomial } from "./integratePolynomial.js";
