@@ -11,6 +11,7 @@ test.each([
     "zero ≈-1.41421e-10; minimum (0, -1/100000000000000000000); zero ≈1.41421e-10",
   ],
   ["x+ln(x)+100", "asymptote 0 none|down; zero ≈3.72008e-44"],
+  ["normalcdf(0,1/x)", "jump 0 -1/2|1/2"],
   ["x!", "…"],
 ])("%s", (input, expected) => expect(summary(search(input))).toBe(expected));
 

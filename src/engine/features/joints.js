@@ -11,18 +11,24 @@ import {
 import * as Real from "../points/real.js";
 import { isConstant } from "../trees/shapes.js";
 
-/** Without these parts, a finite limit is the same from both sides. */
+const SAME_FROM_BOTH_SIDES = "sum product negate quotient sin cos tan".split(
+  " ",
+);
+
+const isWholePower = ({ type, args }) =>
+  type === "power" &&
+  isConstant(args[1]) &&
+  Real.fromConstant(args[1]).rational?.denominator === 1;
+
+/** With only arithmetic and waves, a finite limit is the same from both sides. */
 const mayHaveTwoLimits = (formula) =>
-  mayJump(formula) ||
   contains(
     formula,
-    ({ type, args }) =>
-      ["abs", "atan", "asin", "acos", "ln"].includes(type) ||
-      (type === "power" &&
-        !(
-          isConstant(args[1]) &&
-          Real.fromConstant(args[1]).rational?.denominator === 1
-        )),
+    (part) =>
+      part.args &&
+      !SAME_FROM_BOTH_SIDES.includes(part.type) &&
+      !isConstant(part) &&
+      !isWholePower(part),
   );
 
 const isSameLimit = (a, b) => Real.compare(a, b) === 0;

@@ -44,7 +44,8 @@ const readLine = (input, options) => {
 };
 
 /** The window of a restriction such as {0≤x≤2π}, if it has one. */
-const windowWithin = ({ args: [first, , last], relations }) => {
+const windowWithin = ({ args: [first, middle, last], relations }) => {
+  if (middle.type !== "variable") return undefined;
   const [from, to] = "<≤".includes(relations[0])
     ? [first, last]
     : [last, first];

@@ -55,6 +55,8 @@ describe("within an interval", () =>
     ["mod(x,3)=1", "x=1 or x=4 or x=7", { from: 0, to: 7 }],
     ["sin(x)=1/3 {0≤x≤2π}", "x=asin(1/3) or x=π-asin(1/3)"],
     ["sin(x)=0 {0<x≤2π}", "x=π or x=2π"],
+    ["x=6 {0<x/2<4}", "x=6"],
+    ["x^3=-8 {1<x^2<9}", "x=-2"],
   ]));
 
 describe("inequalities", () =>
