@@ -7,7 +7,7 @@ import { exactOf } from "../points/real.js";
 import { withCoefficient } from "../symbolic/write.js";
 import { joinCells } from "../zeros/cells.js";
 import { describeSet } from "../zeros/describe.js";
-import { mergeFamilies } from "../zeros/periods.js";
+import { isMember, mergeFamilies } from "../zeros/periods.js";
 import { cutsOf } from "../zeros/samples.js";
 import { cellsOf, nearZero, zeroSet } from "../zeros/zeroSet.js";
 
@@ -25,11 +25,6 @@ const writeFamily = ({ offset, period }, name, options) => {
   };
 };
 
-const isMember = (value, { offset, period }) =>
-  value &&
-  Value.asRational(Value.divide(Value.subtract(value, offset), period))
-    ?.denominator === 1;
-
 const isEndless = ({ families = [], stretches }) =>
   families.length > 0 || stretches.length > 0;
 
@@ -39,7 +34,10 @@ export const writeSet = (set, name, options) =>
     if (!set.isComplete || set.families?.some(({ limits }) => limits)) giveUp();
     const families = set.families?.length ? mergeFamilies(set.families) : [];
     const lone = set.points.filter(
-      (point) => !families.some((family) => isMember(exactOf(point), family)),
+      (point) =>
+        !families.some(
+          (family) => exactOf(point) && isMember(exactOf(point), family),
+        ),
     );
     const { points, intervals } = describeSet(
       { points: lone, stretches: set.stretches },

@@ -51,7 +51,7 @@ const combineRows = (rows, goesFirst) => {
     );
 };
 
-const takeStep = (ring, names, rows, steps) => {
+const takeStep = (ring, rows, steps) => {
   if (rows.some((row) => isPlainlyNonZero(ring, row))) return [];
   for (const step of steps)
     for (const row of rows) {
@@ -60,13 +60,16 @@ const takeStep = (ring, names, rows, steps) => {
       const others = rows
         .filter((other) => other !== row)
         .map((other) => writePolynomial(ring, other));
-      return cases.flatMap(({ name, value, equations }) => {
-        if (equations) return reduceSystem([...equations, ...others], names);
-        return reduceSystem(
-          others.map((other) => Expr.substitute(other, { [name]: value })),
-          names,
-        ).map((chain) => [{ name, value }, ...chain]);
-      });
+      return cases.map(({ name, value, equations }) =>
+        equations
+          ? { links: [], equations: [...equations, ...others] }
+          : {
+              links: [{ name, value }],
+              equations: others.map((it) =>
+                Expr.substitute(it, { [name]: value }),
+              ),
+            },
+      );
     }
   return undefined;
 };
@@ -74,11 +77,11 @@ const takeStep = (ring, names, rows, steps) => {
 const reduceLinear = (ring, rows) => {
   const reduced = combineRows(rows, () => true);
   if (reduced.some(Sparse.asConstant)) return [];
-  return [reduced.map((row) => Steps.isolateUnknown(ring, row)[0])];
+  return [{ links: reduced.map((row) => Steps.isolateUnknown(ring, row)[0]) }];
 };
 
-/** `equations` are trees that are to be zero. */
-export const reduceSystem = (equations, names) => {
+/** The cases that replace a system: new `links` of a chain, and any `equations` left. */
+const reduceOnce = (equations, names) => {
   const ring = canonicalRing(names);
   const rows = ifDefined(() =>
     equations.map((it) =>
@@ -86,7 +89,7 @@ export const reduceSystem = (equations, names) => {
     ),
   )?.filter((row) => row.length > 0);
   if (!rows) return [];
-  if (rows.length === 0) return [[]];
+  if (rows.length === 0) return [{ links: [] }];
   if (rows.flat().every((term) => isLinearTerm(ring, term)))
     return reduceLinear(ring, rows);
 
@@ -96,8 +99,24 @@ export const reduceSystem = (equations, names) => {
   const systems = [rows, ...orders.map((order) => combineRows(rows, order))];
   for (const steps of [DIRECT_STEPS, BRANCHING_STEPS])
     for (const system of systems) {
-      const chains = takeStep(ring, names, system, steps);
-      if (chains) return chains;
+      const cases = takeStep(ring, system, steps);
+      if (cases) return cases;
     }
   return giveUp();
 };
+
+/** The chains for trees that are to be zero, or undefined. */
+export function* reduceSystem(equations, names, search) {
+  const chains = [];
+  const waiting = [{ links: [], equations }];
+  while (waiting.length > 0) {
+    const { links, equations: left } = waiting.shift();
+    const cases = left ? yield* search.step(() => reduceOnce(left, names)) : [];
+    if (!cases) return undefined;
+    if (!left) chains.push(links);
+    waiting.unshift(
+      ...cases.map((it) => ({ ...it, links: [...links, ...it.links] })),
+    );
+  }
+  return chains;
+}

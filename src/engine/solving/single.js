@@ -1,6 +1,5 @@
 // A task is one line in one letter: { expr, signs, isInequality, name, window }.
-import { STEPS_PER_KEY_PRESS } from "../budget.js";
-import { attempt, costOfLastAttempt } from "../outcome.js";
+import { attempt } from "../outcome.js";
 import * as Point from "../points/point.js";
 import { prepare } from "../points/prepare.js";
 import * as Real from "../points/real.js";
@@ -73,15 +72,6 @@ function* provenSet(task, known, search, options) {
   return { ...set, points: points ?? set.points };
 }
 
-/** { known, exact, isCutShort }: what algebra finds within `steps`. */
-const tryAlgebra = (task, options, steps) => {
-  const { known = NOTHING, exact } = attempt(() => {
-    const set = exactSet(task);
-    return { known: set, exact: writeSet(set, task.name, options) };
-  }, steps);
-  return { known, exact, isCutShort: costOfLastAttempt() >= steps };
-};
-
 /** { noExactAnswer, rounded, … } or { exact } from sign tables, and the `set` that they proved. */
 function* searchFurther(task, known, options) {
   const search = startSearch(task.window ?? WHOLE_LINE);
@@ -96,22 +86,21 @@ function* searchFurther(task, known, options) {
 }
 
 export function* searchSingle(task, options) {
-  let algebra = tryAlgebra(task, options, STEPS_FOR_ALGEBRA);
-  if (algebra.exact) return { exact: algebra.exact };
-  if (algebra.isCutShort) yield;
-  const isWavy = mayCycle(task.expr);
-  const needsInterval = isWavy && !task.window;
-  const isEndless = algebra.known.isInfinite && needsInterval;
+  const { known = NOTHING, exact } = attempt(() => {
+    const found = exactSet(task);
+    return { known: found, exact: writeSet(found, task.name, options) };
+  }, STEPS_FOR_ALGEBRA);
+  if (exact) return { exact };
+  yield;
+
+  const needsInterval = !task.window && mayCycle(task.expr);
+  const isEndless = known.isInfinite && needsInterval;
   const { set = NOTHING, outcome } = isEndless
     ? {}
-    : yield* searchFurther(task, algebra.known, options);
+    : yield* searchFurther(task, known, options);
   if (outcome?.exact || (set.isComplete && !set.isInfinite)) return outcome;
 
-  // Only algebra describes all solutions of a wave. This is the one long step.
-  if (algebra.isCutShort && isWavy && set.points.length < MANY_SOLUTIONS)
-    algebra = tryAlgebra(task, options, STEPS_PER_KEY_PRESS);
-  if (algebra.exact) return { exact: algebra.exact };
-  const isInfinite = isEndless || algebra.known.isInfinite || set.isInfinite;
+  const isInfinite = known.isInfinite || set.isInfinite;
   return isInfinite && !outcome?.roundedSet
     ? { exact: { isInfinite: true }, needsInterval }
     : { ...outcome, needsInterval: needsInterval && !set.isComplete };

@@ -1,19 +1,21 @@
-import { attemptBriefly, runToEnd } from "../budget.js";
+import { STEPS_PER_KEY_PRESS, attemptBriefly, runToEnd } from "../budget.js";
 import { substitute, variable } from "../expr.js";
 import { searchCurve } from "../integrating/searchCurves.js";
+import { startSearch } from "../signs/search.js";
 import { solveForLetter } from "./formulas/solveForLetter.js";
 import { readTask } from "./readTask.js";
 import { searchSingle } from "./single.js";
 import { solveSystem } from "./system.js";
 
-const solveSeveral = ({ lines, names }, options) => {
+function* solveSeveral({ lines, names }, options) {
   const exprs = lines.map(({ expr }) => expr);
-  return attemptBriefly(() => ({
-    exact: options.unknown
-      ? solveForLetter(exprs[0], options)
-      : solveSystem(exprs, names, options),
-  }));
-};
+  const search = startSearch();
+  search.allow(STEPS_PER_KEY_PRESS);
+  const exact = options.unknown
+    ? yield* solveForLetter(exprs[0], options, search)
+    : yield* solveSystem(exprs, names, options, search);
+  return exact ? { exact } : { noExactAnswer: true };
+}
 
 /** Integrals become their antiderivatives, or the areas that a graph follows. */
 function* withoutIntegrals(tree, name) {
@@ -40,7 +42,7 @@ export function* searchSolutions(inputs, options = {}) {
           { expr, signs, name: names[0], window, isInequality },
           options,
         )
-      : solveSeveral(task, options);
+      : yield* solveSeveral(task, options);
   if (outcome.error) return outcome;
   const unknowns = [...names].sort();
   if (outcome.exact) {

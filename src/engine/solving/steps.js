@@ -13,7 +13,7 @@ import { writeFraction, writePolynomial } from "../symbolic/write.js";
 import { replaceTrees } from "../trees/replaceTrees.js";
 import { zeroSet } from "../zeros/zeroSet.js";
 
-const STEPS_PER_TRY = 100_000;
+const STEPS_PER_TRY = 30_000;
 
 const lettersIn = (ring, p) =>
   lettersOf(kernelsOf(ring, p).map(({ expr }) => expr));

@@ -2,7 +2,7 @@ import { expandTree } from "../algebra/expand.js";
 import { domainConditions, valueIfDefined } from "../domains/domain.js";
 import * as Expr from "../expr.js";
 import * as Value from "../numbers/value.js";
-import { attempt, giveUp, unlessStopped } from "../outcome.js";
+import { giveUp } from "../outcome.js";
 import { compareValues, isProvenZero } from "../polynomials/values.js";
 import { positiveFirst } from "../symbolic/write.js";
 import { isConstant } from "../trees/shapes.js";
@@ -67,13 +67,7 @@ const listSolutions = (chains, exprs, names, options) => {
     );
 };
 
-/** Solves for all `exprs` to be zero. Unknowns that come late in `names` stay free. */
-export const solveSystem = (exprs, names, options) => {
-  const chains = unlessStopped(() => reduceSystem(exprs, names));
-  if (!chains)
-    return attempt(() => isOneCurve(exprs, names)) === true
-      ? { isInfinite: true }
-      : giveUp();
+const writeChains = (chains, exprs, names, options) => {
   const open = chains.filter((chain) => chain.length < names.length);
   const closed = chains.filter((chain) => !open.includes(chain));
   const solutions = listSolutions(closed, exprs, names, options);
@@ -84,3 +78,13 @@ export const solveSystem = (exprs, names, options) => {
   const families = open.map((chain) => writeFamily(chain, names, options));
   return { solutions, families, isInfinite: true };
 };
+
+/** Solves for all `exprs` to be zero, if it can. Unknowns that come late in `names` stay free. */
+export function* solveSystem(exprs, names, options, search) {
+  const chains = yield* reduceSystem(exprs, names, search);
+  return yield* search.step(() =>
+    chains
+      ? writeChains(chains, exprs, names, options)
+      : isOneCurve(exprs, names) && { isInfinite: true },
+  );
+}

@@ -3,6 +3,7 @@ import * as Integer from "../numbers/integer.js";
 import { abs } from "../numbers/operations/arithmetic.js";
 import * as Value from "../numbers/value.js";
 import { giveUp, spend } from "../outcome.js";
+import { middle } from "../points/interval.js";
 import * as Point from "../points/point.js";
 import * as Real from "../points/real.js";
 import {
@@ -18,6 +19,7 @@ import { isConstant } from "../trees/shapes.js";
 /** After how much of its argument each of these does the same again. */
 const CYCLES = { sin: FULL_TURN, cos: FULL_TURN, tan: PI, floor: Value.ONE };
 const MAX_MEMBERS = 1000;
+const FLOAT_DOUBT = 1e-9;
 
 /** The least common multiple of positive Values, if they have one. */
 export const commonPeriod = (periods) =>
@@ -68,34 +70,40 @@ export const membersWithin = ({ offset, period }, from, to, options) => {
   );
 };
 
+export const isMember = (value, { offset, period }) => {
+  const turns = Value.divide(Value.subtract(value, offset), period);
+  return Value.asRational(turns)?.denominator === 1;
+};
+
 /** The same numbers in few families: 2kπ and π + 2kπ become kπ. */
 export const mergeFamilies = (families) => {
   const turn = commonPeriod(families.map(({ period }) => period));
   if (!turn) return families;
   const inTurn = (family) =>
     membersWithin(family, Value.ZERO, turn, { isHalfOpen: true });
-  const members = Point.inOrder(
-    families.flatMap(inTurn).map(Point.exactly),
-  ).map(Real.exactOf);
-  const indexOf = (value) =>
-    members.findIndex((it) => compareValues(it, value) === 0);
-
+  const points = Point.inOrder(families.flatMap(inTurn).map(Real.fromValue));
+  const members = points.map(Real.exactOf);
+  const length = Value.toNumber(turn);
+  const places = points.map((it) => middle(it) / length);
+  // Floats suggest which members lie evenly, and only those are checked.
+  const evenlyFrom = (first, count) => {
+    spend(members.length / 4);
+    return members.filter((_, i) => {
+      const steps = (places[i] - places[first]) * count;
+      return Math.abs(steps - Math.round(steps)) < FLOAT_DOUBT;
+    });
+  };
   const merged = [];
   const covered = new Set();
-  for (let count = members.length; count > 0; count--) {
-    const period = Value.divide(turn, ratioValue(count));
+  for (let count = members.length; count > 0; count--)
     members.forEach((offset, i) => {
-      if (
-        covered.has(i) ||
-        (indexOf(Value.add(offset, period)) < 0 && count > 1)
-      )
-        return;
-      const family = inTurn({ offset, period });
-      const indexes = family.map(indexOf);
-      if (indexes.includes(-1)) return;
-      indexes.forEach((index) => covered.add(index));
+      const likely = covered.has(offset) ? [] : evenlyFrom(i, count);
+      if (likely.length < count) return;
+      const period = Value.divide(turn, ratioValue(count));
+      const family = likely.filter((it) => isMember(it, { offset, period }));
+      if (family.length < count) return;
+      family.forEach((member) => covered.add(member));
       merged.push({ offset: family[0], period });
     });
-  }
   return merged.sort((a, b) => compareValues(a.offset, b.offset));
 };

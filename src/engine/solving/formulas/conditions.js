@@ -49,7 +49,7 @@ const facingUp = (expr, signs, sign, options) => {
 };
 
 /** The same demand in conditions without numbers and factors of known sign. */
-const takeApart = ({ expr, signs }, options) => {
+export const takeApart = ({ expr, signs }, options) => {
   const { ring, fraction } = asFraction(expr, options);
   if (fraction.top.length === 0) return [{ expr: Expr.ZERO, signs }];
   const { constant, factors } = splitFraction(fraction);
@@ -81,24 +81,21 @@ const takeApart = ({ expr, signs }, options) => {
 
 /**
  * Few plain conditions that say the same, or null if they cannot all hold.
- * Each of `conditions` is defined where those before it hold.
+ * Each of `conditions` comes from `takeApart`, and is defined where those before it hold.
  */
-export const simplifyConditions = (conditions, options) => {
+export const joinConditions = (conditions, options) => {
   const kept = [];
   const implied = [];
-  for (const condition of conditions)
-    for (const { expr, signs, nonZeros = [] } of takeApart(
-      condition,
-      options,
-    )) {
-      implied.push(...nonZeros);
-      const earlier = kept.find((it) => Expr.isSameTree(it.expr, expr));
-      const possible = earlier?.signs ?? possibleSigns(expr);
-      const left = signs.filter((sign) => possible.includes(sign));
-      if (left.length === 0) return null;
-      if (earlier) earlier.signs = left;
-      else if (left.length < possible.length) kept.push({ expr, signs });
-    }
+
+  for (const { expr, signs, nonZeros = [] } of conditions) {
+    implied.push(...nonZeros);
+    const earlier = kept.find((it) => Expr.isSameTree(it.expr, expr));
+    const possible = earlier?.signs ?? possibleSigns(expr);
+    const left = signs.filter((sign) => possible.includes(sign));
+    if (left.length === 0) return null;
+    if (earlier) earlier.signs = left;
+    else if (left.length < possible.length) kept.push({ expr, signs });
+  }
   const isImplied = ({ expr, signs }) =>
     `${signs}` === "-1,1" && implied.some((it) => Expr.isSameTree(it, expr));
   return kept.filter((it) => !isImplied(it));

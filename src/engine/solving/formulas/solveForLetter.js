@@ -15,7 +15,7 @@ import {
   zero,
 } from "../../trees/conditions.js";
 import { placesOf, special, undo, when } from "../../zeros/undo.js";
-import { simplifyConditions } from "./conditions.js";
+import { joinConditions, takeApart } from "./conditions.js";
 import { asFraction, tidy } from "./tidy.js";
 
 const { ZERO, dependsOn, difference, negate, product, quotient, sum } = Expr;
@@ -125,28 +125,46 @@ const casesOf = (expr, y, task) => {
     : giveUp();
 };
 
-/** The formulas for `options.unknown` that make `expr` zero, each with its conditions. */
-export const solveForLetter = (expr, { unknown: name, angle }) => {
-  const counter = [..."knmj"].find((it) => !dependsOn(expr, it)) ?? giveUp();
+/** A case as a list of one family, or of none if its conditions cannot hold. */
+function* familiesOf(
+  { value, conditions: own, isSpecial, hasCounter },
+  task,
+  search,
+) {
+  const plain = [];
+  for (const condition of own) {
+    const parts = yield* search.step(
+      () => ifDefined(() => takeApart(condition, task)) ?? null,
+    );
+    if (!parts) return parts === null ? [] : undefined;
+    plain.push(...parts);
+  }
+  const conditions = yield* search.step(() => joinConditions(plain));
+  if (!conditions) return conditions === null ? [] : undefined;
+  const family = () => ({
+    values: { [task.name]: tidy(value, task) },
+    conditions,
+    ...(hasCounter && { counter: task.turns.name }),
+    ...(isSpecial && { isSpecial }),
+  });
+  return yield* search.step(() => ifDefined(() => [family()]) ?? []);
+}
+
+/** The formulas for `options.unknown` that make `expr` zero, each with its conditions; or undefined. */
+export function* solveForLetter(expr, { unknown: name, angle }, search) {
+  const counter = [..."knmj"].find((it) => !dependsOn(expr, it));
+  if (!counter) return undefined;
   const prefersDecimal = Expr.contains(expr, isDecimal);
   const task = { name, angle, prefersDecimal, turns: Expr.variable(counter) };
-  const given = domainOf(expr).filter((it) => !dependsOn(it.expr, name));
-
-  const familiesOf = ({ value, conditions: own, isSpecial, hasCounter }) => {
-    const conditions = simplifyConditions([...given, ...own], task);
-    if (!conditions) return [];
-    const values = { [name]: tidy(value, task) };
-    return [
-      {
-        values,
-        conditions,
-        ...(hasCounter && { counter }),
-        ...(isSpecial && { isSpecial }),
-      },
-    ];
-  };
-  const families = casesOf(expr, ZERO, task)
-    .flatMap((found) => ifDefined(() => familiesOf(found)) ?? [])
-    .sort((a, b) => Boolean(a.isSpecial) - Boolean(b.isSpecial));
-  return families.length > 0 ? { families, isInfinite: true } : giveUp();
-};
+  const cases = yield* search.step(() => {
+    const given = domainOf(expr).filter((it) => !dependsOn(it.expr, name));
+    return goOn({ operand: expr, cases: [when(ZERO, ...given)] }, task);
+  });
+  const families = [];
+  for (const found of cases ?? []) {
+    const own = yield* familiesOf(found, task, search);
+    if (!own) return undefined;
+    families.push(...own);
+  }
+  return families.length > 0 ? { families, isInfinite: true } : undefined;
+}
