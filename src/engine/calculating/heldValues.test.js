@@ -68,6 +68,11 @@ describe("long values", () => {
     ["(10^30)!", "tooLarge"],
   ])("%s gives %s", (input, wanted) => expect(answer(input)).toBe(wanted));
 
+  test("a long line of them runs in steps", () => {
+    const input = `${"100+(1+0.05/365)^365*(".repeat(90)}1`;
+    expect([...searchValue(input)].length).toBeGreaterThan(1);
+  });
+
   test("what cancels to 4,000 digits is written out", () => {
     expect(answer("2^20000/2^10000")).toBe(`${2n ** 10000n}`);
     expect(answer("1500!/1400!")).toBe(answer("nPr(1500,100)"));

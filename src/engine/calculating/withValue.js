@@ -7,6 +7,9 @@ import { attempt } from "../outcome.js";
 import { readTree, resolve } from "../reading/readInput.js";
 import { Worker } from "./worker.js";
 
+/** The values behind long results, whose decimals would else take the same search without its pauses. */
+const longResults = new WeakMap();
+
 /** One call. `finish(value, job)` makes its outcome. */
 const newJob = (input, options, finish) => ({
   input,
@@ -44,11 +47,16 @@ const explained = (outcome, { input, options, finish, places, trail }) => {
 };
 
 function* searchOn({ error }, job) {
-  job.trail.isLong = error === "tooLarge";
-  const found = yield* new Worker().valueOf(job.tree, job.trail);
+  const { trail } = job;
+  const known = longResults.get(job.input);
+  trail.isLong = Boolean(known) || error === "tooLarge";
+  const found = known ?? (yield* new Worker().valueOf(job.tree, trail));
   if (!found.exact) return explained(found, job);
-  job.trail.node = undefined;
-  return attempt(() => job.finish(found.exact, job));
+  trail.node = undefined;
+  const outcome = attempt(() => job.finish(found.exact, job));
+  if (trail.isLong && outcome.exact?.args)
+    longResults.set(outcome.exact, found);
+  return outcome;
 }
 
 /** The outcome of `finish(value, job)` for the value of `input`, or the failure. */

@@ -3,7 +3,7 @@ import { contains, isBinder, variablesOf } from "../expr.js";
 import { searchIntegral } from "../integrating/searchIntegral.js";
 import { toText } from "../notation/toText.js";
 import { fromExpr, isDecimal, newTrail } from "../numbers/fromExpr.js";
-import { fromLongExpr } from "../numbers/long/fromLongExpr.js";
+import { fromLongExpr, settlePart } from "../numbers/long/fromLongExpr.js";
 import { attempt, costOfLastAttempt, spend } from "../outcome.js";
 import { searchSum } from "./searchSum.js";
 
@@ -12,6 +12,7 @@ const STEPS_AT_ONCE = 1_000_000;
 const STEPS_BETWEEN_RESTS = 10_000;
 const STEPS_PER_RUN = 30;
 const STEPS_PER_INTEGRAL = 100_000;
+const NODES_AT_ONCE = 60;
 const REMEMBERED = 32;
 
 /** The latest sums and integrals by their text, since a result's decimal and Ans ask for them again. */
@@ -29,6 +30,16 @@ const bindersIn = (expr, found = []) => {
   if (isBinder(expr)) found.push(expr);
   else if (expr.args) for (const arg of expr.args) bindersIn(arg, found);
   return found;
+};
+
+/** Cuts a large tree into `parts`, inner ones first. Returns the number of nodes in none of them. */
+const cutUp = (expr, parts) => {
+  if (!expr.args || isBinder(expr)) return 1;
+  let size = 1;
+  for (const arg of expr.args) size += cutUp(arg, parts);
+  if (size < NODES_AT_ONCE) return size;
+  parts.push(expr);
+  return 0;
 };
 
 export class Worker {
@@ -93,6 +104,13 @@ export class Worker {
       trail.isLong = true;
     }
     trail.known = new Map(totals);
+    const parts = [];
+    cutUp(tree, parts);
+    for (const part of parts) {
+      const outcome = this.run(() => settlePart(part, trail));
+      if (!outcome.exact) return outcome;
+      if (this.needsRest()) yield;
+    }
     return this.run(() => fromLongExpr(tree, trail));
   }
 }

@@ -23,7 +23,9 @@ const heightsAt = ({ joint, height, point }, heightAt) => {
 /** `heightAt` without the rounding error at a zero, which would pass for the curve's size. */
 const exactAtZeros = (findings, heightAt) => {
   const zeros = new Set(
-    findings.filter(({ type }) => type === "zero").map(({ point }) => middle(point)),
+    findings
+      .filter(({ type }) => type === "zero")
+      .map(({ point }) => middle(point)),
   );
   return (x) => (zeros.has(x) ? 0 : heightAt(x));
 };
@@ -51,7 +53,10 @@ export function* outlineOf({ expr, heightAt }) {
   const curve = yield* explore(expr, examineWithBends, STEPS_PER_STAGE);
   const { left, right } = yield* examineEnds(curve);
   return {
-    landmarks: landmarksOf(curve.findings, exactAtZeros(curve.findings, heightAt)),
+    landmarks: landmarksOf(
+      curve.findings,
+      exactAtZeros(curve.findings, heightAt),
+    ),
     ends: [left.line, right.line].map(lineOf),
     period: curve.period && Value.toNumber(curve.period),
     isEndless: Boolean(curve.mayBeEndless),

@@ -207,8 +207,11 @@ const readLeaf = (leaf, trail) => {
   return multiply(fromExpr(number(digits)), scale);
 };
 
-// Recurses with a loop: Hermes allows few nested calls through map.
-const walk = (expr, trail) => {
+/**
+ * Also adds the value to `trail.known`, so that a large tree can be done part by part.
+ * It recurses with a loop: Hermes allows few nested calls through map.
+ */
+export const settlePart = (expr, trail) => {
   const known = trail.known.get(expr);
   if (known) return known;
   spend(10);
@@ -216,10 +219,10 @@ const walk = (expr, trail) => {
   let value;
   if (!expr.args) value = readLeaf(expr, trail);
   else if (!hasOperation(expr.type))
-    value = walk(meaningOf(expr) ?? fail("tooLarge"), trail);
+    value = settlePart(meaningOf(expr) ?? fail("tooLarge"), trail);
   else {
     const args = [];
-    for (const arg of expr.args) args.push(walk(arg, trail));
+    for (const arg of expr.args) args.push(settlePart(arg, trail));
     trail.node = expr;
     value =
       OPERATIONS[expr.type]?.(expr, ...args) ?? applyFunction(expr.type, args);
@@ -233,7 +236,7 @@ const walk = (expr, trail) => {
 /** The value of a tree without letters. A size that has no decimal either is `tooLarge`. */
 export const fromLongExpr = (expr, trail) => {
   trail.known ??= new Map();
-  const value = walk(expr, trail);
+  const value = settlePart(expr, trail);
   const whole = unlessStopped(() => writtenOut(value), WRITING_STEPS);
   if (whole && !holdsAny(whole)) return whole;
   return encloseAt(value, 2 * FIRST_BITS) ? value : fail("tooLarge");

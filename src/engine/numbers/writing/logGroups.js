@@ -42,8 +42,14 @@ const joinLogs = (logs) => {
  */
 export const gatherLogs = (value) => {
   if (!Terms.findFactor(value, isLog)) return value.map((term) => ({ term }));
-  const withLog = value.filter(({ factors }) => factors.some(isLog));
-  const others = value.filter((term) => !withLog.includes(term));
+  const whole = joinLogs(value);
+  if (whole)
+    return [
+      { term: Terms.fromRational(whole.times)[0], argument: whole.argument },
+    ];
+  const hasLog = ({ factors }) => factors.some(isLog);
+  const withLog = value.filter(hasLog);
+  const others = value.filter((term) => !hasLog(term));
   const besideLog = ({ factors }) => {
     const log = factors.find(isLog);
     return factors.filter((factor) => factor !== log);

@@ -247,6 +247,8 @@ const write = (value, angle) => {
   if (Terms.findFactor(value, isWrittenOtherwise))
     return write(rewrite(value, asOtherValue), angle);
   if (value.length === 1) return writeTerm(value, angle);
+  if (!Terms.findFactor(value, isDivisor))
+    return sumOf(writeParts(gatherLogs(value), angle));
   const fractions = Terms.groupBy(value, Terms.factorsWhere(isDivisor));
   return sumOf(fractions.flatMap((it) => writeOverDivisor(it, angle)));
 };
