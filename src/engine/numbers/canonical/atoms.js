@@ -7,7 +7,7 @@
 //   exp ln sin cos tan asin acos atan   that function of `argument`
 //   held     a number without a closed form; see `heldAtom`
 //
-// `mayHide` marks atoms that can combine into something simpler unnoticed, as
+// `mayCancelUnseen` marks atoms that can combine into something simpler unnoticed, as
 // in sin²1 + cos²1.
 import { isInverse } from "../../notation/functions.js";
 import { toText } from "../integer.js";
@@ -33,7 +33,7 @@ const atomOf = (type, key, argument, traits) => ({
   held: traits.held,
   isPositive: traits.isPositive ?? false,
   isAlgebraic: traits.isAlgebraic ?? false,
-  mayHide: traits.mayHide ?? false,
+  mayCancelUnseen: traits.mayCancelUnseen ?? false,
   // Filled in when first needed.
   estimate: undefined,
   enclosure: undefined,
@@ -43,7 +43,7 @@ export const isRadical = ({ atom }) => atom.type === "radical";
 export const isSquareRoot = ({ atom, exponent }) =>
   atom.type === "radical" && exponent.denominator === 2;
 export const isAlgebraic = ({ atom }) => atom.isAlgebraic;
-export const mayHide = ({ atom }) => atom.mayHide;
+export const mayCancelUnseen = ({ atom }) => atom.mayCancelUnseen;
 export const isInverseTrig = (atom) => isInverse(atom?.type);
 
 /** Makes the atom of each small base once. */
@@ -71,7 +71,7 @@ export const integerLogAtom = byBase((base) =>
 export const functionAtom = (type, argument, isPositive) =>
   atomOf(type, `${type}(${keyOf(argument)})`, argument, {
     isPositive,
-    mayHide: type !== "exp" || !hasOnly(argument, isRadical),
+    mayCancelUnseen: type !== "exp" || !hasOnly(argument, isRadical),
   });
 
 /** `invert`, if given, returns the reciprocal with a rational denominator. */
@@ -80,7 +80,7 @@ export const groupAtom = (argument, invert) =>
     invert,
     isPositive: true,
     isAlgebraic: hasOnly(argument, isAlgebraic),
-    mayHide: true,
+    mayCancelUnseen: true,
   });
 
 /**
@@ -89,7 +89,7 @@ export const groupAtom = (argument, invert) =>
  * it reads better as another value, `held.written()` gives that instead of a tree.
  */
 export const heldAtom = (name, held) => {
-  const traits = { held, isPositive: held.isPositive, mayHide: true };
+  const traits = { held, isPositive: held.isPositive, mayCancelUnseen: true };
   const atom = atomOf("held", `[${name}]`, undefined, traits);
   // No simple number is sought behind it.
   atom.estimate = NaN;
@@ -110,6 +110,6 @@ export const acuteAtom = (type, multiple) => {
     multiple,
     isPositive: true,
     isAlgebraic: true,
-    mayHide: true,
+    mayCancelUnseen: true,
   });
 };

@@ -46,7 +46,7 @@ const encloseAtom = (atom, bits) => {
   if (atom.type === "ln" && atom.base < SMALL_PRIME_LIMIT && bits <= KEPT_BITS)
     return encloseSmallLog(atom);
   // π and e outlive a call, and what one call costs must not depend on another.
-  if (!atom.mayHide) return computeAtom(atom, bits);
+  if (!atom.mayCancelUnseen) return computeAtom(atom, bits);
   if (!(atom.enclosure?.bits >= bits))
     atom.enclosure = { bits, interval: computeAtom(atom, bits) };
   return atom.enclosure.interval;

@@ -6,7 +6,7 @@ import { heldAtom } from "./atoms.js";
 import { findFactor, fromAtom } from "./terms.js";
 
 const isOrHasHeld = ({ atom }) =>
-  atom.mayHide && (atom.held !== undefined || holdsAny(atom.argument));
+  atom.mayCancelUnseen && (atom.held !== undefined || holdsAny(atom.argument));
 
 /** Whether the value has no closed form. */
 export const holdsAny = (value) => findFactor(value, isOrHasHeld) !== undefined;

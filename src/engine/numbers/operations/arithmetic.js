@@ -77,7 +77,10 @@ export const divide = (a, b) => {
 /** Refuses a power so far out of range that it has no decimal. */
 const withinRange = (value) => {
   if (
-    Terms.findFactor(value, ({ atom }) => atom.type === "exp" && atom.mayHide)
+    Terms.findFactor(
+      value,
+      ({ atom }) => atom.type === "exp" && atom.mayCancelUnseen,
+    )
   )
     encloseAt(value, FIRST_BITS);
   return value;

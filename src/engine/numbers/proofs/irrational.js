@@ -12,7 +12,7 @@ const isTranscendental = ({ type, argument }) =>
 const isOneLogarithm = ([{ atom, exponent }, ...others]) =>
   others.length === 0 &&
   Rational.isOne(exponent) &&
-  (atom.type === "pi" || (atom.type === "ln" && !atom.mayHide));
+  (atom.type === "pi" || (atom.type === "ln" && !atom.mayCancelUnseen));
 
 /**
  * Whether no sum of unlike terms among these is zero. That is known for powers

@@ -1,4 +1,4 @@
-import { mayHide } from "../canonical/atoms.js";
+import { mayCancelUnseen } from "../canonical/atoms.js";
 import {
   cancelDivisors,
   joinNestedRoots,
@@ -30,10 +30,11 @@ const replaceByGuess = (value, terms) => {
 };
 
 const recognise = (value) => {
-  const hiding = value.filter(({ factors }) => factors.some(mayHide));
+  const hiding = value.filter(({ factors }) => factors.some(mayCancelUnseen));
   if (hiding.length === 0) return value;
   const isLone =
-    hiding.length === 1 && hiding[0].factors.filter(mayHide).length === 1;
+    hiding.length === 1 &&
+    hiding[0].factors.filter(mayCancelUnseen).length === 1;
   return (
     (!isLone && replaceByGuess(value, hiding)) ||
     (hiding.length < value.length && replaceByGuess(value, value)) ||
@@ -41,7 +42,8 @@ const recognise = (value) => {
   );
 };
 
-const needsCare = ({ atom }) => atom.mayHide || atom.base > SMALL_PRIME_LIMIT;
+const needsCare = ({ atom }) =>
+  atom.mayCancelUnseen || atom.base > SMALL_PRIME_LIMIT;
 
 /** The simplest form of a value that arithmetic term by term has produced. */
 export const tidy = (value) => {
@@ -49,7 +51,7 @@ export const tidy = (value) => {
   // Every rule below joins two atoms, or changes a power.
   if (value.length === 1 && Terms.loneAtom(value[0])) return value;
   const separated = separateBases(value);
-  if (!Terms.findFactor(separated, mayHide)) return separated;
+  if (!Terms.findFactor(separated, mayCancelUnseen)) return separated;
   const joined = joinSquares(withKnownSquares(joinNestedRoots(separated)));
   return recognise(cancelDivisors(joined));
 };

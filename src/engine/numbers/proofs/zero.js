@@ -59,7 +59,10 @@ const wholeIn = (value, test) => {
 
 /** x = 0 when eˣ = 1. */
 const vanishesAsLogarithm = (value, prove) => {
-  const whole = wholeIn(value, (atom) => atom?.type === "ln" && atom.mayHide);
+  const whole = wholeIn(
+    value,
+    (atom) => atom?.type === "ln" && atom.mayCancelUnseen,
+  );
   return whole && prove(subtract(exponential(whole), ONE));
 };
 

@@ -99,7 +99,7 @@ const writtenValue = (atom, angle) => {
 };
 
 const isConstant = ({ atom, exponent }) =>
-  !atom.mayHide && atom.type !== "ln" && Rational.isInteger(exponent);
+  !atom.mayCancelUnseen && atom.type !== "ln" && Rational.isInteger(exponent);
 
 /**
  * The factors of a term in the order they are written, each { atom, exponent }
