@@ -15,7 +15,6 @@ const STEPS_TO_SEARCH = 500_000;
 const STEPS_FOR_WAVES = 100_000;
 const STEPS_TO_ROUND = 500_000;
 
-const MANY_SOLUTIONS = 100;
 
 const NOTHING = { points: [], stretches: [], isComplete: false };
 const EVERYTHING = {

@@ -62,9 +62,19 @@ test("a parabola of any size and place is found, in round numbers", () => {
   });
 });
 
-test.each(["x^2-4", "sin(x)", "|x-2|", "1/x", "tan(x)", "3", "x^5", "2x+0.01", "e^x", "x*sin(x)"])(
-  "the standard window is good for %s",
-  (inputs) => expect(fit(inputs).isCurrentGood).toBe(true),
+test.each([
+  "x^2-4",
+  "sin(x)",
+  "|x-2|",
+  "1/x",
+  "tan(x)",
+  "3",
+  "x^5",
+  "2x+0.01",
+  "e^x",
+  "x*sin(x)",
+])("the standard window is good for %s", (inputs) =>
+  expect(fit(inputs).isCurrentGood).toBe(true),
 );
 
 test.each([
@@ -73,7 +83,10 @@ test.each([
   "20+60*0.9^x",
   "(12x+1)/(x-3)",
   "x & 0.9x+2",
-"3x+25", "60x", "10log(x/10^-12)", "e^(-x^2/2)/√(2π)",
+  "3x+25",
+  "60x",
+  "10log(x/10^-12)",
+  "e^(-x^2/2)/√(2π)",
   "binompdf(10,0.5,x)",
 ])("the standard window is not good for %s", (inputs) =>
   expect(fit(inputs).isCurrentGood).toBe(false),

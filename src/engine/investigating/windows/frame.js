@@ -107,7 +107,9 @@ const besidePoles = (heightAt, places) => {
   // A steep branch is cut off, but never all of them.
   const nearest = spanOf(heights.map((y) => Math.max(low - y, y - high))).low;
   const spare = size ? Math.max(GROWTH * size, nearest) : Infinity;
-  return heights.map((y) => ({ y: Math.min(Math.max(y, low - spare), high + spare) }));
+  return heights.map((y) => ({
+    y: Math.min(Math.max(y, low - spare), high + spare),
+  }));
 };
 
 const withSurroundings = (curve, places) => {
@@ -128,7 +130,10 @@ const withSurroundings = (curve, places) => {
 /** The places { x, y } to show of an outlined curve; either may be missing. */
 export const placesOf = (curve) => {
   const { heightAt, landmarks, period, isStraight } = curve;
-  const origin = landmarks.find(({ x, y }) => x === 0 && y === 0) ?? { x: 0, y: heightAt(0) };
+  const origin = landmarks.find(({ x, y }) => x === 0 && y === 0) ?? {
+    x: 0,
+    y: heightAt(0),
+  };
   if (period)
     return [
       ...withSurroundings(curve, [...landmarks, origin]),

@@ -83,7 +83,7 @@ export const takeApart = ({ expr, signs }, options) => {
  * Few plain conditions that say the same, or null if they cannot all hold.
  * Each of `conditions` comes from `takeApart`, and is defined where those before it hold.
  */
-export const joinConditions = (conditions, options) => {
+export const joinConditions = (conditions) => {
   const kept = [];
   const implied = [];
 
