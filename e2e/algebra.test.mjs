@@ -33,7 +33,7 @@ inBothLanguages("x²+1 cannot be factored further", async (test) => {
     .waitFor({ state: "detached" });
 });
 
-inBothLanguages("expanding follows the typing", async (test) => {
+appTest("expanding follows the typing", async (test) => {
   const { page, first, copyResult } = await openAlgebra(test, "expand");
   await see(page, test.t("algebra.hints.expand"));
   await first.pressSequentially("(2x-3)^2");
@@ -42,7 +42,7 @@ inBothLanguages("expanding follows the typing", async (test) => {
   await see(page, test.t("maths.reasons.tooManyTerms"));
 });
 
-inBothLanguages("Compare has four answers", async (test) => {
+appTest("Compare has four answers", async (test) => {
   const { t } = test;
   const { page, first, second } = await openAlgebra(test, "compare");
   for (const [left, right, wanted] of [

@@ -118,13 +118,15 @@ const Outcome = memo(function Outcome({ operation, outcome, angle }) {
     return <Notice>{t(`algebra.cannot.${operation}`)}</Notice>;
   if (outcome.error) return <Result outcome={outcome} />;
   const Shown = operation === "compare" ? Comparison : Rewritten;
-  return <Shown outcome={outcome} angle={angle} />;
+  return <Shown operation={operation} outcome={outcome} angle={angle} />;
 });
 
-const Rewritten = ({ outcome, angle }) => {
+const Rewritten = ({ operation, outcome, angle }) => {
   const { t } = useLanguage();
   const { speak } = useMaths(angle);
-  const notes = notesOn(outcome).map((note) => t(`algebra.notes.${note}`));
+  const notes = notesOn(operation, outcome).map((note) =>
+    t(`algebra.notes.${note}`),
+  );
   useSpokenAfterPause([speak(outcome.exact, "="), ...notes].join(". "));
 
   return (

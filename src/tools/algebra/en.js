@@ -16,6 +16,8 @@ export const en = {
     compare: "No exact answer: the app cannot prove these equal or different.",
   },
   notes: {
+    prime: "This is a prime number.",
+    joinFractions: "To add or cancel fractions, choose Factor.",
     irreducible: "Cannot be factored further over the rational numbers.",
     mayFactorFurther: "This may factor further.",
     whereDefined: "Holds only where the expression you typed is defined.",

@@ -5,8 +5,8 @@ export const help = [
     example: "(2x-3)^2=4x^2-12x+9",
   },
   {
-    en: "“$t(algebra.factor)” writes an expression as a product, and a whole number as a product of primes.",
-    nl: "‘$t(algebra.factor)’ schrijft een uitdrukking als product, en een geheel getal als product van priemgetallen.",
+    en: "“$t(algebra.factor)” writes an expression as a product, and a whole number as a product of primes. It also adds and cancels fractions.",
+    nl: "‘$t(algebra.factor)’ schrijft een uitdrukking als product, en een geheel getal als product van priemgetallen. Het telt ook breuken op en vereenvoudigt ze.",
     example: "x^2-9=(x-3)(x+3)",
   },
   {

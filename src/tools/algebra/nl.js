@@ -17,6 +17,9 @@ export const nl = {
       "Geen exact antwoord: de app kan niet bewijzen of ze gelijkwaardig zijn.",
   },
   notes: {
+    prime: "Dit is een priemgetal.",
+    joinFractions:
+      "Kies Ontbinden om breuken op te tellen of te vereenvoudigen.",
     irreducible: "Kan met rationale getallen niet verder worden ontbonden.",
     mayFactorFurther: "Dit is misschien verder te ontbinden.",
     whereDefined: "Geldt alleen waar de getypte uitdrukking gedefinieerd is.",

@@ -1,4 +1,4 @@
-import { compare, expand, factor } from "../../engine/index.js";
+import { compare, expand, Expr, factor } from "../../engine/index.js";
 
 const OPERATIONS = { expand, factor, compare };
 
@@ -20,10 +20,22 @@ export const workOut = (work) => {
   return work[field].trim() ? { failure: outcome, field } : {};
 };
 
+const hasLetterBelow = ({ type, args }) =>
+  type === "quotient" && Expr.variablesOf(args[1]).length > 0;
+
+/** Expand neither adds nor cancels such fractions, which a pupil may have come for. */
+const hasFractionsToJoin = (expr) =>
+  Expr.contains(expr, hasLetterBelow) &&
+  Expr.contains(expr, ({ type }) => type === "sum");
+
 /** The keys of the remarks that go with an expanded or factored result. */
-export const notesOn = ({ isIrreducible, isComplete, mayBeWider }) =>
-  [
+export const notesOn = (operation, outcome) => {
+  const { exact, isPrime, isIrreducible, isComplete, mayBeWider } = outcome;
+  return [
+    isPrime && "prime",
     isIrreducible && "irreducible",
     isComplete === false && "mayFactorFurther",
     mayBeWider && "whereDefined",
+    operation === "expand" && hasFractionsToJoin(exact) && "joinFractions",
   ].filter(Boolean);
+};

@@ -8,10 +8,13 @@ test.each([
   ["factor", "x⁴+4", []],
   ["factor", "sin(x)²−1", ["mayFactorFurther"]],
   ["factor", "(x²−1)/(x−1)", ["irreducible", "whereDefined"]],
+  ["factor", "1/x+1/(x+6)", []],
   ["expand", "(2x−3)²", []],
+  ["expand", "1/x+1/(x+6)", ["joinFractions"]],
+  ["expand", "(x+1)/2", []],
   ["expand", "x(1/x+1)", ["whereDefined"]],
 ])("%s %s has the notes %j", (operation, input, notes) => {
-  expect(notesOn(run(operation, input).outcome)).toEqual(notes);
+  expect(notesOn(operation, run(operation, input).outcome)).toEqual(notes);
 });
 
 test("a blank field gives no answer and no error", () => {
