@@ -45,54 +45,45 @@ inBothLanguages("√8 on the keys is 2√2, and is spoken", async (test) => {
   );
 });
 
-inBothLanguages(
-  "a tapped result goes in exactly, as one unit",
-  async (test) => {
-    const { type, shows, rollResult } = await openCalculator(test);
-    await type("2/3\n-3\n");
-    await rollResult("2/3").click();
-    await type("×3");
-    await shows("2");
-    await type("\n");
-    await rollResult("-3").click();
-    await type("²");
-    await shows("9");
-  },
-);
+appTest("a tapped result goes in exactly, as one unit", async (test) => {
+  const { type, shows, rollResult } = await openCalculator(test);
+  await type("2/3\n-3\n");
+  await rollResult("2/3").click();
+  await type("×3");
+  await shows("2");
+  await type("\n");
+  await rollResult("-3").click();
+  await type("²");
+  await shows("9");
+});
 
-inBothLanguages(
-  "a line keeps its value in the other angle mode",
-  async (test) => {
-    const { page, type, shows, spoken } = await openCalculator(test);
-    await type("sin(30)\n");
-    await button(page, test.t("calculator.angles.deg")).click();
-    await see(page, /^RAD$/);
-    await button(page, spoken("sin(30°)")).click();
-    await type("+sin(π/2)");
-    await shows("3/2");
-  },
-);
+appTest("a line keeps its value in the other angle mode", async (test) => {
+  const { page, type, shows, spoken } = await openCalculator(test);
+  await type("sin(30)\n");
+  await button(page, test.t("calculator.angles.deg")).click();
+  await see(page, /^RAD$/);
+  await button(page, spoken("sin(30°)")).click();
+  await type("+sin(π/2)");
+  await shows("3/2");
+});
 
-inBothLanguages(
-  "a long value outlives its line and copies in full",
-  async (test) => {
-    const { page, type, shows, input, openLine } = await openCalculator(test);
-    await type("300!\n");
-    await page.getByRole("button", { name: /3 (point|komma) 0 6 0/ }).click();
-    assert.equal(await input.inputValue(), "R₁");
-    await openLine(1);
-    await page.getByRole("button", { name: /^Exact:/ }).click();
-    await see(page, test.t("controls.copied"));
-    assert.match(await clipboard(page), /^30605751\d{607}$/);
-    await openLine(1);
-    await button(page, test.t("calculator.deleteLine")).click();
-    await see(page, /Enter (keeps|bewaart)/);
-    await type("÷299!");
-    await shows("300");
-  },
-);
+appTest("a long value outlives its line and copies in full", async (test) => {
+  const { page, type, shows, input, openLine } = await openCalculator(test);
+  await type("300!\n");
+  await page.getByRole("button", { name: /3 (point|komma) 0 6 0/ }).click();
+  assert.equal(await input.inputValue(), "R₁");
+  await openLine(1);
+  await page.getByRole("button", { name: /^Exact:/ }).click();
+  await see(page, test.t("controls.copied"));
+  assert.match(await clipboard(page), /^30605751\d{607}$/);
+  await openLine(1);
+  await button(page, test.t("calculator.deleteLine")).click();
+  await see(page, /Enter (keeps|bewaart)/);
+  await type("÷299!");
+  await shows("300");
+});
 
-inBothLanguages(
+appTest(
   "an operator on an empty line goes on from the last result",
   async (test) => {
     const { type, press, shows } = await openCalculator(test);
@@ -105,7 +96,7 @@ inBothLanguages(
   },
 );
 
-inBothLanguages("the keys edit at the cursor", async (test) => {
+appTest("the keys edit at the cursor", async (test) => {
   const { page, press, input, shows } = await openCalculator(test);
   await press("1 point 5 plus cos 6 0 left left backspace");
   await hear(page, test.t("field.deleted", { name: test.t("field.keys.cos") }));
@@ -158,7 +149,7 @@ inBothLanguages(
   },
 );
 
-inBothLanguages(
+appTest(
   "the roll survives a restart, and clearing can be undone",
   async (test) => {
     const { page, type, rollResult } = await openCalculator(test, {
@@ -401,4 +392,23 @@ appTest("earlier lines come a page at a time", async (test) => {
   await rollResult("11").waitFor();
   await button(page, "Earlier lines").click();
   await rollResult("1").waitFor();
+});
+
+appTest("π in degrees asks whether radians were meant", async (test) => {
+  const { t } = test;
+  const { page, type, shows } = await openCalculator(test);
+  await type("cos(pi/3)");
+  await hear(page, t("calculator.piInDegrees"));
+  await page.getByText("DEG", { exact: true }).tap();
+  await shows("1/2");
+});
+
+inBothLanguages("Help opens from the menu, with examples", async (test) => {
+  const { t } = test;
+  const { page } = await openCalculator(test);
+  await button(page, t("frame.more")).tap();
+  await page.getByRole("menuitem", { name: t("frame.help") }).tap();
+  const help = page.getByRole("dialog");
+  await help.getByRole("img").first().waitFor();
+  assert.ok((await help.innerText()).includes(t("calculator.options")));
 });

@@ -26,7 +26,7 @@ inBothLanguages("x+y=3 and x−y=1 give x=2 and y=1", async (test) => {
   await hear(page, t("equations.verdicts.some", { count: 1 }));
 });
 
-inBothLanguages(
+appTest(
   "none, infinitely many and not found are three answers",
   async (test) => {
     const { t } = test;

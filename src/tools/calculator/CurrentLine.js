@@ -5,6 +5,7 @@ import { FieldMessage } from "../../components/field/FieldMessage.js";
 import { MathInput } from "../../components/field/MathInput.js";
 import { useMaths } from "../../components/maths/useMaths.js";
 import { useLanguage } from "../../language/useLanguage.js";
+import { hasPiInDegrees } from "./angles.js";
 import { styles } from "./Calculator.style.js";
 import { Forms, Line } from "./Line.js";
 import { NamedValue } from "./NamedValue.js";
@@ -86,6 +87,9 @@ const Preview = ({ line, forms, onOpen }) => {
       {line.used.map((result) => (
         <NamedValue key={result.name} result={result} size={15} />
       ))}
+      {hasPiInDegrees(line.written) && (
+        <Text variant="small">{t("calculator.piInDegrees")}</Text>
+      )}
       <Copyable
         label={t("calculator.result", {
           result: view.speakOutcome(line, forms),

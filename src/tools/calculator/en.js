@@ -8,6 +8,7 @@ export const en = {
   angle: "Degrees or radians",
   angles: { deg: "Angles in degrees", rad: "Angles in radians" },
   inUnit: { deg: "{{words}}, in degrees", rad: "{{words}}, in radians" },
+  piInDegrees: "Did you mean radians?",
   scientific: "Scientific",
   decimal: "Decimal",
   answer: "Insert last result",

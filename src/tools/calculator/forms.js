@@ -5,20 +5,17 @@ import {
   Rational,
   toText,
 } from "../../engine/index.js";
+import { hasAngles } from "./angles.js";
 
 /** Past this many characters a tree is not read at a glance. */
 const LONGEST_READABLE = 60;
 /** Past this many digits in all, a fraction is not one to write down. */
 const MOST_FRACTION_DIGITS = 12;
 
-const ANGLE_FUNCTION = /^(a?(sin|cos|tan)|sec|csc|cot)$/;
 const FRACTION_PARTS = ["number", "negate", "quotient"];
 
 export const isLong = (expr, limit = LONGEST_READABLE) =>
   toText(expr).length > limit;
-
-export const hasAngles = (expr) =>
-  Expr.contains(expr, ({ type }) => ANGLE_FUNCTION.test(type));
 
 const isFraction = (expr) =>
   !Expr.contains(expr, ({ type }) => !FRACTION_PARTS.includes(type));

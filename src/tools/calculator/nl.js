@@ -8,6 +8,7 @@ export const nl = {
   angle: "Graden of radialen",
   angles: { deg: "Hoeken in graden", rad: "Hoeken in radialen" },
   inUnit: { deg: "{{words}}, in graden", rad: "{{words}}, in radialen" },
+  piInDegrees: "Bedoel je radialen?",
   scientific: "Wetenschappelijk",
   decimal: "Decimaal",
   answer: "Laatste uitkomst invoegen",

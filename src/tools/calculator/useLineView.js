@@ -4,7 +4,8 @@ import { Expr, toText } from "../../engine/index.js";
 import { speak } from "../../language/speech/speak.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { usePreference } from "../../state/settings.js";
-import { abridge, hasAngles, shownForms } from "./forms.js";
+import { hasUnnamedUnit } from "./angles.js";
+import { abridge, shownForms } from "./forms.js";
 
 const OWN_REASONS = ["noAnswerYet", "reservedLetter"];
 
@@ -36,8 +37,7 @@ export const useLineView = () => {
     const speakEntered = (line) => {
       const { written, angle } = line;
       const words = speakTree(enteredTree(line), { angle });
-      const saysUnit = Expr.contains(written, ({ type }) => type === "degrees");
-      return hasAngles(written) && !saysUnit
+      return hasUnnamedUnit(written)
         ? t(`calculator.inUnit.${angle}`, { words })
         : words;
     };

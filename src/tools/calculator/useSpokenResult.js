@@ -1,6 +1,7 @@
 import { useRef } from "react";
 import { useSpokenAfterPause } from "../../components/field/useSpokenAfterPause.js";
 import { useLanguage } from "../../language/useLanguage.js";
+import { hasPiInDegrees } from "./angles.js";
 import { namedValueOf } from "./NamedValue.js";
 import { useLineView } from "./useLineView.js";
 
@@ -17,6 +18,7 @@ export const useSpokenResult = (line, forms) => {
       ...line.used.map((result) =>
         t("calculator.where", { maths: namedValueOf(result, view).words }),
       ),
+      ...(hasPiInDegrees(line.written) ? [t("calculator.piInDegrees")] : []),
     ].join(", ");
   useSpokenAfterPause(text, () => (spoken.current = text));
 

@@ -1,0 +1,27 @@
+import { Expr } from "../../engine/index.js";
+
+const ANGLE_FUNCTION = /^(a?(sin|cos|tan)|sec|csc|cot)$/;
+
+const isAngleCall = ({ type }) => ANGLE_FUNCTION.test(type);
+
+export const hasAngles = (expr) => Expr.contains(expr, isAngleCall);
+
+/** Only a number is written and spoken with its degree sign. */
+const namesItsUnit = ({ type, args }) =>
+  type === "degrees" && ["number", "dms"].includes(args[0].type);
+
+/** Whether a listener could not tell the unit of some angle in `expr`. */
+export const hasUnnamedUnit = (expr) =>
+  Expr.contains(
+    expr,
+    (part) => isAngleCall(part) && !namesItsUnit(part.args[0]),
+  );
+
+/** cos(π/3) in degrees has a value, but hardly ever the one that was meant. */
+export const hasPiInDegrees = (expr) =>
+  Expr.contains(
+    expr,
+    (part) =>
+      part.type === "degrees" &&
+      Expr.contains(part, ({ type }) => type === "pi"),
+  );
