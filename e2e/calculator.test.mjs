@@ -407,7 +407,7 @@ inBothLanguages("Help opens from the menu, with examples", async (test) => {
   const { t } = test;
   const { page } = await openCalculator(test);
   await button(page, t("frame.more")).tap();
-  await page.getByRole("menuitem", { name: t("frame.help") }).tap();
+  await button(page, t("frame.help")).tap();
   const help = page.getByRole("dialog");
   await help.getByRole("img").first().waitFor();
   assert.ok((await help.innerText()).includes(t("calculator.options")));
