@@ -20,7 +20,12 @@ export const Counting = () => {
 
 const Body = ({ work, setWork }) => (
   <>
-    <Topics tool={tool} topics={TOPICS} topic={work.topic} setWork={setWork} />
+    <Topics
+      toolId={tool.id}
+      topics={TOPICS}
+      topic={work.topic}
+      setWork={setWork}
+    />
     {work.topic === "tree" ? (
       <Tree tree={work.tree} onChange={(tree) => setWork({ tree })} />
     ) : (

@@ -65,7 +65,12 @@ const Body = ({ work, setWork }) => {
 
   return (
     <>
-      <Topics tool={tool} topics={TOPICS} topic={topic} setWork={setWork} />
+      <Topics
+        toolId={tool.id}
+        topics={TOPICS}
+        topic={topic}
+        setWork={setWork}
+      />
       {Object.entries(lines).map(([name, keys]) => (
         <Stack key={name}>
           <Title name={`headings.${name}`} />

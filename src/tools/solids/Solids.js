@@ -28,7 +28,7 @@ const Body = ({ work, setWork }) => {
   return (
     <>
       <Topics
-        tool={tool}
+        toolId={tool.id}
         topics={TOPICS}
         topic={work.topic}
         setWork={setWork}
