@@ -17,11 +17,15 @@ export const hasUnnamedUnit = (expr) =>
     (part) => isAngleCall(part) && !namesItsUnit(part.args[0]),
   );
 
-/** cos(π/3) in degrees has a value, but hardly ever the one that was meant. */
+const hasPart = (expr, wanted) =>
+  Expr.contains(expr, ({ type }) => type === wanted);
+
+/** cos(π/3) in degrees has a value, but hardly ever the one that was meant. Nor has ∫ sin x up to π. */
 export const hasPiInDegrees = (expr) =>
   Expr.contains(
     expr,
     (part) =>
-      part.type === "degrees" &&
-      Expr.contains(part, ({ type }) => type === "pi"),
+      ["degrees", "integral"].includes(part.type) &&
+      hasPart(part, "degrees") &&
+      hasPart(part, "pi"),
   );

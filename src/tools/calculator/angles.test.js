@@ -18,6 +18,7 @@ test.each([
 
 test.each([
   ["cos(π/3-π/4)", "deg", true],
+  ["integral(sin(x),x,0,π)", "deg", true],
   ["cos(π/3)", "rad", false],
   ["π*5^2*sin(40)", "deg", false],
 ])("%s in %s takes π for degrees: %s", (input, angle, expected) => {

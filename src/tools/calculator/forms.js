@@ -47,12 +47,22 @@ export const mixedForm = (exact) => {
   return exactForm(isNegative ? Expr.negate(mixed) : mixed);
 };
 
+/** round(2266.603, 2) asks for 2266.60, whatever the number format. */
+const formAsRounded = ({ expression: { type, args }, exact }) => {
+  const places = type === "round" && args[1]?.text;
+  return /^1?\d$/.test(places) && !isLong(exact)
+    ? decimalForm(exact, { places: Number(places) })
+    : undefined;
+};
+
 /**
  * The forms of a line's result, the main one first. `view` has the `formsOf` of
  * useMaths and the switches `isDecimalFirst` and `isMixed`.
  */
 export const shownForms = (line, view) => {
   const { exact, isDecimal } = line;
+  const rounded = formAsRounded(line);
+  if (rounded) return [rounded];
   const forms = view.formsOf({
     exact,
     prefersDecimal: isDecimal || view.isDecimalFirst,
