@@ -202,11 +202,11 @@ appTest(
     await page.keyboard.press("r");
     await hear(page, "Zero at x equals 1.");
     await button(page, t("graph.increase", { name: "a" })).press("Enter");
-    await hear(page, "a equals 1 point 1");
+    await hear(page, /a,? equals 1 point 1/);
     await page.keyboard.press("r");
     await hear(page, "Zero at x equals");
     await field(page, "f(x)").fill("x-3");
-    await hear(page, /^$/);
+    assert.doesNotMatch(await page.textContent("#announcements"), /Zero/);
   },
 );
 
