@@ -90,7 +90,7 @@ export const openUnderOrca = async (context) => {
   await desktop.launch("orca", "--debug-file", log);
   await hear(/Screen reader on/);
   await desktop.launch(
-    findChromium(),
+    findChromium({ needsWindow: true }),
     "--no-sandbox",
     "--test-type",
     "--no-first-run",

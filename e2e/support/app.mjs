@@ -1,4 +1,5 @@
-import { execFileSync } from "node:child_process";
+import assert from "node:assert/strict";
+import { spawnSync } from "node:child_process";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { fileURLToPath } from "node:url";
@@ -44,9 +45,18 @@ export const setScreen = async (page, viewport) => {
 
 export const BUILD = fileURLToPath(new URL("../../dist", import.meta.url));
 
-export const findChromium = () =>
-  process.env.CHROMIUM ??
-  execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
+const onPath = (name) =>
+  spawnSync("which", [name], { encoding: "utf8" }).stdout.trim();
+
+/** The headless shell draws no browser around each page, which halves a short test. */
+export const findChromium = ({ needsWindow } = {}) => {
+  const found =
+    process.env.CHROMIUM ||
+    (!needsWindow && onPath("chromium-headless-shell")) ||
+    onPath("chromium");
+  assert.ok(found, "Put chromium on the PATH, or name it in CHROMIUM.");
+  return found;
+};
 
 export const startServer = async (folder = BUILD) => {
   const server = createServer((request, response) =>
