@@ -266,7 +266,7 @@ appTest(
     await page.evaluate(() => navigator.clipboard.writeText("555"));
     await goBack(page, t);
     await start(page, t);
-    assert.equal(await hear(page, "Assessment"), "Assessment: Class test");
+    await hear(page, "Assessment: Class test");
 
     await button(page, "Calculator").click();
     await field(page, "Expression").press("ControlOrMeta+v");

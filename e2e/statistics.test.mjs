@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import { initialWork } from "../src/tools/statistics/work.js";
 import { axeFaults, layoutFaults } from "./support/audit.mjs";
 import { button, field, hear, see } from "./support/find.mjs";
+import { awaitStored } from "./support/stored.mjs";
 import {
   cellField,
   chooseChart,
@@ -15,8 +16,6 @@ import { appTest, inBothLanguages } from "./support/tests.mjs";
 import { tap, tapKeys } from "./support/touch.mjs";
 
 const path = "/statistics";
-// Drafts are written a second after the last change.
-const AUTOSAVE_MS = 2000;
 
 const withTable = (table, choices) => ({
   path,
@@ -48,7 +47,7 @@ const fromMenu = async (page, t, label) => {
 };
 
 const restart = async (page) => {
-  await page.waitForTimeout(AUTOSAVE_MS);
+  await awaitStored(page);
   await page.reload();
 };
 

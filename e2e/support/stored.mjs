@@ -1,7 +1,11 @@
+/** Has the app write its drafts as before closing, until it no longer objects. */
+export const awaitStored = (page) =>
+  page.waitForFunction(() =>
+    dispatchEvent(new Event("beforeunload", { cancelable: true })),
+  );
+
 // Runs in the page.
-const readEverything = async () => {
-  // Has the app write its pending drafts, as before closing. Unlike a blur, this logs nothing.
-  window.dispatchEvent(new Event("beforeunload"));
+const readEverything = () => {
   const settled = (request) =>
     new Promise(
       (resolve) => (request.onsuccess = () => resolve(request.result)),
@@ -11,7 +15,6 @@ const readEverything = async () => {
     const store = database.transaction("longTexts").objectStore("longTexts");
     return settled(store.get(key)).finally(() => database.close());
   };
-  await new Promise((resolve) => setTimeout(resolve));
   return Promise.all(
     Object.entries(localStorage).map(async ([key, text]) => [
       key,
@@ -21,12 +24,14 @@ const readEverything = async () => {
 };
 
 /** Everything that the app has stored, by key. */
-export const readStored = async (page) =>
-  Object.fromEntries(
+export const readStored = async (page) => {
+  await awaitStored(page);
+  return Object.fromEntries(
     (await page.evaluate(readEverything))
       .filter(([key]) => !key.startsWith("filler"))
       .map(([key, text]) => [key, JSON.parse(text)]),
   );
+};
 
 /** Leaves localStorage no room. Removing `filler0` makes plenty. */
 export const fillStore = (page) =>

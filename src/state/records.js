@@ -29,7 +29,7 @@ const unwritten = new Map();
 /** Whether the newest value of some key is only in memory. */
 export const useHasUnwritten = create(() => false);
 
-const change = (job) =>
+const changeStore = (job) =>
   inTurn(() =>
     job().finally(() => useHasUnwritten.setState(unwritten.size > 0)),
   );
@@ -77,9 +77,9 @@ const storeUnwritten = async () => {
 
 let writesUnderWay = 0;
 
-const write = (job) => {
+const countedAsUnstored = (job) => {
   writesUnderWay++;
-  return change(job).finally(() => writesUnderWay--);
+  return changeStore(job).finally(() => writesUnderWay--);
 };
 
 /** Whether closing the app now would lose a value. */
@@ -87,7 +87,7 @@ export const isAnythingUnstored = () => writesUnderWay + unwritten.size > 0;
 
 /** Rejects if the store refuses, which leaves the earlier value. */
 export const writeOrFail = (key, value) =>
-  write(() => store(key, JSON.stringify(value)));
+  countedAsUnstored(() => store(key, JSON.stringify(value)));
 
 /**
  * Never rejects. A refused value is held in memory, which every screen shows,
@@ -95,7 +95,7 @@ export const writeOrFail = (key, value) =>
  * is in the store; a full store takes that only if it is no longer.
  */
 export const writeOrHold = (key, value, markOutdated) =>
-  write(async () => {
+  countedAsUnstored(async () => {
     await storeOrHold(key, JSON.stringify(value));
     if (!markOutdated || !unwritten.has(key)) return;
     await readText(key)
@@ -104,10 +104,10 @@ export const writeOrHold = (key, value, markOutdated) =>
       .catch(() => {});
   });
 
-export const retryUnwritten = () => change(storeUnwritten);
+export const retryUnwritten = () => changeStore(storeUnwritten);
 
 export const remove = (key) =>
-  change(async () => {
+  changeStore(async () => {
     unwritten.delete(key);
     await removeKey(key);
     // This may have made room.
@@ -126,7 +126,7 @@ export const closeRecords = () => {
 
 /** Takes over what `closeRecords` left in another browser tab. */
 export const adoptUnwritten = (left) =>
-  change(async () => {
+  changeStore(async () => {
     for (const [key, text] of left) await storeOrHold(key, text);
   });
 
