@@ -3,8 +3,9 @@ const UNTRANSPILED_PACKAGES = [
   "@react-native.*",
   "@react-navigation/.*",
   "@?expo.*",
-  "@exodus/bytes",
+  "@kayahr/text-encoding",
   "d3-.*",
+  "ensure-string",
   "internmap",
 ];
 

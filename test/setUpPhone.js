@@ -40,15 +40,6 @@ jest.mock(
   "expo-av",
   () => require("../src/components/audioGraph/testing/speaker.js").av,
 );
-// Beside Node's Buffer, which no phone has, the library mistakes Expo's
-// UTF-8-only TextDecoder for a complete one.
-jest.mock("@exodus/bytes/encoding-lite.js", () => {
-  const { Buffer } = global;
-  global.Buffer = undefined;
-  const library = jest.requireActual("@exodus/bytes/encoding-lite.js");
-  global.Buffer = Buffer;
-  return library;
-});
 // The toast library uses React Native's deprecated SafeAreaView.
 jest.mock("react-native/Libraries/Utilities/warnOnce", () => {
   const { default: warnOnce } = jest.requireActual(

@@ -1,4 +1,4 @@
-import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+import { decodeText } from "../../device/decodeText.js";
 import { MAX_BYTES } from "./limits.js";
 import { chooseSeparator, doubtAboutCells } from "./reading/chooseSeparator.js";
 import { columnsIn, cutColumns } from "./reading/cutColumns.js";
@@ -82,16 +82,8 @@ export const readTableText = (source, { language, ...chosen }) => {
   };
 };
 
-/** Excel on Windows saves a CSV file in Windows-1252, and all else in Unicode. */
-export const decodeFile = (bytes) => {
-  const text = legacyHookDecode(bytes);
-  return text.includes("\ufffd")
-    ? legacyHookDecode(bytes, "windows-1252")
-    : text;
-};
-
 /** As `readTableText`, for the bytes of a file. */
 export const readTable = (bytes, options) =>
   bytes.length > MAX_BYTES
     ? { error: "tooLarge" }
-    : readTableText(decodeFile(bytes), options);
+    : readTableText(decodeText(bytes), options);

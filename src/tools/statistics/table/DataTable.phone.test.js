@@ -28,7 +28,7 @@ jest.mock("expo-file-system", () => ({
     }
     async bytes() {
       if (!mockFiles.has(this.uri)) throw new Error("No such file");
-      return new TextEncoder().encode(mockFiles.get(this.uri));
+      return Uint8Array.from(Buffer.from(mockFiles.get(this.uri)));
     }
   },
 }));
@@ -65,6 +65,21 @@ test("a picked file is imported, charted and shared again", async () => {
   expect(mockFiles.get(uri)).toBe(
     '\ufeff"Mass","Length"\r\n1.5,2\r\n2.5,4\r\n',
   );
+});
+
+const PRICES = "Café (€)\r\n1\r\n";
+
+test.each([
+  ["UTF-8", PRICES],
+  ["UTF-16LE", Buffer.from(`\ufeff${PRICES}`, "utf16le")],
+  ["UTF-16BE", Buffer.from(`\ufeff${PRICES}`, "utf16le").swap16()],
+  ["Windows-1252", Buffer.from(PRICES.replace("€", "\x80"), "latin1")],
+])("a file in %s keeps its letters", async (_, content) => {
+  mockFiles.set("picked.csv", content);
+  await openTool();
+  await pick("picked.csv");
+  await press("Use this table");
+  expect(screen.getByLabelText("Café (€), row 1: 1")).toBeTruthy();
 });
 
 test("undoing an import keeps a later change within reach", async () => {

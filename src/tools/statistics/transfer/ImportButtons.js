@@ -7,11 +7,11 @@ import {
   TextField,
   useNotify,
 } from "../../../components/controls/index.js";
+import { decodeText } from "../../../device/decodeText.js";
 import { pickFile } from "../../../device/files";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { useRestrictions } from "../../../state/assessment/restrictions.js";
 import { MAX_BYTES } from "../limits.js";
-import { decodeFile } from "../readTable.js";
 import { workFor } from "../work.js";
 import { Preview } from "./Preview.js";
 import { describeTable } from "./Report.js";
@@ -56,7 +56,7 @@ export const ImportButtons = ({ onReplace }) => {
       if (file.size > MAX_BYTES) return setStep({ problem: "tooLarge" });
       // Reading blocks the screen, for seconds if the file is large.
       if (file.size > LARGE_FILE) notify(t("statistics.reading"));
-      setStep({ text: decodeFile(await file.readBytes()) });
+      setStep({ text: decodeText(await file.readBytes()) });
     } catch {
       setStep({ problem: "unreadable" });
     }
