@@ -124,6 +124,7 @@ const factorNumber = (value, options) => {
   return {
     exact: numerator < 0 ? Expr.negate(primes) : primes,
     isComplete: true,
+    isPrime: numerator > 0 && !primes.args,
   };
 };
 

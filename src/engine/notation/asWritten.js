@@ -29,11 +29,11 @@ const asBase = (expr) =>
 const afterSign = (expr, isLinear) =>
   expr.type === "sum" || startsNegative(expr, isLinear) ? brackets(expr) : expr;
 
-const asLaterTerm = (term, isLinear) => {
+const asLaterTerm = (term, isLinear, followsOne) => {
   const isSubtracted = term.type === "negate";
   const operand = isSubtracted ? term.args[0] : term;
-  // Without brackets, 80+20% would be ambiguous.
-  if (operand.type === "percent")
+  // Without brackets, 80+20% would be ambiguous. 1+20% is not.
+  if (operand.type === "percent" && !followsOne)
     return isSubtracted ? node("negate", brackets(operand)) : brackets(term);
   return isSubtracted ? term : afterSign(term, isLinear);
 };
@@ -60,7 +60,11 @@ const asLinearExponent = (exponent) =>
 
 const asTerms = (terms, isLinear) => {
   for (let i = 1; i < terms.length; i++)
-    terms[i] = asLaterTerm(terms[i], isLinear);
+    terms[i] = asLaterTerm(
+      terms[i],
+      isLinear,
+      i === 1 && terms[0].text === "1",
+    );
   return terms;
 };
 

@@ -1,6 +1,6 @@
 export { asWritten } from "./asWritten.js";
 export { compile } from "./compile.js";
-export { spellingOf } from "./functions.js";
+export { isInverse, spellingOf, takesAngle } from "./functions.js";
 export { isExpr } from "./isExpr.js";
 export { fromNeutral, marksOf, toNeutral } from "./marks.js";
 export { parse } from "./parse.js";

@@ -18,9 +18,10 @@ import { attempt, fail, spend } from "../outcome.js";
 import { lowerAround, writeOut } from "../numbers/lower.js";
 import { holdsDerivative } from "../trees/shapes.js";
 import { failOnIntegral, isFunction } from "../notation/calls.js";
+import { failSyntax } from "../notation/errors.js";
 import { treeOf } from "../notation/parse.js";
 import { noteCopy, positionOf } from "../notation/places.js";
-import { beginsWord } from "../notation/words.js";
+import { beginsWord, wordAt } from "../notation/words.js";
 
 const MAX_NODES = 50_000;
 const NO_LOCALS = new Map();
@@ -49,10 +50,20 @@ const applyBody = (body, parameter, order, argument) => {
   return isArgumentLost ? sum([value, product([ZERO, argument])]) : value;
 };
 
-/** Whether the letter at `position` may be the start of a function's name. */
-const isWordInProgress = (input, position) => {
+/** Letters in a row that are all unknown, as in 15% of 80, are named together. */
+const failOnUnknown = (name, position, input, isKnown) => {
   const rest = position ? input.slice(position.start) : "";
-  return rest.length > 0 && beginsWord(rest);
+  const [word = ""] = /^[a-z]+/i.exec(rest) ?? [];
+  const isUnfinished = rest.length > 0 && beginsWord(rest);
+  const isUnknownAt = (letter, i) => !isKnown(letter) && !wordAt(word, i);
+  if (isUnfinished || word.length < 2 || ![...word].every(isUnknownAt))
+    fail("syntax", { reason: "unknownName", name, position, isUnfinished });
+  const { start } = position;
+  failSyntax(
+    "unknownWord",
+    { start, end: start + word.length },
+    { name: word },
+  );
 };
 
 /** Writes out the names of `options.scope`, each of which is read once. */
@@ -98,14 +109,8 @@ export const inlineScope = (tree, input, options, places) => {
       fail("syntax", { reason: "needsBrackets", name });
     if (scope[name] !== undefined) return define(name);
     if (!variables || variables.includes(name)) return expr;
-    const position = positionOf(places, expr);
-    const isUnfinished = isWordInProgress(input, position);
-    return fail("syntax", {
-      reason: "unknownName",
-      name,
-      position,
-      isUnfinished,
-    });
+    const isKnown = (it) => scope[it] !== undefined || variables.includes(it);
+    return failOnUnknown(name, positionOf(places, expr), input, isKnown);
   };
 
   const apply = ({ name, order, args }, locals) => {

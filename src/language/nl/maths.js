@@ -33,6 +33,7 @@ export const maths = {
     unexpected: "‘{{name}}’ kan hier niet staan",
     unknownCharacter: "Het teken ‘{{name}}’ kun je hier niet gebruiken",
     unknownName: "De letter {{name}} heeft hier geen waarde",
+    unknownWord: "‘{{name}}’ heeft hier geen betekenis",
     unknownFunction: "Er is geen functie {{name}}",
     faultyDefinition: "Dit gebruikt {{name}}, en daar zit een fout in",
     unopenedBracket: "Dit haakje is nergens geopend",
@@ -68,6 +69,8 @@ export const maths = {
     recurring:
       "Herhalen de cijfers tussen haakjes zich, of zijn ze een factor?",
     minutes: "Hoort het getal bij de hoek, of is het een factor?",
+    dashForCents: "Staat het streepje voor nul cent, of is het een minteken?",
+    raisedZero: "Is de kleine nul een gradenteken of een exponent?",
     smallE: "Is e hier een macht van tien, of het getal e?",
     divisor: "Waar eindigt de noemer?",
     exponent: "Waar eindigt de exponent?",
