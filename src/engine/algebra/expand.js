@@ -2,11 +2,12 @@ import { attemptBriefly } from "../budget.js";
 import * as Expr from "../expr.js";
 import { isDecimal } from "../numbers/fromExpr.js";
 import * as Value from "../numbers/value.js";
-import { fail } from "../outcome.js";
+import { fail, unlessStopped } from "../outcome.js";
 import { trim } from "../polynomials/polynomial.js";
 import { lettersOf, readChecked } from "../reading/readChecked.js";
 import * as Fraction from "../symbolic/fraction.js";
 import { absKernel, exponentialOf, rootKernel } from "../symbolic/functions.js";
+import { outOfRoot } from "../symbolic/outOfRoot.js";
 import { powersByBase } from "../symbolic/powersByBase.js";
 import { simplify } from "../symbolic/relations.js";
 import {
@@ -22,6 +23,7 @@ import { mayBeWider } from "./comparing/domains.js";
 
 // More than anyone reads, and as many as a phone sets without a pause.
 const MAX_TERMS = 300;
+const MAX_SPLIT_INDEX = 100;
 
 const rationalExponentOf = ({ type, args }) => {
   if ((type !== "root" && type !== "power") || !isConstant(args[1]))
@@ -30,18 +32,31 @@ const rationalExponentOf = ({ type, args }) => {
   return Value.asRational(Value.fromExpr(exponent));
 };
 
+const rationalPower = (ring, base, ratio) => {
+  const [times, index] = [Number(ratio.numerator), ratio.denominator];
+  const asItStands = (f) => {
+    const fixed = Fraction.asConstant(f);
+    return fixed
+      ? Fraction.constant(Value.power(fixed, Value.fromRational(ratio)))
+      : Fraction.power(fromKernel(rootKernel(ring, f, index)), times);
+  };
+  const parts =
+    !Fraction.asConstant(base) &&
+    index <= MAX_SPLIT_INDEX &&
+    unlessStopped(() => outOfRoot(ring, base, index));
+  return parts
+    ? Fraction.multiply(
+        Fraction.power(parts.outside, times),
+        asItStands(parts.inside),
+      )
+    : asItStands(base);
+};
+
 /** Roots, bars and powers of e multiply out; any other function only has its inside expanded. */
 const convert = (ring, expr) => {
   const inner = (arg) => simplify(ring, toFraction(ring, arg));
   const ratio = rationalExponentOf(expr);
-  if (ratio) {
-    const radicand = inner(expr.args[0]);
-    const fixed = Fraction.asConstant(radicand);
-    if (fixed)
-      return Fraction.constant(Value.power(fixed, Value.fromRational(ratio)));
-    const root = rootKernel(ring, radicand, ratio.denominator);
-    return Fraction.power(fromKernel(root), Number(ratio.numerator));
-  }
+  if (ratio) return rationalPower(ring, inner(expr.args[0]), ratio);
   if (expr.type === "abs") return absKernel(ring, inner(expr.args[0]));
   if (expr.type === "power" && expr.args[0].type === "e")
     return exponentialOf(ring, inner(expr.args[1]));

@@ -30,8 +30,20 @@ const demandsOf = (ring, { expr, signs }) => {
     .map((p) => ({ isSign: false, fraction: Fraction.fromPolynomial(p) }));
   const isAlwaysMet =
     signs.includes(-1) ||
+    (factors.every(({ multiplicity }) => multiplicity % 2 === 0) &&
+      Value.decideSign(constant) > 0) ||
     termwiseSign(ring, f.top) * termwiseSign(ring, f.bottom) === 1;
-  const fraction = Fraction.scale(f, Value.divide(Value.ONE, abs(constant)));
+  // x³ has the sign of x.
+  const lowered = factors.map(({ polynomial, multiplicity }) =>
+    Fraction.power(
+      Fraction.fromPolynomial(polynomial),
+      multiplicity % 2 || multiplicity,
+    ),
+  );
+  const fraction = Fraction.scale(
+    Fraction.product(lowered),
+    Value.divide(constant, abs(constant)),
+  );
   return [
     ...(signs.includes(0) ? [] : nonZero),
     ...(isAlwaysMet ? [] : [{ isSign: true, fraction }]),

@@ -1,19 +1,29 @@
 // Rearranges a formula. Every step keeps all solutions, except at values of the
 // other letters where the unknown drops out, as t does from 0·t = 0.
+import {
+  isExponential,
+  splitExponential,
+} from "../../algebra/exponentialKernels.js";
 import { domainConditions, ifDefined } from "../../domains/domain.js";
 import * as Expr from "../../expr.js";
 import { isDecimal } from "../../numbers/fromExpr.js";
 import * as Integer from "../../numbers/integer.js";
 import { giveUp } from "../../outcome.js";
 import { factorSparse } from "../../symbolic/factorSparse.js";
+import { createRing, opaque, toFraction } from "../../symbolic/ring.js";
 import * as Sparse from "../../symbolic/sparse.js";
-import { raised, writePolynomial } from "../../symbolic/write.js";
+import {
+  raised,
+  writeFraction,
+  writePolynomial,
+} from "../../symbolic/write.js";
 import {
   nonNegative,
   nonZero,
   positive,
   zero,
 } from "../../trees/conditions.js";
+import { partsOf } from "../../trees/partsOf.js";
 import { placesOf, special, undo, when } from "../../zeros/undo.js";
 import { joinConditions, takeApart } from "./conditions.js";
 import { asFraction, tidy } from "./tidy.js";
@@ -83,16 +93,42 @@ const goOn = ({ operand, cases }, task) =>
     casesOf(operand, first.value, task).map((next) => followedBy(first, next)),
   );
 
+/** The cases with more `conditions`, which hold the unknown. */
+const meeting = (cases, conditions, { name }) =>
+  cases.map((found) => ({
+    ...found,
+    conditions: [
+      ...found.conditions,
+      ...conditions.map((it) => ({
+        ...it,
+        expr: Expr.substitute(it.expr, { [name]: found.value }),
+      })),
+    ],
+  }));
+
+/** 2^(x + 1) is 2·2ˣ, and 4ˣ is (2ˣ)². */
+const inOneExponential = (expr, { name }) => {
+  const isSplit = (part) => dependsOn(part, name) && isExponential(part);
+  const [first, ...others] = partsOf(expr).filter(isSplit);
+  if (others.every((it) => Expr.isSameTree(it, first))) return expr;
+  const convert = (ring, part) =>
+    (isSplit(part) ? splitExponential : opaque)(ring, part);
+  const ring = createRing([], convert, { keepsIrrationals: true });
+  return writeFraction(ring, toFraction(ring, expr));
+};
+
 /** The unknown is in several operands, so the equation is cleared of fractions and factored. */
 const byFactors = (expr, task) => {
   const { name } = task;
-  const { ring, fraction } = asFraction(expr, task);
+  const { ring, fraction } = asFraction(inOneExponential(expr, task), task);
   const unknownsIn = (p) =>
     Sparse.kernelsIn(p).filter((i) => dependsOn(ring.kernels[i].expr, name));
   const factors = factorSparse(fraction.top, FACTOR_STEPS).factors.map(
     ({ polynomial }) => polynomial,
   );
-  const known = factors.filter((p) => unknownsIn(p).length === 0);
+  const known = factors
+    .filter((p) => unknownsIn(p).length === 0)
+    .map((p) => nonZero(writePolynomial(ring, p)));
   const cases = factors.flatMap((p) => {
     const [index, ...others] = unknownsIn(p);
     if (others.length) giveUp();
@@ -101,17 +137,12 @@ const byFactors = (expr, task) => {
       : goOn(undoPolynomial(ring, p, index), task);
   });
   const limits = domainOf(expr).filter((it) => dependsOn(it.expr, name));
-  return cases.map((found) => ({
-    ...found,
-    conditions: [
-      ...known.map((p) => nonZero(writePolynomial(ring, p))),
-      ...found.conditions,
-      ...limits.map((it) => ({
-        ...it,
-        expr: Expr.substitute(it.expr, { [name]: found.value }),
-      })),
-    ],
-  }));
+  const given = when(ZERO, ...known);
+  return meeting(
+    cases.map((it) => followedBy(given, it)),
+    limits,
+    task,
+  );
 };
 
 /** The values of the unknown for which `expr` is `y`. */

@@ -14,6 +14,8 @@ test.each([
     "x",
     "x=-(p+√(p^2-q)) if p^2-q>0 or x=√(p^2-q)-p if p^2-q≥0",
   ],
+  ["x-8y^3=0", "y", "y=∛x/2"],
+  ["y=2^x+2^(x+1)", "x", "x=log(y/3,2) if y>0"],
   ["y=tan(x)", "x", "x=πk+atan(y)"],
 ])("%s for %s is %s", (equation, unknown, wanted) => {
   expect(solved(equation, { ...RADIANS, unknown })).toBe(`many ${wanted}`);

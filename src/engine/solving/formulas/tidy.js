@@ -17,21 +17,21 @@ import {
   writeFactors,
   writePolynomial,
 } from "../../symbolic/write.js";
-import { isConstant } from "../../trees/shapes.js";
+import { isConstant, isCount } from "../../trees/shapes.js";
 
-/** √(4p² − 4q) is 2√(p² − q). */
-const takeOutSquare = (ring, [radicand, index]) => {
+/** √(4p² − 4q) is 2√(p² − q), and ∛(x/8) is ∛x/2. */
+const takeOutNumber = (ring, [radicand, index]) => {
   const f = toFraction(ring, radicand);
-  if (index.text !== "2" || f.top.length === 0) return undefined;
+  if (!isCount(index) || f.top.length === 0) return undefined;
   const size = abs(splitFraction(f).constant);
   const root = Value.applyFunction("root", [size, Value.fromExpr(index)]);
   if (!Value.asRational(root)) return undefined;
   const rest = tidy(Expr.quotient(radicand, Value.toExpr(size)), ring);
-  return Fraction.scale(opaque(ring, Expr.root(rest)), root);
+  return Fraction.scale(opaque(ring, Expr.root(rest, index)), root);
 };
 
 const convert = (ring, expr) =>
-  (expr.type === "root" && takeOutSquare(ring, expr.args)) ||
+  (expr.type === "root" && takeOutNumber(ring, expr.args)) ||
   opaqueAround(ring, expr, (arg) => tidy(arg, ring));
 
 const withPlainNumbers = (expr, options) =>
