@@ -23,6 +23,7 @@ import { replaceTrees } from "../trees/replaceTrees.js";
 import { isConstant } from "../trees/shapes.js";
 import { movingIntegral } from "./movingIntegral.js";
 import { searchIntegral } from "./searchIntegral.js";
+import { takeOutFactors } from "./takeOutFactors.js";
 
 /** Stands in for a curve that could not be prepared; nothing about it can be proven. */
 const BEYOND_REACH = node("factorial", X);
@@ -69,7 +70,8 @@ function* formulaOf(integral) {
 /** `{ expr }`, prepared, or a failure. */
 export function* searchCurve(input, options) {
   const reading = attempt(() => {
-    const tree = lowerAround(readFormula(input, options));
+    const typed = lowerAround(readFormula(input, options));
+    const tree = contains(typed, isBinder) ? takeOutFactors(typed) : typed;
     return { tree, integrals: integralsIn(tree) };
   });
   if (reading.error) return reading;

@@ -21,7 +21,8 @@ test.each([
   ["integral(x,x,x,2x)", "touching zero 0; minimum (0, 0)"],
   [`${BELL}-0.5`, "zero ≈0.551039"],
   ["x-integral(e^(-t^2),t,0,1)", "zero ≈0.746824"],
-  ["integral(x*t,t,0,1)", "…"],
+  ["integral(x*t,t,0,1)", "zero 0"],
+  ["integral(e^(x*t),t,0,1)", "…"],
   [
     "sec(x){0≤x≤2}",
     "endpoint (0, 1) none|1; asymptote π/2 up|down; endpoint (2, 1/cos(2)) 1/cos(2)|none",

@@ -36,19 +36,27 @@ const ofBinomial = (isCumulative) => (n, p, k) => {
   // 0⁰ is undefined.
   const raised = (base, times) =>
     times === 0 ? [] : [Expr.power(base, integer(times))];
-  const terms = [domainOf(Expr.root(p)), domainOf(Expr.root(miss))];
-  const fewest = isCumulative ? 0 : Math.max(Number(most), 0);
-  const last = Math.min(Number(most), Number(trials));
-  if (trials > MAX_TRIALS || last - fewest > MAX_TERMS) return undefined;
-  for (let hits = fewest; hits <= last; hits++)
-    terms.push(
+  const chancesOf = (fewest, count) =>
+    Array.from({ length: count }, (_, i) =>
       product([
-        node("nCr", n, integer(hits)),
-        ...raised(p, hits),
-        ...raised(miss, trials - hits),
+        node("nCr", n, integer(fewest + i)),
+        ...raised(p, fewest + i),
+        ...raised(miss, trials - fewest - i),
       ]),
     );
-  return sum(terms);
+  const fewest = isCumulative ? 0 : Math.max(Number(most), 0);
+  const count = Math.min(Number(most), Number(trials)) - fewest + 1;
+  const others = isCumulative ? Number(trials) + 1 - count : Infinity;
+  const takesOtherTail = 2 * others < count;
+  if (trials > MAX_TRIALS || (takesOtherTail ? others : count - 1) > MAX_TERMS)
+    return undefined;
+  return sum([
+    domainOf(Expr.root(p)),
+    domainOf(Expr.root(miss)),
+    ...(takesOtherTail
+      ? [ONE, ...chancesOf(count, others).map(Expr.negate)]
+      : chancesOf(fewest, count)),
+  ]);
 };
 
 const withPositive = (spread, tree) => {

@@ -52,12 +52,7 @@ const intervalOf = (value, bits) =>
 export const enclose = (value, bits) => {
   const ratio = asRational(value);
   if (ratio) return { low: ratio, high: ratio };
-  const { low, high, exponent } = intervalOf(value, bits);
-  const unit = Rational.power(Rational.of(2), exponent);
-  return {
-    low: Rational.multiply(Rational.of(low), unit),
-    high: Rational.multiply(Rational.of(high), unit),
-  };
+  return Interval.toRationals(intervalOf(value, bits));
 };
 
 /** A float within one unit in the last place. */

@@ -1,19 +1,42 @@
-import { substitute } from "../expr.js";
+import { encloseAt } from "../numbers/canonical/enclose.js";
 import { rationalKey } from "../numbers/canonical/terms.js";
 import * as Integer from "../numbers/integer.js";
+import * as Interval from "../numbers/intervals/interval.js";
 import * as Rational from "../numbers/rational.js";
 import * as Value from "../numbers/value.js";
-import { giveUp } from "../outcome.js";
+import { giveUp, unlessStopped } from "../outcome.js";
 import { endsOf, onGrid, refine } from "../polynomials/bracket.js";
 import { rootBounds } from "../polynomials/root.js";
+import { X } from "../trees/build.js";
+import { isCount } from "../trees/shapes.js";
 import { exactOf } from "./real.js";
 
 const FLOAT_BITS = 52;
 // The floats are already close, so the secant is too.
 const FIRST_LEAP = 32;
+const WORKING_BITS = 160;
+const HEIGHT_BITS = 40;
 
-const exactHeightAt = (expr, x) =>
-  Value.fromExpr(substitute(expr, { x: Rational.toExpr(x) }));
+const JOINS = { sum: Interval.add, product: Interval.multiply };
+
+const encloseTree = (expr, x) => {
+  const { type, args } = expr;
+  const inner = (arg) => encloseTree(arg, x);
+  if (JOINS[type])
+    return args.map(inner).reduce((a, b) => JOINS[type](a, b, WORKING_BITS));
+  if (type === "negate") return Interval.negate(inner(args[0]));
+  return type === "power" && isCount(args[1]) && args[1].text < 1e9
+    ? Interval.power(inner(args[0]), Number(args[1].text), WORKING_BITS)
+    : (encloseAt(Value.fromExpr(expr, { x }), WORKING_BITS) ?? giveUp());
+};
+
+/** A Rational with the sign of the height, and close to it. Exact high powers are slow, so they come last. */
+const heightAt = (expr, x) => {
+  const rough = unlessStopped(() => encloseTree(expr, x));
+  return rough && Interval.isNarrow(rough, HEIGHT_BITS)
+    ? Interval.toRationals(rough).low
+    : Value.enclose(Value.fromExpr(expr, { x }), HEIGHT_BITS).low;
+};
 
 const bracketOf = ({ low, high }) => {
   const bits = FLOAT_BITS - Math.ceil(Math.log2(Math.max(-low, high)));
@@ -31,7 +54,7 @@ const narrowZero = (point, bits) => {
     const x = Rational.of(...onGrid(whole, gridBits));
     const key = rationalKey(x);
     if (!heights.has(key))
-      heights.set(key, Value.enclose(exactHeightAt(expr, x), FLOAT_BITS).low);
+      heights.set(key, heightAt(expr, Value.fromRational(x)));
     return heights.get(key);
   };
   let bracket = bracketOf(point);
@@ -51,3 +74,12 @@ export const narrow = (point, bits) => {
   const { low, high } = Value.enclose(exactOf(point), bits);
   return [low, high];
 };
+
+/** Any point as a Value, so that a formula in it can be enclosed as tightly as the point. */
+export const asValue = (point) =>
+  exactOf(point) ??
+  Value.held(X, (bits) =>
+    Interval.between(
+      ...narrow(point, bits).map((end) => Interval.fromRational(end, bits)),
+    ),
+  );

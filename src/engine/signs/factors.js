@@ -3,7 +3,7 @@
 import * as Integer from "../numbers/integer.js";
 import { signOrGiveUp } from "../numbers/operations/arithmetic.js";
 import * as Rational from "../numbers/rational.js";
-import { unlessStopped } from "../outcome.js";
+import { spend, unlessStopped } from "../outcome.js";
 import * as Point from "../points/point.js";
 import { simplifyingDivisor } from "../points/products/divisor.js";
 import {
@@ -20,20 +20,29 @@ import { rootsOf } from "./polynomials.js";
 
 const ROOT_STEPS = 80_000;
 const CLOSED_FORM_STEPS = 30_000;
-// Past this power, following derivatives is cheaper than factoring.
-const MAX_ROOT_POWER = 40;
+// Past these powers, following derivatives is cheaper than factoring.
+const MAX_POWER = 40;
+const MAX_POWER_OF_SUM = 16;
 const SLOPE_STEPS = 40_000;
 
-/** Remembers what `work` returns; running out of steps counts as undefined. */
+/** Remembers what `work` returns; running out of its own steps counts as undefined. */
 const once = (work, steps) => {
   let outcome;
-  return () => (outcome ??= { fact: unlessStopped(work, steps) }).fact;
+  return () => {
+    if (outcome) return outcome.fact;
+    const fact = unlessStopped(work, steps);
+    // If the caller's steps ran out instead, this stops it, and the next one tries again.
+    spend(0);
+    outcome = { fact };
+    return fact;
+  };
 };
 
+const isHigh = ({ base, exponent }) =>
+  exponent.numerator > (base.terms ? MAX_POWER_OF_SUM : MAX_POWER);
+
 const hasHighPower = ({ terms = [] }) =>
-  terms.some(({ powers }) =>
-    powers.some(({ exponent }) => exponent.numerator > MAX_ROOT_POWER),
-  );
+  terms.some(({ powers }) => powers.some(isHigh));
 
 const rootsOfBase = (base, search) => {
   if (hasHighPower(base)) return undefined;
@@ -42,17 +51,17 @@ const rootsOfBase = (base, search) => {
   return isPolynomial ? rootsOf(numerator, search) : undefined;
 };
 
-const familyOf = ({ expr, inner }) => {
+const familyOf = (power) => {
+  const { expr, inner, terms, key } = power.base;
+  if (terms && isHigh(power)) return key;
   if (inner || expr.type === "variable" || expr.type === "sum")
     return "algebraic";
   return isWave(expr) ? "wave" : expr.type;
 };
 
-/** No method solves x + sin x or eˣ + ln x, and trying costs time. */
+/** No method solves x + sin x or (1 + x)⁴⁰ − 90x, and trying costs time. */
 const isMixed = ({ terms = [] }) =>
-  new Set(
-    terms.flatMap(({ powers }) => powers.map(({ base }) => familyOf(base))),
-  ).size > 1;
+  new Set(terms.flatMap(({ powers }) => powers.map(familyOf))).size > 1;
 
 const closedFormsOf = (base, window) => {
   if (isMixed(base)) return undefined;

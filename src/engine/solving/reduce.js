@@ -105,18 +105,25 @@ const reduceOnce = (equations, names) => {
   return giveUp();
 };
 
-/** The chains for trees that are to be zero, or undefined. */
+/**
+ * `{ chains }` for trees that are to be zero. Failing that, perhaps the whole system as
+ * `{ links, equation }`: one equation that is left in the last unknown.
+ */
 export function* reduceSystem(equations, names, search) {
   const chains = [];
   const waiting = [{ links: [], equations }];
+  let single;
   while (waiting.length > 0) {
     const { links, equations: left } = waiting.shift();
+    const isOnlyCase = waiting.length + chains.length === 0;
+    if (isOnlyCase && left?.length === 1 && links.length === names.length - 1)
+      single ??= { links, equation: left[0] };
     const cases = left ? yield* search.step(() => reduceOnce(left, names)) : [];
-    if (!cases) return undefined;
+    if (!cases) return single ?? {};
     if (!left) chains.push(links);
     waiting.unshift(
       ...cases.map((it) => ({ ...it, links: [...links, ...it.links] })),
     );
   }
-  return chains;
+  return { chains };
 }

@@ -1,11 +1,14 @@
 // Solutions without a closed form, as floats that round as the solutions do.
 import * as Rational from "../numbers/rational.js";
+import * as Value from "../numbers/value.js";
 import { giveUp, unlessStopped } from "../outcome.js";
+import { valueAt } from "../points/atPoint.js";
 import { coordinateOf } from "../points/coordinates.js";
 import * as Interval from "../points/interval.js";
-import { narrow } from "../points/narrow.js";
+import { asValue, narrow } from "../points/narrow.js";
 import * as Point from "../points/point.js";
 import * as Real from "../points/real.js";
+import { isConstant } from "../trees/shapes.js";
 
 const SAFE_DIGITS = 12;
 const CLOSE_BITS = 40;
@@ -43,7 +46,22 @@ const roundedCoordinate = (point, options) => {
     : coordinateOf(exactTie, options);
 };
 
-const nearestZero = (points) => {
+/** As `roundedCoordinate`, for the value of a prepared tree at a point. */
+export const roundedHeight = (expr, point, options) => {
+  if (!expr.args && !isConstant(expr)) return roundedCoordinate(point, options);
+  const height = valueAt(expr, point) ?? giveUp();
+  const closer = () =>
+    Interval.around(
+      Value.toNumber(Value.fromExpr(expr, { x: asValue(point) })),
+    );
+  return (
+    unlessStopped(() => roundedCoordinate(height, options)) ??
+    roundedCoordinate(Real.fromInterval(closer()), options)
+  );
+};
+
+export const listedPoints = ({ points, isComplete }) => {
+  if (isComplete) return points;
   const sizeOf = (point) => Math.abs(Interval.middle(point));
   const kept = [...points]
     .sort((a, b) => sizeOf(a) - sizeOf(b))
@@ -53,7 +71,7 @@ const nearestZero = (points) => {
 
 /** { rounded, isComplete } for points; { roundedSet } for a complete set of an inequality, or with stretches. */
 export function* roundSet(set, isInequality, search, options) {
-  const points = set.isComplete ? set.points : nearestZero(set.points);
+  const points = listedPoints(set);
   const ends = set.stretches
     .flatMap(({ from, to }) => [from, to])
     .filter(Boolean);

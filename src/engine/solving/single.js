@@ -13,8 +13,7 @@ const STEPS_FOR_ALGEBRA = 40_000;
 const STEPS_TO_SEARCH = 500_000;
 // Waves that go on for ever use up any budget.
 const STEPS_FOR_WAVES = 100_000;
-const STEPS_TO_ROUND = 500_000;
-
+export const STEPS_TO_ROUND = 500_000;
 
 const NOTHING = { points: [], stretches: [], isComplete: false };
 const EVERYTHING = {
@@ -56,7 +55,7 @@ function* searchWithWaves(task, search, { angle }) {
 }
 
 /** The set that sign tables prove, with the closed forms of the points already `known`. */
-function* provenSet(task, known, search, options) {
+export function* provenSet(task, search, options, known = NOTHING) {
   const expr = yield* search.step(() => prepare(task.expr));
   if (!expr) return known;
   const prepared = { ...task, expr };
@@ -77,7 +76,7 @@ function* searchFurther(task, known, options) {
   search.allow(STEPS_TO_ROUND);
   const set = known.isComplete
     ? known
-    : yield* provenSet(task, known, search, options);
+    : yield* provenSet(task, search, options, known);
   const exact = yield* search.step(() => writeSet(set, task.name, options));
   if (exact) return { set, outcome: { exact } };
   const rounded = yield* roundSet(set, task.isInequality, search, options);

@@ -11,9 +11,9 @@ function* solveSeveral({ lines, names }, options) {
   const exprs = lines.map(({ expr }) => expr);
   const search = startSearch();
   search.allow(STEPS_PER_KEY_PRESS);
-  const exact = options.unknown
-    ? yield* solveForLetter(exprs[0], options, search)
-    : yield* solveSystem(exprs, names, options, search);
+  if (!options.unknown)
+    return yield* solveSystem(exprs, names, options, search);
+  const exact = yield* solveForLetter(exprs[0], options, search);
   return exact ? { exact } : { noExactAnswer: true };
 }
 

@@ -10,6 +10,7 @@ import { samplePoints } from "../zeros/samples.js";
 import { passesCheck } from "../zeros/zeroSet.js";
 import { isOneCurve } from "./curve.js";
 import { reduceSystem } from "./reduce.js";
+import { solveSubstituted } from "./substituted.js";
 
 const freeIn = (chain, names) =>
   names.filter((name) => !chain.some((link) => link.name === name));
@@ -79,12 +80,15 @@ const writeChains = (chains, exprs, names, options) => {
   return { solutions, families, isInfinite: true };
 };
 
-/** Solves for all `exprs` to be zero, if it can. Unknowns that come late in `names` stay free. */
+/** The outcome for all `exprs` to be zero. Unknowns that come late in `names` stay free. */
 export function* solveSystem(exprs, names, options, search) {
-  const chains = yield* reduceSystem(exprs, names, search);
-  return yield* search.step(() =>
+  const { chains, ...single } = yield* reduceSystem(exprs, names, search);
+  if (single.equation)
+    return yield* solveSubstituted({ ...single, exprs, names }, options);
+  const exact = yield* search.step(() =>
     chains
       ? writeChains(chains, exprs, names, options)
       : isOneCurve(exprs, names) && { isInfinite: true },
   );
+  return exact ? { exact } : { noExactAnswer: true };
 }

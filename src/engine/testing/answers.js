@@ -21,12 +21,16 @@ const digitsOf = (coordinate, options) => {
   return exact ? toText(exact, options) : `≈${Number(value.toPrecision(10))}`;
 };
 
-const roundedText = ({ rounded, isComplete, roundedSet }, options) => {
+const roundedText = (outcome, options) => {
+  const { rounded, roundedSolutions, isComplete, roundedSet } = outcome;
   const write = (coordinate) => digitsOf(coordinate, options);
+  const points =
+    rounded?.map(write) ??
+    roundedSolutions?.map((row) => Object.values(row).map(write).join());
   const parts = roundedSet?.map(
     ({ from, to, includesFrom, includesTo }) =>
       `${includesFrom ? "[" : "("}${write(from)}..${write(to)}${includesTo ? "]" : ")"}`,
-  ) ?? [...rounded.map(write), ...(isComplete ? [] : ["…"])];
+  ) ?? [...points, ...(isComplete ? [] : ["…"])];
   return parts.join(" or ");
 };
 
@@ -52,7 +56,7 @@ const familyText = ({ values, conditions = [] }, options) => {
 /** Equations are joined by " & ". */
 export const solved = (text, options = RADIANS) => {
   const outcome = solve(text.split(" & "), options);
-  if (outcome.rounded || outcome.roundedSet)
+  if (outcome.rounded || outcome.roundedSet || outcome.roundedSolutions)
     return roundedText(outcome, options);
   if (!outcome.exact) return failureText(outcome);
   const { solutions, families, intervals, isInfinite } = outcome.exact;

@@ -3,6 +3,7 @@
 import { fail, spend } from "../../outcome.js";
 import { SAFE_BITS, bitLength, checkBits, scaleFloat, shift } from "../bits.js";
 import * as Integer from "../integer.js";
+import * as Rational from "../rational.js";
 
 const MAX_EXPONENT = 2 ** 42;
 
@@ -154,6 +155,14 @@ export const root = (a, index, bits) => {
   const lowRoot = low > 0n ? floorRoot(low) : 0n;
   const highRoot = low === high ? lowRoot : floorRoot(high);
   return { low: lowRoot, high: highRoot + 1n, exponent };
+};
+
+export const toRationals = ({ low, high, exponent }) => {
+  const unit = Rational.power(Rational.of(2), exponent);
+  return {
+    low: Rational.multiply(Rational.of(low), unit),
+    high: Rational.multiply(Rational.of(high), unit),
+  };
 };
 
 /** The float nearest to the middle. */
