@@ -121,7 +121,9 @@ inBothLanguages(
     await type("2+*3");
     await see(page, /(character|teken) 3: (times|keer)/);
     await input.fill("6/2(1+2)");
-    await page.getByRole("button").filter({ hasText: "6/(2(1+2))" }).click();
+    await page
+      .getByRole("button", { name: test.t("field.readAs", { reading: "6" }) })
+      .click();
     await shows("1");
     await input.fill("5/0");
     await type("\n");

@@ -3,15 +3,15 @@ import { fromNeutral } from "../../engine/index.js";
 import { shorten } from "../../language/shorten.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
-import { Icon, Row, Spoken, Text, Touchable } from "../controls/index.js";
+import { Icon, Row, Spoken, Text } from "../controls/index.js";
 import { useMaths } from "../maths/useMaths.js";
 import { speakKeys } from "./keys.js";
 import { styles } from "./MathField.style.js";
+import { Reading } from "./Reading.js";
 import { useSpokenAfterPause } from "./useSpokenAfterPause.js";
 
 const CONTEXT = 12;
 const LONGEST_MARK = 24;
-const LONGEST_READING = 60;
 
 const tail = (text, length) =>
   text.length > length ? `…${text.slice(-length)}` : text;
@@ -25,7 +25,13 @@ const withPlace = (message, value, position, t) => {
 };
 
 /** Why the neutral text `value` failed, where, and how else it could be read. */
-export const FieldMessage = ({ label, value, failure, onChange }) => {
+export const FieldMessage = ({
+  label,
+  value,
+  failure,
+  isFormula,
+  onChange,
+}) => {
   const { t } = useLanguage();
   const { explain } = useMaths();
   const { position, readings } = failure;
@@ -51,6 +57,7 @@ export const FieldMessage = ({ label, value, failure, onChange }) => {
             <Reading
               key={reading}
               reading={reading}
+              isFormula={isFormula}
               from={Math.max(0, (position?.start ?? 0) - 2 * CONTEXT)}
               onPress={() => onChange(reading)}
             />
@@ -74,25 +81,5 @@ const Place = ({ value, start, end }) => {
       </Text>
       {shorten(text.slice(end), CONTEXT)}
     </Text>
-  );
-};
-
-const Reading = ({ reading, from, onPress }) => {
-  const { t, language } = useLanguage();
-  const { brand, tint } = useColours();
-  const part = shorten(
-    (from ? "…" : "") + reading.slice(from),
-    LONGEST_READING,
-  );
-
-  return (
-    <Touchable
-      isSymbolic
-      label={t("field.readAs", { reading: speakKeys(part, t) })}
-      style={[styles.reading, { borderColor: brand, backgroundColor: tint }]}
-      onPress={onPress}
-    >
-      <Text>{fromNeutral(part, language)}</Text>
-    </Touchable>
   );
 };

@@ -142,6 +142,7 @@ export const MathField = ({
           <FieldMessage
             value={value}
             failure={failure}
+            isFormula={keys !== "number"}
             onChange={chooseReading}
           />
         </Pending>

@@ -76,7 +76,7 @@ test("after a reading is picked, the next key lands at its end", async () => {
   fireEvent(input, "selectionChange", {
     nativeEvent: { selection: { start: 4, end: 4 } },
   });
-  fireEvent.press(screen.getByText("1/(2q)"));
+  fireEvent.press(screen.getByLabelText(/Read as 1 fraction bar open/));
   expect(nativeSelection()).toEqual({ start: 6, end: 6 });
   pressKeys("plus");
   expect(input.props.value).toBe("1/(2q)+");

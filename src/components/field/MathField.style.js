@@ -26,6 +26,7 @@ export const styles = StyleSheet.create({
     maxWidth: "100%",
     alignItems: "center",
     paddingHorizontal: 12,
+    paddingVertical: 4,
     borderWidth: 1,
   },
 });

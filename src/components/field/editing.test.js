@@ -69,4 +69,5 @@ test("text is spoken as the keys that type it", () => {
     "inverse sine 12 point 5 close bracket minus 2 times x",
   );
   expect(speakKeys("1.5:3", translator("nl"))).toBe("1 komma 5 gedeeld door 3");
+  expect(speakKeys("4,10", translator("nl"))).toBe("4 punt 10");
 });

@@ -132,6 +132,8 @@ const BY_TEXT = new Map(
       LANGUAGES.map((language) => [textOfKey(key, language), key]),
     ),
 )
+  // No key types the decimal mark of the other language, but it needs a name.
+  .set(",", { id: "otherMark" })
   .set("*", KEYS.times)
   .set(":", KEYS.divide)
   .set("-", KEYS.minus)

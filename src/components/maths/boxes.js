@@ -4,6 +4,11 @@
 export const LINE_HEIGHT = 1.25;
 
 const SMALLEST_SIZE = 12;
+const BODY_SIZE = 16;
+
+/** As with a phone's own titles, large maths grows by no more points than body text. */
+export const enlarged = (size, fontScale) =>
+  size + Math.min(size, BODY_SIZE) * (fontScale - 1);
 
 export const smaller = (size, factor) =>
   Math.max(size * factor, Math.min(size, SMALLEST_SIZE));

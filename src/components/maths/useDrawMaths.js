@@ -2,7 +2,7 @@ import { Platform, useWindowDimensions } from "react-native";
 import { speak } from "../../language/speech/speak.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
-import { skewOf } from "./boxes.js";
+import { enlarged, skewOf } from "./boxes.js";
 import { centredOnAxis, drawBox } from "./drawBox.js";
 import { View } from "./elements";
 import { styles } from "./Maths.style.js";
@@ -25,7 +25,7 @@ export const useDrawMaths = () => {
     key,
   ) {
     const pen = { colour: colour ?? colours.text, isBold: bold };
-    const scaled = size * fontScale;
+    const scaled = enlarged(size, fontScale);
     const box = typeset(expr, { language, angle, prefix, size: scaled });
     const name = isSilent
       ? { "aria-hidden": true }

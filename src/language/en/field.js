@@ -82,6 +82,7 @@ export const field = {
   },
   keys: {
     point: speech.point,
+    otherMark: "comma",
     sign: "negative",
     plus: speech.plus,
     minus: speech.minus,

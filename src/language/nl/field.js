@@ -82,6 +82,7 @@ export const field = {
   },
   keys: {
     point: speech.point,
+    otherMark: "punt",
     sign: "minteken",
     plus: speech.plus,
     minus: speech.minus,

@@ -1,48 +1,15 @@
 import { View } from "react-native";
 import { useColours } from "../../../theme.js";
-import { G, Glyph, Path, Rect, Svg } from "../../maths/elements";
+import { G, Glyph, Rect, Svg } from "../../maths/elements";
 import { styles } from "../MathField.style.js";
+import { drawMark } from "./drawMark.js";
 import { caretOf, frameOfPlace, framesOf } from "./geometry.js";
 import { isBracketed } from "./places.js";
 
 // The input's border stays in sight around the drawing.
 const INSET = 2;
-// From the axis down to the baseline, in ems.
-const BASELINE = 0.34;
 const CARET = { width: 2, height: 1.1 };
 const ELLIPSIS = { width: 20, height: 10, size: 18 };
-
-const drawMark = (mark, colours, key) => {
-  const { x, y, width, above, below, size, text, path } = mark;
-  const colour = mark.isFaint ? colours.muted : colours.text;
-  if (text)
-    return (
-      <Glyph
-        key={key}
-        x={x + width / 2}
-        y={y + size * BASELINE}
-        fontSize={size}
-        fontStyle={mark.isItalic ? "italic" : "normal"}
-        textAnchor="middle"
-        fill={colour}
-      >
-        {text}
-      </Glyph>
-    );
-  const box = `M0 1h${width}v${above + below - 2}H0z`;
-  return (
-    <Path
-      key={key}
-      d={path ?? box}
-      transform={`translate(${x} ${y - above})`}
-      fill="none"
-      stroke={path && !mark.isFaint ? colour : colours.border}
-      strokeWidth={mark.weight ?? 1}
-      strokeDasharray={path ? undefined : "3 2"}
-      strokeLinejoin="round"
-    />
-  );
-};
 
 const drawCaret = ({ x, y, size }, colour) => (
   <Rect

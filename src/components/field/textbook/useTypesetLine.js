@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { TARGET } from "../../../theme.js";
+import { enlarged } from "../../maths/boxes.js";
 import { caretOf, scrollFor, stopNear } from "./geometry.js";
 import { lineOutline } from "./lineOutline.js";
 import { moveTo } from "./moving.js";
@@ -27,17 +28,18 @@ export const useTypesetLine = ({ line, field, size, width, hasCaret }) => {
     () => (isFlat ? undefined : lineOutline(line.text, isFormula)),
     [line.text, isFlat, isFormula],
   );
-  const tallest = Math.max(screenHeight * MOST_OF_SCREEN, 3 * size * fontScale);
+  const fullSize = enlarged(size, fontScale);
+  const tallest = Math.max(screenHeight * MOST_OF_SCREEN, 3 * fullSize);
   const drawing = useMemo(() => {
     if (!outline?.items.length) return undefined;
     const labelOf = (name) => labelOfPlace(name, t);
     const setAt = (scale) =>
-      setLine(outline, { language, labelOf, size: size * fontScale * scale });
+      setLine(outline, { language, labelOf, size: fullSize * scale });
     const whole = setAt(1);
     return whole.height > tallest
       ? setAt(Math.max(tallest / whole.height, SMALLEST_SCALE))
       : whole;
-  }, [outline, language, size, fontScale, tallest, t]);
+  }, [outline, language, fullSize, tallest, t]);
   if (!drawing) return undefined;
 
   const stop = hasCaret ? stopAt(outline, line) : undefined;
