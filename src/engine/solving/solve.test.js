@@ -145,7 +145,7 @@ describe("systems", () =>
 describe("a list that may be incomplete is not given", () =>
   table(
     [
-      "y=x^3 & y=x+1",
+      "x^5+y^4=3 & x^3*y+y^5=7",
       "x!=6",
       "(x/|x|)^x=1",
       "x^2+y^2=0",
