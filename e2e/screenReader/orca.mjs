@@ -53,11 +53,9 @@ export const openUnderOrca = async (context) => {
   const press = async (key, ...patterns) => {
     lastKeyAt = logged().length;
     // A person lets go of Alt last; xdotool's own "alt+b" does so first.
-    const [name, held] = key.split("+").reverse();
-    const steps = held
-      ? ["keydown", held, "key", name, "keyup", held]
-      : ["key", name];
-    await desktop.run("xdotool", ...steps);
+    const [name, ...held] = key.split("+").reverse();
+    const all = (step) => held.flatMap((modifier) => [step, modifier]);
+    await desktop.run("xdotool", ...all("keydown"), "key", name, ...all("keyup"));
     return hear(...patterns);
   };
 
