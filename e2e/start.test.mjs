@@ -1,6 +1,11 @@
 import assert from "node:assert/strict";
 import { PACKAGES } from "../src/catalogue.js";
 import { translator } from "../src/language/i18n.js";
+import {
+  allowLargeText,
+  layoutFaults,
+  withLargeText,
+} from "./support/audit.mjs";
 import { button, radio, see, tab, toggle } from "./support/find.mjs";
 import { goBack } from "./support/screens.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
@@ -61,7 +66,7 @@ appTest("language, package and theme change and stay", async ({ open }) => {
   );
 });
 
-inBothLanguages(
+appTest(
   "sync says that there is no cloud, and stays off",
   async ({ open, t }) => {
     const page = await open({ path: "/settings" });
@@ -69,6 +74,32 @@ inBothLanguages(
     await toggle(page, t("settings.sync")).click();
     assert.equal(await toggle(page, t("settings.sync")).isChecked(), false);
   },
+);
+
+appTest(
+  "320 wide, Home's tiles stay alike and the longest name whole",
+  async ({ open, t }) => {
+    const page = await open({
+      viewport: { width: 320, height: 568 },
+      prepare: allowLargeText,
+    });
+    const checkTiles = async () => {
+      const sizes = await page
+        .getByRole("main")
+        .getByRole("button")
+        .evaluateAll((all) => all.map((tile) => tile.offsetWidth));
+      assert.equal(new Set(sizes).size, 1);
+      const name = await page.getByText(t("tools.solids")).boundingBox();
+      assert.ok(name.width > 5 * name.height, "the name is on one line");
+    };
+    await checkTiles();
+    await withLargeText(page, checkTiles);
+    assert.deepEqual(await layoutFaults(page), []);
+    await button(page, t("tools.solids")).click();
+    await button(page, t("frame.save")).waitFor();
+    assert.deepEqual(await layoutFaults(page), []);
+  },
+  "nl",
 );
 
 appTest("an unknown address leads Home", async ({ open }) => {

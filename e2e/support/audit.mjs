@@ -12,6 +12,19 @@ const findLayoutFaults = (target) => {
     /auto|scroll/.test(getComputedStyle(element)[`overflow${axis}`]);
   const isInScroller = ({ parentElement: parent }, axis) =>
     parent !== null && (scrolls(parent, axis) || isInScroller(parent, axis));
+  const brokenWordsOf = (text) =>
+    // A longer one is no word, and may break.
+    [...text.data.matchAll(/(?<!\p{L})\p{L}{2,24}(?!\p{L})/gu)].filter(
+      ({ 0: word, index }) => {
+        const range = new Range();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        return (
+          new Set([...range.getClientRects()].map(({ top }) => top)).size > 1
+        );
+      },
+    );
+  const UNTRANSLATED = /\b[a-z]{3,}\.[a-z]{4,}|\{\{|\[object |\bNaN\b/;
   const CONTROLS =
     "button, input, textarea, [role=radio], [role=switch], [role=tab], [role=checkbox], [role=slider]";
 
@@ -25,9 +38,16 @@ const findLayoutFaults = (target) => {
         `small target ${describe(element)}: ${box.width}×${box.height}`,
       );
 
-    const hasText = [...element.childNodes].some(
+    const texts = [...element.childNodes].filter(
       (child) => child.nodeType === Node.TEXT_NODE,
     );
+    const hasText = texts.length > 0;
+    // At twice its size, a Dutch word can be wider than the screen.
+    const mayBreak = window.fontScale > 1 && element.role !== "heading";
+    for (const [word] of mayBreak ? [] : texts.flatMap(brokenWordsOf))
+      faults.push(`broken in mid-word: "${word}"`);
+    for (const words of [element.ariaLabel, ...texts.map(({ data }) => data)])
+      if (UNTRANSLATED.test(words)) faults.push(`not translated: "${words}"`);
     // A phone throws on text that is not in a Text; a browser just shows it.
     if (hasText && !element.closest("[dir], textarea"))
       faults.push(`bare text in ${describe(element)}`);
@@ -105,7 +125,7 @@ export const settle = (page) =>
       await new Promise(requestAnimationFrame);
   });
 
-const withLargeText = async (page, look) => {
+export const withLargeText = async (page, look) => {
   await setFontScale(page, 2);
   await page.evaluate(scaleText, 2);
   await settle(page);

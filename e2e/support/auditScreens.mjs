@@ -20,6 +20,10 @@ const walkTool =
     page.on("filechooser", () => {});
     await button(page, t("frame.save")).waitFor();
     await audit(page, "opening");
+    await page.keyboard.press("Alt+Shift+J");
+    await see(page, t(`${toolId}.help.0`));
+    await audit(page, "Help");
+    await page.keyboard.press("Escape");
     await putWorkIn(page, t, toolId);
     await explore(page, {
       t,

@@ -7,7 +7,13 @@ import { Touchable } from "./Touchable.js";
 import { useLabelOf } from "./useLabelOf.js";
 
 // Paper's own button cuts a long label short; this one wraps it.
-export const Button = memo(function Button({ icon, primary, style, ...props }) {
+export const Button = memo(function Button({
+  icon,
+  primary,
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}) {
   const label = useLabelOf()(props);
   const { brand, border, page } = useColours();
   const colour = primary ? "onBrand" : "text";
@@ -21,6 +27,7 @@ export const Button = memo(function Button({ icon, primary, style, ...props }) {
       <Text
         variant={primary ? "strong" : "body"}
         colour={colour}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.centred}
       >
         {label}

@@ -33,12 +33,16 @@ export const Text = memo(function Text({
   );
 });
 
+// Large type grows less, as phones' own does, or its words would not fit.
+const LARGEST_SCALES = { 1: 1.4, 2: 1.7 };
+
 export const Heading = ({ level = 2, ...props }) => (
   <Text
     accessible
     role="heading"
     aria-level={level}
     variant={`heading${level}`}
+    maxFontSizeMultiplier={LARGEST_SCALES[level]}
     {...props}
   />
 );

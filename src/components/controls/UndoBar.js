@@ -27,6 +27,7 @@ export const UndoBar = ({ style }) => {
       </Text>
       <Button
         command="frame.undo"
+        maxFontSizeMultiplier={1.3}
         style={styles.undoButton}
         onPress={() => {
           hide();

@@ -16,10 +16,9 @@ export const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 4,
-    minHeight: 48,
     paddingHorizontal: 4,
   },
-  title: { flexGrow: 1, flexShrink: 1, fontSize: 22 },
+  title: { flexGrow: 1, flexShrink: 1 },
   undoInHeader: { flexGrow: 100, flexBasis: 0, marginLeft: 8 },
   shortcut: {
     flexDirection: "row",

@@ -1,14 +1,17 @@
 import { router } from "expo-router";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { PACKAGES, TOOLS } from "../../catalogue.js";
 import { Icon, Text, Touchable } from "../../components/controls/index.js";
 import { Page } from "../../components/frame/Page.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { useSettings } from "../../state/settings.js";
-import { useColours } from "../../theme.js";
+import { COLUMN_WIDTH, useColours } from "../../theme.js";
 import { EndingMark } from "../assessment/EndingMark.js";
 import { styles } from "./Home.style.js";
+
+// Narrower than this, half the screen cannot hold "Ruimtemeetkunde".
+const NARROWEST_GRID = 344;
 
 export const Home = () => {
   const { t } = useLanguage();
@@ -34,24 +37,26 @@ export const Home = () => {
 const Tile = ({ id, icon, isBeta }) => {
   const { t } = useLanguage();
   const { border } = useColours();
+  const { width, fontScale } = useWindowDimensions();
+  const isInGrid = Math.min(width, COLUMN_WIDTH) / fontScale >= NARROWEST_GRID;
 
   return (
     <Touchable
       command={`tools.${id}`}
       label={t(`tools.${id}`)}
       accessibilityHint={isBeta ? t("app.beta") : undefined}
-      style={[styles.tile, { borderColor: border }]}
+      style={[
+        styles.tile,
+        isInGrid ? styles.half : styles.whole,
+        { borderColor: border },
+      ]}
       onPress={() => router.navigate(`/${id}`)}
     >
       <Icon name={icon} size={36} colour="brand" />
-      <Text variant="strong" style={styles.name}>
-        {t(`tools.${id}`)}
-      </Text>
-      {isBeta && (
-        <Text variant="small" style={styles.beta}>
-          ({t("app.beta")})
-        </Text>
-      )}
+      <View style={styles.name}>
+        <Text variant="strong">{t(`tools.${id}`)}</Text>
+        {isBeta && <Text variant="small">({t("app.beta")})</Text>}
+      </View>
     </Touchable>
   );
 };
