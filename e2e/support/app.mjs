@@ -19,6 +19,7 @@ const SAFE_AREAS = {
   [PHONE.width]: { top: 59, bottom: 34 },
   [PHONE_SIDEWAYS.width]: { left: 59, right: 59, bottom: 21 },
   [SMALL_PHONE.width]: { top: 24 },
+  [SMALL_PHONE_SIDEWAYS.width]: { top: 24 },
   [TABLET.width]: { top: 24, bottom: 20 },
 };
 

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { formatMoment } from "../../language/dates.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
@@ -38,19 +38,32 @@ export const Banners = () => {
 const SessionBanner = ({ session }) => {
   const { t } = useLanguage();
   const colours = useColours();
+  const { width, height } = useWindowDimensions();
   const { profile, startedAt } = session;
   const ground = SESSION_GROUNDS[kindOf(session)];
   const title = `${sessionTitle(session)}, ${formatMoment(startedAt)}`;
   if (!ground) return <Warning>{title}</Warning>;
 
+  // Sideways, the key pad leaves room for one line.
+  const isSideways = width > height;
+  const scale = isSideways && { maxFontSizeMultiplier: 1 };
+
   return (
-    <View style={[styles.banner, { backgroundColor: colours[ground] }]}>
-      <BannerText style={styles.rulesCode}>{rulesCodeOf(profile)}</BannerText>
-      <View style={styles.text}>
-        <BannerText style={styles.derivatives}>
+    <View
+      style={[
+        styles.banner,
+        isSideways && styles.oneLine,
+        { backgroundColor: colours[ground] },
+      ]}
+    >
+      <BannerText {...scale} style={styles.rulesCode}>
+        {rulesCodeOf(profile)}
+      </BannerText>
+      <View style={[styles.text, isSideways && styles.oneLine]}>
+        <BannerText {...scale} style={styles.derivatives}>
           {t(`assessment.banner.${profile.derivativesAllowed ? "on" : "off"}`)}
         </BannerText>
-        <BannerText variant="label" style={styles.session}>
+        <BannerText {...scale} variant="label" style={styles.session}>
           {title}
         </BannerText>
       </View>

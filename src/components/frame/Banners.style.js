@@ -10,9 +10,15 @@ export const styles = StyleSheet.create({
     paddingVertical: 2,
   },
   text: { flexShrink: 1 },
-  rulesCode: { fontSize: 28, letterSpacing: 1 },
+  rulesCode: { flexShrink: 0, fontSize: 28, lineHeight: 28, letterSpacing: 1 },
   derivatives: { fontSize: 18 },
-  session: { fontSize: 12 },
+  session: { flexShrink: 1, fontSize: 12 },
+  oneLine: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingVertical: 0,
+  },
   // Sideways, the button stands beside the text.
   notStored: {
     flexDirection: "row",
