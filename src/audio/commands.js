@@ -19,19 +19,16 @@ import { sayFindings } from "./investigation.js";
 import { sayMarked } from "./marked.js";
 import { area, tangent } from "./measuring.js";
 import { numberOf, roundNumber } from "./numberForms.js";
-import { piecesOf } from "./pieces.js";
 import { DURATIONS, LEAD_IN_MS } from "./plan.js";
 import { planPieces, sayPieces } from "./playPieces.js";
-import { heightAt, isNear, mergeByX, seenFrom } from "./points.js";
+import { heightAt, isNear, mergeByX } from "./points.js";
 import { sentences } from "./sentences.js";
 import { isUndefinedThroughout, sayLeftOut, summaryOf } from "./summary.js";
-
-const partsOf = (situation) =>
-  piecesOf(situation).map((piece) => seenFrom(piece, situation));
+import { seenFrom, seenFromPieces } from "./survey.js";
 
 const sayFeatures = (situation) => ({
   report: (voice) => {
-    const parts = partsOf(situation);
+    const parts = seenFromPieces(situation);
     return parts.length > 1
       ? sayPieces(parts, voice)
       : summaryOf(situation, voice, situation.heardCounts);
@@ -42,7 +39,7 @@ const sayFeatures = (situation) => ({
 
 const planOf = (situation, from) => {
   if (situation.curve.isDiscrete) return planDots(situation);
-  const parts = partsOf(situation);
+  const parts = seenFromPieces(situation);
   if (parts.length > 1) return planPieces(parts, from);
   return isUndefinedThroughout(situation.survey)
     ? undefined

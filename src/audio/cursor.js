@@ -2,14 +2,14 @@
 // of its point in the survey, or −1 if it is known to be on none.
 import { tickStep } from "d3-array";
 import { isSameNumber } from "../engine/index.js";
+import { mayHaveMoreBeyond, nextBeyond } from "./beyond.js";
 import { sayWindow } from "./describe.js";
 import { roundNumber } from "./numberForms.js";
 import { planNote } from "./plan.js";
 import { planSweep } from "./planSweep.js";
-import { cueOf, heightAt, isNear } from "./points.js";
+import { cueOf, findType, heightAt, isInView, isNear } from "./points.js";
 import { partsOf, sentenceOf, sentences } from "./sentences.js";
 import { notesOf } from "./summary.js";
-import { beyondOf } from "./wholeLine.js";
 
 const STEPS_ACROSS = 20;
 const FINE_STEPS_ACROSS = 200;
@@ -20,9 +20,6 @@ export const sweep = (situation, from, to) =>
   planSweep({ ...situation, points: situation.survey.points, from, to });
 
 const sideOf = (by) => (by > 0 ? "right" : "left");
-
-export const isInView = (x, { xMin, xMax }) =>
-  x.value >= xMin && x.value <= xMax;
 
 const stepSize = ({ curve, window }, count) => {
   const size = tickStep(window.xMin, window.xMax, count);
@@ -89,7 +86,10 @@ export const visit = (situation, point) => {
   const { curve, window: before } = situation;
   const x = Number.isFinite(point.x.value) ? point.x : point.stretch.to;
   const [xMin, xMax] = centredOn(x.value, before.xMin, before.xMax);
-  const [yMin, yMax] = centredOn(point.y?.value, before.yMin, before.yMax);
+  const height = findType(point, "intersection")
+    ? curve.valueAt(x.value)
+    : point.y?.value;
+  const [yMin, yMax] = centredOn(height, before.yMin, before.yMax);
   const window = { xMin, xMax, yMin, yMax };
   const hasMoved = xMin !== before.xMin || yMin !== before.yMin;
   return {
@@ -104,7 +104,7 @@ export const visit = (situation, point) => {
 };
 
 export const moveToFeature = (situation, by) => {
-  const { survey, cursor, outlook } = situation;
+  const { survey, cursor } = situation;
   const { points } = survey;
   const x = cursor?.x.value ?? -by * Infinity;
   const nearest =
@@ -114,14 +114,14 @@ export const moveToFeature = (situation, by) => {
   const current = indexAt(situation);
   const index = current >= 0 ? current + by : nearest;
   if (points[index]) return goToFeature(situation, index);
-  const [beyond] = beyondOf(situation)[sideOf(by)];
+  const beyond = nextBeyond(situation, sideOf(by));
   if (beyond) {
     const response = visit(situation, beyond);
     return { ...response, plan: noteAt({ ...situation, ...response }, beyond) };
   }
   if (points.length === 0)
     return { report: (voice) => sentences(notesOf(situation, voice)) };
-  const isComplete = survey.isComplete && (!outlook || outlook.isComplete);
+  const isComplete = survey.isComplete && !mayHaveMoreBeyond(situation);
   return saying(`${sideOf(by)}.${isComplete ? "noMore" : "noMoreFound"}`);
 };
 

@@ -2,17 +2,11 @@ import { extent, group } from "d3-array";
 import { sayFindings } from "./investigation.js";
 import { sayMarked } from "./marked.js";
 import { edgeNumber, resolutionOf } from "./numberForms.js";
-import { piecesOf } from "./pieces.js";
 import { samplesOf } from "./planSweep.js";
 import { areComparable, findType } from "./points.js";
-import {
-  directionOf,
-  firstFew,
-  listed,
-  saySet,
-  sentences,
-} from "./sentences.js";
+import { directionOf, firstFew, saySet, sentences } from "./sentences.js";
 import { isUndefinedThroughout, notesOf, sayLeftOut } from "./summary.js";
+import { seenFromPieces } from "./survey.js";
 
 const SMALL_SHARE = 1 / 6;
 
@@ -134,10 +128,12 @@ const needsFitting = ({ curve, survey: { points }, window }) => {
   return (high > low || visible < 0) && visible < (yMax - yMin) * SMALL_SHARE;
 };
 
+const hasOneTrend = (outlook) =>
+  outlook?.trends?.some(({ from, to }) => !from && !to);
+
 const sayInView = (situation, voice) => {
   const { survey, window, outlook } = situation;
   if (isUndefinedThroughout(survey)) return [voice.t("undefinedThroughout")];
-  const isTrendKnown = outlook?.trends?.some(({ from, to }) => !from && !to);
   return [
     !outlook?.domain && sayDomain(situation, voice),
     survey.yIntercept &&
@@ -146,27 +142,46 @@ const sayInView = (situation, voice) => {
         place: voice.coordinate("y", survey.yIntercept),
       }),
     ...sayEach(
-      isTrendKnown ? [] : survey.trends,
-      (trend) => sayTrend(trend, window, voice),
+      hasOneTrend(outlook) ? [] : survey.trends,
+      (trend) => sayTrend(trend, window, voice.brief()),
       voice,
     ),
     !survey.isComplete && voice.t("mayBeMore"),
   ];
 };
 
-/** The curve in words: on the whole line, and else as far as it is proven in view. */
+/** On the whole line, and else as far as it is proven in view. */
+const sayCurve = (situation, voice) => {
+  const { outlook } = situation;
+  if (!outlook) return sayInView(situation, voice);
+  if (outlook.isComplete) return [sayFindings(situation, voice)];
+  const trends = hasOneTrend(outlook) ? outlook.trends : [];
+  return [
+    sayFindings({ ...situation, outlook: { ...outlook, trends } }, voice),
+    ...sayInView(situation, voice),
+  ];
+};
+
+const sayPiece = (part, voice) => [
+  voice.t("piece", { formula: voice.tree(part.curve.formula) }),
+  ...sayCurve(part, voice.about(part.curve)),
+];
+
+/** The graph in words. */
 export const describe = (situation, voice) => {
   const { curve, outlook } = situation;
   const label = labelOf(situation, voice);
   if (curve.isDiscrete) return sentences([label, ...notesOf(situation, voice)]);
-  const others = piecesOf(situation).filter((piece) => piece !== curve);
+  const parts = seenFromPieces(situation);
   return sentences([
     label,
-    outlook && sayFindings(situation, voice),
-    ...(outlook?.isComplete ? [] : sayInView(situation, voice)),
+    ...(parts.length > 1
+      ? [
+          voice.t("inPieces", { count: parts.length }),
+          ...parts.flatMap((part) => sayPiece(part, voice)),
+        ]
+      : sayCurve(situation, voice)),
     ...sayComparisons(situation, voice),
-    others.length > 0 &&
-      voice.t("otherPieces", { names: listed(others.map(voice.name), voice) }),
     ...sayLeftOut(situation, voice),
     // Only a graph that has a whole line has a window to fit.
     outlook && needsFitting(situation) && voice.t("tryFit"),

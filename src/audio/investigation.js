@@ -1,16 +1,17 @@
 // The whole curve as an exam asks for it, one finding at a time.
 import { group } from "d3-array";
-import { findType } from "./points.js";
+import { asymptotesOf, sayAsymptotes } from "./asymptotes.js";
+import { findType, isAllowed, isNear, mergeByX } from "./points.js";
 import {
   directionOf,
-  firstFew,
   listed,
   saySet,
   sentenceOf,
   sentences,
 } from "./sentences.js";
-import { asymptotesOf, pointsOf, sayAsymptotes } from "./wholeLine.js";
 
+const MOST_POINTS_SPOKEN = 12;
+const MOST_FEATURES_IN_FULL = 10;
 const ON_A_LINE = ["zero", "zeroStretch", "endpoint"];
 
 const titled = (title, text) => `${title}: ${text}`;
@@ -82,8 +83,13 @@ const sayAbsent = (situation, points, voice) => {
   );
 };
 
-/** "Increasing: x < −1, or x > 1", one sentence for each title. */
-const sayStretches = (stretches = [], titleOf, voice) =>
+/** Where an unfinished search stopped, the curve does not stop rising. */
+const isWholeStretch = ({ from, to }, { isComplete, features }) =>
+  isComplete ||
+  [from, to].every((end) => !end || features.some(({ x }) => isNear(x, end)));
+
+/** "Increasing: x < −1, and where x > 1", one sentence for each title. */
+const sayStretches = (stretches, titleOf, voice) =>
   [...group(stretches, titleOf)].map(([title, intervals]) =>
     titled(title, saySet("x", intervals, voice, "and")),
   );
@@ -104,9 +110,15 @@ const sectionsOf = (situation, voice) => {
   const { outlook, curve, allowDerivatives } = situation;
   if (outlook.domain?.length === 0)
     return [asFindings([voice.t("undefinedEverywhere")]), [], []];
-  const points = pointsOf(outlook, situation);
-  const bends =
-    allowDerivatives && !isStraight(outlook) ? outlook.concavity : [];
+  const points = mergeByX(
+    (outlook.features ?? []).filter((it) => isAllowed(it, situation)),
+  );
+  const [trends, bends] = [
+    outlook.trends,
+    allowDerivatives && !isStraight(outlook) ? outlook.concavity : [],
+  ].map((stretches = []) =>
+    stretches.filter((it) => isWholeStretch(it, outlook)),
+  );
   return [
     asFindings(sayOutline(outlook, voice)),
     // The domain already says on which side of a point there is no curve.
@@ -117,7 +129,7 @@ const sectionsOf = (situation, voice) => {
     asFindings([
       ...sayAsymptotes(situation, voice),
       sayAbsent(situation, points, voice),
-      ...sayStretches(outlook.trends, (it) => directionOf(it, voice), voice),
+      ...sayStretches(trends, (it) => directionOf(it, voice), voice),
       ...sayStretches(bends, ({ bend }) => voice.t(`bends.${bend}`), voice),
       sayUnproven(situation, voice),
     ]),
@@ -128,14 +140,18 @@ const sectionsOf = (situation, voice) => {
 export const findingsOf = (situation, voice) =>
   sectionsOf(situation, voice).flat();
 
-/** The findings as one report, which names only the first few points. */
-export const sayFindings = (situation, voice) => {
+/** The findings as one report. Of many points it names the first, and briefly. */
+export const sayFindings = (situation, fullVoice) => {
+  const isLong = situation.outlook.features?.length > MOST_FEATURES_IN_FULL;
+  const voice = isLong ? fullVoice.brief() : fullVoice;
   const [before, points, after] = sectionsOf(situation, voice).map((section) =>
     section.map(({ text }) => text),
   );
+  const count = points.length - MOST_POINTS_SPOKEN;
   return sentences([
     ...before,
-    ...firstFew(points, voice.t("morePoints")),
+    ...points.slice(0, MOST_POINTS_SPOKEN),
+    count > 0 && voice.t("morePoints", { count }),
     ...after,
   ]);
 };

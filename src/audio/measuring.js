@@ -1,11 +1,10 @@
 // The tangent and the area. What they leave `drawn` is in floats, for the plot.
 import { tangentAt, toDecimal } from "../engine/index.js";
-import { goTo, indexAt, isInView, saying } from "./cursor.js";
+import { goTo, indexAt, saying } from "./cursor.js";
 import { inStyleOf, numberOf } from "./numberForms.js";
-import { findType } from "./points.js";
+import { isInView } from "./points.js";
 import { sentences } from "./sentences.js";
 
-const BOUNDS = ["zero", "intersection", "endpoint"];
 const NEEDED_DIGITS = 8;
 
 export const tangent = (situation, at) => {
@@ -39,12 +38,22 @@ export const tangent = (situation, at) => {
   };
 };
 
+/** Whether a region up to the curve `other`, or else the axis, can end at `feature`. */
+const canBound = (feature, other, { curves }) => {
+  if (feature.type === "zero") return !other;
+  if (feature.type !== "intersection") return feature.type === "endpoint";
+  const isUpright = !curves.includes(feature.other);
+  return isUpright || feature.other === other;
+};
+
 /** From the cursor, or else from the first place where a region can begin, to the next. */
-export const likelyBounds = (situation) => {
+export const likelyBounds = (situation, other) => {
   const { survey, cursor, window } = situation;
   const places = (survey?.points ?? [])
     .filter(
-      (point, i) => findType(point, ...BOUNDS) && i !== indexAt(situation),
+      ({ features }, i) =>
+        i !== indexAt(situation) &&
+        features.some((feature) => canBound(feature, other, situation)),
     )
     .map(({ x }) => x);
   if (!cursor || !isInView(cursor.x, window)) return places.slice(0, 2);

@@ -36,13 +36,18 @@ const isSimpleFraction = (expr) =>
   !hasLargeDenominator(expr) &&
   partsOf(expr)[0] <= LARGEST_SIMPLE_NUMERATOR;
 
-export const isMultipleOfPi = (expr) =>
+const isMultipleOfPi = (expr) =>
   Expr.contains(expr, ({ type }) => type === "pi") &&
   !Expr.contains(
     expr,
     ({ type }) =>
       !["pi", "number", "negate", "product", "quotient"].includes(type),
   );
+
+/** 3π/2 needs no decimal, and 37π/12 does. */
+export const isSimpleMultipleOfPi = (expr) =>
+  isMultipleOfPi(expr) &&
+  !Expr.contains(expr, ({ text }) => Number(text) > LARGEST_SIMPLE_NUMERATOR);
 
 const asDecimal = (expr) => {
   const decimal = decimalOf(expr, FLOAT_DIGITS);

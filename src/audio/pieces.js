@@ -2,7 +2,7 @@
 import { pairs, sort } from "d3-array";
 import { Expr } from "../engine/index.js";
 
-const isRestricted = ({ expr, order, isDiscrete }) =>
+export const isRestricted = ({ expr, order, isDiscrete }) =>
   !order &&
   !isDiscrete &&
   Expr.contains(expr, ({ type }) => type === "restriction");

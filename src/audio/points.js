@@ -1,9 +1,10 @@
-import { evaluate, Expr, isSameNumber } from "../engine/index.js";
+// A feature is one fact of the engine about one x. A point holds all those at its x.
+import { evaluate, Expr } from "../engine/index.js";
 import { inStyleOf, numberOf } from "./numberForms.js";
-import { piecesOf } from "./pieces.js";
 
 const BREAKS = ["asymptote", "hole", "jump", "endpoint"];
 const STRETCHES = ["zeroStretch", "coincidence"];
+const OF_DERIVATIVES = ["inflection", "verticalTangent"];
 const CUES_BY_RANK = ["intersection", "maximum", "minimum", "zero"];
 // Two searches give one point floats that differ by less than this.
 const FLOAT_ERROR = 1e-9;
@@ -16,6 +17,9 @@ export const breakOf = (point) => findType(point, ...BREAKS);
 
 export const cueOf = (point) =>
   CUES_BY_RANK.find((type) => findType(point, type));
+
+export const isAllowed = ({ type }, { allowDerivatives = true }) =>
+  allowDerivatives || !OF_DERIVATIVES.includes(type);
 
 export const isNear = (a, b) =>
   Math.abs(a.value - b.value) <= FLOAT_ERROR * Math.abs(a.value);
@@ -33,15 +37,6 @@ export const heightAt = ({ expr }, x, angle) => {
     y: inStyleOf(x, outcome.exact && numberOf(outcome.exact)),
   };
 };
-
-const featuresOf = (analysis, curves, index) =>
-  (analysis.features ?? [])
-    .filter(({ functions }) => functions.includes(index))
-    .map((feature) => ({
-      ...feature,
-      other: curves[feature.functions.find((i) => i !== index)],
-    }))
-    .filter(({ other }) => !other || areComparable(curves[index], other));
 
 /** Points `{ x, y, features }`, one for each x; `stretch` marks one that has a length. */
 export const mergeByX = (features) => {
@@ -61,63 +56,46 @@ export const mergeByX = (features) => {
   return points;
 };
 
-/** `features` with the places where `curve` meets an upright line in view. */
-const withUprights = (features, { curve, marked, window, angle }) => {
-  const crossings = (marked?.uprights ?? [])
-    .filter(({ x }) => x.value >= window.xMin && x.value <= window.xMax)
+export const isInView = (x, { xMin, xMax }) =>
+  x.value >= xMin && x.value <= xMax;
+
+/** The features where `curve` meets an upright line. */
+export const uprightCrossingsOf = ({ curve, marked, angle }) =>
+  (marked?.uprights ?? [])
     .map((other) => ({
       type: "intersection",
       other,
-      x: features.find(({ x }) => isSameNumber(x, other.x))?.x ?? other.x,
+      x: other.x,
       y: heightAt(curve, other.x, angle).y,
     }))
     .filter(({ y }) => y);
-  return [...features, ...crossings].sort((a, b) => a.x.value - b.x.value);
-};
 
-/** `features`, with the `neighbour` of each endpoint where another piece takes over. */
-const withNeighbours = (features, graph) => {
-  const { analysis, curves, curve } = graph;
-  const others = piecesOf(graph).filter((piece) => piece !== curve);
-  const endsAt = (piece, place) =>
-    featuresOf(analysis, curves, curves.indexOf(piece)).some(
-      ({ type, x }) => type === "endpoint" && isSameNumber(x, place),
-    );
-  return features.map((feature) =>
-    feature.type === "endpoint"
-      ? { ...feature, neighbour: others.find((it) => endsAt(it, feature.x)) }
-      : feature,
-  );
-};
+// Marking only one period's, or only those that were found, would mislead.
+export const inflectionsOf = ({ features = [], period, unproven } = {}) =>
+  period || unproven?.includes("concavity")
+    ? []
+    : features.filter(({ type, y }) => type === "inflection" && y);
 
-/** What `analysis` proved of `curve` in the window, with its `points` from left to right. */
-export const surveyOf = (graph) => {
-  const { analysis, curves, curve, allowDerivatives = true } = graph;
-  const index = curves.indexOf(curve);
-  const shape = analysis.curves?.[index] ?? { trends: [] };
-  const hasRivals = curves.some((other) => areComparable(curve, other));
-  const features = featuresOf(analysis, curves, index).filter(
-    ({ type }) => allowDerivatives || type !== "verticalTangent",
-  );
-  return {
-    points: mergeByX(withUprights(withNeighbours(features, graph), graph)),
-    isComplete: Boolean(
-      analysis.isComplete || (shape.isComplete && !hasRivals),
-    ),
-    isTooDetailed: Boolean(analysis.isTooDetailed && !shape.isComplete),
-    domain: shape.domain,
-    trends: shape.trends,
-    yIntercept: shape.yIntercept,
-  };
-};
+/** `features` and `more` from left to right. Those that are `alike` get one x. */
+export const interleaved = (features, more, alike) =>
+  [
+    ...features,
+    ...more.map((added) => ({
+      ...added,
+      x: features.find(({ x }) => alike(x, added.x))?.x ?? added.x,
+    })),
+  ].sort((a, b) => a.x.value - b.x.value);
 
-/** `situation` with another curve in the place of the selected one. */
-export const seenFrom = (curve, situation) =>
-  curve === situation.curve
-    ? situation
-    : {
-        ...situation,
-        curve,
-        survey: surveyOf({ ...situation, curve }),
-        outlook: undefined,
-      };
+export const withoutInflections = (points) =>
+  points
+    .map((point) => ({
+      ...point,
+      features: point.features.filter(({ type }) => type !== "inflection"),
+    }))
+    .filter(({ features }) => features.length > 0);
+
+/** A sweep's speech stays short: it names inflection points only for want of others. */
+export const mainPointsOf = (points) => {
+  const main = withoutInflections(points);
+  return main.length > 0 ? main : points;
+};

@@ -6,8 +6,9 @@
 //   heard         the counts of the last sweep, to say what a slider changed
 import isEqual from "lodash.isequal";
 import { respond } from "./commands.js";
-import { isInView, snapped } from "./cursor.js";
+import { snapped } from "./cursor.js";
 import { sayWindow } from "./describe.js";
+import { isInView } from "./points.js";
 import { sentences } from "./sentences.js";
 import { countsOf } from "./summary.js";
 

@@ -1,7 +1,9 @@
 import { rollup } from "d3-array";
+import { sayAsymptotes } from "./asymptotes.js";
+import { sayBeyond } from "./beyond.js";
 import { sayDots } from "./dots.js";
+import { mainPointsOf } from "./points.js";
 import { directionOf, sentenceOf, sentences } from "./sentences.js";
-import { sayAsymptotes, sayBeyond } from "./wholeLine.js";
 
 const MOST_WITHOUT_COUNTS = 8;
 const MOST_IN_FULL = 20;
@@ -106,13 +108,13 @@ export const notesOf = (situation, voice) =>
     .map((note) => sentences([note]));
 
 const sayPoints = ({ curve, survey }, voice) => {
-  const { points, isComplete } = survey;
   if (isTooDetailed(survey)) return [];
+  const points = mainPointsOf(survey.points);
   const isLong = points.length > MOST_IN_FULL;
   const counts =
     points.length > MOST_WITHOUT_COUNTS && sayCounts(points, voice);
   return [
-    counts && (isComplete ? counts : voice.t("atLeast", { counts })),
+    counts && (survey.isComplete ? counts : voice.t("atLeast", { counts })),
     ...(isLong ? points.slice(0, FIRST_FEW) : points).map((point) =>
       sentenceOf(point, curve, voice),
     ),

@@ -4,7 +4,7 @@ import { Expr, toText } from "../engine/index.js";
 import { intervalParts, speakInterval } from "../language/intervals.js";
 import { PRIMES } from "../language/scripts.js";
 import { speak, speakName } from "../language/speech/speak.js";
-import { formsOfNumber, isMultipleOfPi } from "./numberForms.js";
+import { formsOfNumber, isSimpleMultipleOfPi } from "./numberForms.js";
 
 // A slope or an area is not read off an axis, so it gets about five digits.
 const AMOUNT_SHARE = 1e-4;
@@ -32,7 +32,7 @@ const lineOf = (slope, letter, intercept) => {
 
 /**
  * `axes` holds the name of each axis, and `resolution` the smallest difference
- * that matters on it. `isBrief` is for the speech after a sweep.
+ * that matters on it. `isBrief` leaves out long exact forms, as after a sweep.
  */
 export const createVoice = (settings) => {
   const { t, language, angle, axes, resolution } = settings;
@@ -59,7 +59,8 @@ export const createVoice = (settings) => {
       format,
     });
     const [main] = forms;
-    const isEnough = isBrief && (main.isRounded || isMultipleOfPi(main.expr));
+    const isEnough =
+      isBrief && (main.isRounded || isSimpleMultipleOfPi(main.expr));
     return isEnough ? [main] : forms;
   };
 
@@ -123,6 +124,7 @@ export const createVoice = (settings) => {
         axes: subject.axes ?? axes,
         prefersDecimal: subject.prefersDecimal,
       }),
+    brief: () => createVoice({ ...settings, isBrief: true }),
     t: (key, values) =>
       t(`audio.${key}`, { xAxis: axes.x, yAxis: axes.y, ...values }),
     /** "negative 2", or "approximately 0 point 7 4". */

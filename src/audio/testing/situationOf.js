@@ -8,7 +8,7 @@ import {
 import { translator } from "../../language/i18n.js";
 import { respond } from "../commands.js";
 import { resolutionOf } from "../numberForms.js";
-import { surveyOf } from "../points.js";
+import { surveyOf } from "../survey.js";
 import { createVoice } from "../voice.js";
 
 export const WINDOW = { xMin: -10, xMax: 10, yMin: -10, yMax: 10 };

@@ -1,9 +1,8 @@
-import { memo, useMemo, useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { indexAt } from "../../audio/cursor.js";
 import { capitalised, partsOf, sentenceOf } from "../../audio/sentences.js";
 import { notesOf } from "../../audio/summary.js";
-import { withInflections } from "../../audio/wholeLine.js";
 import { Expr } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { usePreference } from "../../state/settings.js";
@@ -31,21 +30,14 @@ export const FeatureList = ({ audio }) => {
   const [showsAll, setShowsAll] = useState(false);
   const [isLinear] = useLinearNames();
   const { situation, voiceOf, run } = audio;
-  const { curve, survey, outlook, window, angle, cursor } = situation;
-  const points = useMemo(
-    () => (survey ? withInflections({ survey, outlook, window }) : []),
-    [survey, outlook, window],
-  );
+  const { curve, survey, angle } = situation;
   if (!curve) return null;
-  const current =
-    survey?.points[indexAt(situation)] ??
-    points.find(({ x, stretch }) => !stretch && x === cursor?.x);
+  const points = survey?.points ?? [];
+  const current = indexAt(situation);
   const { written, named } = voicesOf(voiceOf, isLinear);
   const shown = showsAll ? points : points.slice(0, ROWS_AT_FIRST);
   const [notes, namedNotes] = [written, named].map((voice) =>
-    survey
-      ? notesOf({ ...situation, survey: { ...survey, points } }, voice)
-      : [t("audio.searching")],
+    survey ? notesOf(situation, voice) : [t("audio.searching")],
   );
 
   return (
@@ -59,9 +51,8 @@ export const FeatureList = ({ audio }) => {
       {shown.map((point, index) => (
         <FeatureRow
           key={index}
-          {...{ point, curve, angle, voiceOf, isLinear, run }}
-          index={survey.points.indexOf(point)}
-          isCurrent={point === current}
+          {...{ point, index, curve, angle, voiceOf, isLinear, run }}
+          isCurrent={index === current}
         />
       ))}
       {shown.length < points.length && (
@@ -113,9 +104,7 @@ const FeatureRow = memo(function FeatureRow({
   return (
     <Touchable
       label={sentenceOf(point, curve, named)}
-      onPress={() =>
-        index < 0 ? run("visit", point) : run("pickFeature", index)
-      }
+      onPress={() => run("pickFeature", index)}
       isSymbolic
       aria-current={isCurrent}
       style={[styles.feature, look]}

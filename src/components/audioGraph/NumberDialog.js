@@ -6,19 +6,20 @@ import { MathField } from "../field/MathField.js";
 import { styles } from "./AudioGraph.style.js";
 
 /**
- * Asks for the numbers named in `labels`, starting from the `initial` texts.
+ * Asks for the numbers named in `labels`, with `suggested` texts until one is typed in.
  * `read(texts)` gives `{ outcomes, values }`, and `onSubmit` gets the values.
  */
 export const NumberDialog = ({
   title,
   labels,
-  initial,
+  suggested,
   read,
   onSubmit,
   onClose,
   children,
 }) => {
-  const [texts, setTexts] = useState(initial);
+  const [typed, setTyped] = useState();
+  const texts = { ...suggested, ...typed };
   const last = useRef();
   const { outcomes, values } = read(texts);
   const names = Object.keys(labels);
@@ -38,7 +39,7 @@ export const NumberDialog = ({
               value={texts[name]}
               failure={outcomes[name]}
               style={styles.field}
-              onChange={(text) => setTexts({ ...texts, [name]: text })}
+              onChange={(text) => setTyped({ ...typed, [name]: text })}
               onSubmit={
                 name === names.at(-1) ? submit : () => last.current.focus()
               }

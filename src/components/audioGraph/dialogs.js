@@ -35,7 +35,7 @@ export const PlaceDialog = ({ audio, command, onClose }) => {
     <NumberDialog
       title={t(`audio.${command}`)}
       labels={{ x: audio.voiceOf().axes.x }}
-      initial={{ x: textOf(command === "tangent" && cursor?.x, angle) }}
+      suggested={{ x: textOf(command === "tangent" && cursor?.x, angle) }}
       read={(texts) => readFields(texts, (text) => readPlace(text, angle))}
       onClose={onClose}
       onSubmit={({ x }) => {
@@ -57,7 +57,7 @@ export const AreaDialog = ({ audio: { situation, voiceOf, run }, onClose }) => {
   const { outcome } = useSearch(search, request);
   const others = curves.filter((each) => each !== curve);
   const other = others.find(({ key }) => key === otherKey);
-  const [from, to] = likelyBounds(situation);
+  const [from, to] = likelyBounds(situation, other);
 
   useEffect(() => {
     if (!outcome) return;
@@ -69,7 +69,7 @@ export const AreaDialog = ({ audio: { situation, voiceOf, run }, onClose }) => {
     <NumberDialog
       title={written.t("area")}
       labels={{ from: written.t("from"), to: written.t("to") }}
-      initial={{ from: textOf(from, angle), to: textOf(to, angle) }}
+      suggested={{ from: textOf(from, angle), to: textOf(to, angle) }}
       read={(texts) => readFields(texts, (text) => readPlace(text, angle))}
       onClose={onClose}
       onSubmit={(values) =>

@@ -7,13 +7,13 @@ import {
 } from "react";
 import { labelOf } from "../../audio/describe.js";
 import { resolutionOf } from "../../audio/numberForms.js";
-import { surveyOf } from "../../audio/points.js";
 import {
   follow,
   NEW_SESSION,
   reduce,
   situationOf,
 } from "../../audio/session.js";
+import { surveyOf } from "../../audio/survey.js";
 import { usePlayer, useSeconds } from "../../audio/usePlayer.js";
 import { createVoice } from "../../audio/voice.js";
 import { watchPresence } from "../../device/presence";
@@ -74,9 +74,9 @@ const useSession = (graph) => {
  *   which `analysis` (the engine's features, undefined while it searches) has them.
  * - `leftOut`: `{ name, reason }` for each line that is not among them.
  * - `selected` is the key of the curve that plays.
- * - Optional: its `outlook` (audio/wholeLine.js), what else is `marked`
- *   (audio/marked.js), `isPending` while either or the window is being found,
- *   `allowDerivatives` for the tangent and area, and `onFit`.
+ * - Optional: the curves' `outlooks` and `crossings` (audio/beyond.js), what else
+ *   is `marked` (audio/marked.js), `isPending` while those or the window are being
+ *   found, `allowDerivatives` for the tangent and area, and `onFit`.
  */
 export const useAudioGraph = ({
   selected,
@@ -92,6 +92,7 @@ export const useAudioGraph = ({
   const [dialog, setDialog] = useState();
   const player = usePlayer();
   const curve = selectedOf(curves, selected);
+  const outlook = given.outlooks?.[curves.indexOf(curve)];
   const survey = useMemo(
     () =>
       analysis &&
@@ -100,15 +101,16 @@ export const useAudioGraph = ({
         analysis,
         curves,
         curve,
+        outlook,
         window,
         angle,
         marked,
         allowDerivatives,
       }),
-    [analysis, curves, curve, window, angle, marked, allowDerivatives],
+    [analysis, curves, curve, outlook, window, angle, marked, allowDerivatives],
   );
   const isSearching = Boolean(isPending || (curve && !survey));
-  const graph = { ...given, curve, survey, seconds, isSearching };
+  const graph = { ...given, curve, outlook, survey, seconds, isSearching };
   const [session, send] = useSession(graph);
   const situation = situationOf(graph, session);
   const voiceOf = useVoices(graph);

@@ -189,7 +189,8 @@ export const audio = {
   },
   above: "Above {{name}} in view: {{set}}",
   below: "Below {{name}} in view: {{set}}",
-  otherPieces: "Also part of this graph: {{names}}",
+  inPieces: "The graph has {{count}} pieces in view",
+  piece: "Piece {{formula}}",
   over: "{{what}} from {{from}} to {{to}}",
   andSoOn: "Further stretches follow",
   tryFit: "The curve uses little of the window's height; try Fit window",
@@ -227,7 +228,8 @@ export const audio = {
     inflections: "inflection points",
     asymptotes: "asymptotes",
   },
-  morePoints: "More points follow",
+  morePoints_one: "Investigate lists {{count}} more point",
+  morePoints_other: "Investigate lists {{count}} more points",
   notProven: "Not proven: {{parts}}",
   unproven: {
     features: "that these are all the features",
@@ -248,7 +250,7 @@ export const audio = {
   },
   dots: {
     none: "No dots in view",
-    between: "Dots at whole numbers from {{from}} to {{to}}",
+    between: "Dots at whole numbers from {{from}} to {{to}} in view",
     highest: "Highest in view at {{x}}, {{y}}",
   },
 

@@ -192,7 +192,8 @@ export const audio = {
   },
   above: "In beeld boven {{name}}: {{set}}",
   below: "In beeld onder {{name}}: {{set}}",
-  otherPieces: "Ook deel van deze grafiek: {{names}}",
+  inPieces: "De grafiek heeft {{count}} stukken in beeld",
+  piece: "Stuk {{formula}}",
   over: "{{what}} van {{from}} tot {{to}}",
   andSoOn: "Er volgen nog meer stukken",
   tryFit:
@@ -222,7 +223,11 @@ export const audio = {
     right: "rechts",
     both: "aan beide kanten",
   },
-  bends: { up: "Hol", down: "Bol", straight: "Recht" },
+  bends: {
+    up: "Hol, als een dal",
+    down: "Bol, als een berg",
+    straight: "Recht",
+  },
   straightLine: "Een rechte lijn",
   absent: {
     none: "Geen {{kinds}}",
@@ -231,7 +236,8 @@ export const audio = {
     inflections: "buigpunten",
     asymptotes: "asymptoten",
   },
-  morePoints: "Er volgen meer punten",
+  morePoints_one: "Onder Onderzoeken staat nog {{count}} punt",
+  morePoints_other: "Onder Onderzoeken staan nog {{count}} punten",
   notProven: "Niet bewezen: {{parts}}",
   unproven: {
     features: "dat dit alle bijzondere punten zijn",
@@ -252,7 +258,8 @@ export const audio = {
   },
   dots: {
     none: "Geen stippen in beeld",
-    between: "Stippen bij gehele getallen van {{from}} tot en met {{to}}",
+    between:
+      "In beeld stippen bij gehele getallen van {{from}} tot en met {{to}}",
     highest: "Hoogste in beeld bij {{x}}, {{y}}",
   },
 

@@ -1,20 +1,18 @@
-import { useCallback, useEffect, useRef, useState } from "react";
-import { View } from "react-native";
+import { useCallback, useState } from "react";
 import { sayWindow } from "../../audio/describe.js";
 import {
   Controls,
   Explore,
   FeatureList,
-  Investigation,
   PlayAudioGraph,
   Readout,
   useAudioGraph,
 } from "../../components/audioGraph/index.js";
-import { useDock } from "../../components/field/dock.js";
 import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { useSteady } from "../../components/useSteady.js";
 import { announce } from "../../device/announce";
 import { Canvas, WindowButtons } from "./canvas/Canvas.js";
+import { Investigated } from "./Investigated.js";
 import { FunctionList } from "./lines/FunctionList.js";
 import { PointList } from "./PointList.js";
 import { SliderList } from "./sliders/SliderList.js";
@@ -54,7 +52,8 @@ const Body = ({ work, setWork }) => {
     leftOut: graph.leftOut,
     marked: graph.marked,
     analysis: graph.analysis,
-    outlook: graph.outlook,
+    outlooks: graph.investigations,
+    crossings: graph.crossings,
     window: graph.window,
     axisNames: graph.read.axes,
     angle: work.angle,
@@ -120,31 +119,5 @@ const Body = ({ work, setWork }) => {
         {tab !== "explore" && <Readout audio={audio} />}
       </Controls>
     </Split>
-  );
-};
-
-/** Is spoken each time that it is `asked`, and scrolls into view once it has its length. */
-const Investigated = ({ asked, ...props }) => {
-  const { scrollRef } = useDock();
-  const { run, situation } = props.audio;
-  const view = useRef();
-  const shown = useRef();
-  const isReady = Boolean(situation.outlook);
-
-  useEffect(() => run("investigate"), [asked, run]);
-
-  useEffect(() => {
-    if (!isReady || shown.current === asked) return;
-    shown.current = asked;
-    const scroller = scrollRef.current;
-    view.current.measureLayout(scroller.getInnerViewRef(), (_x, y) =>
-      scroller.scrollTo({ y, animated: false }),
-    );
-  }, [asked, isReady, scrollRef]);
-
-  return (
-    <View ref={view} collapsable={false}>
-      <Investigation {...props} />
-    </View>
   );
 };

@@ -1,4 +1,5 @@
-import { findType, surveyOf } from "../../audio/points.js";
+import { findType } from "../../audio/points.js";
+import { surveyOf } from "../../audio/survey.js";
 import {
   dotsFor,
   endMarks,

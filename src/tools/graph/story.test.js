@@ -1,9 +1,9 @@
 // What a pupil hears of a model from class, through the engine's real answers.
 import { respond } from "../../audio/commands.js";
 import { likelyBounds } from "../../audio/measuring.js";
-import { surveyOf } from "../../audio/points.js";
+import { areComparable, inflectionsOf } from "../../audio/points.js";
+import { surveyOf } from "../../audio/survey.js";
 import { WINDOW, voiceFor } from "../../audio/testing/situationOf.js";
-import { inflectionsOf } from "../../audio/wholeLine.js";
 import {
   areaOf,
   findFeatures,
@@ -11,8 +11,15 @@ import {
   parse,
   toNeutral,
 } from "../../engine/index.js";
+import { findCrossings } from "./proofs/searches.js";
 import { tabulate } from "./table/tabulate.js";
 import { graphOf } from "./testing/graphOf.js";
+
+const outcomeOf = (search) => {
+  let step = search.next();
+  while (!step.done) step = search.next();
+  return step.value;
+};
 
 const situationOf = (
   lines,
@@ -20,11 +27,21 @@ const situationOf = (
 ) => {
   const { curves, uprights } = graphOf(lines, { allowDerivatives });
   const [curve] = curves;
+  const others = curves.filter((other) => areComparable(curve, other));
+  const outlooks = curves.map(({ expr }) =>
+    investigate(expr, { allowDerivatives }),
+  );
+  const pairs = others.map(({ expr }) => [curve.expr, expr]);
+  const crossings = outcomeOf(findCrossings({ pairs })).map((found, i) => ({
+    ...found,
+    key: curve.key,
+    other: others[i],
+  }));
   const graph = {
-    ...{ curves, curve, window, allowDerivatives },
+    ...{ curves, curve, window, allowDerivatives, outlooks, crossings },
     seconds: 5,
     marked: { uprights },
-    outlook: investigate(curve.expr, { allowDerivatives }),
+    outlook: outlooks[0],
     analysis: findFeatures(
       curves.map(({ expr }) => expr),
       { from: window.xMin, to: window.xMax },
@@ -85,7 +102,11 @@ test("ten curves with their derivatives keep their easy features", () => {
     "x^2-4 sin(3x) e^x-x tan(x) ln(x^2+1) x*cos(x) 1/(x-1) √(x+5) x^3-x 2^x"
       .split(" ")
       .map((expr) => ({ expr, showD1: true, showD2: true }));
-  const own = situationOf(lines).survey.points.filter(({ features }) =>
+  const { curves } = graphOf(lines);
+  const inputs = curves.map(({ expr }) => expr);
+  const analysis = findFeatures(inputs, { from: -10, to: 10 });
+  const { points } = surveyOf({ analysis, curves, curve: curves[0] });
+  const own = points.filter(({ features }) =>
     features.some(({ other }) => !other),
   );
   expect(own.map(({ x }) => x.value)).toEqual([-2, 0, 2]);
@@ -113,8 +134,65 @@ describe("a graph in pieces", () => {
       /t = 2, y = 4\. Continues as g\. g\. .* Continues from f\. Endpoint at t = 6, y = 8\./,
     ));
 
+  test("has the asymptote of its last piece, and is described whole", () => {
+    const situation = situationOf([FIRST, "8/t {t>2}"]);
+    expect(told("play", situation)).toMatch(
+      /Horizontal asymptote y = 0, on the right\.$/,
+    );
+    expect(told("describe", situation)).toMatch(
+      /2 pieces in view\..* Domain: 0 ≤ t ≤ 2\..* Domain: t > 2\./,
+    );
+  });
+
   test("has no lines that overlap", () =>
     expect(tonesOf("t {1<t≤6}")).toEqual([[0, 4]]));
+});
+
+test("an inflection point is a stop, and Play names it only for want of others", () => {
+  expect(told("play", situationOf(["8/(1+e^(2-x))"]))).toMatch(
+    /^f\. Inflection point at x = 2, y = 4\./,
+  );
+  const surge = situationOf(["x*e^(-x)"]);
+  expect(told("play", surge)).not.toMatch(/inflection/i);
+  expect(told("previousFeature", surge)).toMatch(
+    /^Inflection point at x = 2, .* Feature 3 of 3\.$/,
+  );
+  expect(told("play", situationOf(["8/(1+e^(30-x))"]))).toContain(
+    "Inflection point to the right, at x = 30.",
+  );
+});
+
+test.each([
+  [
+    ["1/2", "sin(x)"],
+    /Intersection with g to the right, at x = 25π\/6 ≈ 13\.09\. More features lie further right\.$/,
+  ],
+  [["sin(x)", "1/2"], /[^t]\. Repeats every 2π\.$/],
+  [["x/20", "sin(x)"], /There may be more outside the view\.$/],
+  [["sin(x)", "x/20"], /There may be more outside the view\.$/],
+  [["x", "x=30"], /Intersection with g to the right, at x = 30\.$/],
+  [
+    ["sin(x/10)"],
+    /Maximum to the right, at x = 5π\. Repeats every 20π ≈ 62\.83\.$/,
+  ],
+])("Play of %j does not stop at the window's edge", (lines, speech) =>
+  expect(told("play", situationOf(lines))).toMatch(speech),
+);
+
+test("Next feature brings a far intersection into view", () => {
+  const situation = situationOf(["x^2+1", "x^2+x-29"], {
+    window: { ...WINDOW, xMin: 1 },
+  });
+  expect(told("nextFeature", situation)).toMatch(
+    /^Intersection with g at x = 30, y = 901\. .* y from 891 to 911\.$/,
+  );
+});
+
+test("a stretch does not end where an unfinished search stopped", () => {
+  expect(told("investigate", situationOf(["floor(x)"]))).not.toMatch(
+    /\d[/.]\d/,
+  );
+  expect(inflectionsOf(situationOf(["x*sin(x)"]).outlook)).toEqual([]);
 });
 
 test("the tone has no blind spot", () => {
@@ -195,6 +273,14 @@ test("an area runs between likely bounds, and differs from the integral below th
   expect(told("area", situation, { bounds, outcome })).toBe(
     "Between f and the x-axis, from x = −1 to x = 1. Area = 4/3. Integral = −4/3.",
   );
+});
+
+test("the likely bounds are those of the region that is asked for", () => {
+  const situation = situationOf(["x^2-4", "x+2"]);
+  const boundsUpTo = (other) =>
+    likelyBounds(situation, other).map(({ value }) => value);
+  expect(boundsUpTo()).toEqual([-2, 2]);
+  expect(boundsUpTo(situation.curves[1])).toEqual([-2, 3]);
 });
 
 test("with derivatives off, nothing tells a slope or a bend", () => {

@@ -1,7 +1,8 @@
 // The graph as the plot takes it.
 import { sort } from "d3-array";
+import { asymptotesOf } from "../../../audio/asymptotes.js";
 import { dotsOf } from "../../../audio/dots.js";
-import { asymptotesOf, inflectionsOf } from "../../../audio/wholeLine.js";
+import { inflectionsOf } from "../../../audio/points.js";
 import {
   dotsFor,
   endMarks,

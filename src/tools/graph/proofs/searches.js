@@ -13,16 +13,25 @@ export function* investigateAll({ inputs, options }) {
   return investigations;
 }
 
-/** Where `input` meets each of `others` on the whole line, as lists of x. */
-export function* findCrossings({ input, others }) {
+const isPartlyZero = ({ type, x, to }) =>
+  type === "zeroStretch" && [x, to].some(({ value }) => Number.isFinite(value));
+
+/** Where each of the `pairs` of curves meets on the whole line, or in one `period`. */
+export function* findCrossings({ pairs }) {
   const crossings = [];
-  for (const other of others) {
-    const { features = [], period } = yield* searchInvestigation(
-      Expr.difference(input, other),
-      { allowDerivatives: false },
-    );
-    const zeros = period ? [] : features.filter(({ type }) => type === "zero");
-    crossings.push(zeros.map(({ x }) => x));
+  for (const pair of pairs) {
+    const {
+      features = [],
+      period,
+      isComplete,
+    } = yield* searchInvestigation(Expr.difference(...pair), {
+      allowDerivatives: false,
+    });
+    crossings.push({
+      places: features.filter(({ type }) => type === "zero").map(({ x }) => x),
+      period,
+      isComplete: isComplete && !features.some(isPartlyZero),
+    });
   }
   return crossings;
 }

@@ -1,4 +1,6 @@
+import { cross } from "d3-array";
 import { useMemo } from "react";
+import { isRestricted } from "../../../audio/pieces.js";
 import { areComparable } from "../../../audio/points.js";
 import { useSearch } from "../../../components/useSearch.js";
 import { findCrossings, investigateAll, solveAll } from "./searches.js";
@@ -16,17 +18,21 @@ const useSettled = (search, asked) => {
 
 const exprOf = ({ expr }) => expr;
 
+/** `curve`, and the pieces that may be played with it, each paired with every other. */
+const pairsOf = (curves, curve) => {
+  if (!curve) return NONE;
+  const played = isRestricted(curve) ? curves.filter(isRestricted) : [curve];
+  return cross(played, curves).filter((pair) => areComparable(...pair));
+};
+
 /**
- * What lies beyond the window: the `investigations` of all curves, the `outlook`
- * of `curve`, and the `inequalities` with their solutions.
+ * What lies beyond the window: the `investigations` of all curves, the
+ * `crossings` of `curve`, and the `inequalities` with their solutions.
  */
 export const useWholeLine = (graph, curve, isResting) => {
   const { curves, options, from, to } = graph;
   const { allowDerivatives, angle } = options;
-  const others = useMemo(
-    () => curves.filter((other) => areComparable(curve, other)),
-    [curves, curve],
-  );
+  const pairs = useMemo(() => pairsOf(curves, curve), [curves, curve]);
   const investigations = useSettled(
     investigateAll,
     !isResting &&
@@ -35,9 +41,9 @@ export const useWholeLine = (graph, curve, isResting) => {
         options: { allowDerivatives, angle },
       },
   );
-  const crossings = useSettled(
+  const meetings = useSettled(
     findCrossings,
-    !isResting && curve && { input: curve.expr, others: others.map(exprOf) },
+    !isResting && curve && { pairs: pairs.map((pair) => pair.map(exprOf)) },
   );
   const hasInequalities = graph.inequalities.length > 0;
   const solutions = useSettled(
@@ -46,17 +52,11 @@ export const useWholeLine = (graph, curve, isResting) => {
       hasInequalities && { inputs: graph.inequalities.map(exprOf), from, to },
   );
 
-  const own = investigations?.[curves.indexOf(curve)];
-  const outlook = useMemo(
+  const crossings = useMemo(
     () =>
-      own &&
-      crossings && {
-        ...own,
-        crossings: crossings.flatMap((places, i) =>
-          places.map((x) => ({ type: "intersection", x, other: others[i] })),
-        ),
-      },
-    [own, crossings, others],
+      meetings &&
+      pairs.map(([{ key }, other], i) => ({ key, other, ...meetings[i] })),
+    [meetings, pairs],
   );
   const inequalities = useMemo(
     () =>
@@ -66,9 +66,9 @@ export const useWholeLine = (graph, curve, isResting) => {
   const isSolving = hasInequalities && !solutions;
   return {
     investigations: investigations ?? NONE,
-    outlook,
+    crossings,
     inequalities,
     isSolving,
-    isPending: isSolving || Boolean(curve && !outlook),
+    isPending: isSolving || Boolean(curve && !(investigations && crossings)),
   };
 };

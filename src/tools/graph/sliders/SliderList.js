@@ -164,7 +164,7 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
         <NumberDialog
           title={t("graph.sliderValue", { name })}
           labels={{ value: name }}
-          initial={{
+          suggested={{
             value: valueText(slider),
           }}
           read={(texts) => readValue(slider, texts)}
