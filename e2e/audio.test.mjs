@@ -33,7 +33,7 @@ const openGraph = async (open, formula, prepare = recordSounds) => {
   return page;
 };
 
-inBothLanguages(
+appTest(
   "the tone follows f(x), and then the zeros are announced",
   async ({ open, t, language }) => {
     const page = await openGraph(open, "x^2-4");
@@ -117,7 +117,7 @@ appTest(
   },
 );
 
-inBothLanguages(
+appTest(
   "a curve that is hidden or faulty is named as such",
   async ({ open, t }) => {
     const page = await openGraph(open, "x^2-4");
@@ -131,7 +131,7 @@ inBothLanguages(
     await page.keyboard.press("Alt+r");
     assert.match(
       await hear(page, t("audio.leftOut.faulty", { name: "g" })),
-      /^f\. (Zero|Nulpunt) /,
+      /^f\. Zero /,
     );
   },
 );

@@ -1,7 +1,8 @@
 // Each command turns the situation into a response, and does nothing itself:
 //   plan, leadIn   the sound, and the wait before it in ms
 //   report(voice)  what is said after it; `isSweep` marks that of a whole sweep,
-//                  and `isListed` one that the screen already shows as a list
+//                  `isListed` one that the screen already shows as a list, and
+//                  `isToRead` one that the picture does not tell, so it is scrolled to
 //   cursor, drawn, window, seconds, selected   what changes
 import {
   goTo,
@@ -73,7 +74,7 @@ const nextCurve = ({ curves, curve, cursor, angle }) => {
 const trace = (situation, { key, x, feature }) => {
   const curve = situation.curves.find((each) => each.key === key);
   const there = seenFrom(curve, situation);
-  if (!feature) return { ...goTo(there, snapped(there, x)), selected: key };
+  if (!feature) return goTo(there, snapped(there, x));
   const index = there.survey.points.findIndex(
     (point) => !point.stretch && isNear(point.x, feature.x),
   );
@@ -112,6 +113,10 @@ const afterDialog =
   (command) =>
   (...args) => ({ ...command(...args), leadIn: LEAD_IN_MS });
 
+const toRead =
+  (command) =>
+  (...args) => ({ ...command(...args), isToRead: true });
+
 const COMMANDS = {
   play: (situation) => play(situation),
   nextFeature: (situation) => moveToFeature(situation, 1),
@@ -122,16 +127,18 @@ const COMMANDS = {
   stepRight: (situation) => step(situation, 1),
   stepLeft: (situation) => step(situation, -1),
   goTo: afterDialog((situation, exact) => goTo(situation, numberOf(exact))),
-  tangent: afterDialog(tangent),
-  area: afterDialog(area),
+  tangent: toRead(afterDialog(tangent)),
+  area: toRead(afterDialog(area)),
   clear: () => ({ ...saying("cleared"), cursor: null, drawn: null }),
   nextCurve,
-  describe: (situation) => ({ report: (voice) => describe(situation, voice) }),
-  investigate: (situation) => ({
+  describe: toRead((situation) => ({
+    report: (voice) => describe(situation, voice),
+  })),
+  investigate: toRead((situation) => ({
     report: (voice) =>
       sentences([voice.name(situation.curve), sayFindings(situation, voice)]),
     isListed: true,
-  }),
+  })),
   repeat: (situation) => situation.lastResponse ?? sayFeatures(situation),
   slower: (situation) => changePace(situation, 1),
   faster: (situation) => changePace(situation, -1),

@@ -10,6 +10,7 @@ import { planSweep } from "./planSweep.js";
 import { cueOf, findType, heightAt, isInView, isNear } from "./points.js";
 import { partsOf, sentenceOf, sentences } from "./sentences.js";
 import { notesOf } from "./summary.js";
+import { seenAt, seenFromPieces } from "./survey.js";
 
 const STEPS_ACROSS = 20;
 const FINE_STEPS_ACROSS = 200;
@@ -114,6 +115,13 @@ export const moveToFeature = (situation, by) => {
   const current = indexAt(situation);
   const index = current >= 0 ? current + by : nearest;
   if (points[index]) return goToFeature(situation, index);
+  const pieces = seenFromPieces(situation);
+  const next = pieces[pieces.indexOf(situation) + by];
+  if (next)
+    return {
+      ...moveToFeature({ ...next, cursor: undefined }, by),
+      selected: next.curve.key,
+    };
   const beyond = nextBeyond(situation, sideOf(by));
   if (beyond) {
     const response = visit(situation, beyond);
@@ -137,7 +145,7 @@ const sayHeight = ({ y, error }, { window, curve }, voice) => {
 
 /** One short tone, then x and y. `x` is exact. */
 export const goTo = (situation, x) => {
-  const { curve, window, survey, angle } = situation;
+  const { curve, window, survey, angle } = seenAt(x, situation);
   const height = heightAt(curve, x, angle);
   const y = height.y?.value ?? (height.error ? NaN : curve.valueAt(x.value));
   const index = survey.points.findIndex(
@@ -161,6 +169,7 @@ export const goTo = (situation, x) => {
         !isInView(x, window) && voice.t("outsideView"),
       ]),
     cursor: { x, y: height.y, index },
+    selected: curve.key,
   };
 };
 

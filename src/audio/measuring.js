@@ -1,16 +1,17 @@
 // The tangent and the area. What they leave `drawn` is in floats, for the plot.
 import { tangentAt, toDecimal } from "../engine/index.js";
 import { goTo, indexAt, saying } from "./cursor.js";
-import { inStyleOf, numberOf } from "./numberForms.js";
+import { hasDecimal, inStyleOf, numberOf } from "./numberForms.js";
 import { isInView } from "./points.js";
 import { sentences } from "./sentences.js";
+import { seenAt } from "./survey.js";
 
 const NEEDED_DIGITS = 8;
 
 export const tangent = (situation, at) => {
-  const { curve, angle, allowDerivatives } = situation;
   const x = numberOf(at);
-  const { cursor } = goTo(situation, x);
+  const { curve, angle, allowDerivatives } = seenAt(x, situation);
+  const { cursor, selected } = goTo(situation, x);
   const outcome = tangentAt(curve.expr, at, { angle, allowDerivatives });
   if (!outcome.exact)
     return {
@@ -19,6 +20,7 @@ export const tangent = (situation, at) => {
           place: voice.coordinate("x", x),
         }),
       cursor,
+      selected,
     };
   const [slope, intercept] = [outcome.slope, outcome.intercept].map((part) =>
     inStyleOf(x, numberOf(part)),
@@ -34,6 +36,7 @@ export const tangent = (situation, at) => {
         voice.amount(voice.t("slope"), slope),
       ]),
     cursor,
+    selected,
     drawn: { tangent: { key: curve.key, slope, intercept } },
   };
 };
@@ -73,6 +76,11 @@ export const area = ({ curve }, { bounds, other, outcome }) => {
   const size = numberOf(outcome.exact);
   const signed = hasDigits(outcome.signed) && numberOf(outcome.signed);
   const differs = signed && size.value - signed.value > size.value * 1e-9;
+  const prefersDecimal = [curve.expr, other?.expr, ...bounds]
+    .filter(Boolean)
+    .some(hasDecimal);
+  const sayAmount = (key, number, voice) =>
+    voice.about({ prefersDecimal }).amount(voice.t(key), number);
   return {
     report: (voice) =>
       sentences([
@@ -82,8 +90,8 @@ export const area = ({ curve }, { bounds, other, outcome }) => {
           from: voice.coordinate("x", from),
           to: voice.coordinate("x", to),
         }),
-        voice.amount(voice.t("area"), size),
-        differs && voice.amount(voice.t("integral"), signed),
+        sayAmount("area", size, voice),
+        differs && sayAmount("integral", signed, voice),
       ]),
     drawn: { area: { keys: [curve.key, other?.key], from, to } },
   };

@@ -79,14 +79,14 @@ const answer = (session, graph, asked, now) => {
     },
     argument,
   );
-  const { report, isSweep, isListed, window, selected } = response;
+  const { report, isSweep, isListed, isToRead, window, selected } = response;
   const { cursor = session.cursor, drawn = {} } = response;
   return {
     seen: sightOf(graph),
     isMovingView: Boolean(window || (selected && selected !== graph.curve.key)),
     cursor,
     drawn: drawn && { ...session.drawn, ...drawn },
-    lastResponse: { report, isSweep, isListed },
+    lastResponse: { report, isSweep, isListed, isToRead },
     heard: heardAfter(command, session, graph),
     response: {
       ...response,

@@ -2,6 +2,7 @@ import { isSameNumber } from "../engine/index.js";
 import { piecesOf } from "./pieces.js";
 import {
   areComparable,
+  heightAt,
   inflectionsOf,
   interleaved,
   isAllowed,
@@ -75,3 +76,12 @@ export const seenFrom = (curve, situation) => {
 /** `situation` as seen from each piece of its graph. */
 export const seenFromPieces = (situation) =>
   piecesOf(situation).map((piece) => seenFrom(piece, situation));
+
+/** `situation` as seen from the piece that has a value at the exact `x`. */
+export const seenAt = (x, situation) => {
+  const { curve, angle } = situation;
+  const pieces = piecesOf(situation);
+  if (pieces.length === 1) return situation;
+  const owner = [curve, ...pieces].find((it) => heightAt(it, x, angle).y);
+  return seenFrom(owner ?? curve, situation);
+};

@@ -1,20 +1,15 @@
 import isEqual from "lodash.isequal";
 import { memo, useCallback } from "react";
 import { useLanguage } from "../../language/useLanguage.js";
-import {
-  Button,
-  Choice,
-  IconButton,
-  Notice,
-  Row,
-  Stack,
-} from "../controls/index.js";
+import { Choice, Stack } from "../controls/index.js";
 import { Shortcut, useCommand } from "../shortcuts/useCommand.js";
-import { styles } from "./AudioGraph.style.js";
 import { AreaDialog, PlaceDialog } from "./dialogs.js";
-import { Explore, Fold, Readout } from "./Explore.js";
+import { Explore } from "./Explore.js";
 import { FeatureList } from "./FeatureList.js";
+import { Fold } from "./Fold.js";
 import { LessonsDialog } from "./LessonsDialog.js";
+import { PlayRow } from "./PlayRow.js";
+import { Readout } from "./Readout.js";
 
 const DIALOGS = {
   goTo: PlaceDialog,
@@ -23,31 +18,18 @@ const DIALOGS = {
   learn: LessonsDialog,
 };
 
-/** Play keeps its name and the focus, so Stop is a button of its own. */
 export const PlayAudioGraph = ({ audio: { run, player } }) => (
-  <PlayRow run={run} hasFailed={player.hasFailed} />
+  <PlaySweep run={run} hasFailed={player.hasFailed} />
 );
 
-const PlayRow = memo(function PlayRow({ run, hasFailed }) {
-  const { t } = useLanguage();
+const PlaySweep = memo(function PlaySweep({ run, hasFailed }) {
   return (
-    <Stack>
-      <Row style={styles.playRow}>
-        <Button
-          primary
-          icon="play"
-          command="audio.play"
-          style={styles.play}
-          onPress={() => run("play")}
-        />
-        <IconButton
-          icon="stop"
-          command="audio.stop"
-          onPress={() => run("stop")}
-        />
-      </Row>
-      {hasFailed && <Notice isSilent>{t("audio.noSound")}</Notice>}
-    </Stack>
+    <PlayRow
+      primary
+      hasFailed={hasFailed}
+      onPlay={() => run("play")}
+      onStop={() => run("stop")}
+    />
   );
 });
 

@@ -3,7 +3,7 @@ import { GAP, RADIUS } from "../../theme.js";
 
 export const styles = StyleSheet.create({
   playRow: { flexWrap: "nowrap" },
-  play: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   start: { alignSelf: "flex-start" },
   half: { flexGrow: 1, flexBasis: 140 },
   commands: { alignItems: "stretch" },

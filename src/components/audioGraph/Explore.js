@@ -1,19 +1,11 @@
-import { useState } from "react";
 import { useVolume } from "../../audio/usePlayer.js";
 import { VOLUMES } from "../../audio/wav.js";
 import { useLanguage } from "../../language/useLanguage.js";
-import { useColours } from "../../theme.js";
-import {
-  Button,
-  Row,
-  Stack,
-  Stepper,
-  Text,
-  Toggle,
-} from "../controls/index.js";
-import { Adjustable } from "./Adjustable.js";
+import { Button, Row, Stack, Stepper, Toggle } from "../controls/index.js";
 import { styles } from "./AudioGraph.style.js";
-import { useLinearNames } from "./FeatureList.js";
+import { Fold } from "./Fold.js";
+import { Readout } from "./Readout.js";
+import { useLinearNames } from "./useLinearNames.js";
 
 const FROM_CURSOR = {
   previousFeature: "skip-previous",
@@ -49,23 +41,6 @@ const Commands = ({ audio: { actions, run }, icons }) => (
       ))}
   </Row>
 );
-
-/** A button that shows and hides its children. */
-export const Fold = ({ command, whenClosed, children }) => {
-  const [isOpen, setOpen] = useState(false);
-  return (
-    <>
-      <Button
-        icon={isOpen ? "chevron-up" : "chevron-down"}
-        command={command}
-        aria-expanded={isOpen}
-        style={styles.start}
-        onPress={() => setOpen(!isOpen)}
-      />
-      {isOpen ? children : whenClosed}
-    </>
-  );
-};
 
 /** The ways to go along the selected curve and ask about it. */
 export const Explore = ({ audio }) => (
@@ -106,32 +81,5 @@ const SoundSettings = ({ audio }) => {
         onChange={setLinear}
       />
     </>
-  );
-};
-
-/** What was last said, as text. On a phone, swiping it moves between features. */
-export const Readout = ({ audio, isAlwaysShown }) => {
-  const { t } = useLanguage();
-  const { fill } = useColours();
-  const { lastResponse } = audio.situation;
-  const report = !lastResponse?.isListed && lastResponse?.report;
-  if (!report && !isAlwaysShown) return null;
-
-  const textIn = (manner) =>
-    report ? report(audio.voiceOf(manner)) : t("audio.cursorHint");
-  const move = (by) =>
-    audio.run(by > 0 ? "nextFeature" : "previousFeature", undefined, {
-      isQuiet: true,
-    });
-
-  return (
-    <Adjustable
-      label={t("audio.cursor")}
-      value={textIn()}
-      onStep={move}
-      style={[styles.readout, { backgroundColor: fill }]}
-    >
-      <Text>{textIn({ isWritten: true })}</Text>
-    </Adjustable>
   );
 };

@@ -5,18 +5,16 @@ import { capitalised, partsOf, sentenceOf } from "../../audio/sentences.js";
 import { notesOf } from "../../audio/summary.js";
 import { Expr } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
-import { usePreference } from "../../state/settings.js";
 import { useColours } from "../../theme.js";
 import { Button, Heading, Text, Touchable } from "../controls/index.js";
 import { Maths } from "../maths/Maths.js";
 import { styles } from "./AudioGraph.style.js";
+import { useLinearNames } from "./useLinearNames.js";
 
 const ROWS_AT_FIRST = 24;
 const VALUE_SIZE = 17;
 // The eye takes in two more digits than the ear.
 const FINER = 100;
-
-export const useLinearNames = () => usePreference("linearFeatures", false);
 
 /** One voice for what is shown, and one for what a screen reader gets. */
 const voicesOf = (voiceOf, isLinear) => ({

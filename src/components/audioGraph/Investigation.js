@@ -9,7 +9,8 @@ import {
   Touchable,
 } from "../controls/index.js";
 import { styles } from "./AudioGraph.style.js";
-import { useLinearNames } from "./FeatureList.js";
+import { useLinearNames } from "./useLinearNames.js";
+import { useReveal } from "./useReveal.js";
 
 /** The selected curve on the whole line. Pressing a point takes the cursor there. */
 export const Investigation = ({
@@ -28,11 +29,15 @@ export const Investigation = ({
       : [{ text: voice.t("searching") }],
   );
   const style = [styles.finding, { borderColor: grid }];
+  const { lastResponse } = situation;
+  const view = useReveal(
+    lastResponse?.isListed && lastResponse.isToRead && lastResponse,
+  );
 
   return (
-    <View>
+    <View ref={view} collapsable={false}>
       <View style={styles.titleRow}>
-        <Heading variant="heading3" aria-label={name} style={styles.play}>
+        <Heading variant="heading3" aria-label={name} style={styles.grow}>
           {title}
         </Heading>
         <IconButton icon="close" command="controls.close" onPress={onClose} />

@@ -3,8 +3,7 @@ import { LEAD_IN_MS } from "../../audio/plan.js";
 import { planValues } from "../../audio/planValues.js";
 import { usePlayer, useSeconds } from "../../audio/usePlayer.js";
 import { useLanguage } from "../../language/useLanguage.js";
-import { Button, IconButton, Notice, Row, Stack } from "../controls/index.js";
-import { styles } from "./AudioGraph.style.js";
+import { PlayRow } from "./PlayRow.js";
 
 /**
  * Plays `values` from left to right, then speaks `summary`. `positions` places
@@ -24,19 +23,12 @@ export const PlayValues = ({ values, positions, range, summary, label }) => {
     });
 
   return (
-    <Stack>
-      <Row style={styles.playRow}>
-        <Button
-          command="audio.play"
-          icon="play"
-          label={label ?? t("audio.playValues")}
-          disabled={values.length === 0}
-          style={styles.play}
-          onPress={playAll}
-        />
-        <IconButton command="audio.stop" icon="stop" onPress={stop} />
-      </Row>
-      {hasFailed && <Notice isSilent>{t("audio.noSound")}</Notice>}
-    </Stack>
+    <PlayRow
+      label={label ?? t("audio.playValues")}
+      disabled={values.length === 0}
+      hasFailed={hasFailed}
+      onPlay={playAll}
+      onStop={stop}
+    />
   );
 };

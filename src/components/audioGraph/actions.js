@@ -13,7 +13,8 @@ export const commandsFor = ({ allowDerivatives, canFit }) => [
   "describe",
   "repeat",
   ...(canFit ? ["fitWindow"] : []),
-  ...(allowDerivatives ? ["tangent", "area", "clear"] : []),
+  ...(allowDerivatives ? ["tangent", "area"] : []),
+  "clear",
   "slower",
   "faster",
 ];

@@ -1,7 +1,6 @@
 import { PAD, placeLabels } from "./labels.js";
+import { clamp } from "./paths.js";
 import { widestLabel, xTicksFor, yTicksFor } from "./ticks.js";
-
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
 const frameOf = ({ width, height, fontSize, axisNames }, yTicks) => {
   const line = fontSize + 2 * PAD;

@@ -1,3 +1,5 @@
+export const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+
 export const round = (pixels) => Math.round(pixels * 10) / 10;
 
 // Rounding is much quicker than toFixed, above all on Hermes.
@@ -11,9 +13,9 @@ export const boxPath = ({ left, top, right, bottom }) =>
 
 /** The path of traced lines, cut off at the top and bottom of the frame. */
 export const linesPath = (lines, { top, bottom }) => {
-  const clamp = (py) => Math.min(bottom, Math.max(top, py));
+  const inFrame = (py) => clamp(py, top, bottom);
   const cut = (point, other) => {
-    const py = clamp(point.py);
+    const py = inFrame(point.py);
     if (py === point.py) return place(point.px, py);
     const share = (py - other.py) / (point.py - other.py);
     return place(other.px + (point.px - other.px) * share, py);
@@ -24,8 +26,8 @@ export const linesPath = (lines, { top, bottom }) => {
     for (let i = 1; i < line.length; i++) {
       const a = line[i - 1];
       const b = line[i];
-      const isEndInside = clamp(b.py) === b.py;
-      if (!isEndInside && clamp(a.py) === clamp(b.py)) {
+      const isEndInside = inFrame(b.py) === b.py;
+      if (!isEndInside && inFrame(a.py) === inFrame(b.py)) {
         isPenDown = false;
         continue;
       }

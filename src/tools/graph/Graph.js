@@ -1,9 +1,10 @@
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { sayWindow } from "../../audio/describe.js";
 import {
   Controls,
   Explore,
   FeatureList,
+  Investigation,
   PlayAudioGraph,
   Readout,
   useAudioGraph,
@@ -12,18 +13,17 @@ import { ToolFrame } from "../../components/frame/ToolFrame.js";
 import { useSteady } from "../../components/useSteady.js";
 import { announce } from "../../device/announce";
 import { Canvas, WindowButtons } from "./canvas/Canvas.js";
-import { Investigated } from "./Investigated.js";
 import { FunctionList } from "./lines/FunctionList.js";
+import { useNews } from "./lines/useNews.js";
 import { PointList } from "./PointList.js";
 import { SliderList } from "./sliders/SliderList.js";
 import { Split } from "./Split.js";
+import { ValueTable } from "./table/ValueTable.js";
 import { Tabs } from "./Tabs.js";
 import { tool } from "./tool.js";
-import { useFitting } from "./window/useFitting.js";
 import { useGraph } from "./useGraph.js";
-import { useNews } from "./lines/useNews.js";
+import { useFitting } from "./window/useFitting.js";
 import { useWindowControl } from "./window/useWindowControl.js";
-import { ValueTable } from "./table/ValueTable.js";
 import { WindowPanel } from "./window/WindowPanel.js";
 import { initialWork, schema } from "./work.js";
 
@@ -77,6 +77,11 @@ const Body = ({ work, setWork }) => {
     setSelected(key);
     setInvestigation({});
   }, []);
+  const { run } = audio;
+  // Waits a render, so that it is the newly selected curve that is spoken.
+  useEffect(() => {
+    if (investigation) run("investigate");
+  }, [investigation, run]);
   const editing = { graph, setWork, onEdit };
 
   return (
@@ -108,9 +113,8 @@ const Body = ({ work, setWork }) => {
       {tab === "explore" && <Explore audio={audio} />}
       <Controls audio={audio}>
         {investigation && audio.situation.curve ? (
-          <Investigated
+          <Investigation
             audio={audio}
-            asked={investigation}
             onClose={() => setInvestigation(undefined)}
           />
         ) : (

@@ -144,6 +144,17 @@ describe("a graph in pieces", () => {
     );
   });
 
+  test("has a cursor that goes on to the next piece", () => {
+    const situation = situationOf([FIRST, "t+2 {2<t≤6}"]);
+    const { cursor } = respond("goTo", situation, tree("2"));
+    const atJoint = { ...situation, cursor };
+    expect(told("stepRight", atJoint)).toBe("t = 3, y = 5.");
+    expect(respond("nextFeature", atJoint).selected).toBe("g");
+    expect(told("tangent", atJoint, tree("4"))).toMatch(
+      /^Tangent to g at t = 4: y = t\+2\./,
+    );
+  });
+
   test("has no lines that overlap", () =>
     expect(tonesOf("t {1<t≤6}")).toEqual([[0, 4]]));
 });

@@ -4,11 +4,11 @@ import { useFeatures } from "../../components/plot/useFeatures.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
 import { buildGraph } from "./lines/buildGraph.js";
 import { readLines } from "./lines/readLines.js";
+import { useWholeLine } from "./proofs/useWholeLine.js";
+import { withProofs } from "./proofs/withProofs.js";
 import { slidersFor } from "./sliders/sliders.js";
 import { useIsSliding } from "./sliders/thumb.js";
-import { useWholeLine } from "./proofs/useWholeLine.js";
 import { readWindow } from "./window/viewWindow.js";
-import { withProofs } from "./proofs/withProofs.js";
 
 /** All that follows from the work and the `selected` key. A slider's move parses nothing again. */
 export const useGraph = (work, selected) => {

@@ -7,15 +7,15 @@ import { Shortcut } from "../../../components/shortcuts/useCommand.js";
 import { usesAngles } from "../../../components/solutions/angles.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { useColours } from "../../../theme.js";
-import { buildGraph } from "../lines/buildGraph.js";
 import { styles } from "../Graph.style.js";
+import { buildGraph } from "../lines/buildGraph.js";
+import { useHeldSlider } from "../sliders/thumb.js";
+import { MOVES } from "../window/viewWindow.js";
+import { withItem } from "../work.js";
 import { pick } from "./pick.js";
 import { sceneOf } from "./scene.js";
 import { AreaShading, SolutionBand } from "./Shading.js";
-import { useHeldSlider } from "../sliders/thumb.js";
 import { useDragging } from "./useDragging.js";
-import { MOVES } from "../window/viewWindow.js";
-import { withItem } from "../work.js";
 
 const ZOOM_ICONS = { zoomIn: "plus", zoomOut: "minus" };
 // These keys work while the tab with their buttons is closed.

@@ -1,13 +1,11 @@
 import { range } from "d3-array";
 import { Circle, G, Path } from "react-native-svg";
-import { place, segmentPath } from "../../../components/plot/paths.js";
+import { clamp, place, segmentPath } from "../../../components/plot/paths.js";
 import { colourOf } from "../../../components/plot/strokeOf.js";
 import { useColours } from "../../../theme.js";
 
 const SAMPLE_SPACING = 1.5;
 const BAND_WIDTH = 7;
-
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
 /** The region between the `curves` that the area's `keys` name; without a second, the axis. */
 export const AreaShading = ({ area: { keys, from, to }, curves, plot }) => {

@@ -1,4 +1,4 @@
-import { least, range } from "d3-array";
+import { least, range, ticks } from "d3-array";
 import { dotsOf } from "../../../audio/dots.js";
 import { TARGET } from "../../../theme.js";
 import { visibleFeatures } from "./scene.js";
@@ -6,6 +6,9 @@ import { visibleFeatures } from "./scene.js";
 const REACH = TARGET / 2;
 // A feature wins over the curve that runs through it, unless that is much nearer.
 const FEATURE_REACH = 16;
+// Likewise a round x, since no finger can tell 1 from 0.95.
+const ROUND_REACH = 8;
+const ROUNDS_ACROSS = 20;
 
 /** The `{ key, x, feature }` of the curve under a `finger`, in pixels on a plot of `size`. */
 export const pick = (finger, graph, size) => {
@@ -33,11 +36,17 @@ export const pick = (finger, graph, size) => {
   const around = range(-REACH, REACH, 0.25).map(
     (by) => window.xMin + (finger.x + by) / perX,
   );
-  const samples = curves.flatMap((curve) =>
-    (curve.isDiscrete
-      ? dotsOf(curve, window)
-      : around.map((x) => ({ x, y: curve.valueAt(x) }))
-    ).map((place) => ({ ...place, key: curve.key })),
+  const placesAt = (xs) =>
+    curves.flatMap((curve) =>
+      (curve.isDiscrete
+        ? dotsOf(curve, window)
+        : xs.map((x) => ({ x, y: curve.valueAt(x) }))
+      ).map((place) => ({ ...place, key: curve.key })),
+    );
+  const rounds = ticks(window.xMin, window.xMax, ROUNDS_ACROSS);
+  return (
+    nearest(marks, FEATURE_REACH) ??
+    nearest(placesAt(rounds), ROUND_REACH) ??
+    nearest(placesAt(around), REACH)
   );
-  return nearest(marks, FEATURE_REACH) ?? nearest(samples, REACH);
 };

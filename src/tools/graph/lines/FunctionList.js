@@ -14,11 +14,11 @@ import { LineSample } from "../../../components/plot/LineSample.js";
 import { derivativeOf, Expr } from "../../../engine/index.js";
 import { PRIMES } from "../../../language/scripts.js";
 import { useLanguage } from "../../../language/useLanguage.js";
+import { styles } from "../Graph.style.js";
+import { blankFunction, withItem } from "../work.js";
 import { absenceOf } from "./buildGraph.js";
 import { FunctionRow } from "./FunctionRow.js";
-import { styles } from "../Graph.style.js";
 import { applied } from "./readFormula.js";
-import { blankFunction, withItem } from "../work.js";
 
 /** `children` come between the last line and the button that adds one. */
 export const FunctionList = ({

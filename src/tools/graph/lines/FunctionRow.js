@@ -11,8 +11,8 @@ import { LineSample } from "../../../components/plot/LineSample.js";
 import { KeyRow } from "../../../components/shortcuts/rows.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { styles } from "../Graph.style.js";
-import { retype } from "./retype.js";
 import { useListItem } from "../useListItem.js";
+import { retype } from "./retype.js";
 
 const DERIVATIVE_SWITCHES = ["showD1", "showD2"];
 

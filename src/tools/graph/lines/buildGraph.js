@@ -9,9 +9,9 @@ import {
 } from "../../../engine/index.js";
 import { PRIMES } from "../../../language/scripts.js";
 import { DASHES } from "../../../theme.js";
+import { exactValueOf } from "../sliders/sliders.js";
 import { needsWholeNumbers } from "./curveKinds.js";
 import { applied } from "./readFormula.js";
-import { exactValueOf } from "../sliders/sliders.js";
 
 // Each frame works a formula out hundreds of times.
 const MAX_NODES = 3000;

@@ -1,8 +1,8 @@
 import { toText } from "../../../engine/index.js";
-import { readLines } from "./readLines.js";
 import { tabulate } from "../table/tabulate.js";
 import { graphOf } from "../testing/graphOf.js";
 import { blankFunction, initialWork } from "../work.js";
+import { readLines } from "./readLines.js";
 
 const failuresOf = (graph) =>
   graph.rows.map(

@@ -4,8 +4,8 @@ import { sayWindow } from "../../../audio/describe.js";
 import { sayPoint, saySolution } from "../../../audio/marked.js";
 import { numberOf } from "../../../audio/numberForms.js";
 import { sentences } from "../../../audio/sentences.js";
-import { absenceOf } from "./buildGraph.js";
 import { exactValueOf } from "../sliders/sliders.js";
+import { absenceOf } from "./buildGraph.js";
 
 const sayLine = ({ line, value }, { inequalities }, voice, t) => {
   const solved = inequalities.find(({ name }) => name === line.name);

@@ -1,8 +1,8 @@
 // The letter across is chosen while a line is typed, and then stored with it.
 // So no later line or slider, and no newer rule, changes what a line means.
 import { Expr } from "../../../engine/index.js";
-import { readLines, slidersOf, varies } from "./readLines.js";
 import { withItem } from "../work.js";
+import { readLines, slidersOf, varies } from "./readLines.js";
 
 const standsAlone = ({ type, args }) =>
   type === "variable" || (type === "negate" && standsAlone(args[0]));

@@ -18,8 +18,9 @@ import { announce } from "../../../device/announce";
 import { Expr, fromNeutral } from "../../../engine/index.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { useColours } from "../../../theme.js";
-import { styles } from "../Graph.style.js";
 import { fieldsOf } from "../fieldsOf.js";
+import { styles } from "../Graph.style.js";
+import { withItem } from "../work.js";
 import {
   exactValueOf,
   MAX_STEPS,
@@ -32,7 +33,6 @@ import {
   valueText,
 } from "./sliders.js";
 import { useHeldSlider, useThumb } from "./thumb.js";
-import { withItem } from "../work.js";
 
 const ALL_DIGITS = 20;
 const KEY_STEPS = {

@@ -13,9 +13,9 @@ import { useMaths } from "../../../components/maths/useMaths.js";
 import { Expr, toText } from "../../../engine/index.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { useColours } from "../../../theme.js";
-import { absenceOf } from "../lines/buildGraph.js";
 import { fieldsOf } from "../fieldsOf.js";
 import { styles } from "../Graph.style.js";
+import { absenceOf } from "../lines/buildGraph.js";
 import { tabulate } from "./tabulate.js";
 
 const COLUMN_WIDTHS = { number: 52, words: 96, decimal: 124 };

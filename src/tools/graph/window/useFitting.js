@@ -2,6 +2,7 @@ import isEqual from "lodash.isequal";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { useSearch } from "../../../components/useSearch.js";
 import { useSteady } from "../../../components/useSteady.js";
+import { isWindowFree } from "../work.js";
 import { findWindow } from "./findWindow.js";
 import {
   edgesFor,
@@ -9,7 +10,6 @@ import {
   STANDARD_EDGES,
   TYPING_PAUSE_MS,
 } from "./viewWindow.js";
-import { isWindowFree } from "../work.js";
 
 const STANDARD = readWindow(STANDARD_EDGES).window;
 
