@@ -118,6 +118,9 @@ describe("a percentage", () => {
   test.each([
     [{ newIncome: "+10%" }, "33/2 33"],
     [{ newPriceA: "−25%" }, "20 30"],
+    [{ newIncome: "+100/3%" }, "20 40"],
+    [{ newIncome: "+33⅓%" }, "20 40"],
+    [{ newIncome: "+10％" }, "33/2 33"],
     [{ newIncome: "60*110%" }, "33/2 33"],
   ])("in %j changes the old amount", (change, answer) => {
     expect(answersOf(budget("60", "4", "2", change))[1]).toBe(answer);
@@ -130,6 +133,16 @@ describe("a percentage", () => {
     expect(answersOf(market(["-2", "100"], ["3", "-25"], shift))[1]).toBe(
       answer,
     );
+  });
+
+  test.each([
+    ["5%+5%", ["+10%", "0.1"]],
+    ["2*5%", ["+10%", "0.1"]],
+    ["(150%)", ["+150%", "1.5"]],
+    ["-(10%)/3", ["−10/3%", "-1/30"]],
+  ])("in the sum %s is asked about", (demandShift, readings) => {
+    const { outcomes } = market(["-2", "100"], ["3", "-25"], { demandShift });
+    expect(outcomes.demandShift).toMatchObject({ readings });
   });
 
   test("without a sign or without an old amount is asked about", () => {

@@ -32,6 +32,7 @@ export const en = {
     nothingLeft: "A fall must be less than 100%",
     percentOfWhat: "A percentage of what? Type an amount here",
     moreOrLess: "Is this a rise or a fall?",
+    percentageOrAmount: "Is this a percentage or an amount?",
     tooManyDigits: "Use at most 15 digits",
   },
   incomplete: "The graph appears when every field can be read.",

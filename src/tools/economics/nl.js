@@ -32,6 +32,7 @@ export const nl = {
     nothingLeft: "Een daling moet kleiner zijn dan 100%",
     percentOfWhat: "Een percentage waarvan? Typ hier een bedrag of aantal",
     moreOrLess: "Is dit een stijging of een daling?",
+    percentageOrAmount: "Is dit een percentage, of een bedrag of aantal?",
     tooManyDigits: "Gebruik hoogstens 15 cijfers",
   },
   incomplete: "De grafiek verschijnt zodra elk veld te lezen is.",
