@@ -72,7 +72,7 @@ appTest(
     await see(page, "In A and B equals 7");
 
     await field(page, "In A").fill("31");
-    await see(page, "These counts cannot all be true");
+    await see(page, "In A: These counts cannot all be true");
     await result(page, t("counting.union")).waitFor({ state: "detached" });
     assert.equal(await field(page, "In B").inputValue(), "15");
   },

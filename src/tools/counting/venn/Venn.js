@@ -1,7 +1,8 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { NumberFields } from "../../../components/answers/NumberFields.js";
 import { readFields } from "../../../components/answers/readNumber.js";
+import { refuse } from "../../../components/answers/refuse.js";
 import {
   Button,
   Choice,
@@ -40,6 +41,15 @@ export const Venn = ({ sets, diagrams, setWork }) => {
   const found = names.filter(
     (name) => known && name in known && !(name in given),
   );
+  // Beside the count that was just typed, the key pad does not cover the message.
+  const [lastTyped, setLastTyped] = useState();
+  const blamed = conflict?.includes(lastTyped) ? lastTyped : conflict?.[0];
+  const outcomeOf = (name) =>
+    name === blamed
+      ? refuse("counting.impossible", {
+          counts: describeCounts(conflict, given, t),
+        })
+      : outcomes[name];
 
   const setTexts = (next) =>
     setWork({ diagrams: { ...diagrams, [sets]: next } });
@@ -71,17 +81,13 @@ export const Venn = ({ sets, diagrams, setWork }) => {
           label: countName(name, t),
           value: texts[name] ?? "",
           placeholder: found.includes(name) ? `= ${known[name]}` : undefined,
-          outcome: outcomes[name],
+          outcome: outcomeOf(name),
         }))}
-        onChange={(name, text) => setTexts({ ...texts, [name]: text })}
+        onChange={(name, text) => {
+          setLastTyped(name);
+          setTexts({ ...texts, [name]: text });
+        }}
       />
-      {conflict && (
-        <Notice kind="error">
-          {t("counting.impossible", {
-            counts: describeCounts(conflict, given, t),
-          })}
-        </Notice>
-      )}
       {known && names.some((name) => !(name in known)) && (
         <Notice>{t("counting.tooFew")}</Notice>
       )}
