@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import {
   Heading,
   Icon,
@@ -16,6 +16,8 @@ import { FLAT_SHAPES, MODELS, SOLIDS } from "./shapes.js";
 import { Sheet } from "./Sheet.js";
 import { tool } from "./tool.js";
 import { initialWork, schema } from "./work.js";
+
+const LARGE_TEXT = 1.5;
 
 export const Formulas = () => (
   <ToolFrame
@@ -64,6 +66,7 @@ const outlineOf = ({ body, parts }) => ({
 const ShapeList = ({ title, shapes, onPick }) => {
   const { t } = useLanguage();
   const { grid } = useColours();
+  const hasRoomForPicture = useWindowDimensions().fontScale < LARGE_TEXT;
   return (
     <View>
       <Heading style={styles.title}>{title}</Heading>
@@ -74,7 +77,9 @@ const ShapeList = ({ title, shapes, onPick }) => {
           onPress={() => onPick(shape)}
           style={[styles.shape, { borderColor: grid }]}
         >
-          <Thumbnail model={outlineOf(MODELS[shape])} {...THUMBNAIL_SIZE} />
+          {hasRoomForPicture && (
+            <Thumbnail model={outlineOf(MODELS[shape])} {...THUMBNAIL_SIZE} />
+          )}
           <Text style={styles.name}>{t(`formulas.shapes.${shape}`)}</Text>
           <Icon name="chevron-right" colour="muted" />
         </Touchable>

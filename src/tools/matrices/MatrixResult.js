@@ -8,6 +8,7 @@ import {
   Stack,
   Text,
 } from "../../components/controls/index.js";
+import { enlarged } from "../../components/maths/boxes.js";
 import { Result } from "../../components/maths/Result.js";
 import { useDrawMaths } from "../../components/maths/useDrawMaths.js";
 import { useMaths } from "../../components/maths/useMaths.js";
@@ -60,7 +61,7 @@ const Matrix = ({ values }) => {
   const { print } = useMaths();
   const parts = splitColumns(values, {
     room: room - BRACKETS,
-    size: SIZE * fontScale,
+    size: enlarged(SIZE, fontScale),
   });
   const getText = useSteady(() =>
     values.map((row) => row.map(print).join("\t")).join("\n"),

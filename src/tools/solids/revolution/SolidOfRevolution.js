@@ -66,7 +66,8 @@ const Solid = deferred(function Solid({ given, prefersDecimal }) {
   );
   if (!found) return <Text>{t("maths.working")}</Text>;
   const { volume, undefinedAt, ...failure } = found;
-  if (undefinedAt) return <Gap {...undefinedAt} />;
+  if (undefinedAt)
+    return <Gap {...undefinedAt} prefersDecimal={prefersDecimal} />;
   if (!volume) return <Result outcome={failure} />;
 
   const model = revolutionModel(given);
@@ -102,14 +103,14 @@ const Solid = deferred(function Solid({ given, prefersDecimal }) {
   );
 });
 
-const Gap = ({ exact, value }) => {
+const Gap = ({ exact, value, prefersDecimal }) => {
   const { t } = useLanguage();
   return (
     <Stack>
       <Notice>{t("solids.problems.undefinedSomewhere")}</Notice>
       <Result
         label={t("solids.undefinedAt")}
-        outcome={exact ? { exact } : { approximately: value }}
+        outcome={exact ? { exact, prefersDecimal } : { approximately: value }}
         angle="rad"
       />
     </Stack>

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import {
   Dialog,
   Icon,
@@ -10,7 +10,7 @@ import {
 } from "../../../components/controls/index.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { useColours } from "../../../theme.js";
-import { styles } from "./charts.style.js";
+import { HALF_WIDTH, styles } from "./charts.style.js";
 
 /** Shows the chosen one of `options`, and opens the list of them. */
 export const Picker = ({ options, value, onChange, ...props }) => (
@@ -68,12 +68,15 @@ export const SeveralPicker = ({
 const Opener = ({ command, label: given, name, children }) => {
   const { t } = useLanguage();
   const { border } = useColours();
+  const { fontScale } = useWindowDimensions();
   const [isOpen, setOpen] = useState(false);
   const label = given ?? t(command);
   const close = () => setOpen(false);
 
   return (
-    <View style={styles.half}>
+    <View
+      style={[styles.half, { minWidth: HALF_WIDTH * Math.min(fontScale, 2) }]}
+    >
       <Text aria-hidden variant="label">
         {label}
       </Text>
