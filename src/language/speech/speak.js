@@ -1,11 +1,9 @@
 // The meaning has to survive without pauses, so every compound part ends in a
 // closing word. Commas are for comfort only.
-import { Expr, asWritten } from "../../engine/index.js";
+import { Expr, asWritten, takesAngle } from "../../engine/index.js";
 import { inStandardForm } from "../decimals.js";
 import { speech as en } from "../en/speech.js";
 import { speech as nl } from "../nl/speech.js";
-
-const TRIGONOMETRIC = ["sin", "cos", "tan", "sec", "csc", "cot"];
 
 const isAtom = (expr) => !expr.args && !expr.text?.includes("E");
 const isLetter = (expr) => !expr.args && expr.type !== "number";
@@ -108,7 +106,7 @@ const speaker = (words) => {
     `${name} ${words.of} ${each(args, sayArgument).join(` ${words.and} `)}`;
 
   const sayPower = (base, exponent, isLast) => {
-    if (exponent.text === "2" && TRIGONOMETRIC.includes(base.type))
+    if (exponent.text === "2" && takesAngle(base.type))
       return sayCall(
         `${words.functions[base.type]} ${words.squared}`,
         base.args,

@@ -1,8 +1,6 @@
-import { Expr } from "../../engine/index.js";
+import { Expr, isInverse, takesAngle } from "../../engine/index.js";
 
-const ANGLE_FUNCTION = /^(a?(sin|cos|tan)|sec|csc|cot)$/;
-
-const isAngleCall = ({ type }) => ANGLE_FUNCTION.test(type);
+const isAngleCall = ({ type }) => takesAngle(type) || isInverse(type);
 
 export const hasAngles = (expr) => Expr.contains(expr, isAngleCall);
 

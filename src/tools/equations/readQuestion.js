@@ -1,6 +1,6 @@
 import { readFields, readNumber } from "../../components/answers/readNumber.js";
 import { usesAngles } from "../../components/solutions/angles.js";
-import { Expr, parse } from "../../engine/index.js";
+import { Expr, parse, takesAngle } from "../../engine/index.js";
 
 const NOTATION = {
   language: "neutral",
@@ -18,12 +18,10 @@ const dependsOnUnit = (text) => {
   );
 };
 
-const WAVES = ["sin", "cos", "tan", "sec", "csc", "cot"];
-
 const hasWave = (tree) =>
   Expr.contains(
     tree,
-    (part) => WAVES.includes(part.type) && Expr.variablesOf(part).length > 0,
+    (part) => takesAngle(part.type) && Expr.variablesOf(part).length > 0,
   );
 
 /** Whether `name` only ever stands alone in a sine, cosine or tangent, in degrees. */
