@@ -35,9 +35,9 @@ export const headingOf = (answer, { t, print }) => {
 
 /** The sentence under the answer, if it needs one. */
 export const noteOf = (answer, t) => {
-  const { verdict, rounded, roundedSet, isComplete } = answer;
+  const { verdict, rounded, roundedSolutions, roundedSet, isComplete } = answer;
   if (roundedSet) return t("equations.notes.roundedEnds");
-  if (rounded?.length)
+  if ((rounded ?? roundedSolutions)?.length)
     return t(`equations.notes.${isComplete ? "allRounded" : "someRounded"}`);
   const hasNote = ["none", "all", "unlisted", "unsolved"].includes(verdict);
   return hasNote ? t(`equations.notes.${verdict}`) : "";
@@ -86,9 +86,12 @@ export const alternativesOf = (answer, { t, formsOf }) => {
     ),
   });
 
-  const lone = (coordinate) => ({
-    values: [valueOf(unknowns[0], outcomeOf(coordinate))],
+  const ofCoordinates = (coordinates) => ({
+    values: Object.entries(coordinates).map(([name, coordinate]) =>
+      valueOf(name, outcomeOf(coordinate)),
+    ),
   });
+  const lone = (coordinate) => ofCoordinates({ [unknowns[0]]: coordinate });
 
   // x ≈ 78.46 + 360k. A rounded period would drift, so that stays exact.
   const roundedWave = (name, { offset, period, counter }) => {
@@ -147,6 +150,8 @@ export const alternativesOf = (answer, { t, formsOf }) => {
         });
 
   if (answer.rounded) return answer.rounded.map(lone);
+  if (answer.roundedSolutions)
+    return answer.roundedSolutions.map(ofCoordinates);
   if (answer.roundedSet) return answer.roundedSet.map(ofRoundedPiece);
   if (!["some", "many", "holds", "forLetter"].includes(verdict)) return [];
   return [

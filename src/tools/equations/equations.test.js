@@ -127,6 +127,17 @@ test("a chosen letter comes with its conditions", () => {
   expect(formula).toMatch(/^l = .* if T ≥ 0/);
 });
 
+test("a system without a closed form gets its roundings in pairs", () => {
+  const words = spoken(["y=2^x", "y=x+3"], "en").replace(/(?<=\d) (?=\d)/g, "");
+  expect(words.match(/(negative )?\d point \d{3}/g)).toEqual([
+    "negative 2 point 862",
+    "0 point 137",
+    "2 point 444",
+    "5 point 444",
+  ]);
+  expect(words).toMatch(/all the solutions, rounded/);
+});
+
 test("an interval must run upwards", () =>
   expect(solved(["sin(x)=0"], { from: "2", to: "1" }).failure.key).toBe(
     "equations.emptyInterval",
