@@ -46,7 +46,9 @@ export const CurrentLine = ({
         ref={preview}
         // The result is last, and matters more than the values that it uses.
         onContentSizeChange={() =>
-          preview.current?.scrollToEnd({ animated: false })
+          failure
+            ? preview.current?.scrollTo({ y: 0, animated: false })
+            : preview.current?.scrollToEnd({ animated: false })
         }
         keyboardShouldPersistTaps="always"
         style={styles.preview}
