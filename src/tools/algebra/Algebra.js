@@ -1,4 +1,4 @@
-import { memo, useMemo, useRef } from "react";
+import { memo, useMemo, useRef, useState } from "react";
 import { useAnswer } from "../../components/answers/deferred.js";
 import {
   Choice,
@@ -39,6 +39,7 @@ export const Algebra = () => (
 const Body = ({ work, setWork }) => {
   const { t } = useLanguage();
   const lastField = useRef(null);
+  const [opensEmpty] = useState(!work.first);
   const { operation, angle } = work;
   const { allowDerivatives } = useRestrictions();
   const { answer, settled, isPending } = useAnswer(
@@ -63,6 +64,7 @@ const Body = ({ work, setWork }) => {
               example: EXAMPLES[operation][name],
             })}
             keys="formula"
+            autoFocus={name === "first" && opensEmpty}
             value={work[name]}
             failure={name === field ? failure : undefined}
             isPending={isPending}

@@ -6,6 +6,7 @@ const run = (operation, first, second = "") =>
 test.each([
   ["factor", "x²+1", ["irreducible"]],
   ["factor", "x⁴+4", []],
+  ["factor", "43", ["prime"]],
   ["factor", "sin(x)²−1", ["mayFactorFurther"]],
   ["factor", "(x²−1)/(x−1)", ["irreducible", "whereDefined"]],
   ["factor", "1/x+1/(x+6)", []],

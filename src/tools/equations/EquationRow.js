@@ -12,7 +12,7 @@ export const EquationRow = memo(function EquationRow({
   count,
   text,
   fields,
-  isNew,
+  takesFocus,
   setWork,
   onRemove,
   ...fault
@@ -35,7 +35,7 @@ export const EquationRow = memo(function EquationRow({
           hideLabel
           placeholder={isSystem ? undefined : t("equations.example")}
           keys="formula"
-          autoFocus={isNew}
+          autoFocus={takesFocus}
           style={styles.field}
           value={text}
           onChange={change}

@@ -36,8 +36,9 @@ export const Equations = () => (
 const Body = ({ work, setWork }) => {
   const { allowDerivatives } = useRestrictions();
   const fields = useRef([]);
-  const [addedLine, setAddedLine] = useState();
   const { equations, angle } = work;
+  // An empty tool is ready to type in, as the calculator is.
+  const [focusedLine, setFocusedLine] = useState(equations[0] ? undefined : 0);
   const {
     answer: question,
     settled,
@@ -53,12 +54,12 @@ const Body = ({ work, setWork }) => {
   const removeLine = useRemoveLine(equations, setWork);
 
   const add = useSteady(() => {
-    setAddedLine(equations.length);
+    setFocusedLine(equations.length);
     setWork({ equations: [...equations, ""] });
   });
 
   const remove = useSteady((line) => {
-    setAddedLine(undefined);
+    setFocusedLine(undefined);
     removeLine(line);
   });
 
@@ -70,7 +71,7 @@ const Body = ({ work, setWork }) => {
             key={line}
             {...{ line, text, fields }}
             count={equations.length}
-            isNew={line === addedLine}
+            takesFocus={line === focusedLine}
             failure={line === answer?.line ? answer.failure : undefined}
             isPending={line === answer?.line && isPending}
             setWork={setWork}
