@@ -2,21 +2,26 @@
 import { tangentAt, toDecimal } from "../engine/index.js";
 import { goTo, indexAt, saying } from "./cursor.js";
 import { hasDecimal, inStyleOf, numberOf } from "./numberForms.js";
+import { piecesOf } from "./pieces.js";
 import { isInView } from "./points.js";
 import { sentences } from "./sentences.js";
 import { seenAt } from "./survey.js";
 
 const NEEDED_DIGITS = 8;
 
+const isInPieces = (situation) => piecesOf(situation).length > 1;
+
 export const tangent = (situation, at) => {
   const x = numberOf(at);
   const { curve, angle, allowDerivatives } = seenAt(x, situation);
   const { cursor, selected } = goTo(situation, x);
   const outcome = tangentAt(curve.expr, at, { angle, allowDerivatives });
+  // Where one piece ends, the whole graph may still have a slope.
+  const hasNoSlope = outcome.error && !isInPieces(situation);
   if (!outcome.exact)
     return {
       report: (voice) =>
-        voice.t(outcome.error ? "noTangent" : "noExactTangent", {
+        voice.t(hasNoSlope ? "noTangent" : "noExactTangent", {
           place: voice.coordinate("x", x),
         }),
       cursor,
@@ -69,8 +74,10 @@ export const likelyBounds = (situation, other) => {
 const hasDigits = (expr) => Boolean(toDecimal(expr, { digits: NEEDED_DIGITS }));
 
 /** `outcome` is the engine's area between the exact `bounds`, up to `other` or the axis. */
-export const area = ({ curve }, { bounds, other, outcome }) => {
-  if (outcome.error === "domain") return saying("noArea");
+export const area = (situation, { bounds, other, outcome }) => {
+  const { curve } = situation;
+  if (outcome.error === "domain")
+    return saying(isInPieces(situation) ? "areaByPiece" : "noArea");
   if (!outcome.exact || !hasDigits(outcome.exact)) return saying("noExactArea");
   const [from, to] = bounds.map(numberOf).sort((a, b) => a.value - b.value);
   const size = numberOf(outcome.exact);

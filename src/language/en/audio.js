@@ -263,6 +263,8 @@ export const audio = {
   regionBetween: "Between {{name}} and {{other}}, from {{from}} to {{to}}",
   integral: "Integral",
   noArea: "No area: a curve is undefined somewhere between these bounds.",
+  areaByPiece:
+    "These bounds go past this piece. Take the area of one piece at a time.",
   noExactArea: "No exact answer for this area.",
   cleared: "Cursor and drawings cleared.",
 };

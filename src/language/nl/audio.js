@@ -272,6 +272,8 @@ export const audio = {
   integral: "Integraal",
   noArea:
     "Geen oppervlakte: een grafiek is tussen deze grenzen niet overal gedefinieerd.",
+  areaByPiece:
+    "Deze grenzen gaan voorbij dit stuk. Neem de oppervlakte van één stuk tegelijk.",
   noExactArea: "Geen exact antwoord voor deze oppervlakte.",
   cleared: "Cursor en tekeningen gewist.",
 };

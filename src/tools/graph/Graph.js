@@ -89,6 +89,7 @@ const Body = ({ work, setWork }) => {
       canvas={<Canvas graph={graph} audio={audio} control={control} />}
       buttons={<WindowButtons run={control.run} onFit={fitting.fitNow} />}
       toolbar={<PlayAudioGraph audio={audio} />}
+      hasQuestion={graph.rows.some(({ failure }) => failure?.readings)}
     >
       <Tabs tab={tab} onChange={setTab} />
       {tab === "functions" && (

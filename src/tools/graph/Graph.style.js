@@ -8,6 +8,7 @@ const across = { flexDirection: "row", alignItems: "center" };
 export const styles = StyleSheet.create({
   wide: { flexDirection: "row" },
   panelBelow: { flex: 1.15, borderTopWidth: 1 },
+  panelWithQuestion: { flex: 2.5 },
   panelBeside: {
     width: "44%",
     minWidth: 316,
@@ -57,7 +58,7 @@ export const styles = StyleSheet.create({
   derivative: { ...across, gap: 12, paddingLeft: 24, paddingVertical: 4 },
 
   slider: { ...across, flexWrap: "wrap" },
-  sliderValue: { minWidth: LEGEND_WIDTH + HALF },
+  sliderValue: { minWidth: LEGEND_WIDTH + HALF, paddingLeft: 4 },
   sliderControls: { ...across, flexGrow: 1, flexBasis: 200 },
   track: { height: TARGET },
 

@@ -11,8 +11,9 @@ const SIDE_BY_SIDE_WIDTH = 540;
 /**
  * The canvas above a scrolling panel, or beside one that can be folded away. Its
  * `buttons` have a strip of their own, so that they cover no label or curve.
+ * The panel grows while it `hasQuestion`, so that the answers stay above the key pad.
  */
-export const Split = ({ canvas, buttons, toolbar, children }) => {
+export const Split = ({ canvas, buttons, toolbar, hasQuestion, children }) => {
   const { t } = useLanguage();
   const { scrollRef, keepInView } = useDock();
   const { grid } = useColours();
@@ -45,6 +46,7 @@ export const Split = ({ canvas, buttons, toolbar, children }) => {
       <View
         style={[
           isWide ? styles.panelBeside : styles.panelBelow,
+          !isWide && hasQuestion && styles.panelWithQuestion,
           isFolded && styles.folded,
           { borderColor: grid },
         ]}

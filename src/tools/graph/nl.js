@@ -13,10 +13,17 @@ export const nl = {
   addFunction: "Functie toevoegen",
   draw: "{{name}} tonen",
   options: "Opties voor {{name}}",
-  showD1: { draw: "Afgeleide tekenen", hide: "Afgeleide verbergen" },
+  showD1: {
+    draw: "Afgeleide tekenen",
+    hide: "Afgeleide verbergen",
+    drawn: "Afgeleide getekend",
+    hidden: "Afgeleide verborgen",
+  },
   showD2: {
     draw: "Tweede afgeleide tekenen",
     hide: "Tweede afgeleide verbergen",
+    drawn: "Tweede afgeleide getekend",
+    hidden: "Tweede afgeleide verborgen",
   },
   investigate: "Onderzoeken",
   delete: "Verwijderen",

@@ -155,6 +155,11 @@ describe("a graph in pieces", () => {
     );
   });
 
+  test("is not said to lack a slope where its pieces join smoothly", () =>
+    expect(
+      told("tangent", situationOf([FIRST, "t^2/2+2 {t>2}"]), tree("2")),
+    ).toBe("No exact tangent found at t = 2."));
+
   test("has no lines that overlap", () =>
     expect(tonesOf("t {1<t≤6}")).toEqual([[0, 4]]));
 });

@@ -9,6 +9,7 @@ import {
 import { MathField } from "../../../components/field/MathField.js";
 import { LineSample } from "../../../components/plot/LineSample.js";
 import { KeyRow } from "../../../components/shortcuts/rows.js";
+import { announce } from "../../../device/announce";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { styles } from "../Graph.style.js";
 import { useListItem } from "../useListItem.js";
@@ -42,7 +43,10 @@ export const FunctionRow = memo(function FunctionRow({
     command: `graph.${key}.draw`,
     label: t(`graph.${key}.${entry[key] ? "hide" : "draw"}`),
     icon: "chart-line-variant",
-    onPress: () => change({ [key]: !entry[key], visible: true }),
+    onPress: () => {
+      change({ [key]: !entry[key], visible: true });
+      announce(t(`graph.${key}.${entry[key] ? "hidden" : "drawn"}`));
+    },
   }));
   const items = [
     ...(allowDerivatives ? derivativeItems : []),
