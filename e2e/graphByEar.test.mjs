@@ -8,7 +8,8 @@ const HEARD = {
     maximum: "Maximum at x equals 60, y equals 1000.",
     limit: "Horizontal asymptote y equals 100, on the right.",
     steepest: /Inflection point at x [^.]*2 point 1 9 7[^.]*, y equals 50\./,
-    tangent: "Tangent to f at x equals 3: y equals 6 x minus 9.",
+    tangent:
+      /^Tangent to f at x equals 3: y equals 6 x minus 9\. Slope equals 6\.$/,
     area: /Between f and g, from x equals 0 to x equals 2\. Area equals four thirds\./,
   },
   nl: {
@@ -16,7 +17,7 @@ const HEARD = {
     maximum: "Maximum bij x is 60, y is 1000.",
     limit: "Horizontale asymptoot y is 100, rechts.",
     steepest: /Buigpunt bij x [^.]*2 komma 1 9 7[^.]*, y is 50\./,
-    tangent: "Raaklijn aan f bij x is 3: y is 6 x min 9.",
+    tangent: /^Raaklijn aan f bij x is 3: y is 6 x min 9\. Helling is 6\.$/,
     area: /Tussen f en g, van x is 0 tot x is 2\. Oppervlakte is vier derde\./,
   },
 };

@@ -108,10 +108,12 @@ const silent =
   (command) =>
   (...args) => ({ ...command(...args), plan: undefined });
 
-// A screen reader first says where the focus went when the dialog closed.
+// A field gets the focus back half a second after a dialog, and is then read out.
+const AFTER_DIALOG_MS = 1000;
+
 const afterDialog =
   (command) =>
-  (...args) => ({ ...command(...args), leadIn: LEAD_IN_MS });
+  (...args) => ({ ...command(...args), leadIn: AFTER_DIALOG_MS });
 
 const toRead =
   (command) =>

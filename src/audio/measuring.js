@@ -1,13 +1,15 @@
 // The tangent and the area. What they leave `drawn` is in floats, for the plot.
-import { tangentAt, toDecimal } from "../engine/index.js";
+import { sort } from "d3-array";
+import { Expr, tangentAt, toDecimal } from "../engine/index.js";
 import { goTo, indexAt, saying } from "./cursor.js";
-import { hasDecimal, inStyleOf, numberOf } from "./numberForms.js";
+import { hasDecimal, inStyleOf, numberOf, roundNumber } from "./numberForms.js";
 import { piecesOf } from "./pieces.js";
-import { isInView } from "./points.js";
 import { sentences } from "./sentences.js";
 import { seenAt } from "./survey.js";
 
 const NEEDED_DIGITS = 8;
+
+const inOrder = (numbers) => sort(numbers, ({ value }) => value);
 
 const isInPieces = (situation) => piecesOf(situation).length > 1;
 
@@ -54,9 +56,15 @@ const canBound = (feature, other, { curves }) => {
   return isUpright || feature.other === other;
 };
 
+/** Beside a single place, the y-axis mostly closes the region. */
+const firstTwo = (places) =>
+  places.length === 1 && places[0].value !== 0
+    ? inOrder([roundNumber(0), places[0]])
+    : places.slice(0, 2);
+
 /** From the cursor, or else from the first place where a region can begin, to the next. */
 export const likelyBounds = (situation, other) => {
-  const { survey, cursor, window } = situation;
+  const { survey, cursor } = situation;
   const places = (survey?.points ?? [])
     .filter(
       ({ features }, i) =>
@@ -64,22 +72,27 @@ export const likelyBounds = (situation, other) => {
         features.some((feature) => canBound(feature, other, situation)),
     )
     .map(({ x }) => x);
-  if (!cursor || !isInView(cursor.x, window)) return places.slice(0, 2);
+  if (!cursor) return firstTwo(places);
   const next = places.find(({ value }) => value > cursor.x.value);
   return next || places.length === 0
     ? [cursor.x, next]
     : [places.at(-1), cursor.x];
 };
 
+/** The curve whose area is meant: of a graph in pieces, the one halfway between the exact `bounds`. */
+export const curveBetween = (bounds, situation) =>
+  seenAt(numberOf(Expr.quotient(Expr.sum(bounds), Expr.integer(2))), situation)
+    .curve;
+
 const hasDigits = (expr) => Boolean(toDecimal(expr, { digits: NEEDED_DIGITS }));
 
 /** `outcome` is the engine's area between the exact `bounds`, up to `other` or the axis. */
 export const area = (situation, { bounds, other, outcome }) => {
-  const { curve } = situation;
+  const curve = curveBetween(bounds, situation);
   if (outcome.error === "domain")
     return saying(isInPieces(situation) ? "areaByPiece" : "noArea");
   if (!outcome.exact || !hasDigits(outcome.exact)) return saying("noExactArea");
-  const [from, to] = bounds.map(numberOf).sort((a, b) => a.value - b.value);
+  const [from, to] = inOrder(bounds.map(numberOf));
   const size = numberOf(outcome.exact);
   const signed = hasDigits(outcome.signed) && numberOf(outcome.signed);
   const differs = signed && size.value - signed.value > size.value * 1e-9;

@@ -280,7 +280,7 @@ test("Go to takes exact input, and names a mistake", async () => {
   expect(screen.getByText(/Cannot divide by zero/)).toBeTruthy();
   fireEvent.changeText(screen.getByLabelText("x"), "sqrt(5)");
   press("Go");
-  await wait(1000);
+  await wait(1500);
   expect(spoken().at(-1)).toBe(
     "x equals the square root of 5, approximately 2 point 2 4, y equals 1.",
   );

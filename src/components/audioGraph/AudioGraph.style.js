@@ -5,7 +5,6 @@ export const styles = StyleSheet.create({
   playRow: { flexWrap: "nowrap" },
   grow: { flexGrow: 1, flexShrink: 1 },
   start: { alignSelf: "flex-start" },
-  half: { flexGrow: 1, flexBasis: 140 },
   commands: { alignItems: "stretch" },
   readout: { padding: 12, borderRadius: RADIUS },
   feature: {

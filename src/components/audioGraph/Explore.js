@@ -1,3 +1,4 @@
+import { useWindowDimensions } from "react-native";
 import { useVolume } from "../../audio/usePlayer.js";
 import { VOLUMES } from "../../audio/wav.js";
 import { useLanguage } from "../../language/useLanguage.js";
@@ -26,21 +27,26 @@ const OTHERS = {
 
 const PACES = { slower: "tortoise", faster: "rabbit" };
 
-const Commands = ({ audio: { actions, run }, icons }) => (
-  <Row style={styles.commands}>
-    {Object.entries(icons)
-      .filter(([command]) => actions.some(({ name }) => name === command))
-      .map(([command, icon]) => (
-        <Button
-          key={command}
-          icon={icon}
-          command={`audio.${command}`}
-          style={styles.half}
-          onPress={() => run(command)}
-        />
-      ))}
-  </Row>
-);
+const NARROWEST_BUTTON = 140;
+
+const Commands = ({ audio: { actions, run }, icons }) => {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row style={styles.commands}>
+      {Object.entries(icons)
+        .filter(([command]) => actions.some(({ name }) => name === command))
+        .map(([command, icon]) => (
+          <Button
+            key={command}
+            icon={icon}
+            command={`audio.${command}`}
+            style={[styles.grow, { flexBasis: NARROWEST_BUTTON * fontScale }]}
+            onPress={() => run(command)}
+          />
+        ))}
+    </Row>
+  );
+};
 
 /** The ways to go along the selected curve and ask about it. */
 export const Explore = ({ audio }) => (

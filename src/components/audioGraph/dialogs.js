@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { likelyBounds } from "../../audio/measuring.js";
+import { curveBetween, likelyBounds } from "../../audio/measuring.js";
 import { searchArea, toFloat, toText } from "../../engine/index.js";
 import { approximation } from "../../language/decimals.js";
 import { useLanguage } from "../../language/useLanguage.js";
@@ -59,6 +59,12 @@ export const AreaDialog = ({ audio: { situation, voiceOf, run }, onClose }) => {
   const other = others.find(({ key }) => key === otherKey);
   const [from, to] = likelyBounds(situation, other);
 
+  const measure = (bounds) => {
+    const edges = [curveBetween(bounds, situation), other].filter(Boolean);
+    const inputs = edges.map(({ expr }) => expr);
+    setRequest({ inputs, bounds, other, angle, allowDerivatives });
+  };
+
   useEffect(() => {
     if (!outcome) return;
     onClose();
@@ -72,13 +78,7 @@ export const AreaDialog = ({ audio: { situation, voiceOf, run }, onClose }) => {
       suggested={{ from: textOf(from, angle), to: textOf(to, angle) }}
       read={(texts) => readFields(texts, (text) => readPlace(text, angle))}
       onClose={onClose}
-      onSubmit={(values) =>
-        setRequest({
-          ...{ other, angle, allowDerivatives },
-          inputs: [curve, other].filter(Boolean).map(({ expr }) => expr),
-          bounds: [values.from, values.to],
-        })
-      }
+      onSubmit={(values) => measure([values.from, values.to])}
     >
       {others.length > 0 && (
         <Choice

@@ -264,7 +264,7 @@ export const audio = {
   integral: "Integral",
   noArea: "No area: a curve is undefined somewhere between these bounds.",
   areaByPiece:
-    "These bounds go past this piece. Take the area of one piece at a time.",
+    "These bounds do not lie in one piece. Take the area of one piece at a time.",
   noExactArea: "No exact answer for this area.",
   cleared: "Cursor and drawings cleared.",
 };

@@ -273,7 +273,7 @@ export const audio = {
   noArea:
     "Geen oppervlakte: een grafiek is tussen deze grenzen niet overal gedefinieerd.",
   areaByPiece:
-    "Deze grenzen gaan voorbij dit stuk. Neem de oppervlakte van één stuk tegelijk.",
+    "Deze grenzen liggen niet in één stuk. Neem de oppervlakte van één stuk tegelijk.",
   noExactArea: "Geen exact antwoord voor deze oppervlakte.",
   cleared: "Cursor en tekeningen gewist.",
 };

@@ -1,6 +1,6 @@
 export const help = [
   {
-    en: "Type a formula, with the letters from your book. The window fits itself, and zeros, tops and intersections are listed. This one has its maximum, 20, at t is 2.",
+    en: "Type a formula, with the letters from your book. The window fits itself, and zeros, turning points and intersections are listed. This one has its maximum, 20, at t is 2.",
     nl: "Typ een formule, met de letters uit je boek. Het venster past zich aan en je ziet de nulpunten, toppen en snijpunten. Deze heeft maximum 20 bij t is 2.",
     example: "h=20t-5t^2",
   },

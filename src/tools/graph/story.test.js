@@ -1,6 +1,6 @@
 // What a pupil hears of a model from class, through the engine's real answers.
 import { respond } from "../../audio/commands.js";
-import { likelyBounds } from "../../audio/measuring.js";
+import { curveBetween, likelyBounds } from "../../audio/measuring.js";
 import { areComparable, inflectionsOf } from "../../audio/points.js";
 import { surveyOf } from "../../audio/survey.js";
 import { WINDOW, voiceFor } from "../../audio/testing/situationOf.js";
@@ -149,6 +149,7 @@ describe("a graph in pieces", () => {
     const { cursor } = respond("goTo", situation, tree("2"));
     const atJoint = { ...situation, cursor };
     expect(told("stepRight", atJoint)).toBe("t = 3, y = 5.");
+    expect(curveBetween([tree("3"), tree("5")], situation).key).toBe("g");
     expect(respond("nextFeature", atJoint).selected).toBe("g");
     expect(told("tangent", atJoint, tree("4"))).toMatch(
       /^Tangent to g at t = 4: y = t\+2\./,

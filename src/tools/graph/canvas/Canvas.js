@@ -10,7 +10,7 @@ import { useColours } from "../../../theme.js";
 import { styles } from "../Graph.style.js";
 import { buildGraph } from "../lines/buildGraph.js";
 import { useHeldSlider } from "../sliders/thumb.js";
-import { MOVES } from "../window/viewWindow.js";
+import { MOVES } from "../window/moves.js";
 import { withItem } from "../work.js";
 import { pick } from "./pick.js";
 import { sceneOf } from "./scene.js";

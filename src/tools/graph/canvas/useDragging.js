@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { moveOfFingers, moveWindow } from "../window/viewWindow.js";
+import { moveOfFingers, moveWindow } from "../window/moves.js";
 
 // A tapping finger rolls a little.
 const TAP_SLOP = 8;

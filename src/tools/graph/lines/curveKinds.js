@@ -1,6 +1,6 @@
 // What a curve's tree, in x, tells about how to draw and speak it.
 import { hasDecimal } from "../../../audio/numberForms.js";
-import { Expr } from "../../../engine/index.js";
+import { Expr, takesAngle } from "../../../engine/index.js";
 
 // For each function of whole numbers, the arguments that must be whole.
 const WHOLE_ARGUMENTS = {
@@ -14,7 +14,6 @@ const WHOLE_ARGUMENTS = {
   summation: [2, 3],
 };
 const ROUNDINGS = ["floor", "ceil", "round"];
-const WAVES = ["sin", "cos", "tan", "sec", "csc", "cot"];
 
 const holds = (expr, types) =>
   Expr.contains(expr, ({ type }) => types.includes(type));
@@ -42,5 +41,5 @@ const scalesByPi = ({ type, args = [] }) =>
 export const isWaveInRadians = (expr) =>
   Expr.contains(
     expr,
-    ({ type, args }) => WAVES.includes(type) && isPlainAngle(args[0]),
+    ({ type, args }) => takesAngle(type) && isPlainAngle(args[0]),
   );

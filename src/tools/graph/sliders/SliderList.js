@@ -1,7 +1,6 @@
 import Slider from "@react-native-community/slider";
 import { memo, useState } from "react";
 import { View } from "react-native";
-import { NumberFields } from "../../../components/answers/NumberFields.js";
 import {
   Adjustable,
   NumberDialog,
@@ -18,21 +17,19 @@ import { announce } from "../../../device/announce";
 import { Expr, fromNeutral } from "../../../engine/index.js";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { useColours } from "../../../theme.js";
-import { fieldsOf } from "../fieldsOf.js";
 import { styles } from "../Graph.style.js";
 import { withItem } from "../work.js";
 import {
   exactValueOf,
   MAX_STEPS,
   positionOf,
-  readSettings,
   readValue,
-  settingTexts,
   slideTo,
   stepCount,
   valueText,
 } from "./sliders.js";
 import { useHeldSlider, useThumb } from "./thumb.js";
+import { SliderSettings } from "./SliderSettings.js";
 
 const ALL_DIGITS = 20;
 const KEY_STEPS = {
@@ -159,7 +156,7 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
           />
         </View>
       </View>
-      {isSetting && <Settings slider={slider} onChange={store} />}
+      {isSetting && <SliderSettings slider={slider} onChange={store} />}
       {isTyping && (
         <NumberDialog
           title={t("graph.sliderValue", { name })}
@@ -179,26 +176,3 @@ const SliderRow = memo(function SliderRow({ showsValues, setWork, ...slider }) {
     </Stack>
   );
 });
-
-const Settings = ({ slider, onChange }) => {
-  const { t } = useLanguage();
-  const [texts, setTexts] = useState(() => settingTexts(slider));
-  const { outcomes } = readSettings(texts);
-
-  const change = (key, text) => {
-    const next = { ...texts, [key]: text };
-    setTexts(next);
-    const { settings } = readSettings(next);
-    if (settings) onChange({ ...slider, ...settings });
-  };
-
-  return (
-    <NumberFields
-      compact
-      fields={fieldsOf(texts, outcomes, (key) =>
-        t(`graph.slider.${key}`, { name: slider.name }),
-      )}
-      onChange={change}
-    />
-  );
-};

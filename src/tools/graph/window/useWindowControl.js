@@ -3,14 +3,8 @@ import { useMaths } from "../../../components/maths/useMaths.js";
 import { announce } from "../../../device/announce";
 import { parse } from "../../../engine/index.js";
 import { useLanguage } from "../../../language/useLanguage.js";
-import {
-  edgesFor,
-  equalScaled,
-  MOVES,
-  moveWindow,
-  readWindow,
-  STANDARD_EDGES,
-} from "./viewWindow.js";
+import { equalScaled, MOVES, moveWindow } from "./moves.js";
+import { edgesFor, readWindow, STANDARD_EDGES } from "./viewWindow.js";
 
 /**
  * `show(window)` moves there silently; `run(command)` also says where. The

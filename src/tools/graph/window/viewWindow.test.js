@@ -1,12 +1,5 @@
-import {
-  edgesFor,
-  equalScaled,
-  moveOfFingers,
-  MOVES,
-  moveWindow,
-  readWindow,
-  STANDARD_EDGES,
-} from "./viewWindow.js";
+import { equalScaled, moveOfFingers, MOVES, moveWindow } from "./moves.js";
+import { edgesFor, readWindow, STANDARD_EDGES } from "./viewWindow.js";
 
 const STANDARD = readWindow(STANDARD_EDGES).window;
 const SIZE = { width: 200, height: 200 };
