@@ -3,6 +3,7 @@ import {
   Expr,
   marksOf,
   spellingOf,
+  takesAngle,
   toText,
 } from "../../engine/index.js";
 import { inStandardForm } from "../../language/decimals.js";
@@ -169,9 +170,7 @@ const typesetter = (language) => {
   };
 
   const setPower = ([base, exponent], size) => {
-    const isTrigonometric = ["sin", "cos", "tan", "sec", "csc", "cot"].includes(
-      base.type,
-    );
+    const isTrigonometric = takesAngle(base.type);
     if (isTrigonometric && isShortWhole(exponent)) {
       const name = text(base.type + superscriptOf(exponent), size);
       return setCall([name], base.args, size);

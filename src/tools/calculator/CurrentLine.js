@@ -67,7 +67,7 @@ export const CurrentLine = ({
           </View>
         )}
         {line.isPending && (
-          <Text variant="small" style={styles.message}>
+          <Text aria-busy variant="small" style={styles.message}>
             {t("maths.working")}
           </Text>
         )}
