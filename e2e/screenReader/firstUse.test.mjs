@@ -28,6 +28,11 @@ test("a pupil who cannot see the screen starts from nothing", async (context) =>
   await type("6 asterisk 7");
   await press("Return", /equals 42/);
 
+  // The history starts at its newest line, and hands the focus back.
+  await press("shift+Tab", /Options for 6 times 7/);
+  await press("shift+Tab", /equals 42 push button/);
+  await press("Return", /Expression entry/, /Inserted 42/);
+
   // Each new screen is named.
   await press("alt+b", /Maths Toolkit/);
   await press("alt+2", /Saved work/);

@@ -112,6 +112,15 @@ export const enterScreen = (screen) => {
   if (!screen.contains(document.activeElement)) focusScreen(screen);
 };
 
+/**
+ * The ref of a scroller. With no control in it, keys can scroll it only if it takes
+ * the focus itself; with one, that stop would read all of it and do nothing.
+ */
+export const letKeysScroll = (scroller) => {
+  if (scroller && !scroller.querySelector("[tabindex='0'], input, textarea"))
+    scroller.tabIndex = 0;
+};
+
 /** The onKeyDown of a row of tabs: the arrows go round it. */
 export const stepAmongTabs = ({ key, target, currentTarget }) => {
   const step = { ArrowLeft: -1, ArrowRight: 1 }[key];

@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect, useState } from "react";
 import { Modal, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { letKeysScroll } from "../../device/focus";
 import { KeyListener } from "../../device/KeyListener";
 import { renderAtOnce } from "../../device/page";
 import { enterOwnWindow } from "../../device/presence";
@@ -113,7 +114,7 @@ export const Dialog = ({
                   />
                 </View>
                 <Scroller
-                  tabIndex={0}
+                  ref={letKeysScroll}
                   contentContainerStyle={styles.dialogContent}
                 >
                   {children}

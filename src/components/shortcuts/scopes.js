@@ -63,7 +63,8 @@ export const handleKey = (press) => {
   if (hasControl) return runShortcut(`Ctrl+${key.toLowerCase()}`);
   if (hasAlt)
     return isCharacter && runShortcut(withoutCapsLock(press), isRepeat);
-  if (key === "F1") return runShortcut(key);
+  // Left to a browser, F1 in a dialog would leave the app for the browser's help.
+  if (key === "F1") return runShortcut(key) || true;
   if (key === "Escape" && !dialogScopes.size) field?.blur();
   if (field && key !== "Escape") return false;
   const types = (isCharacter && key !== " ") || key === "Dead";

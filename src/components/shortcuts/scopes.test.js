@@ -20,6 +20,11 @@ test("Escape runs every command that has it, once", () => {
   expect(ran).toEqual(["audio.stop", "field.hide"]);
 });
 
+test("F1 never reaches the browser", () => {
+  onScreen();
+  expect(handleKey({ key: "F1" })).toBe(true);
+});
+
 test("a repeated button's key goes to the first row, then to the one used last", () => {
   const { rows, ran } = onScreen(
     ...["f", "g", "h"].map((name) => ["audio.describe", name]),
