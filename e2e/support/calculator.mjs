@@ -1,7 +1,7 @@
 import { KEYS, nameOfKey } from "../../src/components/field/keys.js";
 import { parse } from "../../src/engine/index.js";
 import { speak } from "../../src/language/speech/speak.js";
-import { toEntry } from "../../src/tools/calculator/roll.js";
+import { toEntry } from "../../src/tools/calculator/roll/roll.js";
 import { lineOf } from "../../src/tools/calculator/testing/lines.js";
 import { initialWork } from "../../src/tools/calculator/work.js";
 import { button, field } from "./find.mjs";

@@ -3,7 +3,7 @@ import { Dialog, IconButton, Text } from "../../components/controls/index.js";
 import { KeyRow } from "../../components/shortcuts/rows.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { styles } from "./Calculator.style.js";
-import { NamedValue } from "./NamedValue.js";
+import { NamedValue } from "./results/NamedValue.js";
 
 /** The letters that hold a value, each with a button that removes it. */
 export const LettersDialog = ({ letters, onRemove, onClose }) => {

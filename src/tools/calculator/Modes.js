@@ -11,7 +11,7 @@ import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { styles } from "./Calculator.style.js";
 import { LettersDialog } from "./LettersDialog.js";
-import { useDecimalFirst } from "./useLineView.js";
+import { useDecimalFirst } from "./results/useLineView.js";
 
 /** The row of switches between the display and the keys. */
 export const Modes = memo(function Modes({

@@ -16,15 +16,20 @@ import { newId } from "../../device/random.js";
 import { toNeutral } from "../../engine/index.js";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useRestrictions } from "../../state/assessment/restrictions.js";
-import { enterLine } from "./enterLine.js";
-import { insertUnit } from "./insertUnit.js";
-import { fromEntry, lastResultOf } from "./roll.js";
-import { useLineView } from "./useLineView.js";
-import { useRecall } from "./useRecall.js";
-import { useRemoving } from "./useRemoving.js";
-import { useSpokenResult } from "./useSpokenResult.js";
+import { enterLine } from "./entering/enterLine.js";
+import { insertUnit } from "./entering/insertUnit.js";
+import { fromEntry, lastResultOf } from "./roll/roll.js";
+import { useLineView } from "./results/useLineView.js";
+import { useRecall } from "./roll/useRecall.js";
+import { useRemoving } from "./roll/useRemoving.js";
+import { useSpokenResult } from "./results/useSpokenResult.js";
 import { EMPTY_LINE } from "./work.js";
-import { ANSWER, continuesAnswer, searchLine, workOut } from "./workOut.js";
+import {
+  ANSWER,
+  continuesAnswer,
+  searchLine,
+  workOut,
+} from "./entering/workOut.js";
 
 /** The id under which the line being typed is opened. */
 export const CURRENT = "current";

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { ANGLES } from "../../components/solutions/angles.js";
 import { isExpr } from "../../engine/index.js";
-import { rollSchema } from "./roll.js";
+import { rollSchema } from "./roll/roll.js";
 
 export const schema = v.object({
   text: v.string(),

@@ -1,7 +1,7 @@
 import { formsOf } from "../../../components/maths/formsOf.js";
 import { toText } from "../../../engine/index.js";
-import { shownForms } from "../forms.js";
-import { workOut } from "../workOut.js";
+import { shownForms } from "../results/forms.js";
+import { workOut } from "../entering/workOut.js";
 
 export const lineOf = (text, options) =>
   workOut({ text, angle: "deg", values: {}, ...options });

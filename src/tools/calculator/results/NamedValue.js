@@ -1,6 +1,6 @@
-import { Spoken } from "../../components/controls/index.js";
-import { Expr } from "../../engine/index.js";
-import { styles } from "./Calculator.style.js";
+import { Spoken } from "../../../components/controls/index.js";
+import { Expr } from "../../../engine/index.js";
+import { styles } from "../Calculator.style.js";
 import { Glance } from "./Line.js";
 import { useLineView } from "./useLineView.js";
 

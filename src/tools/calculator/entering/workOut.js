@@ -4,8 +4,8 @@ import {
   resolve,
   runToEnd,
   searchValue,
-} from "../../engine/index.js";
-import { reusableValue } from "./forms.js";
+} from "../../../engine/index.js";
+import { reusableValue } from "../results/forms.js";
 
 export const ANSWER = "Ans";
 

@@ -1,5 +1,5 @@
-import { addEntries, lastResultOf, toEntry } from "./roll.js";
-import { EMPTY_LINE } from "./work.js";
+import { addEntries, lastResultOf, toEntry } from "../roll/roll.js";
+import { EMPTY_LINE } from "../work.js";
 import { usesAnswer, workOut } from "./workOut.js";
 
 /** The newest line once more, if it was a step that went on from Ans. */

@@ -1,9 +1,9 @@
 import * as v from "valibot";
-import { toText } from "../../engine/index.js";
+import { toText } from "../../../engine/index.js";
 import { enterLine } from "./enterLine.js";
-import { fromEntry, lastResultOf } from "./roll.js";
-import { shown } from "./testing/lines.js";
-import { initialWork, schema } from "./work.js";
+import { fromEntry, lastResultOf } from "../roll/roll.js";
+import { shown } from "../testing/lines.js";
+import { initialWork, schema } from "../work.js";
 import { workOut } from "./workOut.js";
 
 const enter = (before, text) => {

@@ -1,9 +1,9 @@
 import { useMemo } from "react";
-import { useMaths } from "../../components/maths/useMaths.js";
-import { Expr, toText } from "../../engine/index.js";
-import { speak } from "../../language/speech/speak.js";
-import { useLanguage } from "../../language/useLanguage.js";
-import { usePreference } from "../../state/settings.js";
+import { useMaths } from "../../../components/maths/useMaths.js";
+import { Expr, toText } from "../../../engine/index.js";
+import { speak } from "../../../language/speech/speak.js";
+import { useLanguage } from "../../../language/useLanguage.js";
+import { usePreference } from "../../../state/settings.js";
 import { hasUnnamedUnit } from "./angles.js";
 import { abridge, shownForms } from "./forms.js";
 

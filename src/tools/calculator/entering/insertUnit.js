@@ -1,6 +1,6 @@
-import { insert } from "../../components/field/editing.js";
-import { Expr, parse, toText } from "../../engine/index.js";
-import { loweredDigits } from "../../language/scripts.js";
+import { insert } from "../../../components/field/editing.js";
+import { Expr, parse, toText } from "../../../engine/index.js";
+import { loweredDigits } from "../../../language/scripts.js";
 
 const LONGEST_TEXT = 80;
 

@@ -10,14 +10,14 @@ import {
   Toggle,
   Touchable,
   useCopy,
-} from "../../components/controls/index.js";
-import { decimalForm, exactForm } from "../../components/maths/formsOf.js";
-import { Maths } from "../../components/maths/Maths.js";
-import { useMaths } from "../../components/maths/useMaths.js";
-import { useLanguage } from "../../language/useLanguage.js";
-import { styles } from "./Calculator.style.js";
+} from "../../../components/controls/index.js";
+import { decimalForm, exactForm } from "../../../components/maths/formsOf.js";
+import { Maths } from "../../../components/maths/Maths.js";
+import { useMaths } from "../../../components/maths/useMaths.js";
+import { useLanguage } from "../../../language/useLanguage.js";
+import { styles } from "../Calculator.style.js";
 import { otherFormsOf } from "./otherForms.js";
-import { CURRENT } from "./useCalculator.js";
+import { CURRENT } from "../useCalculator.js";
 import { enteredTree, useMixedNumbers } from "./useLineView.js";
 
 const DIGIT_CHOICES = [3, 6, 10, 20, 50, 100];

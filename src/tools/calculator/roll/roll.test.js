@@ -6,7 +6,7 @@ import {
   rollSchema,
   toEntry,
 } from "./roll.js";
-import { lineOf, shown } from "./testing/lines.js";
+import { lineOf, shown } from "../testing/lines.js";
 
 const entryOf = (input) => toEntry({ ...lineOf(input), id: input, input });
 

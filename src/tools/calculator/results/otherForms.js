@@ -1,7 +1,7 @@
 // The further forms of a result that its dialog lists. Each is undefined where
 // it does not apply, and is `{ prefix, expr }` or `{ prefix, words, parts }`,
 // where `parts` fill in the string `calculator.<words>`.
-import { decimalForm, exactForm } from "../../components/maths/formsOf.js";
+import { decimalForm, exactForm } from "../../../components/maths/formsOf.js";
 import {
   evaluateRational,
   Expr,
@@ -10,8 +10,8 @@ import {
   recurringDecimalOf,
   toFloat,
   toText,
-} from "../../engine/index.js";
-import { inStandardForm } from "../../language/decimals.js";
+} from "../../../engine/index.js";
+import { inStandardForm } from "../../../language/decimals.js";
 import { mixedForm } from "./forms.js";
 
 const SECONDS_IN_ONE = 3600;

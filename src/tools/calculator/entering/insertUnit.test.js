@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
-import { lineAt } from "../../components/field/editing.js";
-import { evaluate, Expr, signOf } from "../../engine/index.js";
+import { lineAt } from "../../../components/field/editing.js";
+import { evaluate, Expr, signOf } from "../../../engine/index.js";
 import { insertUnit } from "./insertUnit.js";
-import { lineOf, shown } from "./testing/lines.js";
+import { lineOf, shown } from "../testing/lines.js";
 
 /** `frame` is the line before the tap, with ‸ for the caret. */
 const tap = (tree, frame, { angle = "deg", values = {} } = {}) => {

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import { IconButton, Text } from "../../components/controls/index.js";
-import { Maths } from "../../components/maths/Maths.js";
-import { useMaths } from "../../components/maths/useMaths.js";
-import { useLanguage } from "../../language/useLanguage.js";
-import { useColours } from "../../theme.js";
-import { styles } from "./Calculator.style.js";
+import { IconButton, Text } from "../../../components/controls/index.js";
+import { Maths } from "../../../components/maths/Maths.js";
+import { useMaths } from "../../../components/maths/useMaths.js";
+import { useLanguage } from "../../../language/useLanguage.js";
+import { useColours } from "../../../theme.js";
+import { styles } from "../Calculator.style.js";
 import { abridge } from "./forms.js";
 
 const SECOND_FORM_SIZE = 17;

@@ -1,4 +1,4 @@
-import { parse } from "../../engine/index.js";
+import { parse } from "../../../engine/index.js";
 import { hasPiInDegrees, hasUnnamedUnit } from "./angles.js";
 
 const treeOf = (input, angle) => parse(input, { angle }).exact;

@@ -1,15 +1,15 @@
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
-import { Copyable, Text } from "../../components/controls/index.js";
-import { FieldMessage } from "../../components/field/FieldMessage.js";
-import { MathInput } from "../../components/field/MathInput.js";
-import { useMaths } from "../../components/maths/useMaths.js";
-import { useLanguage } from "../../language/useLanguage.js";
-import { hasPiInDegrees } from "./angles.js";
-import { styles } from "./Calculator.style.js";
-import { Forms, Line } from "./Line.js";
-import { NamedValue } from "./NamedValue.js";
-import { useLineView } from "./useLineView.js";
+import { Copyable, Text } from "../../../components/controls/index.js";
+import { FieldMessage } from "../../../components/field/FieldMessage.js";
+import { MathInput } from "../../../components/field/MathInput.js";
+import { useMaths } from "../../../components/maths/useMaths.js";
+import { useLanguage } from "../../../language/useLanguage.js";
+import { hasPiInDegrees } from "../results/angles.js";
+import { styles } from "../Calculator.style.js";
+import { Forms, Line } from "../results/Line.js";
+import { NamedValue } from "../results/NamedValue.js";
+import { useLineView } from "../results/useLineView.js";
 
 /** The field, and under it what the line comes to. */
 export const CurrentLine = ({

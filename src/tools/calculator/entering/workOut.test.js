@@ -1,7 +1,7 @@
-import { decimalForm } from "../../components/maths/formsOf.js";
-import { toNeutral, toText } from "../../engine/index.js";
-import { abridge } from "./forms.js";
-import { formsShown, lineOf, shown } from "./testing/lines.js";
+import { decimalForm } from "../../../components/maths/formsOf.js";
+import { toNeutral, toText } from "../../../engine/index.js";
+import { abridge } from "../results/forms.js";
+import { formsShown, lineOf, shown } from "../testing/lines.js";
 
 test.each([
   ["√50+√18", "= 8√2"],

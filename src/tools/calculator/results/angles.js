@@ -1,4 +1,4 @@
-import { Expr, isInverse, takesAngle } from "../../engine/index.js";
+import { Expr, isInverse, takesAngle } from "../../../engine/index.js";
 
 const isAngleCall = ({ type }) => takesAngle(type) || isInverse(type);
 

@@ -1,8 +1,8 @@
-import { toText } from "../../engine/index.js";
-import { translator } from "../../language/i18n.js";
+import { toText } from "../../../engine/index.js";
+import { translator } from "../../../language/i18n.js";
 import { otherFormsOf } from "./otherForms.js";
-import { lineOf } from "./testing/lines.js";
-import "./tool.js";
+import { lineOf } from "../testing/lines.js";
+import "../tool.js";
 
 const t = translator("en");
 

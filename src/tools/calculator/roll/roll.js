@@ -1,7 +1,7 @@
 import * as v from "valibot";
-import { ANGLES } from "../../components/solutions/angles.js";
-import { evaluate, isExpr, toDecimal, toText } from "../../engine/index.js";
-import { isLong } from "./forms.js";
+import { ANGLES } from "../../../components/solutions/angles.js";
+import { evaluate, isExpr, toDecimal, toText } from "../../../engine/index.js";
+import { isLong } from "../results/forms.js";
 
 const MOST_LINES = 1000;
 // Three times what 1,000 ordinary lines take, and a quarter of Android's store.

@@ -1,10 +1,10 @@
-import { decimalForm, exactForm } from "../../components/maths/formsOf.js";
+import { decimalForm, exactForm } from "../../../components/maths/formsOf.js";
 import {
   evaluateRational,
   Expr,
   Rational,
   toText,
-} from "../../engine/index.js";
+} from "../../../engine/index.js";
 import { hasAngles } from "./angles.js";
 
 /** Past this many characters a tree is not read at a glance. */

@@ -1,5 +1,5 @@
-import { useUndoPoints } from "../../components/frame/undoPoints.js";
-import { useLanguage } from "../../language/useLanguage.js";
+import { useUndoPoints } from "../../../components/frame/undoPoints.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { addEntries } from "./roll.js";
 
 /** What takes earlier work out. Undo puts it back beside what was added since. */

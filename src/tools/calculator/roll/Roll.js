@@ -1,14 +1,14 @@
 import { memo, useDeferredValue, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
-import { Button, Text, Touchable } from "../../components/controls/index.js";
-import { useLanguage } from "../../language/useLanguage.js";
-import { useColours } from "../../theme.js";
-import { hasAngles } from "./angles.js";
-import { styles } from "./Calculator.style.js";
-import { reusableValue } from "./forms.js";
-import { Forms, Glance, Line } from "./Line.js";
+import { Button, Text, Touchable } from "../../../components/controls/index.js";
+import { useLanguage } from "../../../language/useLanguage.js";
+import { useColours } from "../../../theme.js";
+import { hasAngles } from "../results/angles.js";
+import { styles } from "../Calculator.style.js";
+import { reusableValue } from "../results/forms.js";
+import { Forms, Glance, Line } from "../results/Line.js";
 import { fromEntry } from "./roll.js";
-import { enteredTree, useLineView } from "./useLineView.js";
+import { enteredTree, useLineView } from "../results/useLineView.js";
 
 const LINES_AT_FIRST_PAINT = 3;
 const LINES_AT_A_TIME = 20;

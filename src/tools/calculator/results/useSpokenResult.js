@@ -1,6 +1,6 @@
 import { useRef } from "react";
-import { useSpokenAfterPause } from "../../components/field/useSpokenAfterPause.js";
-import { useLanguage } from "../../language/useLanguage.js";
+import { useSpokenAfterPause } from "../../../components/field/useSpokenAfterPause.js";
+import { useLanguage } from "../../../language/useLanguage.js";
 import { hasPiInDegrees } from "./angles.js";
 import { namedValueOf } from "./NamedValue.js";
 import { useLineView } from "./useLineView.js";
