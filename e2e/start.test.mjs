@@ -38,6 +38,16 @@ inBothLanguages(
   },
 );
 
+appTest("the name and the icon show before any script", async ({ open }) => {
+  const page = await open();
+  await page.route("**/*.js", (route) =>
+    route.fulfill({ contentType: "text/javascript", body: "" }),
+  );
+  await page.reload();
+  assert.ok(await page.getByText("Maths Toolkit").isVisible());
+  assert.ok(await page.locator("img").evaluate((icon) => icon.naturalWidth));
+});
+
 appTest("a link to a tool opens it after the welcome", async ({ open, t }) => {
   const page = await open({ isFirstRun: true, path: "/calculator" });
   await button(page, "Continue").click();

@@ -19,7 +19,12 @@ export const styles = StyleSheet.create({
     paddingHorizontal: 4,
   },
   title: { flexGrow: 1, flexShrink: 1 },
-  undoInHeader: { flexGrow: 100, flexBasis: 0, marginLeft: 8 },
+  undoInHeader: {
+    flexGrow: 100,
+    flexBasis: 0,
+    marginLeft: 8,
+    paddingVertical: 0,
+  },
   shortcut: {
     flexDirection: "row",
     alignItems: "center",
