@@ -58,6 +58,17 @@ const withPlacesAhead = (curves, places) => {
   return [...places, ...ahead];
 };
 
+/** So is an average cost such as 4 + 1500/x, whose last landmark is a pole at 0. */
+const placesPastPole = ({ landmarks, places, heightAt }) => {
+  const { low, high } = spanOf(landmarks.map(({ x }) => x));
+  const x = -spanOf(places.map((it) => it.x)).low;
+  const endsAtPole =
+    low < 0 &&
+    high === 0 &&
+    landmarks.some((it) => it.x === 0 && it.y === undefined);
+  return endsAtPole && Number.isFinite(heightAt(x)) ? [{ x }] : [];
+};
+
 function* frameCurve(input, expr, options) {
   const heightAt =
     unlessStopped(() => compile(readFormula(input, options))) ?? (() => NaN);
@@ -86,6 +97,7 @@ export function* searchWindow(inputs, options = {}) {
 
   const places = withPlacesAhead(curves, [
     ...curves.flatMap((curve) => curve.places),
+    ...curves.flatMap(placesPastPole),
     ...pairs.flatMap(({ landmarks }) => landmarks),
   ]);
   const heights = places.map(({ y }) => y).filter(Number.isFinite);

@@ -83,6 +83,8 @@ test.each([
   "20+60*0.9^x",
   "(12x+1)/(x-3)",
   "x & 0.9x+2",
+  "(x^2-3x+2)/(x-4)",
+  "ln(x)/x",
   "3x+25",
   "60x",
   "10log(x/10^-12)",
@@ -104,4 +106,9 @@ test("without derivatives no inflection point is given away", () => {
 test("a curve that is nowhere has no window, and a fault names its input", () => {
   expect(fit("√(-1-x^2)")).toEqual({ noExactAnswer: true });
   expect(fit("x & x+")).toMatchObject({ error: "syntax", index: 1 });
+});
+
+test("an average cost is shown for positive amounts too", () => {
+  const { xMin, xMax } = fit("4+1500/x");
+  expect(xMax).toBeGreaterThanOrEqual(-xMin);
 });

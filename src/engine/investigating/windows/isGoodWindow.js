@@ -5,6 +5,8 @@ const MAX_ZOOM = 200;
 const SAMPLES = 47;
 const FEWEST_SAMPLES_SHOWN = 4;
 const LEAST_HEIGHT_SHARE = 0.06;
+const LEAST_TOP_SHARE = 0.025;
+const EDGE_SHARE = 0.025;
 
 const holds = ({ xMin, xMax, yMin, yMax }, { x = xMin, y = yMin }) =>
   xMin <= x && x <= xMax && yMin <= y && y <= yMax;
@@ -52,6 +54,20 @@ const hidesShapes = (window, curves) => {
   return verdicts.length > 0 && verdicts.every(Boolean);
 };
 
+const isTop = ({ type }) => type === "minimum" || type === "maximum";
+
+/** Whether a branch barely enters the window, or all that happens lies within a few pixels' height. */
+const hidesTops = ({ yMin, yMax }, { landmarks, isEndless }) => {
+  const [height, tops] = [yMax - yMin, landmarks.filter(isTop)];
+  const roomOf = ({ type, y }) => (type === "minimum" ? yMax - y : y - yMin);
+  const { size } = spanOf(landmarks.map(({ y }) => y));
+  const isFlat = size > 0 && size < LEAST_TOP_SHARE * height;
+  return (
+    !isEndless &&
+    tops.some((top) => isFlat || roomOf(top) < EDGE_SHARE * height)
+  );
+};
+
 const hasDetail = ({ landmarks }) =>
   landmarks.some(({ x }) => x !== landmarks[0].x);
 
@@ -63,5 +79,8 @@ const isTooFarOut = (window, fitted) =>
 export const isGoodWindow = (window, fitted, curves, pairs) =>
   !(curves.some(hasDetail) && isTooFarOut(window, fitted)) &&
   !hidesShapes(window, curves) &&
+  !curves.every(
+    (curve) => hidesTops(window, curve) && !hidesTops(fitted, curve),
+  ) &&
   curves.every((curve) => shows(window, curve)) &&
   [...curves, ...pairs].every((part) => holdsLandmarks(window, part));
