@@ -9,7 +9,8 @@ const isConstantAfterCheck = ({ type, args }) => {
   if (!args) return type !== "variable" && type !== "parameter";
   const constants = args.filter(isConstantAfterCheck);
   if (constants.length === args.length && type !== "derivative") return true;
-  for (const part of constants) {
+  for (let i = 0; i < constants.length; i++) {
+    const part = constants[i];
     const isDivisor = type === "quotient" && part === args[1];
     const value = (part.args || isDivisor) && Value.fromExpr(part);
     if (isDivisor && isProvenZero(value)) fail("divisionByZero");

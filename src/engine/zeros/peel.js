@@ -30,7 +30,9 @@ const MAX_SWEEP = 40;
 const varies = ({ name }, expr) => Expr.dependsOn(expr, name);
 
 const eachOf = (search, expr, targets) =>
-  targets.flatMap((target) => search.preimage(expr, target));
+  targets.length === 1
+    ? search.preimage(expr, targets[0])
+    : targets.flatMap((target) => search.preimage(expr, target));
 
 const whenEqual = (a, b) => (compareValues(a, b) === 0 ? [EVERYWHERE] : []);
 
@@ -100,7 +102,6 @@ const ofWave =
 
 /** What `undo` leaves open: waves, and targets at which an operand drops out. */
 const RULES = {
-  variable: (search, args, target) => [at(target)],
   product: (search, factors, target) =>
     isProvenZero(target) && factors.flatMap((it) => search.preimage(it, ZERO)),
   quotient: (search, [top], target) =>
@@ -123,13 +124,16 @@ const RULES = {
 const Y = Expr.variable("y");
 
 export const peel = (search, expr, target) => {
-  if (!varies(search, expr)) return whenEqual(fromExpr(expr), target);
+  if (expr.type === "variable" && expr.name === search.name)
+    return [at(target)];
+  const places = placesOf(expr, search.name);
+  if (places.length === 0) return whenEqual(fromExpr(expr), target);
   if (FUNCTIONS[expr.type]?.isNumeric) return [UNKNOWN];
   const pieces = RULES[expr.type]?.(search, expr.args, target);
   if (pieces) return pieces;
-  const [place, other] = placesOf(expr, search.name);
-  if (other !== undefined) return undefined;
-  const { operand, cases } = undo(expr, place, Y);
+  if (places.length > 1) return undefined;
+
+  const { operand, cases } = undo(expr, places[0], Y);
   const valueOf = (tree) =>
     tree === Y ? target : fromExpr(tree, { y: target });
   const isMet = (it) => it.signs.includes(signOrGiveUp(valueOf(it.expr)));

@@ -141,8 +141,12 @@ const RULES = {
   tan: ofWave("atan"),
 };
 
-export const placesOf = ({ args }, name) =>
-  args.map((arg, i) => i).filter((i) => Expr.dependsOn(args[i], name));
+export const placesOf = ({ args = [] }, name) => {
+  const places = [];
+  for (let i = 0; i < args.length; i++)
+    if (Expr.dependsOn(args[i], name)) places.push(i);
+  return places;
+};
 
 /** { operand, cases } for the operand at `place`. A wave's cases count its `turns`. */
 export const undo = ({ type, args }, place, y, turns) => {

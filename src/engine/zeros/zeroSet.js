@@ -80,8 +80,10 @@ export const zeroSet = (expr, name, window) => {
   const isDefined =
     !mayBeRough(expr) ||
     unlessStopped(() => domainConditions(expr).length === 0);
-  const keep = (piece) => {
-    if (window && piece.point && !isInside(piece.point, window)) return [];
+  const keep = (candidate) => {
+    const point = window && candidate.point && Point.enclosed(candidate.point);
+    if (point && !isInside(point, window)) return [];
+    const piece = point ? { point } : candidate;
     return isDefined ? [piece] : withinDomain(piece, expr, name);
   };
   const found = searchZeros(expr, name, window);

@@ -66,8 +66,8 @@ export const takeApart = ({ expr, signs }, options) => {
   if (signs.length === 2 && !signs.includes(0))
     return above.map(alone).map(nonZero);
   if (signs.includes(0)) {
-    const isZero = signs.length === 1;
-    return [facingUp(write(isZero ? above : open), signs, sign, options)];
+    const mustVanish = signs.length === 1;
+    return [facingUp(write(mustVanish ? above : open), signs, sign, options)];
   }
   const odd = open.filter(({ multiplicity }) => multiplicity % 2);
   return [
