@@ -18,5 +18,6 @@ export { factor } from "./algebra/factor.js";
 export * from "./calculating/index.js";
 export { derivativeAt, derivativeOf } from "./derivatives/derivatives.js";
 export * from "./features/index.js";
+export { integratePolynomial } from "./integrating/integratePolynomial.js";
 export * from "./investigating/index.js";
 export { searchSolutions, solve } from "./solving/solve.js";

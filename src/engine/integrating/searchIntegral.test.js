@@ -1,5 +1,12 @@
 import * as fc from "fast-check";
-import { evaluate, searchValue, toDecimal, toFloat, toText } from "../index.js";
+import {
+  evaluate,
+  integratePolynomial,
+  searchValue,
+  toDecimal,
+  toFloat,
+  toText,
+} from "../index.js";
 import { RADIANS } from "../testing/answers.js";
 import { withF, written } from "../testing/features.js";
 
@@ -103,6 +110,10 @@ test.each([
 
 test("nothing is claimed of an integrand that is beyond reach", () => {
   expect(integral("x!", 1, 2)).toEqual({ noExactAnswer: true });
+});
+
+test("integratePolynomial proves its own domain", () => {
+  expect(integratePolynomial("1/x^2", "-1", "1").error).toBe("domain");
 });
 
 test("an integral in an integral is declined in one step", () => {

@@ -43,7 +43,7 @@ export const fromExpr = (expr, values) => {
 };
 
 /** Whether the value is written as 0; only `decideSign` can show that it is not zero. */
-export const isZero = (value) => value.length === 0;
+export const isWrittenZero = (value) => value.length === 0;
 
 const intervalOf = (value, bits) =>
   decideSign(value) === 0 ? Interval.ZERO : encloseTightly(value, bits);

@@ -122,7 +122,7 @@ const isFlatAt = (point) => (part, degree) => {
     const { value, isSmooth } = evaluate(expr, point);
     if (!isSmooth) return false;
     return count === 0
-      ? Real.isZero(value)
+      ? Real.isWrittenZero(value)
       : isFlat(differentiate(expr, X.name), count - 1);
   };
   return attempt(() => isFlat(part, degree)) === true;

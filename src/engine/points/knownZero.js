@@ -4,7 +4,7 @@ import { toRationalFunction } from "../polynomials/rationalFunction.js";
 import { signAtRoot } from "../polynomials/root.js";
 import { X } from "../trees/build.js";
 import { factorise, withSameSign } from "./products/factorise.js";
-import { isZero } from "./products/product.js";
+import { isWrittenZero } from "./products/product.js";
 
 const STEPS = 30_000;
 
@@ -17,7 +17,7 @@ const vanishes = (base, point) => {
 };
 
 const hasVanishingFactor = (product, point) =>
-  isZero(product) ||
+  isWrittenZero(product) ||
   product.powers.some(
     ({ base, exponent }) =>
       Rational.sign(exponent) > 0 && vanishes(base, point),

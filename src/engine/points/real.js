@@ -74,7 +74,7 @@ export const toExpr = (real, options) =>
   Value.toExpr(exactOf(real) ?? giveUp(), options);
 
 /** Whether it is written as 0; only `signOf` can show that it is not zero. */
-export const isZero = (real) => real.rational?.numerator === 0;
+export const isWrittenZero = (real) => real.rational?.numerator === 0;
 
 /** −1, 0 or 1, or undefined when it cannot be proven. */
 export const signOf = (real) => {
@@ -96,8 +96,8 @@ export const negate = (a) =>
     : derived(Interval.negate(a), Value.negate, a);
 
 export const add = (a, b) => {
-  if (isZero(a)) return b;
-  if (isZero(b)) return a;
+  if (isWrittenZero(a)) return b;
+  if (isWrittenZero(b)) return a;
   spend(2);
   return isSmall(a) && isSmall(b)
     ? fromRational(Rational.add(a.rational, b.rational))
@@ -127,7 +127,7 @@ export const divide = (a, b) => {
 };
 
 export const power = (base, exponent) => {
-  if (isZero(base)) return base;
+  if (isWrittenZero(base)) return base;
   const { numerator, denominator } = exponent.rational ?? {};
   if (
     isSmall(base) &&

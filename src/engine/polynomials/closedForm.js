@@ -2,7 +2,7 @@ import { root, signOrGiveUp } from "../numbers/operations/arithmetic.js";
 import * as Value from "../numbers/value.js";
 import { spend } from "../outcome.js";
 import { strideOf } from "./polynomial.js";
-import { compareValues, isProvenZero, ratioValue } from "./values.js";
+import { compareValues, isZeroOrGiveUp, ratioValue } from "./values.js";
 
 const { ONE, add, divide, multiply, negate, subtract } = Value;
 
@@ -21,7 +21,7 @@ const rootsOfPowers = (powers, index) => {
   const rootOf = (value) => root(value, ratioValue(index));
   if (index % 2) return powers.map(rootOf);
   const positive = powers.filter((it) => signOrGiveUp(it) > 0).map(rootOf);
-  const zero = powers.filter(isProvenZero);
+  const zero = powers.filter(isZeroOrGiveUp);
   return [...positive.map(negate).reverse(), ...zero, ...positive];
 };
 
@@ -53,7 +53,7 @@ export const closedRoots = (coefficients) => {
   const [next, lead] = coefficients.slice(-2);
   const mean = divide(next, multiply(lead, ratioValue(-degree)));
   if (degree === 1) return [mean];
-  if (isProvenZero(mean)) return rootsInPowers(coefficients);
+  if (isZeroOrGiveUp(mean)) return rootsInPowers(coefficients);
   return (
     rootsInPowers(shift(coefficients, mean))?.map((it) => add(it, mean)) ??
     rootsOfPalindrome(coefficients)

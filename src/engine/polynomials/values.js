@@ -13,8 +13,8 @@ export const QUARTER_TURN = Value.divide(PI, ratioValue(2));
 
 export const compareValues = (a, b) => signOrGiveUp(Value.subtract(a, b));
 
-/** Proven either way, unlike `Value.isZero`. */
-export const isProvenZero = (value) => signOrGiveUp(value) === 0;
+/** Proven either way, unlike `Value.isWrittenZero`. */
+export const isZeroOrGiveUp = (value) => signOrGiveUp(value) === 0;
 
 export const rationalRatio = (a, b) => Value.asRational(Value.divide(a, b));
 

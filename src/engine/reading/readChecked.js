@@ -1,7 +1,7 @@
 import { sum, variablesOf } from "../expr.js";
 import * as Value from "../numbers/value.js";
 import { attempt, fail, giveUp } from "../outcome.js";
-import { isProvenZero } from "../polynomials/values.js";
+import { isZeroOrGiveUp } from "../polynomials/values.js";
 import { readInput } from "./readInput.js";
 
 /** Whether a tree is constant. If not, its constant parts have been worked out. */
@@ -13,7 +13,7 @@ const isConstantAfterCheck = ({ type, args }) => {
     const part = constants[i];
     const isDivisor = type === "quotient" && part === args[1];
     const value = (part.args || isDivisor) && Value.fromExpr(part);
-    if (isDivisor && isProvenZero(value)) fail("divisionByZero");
+    if (isDivisor && isZeroOrGiveUp(value)) fail("divisionByZero");
   }
   return false;
 };

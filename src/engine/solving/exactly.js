@@ -16,7 +16,9 @@ const writeFamily = ({ offset, period }, name, options) => {
   const steps = withCoefficient(Value.toExpr(period, options), [
     Expr.variable(counter),
   ]);
-  const start = Value.isZero(offset) ? [] : [Value.toExpr(offset, options)];
+  const start = Value.isWrittenZero(offset)
+    ? []
+    : [Value.toExpr(offset, options)];
   return {
     values: { [name]: Expr.sum([...start, steps]) },
     counter,

@@ -5,7 +5,7 @@ import { ifDefined } from "../domains/domain.js";
 import * as Expr from "../expr.js";
 import * as Value from "../numbers/value.js";
 import { giveUp } from "../outcome.js";
-import { isProvenZero } from "../polynomials/values.js";
+import { isZeroOrGiveUp } from "../polynomials/values.js";
 import { canonicalRing } from "../symbolic/canonical.js";
 import { simplify } from "../symbolic/relations.js";
 import { kernelsOf, toFraction } from "../symbolic/ring.js";
@@ -14,7 +14,7 @@ import * as Sparse from "../symbolic/sparse.js";
 import { writePolynomial } from "../symbolic/write.js";
 import * as Steps from "./steps.js";
 
-const FIELD = { ...Value, isZero: isProvenZero };
+const FIELD = { ...Value, isZero: isZeroOrGiveUp };
 const DIRECT_STEPS = [Steps.solveLoneUnknown, Steps.isolateUnknown];
 const BRANCHING_STEPS = [
   Steps.splitFactors,

@@ -3,7 +3,7 @@ import { domainConditions, valueIfDefined } from "../domains/domain.js";
 import * as Expr from "../expr.js";
 import * as Value from "../numbers/value.js";
 import { giveUp } from "../outcome.js";
-import { compareValues, isProvenZero } from "../polynomials/values.js";
+import { compareValues, isZeroOrGiveUp } from "../polynomials/values.js";
 import { positiveFirst } from "../symbolic/write.js";
 import { isConstant } from "../trees/shapes.js";
 import { samplePoints } from "../zeros/samples.js";
@@ -37,7 +37,7 @@ const hasInnerSolution = (chain, exprs, names) => {
     const values = followChain(chain, exprs, sample);
     return (
       values &&
-      limits.every(({ expr }) => !isProvenZero(Value.fromExpr(expr, values)))
+      limits.every(({ expr }) => !isZeroOrGiveUp(Value.fromExpr(expr, values)))
     );
   });
 };

@@ -87,7 +87,7 @@ export const ratio = (a, b) => {
   const [left, right] = crossed(a, b);
   const lead = left[0]?.coefficient ?? Value.ZERO;
   const found = rationalRatio(lead, right[0].coefficient);
-  if (!found || Value.isZero(lead)) return found;
+  if (!found || Value.isWrittenZero(lead)) return found;
   const scaled = Sparse.scale(right, Value.fromRational(found));
   return Sparse.equals(left, scaled) ? found : undefined;
 };

@@ -4,7 +4,7 @@
 import * as Value from "../numbers/value.js";
 import { fail, spend } from "../outcome.js";
 import { trim } from "../polynomials/polynomial.js";
-import { isProvenZero, ratioValue } from "../polynomials/values.js";
+import { isZeroOrGiveUp, ratioValue } from "../polynomials/values.js";
 
 const STEPS_PER_TERM = 4;
 const MAX_TERMS = 1000;
@@ -13,7 +13,7 @@ const MAX_POWER = 2 ** 40;
 export const ZERO = [];
 
 export const monomial = (powers, coefficient = Value.ONE) =>
-  Value.isZero(coefficient) ? ZERO : [{ powers, coefficient }];
+  Value.isWrittenZero(coefficient) ? ZERO : [{ powers, coefficient }];
 
 export const constant = (value) => monomial([], value);
 
@@ -86,7 +86,7 @@ export const collect = (terms) => {
     );
   }
   return [...totals.values()]
-    .filter(({ coefficient }) => !Value.isZero(coefficient))
+    .filter(({ coefficient }) => !Value.isWrittenZero(coefficient))
     .sort(byDescendingPowers);
 };
 
@@ -105,14 +105,14 @@ const subtract = (p, q) => add(p, negate(q));
 
 /** Drops the terms whose coefficient is zero in disguise. */
 export const proven = (p) =>
-  p.filter(({ coefficient }) => !isProvenZero(coefficient));
+  p.filter(({ coefficient }) => !isZeroOrGiveUp(coefficient));
 
 export const equals = (p, q) =>
   p.length === q.length &&
   p.every(
     (term, i) =>
       byDescendingPowers(term, q[i]) === 0 &&
-      Value.isZero(Value.subtract(term.coefficient, q[i].coefficient)),
+      Value.isWrittenZero(Value.subtract(term.coefficient, q[i].coefficient)),
   );
 
 const addPowers = (a, b) =>

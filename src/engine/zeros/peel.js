@@ -12,7 +12,7 @@ import { exactOf } from "../points/real.js";
 import {
   compareValues,
   FULL_TURN,
-  isProvenZero,
+  isZeroOrGiveUp,
   PI,
   ratioValue,
 } from "../polynomials/values.js";
@@ -38,8 +38,8 @@ const whenEqual = (a, b) => (compareValues(a, b) === 0 ? [EVERYWHERE] : []);
 
 const ofPower = (search, [base, exponent], target) => {
   if (!varies(search, exponent))
-    return isProvenZero(fromExpr(exponent)) && whenEqual(target, ONE);
-  if (isProvenZero(target)) return search.preimage(base, ZERO);
+    return isZeroOrGiveUp(fromExpr(exponent)) && whenEqual(target, ONE);
+  if (isZeroOrGiveUp(target)) return search.preimage(base, ZERO);
   if (varies(search, base))
     return zerosByLogarithms(
       search,
@@ -95,7 +95,7 @@ const ofWave =
     const room = compareValues(ONE, abs(target));
     if (room < 0) return [];
     const first = inverse(target);
-    if (isProvenZero(target)) return ofAngle(search, angle, first, PI);
+    if (isZeroOrGiveUp(target)) return ofAngle(search, angle, first, PI);
     const starts = room ? [first, subtract(mirror, first)] : [first];
     return starts.flatMap((start) => ofAngle(search, angle, start, FULL_TURN));
   };
@@ -103,11 +103,12 @@ const ofWave =
 /** What `undo` leaves open: waves, and targets at which an operand drops out. */
 const RULES = {
   product: (search, factors, target) =>
-    isProvenZero(target) && factors.flatMap((it) => search.preimage(it, ZERO)),
+    isZeroOrGiveUp(target) &&
+    factors.flatMap((it) => search.preimage(it, ZERO)),
   quotient: (search, [top], target) =>
-    isProvenZero(target) && search.preimage(top, ZERO),
+    isZeroOrGiveUp(target) && search.preimage(top, ZERO),
   log: (search, [operand], target) =>
-    isProvenZero(target) && search.preimage(operand, ONE),
+    isZeroOrGiveUp(target) && search.preimage(operand, ONE),
   power: ofPower,
   root: (search, [radicand, index], target) =>
     varies(search, index) &&

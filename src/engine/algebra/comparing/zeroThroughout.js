@@ -9,7 +9,7 @@ const STEPS_PER_PROOF = 11_000;
 /** Whether a prepared tree is proven to be zero wherever it is defined. */
 export const isZeroThroughout = (expr) =>
   [
-    () => Product.isZero(factorise(expr)),
+    () => Product.isWrittenZero(factorise(expr)),
     () => isIdentity(expr, [X.name], { splitsRoots: false }),
     () => isIdentity(expr, [X.name]),
   ].some((proof) => unlessStopped(proof, STEPS_PER_PROOF));

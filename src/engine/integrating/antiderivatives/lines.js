@@ -4,7 +4,7 @@ import * as Rational from "../../numbers/rational.js";
 import * as Value from "../../numbers/value.js";
 import * as Product from "../../points/products/product.js";
 import { writeProduct } from "../../points/products/write.js";
-import { isProvenZero, ratioValue } from "../../polynomials/values.js";
+import { isZeroOrGiveUp, ratioValue } from "../../polynomials/values.js";
 import { asLinear } from "../../symbolic/ring.js";
 import { X, over, plus, raised, times } from "../../trees/build.js";
 import { differentiate } from "../../trees/differentiate.js";
@@ -44,7 +44,7 @@ export const ofPowerOfLine = ({ powers }) => {
     parts.every(([base]) => isSameTree(base, line)) && slopeOfLine(line);
   if (!slope) return undefined;
   const next = parts.map(([, exponent]) => exponent).reduce(add, Value.ONE);
-  return isProvenZero(next)
+  return isZeroOrGiveUp(next)
     ? over(lnOfSize(line), toExpr(slope))
     : over(raised(line, toExpr(next)), toExpr(multiply(slope, next)));
 };
@@ -79,10 +79,10 @@ export const ofGrowthAndWave = (product) => {
   const rate = rates.reduce(add, Value.ZERO);
   const norm = add(multiply(rate, rate), multiply(pace, pace));
   const h = writeProduct(Product.fromPowers(others));
-  if (isProvenZero(norm)) return undefined;
+  if (isZeroOrGiveUp(norm)) return undefined;
 
   const integrated = (own, sloped) => {
-    if (Value.isZero(pace)) return [divide(own, rate), Value.ZERO];
+    if (Value.isWrittenZero(pace)) return [divide(own, rate), Value.ZERO];
     const share = divide(own, norm);
     return [add(multiply(add(rate, rate), share), sloped), negate(share)];
   };

@@ -73,7 +73,7 @@ const ofMultiple = (quadratic, n, e) => {
   if (n === 0) return ofPower(quadratic, e);
   const { a, b, c, power } = quadratic;
   const lower = (weight, drop) =>
-    Value.isZero(weight)
+    Value.isWrittenZero(weight)
       ? []
       : [scaled(negate(weight), ofMultiple(quadratic, n - drop, e))];
   if (e === -1)

@@ -28,7 +28,9 @@ export const collect = (products) => {
   }
   return [...terms.values()]
     .filter(({ coefficient, isSum }) =>
-      isSum ? Value.decideSign(coefficient) !== 0 : !Value.isZero(coefficient),
+      isSum
+        ? Value.decideSign(coefficient) !== 0
+        : !Value.isWrittenZero(coefficient),
     )
     .sort(
       (a, b) =>

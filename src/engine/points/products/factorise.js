@@ -51,7 +51,7 @@ const evenRoot = (inner, exponent) => {
     !second &&
     (!first || Integer.isOdd(first.exponent.numerator)) &&
     keyOf(inner.coefficient) === keyOf(Value.ONE);
-  if (isLonePositiveBase || Product.isZero(inner))
+  if (isLonePositiveBase || Product.isWrittenZero(inner))
     return Product.raise(inner, exponent);
   const key = `[${Product.keyOfProduct(inner)}]`;
   const base = { key, expr: writeProduct(inner), inner, terms: [inner] };

@@ -14,7 +14,8 @@ export const constant = (coefficient) => ({ coefficient, powers: [] });
 
 export const ZERO = constant(Value.ZERO);
 
-export const isZero = ({ coefficient }) => Value.isZero(coefficient);
+export const isWrittenZero = ({ coefficient }) =>
+  Value.isWrittenZero(coefficient);
 
 export const fromPowers = (powers) => ({ coefficient: Value.ONE, powers });
 
@@ -55,7 +56,7 @@ const multiplyValues = (a, b) =>
   a === Value.ONE ? b : b === Value.ONE ? a : Value.multiply(a, b);
 
 export const multiply = (a, b) =>
-  isZero(a) || isZero(b)
+  isWrittenZero(a) || isWrittenZero(b)
     ? ZERO
     : {
         coefficient: multiplyValues(a.coefficient, b.coefficient),

@@ -137,7 +137,7 @@ const RULES = {
 /** The k of an order t^k, if that is a safe whole number from 0 up. */
 const degreeOf = (order) => {
   const { numerator, denominator } = order[1].rational ?? {};
-  const isPower = order.every((part, i) => i === 1 || Real.isZero(part));
+  const isPower = order.every((part, i) => i === 1 || Real.isWrittenZero(part));
   const isCount = denominator === 1 && typeof numerator === "number";
   return isPower && isCount && numerator >= 0 ? numerator : undefined;
 };

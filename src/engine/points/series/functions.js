@@ -90,7 +90,8 @@ const outgrowsLogarithm = ({ order }) =>
 /** The w for which these terms are wU. The first exponential chooses U. */
 const multipleOfUnit = (terms, setting) => {
   const [{ coefficient }] = terms;
-  if (terms.some(({ order }) => !Real.isZero(order[0]))) return undefined;
+  if (terms.some(({ order }) => !Real.isWrittenZero(order[0])))
+    return undefined;
   const own = Series.scale(
     { terms, error: null },
     Real.divide(Real.ONE, coefficient),
@@ -137,7 +138,7 @@ export const exp = (argument, setting) => {
   if (!order) return belowEveryPower(argument, setting);
   return Series.scale(
     Series.compose(small, (k) => Real.of(1, factorial(k)), setting.length),
-    Real.isZero(constant)
+    Real.isWrittenZero(constant)
       ? Real.ONE
       : Real.power(Real.fromConstant(E), constant),
     order,
@@ -151,7 +152,7 @@ const wave =
     if (isLost || Series.isUnbounded(argument))
       return Series.bounded(Series.CONSTANT_ORDER);
     const { constant, small } = Series.split(argument);
-    const [sine, cosine] = Real.isZero(constant)
+    const [sine, cosine] = Real.isWrittenZero(constant)
       ? [Real.ZERO, Real.ONE]
       : [Real.apply("sin", constant), Real.apply("cos", constant)];
     const cycle = [sine, cosine, Real.negate(sine), Real.negate(cosine)];

@@ -36,7 +36,7 @@ const larger = (a, b) =>
 export const bounded = (order) => ({ terms: [], error: order });
 
 export const single = (coefficient, order = CONSTANT_ORDER) => ({
-  terms: Real.isZero(coefficient) ? [] : [{ coefficient, order }],
+  terms: Real.isWrittenZero(coefficient) ? [] : [{ coefficient, order }],
   error: null,
 });
 
@@ -53,7 +53,9 @@ const collect = (loose, error, length) => {
       last.coefficient = Real.add(last.coefficient, term.coefficient);
     else merged.push({ ...term });
   }
-  const terms = merged.filter(({ coefficient }) => !Real.isZero(coefficient));
+  const terms = merged.filter(
+    ({ coefficient }) => !Real.isWrittenZero(coefficient),
+  );
   return {
     terms: terms.slice(0, length),
     error: terms[length]?.order ?? error,
