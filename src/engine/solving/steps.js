@@ -52,12 +52,12 @@ export const isolateUnknown = (ring, row) => {
   return reading && [reading];
 };
 
-/** Dividing by a loses the solutions where a and b are both zero. */
+/** Dividing by a loses the solutions where a and b are both zero. That case is mostly empty, so it goes first. */
 export const divideOutUnknown = (ring, row) => {
   const [reading] = linearReadings(ring, row);
   if (!reading) return undefined;
   const equations = [reading.a, reading.b].map((p) => writePolynomial(ring, p));
-  return [reading, { equations }];
+  return [{ equations }, reading];
 };
 
 export const splitFactors = (ring, row) => {
