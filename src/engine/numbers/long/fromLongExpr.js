@@ -47,7 +47,7 @@ const { asRational, fromInteger } = Terms;
 
 const SHORT_BITS = 1000;
 const SHORT_KEY = 20_000;
-const WRITING_STEPS = 50_000;
+const WRITING_STEPS = 20_000;
 const SHORT_FACTORIAL = 100;
 
 const bitsOf = ({ numerator, denominator }) =>
