@@ -95,7 +95,10 @@ const Face = ({ icon, face, index, raised, lowered, ink, type, isHint }) => {
       {small(index, styles.index)}
       <Text
         {...text}
-        style={isHint ? styles.hint : [type, isLong && styles.tiny]}
+        style={[
+          styles.unbroken,
+          isHint ? styles.hint : [type, isLong && styles.tiny],
+        ]}
       >
         {fromNeutral(face, language)}
       </Text>

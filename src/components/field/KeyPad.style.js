@@ -22,6 +22,7 @@ export const styles = StyleSheet.create({
     userSelect: "none",
   },
   face: { flexDirection: "row", alignItems: "flex-start" },
+  unbroken: { flexShrink: 0 },
   large: { fontSize: 22 },
   medium: { fontSize: 20 },
   small: { fontSize: 16 },

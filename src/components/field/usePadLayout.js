@@ -19,8 +19,9 @@ export const usePadLayout = (isInline) => {
       isBeside,
       padStyle: {
         width: clamp(Math.floor(width * 0.45), NARROWEST, WIDEST_BESIDE),
+        paddingVertical: 0,
       },
-      rowStyle: { flex: 1, minHeight: TARGET, maxHeight: TALLEST_KEY },
+      rowStyle: { flexGrow: 1, height: TARGET, maxHeight: TALLEST_KEY },
     };
   return {
     isBeside,
