@@ -14,6 +14,7 @@ import { seenAt, seenFromPieces } from "./survey.js";
 
 const STEPS_ACROSS = 20;
 const FINE_STEPS_ACROSS = 200;
+const MOST_WINDOWS_AWAY = 1e10;
 
 export const saying = (key) => ({ report: (voice) => voice.t(key) });
 
@@ -49,6 +50,25 @@ const noteAt = ({ curve, window }, point) =>
     cue: cueOf(point),
   });
 
+/** The same length of axis around a round number, unless `value` is inside or too far to draw. */
+const centredOn = (value, min, max) => {
+  const isInReach = Math.abs(value) < (max - min) * MOST_WINDOWS_AWAY;
+  if (!isInReach || (value > min && value < max)) return [min, max];
+  const size = tickStep(min, max, STEPS_ACROSS);
+  const centre = Math.round(value / size) * size;
+  return [-1, 1].map(
+    (side) => roundNumber(centre + (side * (max - min)) / 2).value,
+  );
+};
+
+/** The window moved up or down to a height outside it. Only a graph with an outlook can move. */
+const windowAtHeight = (y, { window, outlook }) => {
+  const isOutside = y?.value > window.yMax || y?.value < window.yMin;
+  if (!outlook || !isOutside) return undefined;
+  const [yMin, yMax] = centredOn(y.value, window.yMin, window.yMax);
+  return yMin === window.yMin ? undefined : { ...window, yMin, yMax };
+};
+
 /** Plays the stretch that leads up to a feature, then names it. */
 export const goToFeature = (situation, index) => {
   const { curve, survey, window, cursor } = situation;
@@ -57,6 +77,7 @@ export const goToFeature = (situation, index) => {
   const before = survey.points[index - 1]?.x.value ?? window.xMin;
   const from = cursor?.x.value < to ? Math.max(cursor.x.value, before) : before;
   const count = survey.points.length;
+  const moved = windowAtHeight(point.y, situation);
   return {
     plan:
       from < to && !curve.isDiscrete
@@ -66,20 +87,11 @@ export const goToFeature = (situation, index) => {
       sentences([
         sentenceOf(point, curve, voice),
         voice.t("position", { number: index + 1, count }),
+        moved && sayWindow("windowNow", moved, voice),
       ]),
     cursor: { x: point.x, y: point.y, index },
+    window: moved,
   };
-};
-
-/** The same length of axis around a round number, unless `value` is well inside. */
-const centredOn = (value, min, max) => {
-  if (!Number.isFinite(value) || (value > min && value < max))
-    return [min, max];
-  const size = tickStep(min, max, STEPS_ACROSS);
-  const centre = Math.round(value / size) * size;
-  return [-1, 1].map(
-    (side) => roundNumber(centre + (side * (max - min)) / 2).value,
-  );
 };
 
 /** Goes to a point of the whole line, and takes the window along if need be. */

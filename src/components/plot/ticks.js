@@ -3,6 +3,9 @@ import { Rational } from "../../engine/index.js";
 
 const X_SPACING = 48;
 const Y_SPACING = 40;
+const LABEL_GAP = 4;
+// A round step can be this many times smaller than the one asked for.
+const ROUNDING_SLACK = 1.6;
 const PI_PARTS = [12, 6, 4, 2, 1];
 const FURTHEST_PI_TICK = 1e4;
 
@@ -83,6 +86,6 @@ export const xTicksFor = ({ window, width, fontSize, ...options }) => {
       ...options,
     });
   const usual = spacedBy(X_SPACING);
-  const needed = widestLabel(usual, fontSize) * 1.6;
+  const needed = (widestLabel(usual, fontSize) + LABEL_GAP) * ROUNDING_SLACK;
   return needed > X_SPACING ? spacedBy(needed) : usual;
 };

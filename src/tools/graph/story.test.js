@@ -196,6 +196,13 @@ test.each([
   expect(told("play", situationOf(lines))).toMatch(speech),
 );
 
+test("Next feature goes up to a top above the window, unless no window can be there", () => {
+  expect(told("nextFeature", situationOf(["x^2+100"]))).toMatch(
+    /y from 90 to 110\.$/,
+  );
+  expect(told("nextFeature", situationOf(["x^2+1E20"]))).not.toMatch(/window/);
+});
+
 test("Next feature brings a far intersection into view", () => {
   const situation = situationOf(["x^2+1", "x^2+x-29"], {
     window: { ...WINDOW, xMin: 1 },
