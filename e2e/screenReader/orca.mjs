@@ -55,7 +55,13 @@ export const openUnderOrca = async (context) => {
     // A person lets go of Alt last; xdotool's own "alt+b" does so first.
     const [name, ...held] = key.split("+").reverse();
     const all = (step) => held.flatMap((modifier) => [step, modifier]);
-    await desktop.run("xdotool", ...all("keydown"), "key", name, ...all("keyup"));
+    await desktop.run(
+      "xdotool",
+      ...all("keydown"),
+      "key",
+      name,
+      ...all("keyup"),
+    );
     return hear(...patterns);
   };
 

@@ -34,7 +34,7 @@ export const Text = memo(function Text({
 });
 
 // Large type grows less, as phones' own does, or its words would not fit.
-const LARGEST_SCALES = { 1: 1.4, 2: 1.7 };
+const LARGEST_SCALES = { 1: 1.4, 2: 1.5 };
 
 export const Heading = ({ level = 2, ...props }) => (
   <Text
