@@ -168,6 +168,12 @@ for (const [index, toolId] of TOOL_IDS.entries())
       await row(page, "Walk").click();
       await see(page, t("saved.opened", { title: "Walk" }));
       assert.deepEqual(workIn(await readStored(page), toolId), work);
+
+      // A short walk may remove nothing that it typed.
+      await take(page, t, { kind: "trace", pick: 0, text: traceOf(STEPS) });
+      const typed = await readStored(page);
+      await startAfresh(page, t);
+      assert.deepEqual(lostTraces(typed, await readStored(page), toolId), []);
     },
     LANGUAGES[(index + SEED) % LANGUAGES.length],
   );
