@@ -75,6 +75,8 @@ export const attempt = (work, steps = STEPS_PER_CALL, argument) => {
   }
 };
 
+const boxed = (work) => ({ result: work() });
+
 /** As `attempt`, for work whose reason to stop does not matter: that gives undefined. */
 export const unlessStopped = (work, steps) =>
-  attempt(() => ({ result: work() }), steps).result;
+  attempt(boxed, steps, work).result;

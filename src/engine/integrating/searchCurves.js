@@ -71,7 +71,8 @@ function* formulaOf(integral) {
 export function* searchCurve(input, options) {
   const reading = attempt(() => {
     const typed = lowerAround(readFormula(input, options));
-    const tree = contains(typed, isBinder) ? takeOutFactors(typed) : typed;
+    if (!contains(typed, isBinder)) return { tree: typed };
+    const tree = takeOutFactors(typed);
     return { tree, integrals: integralsIn(tree) };
   });
   if (reading.error) return reading;

@@ -87,14 +87,13 @@ const evaluate = (expr, point) => {
   };
 
   const valueOf = (part) => {
+    if (part.type === "variable") return point;
+    if (known.has(part)) return known.get(part);
     if (isConstant(part)) return Real.fromConstant(part);
     if (!part.args) return point;
-    if (!known.has(part))
-      known.set(
-        part,
-        (part.type === "derivative" ? ofDerivative : ofNode)(part),
-      );
-    return known.get(part);
+    const value = (part.type === "derivative" ? ofDerivative : ofNode)(part);
+    known.set(part, value);
+    return value;
   };
 
   const value = valueOf(expr);

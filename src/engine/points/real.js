@@ -25,17 +25,17 @@ const isSmall = ({ rational }) =>
   typeof rational?.numerator === "number" &&
   typeof rational.denominator === "number";
 
-export const fromRational = (rational) => {
+const intervalOf = (rational) => {
+  if (rational.denominator === 1 && typeof rational.numerator === "number")
+    return Interval.exactly(rational.numerator);
   const float = Rational.toNumber(rational);
-  const isFloat = isSmall({ rational }) && 1024 % rational.denominator === 0;
-  return make(
-    isFloat
-      ? Interval.exactly(float)
-      : Interval.around(float, float, Rational.sign(rational)),
-    () => Value.fromRational(rational),
-    rational,
-  );
+  return isSmall({ rational }) && 1024 % rational.denominator === 0
+    ? Interval.exactly(float)
+    : Interval.around(float, float, Rational.sign(rational));
 };
+
+export const fromRational = (rational) =>
+  make(intervalOf(rational), () => Value.fromRational(rational), rational);
 
 export const of = (numerator, denominator) =>
   fromRational(Rational.of(numerator, denominator));

@@ -17,9 +17,10 @@ export const readPlace = (place, options) =>
     : readInput(place, { ...options, variables: [] });
 
 // A copy, because a search adds what it learns to its points.
-const readEdge = (edge, options) => ({
-  ...Real.fromConstant(readPlace(edge, options)),
-});
+const readEdge = (edge, options) =>
+  Number.isSafeInteger(edge)
+    ? Real.of(edge)
+    : { ...Real.fromConstant(readPlace(edge, options)) };
 
 /** `{ from, to }` as exact points, or a failure. */
 export const readWindow = (options) =>
