@@ -14,6 +14,15 @@ const shared = {
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")})/)`,
   ],
+  // Looking up a global is slow in a sandbox, and the maths does little else.
+  sandboxInjectedGlobals: [
+    "Math",
+    "Number",
+    "BigInt",
+    "Array",
+    "Object",
+    "String",
+  ],
   modulePathIgnorePatterns: ["<rootDir>/bench"],
 };
 
