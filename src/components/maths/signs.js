@@ -16,7 +16,8 @@ export const fenceSign = (sign, size, height) => {
 export const radicalSign = (size, height, roof = 0) => {
   const rule = ruleWidth(size);
   const width = size * 0.6;
-  const [foot, hook] = [height - size * 0.18, height - size * 0.62];
+  const foot = height - size * 0.18;
+  const hook = Math.min(height - size * 0.62, height / 2);
   const path = `M0 ${hook + size * 0.08}L${width * 0.24} ${hook}L${width * 0.52} ${foot}L${width - rule / 2} ${rule / 2}H${width + roof}`;
   return { path, width, height, hook };
 };
