@@ -23,3 +23,8 @@ export const caretAfterChange = (before, after) => {
     kept += 1;
   return after.length - kept;
 };
+
+// The start of a line that the calculator puts Ans before.
+// A typed minus starts a negative number, ²log is a Dutch logarithm and ³√ a root.
+export const CONTINUES =
+  /^\s*([+*×·/÷:^ˆ!%]|[⁻⁰¹²³⁴-⁹]+(?![⁰¹²³⁴-⁹]|\s*[l√]))/i;

@@ -1,4 +1,5 @@
 import { Expr, parse } from "../../../engine/index.js";
+import { CONTINUES } from "../line.js";
 import { ANY_LINE } from "../speakText.js";
 import { outline } from "./outline.js";
 import { BARE } from "./places.js";
@@ -6,7 +7,6 @@ import { BARE } from "./places.js";
 const LONGEST = 1000;
 const DEEPEST = 24;
 const ANSWER = "Ans";
-const CONTINUED = /^\s*([*×·/÷:^!%]|[⁻⁰¹²³⁴-⁹]+(?![⁰¹²³⁴-⁹]|\s*[l√]))/;
 const PRIMES = /(?<=[a-z])['’′″]+/gi;
 
 const spellItem = (item, text) => {
@@ -39,7 +39,6 @@ const readFormula = (text) =>
 
 const readCalculation = (text) => parse(text.replace(/=\s*$/, ""), ANY_LINE);
 
-/** The calculator puts Ans before a line that starts with an operator. */
 const readContinued = (text) => {
   const outcome = readCalculation(ANSWER + text);
   const { start, end } = outcome.position ?? {};
@@ -51,7 +50,7 @@ const readContinued = (text) => {
 
 const readerOf = (text, isFormula) => {
   if (isFormula) return readFormula;
-  return CONTINUED.test(text) ? readContinued : readCalculation;
+  return CONTINUES.test(text) ? readContinued : readCalculation;
 };
 
 const checkedOutline = (text, isFormula) => {

@@ -1,3 +1,4 @@
+import { CONTINUES } from "../../../components/field/line.js";
 import {
   Expr,
   parse,
@@ -9,8 +10,6 @@ import { reusableValue } from "../results/forms.js";
 
 export const ANSWER = "Ans";
 
-// A typed minus starts a negative number, ²log is a Dutch logarithm and ³√ a root.
-const CONTINUES = /^\s*([+*×·/÷:^ˆ!%]|[⁻⁰¹²³⁴-⁹]+(?![⁰¹²³⁴-⁹]|\s*[l√]))/i;
 const ANSWERS = /ans/gi;
 const LONE_ANSWER = /(^|[^a-z])ans/i;
 const STORES = /^\s*([a-zA-Z])\s*=/;
