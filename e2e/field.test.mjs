@@ -31,7 +31,7 @@ const keyboardOf = async (page) => {
   return { key, dead };
 };
 
-inBothLanguages("US-International: a dead ^ makes a power", async (test) => {
+appTest("US-International: a dead ^ makes a power", async (test) => {
   const { page, type, shows, input } = await openCalculator(test);
   const { dead, key } = await keyboardOf(page);
   await type("2");
@@ -47,27 +47,24 @@ inBothLanguages("US-International: a dead ^ makes a power", async (test) => {
   await shows("42");
 });
 
-inBothLanguages(
-  "Belgian AZERTY: shifted digits, ², and | with AltGr",
-  async (test) => {
-    const { page, shows, type } = await openCalculator(test);
-    const { key } = await keyboardOf(page);
-    await key("|", "Digit1", ALT_GR);
-    await key("-", "Equal");
-    await key("5", "Digit5", SHIFT);
-    await key("|", "Digit1", ALT_GR);
-    await key("²", "Backquote");
-    await shows("25");
-    await type("\n");
-    await key("²", "Backquote");
-    await type("log");
-    await key("(", "Digit5");
-    await key("8", "Digit8", SHIFT);
-    await shows("3");
-  },
-);
+appTest("Belgian AZERTY: shifted digits, ², and | with AltGr", async (test) => {
+  const { page, shows, type } = await openCalculator(test);
+  const { key } = await keyboardOf(page);
+  await key("|", "Digit1", ALT_GR);
+  await key("-", "Equal");
+  await key("5", "Digit5", SHIFT);
+  await key("|", "Digit1", ALT_GR);
+  await key("²", "Backquote");
+  await shows("25");
+  await type("\n");
+  await key("²", "Backquote");
+  await type("log");
+  await key("(", "Digit5");
+  await key("8", "Digit8", SHIFT);
+  await shows("3");
+});
 
-inBothLanguages(
+appTest(
   "German: a dead ^ that raises one digit, and ³ with AltGr",
   async (test) => {
     const { page, shows, type } = await openCalculator(test);
