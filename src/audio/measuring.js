@@ -80,9 +80,25 @@ export const likelyBounds = (situation, other) => {
 };
 
 /** The curve whose area is meant: of a graph in pieces, the one halfway between the exact `bounds`. */
-export const curveBetween = (bounds, situation) =>
+const curveBetween = (bounds, situation) =>
   seenAt(numberOf(Expr.quotient(Expr.sum(bounds), Expr.integer(2))), situation)
     .curve;
+
+const CLOSED = { "<": "≤", ">": "≥" };
+
+/** An area is the same with or without the ends of {0 < x < 4}. */
+const withEnds = (expr) => {
+  if (expr.type !== "restriction") return Expr.mapArgs(expr, withEnds);
+  const [formula, bounds] = expr.args;
+  const relations = bounds.relations.map((sign) => CLOSED[sign] ?? sign);
+  return Expr.node("restriction", withEnds(formula), { ...bounds, relations });
+};
+
+/** The one or two trees whose area between `bounds` the engine is asked for. */
+export const areaInputs = (situation, bounds, other) =>
+  [curveBetween(bounds, situation), other]
+    .filter(Boolean)
+    .map(({ expr }) => withEnds(expr));
 
 const hasDigits = (expr) => Boolean(toDecimal(expr, { digits: NEEDED_DIGITS }));
 

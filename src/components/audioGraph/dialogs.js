@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { curveBetween, likelyBounds } from "../../audio/measuring.js";
+import { areaInputs, likelyBounds } from "../../audio/measuring.js";
 import { searchArea, toFloat, toText } from "../../engine/index.js";
 import { approximation } from "../../language/decimals.js";
 import { useLanguage } from "../../language/useLanguage.js";
@@ -60,8 +60,7 @@ export const AreaDialog = ({ audio: { situation, voiceOf, run }, onClose }) => {
   const [from, to] = likelyBounds(situation, other);
 
   const measure = (bounds) => {
-    const edges = [curveBetween(bounds, situation), other].filter(Boolean);
-    const inputs = edges.map(({ expr }) => expr);
+    const inputs = areaInputs(situation, bounds, other);
     setRequest({ inputs, bounds, other, angle, allowDerivatives });
   };
 

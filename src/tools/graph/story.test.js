@@ -1,6 +1,6 @@
 // What a pupil hears of a model from class, through the engine's real answers.
 import { respond } from "../../audio/commands.js";
-import { curveBetween, likelyBounds } from "../../audio/measuring.js";
+import { areaInputs, likelyBounds } from "../../audio/measuring.js";
 import { areComparable, inflectionsOf } from "../../audio/points.js";
 import { surveyOf } from "../../audio/survey.js";
 import { WINDOW, voiceFor } from "../../audio/testing/situationOf.js";
@@ -149,7 +149,6 @@ describe("a graph in pieces", () => {
     const { cursor } = respond("goTo", situation, tree("2"));
     const atJoint = { ...situation, cursor };
     expect(told("stepRight", atJoint)).toBe("t = 3, y = 5.");
-    expect(curveBetween([tree("3"), tree("5")], situation).key).toBe("g");
     expect(respond("nextFeature", atJoint).selected).toBe("g");
     expect(told("tangent", atJoint, tree("4"))).toMatch(
       /^Tangent to g at t = 4: y = t\+2\./,
@@ -160,6 +159,17 @@ describe("a graph in pieces", () => {
     expect(
       told("tangent", situationOf([FIRST, "t^2/2+2 {t>2}"]), tree("2")),
     ).toBe("No exact tangent found at t = 2."));
+
+  test.each([
+    ["2", "Between g and the t-axis, from t = 2 to t = 6. Area = 24."],
+    ["1", "These bounds do not lie in one piece."],
+  ])("has areas by the piece, open ends or not: from %s", (start, report) => {
+    const situation = situationOf([FIRST, "t+2 {2<t<6}"]);
+    const bounds = [tree(start), tree("6")];
+    const [from, to] = bounds;
+    const outcome = areaOf(areaInputs(situation, bounds), { from, to });
+    expect(told("area", situation, { bounds, outcome })).toContain(report);
+  });
 
   test("has no lines that overlap", () =>
     expect(tonesOf("t {1<t≤6}")).toEqual([[0, 4]]));
