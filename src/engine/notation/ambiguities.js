@@ -10,6 +10,7 @@ const MIXED_SO_FAR = /^[\d\s]+\s[1-9]\d*(\/\d*)?$/;
 const GROUPS_SO_FAR = /^[1-9]\d{0,2}(\s\d{3})*\s\d{1,2}$/;
 const LAST_GROUP = /^([\d\s]+)\s([1-9]\d\d)$/;
 const MAY_BE_THOUSANDS = /^\d{1,3}[,;]\d{3}(?!\d)/;
+const FRACTION_OF_PERCENT = /^([1-9])\/([2-9]|10)\s*%$/;
 const WRITTEN_ZERO = /^[0.]+(E|$)/;
 const WRITTEN_ONE = /^1(\.0+)?$/;
 
@@ -92,6 +93,17 @@ export const checkSeparators = (reader, indexes, start) => {
     rewrite(() => ""),
     rewrite((separator) => `${separator} `),
   ]);
+};
+
+/** 1/2% is half a percent in a book, and 50 on a calculator. */
+export const checkPercentDivisor = (reader, start) => {
+  const [, top, bottom] =
+    FRACTION_OF_PERCENT.exec(reader.textFrom(start)) ?? [];
+  if (Number(top) < Number(bottom))
+    reader.failAmbiguous("divisor", start, [
+      `(${top}/${bottom})%`,
+      `${top}/(${bottom}%)`,
+    ]);
 };
 
 /** 6/2(1+2) and 1/2x. */

@@ -53,7 +53,9 @@ const asDividend = (top) =>
   top.type === "sum" || top.type === "mixed" ? brackets(top) : top;
 
 const asDivisor = (bottom) =>
-  bottom.args && COMPOUND.has(bottom.type) ? brackets(bottom) : bottom;
+  bottom.args && (COMPOUND.has(bottom.type) || bottom.type === "percent")
+    ? brackets(bottom)
+    : bottom;
 
 const asLinearExponent = (exponent) =>
   exponent.args && exponent.type !== "brackets" ? brackets(exponent) : exponent;

@@ -5,6 +5,7 @@ import {
   checkAfterExponent,
   checkDivisor,
   checkNeighbours,
+  checkPercentDivisor,
   checkPercentTerm,
   checkRaisedPrefix,
 } from "./ambiguities.js";
@@ -63,6 +64,7 @@ const readDivisor = (reader, dividendStart) => {
   const isSlash = reader.advance().kind === "/";
   const { start } = reader.next;
   const divisor = read(reader, SUFFIXES);
+  if (divisor.type === "percent") checkPercentDivisor(reader, dividendStart);
   if (reader.level === NEIGHBOURS) checkDivisor(reader, dividendStart, start);
   return isSlash ? divisor : readOn(reader, FRACTION, divisor, start);
 };
