@@ -59,6 +59,8 @@ appTest("a double tap on a menu's item is one tap", async ({ open, t }) => {
   await button(page, t("frame.undo")).waitFor();
   await settle(page);
   assert.equal(new URL(page.url()).pathname, "/saved");
+  await tap(button(page, t("frame.undo")));
+  await hear(page, t("controls.undone"));
 });
 
 // Runs in the page: a passing message, which shows for 2.5 s, stays.

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { announceNext } from "../../device/announce";
 import { useLanguage } from "../../language/useLanguage.js";
 import { useColours } from "../../theme.js";
 import { Button, IconButton } from "./Button.js";
@@ -31,6 +32,7 @@ export const UndoBar = ({ style }) => {
         style={styles.undoButton}
         onPress={() => {
           hide();
+          announceNext(t("controls.undone"));
           message.undo();
         }}
       />

@@ -70,6 +70,7 @@ export const controls = {
   copy: "Copy",
   copied: "Copied",
   notCopied: "Could not copy",
+  undone: "Undone.",
   canUndo: "{{text}}. Undo is available.",
 };
 

@@ -70,6 +70,7 @@ export const controls = {
   copy: "Kopiëren",
   copied: "Gekopieerd",
   notCopied: "Kopiëren is niet gelukt",
+  undone: "Ongedaan gemaakt.",
   canUndo: "{{text}}. Je kunt dit ongedaan maken.",
 };
 
