@@ -13,6 +13,7 @@ import {
   toggle,
 } from "./support/find.mjs";
 import { goBack } from "./support/screens.mjs";
+import { awaitStored } from "./support/stored.mjs";
 import { appTest, inBothLanguages } from "./support/tests.mjs";
 
 const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
@@ -163,7 +164,7 @@ appTest(
     await button(page, test.t("calculator.clearRoll")).click();
     await rollResult("1235").waitFor({ state: "detached" });
     await button(page, test.t("frame.undo")).click();
-    await page.waitForTimeout(1500);
+    await awaitStored(page);
     await page.reload();
     await rollResult("1235").waitFor();
     await rollResult("1000").waitFor();
@@ -244,7 +245,7 @@ appTest("the result of a tall line stays in sight", async (test) => {
     viewport: SMALL_PHONE_SIDEWAYS,
   });
   await type("1.5+1/(1+1/(2+1/(3+1/(4+1/(5+1/(6+1/(7+1/(8+1/(9+1/10");
-  await page.waitForTimeout(300);
+  await hear(page, "2 point 1 9 7 7");
   const result = await page
     .getByRole("button", { name: /^Result: / })
     .boundingBox();
