@@ -1,7 +1,7 @@
 import { ONE, PI, difference, node, product } from "../expr.js";
 import * as Integer from "../numbers/integer.js";
 import {
-  mayHideFraction,
+  mayEqualFraction,
   signOrGiveUp,
 } from "../numbers/operations/arithmetic.js";
 import * as Rational from "../numbers/rational.js";
@@ -19,7 +19,7 @@ import { isConstant, isCount } from "../trees/shapes.js";
 const partial = (base) => ({ ...positive(base), isPartial: true });
 
 const ofConstantPower = (base, exponent) => {
-  if (mayHideFraction(exponent)) return [partial(base)];
+  if (mayEqualFraction(exponent)) return [partial(base)];
   const rational = Value.asRational(exponent);
   const isRaising = signOrGiveUp(exponent) > 0;
   if (!rational || !Integer.isOdd(rational.denominator))

@@ -94,10 +94,13 @@ const zerosOfMixture = (search, expr) => {
   const ring = canonicalRing([name]);
   const { top } = toFraction(ring, expr);
   const pieces = zerosIn(search, ring, top);
-  const mayHideFactors =
+  const mayHaveIrrationalFactors =
     pieces.includes(UNKNOWN) &&
     top.some(({ coefficient }) => !Value.asRational(coefficient));
-  return (mayHideFactors && zerosWithIrrationals(search, ring, top)) || pieces;
+  return (
+    (mayHaveIrrationalFactors && zerosWithIrrationals(search, ring, top)) ||
+    pieces
+  );
 };
 
 /**

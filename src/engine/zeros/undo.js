@@ -5,7 +5,7 @@
 import * as Expr from "../expr.js";
 import * as Integer from "../numbers/integer.js";
 import {
-  mayHideFraction,
+  mayEqualFraction,
   signOrGiveUp,
 } from "../numbers/operations/arithmetic.js";
 import * as Value from "../numbers/value.js";
@@ -35,7 +35,7 @@ const plusOrMinus = (size, y) => [
 const ofFixedPower = (exponent, y) => {
   const value = Value.fromExpr(exponent);
   const direction = signOrGiveUp(value);
-  if (direction === 0 || mayHideFraction(value)) giveUp();
+  if (direction === 0 || mayEqualFraction(value)) giveUp();
   const { numerator, denominator = 2 } = Value.asRational(value) ?? {};
   const size = direction > 0 ? exponent : negate(exponent);
   const base = direction > 0 ? y : quotient(ONE, y);

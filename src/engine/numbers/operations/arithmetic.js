@@ -99,11 +99,11 @@ const powerOfZero = (exponent) => {
 };
 
 /** Whether a value may be a fraction without being written as one. */
-export const mayHideFraction = (value) =>
+export const mayEqualFraction = (value) =>
   !asRational(value) && !isIrrational(value);
 
 const powerOfNegative = (base, exponent) => {
-  if (mayHideFraction(exponent)) giveUp();
+  if (mayEqualFraction(exponent)) giveUp();
   const ratio = asRational(exponent) ?? outsideDomain("negativeBase");
   if (!Integer.isOdd(ratio.denominator)) outsideDomain("negativeRoot");
   const size = powerOfPositive(negate(base), exponent);

@@ -3,7 +3,7 @@
 // A function that is undefined for all small t fails with `doesNotExist`.
 import { E, PI } from "../../expr.js";
 import * as Integer from "../../numbers/integer.js";
-import { mayHideFraction } from "../../numbers/operations/arithmetic.js";
+import { mayEqualFraction } from "../../numbers/operations/arithmetic.js";
 import { fail, giveUp } from "../../outcome.js";
 import * as Real from "../real.js";
 import * as Series from "./series.js";
@@ -51,7 +51,7 @@ export const power = (base, exponent, setting) => {
   const sign = Series.signOf(series);
   if (sign === 0) return isRaising ? series : fail("doesNotExist");
   if (sign < 0 && !takesNegatives) {
-    if (mayHideFraction(Real.exactOf(exponent) ?? giveUp())) giveUp();
+    if (mayEqualFraction(Real.exactOf(exponent) ?? giveUp())) giveUp();
     fail("doesNotExist");
   }
 
