@@ -38,7 +38,7 @@ inBothLanguages(
     await apply();
     await row(1, "3; 4");
     await row(2, "1; 2");
-    await see(page, "R₁ ↔ R₂");
+    await see(page, "R₁ ↔\ufe0e R₂");
     await button(page, test.t("matrices.undo")).click();
     await row(1, "1; 2");
     await row(2, "3; 4");

@@ -23,7 +23,8 @@ export const describeStep = (
   const isNegative = Rational.sign(value) < 0;
   const target = nameOfRow(row);
   const written = {
-    swap: `${target} ↔ ${nameOfRow(other)}`,
+    // The selector keeps a phone from drawing the arrow as an emoji.
+    swap: `${target} ↔\ufe0e ${nameOfRow(other)}`,
     scale: `${target} → ${isNegative ? "−" : ""}${multiple(value, row, write)}`,
     add: `${target} → ${target} ${isNegative ? "−" : "+"} ${multiple(value, other, write)}`,
   };

@@ -105,7 +105,7 @@ test("steps are written as in a book, and spoken in words", () => {
     describeStep(step, translator("nl"), maths),
   );
   expect(described.map(({ written }) => written)).toEqual([
-    "R₁ ↔ R₂",
+    "R₁ ↔\ufe0e R₂",
     "R₂ → R₂ − 2 · R₁",
     "R₂ → 1/3 · R₂",
     "R₁ → R₁ + R₂",

@@ -8,16 +8,17 @@ import {
   Toggle,
   Touchable,
 } from "../../../components/controls/index.js";
+import { announce } from "../../../device/announce";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { useColours } from "../../../theme.js";
 import { HALF_WIDTH, styles } from "./charts.style.js";
 
+const labelOf = (value, options) =>
+  options.find((option) => option.value === value).label;
+
 /** Shows the chosen one of `options`, and opens the list of them. */
 export const Picker = ({ options, value, onChange, ...props }) => (
-  <Opener
-    {...props}
-    name={options.find((option) => option.value === value).label}
-  >
+  <Opener {...props} name={labelOf(value, options)}>
     {(label, close) => (
       <RadioList
         command={props.command}
@@ -26,6 +27,7 @@ export const Picker = ({ options, value, onChange, ...props }) => (
         onChange={(chosen) => {
           close();
           onChange(chosen);
+          announce(`${label}: ${labelOf(chosen, options)}`);
         }}
       />
     )}
@@ -41,9 +43,7 @@ export const SeveralPicker = ({
   ...props
 }) => {
   const { t } = useLanguage();
-  const labels = values.map(
-    (value) => options.find((option) => option.value === value).label,
-  );
+  const labels = values.map((value) => labelOf(value, options));
   return (
     <Opener {...props} name={labels.join(", ") || t("statistics.none")}>
       {() =>
