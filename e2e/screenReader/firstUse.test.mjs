@@ -40,10 +40,9 @@ test("a pupil who cannot see the screen starts from nothing", async (context) =>
   await press("alt+1", /Maths Toolkit/);
   await tabTo(/Home page tab/);
   await press("Right", /Saved work page tab/);
-  await press("alt+g", /Graph/);
+  await press("alt+g", /Graph/, /f\(x\) entry/, /Focus mode/);
 
   // A graph plays, tells its zeros and repeats them.
-  await tabTo(/f\(x\) entry/);
   await type("x asterisk x minus 4");
   const zeros = [/x equals negative 2/, /x equals 2/];
   assert.match(await press("alt+h", ...zeros), /Zero/);

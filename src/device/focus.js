@@ -3,3 +3,6 @@ export const catchLostFocus = () => {};
 export const enterScreen = () => {};
 export const letKeysScroll = () => {};
 export const stepAmongTabs = () => {};
+
+/** A phone does not tell. */
+export const hasArrivedByKeys = () => false;

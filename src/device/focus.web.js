@@ -3,6 +3,8 @@ const LAYERS = "main, [aria-modal]";
 // Long enough for a screen reader to have seen the old screen go.
 const FIELD_WAITS_MS = 500;
 
+let usesKeys = false;
+
 const ancestorsOf = ({ parentElement: parent }) =>
   parent ? [parent, ...ancestorsOf(parent)] : [];
 
@@ -62,7 +64,6 @@ export const catchLostFocus = () => {
       .find(Boolean);
   };
 
-  let usesKeys = false;
   let awaitsField = false;
 
   const changes = new MutationObserver((records) => {
@@ -111,6 +112,10 @@ export const catchLostFocus = () => {
 export const enterScreen = (screen) => {
   if (!screen.contains(document.activeElement)) focusScreen(screen);
 };
+
+/** Whether keys led to this screen, and nothing on it has the focus yet. */
+export const hasArrivedByKeys = () =>
+  usesKeys && document.activeElement.matches("body, main");
 
 /**
  * The ref of a scroller. With no control in it, keys can scroll it only if it takes

@@ -11,6 +11,7 @@ import {
 import { Maths } from "../../../components/maths/Maths.js";
 import { Result } from "../../../components/maths/Result.js";
 import { LineSample } from "../../../components/plot/LineSample.js";
+import { hasArrivedByKeys } from "../../../device/focus";
 import { derivativeOf, Expr } from "../../../engine/index.js";
 import { PRIMES } from "../../../language/scripts.js";
 import { useLanguage } from "../../../language/useLanguage.js";
@@ -30,7 +31,11 @@ export const FunctionList = ({
   children,
 }) => {
   const { rows, read } = graph;
-  const [added, setAdded] = useState();
+  // By Tab an empty first line is far away. For a thumb, its key pad would hide the panel.
+  const [added, setAdded] = useState(() => {
+    const first = rows[0]?.line.entry;
+    return hasArrivedByKeys() && !first?.expr ? first?.name : undefined;
+  });
   return (
     <Stack>
       {rows.map(({ line, failure, value, curve, derivatives = [] }, index) => (
