@@ -15,6 +15,7 @@ const MAX_PLAIN_TERMS = 9;
 const SHORT = 6;
 const ALLOWANCE = 0.5;
 const MAX_KEY_LENGTH = 400;
+const WORTH_KEEPING = 20;
 const WRITING_STEPS = 30_000;
 
 const isSchoolFactor = ({ atom, exponent: { denominator } }) =>
@@ -29,11 +30,15 @@ export const isPlain = (value) =>
     value.length <= MAX_PLAIN_TERMS ? isSchoolFactor : isSquareRoot,
   );
 
-const lengthOf = ({ type, text, args }) => {
+/** Each level of a deep tree asks about all below it, so long `lengths` are kept. */
+const measure = (expr, lengths) => {
+  const { type, text, args } = expr;
   if (!args) return 1 + (text?.length ?? 0) / 4;
+  if (lengths.has(expr)) return lengths.get(expr);
   let length = type === "degrees" || type === "inDegrees" ? 0 : 1;
-  for (let i = 0; i < args.length; i++) length += lengthOf(args[i]);
+  for (let i = 0; i < args.length; i++) length += measure(args[i], lengths);
   spend(args.length);
+  if (length > WORTH_KEEPING) lengths.set(expr, length);
   return length;
 };
 
@@ -53,6 +58,8 @@ const rebuild = (type, args) => {
  */
 export const simplest = (expr, trail, options) => {
   const valueOf = (node) => fromExpr(node, undefined, trail);
+  const lengths = new Map();
+  const lengthOf = (node) => measure(node, lengths);
 
   /** A sum or product, with its plain parts worked out into one. */
   const joinPlain = ({ type, args }) => {
@@ -83,10 +90,10 @@ export const simplest = (expr, trail, options) => {
     if (arg.type === "degrees") return asTyped(arg);
     if (isDecimal(arg)) return arg;
     const short = shortest(arg);
-    if (Expr.contains(arg, Expr.isBinder)) return short;
     // log(100!) and 10^(−7.4) read best as they are.
     const slack = isNegated(arg) && isDecimal(arg.args[0]) ? 0 : SHORT;
-    return lengthOf(arg) + slack < lengthOf(short) ? arg : short;
+    const isShorter = lengthOf(arg) + slack < lengthOf(short);
+    return isShorter && !Expr.contains(arg, Expr.isBinder) ? arg : short;
   };
 
   const asTyped = (node) => {
