@@ -14,7 +14,9 @@ import { loadTools, useTools } from "./loadTools.js";
 export const toolRoute = (toolId) =>
   function ToolRoute() {
     const { screenOf, hasFailed } = useTools();
-    useEffect(() => void loadTools(), []);
+    useEffect(() => {
+      if (!screenOf) loadTools();
+    }, [screenOf]);
     if (hasFailed) return <NotLoaded toolId={toolId} />;
 
     return (
