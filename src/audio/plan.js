@@ -5,6 +5,7 @@
 //   track    { time, share }: how far across the window the sound has come
 //   duration, timbre
 import { bisector } from "d3-array";
+import { clamp } from "../clamp.js";
 
 /** Time for a screen reader's own answer to a press. */
 export const LEAD_IN_MS = 500;
@@ -19,8 +20,6 @@ const OVERSHOOT = 0.02;
 /** Room after the last tone for a cue that starts there. */
 export const TAIL_SECONDS = 0.1;
 export const NOTE_SECONDS = 0.15;
-
-const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
 /** The band is the same for every curve, or a slider could not be heard. */
 export const frequencyOf = (height) => LOWEST_HZ * BAND ** clamp(height, 0, 1);

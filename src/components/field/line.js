@@ -24,6 +24,8 @@ export const caretAfterChange = (before, after) => {
   return after.length - kept;
 };
 
+export const ANSWER = "Ans";
+
 // The start of a line that the calculator puts Ans before.
 // A typed minus starts a negative number, ²log is a Dutch logarithm and ³√ a root.
 export const CONTINUES =

@@ -1,12 +1,11 @@
 import { useWindowDimensions } from "react-native";
+import { clamp } from "../../clamp.js";
 import { COLUMN_WIDTH, TARGET } from "../../theme.js";
 
 const NARROWEST = 7 * TARGET + 8;
 const WIDEST_BESIDE = 440;
 const NARROWEST_WORK = 228;
 const TALLEST_KEY = 58;
-
-const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
 /** Where a key pad goes on this screen, and how large its keys can be. */
 export const usePadLayout = (isInline) => {

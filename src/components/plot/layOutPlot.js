@@ -1,5 +1,5 @@
 import { PAD, placeLabels } from "./labels.js";
-import { clamp } from "./paths.js";
+import { clamp } from "../../clamp.js";
 import { widestLabel, xTicksFor, yTicksFor } from "./ticks.js";
 
 const frameOf = ({ width, height, fontSize, axisNames }, yTicks) => {

@@ -1,4 +1,4 @@
-export const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+import { clamp } from "../../clamp.js";
 
 export const round = (pixels) => Math.round(pixels * 10) / 10;
 

@@ -5,6 +5,7 @@ import {
   lineAt,
 } from "../../components/field/editing.js";
 import { KEYS } from "../../components/field/keys.js";
+import { ANSWER } from "../../components/field/line.js";
 import {
   useCommand,
   useTyping,
@@ -24,12 +25,7 @@ import { useRecall } from "./roll/useRecall.js";
 import { useRemoving } from "./roll/useRemoving.js";
 import { useSpokenResult } from "./results/useSpokenResult.js";
 import { EMPTY_LINE } from "./work.js";
-import {
-  ANSWER,
-  continuesAnswer,
-  searchLine,
-  workOut,
-} from "./entering/workOut.js";
+import { continuesAnswer, searchLine, workOut } from "./entering/workOut.js";
 
 /** The id under which the line being typed is opened. */
 export const CURRENT = "current";

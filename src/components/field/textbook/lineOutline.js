@@ -1,12 +1,11 @@
 import { Expr, parse } from "../../../engine/index.js";
-import { CONTINUES } from "../line.js";
+import { ANSWER, CONTINUES } from "../line.js";
 import { ANY_LINE } from "../speakText.js";
 import { outline } from "./outline.js";
 import { BARE } from "./places.js";
 
 const LONGEST = 1000;
 const DEEPEST = 24;
-const ANSWER = "Ans";
 const PRIMES = /(?<=[a-z])['’′″]+/gi;
 
 const spellItem = (item, text) => {

@@ -1,4 +1,4 @@
-import { CONTINUES } from "../../../components/field/line.js";
+import { ANSWER, CONTINUES } from "../../../components/field/line.js";
 import {
   Expr,
   parse,
@@ -7,8 +7,6 @@ import {
   searchValue,
 } from "../../../engine/index.js";
 import { reusableValue } from "../results/forms.js";
-
-export const ANSWER = "Ans";
 
 const ANSWERS = /ans/gi;
 const LONE_ANSWER = /(^|[^a-z])ans/i;

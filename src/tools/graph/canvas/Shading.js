@@ -1,6 +1,7 @@
 import { range } from "d3-array";
 import { Circle, G, Path } from "react-native-svg";
-import { clamp, place, segmentPath } from "../../../components/plot/paths.js";
+import { clamp } from "../../../clamp.js";
+import { place, segmentPath } from "../../../components/plot/paths.js";
 import { colourOf } from "../../../components/plot/strokeOf.js";
 import { useColours } from "../../../theme.js";
 

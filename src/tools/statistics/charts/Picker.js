@@ -11,7 +11,9 @@ import {
 import { announce } from "../../../device/announce";
 import { useLanguage } from "../../../language/useLanguage.js";
 import { useColours } from "../../../theme.js";
-import { HALF_WIDTH, styles } from "./charts.style.js";
+import { styles } from "./charts.style.js";
+
+const HALF_WIDTH = 130;
 
 const labelOf = (value, options) =>
   options.find((option) => option.value === value).label;

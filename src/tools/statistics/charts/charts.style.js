@@ -1,13 +1,11 @@
 import { StyleSheet } from "react-native";
 import { GAP, RADIUS } from "../../../theme.js";
 
-export const HALF_WIDTH = 130;
-
 export const styles = StyleSheet.create({
   grow: { flex: 1 },
   remark: { paddingVertical: 16 },
   pair: { alignItems: "flex-start", columnGap: GAP },
-  half: { flex: 1, minWidth: HALF_WIDTH, gap: 4 },
+  half: { flex: 1, gap: 4 },
   figure: { paddingVertical: 4, borderBottomWidth: 1 },
   chooser: {
     flexDirection: "row",
